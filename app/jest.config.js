@@ -1,0 +1,4 @@
+module.exports = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+};

@@ -1,0 +1,32 @@
+/** Every color, size and shadow in the app. Text colors keep 4.5:1 on the grounds they sit on. */
+export const colors = {
+  primary: '#0066CC',
+  success: '#2E7D32',
+  warning: '#B45309',
+  danger: '#C62828',
+  text: '#333333',
+  secondaryText: '#666666',
+  onColor: '#FFFFFF',
+  divider: '#E0E0E0',
+  outline: '#858C96',
+  page: '#F5F7FA',
+  card: '#FFFFFF',
+  input: '#F9FAFB',
+  primaryTint: '#E3EFFB',
+  successTint: '#E8F2E8',
+  warningTint: '#FFF7E6',
+  dangerTint: '#FDECEC',
+  banner: '#374151',
+  signIn: '#1F2937',
+  signInButton: '#10B981',
+};
+
+export const radius = {control: 8, card: 12, dialog: 16, pill: 999};
+
+export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+
+export const fontSize = {caption: 12, detail: 14, body: 16, heading: 18, title: 20, display: 24};
+
+export const TOUCH_TARGET = 48;
+
+export const cardShadow = '0 1px 4px rgba(0, 0, 0, 0.12)';

@@ -1,0 +1,10 @@
+import {ruleTexts} from './ruleTexts';
+import {valueTexts} from './valueTexts';
+
+/** English for every problem code, as i18next resources shared by the app and the server. */
+export const problemTexts = {...valueTexts, ...ruleTexts};
+
+export type ProblemCode = keyof typeof problemTexts;
+
+export const isProblemCode = (code: string): code is ProblemCode =>
+  Object.hasOwn(problemTexts, code);
