@@ -1,0 +1,58 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {askForDurableStorage} from './durableStorage';
+import type {KeyValueStorage} from './storage.types';
+
+/** AsyncStorage binds one SQL variable per key, and the SQLite of older phones allows this many. */
+const MAX_KEYS_PER_CALL = 999;
+
+const opened = new Map<string, KeyValueStorage>();
+
+/** A named store: SQLite on a phone, IndexedDB in a browser. Calls take effect in the order made. */
+export function openStorage(name: string): KeyValueStorage {
+  const storage = opened.get(name) ?? createOrderedStorage(name);
+  opened.set(name, storage);
+  return storage;
+}
+
+function inBatches(keys: readonly string[]): string[][] {
+  return Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+}
+
+function createOrderedStorage(name: string): KeyValueStorage {
+  askForDurableStorage();
+  const store = createAsyncStorage(name);
+
+  // The native module starts each call on its own, so a later one could overtake an earlier one.
+  let last: Promise<unknown> = Promise.resolve();
+  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+    const result = last.then(call);
+    last = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    getAllKeys: () => inTurn(() => store.getAllKeys()),
+    getItem: key => inTurn(() => store.getItem(key)),
+    setItem: (key, value) => inTurn(() => store.setItem(key, value)),
+    removeItem: key => inTurn(() => store.removeItem(key)),
+    getMany: keys =>
+      inTurn(async () => {
+        const batches = await Promise.all(inBatches(keys).map(batch => store.getMany(batch)));
+        return Object.assign({}, ...batches);
+      }),
+    setMany: entries =>
+      inTurn(async () => {
+        // Splitting would break the transaction. Browsers refuse too, so that tests notice.
+        if (Object.keys(entries).length > MAX_KEYS_PER_CALL) {
+          throw new RangeError(`One write holds at most ${MAX_KEYS_PER_CALL} keys.`);
+        }
+        await store.setMany(entries);
+      }),
+    removeMany: keys =>
+      inTurn(async () => {
+        await Promise.all(inBatches(keys).map(batch => store.removeMany(batch)));
+      }),
+  };
+}
