@@ -1,0 +1,87 @@
+import type {Branch} from '../branch';
+import {accept, refuse, type Parsed} from '../problems/problem';
+import {decimalMarkOf} from './conventions';
+import {memoize} from './memoize';
+import {readNumeral, valueOf} from './numbers';
+import {plainText} from './text';
+
+type MoneyConvention = Pick<Branch, 'country' | 'currency'>;
+
+/** Far enough below 2^53 cents that sums stay exact. */
+export const MAX_AMOUNT = 1e11;
+
+/** What people write for a currency besides its code and symbol. */
+const INFORMAL_SIGNS: Record<string, string[]> = {
+  BDT: ['tk'],
+  INR: ['rs'],
+  KES: ['ksh', 'kshs', 'sh'],
+  NGN: ['n'],
+  TZS: ['tsh', 'sh'],
+  UGX: ['ush', 'sh'],
+};
+
+export const toCents = (amount: number): number => Math.round(amount * 100) || 0;
+
+export const fromCents = (cents: number): number => cents / 100;
+
+export const hasWholeCents = (amount: number): boolean =>
+  Number.isFinite(amount) && fromCents(toCents(amount)) === amount;
+
+export function sumAmounts(amounts: readonly number[]): number {
+  let cents = 0;
+  for (const amount of amounts) cents += toCents(amount);
+  return fromCents(cents);
+}
+
+const symbolsIn = memoize((country: string) =>
+  memoize((currency: string) =>
+    new Intl.NumberFormat(`en-${country}`, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+    })
+      .format(0)
+      .replace(/\s*0[.,0]*\s*/, ''),
+  ),
+);
+
+export const currencySymbol = ({country, currency}: MoneyConvention): string =>
+  symbolsIn(country)(currency);
+
+// Only the branch's own currency is dropped: "5k" or "$5" must not be read as 5 rupees.
+function withoutCurrency(text: string, branch: MoneyConvention): string {
+  const plain = plainText(text)
+    .toLowerCase()
+    .replace(/ ?\/[-=]$/, '');
+  if (/^[\d .,]*$/.test(plain)) return plain;
+  const signs = [
+    branch.currency,
+    currencySymbol(branch),
+    ...(INFORMAL_SIGNS[branch.currency] ?? []),
+  ];
+  const bare = plain.replace(/[^\d .,'+-]+\.?/, word => {
+    // A dot belongs to an abbreviation, as in "Rs.50", but is a decimal mark in "₹.50".
+    const sign = word.replace(/\.$/, '');
+    if (!signs.some(known => known.toLowerCase() === sign)) return word;
+    return /[a-z]$/.test(sign) ? '' : word.slice(sign.length);
+  });
+  return bare.trim() || plain;
+}
+
+export function parseAmount(text: string, branch: MoneyConvention): Parsed<number> {
+  const numeral = readNumeral(withoutCurrency(text, branch), branch.country);
+  if (!numeral.ok) return numeral;
+  const {whole, fraction} = numeral.value;
+  const amount = valueOf(numeral.value);
+  if (amount < 0) return refuse('negativeAmount');
+  if (/^\d\d0$/.test(fraction) && /^[1-9]\d{0,2}$/.test(whole)) {
+    const small = toTypedAmount(amount, branch);
+    return refuse('ambiguousAmount', {large: whole + fraction, small});
+  }
+  if (fraction.length > 2) return refuse('tooManyDecimals');
+  return amount > MAX_AMOUNT ? refuse('tooBig', {max: MAX_AMOUNT}) : accept(amount);
+}
+
+/** An amount as a text input holds it: no grouping, and decimals only where there are cents. */
+export const toTypedAmount = (amount: number, branch: MoneyConvention): string =>
+  amount.toFixed(2).replace('.00', '').replace('.', decimalMarkOf(branch.country));

@@ -1,0 +1,42 @@
+import {isSupportedCountry, parsePhoneNumberFromString} from 'libphonenumber-js/min';
+import {accept, refuse, type Parsed} from '../problems/problem';
+import {plainText} from './text';
+
+const PHONE_CHARACTERS = /^[\d +()./-]+$/;
+const SHORTEST_QUERY = 3;
+
+const plainPhone = (text: string) => plainText(text).replace('＋', '+');
+
+function readPhone(text: string, country: string) {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const phone = parsePhoneNumberFromString(text, {defaultCountry, extract: false});
+  return phone?.isPossible() ? phone : undefined;
+}
+
+/** A number in E.164 form. A possible length is enough, since new prefixes keep appearing. */
+export function parsePhone(text: string, country: string): Parsed<string> {
+  const plain = plainPhone(text);
+  if (!plain) return refuse('required');
+  if (!PHONE_CHARACTERS.test(plain)) return refuse('phoneCharacters');
+  const dialed = plain.replace(/[^\d+]/g, '').replace(/^\+?000?/, '+');
+  const phone = readPhone(dialed, country);
+  return phone ? accept(phone.number) : refuse('notAPhone');
+}
+
+/** As it is dialed from the branch's country. */
+export function formatPhone(e164: string, country: string): string {
+  const phone = readPhone(e164, country);
+  if (!phone) return e164;
+  return phone.country === country ? phone.formatNational() : phone.formatInternational();
+}
+
+/** A stored number matches a query when `phoneSearchKey(number).includes(phoneQueryKey(query))`. */
+export const phoneSearchKey = (e164: string): string => e164.slice(1);
+
+/** The query's digits without a 0 or 00 prefix, or nothing if it is not part of a phone number. */
+export function phoneQueryKey(query: string): string | undefined {
+  const plain = plainPhone(query);
+  if (!PHONE_CHARACTERS.test(plain)) return undefined;
+  const digits = plain.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+  return digits.length < SHORTEST_QUERY ? undefined : digits;
+}

@@ -1,0 +1,111 @@
+import {accept, refuse, type Parsed} from '../problems/problem';
+import {MONTHS, WEEKDAYS} from './calendarNames';
+import {dateOrderOf, type DateOrder} from './conventions';
+import {FIRST_YEAR, LAST_YEAR, daysInMonth, type IsoDate} from './dates';
+import {hasLetter, plainText} from './text';
+
+export {dateOrderOf, type DateOrder};
+
+const WIDTHS: Record<DateOrder, number[]> = {dmy: [2, 2, 4], mdy: [2, 2, 4], ymd: [4, 2, 2]};
+const EXAMPLE_DATE = '1990-03-25';
+const TIME = /^(\d{1,2}?)(?: ?[:.,h -] ?(\d\d)(?::00)?|(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs)?$/;
+
+const twoDigits = (value: number | string) => String(value).padStart(2, '0');
+
+const indexOfName = (names: string[], word: string) =>
+  word.length < 3 ? -1 : names.findIndex(name => name.toLowerCase().startsWith(word));
+
+function dateFrom([first = '', second = '', third = '']: string[], order: DateOrder) {
+  if (order === 'ymd') return checkedDate(first, Number(second), Number(third));
+  const [day, month] = order === 'dmy' ? [first, second] : [second, first];
+  return checkedDate(third, Number(month), Number(day));
+}
+
+function checkedDate(yearDigits: string, month: number, day: number): Parsed<IsoDate> {
+  const year = Number(yearDigits);
+  if (yearDigits.length < 4) return refuse('shortYear');
+  if (year < FIRST_YEAR || year > LAST_YEAR) return refuse('noSuchYear', {year: yearDigits});
+  const monthName = MONTHS[month - 1];
+  if (!monthName) return refuse('noSuchMonth', {month});
+  const days = daysInMonth(year, month);
+  if (day < 1 || day > days) return refuse('noSuchDay', {day, month: monthName, year, days});
+  return accept(`${year}-${twoDigits(month)}-${twoDigits(day)}`);
+}
+
+function fromDigits(digits: string, order: DateOrder): Parsed<IsoDate> | undefined {
+  if (digits.length === 6) return refuse('shortYear');
+  if (digits.length !== 8) return undefined;
+  const inOrder = dateFrom(splitDigits(digits, WIDTHS[order]), order);
+  const yearFirst = dateFrom(splitDigits(digits, WIDTHS.ymd), 'ymd');
+  return !inOrder.ok && yearFirst.ok ? yearFirst : inOrder;
+}
+
+function fromNumbers(numbers: string[], order: DateOrder): Parsed<IsoDate> | undefined {
+  const [first = '', , third = ''] = numbers;
+  if (numbers.length === 1) return fromDigits(first, order);
+  if (numbers.length !== 3) return undefined;
+  if (first.length === 4) return dateFrom(numbers, 'ymd');
+  // Where the year comes first, nothing says whether 05/01/1990 is in May or January.
+  return order === 'ymd' && third.length === 4 ? undefined : dateFrom(numbers, order);
+}
+
+function fromMonthName(words: string[], numbers: string[]): Parsed<IsoDate> | undefined {
+  const [first = '', second = ''] = numbers;
+  const month = indexOfName(MONTHS, words[0] ?? '') + 1;
+  if (month === 0 || words.length !== 1 || numbers.length !== 2) return undefined;
+  const [year, day] = first.length === 4 ? [first, second] : [second, first];
+  return checkedDate(year, month, Number(day));
+}
+
+export function parseTypedDate(text: string, country: string): Parsed<IsoDate> {
+  const plain = plainText(text).toLowerCase();
+  if (!plain) return refuse('required');
+  const numbers = plain.match(/\d+/g) ?? [];
+  const words = (plain.match(/\p{L}+/gu) ?? []).filter(
+    word => !/^(st|nd|rd|th|of|[年月日])$/.test(word) && indexOfName(WEEKDAYS, word) < 0,
+  );
+  const parsed =
+    words.length > 0 ? fromMonthName(words, numbers) : fromNumbers(numbers, dateOrderOf(country));
+  return parsed ?? refuse('unreadableDate', {example: toTypedDate(EXAMPLE_DATE, country)});
+}
+
+/** The last part takes all that remains, so that a stray digit is refused and not dropped. */
+function splitDigits(digits: string, [width, ...later]: number[]): string[] {
+  if (!width || later.length === 0 || digits.length <= width) return [digits];
+  return [digits.slice(0, width), ...splitDigits(digits.slice(width), later)];
+}
+
+/**
+ * Adds a slash only once a digit follows it, so backspace never meets one that comes back.
+ * Earlier parts stay as typed, so that mending the middle of a date moves no digit.
+ */
+export function maskTypedDate(text: string, country: string): string {
+  if (hasLetter(text)) return text;
+  const parts = plainText(text.replace(/(\d) $/, '$1/')).split(/ ?[^\d ] ?| /);
+  const last = parts.pop() ?? '';
+  const widths = WIDTHS[dateOrderOf(country)].slice(parts.length);
+  return [...parts, ...splitDigits(last, widths)].join('/');
+}
+
+export function toTypedDate(date: IsoDate, country: string): string {
+  const [year, month, day] = date.split('-');
+  const orders = {dmy: [day, month, year], mdy: [month, day, year], ymd: [year, month, day]};
+  return orders[dateOrderOf(country)].join('/');
+}
+
+/** A time of day as `HH:mm`. Without am or pm it is read on the 24-hour clock. */
+export function parseTime(text: string): Parsed<string> {
+  const plain = plainText(text).toLowerCase();
+  if (!plain) return refuse('required');
+  const match = TIME.exec(plain);
+  if (!match) return refuse('notATime');
+  const [, hourDigits, separated, joined, half] = match;
+  const minutes = separated ?? joined ?? '00';
+  const hour = Number(hourDigits);
+  const contradictsHalf = (half === 'a' && hour > 12) || (half === 'p' && hour === 0);
+  if (hour > 23 || Number(minutes) > 59 || contradictsHalf) {
+    return refuse('noSuchTime', {time: plain});
+  }
+  const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return accept(`${twoDigits(hourOfDay)}:${minutes}`);
+}
