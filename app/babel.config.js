@@ -1,5 +1,12 @@
+const buildVariables = require('./buildVariables');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`; the worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    ['transform-inline-environment-variables', {include: buildVariables}],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // This one must come last.
+    'react-native-worklets/plugin',
+  ],
 };

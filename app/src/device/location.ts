@@ -1,0 +1,126 @@
+import {onForeground} from './foreground';
+import type {Fix, LocationAccess, LocationProblem, PositionOutcome} from './location.types';
+import {locationPermission, startFixes} from './locationSource';
+
+const FRESH_MS = 15_000;
+const GOOD_ENOUGH_M = 50;
+/** A phone with location switched off says so as soon as a watch starts. */
+const SWITCH_PROBE_MS = 1_000;
+
+type Listener = (outcome: PositionOutcome) => void;
+
+// Everything shares one watch. The library honors only its first watcher's options, and on iOS
+// its one-off request ends a running watch for good.
+const listeners = new Set<Listener>();
+let stopFixes: (() => void) | undefined;
+let latest: PositionOutcome | undefined;
+
+function freshFix(): Fix | undefined {
+  const fix = latest?.kind === 'located' ? latest.fix : undefined;
+  return fix && Math.abs(Date.now() - fix.at) <= FRESH_MS ? fix : undefined;
+}
+
+/** Restarts a watch that has gone quiet: one begun with location switched off never recovers. */
+function ensureFixes() {
+  if (stopFixes && (!latest || freshFix())) {
+    return;
+  }
+  stopFixes?.();
+  latest = undefined;
+  stopFixes = startFixes(outcome => {
+    latest = outcome;
+    [...listeners].forEach(listener => listener(outcome));
+  });
+}
+
+function unsubscribe(listener: Listener) {
+  listeners.delete(listener);
+  if (listeners.size === 0) {
+    stopFixes?.();
+    stopFixes = latest = undefined;
+  }
+}
+
+/**
+ * The first fix within 50 m, or else the best one by the deadline. It never rejects, and prompts
+ * for permission only with `ask`.
+ */
+export async function currentPosition({
+  ask = false,
+  deadlineMs = 10_000,
+} = {}): Promise<PositionOutcome> {
+  const permission = await locationPermission(ask);
+  if (permission !== 'granted') {
+    return {kind: permission};
+  }
+  let best = freshFix();
+  if (best && best.accuracyM <= GOOD_ENOUGH_M) {
+    return {kind: 'located', fix: best};
+  }
+
+  return new Promise(resolve => {
+    const deadline = setTimeout(() => finish('noSignal'), deadlineMs);
+    function finish(problem: LocationProblem = 'noSignal') {
+      clearTimeout(deadline);
+      unsubscribe(listener);
+      resolve(best ? {kind: 'located', fix: best} : {kind: problem});
+    }
+    function listener(outcome: PositionOutcome) {
+      if (outcome.kind === 'located') {
+        best = best && best.accuracyM < outcome.fix.accuracyM ? best : outcome.fix;
+        if (best.accuracyM <= GOOD_ENOUGH_M) {
+          finish();
+        }
+      } else if (outcome.kind !== 'noSignal') {
+        finish(outcome.kind);
+      }
+    }
+    listeners.add(listener);
+    ensureFixes();
+  });
+}
+
+/** Says whether tracking can work, prompting for permission unless `ask` is false. */
+export async function requestLocation({ask = true} = {}): Promise<LocationAccess> {
+  const {kind} = await currentPosition({ask, deadlineMs: SWITCH_PROBE_MS});
+  return kind === 'located' || kind === 'noSignal' ? 'granted' : kind;
+}
+
+/**
+ * Reports every fix, however close or rough, until the returned function is called. It never
+ * prompts, and tries again whenever the officer comes back, perhaps from the settings.
+ */
+export function watchPosition(
+  onFix: (fix: Fix) => void,
+  onProblem: (problem: LocationProblem) => void,
+): () => void {
+  let isStopped = false;
+  const listener: Listener = outcome => {
+    if (!isStopped) {
+      return outcome.kind === 'located' ? onFix(outcome.fix) : onProblem(outcome.kind);
+    }
+  };
+
+  async function begin() {
+    // Watching without permission crashes natively on Android.
+    const permission = await locationPermission(false);
+    if (permission !== 'granted') {
+      listener({kind: permission});
+    } else if (!isStopped) {
+      const missed = listeners.has(listener) ? undefined : freshFix();
+      listeners.add(listener);
+      ensureFixes();
+      if (missed) {
+        onFix(missed);
+      }
+    }
+  }
+
+  void begin();
+  const stopResuming = onForeground(begin);
+  return () => {
+    isStopped = true;
+    stopResuming();
+    unsubscribe(listener);
+  };
+}

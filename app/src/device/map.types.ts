@@ -1,0 +1,19 @@
+import type {StyleProp, ViewStyle} from 'react-native';
+
+export interface MapPoint {
+  lat: number;
+  lng: number;
+}
+
+export interface MapPin extends MapPoint {
+  id: string;
+  title: string;
+}
+
+/** The view opens on everything given. Change its `key` to frame another day's path. */
+export interface NativeMapProps {
+  line: readonly MapPoint[];
+  pins: readonly MapPin[];
+  accessibilityLabel: string;
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,3 @@
+import type {OpenSettings} from './settings.types';
+
+export const openSettings: OpenSettings = async () => false;
