@@ -13,7 +13,8 @@ function probe(serverUrl: string) {
     reachabilityMethod: 'HEAD',
     reachabilityTest: async response => response.ok,
     reachabilityShortTimeout: 10_000,
-    reachabilityShouldRun: () => watchers.size > 0,
+    // A replaced configuration can still start probing, if it was waiting for its first state.
+    reachabilityShouldRun: () => watchers.size > 0 && serverUrl === probedServer,
     useNativeReachability: false,
   });
   watchers.forEach(watcher => NetInfo.addEventListener(watcher));
@@ -43,8 +44,8 @@ export const watchConnectivity: WatchConnectivity = (serverUrl, listener) => {
     unsubscribe();
     stopRefreshing();
     if (watchers.size === 0) {
-      // With no watcher left, configuring again ends the probes.
-      probe(serverUrl);
+      // NetInfo asks whether to go on probing only when its state is refreshed.
+      void NetInfo.refresh();
       probedServer = undefined;
     }
   };
