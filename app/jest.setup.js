@@ -1,0 +1,9 @@
+/* global jest */
+// Stand-ins for the phone's hardware: each library's own, where it ships one.
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+// Node has its own crypto.getRandomValues.
+jest.mock('react-native-get-random-values', () => ({}));

@@ -1,0 +1,154 @@
+import {CachesDirectoryPath, DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {existsSync, readdirSync, writeFileSync} from 'node:fs';
+import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import {fileName} from './fileNames';
+import {openFiles} from './files';
+import {pickedFileAt} from './pickedFiles';
+import {STALL_MS} from './superviseTransfer';
+
+let mockOnRequest: (request: any) => void;
+jest.mock('react-native-blob-util', () => ({
+  wrap: (path: string) => `wrapped:${path}`,
+  android: {actionViewIntent: jest.fn()},
+  config: (config: object) => ({
+    fetch(_method: string, _url: string, headers: object, parts: object[]) {
+      const request: any = {...config, headers, parts};
+      const task = new Promise((resolve, reject) => {
+        request.fail = reject;
+        request.cancel = jest.fn(() => reject(new Error('canceled')));
+        request.answer = (status: number, text = '') =>
+          resolve({info: () => ({status}), text: () => text});
+      });
+      const progress = (listener: unknown) => {
+        request.report = listener;
+        mockOnRequest(request);
+      };
+      return Object.assign(task, {progress, uploadProgress: progress, cancel: request.cancel});
+    },
+  }),
+}));
+
+const REQUEST = {url: 'https://branch.test/documents', headers: {Authorization: 'Bearer t'}};
+const UPLOAD = {...REQUEST, fields: {id: 'd1'}};
+const nextRequest = () => new Promise<any>(resolve => (mockOnRequest = resolve));
+
+let owners = 0;
+async function folderWith(content: string | Uint8Array) {
+  const files = openFiles(`officer ${++owners}`);
+  writeFileSync(`${CachesDirectoryPath}/my scan`, content);
+  const uri = `file://${CachesDirectoryPath}/my%20scan`;
+  const name = await files.keep(await pickedFileAt(uri, '../../evil.html', 'image/jpeg'));
+  return {files, name};
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a kept file moves out of the cache, under a generated name, for one officer', async () => {
+  const {files, name} = await folderWith(Uint8Array.of(0xff, 0xd8, 0xff, 0xe0));
+  expect(name).toMatch(/^[0-9a-f]{32}\.jpg$/);
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+  expect(await files.list()).toEqual([name]);
+  expect(await files.size(name)).toBe(4);
+  expect([...(await files.firstBytes(name, 3))]).toEqual([0xff, 0xd8, 0xff]);
+  expect(await files.uriOf(name)).toContain(`file://${DocumentDirectoryPath}/files/`);
+  expect(await openFiles('../another').list()).toEqual([]);
+});
+
+test('a removed file is missing everywhere, and can be removed again', async () => {
+  const {files, name} = await folderWith('photo');
+  await files.remove(name);
+  await files.remove(name);
+  expect(await files.size(name)).toBeNull();
+  expect(await files.uriOf(name)).toBeNull();
+  expect(await files.firstBytes(name, 8)).toHaveLength(0);
+  expect(await files.upload(name, UPLOAD)).toEqual({kind: 'missing'});
+  expect(await files.openPdf(name)).toBe('missing');
+});
+
+test.each(['..', '../x.jpg', 'a/b', ''])('the name "%s" never becomes a path', async name => {
+  await expect(openFiles('asha').remove(name)).rejects.toThrow('never by a path');
+  expect(fileName(`${name}1`, 'text/html')).toMatch(/^[\w-]+\.bin$/);
+});
+
+test('an empty file is not uploaded', async () => {
+  const {files, name} = await folderWith('');
+  expect(await files.upload(name, UPLOAD)).toEqual({kind: 'missing'});
+});
+
+describe('an upload', () => {
+  async function start(extra = {}) {
+    const {files, name} = await folderWith('photo');
+    const sent = nextRequest();
+    const outcome = files.upload(name, {...UPLOAD, ...extra});
+    return {name, outcome, request: await sent};
+  }
+
+  test('sends its fields before the file, and passes on a refusal', async () => {
+    const {name, outcome, request} = await start();
+    request.answer(413, 'too large');
+    expect(await outcome).toEqual({kind: 'answered', status: 413, body: 'too large'});
+    expect(request).toMatchObject({followRedirect: false, headers: REQUEST.headers});
+    expect(request.parts).toEqual([
+      {name: 'id', data: 'd1'},
+      {
+        name: 'file',
+        filename: name,
+        type: 'image/jpeg',
+        data: expect.stringMatching(/^wrapped:\//),
+      },
+    ]);
+  });
+
+  test('goes on while it is slow, and is cancelled once it is silent', async () => {
+    const onProgress = jest.fn();
+    const {outcome, request} = await start({onProgress});
+    for (const sent of [1, 2, 3]) {
+      jest.advanceTimersByTime(STALL_MS - 1);
+      request.report(sent, 4);
+    }
+    expect(request.cancel).not.toHaveBeenCalled();
+    jest.advanceTimersByTime(STALL_MS);
+    expect(await outcome).toEqual({kind: 'stalled'});
+    expect(request.cancel).toHaveBeenCalled();
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75]);
+  });
+
+  test('stops when its signal aborts', async () => {
+    const controller = new AbortController();
+    const {outcome, request} = await start({signal: controller.signal});
+    controller.abort();
+    expect(await outcome).toEqual({kind: 'cancelled'});
+    expect(request.cancel).toHaveBeenCalled();
+  });
+
+  test('reports a lost connection', async () => {
+    const {outcome, request} = await start();
+    request.fail(new Error('Unable to resolve host'));
+    expect(await outcome).toEqual({kind: 'unreachable'});
+  });
+});
+
+test.each([
+  ['a 200 replaces the file', (request: any) => request.answer(200), 'received'.length],
+  ['an error page is not stored', (request: any) => request.answer(403), 'old'.length],
+  ['half a file is not stored', (request: any) => request.fail(new Error('reset')), 'old'.length],
+])('in a download, %s', async (_title, end, size) => {
+  const {files, name} = await folderWith('old');
+  const sent = nextRequest();
+  const outcome = files.download(name, REQUEST);
+  const request = await sent;
+  writeFileSync(request.path, 'received');
+  end(request);
+  await outcome;
+  expect(await files.size(name)).toBe(size);
+  expect(existsSync(request.path)).toBe(false);
+});
+
+test('a phone with no PDF viewer says so', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const {files, name} = await folderWith('%PDF-');
+  const view = jest.mocked(BlobUtil.android.actionViewIntent);
+  view.mockResolvedValueOnce(true).mockRejectedValueOnce({code: 'ENOAPP'});
+  expect([await files.openPdf(name), await files.openPdf(name)]).toEqual(['opened', 'noViewer']);
+});
