@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import type {IsoDate} from '../values/dates';
+import {checkNotFuture, type Entity, forBothRoles} from './entity';
+import {amountField, dateField, idField, instantField, type Stored} from './fields';
+
+/** An earlier date can only come from a clock that has lost its battery. */
+const EARLIEST_MEETING = '2000-01-01';
+
+/** An open sheet is a draft on the phone, and never a record. */
+export const collectionSheetSchema = z.object({
+  centerId: idField,
+  meetingDate: dateField,
+  status: z.enum(['submitted', 'synced']).default('submitted'),
+  submittedAt: instantField.optional(),
+});
+
+const derived = z.object({
+  officerId: idField,
+  dueTotal: amountField,
+  collectedTotal: amountField,
+  savingsTotal: amountField,
+  rowCount: z.int(),
+  presentCount: z.int(),
+  /** A duplicate is kept only as a tombstone that points its rows to the first sheet. */
+  mergedInto: idField.optional(),
+});
+
+export type CollectionSheet = Stored<typeof collectionSheetSchema, typeof derived>;
+
+export const sheetKey = (centerId: string, meetingDate: IsoDate) => `${centerId}:${meetingDate}`;
+
+export const checkMeetingDate = (date: IsoDate, today: IsoDate) =>
+  date < EARLIEST_MEETING
+    ? ({code: 'clockWrong', field: 'meetingDate'} as const)
+    : checkNotFuture(date, today, 'meetingDate');
+
+export const collectionSheet: Entity<CollectionSheet> = {
+  schema: collectionSheetSchema,
+  derived,
+  parent: ({id}) => ({entity: 'collectionSheet', id}),
+  rights: forBothRoles<CollectionSheet>({create: true}),
+  references: {centerId: 'center'},
+  uniqueKey: ({centerId, meetingDate}) => sheetKey(centerId, meetingDate),
+  check: ({record}, {today}) => checkMeetingDate(record.meetingDate, today),
+  effects({record}, {book, actor, at, onServer}) {
+    const first = book.rivalOf('collectionSheet', record);
+    book.patch('collectionSheet', record.id, {
+      status: onServer ? 'synced' : 'submitted',
+      submittedAt: record.submittedAt ?? at,
+      officerId: actor.id,
+      dueTotal: 0,
+      collectedTotal: 0,
+      savingsTotal: 0,
+      rowCount: 0,
+      presentCount: 0,
+      ...(first && {mergedInto: first.id, deleted: true}),
+    });
+  },
+};

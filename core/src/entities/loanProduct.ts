@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {FREQUENCIES, MAX_TERM} from '../lending/terms';
+import {hasWholeCents} from '../values/money';
+import {type Entity, fieldsExcept, ofBranch} from './entity';
+import {amountField, labelField, type Stored} from './fields';
+
+const percentField = (max: number) =>
+  z.number().min(0).max(max).refine(hasWholeCents, 'tooManyDecimals');
+const termField = z.int().min(1).max(MAX_TERM);
+
+export const loanProductSchema = z.object({
+  name: labelField,
+  annualRatePct: percentField(500),
+  minAmount: amountField,
+  maxAmount: amountField,
+  minTerm: termField,
+  maxTerm: termField,
+  frequency: z.enum(FREQUENCIES),
+  feePct: percentField(100).default(0),
+  active: z.boolean().default(true),
+});
+
+export type LoanProduct = Stored<typeof loanProductSchema>;
+
+export const loanProduct: Entity<LoanProduct> = {
+  schema: loanProductSchema,
+  parent: ofBranch,
+  rights: {admin: {create: true, update: fieldsExcept(loanProductSchema)}},
+  check({record}) {
+    if (record.minAmount < 1) return {code: 'tooSmall', field: 'minAmount', params: {min: 1}};
+    if (record.maxAmount < record.minAmount) return {code: 'maxBelowMin', field: 'maxAmount'};
+    return record.maxTerm < record.minTerm ? {code: 'maxBelowMin', field: 'maxTerm'} : undefined;
+  },
+};

@@ -1,0 +1,57 @@
+import {z} from 'zod';
+import type {Change} from '../changes/change';
+import type {Context, Entity} from './entity';
+import {fieldKinds, idField, instantField, lineField, type Stored} from './fields';
+
+export const REVIEW_KINDS = [
+  /** A unit for a center or client that its officer no longer has. */
+  'leftBehind',
+  /** A unit from a deactivated officer's phone. */
+  'deactivated',
+  /** Cash above what a loan owed. */
+  'overpayment',
+  /** Cash for a client who has moved away, or for an account that is closed or unknown. */
+  'staleRow',
+  /** A row of a duplicate sheet that differs from the posted one. */
+  'differingRow',
+] as const;
+
+export const reviewItemSchema = z.object({
+  status: z.enum(['open', 'applied', 'dismissed']),
+  reason: lineField.optional(),
+});
+
+const derived = z.object({
+  kind: z.enum(REVIEW_KINDS),
+  officerId: idField,
+  at: instantField,
+  /** What is held. Only administrators receive it: its officer may have lost access since. */
+  work: z.custom<Change[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  decidedBy: idField.optional(),
+});
+
+/** Its id is that of the first change that it holds. */
+export type ReviewItem = Stored<typeof reviewItemSchema, typeof derived>;
+
+export function holdForReview(
+  kind: ReviewItem['kind'],
+  work: [Change, ...Change[]],
+  {book, actor, at}: Context,
+) {
+  const {id} = work[0];
+  if (book.get('reviewItem', id)) return;
+  book.put('reviewItem', {id, version: 1, status: 'open', kind, officerId: actor.id, at, work});
+}
+
+export const reviewItem: Entity<ReviewItem> = {
+  schema: reviewItemSchema,
+  derived,
+  parent: ({officerId}) => ({entity: 'officer', id: officerId}),
+  rights: {admin: {update: ['status', 'reason']}},
+  check({before, record}) {
+    if (before?.status !== 'open') return {code: 'alreadyDecided'};
+    if (record.status === 'open') return {code: 'required', field: 'status'};
+    return record.reason ? undefined : {code: 'required', field: 'reason'};
+  },
+  effects: ({record}, {book, actor}) => book.patch('reviewItem', record.id, {decidedBy: actor.id}),
+};

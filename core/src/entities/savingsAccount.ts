@@ -1,0 +1,31 @@
+import {z} from 'zod';
+import {type Entity, forBothRoles, ofClient} from './entity';
+import {amountField, idField, type Stored} from './fields';
+
+export const savingsAccountSchema = z.object({
+  clientId: idField,
+  status: z.enum(['active', 'closed']).default('active'),
+  /** What she means to save at each meeting. */
+  meetingAmount: amountField.optional(),
+});
+
+const derived = z.object({balance: amountField});
+
+export type SavingsAccount = Stored<typeof savingsAccountSchema, typeof derived>;
+
+export const savingsAccount: Entity<SavingsAccount> = {
+  schema: savingsAccountSchema,
+  derived,
+  parent: ofClient,
+  rights: forBothRoles<SavingsAccount>({create: true, update: ['status', 'meetingAmount']}),
+  references: {clientId: 'client'},
+  check({record, sets}, {book}) {
+    if (!sets('status')) return undefined;
+    if (record.status === 'closed') return record.balance > 0 ? {code: 'savingsRemain'} : undefined;
+    const isActive = book.get('client', record.clientId)?.status === 'active';
+    return isActive ? undefined : {code: 'clientNotActive'};
+  },
+  effects({before, record}, {book}) {
+    if (!before) book.patch('savingsAccount', record.id, {balance: 0});
+  },
+};

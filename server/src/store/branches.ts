@@ -1,0 +1,39 @@
+import {randomBytes} from 'node:crypto';
+import type {Branch} from '@field/core/branch';
+import {idSeries} from '@field/core/changes/ids';
+import type {BranchRow, Db} from './tables';
+
+export const newEpoch = () => randomBytes(6).toString('base64url');
+
+/** The prefix keeps an id that is typed on a command line from starting with a dash. */
+export const newServerId = (prefix: string) => prefix + idSeries(randomBytes)();
+
+export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newServerId('b')) {
+  const branch: Branch = {id, ...details};
+  await db
+    .insertInto('branch')
+    .values({...branch, seq: 0, epoch: newEpoch()})
+    .execute();
+  return branch;
+}
+
+export const branchOf = ({seq, epoch, ...branch}: BranchRow): Branch => branch;
+
+/**
+ * Runs a writing transaction under the branch lock. The branch's `seq` is already counted up, so
+ * the feed's order is the order of commits.
+ */
+export const withBranchLock = <T>(
+  db: Db,
+  branchId: string,
+  write: (db: Db, branch: BranchRow) => Promise<T>,
+): Promise<T> =>
+  db.transaction().execute(async transaction => {
+    const branch = await transaction
+      .updateTable('branch')
+      .set(eb => ({seq: eb('seq', '+', 1)}))
+      .where('id', '=', branchId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return write(transaction, branch);
+  });

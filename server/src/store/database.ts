@@ -1,0 +1,56 @@
+import Sqlite from 'better-sqlite3';
+import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import pg from 'pg';
+import {migrate} from './migrations/migrate';
+import type {Db, Tables} from './tables';
+
+export type Engine = 'sqlite' | 'postgres';
+
+export type Database = {
+  db: Db;
+  engine: Engine;
+  /** Runs reads that all see the same moment. */
+  snapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
+};
+
+/** A PostgreSQL address, or an SQLite file (`:memory:` for none). */
+export type DatabaseLocation = {url: string} | {file: string};
+
+function sqliteDialect(file: string) {
+  const database = new Sqlite(file, {timeout: 10_000});
+  database.pragma('journal_mode = WAL');
+  // In WAL mode only FULL flushes each commit, and an acknowledged change must outlive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return new SqliteDialect({database});
+}
+
+function postgresDialect(url: string) {
+  const types = new pg.TypeOverrides();
+  // Cents, instants and counters all stay far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({connectionString: url, types, connectionTimeoutMillis: 30_000});
+  // A lost connection fails its own query and is replaced; unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+}
+
+/** Opens the database and brings it to the current version. */
+export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+  const engine = 'url' in location ? 'postgres' : 'sqlite';
+  const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file);
+  const db = new Kysely<Tables>({dialect});
+  try {
+    await migrate(db, engine);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const reader =
+    engine === 'postgres'
+      ? db.transaction().setIsolationLevel('repeatable read')
+      : db.transaction();
+  return {db, engine, snapshot: read => reader.execute(read)};
+}

@@ -1,0 +1,25 @@
+import {type Kysely, Migrator} from 'kysely';
+import type {Engine} from '../database';
+import type {Db} from '../tables';
+import {createRecords} from './001-records';
+
+/** Once released, a migration never changes: add the next one. */
+const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
+  '001-records': createRecords,
+};
+
+export async function migrate(db: Db, engine: Engine): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [
+      name,
+      {up: (target: Kysely<unknown>) => up(target, engine)},
+    ]),
+  );
+  const run = async (target: Db) => {
+    const provider = {getMigrations: async () => migrations};
+    const {error} = await new Migrator({db: target, provider}).migrateToLatest();
+    if (error) throw error;
+  };
+  // Kysely opens a transaction by itself only on PostgreSQL, though SQLite's DDL has them too.
+  await (engine === 'sqlite' ? db.transaction().execute(run) : run(db));
+}

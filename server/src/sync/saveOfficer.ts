@@ -1,0 +1,20 @@
+import {Book} from '@field/core/changes/book';
+import type {Officer} from '@field/core/entities/officer';
+import type {Author} from '../store/columns';
+import type {BranchRow, Db} from '../store/tables';
+import {LoadedBook} from './loadedBook';
+import {writeRecords} from './writeRecords';
+
+/** Adds or replaces an officer's record, inside `withBranchLock`, so that phones pull it. */
+export async function saveOfficer(
+  db: Db,
+  branch: BranchRow,
+  officer: Omit<Officer, 'version'>,
+  author: Author,
+): Promise<void> {
+  const loaded = new LoadedBook(db, branch.id);
+  const before = await loaded.settle(() => loaded.peek('officer', officer.id));
+  const written = new Book(loaded);
+  written.put('officer', {...officer, version: (before?.version ?? 0) + 1});
+  await writeRecords({db, branch, loaded, written, authorOf: () => author});
+}
