@@ -1,52 +1,72 @@
-import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 import type {WatchConnectivity} from './connectivity.types';
 import {onForeground} from './foreground';
+import {nullAfter} from './nullAfter';
 
-const watchers = new Set<(state: NetInfoState) => void>();
-let probedServer: string | undefined;
+const PROBE_DEADLINE_MS = 15_000;
+const RECHECK_ONLINE_MS = 60_000;
+const RECHECK_OFFLINE_MS = 10_000;
 
-/** Left alone, NetInfo would probe a Google host. Configuring it drops every listener. */
-function probe(serverUrl: string) {
-  probedServer = serverUrl;
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl.replace(/\/+$/, '')}/health`,
-    reachabilityMethod: 'HEAD',
-    reachabilityTest: async response => response.ok,
-    reachabilityShortTimeout: 10_000,
-    // A replaced configuration can still start probing, if it was waiting for its first state.
-    reachabilityShouldRun: () => watchers.size > 0 && serverUrl === probedServer,
-    useNativeReachability: false,
-  });
-  watchers.forEach(watcher => NetInfo.addEventListener(watcher));
+// NetInfo is asked only whether there is a network. Its own probe goes to a Google host, and when
+// aimed elsewhere, Android's verdict on the wider internet still overwrites the result.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+async function isAnswering(serverUrl: string): Promise<boolean> {
+  const request = new AbortController();
+  const url = `${serverUrl.replace(/\/+$/, '')}/health`;
+  const reply = await nullAfter(
+    PROBE_DEADLINE_MS,
+    fetch(url, {method: 'HEAD', signal: request.signal}),
+  );
+  request.abort();
+  // A captive portal answers too, but with a page.
+  return reply?.status === 204;
 }
 
 export const watchConnectivity: WatchConnectivity = (serverUrl, listener) => {
   let reported: boolean | undefined;
-  const watcher = ({isConnected, isInternetReachable}: NetInfoState) => {
-    // Null means that a probe is under way: keep the last answer, and start out hopeful.
-    const isOnline = isConnected !== false && (isInternetReachable ?? reported ?? true);
-    if (watchers.has(watcher) && isOnline !== reported) {
+  let recheck: ReturnType<typeof setTimeout> | undefined;
+  let latestCheck = 0;
+  let isStopped = false;
+
+  function supersedeChecks() {
+    clearTimeout(recheck);
+    return ++latestCheck;
+  }
+
+  async function check(hasNetwork: boolean) {
+    const thisCheck = supersedeChecks();
+    const isOnline = hasNetwork && (await isAnswering(serverUrl));
+    if (thisCheck !== latestCheck) {
+      return;
+    }
+    if (hasNetwork) {
+      recheck = setTimeout(() => check(true), isOnline ? RECHECK_ONLINE_MS : RECHECK_OFFLINE_MS);
+    }
+    if (isOnline !== reported) {
       reported = isOnline;
       listener(isOnline);
     }
-  };
-
-  watchers.add(watcher);
-  if (serverUrl !== probedServer) {
-    probe(serverUrl);
   }
-  const unsubscribe = NetInfo.addEventListener(watcher);
+
+  // A weak signal sends a stream of events, and restarting on each would never finish a probe.
+  let network: string | undefined;
+  const unsubscribe = NetInfo.addEventListener(({type, isConnected}) => {
+    if (!isStopped && network !== `${type} ${isConnected}`) {
+      network = `${type} ${isConnected}`;
+      void check(isConnected !== false);
+    }
+  });
   // iOS misses changes that happen in the background.
-  const stopRefreshing = onForeground(() => void NetInfo.refresh());
+  const stopRefreshing = onForeground(() => {
+    network = undefined;
+    void NetInfo.refresh();
+  });
 
   return () => {
-    watchers.delete(watcher);
+    isStopped = true;
+    supersedeChecks();
     unsubscribe();
     stopRefreshing();
-    if (watchers.size === 0) {
-      // NetInfo asks whether to go on probing only when its state is refreshed.
-      void NetInfo.refresh();
-      probedServer = undefined;
-    }
   };
 };

@@ -1,5 +1,5 @@
 /**
- * Reports the state soon after the call, then each change. It is a hint for the badge and a
+ * Reports the state once it is known, then each change. It is a hint for the badge and a
  * trigger for sync, never a reason not to try. Returns the way to stop.
  */
 export type WatchConnectivity = (
