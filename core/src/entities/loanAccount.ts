@@ -83,7 +83,7 @@ function effects({before, record, sets}: Step<LoanAccount>, context: Context) {
     const installment = installmentOf(terms);
     book.put('loanAccount', {...terms, installment, appliedOn: today, outstanding: 0});
   }
-  if (before && sets('status') && record.status === 'disbursed') {
+  if (before?.frequency && sets('status') && record.status === 'disbursed') {
     postLine(context, {
       id: record.id,
       kind: 'disbursement',

@@ -17,6 +17,7 @@ export const selectRows = (
       .selectAll()
       .where('branchId', '=', branchId)
       .where(column, 'in', chunk)
+      .$castTo<RecordRow>()
       .execute(),
   );
 

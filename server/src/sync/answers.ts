@@ -1,0 +1,95 @@
+import type {Book} from '@field/core/changes/book';
+import type {Result} from '@field/core/changes/change';
+import {formerValues} from '@field/core/changes/payload';
+import {entityOf} from '@field/core/entities/registry';
+import {selectInChunks} from '../store/chunks';
+import type {BranchRow, ChangeRow, Db} from '../store/tables';
+import {upsert} from '../store/upsert';
+import type {Caller} from './caller';
+import type {Credited} from './judgeUnit';
+import type {ReachOf} from './reach';
+
+/** What a change was answered, and whether its whole unit went to the review list. */
+export type Answer = {result: Result; isHeld: boolean};
+
+export async function loadAnswers(db: Db, caller: Caller, ids: Iterable<string>) {
+  const rows = await selectInChunks(ids, chunk =>
+    db
+      .selectFrom('change')
+      .select(['id', 'result', 'held'])
+      .where('branchId', '=', caller.branchId)
+      .where('officerId', '=', caller.id)
+      .where('id', 'in', chunk)
+      .execute(),
+  );
+  return new Map<string, Answer>(
+    rows.map(({id, result, held}) => [
+      id,
+      {result: {id, ...JSON.parse(result)}, isHeld: held === 1},
+    ]),
+  );
+}
+
+/** A stored answer, without a record that the caller can no longer see. */
+export function repeated(result: Result, book: Book, reachOf: ReachOf, caller: Caller): Result {
+  if (result.status !== 'conflict' || !result.record) return result;
+  const {entity, id} = result.record;
+  const record = book.peek(entity, id);
+  if (caller.active && record && reachOf(book, entity, record) === 'now') return result;
+  return {id: result.id, status: 'conflict', code: result.code};
+}
+
+const HISTORY_COLUMNS = {
+  entity: null,
+  recordId: null,
+  op: null,
+  payload: null,
+  former: null,
+  subjectId: null,
+};
+
+function historyOf({change, before, record}: Credited['step']) {
+  const {entity, recordId, op, payload} = change;
+  const parent = entityOf(entity).parent(record);
+  const former = before && (payload ? formerValues(payload, before) : before);
+  return {
+    entity,
+    recordId,
+    op,
+    payload: payload ? JSON.stringify(payload) : null,
+    former: former ? JSON.stringify(former) : null,
+    subjectId: parent.entity === 'client' || parent.entity === 'center' ? parent.id : null,
+  };
+}
+
+export type Minutes = {answers: Map<string, Answer>; credited: Credited[]};
+
+/** Stores new answers, and enters what took effect in the history. */
+export async function saveAnswers(
+  db: Db,
+  {id: branchId, seq}: BranchRow,
+  caller: Caller,
+  {answers, credited}: Minutes,
+  now: number,
+) {
+  const rows = new Map<string, ChangeRow>();
+  const rowFor = (officerId: string, id: string) => {
+    const key = `${officerId}/${id}`;
+    const row = rows.get(key) ?? {
+      ...{branchId, officerId, id, result: '', held: 0 as const},
+      ...{...HISTORY_COLUMNS, at: now, seq, position: rows.size},
+    };
+    rows.set(key, row);
+    return row;
+  };
+  for (const [id, {result, isHeld}] of answers) {
+    const stored = JSON.stringify({...result, id: undefined});
+    Object.assign(rowFor(caller.id, id), {result: stored, held: isHeld ? 1 : 0});
+  }
+  for (const {step, officerId} of credited) {
+    Object.assign(rowFor(officerId, step.change.id), historyOf(step), {at: step.change.at ?? now});
+  }
+  // Work applied from the review list already has its row, and keeps its first answer.
+  const key = ['branchId', 'officerId', 'id'];
+  await upsert(db, 'change', [...rows.values()], {key, keep: ['result', 'held']});
+}

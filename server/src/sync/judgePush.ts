@@ -1,0 +1,74 @@
+import {Book} from '@field/core/changes/book';
+import {recordKey, type Result} from '@field/core/changes/change';
+import type {Author} from '../store/columns';
+import {type Answer, type Minutes, repeated} from './answers';
+import {type Court, judgeUnit, type Verdict} from './judgeUnit';
+import {hasUsableId, type Item, type TimedChange, unitsOf} from './readChanges';
+import {rejected, waiting} from './results';
+
+type AnswerTo = (id: string) => Answer | undefined;
+
+/** Gives nothing when the unit must wait: for a failed part of itself, or for an earlier change. */
+function judgeUnanswered(
+  members: Item[],
+  answerTo: AnswerTo,
+  book: Book,
+  court: Court,
+): Verdict | undefined {
+  const hasFailed = members.some(({id}) => (answerTo(id)?.result.status ?? 'ok') !== 'ok');
+  const open = new Map(members.filter(({id}) => !answerTo(id)).map(item => [item.id, item]));
+  const earlier = [...open.values()]
+    .flatMap(item => item.after ?? [])
+    .filter(id => !open.has(id))
+    .map(answerTo);
+  if (hasFailed || earlier.some(answer => answer?.result.status !== 'ok')) return undefined;
+  const changes: TimedChange[] = [];
+  for (const {id, change, problem} of open.values()) {
+    if (problem) return {failure: rejected(id, problem)};
+    changes.push(change);
+  }
+  const [first, ...rest] = changes;
+  const followsHeld = earlier.some(answer => answer?.isHeld);
+  return first && judgeUnit([first, ...rest], followsHeld, book, court);
+}
+
+/** Decides a whole push in memory, with no outside effect. */
+export function judgePush(items: Item[], stored: Map<string, Answer>, before: Book, given: Court) {
+  const written = new Book(before);
+  const minutes: Minutes = {answers: new Map(), credited: []};
+  const authors = new Map<string, Author>();
+  const court: Court = {
+    ...given,
+    authorOf: (entity, id) => authors.get(recordKey(entity, id)) ?? given.authorOf(entity, id),
+  };
+  const answerTo: AnswerTo = id => stored.get(id) ?? minutes.answers.get(id);
+
+  const units = unitsOf(items.filter(item => hasUsableId(item) || item.unit !== undefined));
+  for (const members of units) {
+    const verdict = judgeUnanswered(members, answerTo, written, court);
+    if (!verdict) continue;
+    if (verdict.failure) {
+      minutes.answers.set(verdict.failure.id, {result: verdict.failure, isHeld: false});
+      continue;
+    }
+    const {results, isHeld, writes, credited} = verdict;
+    for (const result of results) minutes.answers.set(result.id, {result, isHeld});
+    for (const {step, officerId} of credited) {
+      const {entity, recordId, at = 0} = step.change;
+      authors.set(recordKey(entity, recordId), {changedBy: officerId, changedAt: at});
+    }
+    minutes.credited.push(...credited);
+    written.absorb(writes);
+  }
+
+  const results = items.map((item): Result => {
+    if (item.problem && !hasUsableId(item)) {
+      minutes.answers.delete(item.id);
+      return rejected(item.id, item.problem);
+    }
+    const old = stored.get(item.id);
+    if (old) return repeated(old.result, written, court.reachOf, court.caller);
+    return minutes.answers.get(item.id)?.result ?? waiting(item.id);
+  });
+  return {results, written, minutes, authorOf: court.authorOf};
+}

@@ -1,0 +1,139 @@
+import type {Branch} from '@field/core/branch';
+import {type AppliedStep, applyChange, checkUnit} from '@field/core/changes/apply';
+import {Book} from '@field/core/changes/book';
+import {type Conflict, type ConflictCode, type Result, toRow} from '@field/core/changes/change';
+import {checkRights} from '@field/core/changes/payload';
+import type {Context, Refusal} from '@field/core/entities/entity';
+import type {AnyRecord, EntityName} from '@field/core/entities/records';
+import {referencesIn} from '@field/core/entities/registry';
+import {holdForReview} from '@field/core/entities/reviewItem';
+import {dayOf} from '@field/core/values/dates';
+import type {Author} from '../store/columns';
+import {applyReview} from './applyReview';
+import type {Caller} from './caller';
+import type {Reach, ReachOf} from './reach';
+import type {TimedChange} from './readChanges';
+import {rejected} from './results';
+
+export type Unit = [TimedChange, ...TimedChange[]];
+
+export type Court = {
+  caller: Caller;
+  branch: Branch;
+  reachOf: ReachOf;
+  authorOf(entity: EntityName, id: string): Author | undefined;
+  /** The server made these changes itself, so a role's rights do not limit them. */
+  isTrusted: boolean;
+};
+
+/** A change that took effect, and the officer whose work it is. */
+export type Credited = {step: AppliedStep; officerId: string};
+
+export type Verdict =
+  | {failure: Result}
+  | {failure?: undefined; results: Result[]; writes: Book; credited: Credited[]; isHeld: boolean};
+
+function reachOfChange({entity, recordId, payload}: TimedChange, book: Book, court: Court): Reach {
+  let worst: Reach = 'now';
+  for (const to of [{entity, id: recordId, isLoose: false}, ...referencesIn(entity, payload)]) {
+    const record = book.peek(to.entity, to.id);
+    const reach = record ? court.reachOf(book, to.entity, record) : 'now';
+    if (reach === 'never') return reach;
+    if (reach === 'former' && !to.isLoose) worst = reach;
+  }
+  return worst;
+}
+
+function conflict(
+  {id, entity}: TimedChange,
+  code: ConflictCode,
+  record: AnyRecord | undefined,
+  court: Court,
+): Conflict {
+  const author = record && court.authorOf(entity, record.id);
+  const shown = record && {
+    record: toRow(entity, record),
+    by: author?.changedBy,
+    at: author?.changedAt,
+  };
+  return {id, status: 'conflict', code, ...shown};
+}
+
+function checkVersion(change: TimedChange, book: Book, court: Court): Result | undefined {
+  const {id, entity, recordId, op, baseVersion} = change;
+  const current: AnyRecord | undefined = book.peek(entity, recordId);
+  if (!current) return op === 'update' ? rejected(id, {code: 'notFound'}) : undefined;
+  if (op === 'delete' && current.deleted) return undefined;
+  if (op !== 'create' && baseVersion === current.version) return undefined;
+  return conflict(change, current.deleted ? 'deleted' : 'version', current, court);
+}
+
+function failureOf(change: TimedChange, {rival, ...problem}: Refusal, book: Book, court: Court) {
+  if (!rival) return rejected(change.id, problem);
+  const isHers = court.reachOf(book, change.entity, rival) === 'now';
+  return conflict(change, 'duplicateIdentifier', isHers ? rival : undefined, court);
+}
+
+function resultOf(change: TimedChange, version: number, book: Book, court: Court): Result {
+  const {id, entity, recordId} = change;
+  const firstSheetId = entity === 'collectionSheet' && book.peek(entity, recordId)?.mergedInto;
+  if (firstSheetId)
+    return conflict(change, 'duplicateSheet', book.get(entity, firstSheetId), court);
+  const isInReview = entity === 'collectionEntry' && book.get('reviewItem', id);
+  return {id, status: 'ok', version, ...(isInReview && {review: true})};
+}
+
+function apply(unit: Unit, context: Context, court: Court): Verdict {
+  const {book} = context;
+  const steps: AppliedStep[] = [];
+  const versions: number[] = [];
+  for (const change of unit) {
+    const failure = checkVersion(change, book, court);
+    if (failure) return {failure};
+    const step = applyChange(change, context);
+    if (step) steps.push(step);
+    versions.push(book.peek(change.entity, change.recordId)?.version ?? 0);
+  }
+  const refused = checkUnit(steps, context);
+  if (refused) {
+    const change = {...refused.change, at: context.at};
+    return {failure: failureOf(change, refused.refusal, book, court)};
+  }
+  const credited = steps.map(step => ({step, officerId: court.caller.id}));
+  for (const {change} of steps) {
+    const item =
+      change.entity === 'reviewItem' ? book.get('reviewItem', change.recordId) : undefined;
+    if (item?.status !== 'applied') continue;
+    const {problem, steps: released} = applyReview(item, change, context);
+    if (problem) return {failure: rejected(change.id, problem)};
+    credited.push(...released.map(step => ({step, officerId: item.officerId})));
+  }
+  const results = unit.map((change, index) => resultOf(change, versions[index] ?? 0, book, court));
+  return {results, writes: book, credited, isHeld: false};
+}
+
+function hold(unit: Unit, context: Context, {caller}: Court): Verdict {
+  holdForReview(caller.active ? 'leftBehind' : 'deactivated', unit, context);
+  const results = unit.map(({id, baseVersion}): Result => {
+    return {id, status: 'ok', version: baseVersion + 1, review: true};
+  });
+  return {results, writes: context.book, credited: [], isHeld: true};
+}
+
+/** Decides one unit, writing only to a layer of its own. */
+export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court: Court): Verdict {
+  const {caller, branch} = court;
+  let mustHold = followsHeld || !caller.active;
+  for (const change of unit) {
+    const reach = reachOfChange(change, before, court);
+    if (reach === 'never') return {failure: rejected(change.id, {code: 'notFound'})};
+    const current = before.peek(change.entity, change.recordId);
+    const problem = court.isTrusted ? undefined : checkRights(change, caller.role, current);
+    if (problem) return {failure: rejected(change.id, problem)};
+    mustHold ||= reach === 'former';
+  }
+  const {at} = unit[0];
+  const today = dayOf(at, branch.timeZone);
+  const context = {book: new Book(before), branch, actor: caller, at, today, onServer: true};
+  return (mustHold ? hold : apply)(unit, context, court);
+}

@@ -1,0 +1,50 @@
+import type {Branch} from '@field/core/branch';
+import {type Change, changeSchema} from '@field/core/changes/change';
+import {parsePayload} from '@field/core/changes/payload';
+import {ID_PATTERN} from '@field/core/entities/fields';
+import {problemFromIssue} from '@field/core/problems/fromIssue';
+import type {Problem} from '@field/core/problems/problem';
+import {DAY_MS} from '@field/core/values/dates';
+
+/** A phone may be out of reach for weeks, but its clock is never far ahead of the server's. */
+const PLAUSIBLE_AGE = {min: -10 * 60_000, max: 90 * DAY_MS};
+
+/** A normalised change, with the time at which it is judged. */
+export type TimedChange = Change & {at: number};
+
+/** One element of a push: a sound change, or what is wrong with it. */
+export type Item = {id: string; unit?: string; after?: string[]} & (
+  {change: TimedChange; problem?: undefined} | {change?: undefined; problem: Problem}
+);
+
+const textAt = (raw: unknown, key: string) => {
+  const value: unknown =
+    typeof raw === 'object' && raw !== null ? Reflect.get(raw, key) : undefined;
+  return typeof value === 'string' ? value.slice(0, 100) : undefined;
+};
+
+export function readItem(raw: unknown, branch: Branch, now: number): Item {
+  const parsed = changeSchema.safeParse(raw);
+  if (!parsed.success) {
+    const [problem = {code: 'invalid' as const}] = parsed.error.issues.map(problemFromIssue);
+    return {id: textAt(raw, 'id') ?? '', unit: textAt(raw, 'unit'), problem};
+  }
+  const {id, unit, after, at = now} = parsed.data;
+  const {payload, problems} = parsePayload(parsed.data, branch);
+  if (problems[0]) return {id, unit, after, problem: problems[0]};
+  const isPlausible = now - at >= PLAUSIBLE_AGE.min && now - at <= PLAUSIBLE_AGE.max;
+  return {id, unit, after, change: {...parsed.data, payload, at: isPlausible ? at : now}};
+}
+
+export const hasUsableId = ({id}: Item) => ID_PATTERN.test(id);
+
+/** Groups items into units, each at the place of its first change. */
+export function unitsOf(items: readonly Item[]): Item[][] {
+  const units = new Map<string | Item, Item[]>();
+  for (const item of items) {
+    const members = units.get(item.unit ?? item);
+    if (members) members.push(item);
+    else units.set(item.unit ?? item, [item]);
+  }
+  return [...units.values()];
+}
