@@ -68,7 +68,7 @@ function holdRow(kind: ReviewItem['kind'], change: Change, row: CollectionEntry,
 export function postEntry(row: CollectionEntry, change: Change, context: Context) {
   const {book} = context;
   const sheet = book.get('collectionSheet', row.sheetId);
-  if (!sheet || book.get('ledgerLine', row.id)) return;
+  if (!sheet || book.get('ledgerLine', row.id) || book.get('reviewItem', change.id)) return;
   const isServed = servesClient(context, row.clientId);
   const {loanAmount, savingsAmount} = isServed
     ? postableAmounts(book, row)

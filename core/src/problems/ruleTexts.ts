@@ -5,6 +5,7 @@ export const ruleTexts = {
   notAnId: 'An id is 8 to 64 letters, digits, "-" or "_".',
   waiting: 'This waits for an earlier change that has not been applied.',
   staleEpoch: 'The server was restored from a backup. Sync again to resend your work.',
+  changedMeanwhile: 'Someone changed this while you were editing. Check the difference first.',
   alreadySaved: 'This has already been saved.',
   saveFailed: 'The phone could not save this. Free some storage and try again; nothing was lost.',
   unitTooLarge: 'One save can hold at most {{max}} changes.',

@@ -120,6 +120,13 @@ export const pullChanges = (
       }
     }
 
+    // Its records may be removed by way of other scopes, so if it comes back it must come whole.
+    for (const {id, number} of scopes) {
+      if (reader.isHers(id) || !positions.has(number)) continue;
+      positions.set(number, {isStarted: false, seq: 0});
+      if (cursor.partial?.scope === number) cursor.partial = undefined;
+    }
+
     const urgency = await urgencyOf(reader, hers.filter(isUnstarted), today);
     const rank = (scope: ScopeRow) =>
       scope.number === cursor.partial?.scope ? -3 : urgency(scope);
