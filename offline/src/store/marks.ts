@@ -1,0 +1,31 @@
+import type {Action} from './action';
+
+/** How a record's own changes stand, from least to most in need of attention. */
+const MARKS = ['unsynced', 'review', 'failed', 'conflict'] as const;
+
+export type Mark = (typeof MARKS)[number];
+
+function markOf({state, results}: Action): Mark | undefined {
+  if (state === 'queued') return 'unsynced';
+  if (state !== 'accepted') return state;
+  return results?.some(result => result.status === 'ok' && result.review) ? 'review' : undefined;
+}
+
+const cache = new WeakMap<readonly Action[], ReadonlyMap<string, Mark>>();
+
+/** Marks by record id. A client also carries the marks of her identifiers, addresses and so on. */
+export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
+  const cached = cache.get(actions);
+  if (cached) return cached;
+  const marks = new Map<string, Mark>();
+  for (const action of actions) {
+    const mark = markOf(action);
+    for (const id of [action.subject.clientId, ...action.changes.map(change => change.recordId)]) {
+      if (!id || !mark) continue;
+      const present = marks.get(id);
+      if (!present || MARKS.indexOf(mark) > MARKS.indexOf(present)) marks.set(id, mark);
+    }
+  }
+  cache.set(actions, marks);
+  return marks;
+}

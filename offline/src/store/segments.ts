@@ -1,0 +1,57 @@
+import type {Book} from '@field/core/changes/book';
+import {fromRow, type PullReply} from '@field/core/changes/change';
+import type {AnyRecord, EntityName} from '@field/core/entities/records';
+import {inRuns} from './disk';
+
+/** Some records of one entity to hold, and the ids of some to drop. */
+export type Run = [entity: EntityName, records: AnyRecord[], removedIds: string[]];
+
+/** One stored value. Applied in order, segments give the confirmed records. */
+export type Segment = Run[];
+
+/** Android reads at most 2 MB in one value, and a character can take three bytes. */
+const MAX_SEGMENT_LENGTH = 600_000;
+const ROWS_PER_SEGMENT = 1500;
+
+export function segmentOfPage({records, removed}: PullReply): Segment {
+  const runs = new Map<EntityName, Run>();
+  const runOf = (entity: EntityName) => {
+    const run = runs.get(entity) ?? [entity, [], []];
+    runs.set(entity, run);
+    return run;
+  };
+  for (const row of records) runOf(row.entity)[1].push(fromRow(row));
+  for (const {entity, id} of removed) runOf(entity)[2].push(id);
+  return [...runs.values()];
+}
+
+export const segmentsOfBook = (book: Book): Segment[] =>
+  book
+    .ownRecords()
+    .flatMap(([entity, records]) =>
+      inRuns([...records.values()], ROWS_PER_SEGMENT).map((run): Segment => [[entity, run, []]]),
+    );
+
+export const rowCountOf = (segment: Segment) =>
+  segment.reduce((count, [, records, removed]) => count + records.length + removed.length, 0);
+
+/** The segment as one or more values that are small enough to store. */
+export function serialize(segment: Segment): string[] {
+  const rowCount = rowCountOf(segment);
+  if (rowCount === 0) return [];
+  const text = JSON.stringify(segment);
+  if (text.length <= MAX_SEGMENT_LENGTH || segment.every(([, records]) => records.length <= 1))
+    return [text];
+  const half = (parity: number) => {
+    const pick = <T>(items: T[]) => items.filter((_, index) => index % 2 === parity);
+    return segment.map(([entity, records, removed]): Run => [entity, pick(records), pick(removed)]);
+  };
+  return [...serialize(half(0)), ...serialize(half(1))];
+}
+
+export function applySegment(book: Book, segment: Segment): void {
+  for (const [entity, records, removedIds] of segment) {
+    for (const record of records) book.put(entity, record);
+    for (const id of removedIds) book.forget(entity, id);
+  }
+}

@@ -1,0 +1,241 @@
+import type {Book} from '@field/core/changes/book';
+import type {PullReply, Result} from '@field/core/changes/change';
+import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
+import {type Action, isStuck} from './action';
+import {Confirmed, type PullState} from './confirmed';
+import {type Decision, rewriteFor} from './decisions';
+import {Disk, inRuns, type KeyValueStorage, WriteFailed} from './disk';
+import type {Edit} from './edits';
+import {ensureFormat} from './format';
+import {prepare, type SaveProblem} from './prepare';
+import {Queue} from './queue';
+import {requeueAfterRestore} from './reissue';
+import {type Owner, replay, type View} from './replay';
+import {afterPull, answered} from './settle';
+import {Shelves, type ShelfWrite} from './shelves';
+
+export type StoreOptions = {
+  /** One for each server and officer. */
+  storage: KeyValueStorage;
+  owner: Owner;
+  now(): number;
+  randomBytes: RandomBytes;
+};
+
+export type Saving = Edit | ShelfWrite;
+
+/** `recordIds` are those of the edits, in order. */
+export type Outcome = {ok: true; recordIds: string[]} | {ok: false; problems: SaveProblem[]};
+
+const refused = (...problems: SaveProblem[]): Outcome => ({ok: false, problems});
+
+/**
+ * An officer's records and unsent work. Reads are synchronous, from memory. Writes run one at a
+ * time, and memory changes only after one has succeeded.
+ */
+export class Store {
+  /** Counts changes to `book`. */
+  revision = 0;
+  /** Counts the times that new work was queued. */
+  queuedCount = 0;
+  private view: View;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+  private readonly listeners = new Set<() => void>();
+
+  private constructor(
+    private readonly options: StoreOptions,
+    private readonly disk: Disk,
+    private readonly confirmed: Confirmed,
+    private readonly queue: Queue,
+    readonly shelves: Shelves,
+  ) {
+    this.view = replay(confirmed.book, queue.actions, options.owner);
+  }
+
+  static async open(options: StoreOptions): Promise<Store> {
+    const disk = await Disk.open(options.storage);
+    await ensureFormat(disk);
+    const parts = await Promise.all([Confirmed.open(disk), Queue.open(disk), Shelves.open(disk)]);
+    return new Store(options, disk, ...parts);
+  }
+
+  /** The confirmed records with the queue replayed on top. Read it anew after each `revision`. */
+  get book(): Book {
+    return this.view.book;
+  }
+
+  get confirmedBook(): Book {
+    return this.confirmed.book;
+  }
+
+  /** The same array until the queue changes. */
+  get actions(): readonly Action[] {
+    return this.queue.actions;
+  }
+
+  get pullState(): Readonly<PullState> {
+    return this.confirmed.state;
+  }
+
+  get owner(): Owner {
+    return this.options.owner;
+  }
+
+  /** The keys of stored values that could not be read, and were set aside. */
+  get unreadable(): ReadonlySet<string> {
+    return this.disk.unreadable;
+  }
+
+  now = () => this.options.now();
+
+  newIds = (): NewId => idSeries(this.options.randomBytes);
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Why these edits would be refused, without saving them. */
+  problemsWith(edits: readonly Edit[]): SaveProblem[] {
+    return this.prepare(edits, this.newIds()).problems ?? [];
+  }
+
+  /**
+   * Saves one user action atomically: edits, which are queued as a unit, and shelf writes. Take the
+   * ids of new records from `newId`. A failed write is the problem `saveFailed`.
+   */
+  save(plan: readonly Saving[] | ((newId: NewId) => readonly Saving[])): Promise<Outcome> {
+    return this.attempt(async () => {
+      const newId = this.newIds();
+      const parts = typeof plan === 'function' ? plan(newId) : plan;
+      const edits = parts.filter(part => 'op' in part);
+      const shelved = parts.filter(part => 'shelf' in part);
+      if (!this.shelves.canTake(shelved)) return refused({code: 'alreadySaved'});
+      const prepared = this.prepare(edits, newId);
+      if (prepared.problems) return refused(...prepared.problems);
+      const action = prepared.action && {...prepared.action, seq: this.queue.nextSeq};
+      await this.queue.write(action ? [action] : [], [], this.shelves.encode(shelved));
+      this.shelves.take(shelved);
+      if (action) {
+        this.view.book.absorb(prepared.writes);
+        for (const change of action.changes) this.view.lineage.add(change);
+        this.revision++;
+        this.queuedCount++;
+      }
+      return {ok: true, recordIds: edits.map(edit => edit.recordId)};
+    });
+  }
+
+  /** Settles an action that is failed or in conflict, as it was shown to the officer. */
+  decide(shown: Action, decision: Decision, alongside: ShelfWrite[] = []): Promise<Outcome> {
+    return this.attempt(async () => {
+      const action = this.queue.get(shown.seq);
+      const isAsShown = action && isStuck(action) && action.changes[0]?.id === shown.changes[0]?.id;
+      if (!isAsShown) return refused({code: 'alreadyDecided'});
+      const setting = {actions: this.actions, owner: this.owner, newId: this.newIds()};
+      const {put = [], drop, problems} = rewriteFor(action, decision, setting);
+      if (problems) return refused(...problems);
+      await this.queue.write(put, drop, this.shelves.encode(alongside));
+      this.shelves.take(alongside);
+      this.refreshView();
+      this.queuedCount++;
+      return {ok: true, recordIds: action.changes.map(change => change.recordId)};
+    });
+  }
+
+  /** The officer has seen how a review ended, so the action can leave the list. */
+  acknowledge({seq}: Action): Promise<Outcome> {
+    return this.attempt(async () => {
+      const action = this.queue.get(seq);
+      if (action?.state === 'review' && action.isPulled)
+        await this.queue.retire([action], this.now());
+      return {ok: true, recordIds: []};
+    });
+  }
+
+  takeResults(sent: readonly Action[], results: readonly Result[], epoch: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.confirmed.learnEpoch(epoch);
+      await this.queue.write(answered(sent, results, this.actions));
+    });
+  }
+
+  takeRefusal(sent: readonly Action[], refusal: Action['refusal']): Promise<void> {
+    const failed = sent.map((action): Action => ({...action, state: 'failed', refusal}));
+    return this.inTurn(() => this.queue.write(failed));
+  }
+
+  takePage(page: PullReply): Promise<void> {
+    return this.inTurn(async () => {
+      const {confirmed, queue} = this;
+      let isViewStale = await confirmed.append(page, this.now());
+      try {
+        if (page.more) return;
+        const {put, retired} = afterPull(this.actions, confirmed.book);
+        isViewStale ||= put.length + retired.length > 0;
+        for (const run of inRuns(put)) await queue.write(run);
+        await queue.retire(retired, this.now());
+      } finally {
+        if (isViewStale) this.refreshView();
+      }
+    });
+  }
+
+  compact(): Promise<void> {
+    return this.inTurn(() => this.confirmed.compact());
+  }
+
+  /** Pulls everything again. With a new epoch, it first queues all that the server may have lost. */
+  startAfresh(newEpoch?: string): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        if (newEpoch) await this.queue.revive(requeueAfterRestore);
+        await this.confirmed.startAfresh(newEpoch);
+      } finally {
+        this.refreshView();
+      }
+    });
+  }
+
+  /** For a phone whose access was revoked. Unsent work and shelves stay. */
+  dropConfirmed(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.confirmed.dropAll();
+      this.refreshView();
+    });
+  }
+
+  /** Finishes the writes under way, and refuses any more. */
+  close(): Promise<void> {
+    return this.inTurn(async () => void (this.isClosed = true)).catch(() => {});
+  }
+
+  private prepare(edits: readonly Edit[], newId: NewId) {
+    const {view, owner} = this;
+    const hasOldVersions = this.pullState.hasOldVersions ?? false;
+    return prepare(edits, {view, owner, at: this.now(), newId, hasOldVersions});
+  }
+
+  private refreshView() {
+    this.view = replay(this.confirmed.book, this.actions, this.owner);
+    this.revision++;
+  }
+
+  private inTurn<T>(write: () => Promise<T>): Promise<T> {
+    const turn = this.lastWrite
+      .then(() =>
+        this.isClosed ? Promise.reject(new WriteFailed('The store is closed.')) : write(),
+      )
+      .finally(() => this.listeners.forEach(listener => listener()));
+    this.lastWrite = turn.catch(() => {});
+    return turn;
+  }
+
+  private attempt(write: () => Promise<Outcome>): Promise<Outcome> {
+    return this.inTurn(write).catch((error: unknown) => {
+      if (error instanceof WriteFailed) return refused({code: 'saveFailed'});
+      throw error;
+    });
+  }
+}

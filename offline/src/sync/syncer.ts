@@ -1,0 +1,144 @@
+import type {PullReply, PushReply, PushRequest} from '@field/core/changes/change';
+import {LinkError} from '../http/linkError';
+import type {Action} from '../store/action';
+import {WriteFailed} from '../store/disk';
+import type {Store} from '../store/store';
+import {BATCH_CHANGES, nextBatch} from './batch';
+
+/** Every failure is a `LinkError`. */
+export type Transport = {
+  push(request: PushRequest): Promise<PushReply>;
+  pull(since?: string): Promise<PullReply>;
+};
+
+export type SyncStatus = {
+  phase: 'idle' | 'pushing' | 'pulling';
+  /** The actions in the request that is under way, by `seq`. It is never stored. */
+  sending: ReadonlySet<number>;
+  /** How many actions this sync has had answered so far. */
+  sent: number;
+  /** Why the last sync stopped short. */
+  trouble?: LinkError['kind'] | 'storage' | 'unexpected';
+};
+
+const MIN_BATCH_CHANGES = 25;
+const NOTHING: ReadonlySet<number> = new Set();
+
+/** Runs one sync at a time: push, then pull. `startSchedule` decides when. */
+export class Syncer {
+  status: SyncStatus = {phase: 'idle', sending: NOTHING, sent: 0};
+  private running?: Promise<void>;
+  private isWantedAgain = false;
+  private batchChanges = BATCH_CHANGES;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly store: Store,
+    private readonly transport: Transport,
+    /** Hears of errors that are neither the link's nor the storage's. */
+    private readonly onUnexpected: (error: unknown) => void,
+  ) {}
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Resolves once a sync that started after this call has ended. See `status` for how it went. */
+  sync = (): Promise<void> => {
+    this.isWantedAgain = true;
+    return (this.running ??= this.runWhileWanted());
+  };
+
+  /** "Sync now": it also sends again, under the same ids, what a refused request left failed. */
+  syncNow = async (): Promise<void> => {
+    for (const action of this.store.actions) {
+      if (action.refusal) await this.store.decide(action, {kind: 'retry'});
+    }
+    return this.sync();
+  };
+
+  private async runWhileWanted() {
+    let trouble: SyncStatus['trouble'];
+    while (this.isWantedAgain) {
+      this.isWantedAgain = false;
+      trouble = await this.run().then(
+        () => undefined,
+        error => this.troubleOf(error),
+      );
+    }
+    this.running = undefined;
+    this.report({phase: 'idle', sending: NOTHING, sent: 0, trouble});
+  }
+
+  /** Work saved during a long download goes up between its pages. */
+  private async run() {
+    const sentIds = new Set<string>();
+    for (let isDone = false; !isDone;) {
+      const batch = nextBatch(this.store.actions, sentIds, this.batchChanges);
+      const epoch = this.store.pullState.epoch;
+      if (batch.length > 0) await this.push(batch, sentIds);
+      else isDone = await this.pull();
+      if (epoch !== this.store.pullState.epoch) sentIds.clear();
+    }
+    await this.store.compact();
+  }
+
+  private async push(batch: Action[], sentIds: Set<string>) {
+    const {store} = this;
+    const {epoch} = store.pullState;
+    const changes = batch.flatMap(action => action.changes);
+    this.report({phase: 'pushing', sending: new Set(batch.map(({seq}) => seq))});
+    let reply: PushReply;
+    try {
+      reply = await this.transport.push({changes, epoch});
+    } catch (error) {
+      if (!(error instanceof LinkError)) throw error;
+      const isTooMuch = error.kind === 'timeout' || error.status === 413;
+      if (isTooMuch) this.batchChanges = Math.max(MIN_BATCH_CHANGES, changes.length >> 1);
+      if (error.kind !== 'refused') throw error;
+      if (error.status === 413 && changes.length > MIN_BATCH_CHANGES && batch.length > 1) return;
+      return store.takeRefusal(batch, {status: error.status, message: error.message});
+    }
+    const isWhole = changes.every(({id}, index) => reply.results[index]?.id === id);
+    if (!isWhole) throw new LinkError('unreachable', 'The reply does not answer the request.');
+    if (epoch !== undefined && reply.epoch !== epoch) return store.startAfresh(reply.epoch);
+    await store.takeResults(batch, reply.results, reply.epoch);
+    for (const {id} of changes) sentIds.add(id);
+    this.batchChanges = Math.min(BATCH_CHANGES, Math.ceil(this.batchChanges * 1.25));
+    this.report({sending: NOTHING, sent: this.status.sent + batch.length, trouble: undefined});
+  }
+
+  /** Takes one page, and returns whether it was the last. */
+  private async pull(): Promise<boolean> {
+    const {store} = this;
+    const {epoch, cursor} = store.pullState;
+    this.report({phase: 'pulling', sending: NOTHING});
+    const page = await this.transport.pull(cursor).catch((error: unknown) => {
+      if (cursor && error instanceof LinkError && error.code === 'badCursor') return undefined;
+      throw error;
+    });
+    if (!page || (epoch !== undefined && page.epoch !== epoch)) {
+      await store.startAfresh(page?.epoch);
+      return false;
+    }
+    await store.takePage(page);
+    this.report({trouble: undefined});
+    return !page.more;
+  }
+
+  private async troubleOf(error: unknown): Promise<SyncStatus['trouble']> {
+    if (error instanceof WriteFailed) return 'storage';
+    if (!(error instanceof LinkError)) {
+      this.onUnexpected(error);
+      return 'unexpected';
+    }
+    if (error.kind === 'revoked') await this.store.dropConfirmed().catch(() => {});
+    return error.kind;
+  }
+
+  private report(change: Partial<SyncStatus>) {
+    this.status = {...this.status, ...change};
+    this.listeners.forEach(listener => listener());
+  }
+}
