@@ -1,0 +1,24 @@
+export type LinkErrorKind =
+  /** No network, or a reply that is not ours, as from a captive portal. */
+  | 'unreachable'
+  | 'timeout'
+  /** 5xx, 408 or 429: the same request may work later. */
+  | 'busy'
+  /** Any other 4xx. */
+  | 'refused'
+  /** The session could not be refreshed. */
+  | 'signIn'
+  /** The officer was deactivated, or this phone was signed out as lost. */
+  | 'revoked';
+
+/** Every way in which a call to the server can fail. */
+export class LinkError extends Error {
+  constructor(
+    readonly kind: LinkErrorKind,
+    message: string = kind,
+    readonly status?: number,
+    readonly code?: string,
+  ) {
+    super(message);
+  }
+}
