@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import {Kysely, PostgresDialect, SqliteAdapter, SqliteDialect} from 'kysely';
 import pg from 'pg';
 import {migrate} from './migrations/migrate';
 import type {Db, Tables} from './tables';
@@ -16,13 +16,20 @@ export type Database = {
 /** A PostgreSQL address, or an SQLite file (`:memory:` for none). */
 export type DatabaseLocation = {url: string} | {file: string};
 
+/** SQLite can roll back a migration that stops half way, though Kysely does not assume so. */
+class TransactionalSqlite extends SqliteDialect {
+  override createAdapter() {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', {value: true});
+  }
+}
+
 function sqliteDialect(file: string) {
   const database = new Sqlite(file, {timeout: 10_000});
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL flushes each commit, and an acknowledged change must outlive a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new SqliteDialect({database});
+  return new TransactionalSqlite({database});
 }
 
 function postgresDialect(url: string) {

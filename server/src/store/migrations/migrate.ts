@@ -15,11 +15,7 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
       {up: (target: Kysely<unknown>) => up(target, engine)},
     ]),
   );
-  const run = async (target: Db) => {
-    const provider = {getMigrations: async () => migrations};
-    const {error} = await new Migrator({db: target, provider}).migrateToLatest();
-    if (error) throw error;
-  };
-  // Kysely opens a transaction by itself only on PostgreSQL, though SQLite's DDL has them too.
-  await (engine === 'sqlite' ? db.transaction().execute(run) : run(db));
+  const provider = {getMigrations: async () => migrations};
+  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  if (error) throw error;
 }
