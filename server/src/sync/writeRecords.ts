@@ -1,7 +1,7 @@
 import type {Book} from '@field/core/changes/book';
 import {homeOf} from '@field/core/changes/home';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
+import {ENTITY_NAMES, entityOf} from '@field/core/entities/registry';
 import {chunksOf, selectInChunks} from '../store/chunks';
 import {type Author, toColumns} from '../store/columns';
 import type {BranchRow, Db, FeedRow} from '../store/tables';
@@ -27,7 +27,11 @@ const ownRecordsOf = (book: Book, name: EntityName): AnyRecord[] => [
 ];
 
 async function writeTables({db, branch, loaded, written, authorOf}: Writing) {
-  for (const [entity, records] of written.ownRecords()) {
+  const tables = new Map(written.ownRecords());
+  // Parents go first: while a foreign key is unmet, SQLite scans child tables for every insert.
+  for (const entity of ENTITY_NAMES) {
+    const records = tables.get(entity);
+    if (!records) continue;
     // A unique index is checked row by row, so a key that changes hands must be let go first.
     const keyed = entityOf(entity).uniqueKey ? [...records.keys()] : [];
     for (const ids of chunksOf(keyed.filter(id => loaded.authorOf(entity, id)))) {
