@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import type {Book} from '@field/core/changes/book';
+import {homeOf} from '@field/core/changes/home';
+import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {sharesAccount} from '@field/core/lending/sheetPosting';
+import {sumAmounts} from '@field/core/values/money';
+import {dependantsOf, isStuck} from '@field/offline/store/action';
+import type {Phone} from './phone';
+import type {Person} from './server';
+import {TRACED} from './work';
+import type {World} from './world';
+
+function isHers(book: Book, person: Person, entity: any, record: any) {
+  const {centerId, officerId = person.id} = homeOf(book, entity, record)!;
+  if (person.role === 'admin') return true;
+  return (centerId ? book.get('center', centerId)!.officerId : officerId) === person.id;
+}
+
+export async function checkPullReply(world: World, person: Person, {records, removed}: any) {
+  const {book} = await world.server.inspect();
+  for (const {entity, id, data} of records) {
+    assert(
+      isHers(book, person, entity, book.get(entity, id)),
+      `Crossed centers: ${entity} in a pull`,
+    );
+    assert(person.role === 'admin' || !data.work, 'Crossed centers: held work in a pull');
+  }
+  for (const {entity, id} of removed) {
+    const record = book.get(entity, id);
+    assert(
+      !record || !isHers(book, person, entity, record),
+      `Convergence: removed her own ${entity}`,
+    );
+  }
+}
+
+export async function checkPushReply(world: World, person: Person, changes: any[], results: any[]) {
+  if (!results.some(({status}) => status === 'conflict')) return;
+  const {book, history} = await world.server.inspect();
+  results.forEach(({status, code, record: shown}, index) => {
+    if (status !== 'conflict') return;
+    const {id, at, recordId} = changes[index];
+    // Nobody reads the reply to a late request for a change that has since been replaced.
+    const {actions} = world.saved.get(at)!.phone.store;
+    if (!actions.some(action => action.changes.some(change => change.id === id))) return;
+    const isOwn = history.some(row => row.at === at && row.recordId === recordId);
+    assert(!isOwn || code === 'duplicateSheet', 'Exactly once: a phone conflicted with itself');
+    const record = shown && book.peek(shown.entity, shown.id);
+    assert(!shown || isHers(book, person, shown.entity, record), 'Crossed centers: in a conflict');
+  });
+}
+
+function checkBalances(book: Book, where: string) {
+  const total = (index: any, id: string, field: string) =>
+    sumAmounts(book.find('ledgerLine', index, id).map((line: any) => line[field] ?? 0));
+  for (const {id, outstanding} of book.all('loanAccount')) {
+    const difference = sumAmounts([outstanding, total('loanAccountId', id, 'loanAmount')]);
+    assert(difference === 0, `Exactly once: a loan differs from its ledger ${where}`);
+  }
+  for (const {id, balance} of book.all('savingsAccount')) {
+    const saved = total('savingsAccountId', id, 'savingsAmount');
+    assert(balance === saved, `Exactly once: savings differ from their ledger ${where}`);
+  }
+}
+
+function checkRules(book: Book) {
+  for (const {id, centerId, groupId} of book.all('client')) {
+    const primaries = book.find('address', 'clientId', id).filter(each => each.isPrimary);
+    assert.equal(primaries.length, 1, 'Whole: a client has exactly one primary address');
+    assert(book.find('identifier', 'clientId', id).length > 0, 'Whole: a client has an identifier');
+    assert(
+      !groupId || book.get('group', groupId)?.centerId === centerId,
+      'Her group is of her center',
+    );
+  }
+  for (const {id, leaderClientId} of book.all('group')) {
+    assert(
+      !leaderClientId || book.get('client', leaderClientId)!.groupId === id,
+      'A leader is a member',
+    );
+  }
+  const numbers = book.all('identifier').map(({value}) => value);
+  assert.equal(new Set(numbers).size, numbers.length, 'Identifiers are unique');
+  assert(
+    book.all('loanAccount').every(loan => loan.outstanding >= 0),
+    'No loan is overpaid',
+  );
+  assert(
+    book.all('savingsAccount').every(each => each.balance >= 0),
+    'No savings are overdrawn',
+  );
+  for (const {id, collectedTotal} of book.all('collectionSheet')) {
+    const rows = book.find('collectionEntry', 'sheetId', id);
+    assert.equal(
+      collectedTotal,
+      sumAmounts(rows.map(row => row.collectedAmount)),
+      'A sheet sums its rows',
+    );
+  }
+}
+
+/** A row's cash is posted once, or in review, or is a duplicate sheet's copy of a posted row. */
+function checkCash(book: Book, {id, recordId, payload}: any) {
+  const cashOf = (row: any) =>
+    sumAmounts([row?.collectedAmount ?? row?.loanAmount ?? 0, row?.savingsAmount ?? 0]);
+  const item = book.get('reviewItem', id);
+  const lines = [
+    book.get('ledgerLine', recordId),
+    ...book.find('ledgerLine', 'heldFromId', recordId),
+  ];
+  const held = item && item.status !== 'applied' ? cashOf(item.work![0].payload) : 0;
+  const accounted = sumAmounts([held, ...lines.map(cashOf)]);
+  if (accounted === cashOf(payload)) return;
+  const firstSheetId = book.peek('collectionSheet', payload.sheetId)!.mergedInto;
+  const rows = [...new Map(book.ownRecords()).get('collectionEntry')!.values()];
+  const hasTwin = rows.some(
+    row =>
+      row.id !== recordId &&
+      row.sheetId === firstSheetId &&
+      sharesAccount(row, payload) &&
+      cashOf(row) === cashOf(payload),
+  );
+  assert(
+    accounted === 0 && hasTwin,
+    'Exactly once: submitted cash is neither posted once nor in review',
+  );
+}
+
+function checkSavedWork(world: World, book: Book, history: any[]) {
+  const byAction = new Map<number, any[]>();
+  for (const row of history) byAction.set(row.at, [...(byAction.get(row.at) ?? []), row]);
+  const held = new Set(book.all('reviewItem').map(item => item.at));
+  for (const [at, {phone, changes, seen}] of world.saved) {
+    const rows = byAction.get(at) ?? [];
+    const applied = rows.map(row => `${row.entity}/${row.recordId}`);
+    assert.equal(new Set(applied).size, applied.length, 'Exactly once: a change was applied twice');
+    // Deleting what is already deleted leaves no trace.
+    const lasting = changes.filter(({op}) => op !== 'delete');
+    const isWhole = lasting.every(({entity, recordId}) =>
+      applied.includes(`${entity}/${recordId}`),
+    );
+    assert(rows.length === 0 || isWhole, 'Whole: half a unit was applied');
+
+    const isOnServer =
+      rows.length > 0 || held.has(at) || (lasting.length === 0 && world.server.accepted.has(at));
+    const isOnPhone = phone.store.actions.some(action => action.changes[0].at === at);
+    const awaitsRecovery = phone.store.pullState.epoch !== world.server.epoch;
+    assert(
+      isOnServer || isOnPhone || awaitsRecovery || world.discarded.has(at),
+      'Saved means saved',
+    );
+
+    for (const row of rows) {
+      const payload = JSON.parse(row.payload);
+      if (row.entity === 'collectionEntry') checkCash(book, {...row, payload});
+      const former = JSON.parse(row.former)?.[TRACED[row.entity]];
+      // An administrator who applies held work has seen what it replaces.
+      if (row.op !== 'update' || former === undefined || row.held) continue;
+      assert(seen.has(former), 'No silent overwrite');
+    }
+  }
+}
+
+export async function checkAfterStep(world: World) {
+  const {book, history} = await world.server.inspect();
+  checkRules(book);
+  checkBalances(book, 'on the server');
+  checkSavedWork(world, book, history);
+  for (const {store} of world.phones) {
+    assert.equal(store.unreadable.size, 0, 'Every stored value is readable');
+    if (store.pullState.staleBefore === undefined) checkBalances(store.book, 'on a phone');
+  }
+}
+
+/** After a sync that ran to its end. */
+export function checkNothingHeldUp({store: {actions}}: Phone) {
+  const excused = new Set(actions.filter(isStuck).flatMap(stuck => dependantsOf(stuck, actions)));
+  const idle = actions.filter(action => action.state === 'queued' && !excused.has(action));
+  assert.deepEqual(idle, [], 'One stuck change holds up only what depends on it');
+}
+
+export async function checkConverged(world: World, {store, person}: Phone) {
+  const {book} = await world.server.inspect();
+  const byId = (records: readonly any[]) =>
+    Object.fromEntries(records.map(({work, ...r}) => [r.id, r]));
+  for (const entity of ENTITY_NAMES) {
+    const hers = book.all(entity).filter(record => isHers(book, person, entity, record));
+    assert.deepEqual(byId(store.book.all(entity)), byId(hers), `Convergence: ${entity}`);
+  }
+}

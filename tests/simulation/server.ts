@@ -1,0 +1,109 @@
+import {Book} from '@field/core/changes/book';
+import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {addBranch, withBranchLock} from '@field/server/store/branches';
+import {fromColumns} from '@field/server/store/columns';
+import {type Database, openDatabase} from '@field/server/store/database';
+import {pullChanges} from '@field/server/sync/pull';
+import {pushChanges} from '@field/server/sync/push';
+import {saveOfficer} from '@field/server/sync/saveOfficer';
+
+export const BRANCH = {
+  id: 'branch-1',
+  name: 'Gaya',
+  country: 'IN',
+  currency: 'INR',
+  timeZone: 'Asia/Kolkata',
+};
+
+export const STAFF = {
+  admin: {id: 'admin-01', role: 'admin'},
+  ravi: {id: 'officer-1', role: 'officer'},
+  meera: {id: 'officer-2', role: 'officer'},
+} as const;
+
+export type Person = (typeof STAFF)[keyof typeof STAFF];
+
+const TABLES = ['branch', ...ENTITY_NAMES, 'scope', 'feed', 'assignment', 'change'] as const;
+
+const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+const callerOf = (person: Person) => ({...person, branchId: BRANCH.id, active: true});
+
+/** The real push and pull on an in-memory database, with a view of its tables for the checks. */
+export class SimulatedServer {
+  epoch = '';
+  /** The `at` of each action that was answered `ok` in this timeline. */
+  accepted = new Set<number>();
+  private database!: Database;
+  private seen?: {book: Book; history: any[]};
+
+  async start() {
+    this.database = await openDatabase({file: ':memory:'});
+    await addBranch(this.database.db, BRANCH, BRANCH.id);
+    await this.newEpoch('e');
+    for (const [name, person] of Object.entries(STAFF)) {
+      await withBranchLock(this.database.db, BRANCH.id, (db, branch) =>
+        saveOfficer(
+          db,
+          branch,
+          {...person, name, active: true},
+          {changedBy: person.id, changedAt: 0},
+        ),
+      );
+    }
+  }
+
+  stop = () => this.database.db.destroy();
+
+  async push(person: Person, request: any, now: number) {
+    const reply = await pushChanges(this.database, callerOf(person), overTheWire(request), now);
+    this.seen = undefined;
+    reply.results.forEach((result, index) => {
+      if (result.status === 'ok') this.accepted.add(request.changes[index].at);
+    });
+    return overTheWire(reply);
+  }
+
+  async pull(person: Person, since: string | undefined, now: number, pageRows: number) {
+    return overTheWire(await pullChanges(this.database, callerOf(person), since, now, pageRows));
+  }
+
+  /** Every record, and every applied change, read straight from the tables. */
+  async inspect() {
+    if (this.seen) return this.seen;
+    const {db} = this.database;
+    const book = new Book();
+    for (const entity of ENTITY_NAMES) {
+      for (const row of await db.selectFrom(entity).selectAll().execute()) {
+        book.put(entity, fromColumns(entity, row as any));
+      }
+    }
+    const history = await db.selectFrom('change').selectAll().where('op', 'is not', null).execute();
+    return (this.seen = {book, history});
+  }
+
+  async backUp() {
+    const tables = [];
+    for (const table of TABLES) {
+      tables.push({table, rows: await this.database.db.selectFrom(table).selectAll().execute()});
+    }
+    return {tables, accepted: new Set(this.accepted)};
+  }
+
+  async restore({tables, accepted}: Awaited<ReturnType<SimulatedServer['backUp']>>) {
+    await this.stop();
+    this.database = await openDatabase({file: ':memory:'});
+    await this.database.db.transaction().execute(async db => {
+      for (const {table, rows} of tables) {
+        if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+      }
+    });
+    await this.newEpoch(`${this.epoch}e`);
+    this.accepted = new Set(accepted);
+    this.seen = undefined;
+  }
+
+  private async newEpoch(epoch: string) {
+    this.epoch = epoch;
+    await this.database.db.updateTable('branch').set({epoch}).execute();
+  }
+}

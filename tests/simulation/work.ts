@@ -1,0 +1,219 @@
+import type {Book} from '@field/core/changes/book';
+import type {Random} from '@field/core/testing/random';
+import {addDaysTo} from '@field/core/values/dates';
+import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';
+import {STAFF} from './server';
+
+export type Desk = {book: Book; random: Random; today: string; newId(): string; word(): string};
+
+/** One thing that a person might do, from what her phone shows. It gives nothing if she cannot. */
+export type Task = (desk: Desk) => Edit[] | undefined;
+
+/** Edits write a word never used before to these fields, so that an overwrite can be traced. */
+export const TRACED: Record<string, string> = {
+  client: 'lastName',
+  address: 'line',
+  familyMember: 'occupation',
+  center: 'notes',
+};
+
+const any = <T>({random}: Desk, items: readonly T[]) =>
+  items.length > 0 ? random.pick(items) : undefined;
+
+const on =
+  (
+    entity: any,
+    edits: (record: any, desk: Desk) => Edit[] | undefined,
+    when = (_: any) => true,
+  ): Task =>
+  desk => {
+    const record = any(desk, desk.book.all(entity).filter(when));
+    return record && edits(record, desk);
+  };
+
+/** Drawn from a small pool, so that phones often race for the same number. */
+export const cardNumber = (random: Random) => `CARD${random.int(1001, 1030)}`;
+
+const identifierFor = (clientId: string, {newId, random}: Desk) =>
+  creation('identifier', newId(), {clientId, type: 'passport', value: cardNumber(random)});
+
+const addressFor = (clientId: string, isPrimary: boolean, {newId}: Desk) =>
+  creation('address', newId(), {
+    clientId,
+    type: 'home',
+    village: 'Rampur',
+    district: 'Gaya',
+    isPrimary,
+  });
+
+export const onboard = on('center', (center, desk) => {
+  const clientId = desk.newId();
+  const groupId = any(desk, desk.book.find('group', 'centerId', center.id))?.id;
+  const person = {firstName: 'Asha', lastName: desk.word(), dateOfBirth: '1990-03-14'};
+  return [
+    creation('client', clientId, {...person, gender: 'female', centerId: center.id, groupId}),
+    identifierFor(clientId, desk),
+    addressFor(clientId, true, desk),
+    creation('familyMember', desk.newId(), {clientId, name: 'Mohan', relation: 'spouse'}),
+  ];
+});
+
+export const isPendingClient = (client: any) => client.status === 'pending';
+const isActive = (client: any) => client.status === 'active';
+
+export const activate = on(
+  'client',
+  ({id}) => [revision('client', id, {status: 'active'})],
+  isPendingClient,
+);
+
+export const openAccounts = on(
+  'client',
+  ({id: clientId}, {newId, book}) => [
+    creation('savingsAccount', newId(), {clientId}),
+    creation('loanAccount', newId(), {
+      clientId,
+      productId: book.all('loanProduct')[0]?.id,
+      principal: 200,
+      termCount: 4,
+    }),
+  ],
+  isActive,
+);
+
+export const advanceLoan = on(
+  'loanAccount',
+  ({id, status}, {today}) => [
+    revision(
+      'loanAccount',
+      id,
+      status === 'applied' ? {status: 'approved'} : {status: 'disbursed', disbursedOn: today},
+    ),
+  ],
+  ({status}) => status === 'applied' || status === 'approved',
+);
+
+const retype = (entity: any) =>
+  on(entity, ({id}, {word}) => [revision(entity, id, {[TRACED[entity]]: word()})]);
+
+const submitSheet = on('center', (center, {book, newId, random, today}) => {
+  const sheetId = newId();
+  const rows = book.find('client', 'centerId', center.id).flatMap(({id: clientId}) => {
+    const loan = book.find('loanAccount', 'clientId', clientId).find(each => each.outstanding > 0);
+    const [savings] = book.find('savingsAccount', 'clientId', clientId);
+    if (!loan && !savings) return [];
+    return creation('collectionEntry', newId(), {
+      sheetId,
+      clientId,
+      loanAccountId: loan?.id,
+      savingsAccountId: savings?.id,
+      dueAmount: loan?.installment ?? 0,
+      collectedAmount: Math.min(loan?.outstanding ?? 0, random.pick([0, 100, 100, 150.5])),
+      savingsAmount: savings ? 20 : 0,
+      attended: true,
+    });
+  });
+  const meetingDate = addDaysTo(today, -random.int(0, 2));
+  const isHeld = book
+    .find('collectionSheet', 'centerId', center.id)
+    .some(s => s.meetingDate === meetingDate);
+  if (isHeld || rows.length === 0) return undefined;
+  return [creation('collectionSheet', sheetId, {centerId: center.id, meetingDate}), ...rows];
+});
+
+const deleteAddress = on('address', (address, {book}) => {
+  const heir = book.find('address', 'clientId', address.clientId).find(({id}) => id !== address.id);
+  return (
+    heir && [
+      deletion('address', address.id),
+      revision('address', heir.id, {isPrimary: address.isPrimary || undefined}),
+    ]
+  );
+});
+
+const moveClient = on('client', ({id}, desk) => [
+  revision('client', id, {centerId: any(desk, desk.book.all('center'))?.id}),
+]);
+
+export const OFFICER_TASKS: Task[] = [
+  onboard,
+  activate,
+  openAccounts,
+  submitSheet,
+  submitSheet,
+  submitSheet,
+  moveClient,
+  deleteAddress,
+  ...['client', 'client', 'client', 'address', 'familyMember', 'center'].map(retype),
+  on('client', ({id}, desk) => [addressFor(id, desk.random.chance(0.5), desk)]),
+  on('address', ({id}) => [revision('address', id, {isPrimary: true})]),
+  on('client', ({id}, desk) => [identifierFor(id, desk)]),
+  on('identifier', ({id}, {random}) => [revision('identifier', id, {value: cardNumber(random)})]),
+  on('identifier', ({id}) => [deletion('identifier', id)]),
+  on('familyMember', ({id}) => [deletion('familyMember', id)]),
+  on('center', ({id}, {newId}) => [creation('group', newId(), {centerId: id, name: 'Lotus'})]),
+  on('group', ({id}) => [deletion('group', id)]),
+  on('client', ({id, groupId}) => groupId && [revision('group', groupId, {leaderClientId: id})]),
+];
+
+const decideReview = on(
+  'reviewItem',
+  ({id}, {random}) => [
+    revision('reviewItem', id, {
+      status: random.chance(0.75) ? 'applied' : 'dismissed',
+      reason: 'Checked',
+    }),
+  ],
+  ({status}) => status === 'open',
+);
+
+export const ADMIN_TASKS: Task[] = [
+  advanceLoan,
+  moveClient,
+  decideReview,
+  decideReview,
+  retype('client'),
+  on('center', ({id, officerId}) => [
+    revision('center', id, {
+      officerId: officerId === STAFF.ravi.id ? STAFF.meera.id : STAFF.ravi.id,
+    }),
+  ]),
+  on('ledgerLine', ({id, clientId}, {newId, today}) => [
+    creation('ledgerLine', newId(), {
+      clientId,
+      kind: 'reversal',
+      reversesId: id,
+      date: today,
+      reason: 'Mistyped',
+    }),
+  ]),
+  on('savingsAccount', ({id, clientId}, {newId, today}) => [
+    creation('ledgerLine', newId(), {
+      clientId,
+      kind: 'withdrawal',
+      savingsAccountId: id,
+      savingsAmount: 20,
+      date: today,
+    }),
+  ]),
+];
+
+export const foundBranch: Task = ({newId}) => [
+  creation('loanProduct', newId(), {
+    name: 'Group loan',
+    annualRatePct: 26,
+    frequency: 'weekly',
+    minAmount: 100,
+    maxAmount: 5000,
+    minTerm: 1,
+    maxTerm: 52,
+  }),
+  ...[STAFF.ravi, STAFF.ravi, STAFF.meera].map(({id: officerId}, index) =>
+    creation('center', newId(), {
+      name: `Center ${index}`,
+      officerId,
+      meetingWeekday: index + 2,
+      meetingTime: '09:30',
+    }),
+  ),
+];

@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import type {Change} from '@field/core/changes/change';
+import {createRandom, type Random} from '@field/core/testing/random';
+import {dependantsOf, failureOf, isPending, isStuck} from '@field/offline/store/action';
+import {Phone, type Sabotage} from './phone';
+import {checkAfterStep, checkConverged, checkNothingHeldUp} from './promises';
+import {SimulatedServer, STAFF} from './server';
+import * as work from './work';
+
+const TODAY = '2027-01-06';
+const STEPS = 45;
+
+type Saved = {phone: Phone; changes: Change[]; seen: Set<unknown>};
+
+/** Four phones and a server. Each action has an `at` of its own, by which the checks follow it. */
+export class World {
+  readonly random: Random;
+  readonly server = new SimulatedServer();
+  readonly phones = [STAFF.admin, STAFF.ravi, STAFF.ravi, STAFF.meera].map(p => new Phone(this, p));
+  readonly saved = new Map<number, Saved>();
+  readonly discarded = new Set<number>();
+  readonly late: (() => Promise<unknown>)[] = [];
+  readonly pageRows: number;
+  isStormy = false;
+  private time = Date.parse(`${TODAY}T04:00:00Z`);
+  private backup?: Awaited<ReturnType<SimulatedServer['backUp']>>;
+
+  constructor(
+    seed: number,
+    /** Counts what happened, so that a test can tell that every kind of trouble was met. */
+    private readonly tally: Map<string, number>,
+    readonly sabotage?: Sabotage,
+  ) {
+    this.random = createRandom(seed);
+    this.pageRows = this.random.pick([8, 30, 2000, 2000]);
+  }
+
+  tick = () => ++this.time;
+
+  async run() {
+    await this.server.start();
+    try {
+      await this.setUp();
+      this.isStormy = true;
+      for (let step = 0; step < STEPS; step++) {
+        await this.step(this.random.pick(this.phones));
+        await checkAfterStep(this);
+      }
+      this.isStormy = false;
+      await this.comeToRest();
+    } finally {
+      await this.server.stop();
+    }
+  }
+
+  /** Something that happens while a phone waits for a reply. */
+  async meanwhile(waiting: Phone) {
+    const other = this.random.pick(this.phones);
+    this.note('edit during a sync');
+    await this.doSomeWork(waiting);
+    if (other.isSyncing) return;
+    await this.doSomeWork(other);
+    await other.sync();
+  }
+
+  private note(event: string) {
+    this.tally.set(event, (this.tally.get(event) ?? 0) + 1);
+  }
+
+  private async setUp() {
+    const [admin] = this.phones;
+    for (const phone of this.phones) await phone.launch();
+    await admin.sync();
+    const {foundBranch, onboard, activate, openAccounts, advanceLoan} = work;
+    await this.perform(admin, foundBranch);
+    for (const task of [onboard, activate, openAccounts, advanceLoan, advanceLoan]) {
+      for (let times = 0; times < 3; times++) await this.perform(admin, task);
+    }
+    for (const phone of this.phones) await phone.sync();
+  }
+
+  private async step(phone: Phone) {
+    const {random} = this;
+    const roll = random.int(1, 100);
+    if (roll <= 42) await this.doSomeWork(phone);
+    else if (roll <= 68) await phone.sync();
+    else if (roll <= 80)
+      await this.decide(this.phones.find(p => p.store.actions.some(isStuck)) ?? phone);
+    else if (roll <= 86) await this.late.splice(random.int(0, this.late.length - 1), 1)[0]?.();
+    else if (roll <= 96) await this.failWrites(phone, roll <= 92);
+    else if (!this.backup || roll <= 97) this.backup = await this.server.backUp();
+    else {
+      this.note('restore');
+      await this.server.restore(this.backup);
+    }
+  }
+
+  private async failWrites(phone: Phone, isKilled: boolean) {
+    this.note(isKilled ? 'kill' : 'full disk');
+    phone.failWritesAfter(this.random.int(0, 7));
+    await this.doSomeWork(phone);
+    await this.decide(phone);
+    await phone.sync();
+    phone.storage.beforeWrite = undefined;
+    if (isKilled) await phone.launch();
+  }
+
+  private async doSomeWork(phone: Phone) {
+    const tasks = phone.person.role === 'admin' ? work.ADMIN_TASKS : work.OFFICER_TASKS;
+    for (let count = this.random.int(1, 3); count > 0; count--) {
+      await this.perform(phone, this.random.pick(tasks));
+    }
+  }
+
+  private async perform(phone: Phone, task: work.Task) {
+    const {store} = phone;
+    const {book, queuedCount} = store;
+    const seen = new Set<unknown>();
+    await store.save(newId => {
+      const desk = {book, newId, random: this.random, today: TODAY, word: () => `W${this.tick()}`};
+      const edits = task(desk) ?? [];
+      for (const {entity, recordId} of edits) {
+        seen.add((book.get(entity, recordId) as any)?.[work.TRACED[entity]] ?? null);
+      }
+      return edits;
+    });
+    if (store.queuedCount === queuedCount) return;
+    const {changes} = store.actions.at(-1)!;
+    this.saved.set(changes[0].at!, {phone, changes, seen});
+  }
+
+  private async decide({store}: Phone, mustEnd = false) {
+    const action = store.actions.find(isStuck);
+    if (!action) return;
+    const {change, result} = failureOf(action) ?? {};
+    const isConflict = result?.status === 'conflict';
+    const affected = [action, ...dependantsOf(action, store.actions)].map(
+      each => each.changes[0].at!,
+    );
+    const givesUp = !action.refusal && (mustEnd || this.random.chance(isConflict ? 0.4 : 0.6));
+    const fields = {[change?.recordId ?? '']: {value: work.cardNumber(this.random)}};
+    const decision = givesUp
+      ? ({kind: 'keepServer'} as const)
+      : result?.code === 'duplicateIdentifier'
+        ? ({kind: 'correct', fields} as const)
+        : ({kind: isConflict ? 'keepMine' : 'retry'} as const);
+    if (!(await store.decide(action, decision)).ok) return;
+    this.note(`${decision.kind} on ${isConflict ? result.code : 'a failure'}`);
+    for (const at of affected) {
+      if (givesUp && result?.code !== 'duplicateSheet') this.discarded.add(at);
+      // The screen shows the server's record beside all her queued edits of it.
+      if (isConflict && result.record) {
+        this.saved.get(at)!.seen.add(result.record.data[work.TRACED[change!.entity]] ?? null);
+      }
+    }
+  }
+
+  private async comeToRest() {
+    for (const deliver of this.late) await deliver();
+    for (
+      let round = 0;
+      round < 2 || this.phones.some(p => p.store.actions.some(isPending));
+      round++
+    ) {
+      assert(round < 12, 'The queues empty');
+      for (const phone of this.phones) {
+        assert(await phone.sync(), 'A sync over a good link runs to its end');
+        checkNothingHeldUp(phone);
+        while (phone.store.actions.some(isStuck)) await this.decide(phone, round > 1);
+      }
+      await checkAfterStep(this);
+    }
+    for (const phone of this.phones) {
+      await phone.sync();
+      await checkConverged(this, phone);
+      await phone.launch();
+      await checkConverged(this, phone);
+    }
+    await checkAfterStep(this);
+    for (const {kind, status} of (await this.server.inspect()).book.all('reviewItem')) {
+      this.note(`${kind} ${status}`);
+    }
+  }
+}
+
+/** Runs each seed, and fails at the first that breaks a promise. Returns what was met on the way. */
+export async function simulate(firstSeed: number, count: number, sabotage?: Sabotage) {
+  const tally = new Map<string, number>();
+  for (let seed = firstSeed; seed < firstSeed + count; seed++) {
+    await new World(seed, tally, sabotage).run().catch(error => {
+      throw new Error(`Seed ${seed}: ${error.message}`, {cause: error});
+    });
+  }
+  return Object.fromEntries([...tally].sort());
+}
