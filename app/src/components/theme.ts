@@ -16,9 +16,13 @@ export const colors = {
   successTint: '#E8F2E8',
   warningTint: '#FFF7E6',
   dangerTint: '#FDECEC',
+  neutralTint: '#EEF0F3',
   banner: '#374151',
   signIn: '#1F2937',
   signInButton: '#10B981',
+  signInWarning: '#FCD34D',
+  backdrop: 'rgba(0, 0, 0, 0.5)',
+  desk: '#D8DCE3',
 };
 
 export const radius = {control: 8, card: 12, dialog: 16, pill: 999};
@@ -30,3 +34,19 @@ export const fontSize = {caption: 12, detail: 14, body: 16, heading: 18, title: 
 export const TOUCH_TARGET = 48;
 
 export const cardShadow = '0 1px 4px rgba(0, 0, 0, 0.12)';
+
+/** At desk width the app is a centered column, no wider than this. */
+export const COLUMN_WIDTH = 720;
+
+/** Blue moves on or opens, green adds or commits, amber asks for attention, red refuses or removes. */
+export const tones = {
+  primary: {color: colors.primary, tint: colors.primaryTint},
+  success: {color: colors.success, tint: colors.successTint},
+  warning: {color: colors.warning, tint: colors.warningTint},
+  danger: {color: colors.danger, tint: colors.dangerTint},
+  neutral: {color: colors.secondaryText, tint: colors.neutralTint},
+  plain: {color: colors.text, tint: colors.card},
+  inverse: {color: colors.onColor, tint: colors.signIn},
+};
+
+export type Tone = keyof typeof tones;

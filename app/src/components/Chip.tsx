@@ -1,0 +1,49 @@
+import type {ComponentProps} from 'react';
+import {StyleSheet} from 'react-native';
+import {Icon, type IconName} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+import {colors, radius, space} from './theme';
+import {Touchable} from './Touchable';
+
+type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
+  label: string;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+};
+
+export function Chip({label, selected, icon, trailingIcon, ...rest}: Props) {
+  const tone = selected ? 'inverse' : 'plain';
+  return (
+    <Touchable aria-label={label} {...rest} style={styles.target}>
+      <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} tone={tone} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Chips side by side, wrapping onto more lines. */
+export const ChipRow = (props: ComponentProps<typeof Row>) => (
+  <Row wrap gap="none" {...props} style={styles.row} />
+);
+
+const styles = StyleSheet.create({
+  row: {columnGap: space.sm},
+  target: {maxWidth: '100%'},
+  chip: {
+    justifyContent: 'center',
+    minHeight: 40,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
+});

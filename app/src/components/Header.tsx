@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from './IconButton';
+import {Row} from './layout';
+import {Text} from './Text';
+import {colors, space, TOUCH_TARGET} from './theme';
+
+export type HeaderProps = {
+  title: string;
+  /** Replaces the back arrow. */
+  leading?: ReactNode;
+  /** Up to two of `IconButton` and `OverflowMenu`. */
+  actions?: ReactNode;
+};
+
+export function Header({title, leading, actions}: HeaderProps) {
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, {paddingTop: top}]}>
+      <Row gap="none" style={styles.bar}>
+        <Row style={styles.side}>{leading ?? <BackButton />}</Row>
+        <Text variant="heading" role="heading" center numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        <Row gap="none" style={[styles.side, styles.end]}>
+          {actions}
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+function BackButton() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-left" label={t('common.goBack')} onPress={navigation.goBack} />;
+}
+
+const styles = StyleSheet.create({
+  header: {borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.card},
+  bar: {minHeight: 56, paddingHorizontal: space.xs},
+  title: {flex: 1},
+  side: {minWidth: 2 * TOUCH_TARGET},
+  end: {justifyContent: 'flex-end'},
+});

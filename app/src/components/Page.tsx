@@ -1,0 +1,46 @@
+import {createContext, useCallback, useContext, useRef, type ReactNode} from 'react';
+import {RefreshControl, ScrollView, StyleSheet, View, type HostInstance} from 'react-native';
+import {space} from './theme';
+import {useAction, type Action} from './useAction';
+
+/** Room at the end of scrolling content, for the home bar and a floating button. */
+export const BottomClearance = createContext(0);
+
+/** Scrolls a part of the page into view. */
+export const Reveal = createContext<(part: HostInstance) => void>(() => {});
+
+const ROOM_FOR_LABEL = 48;
+
+type Props = {children: ReactNode; onRefresh?: Action};
+
+/** Padded, scrolling content. `Screen` has one built in; a tab inside a screen brings its own. */
+export function Page({children, onRefresh}: Props) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const refresh = useAction(onRefresh);
+  const paddingBottom = space.lg + useContext(BottomClearance);
+
+  const reveal = useCallback((part: HostInstance) => {
+    if (!content.current) return;
+    part.measureLayout(content.current, (_left, top) =>
+      scroller.current?.scrollTo({y: Math.max(0, top - ROOM_FOR_LABEL)}),
+    );
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
+      }>
+      <View ref={content} collapsable={false} style={[styles.content, {paddingBottom}]}>
+        <Reveal value={reveal}>{children}</Reveal>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md},
+});

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {words} from '../locales/en/words';
+import {Text} from './Text';
+import {radius, space, tones, type Tone} from './theme';
+
+export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
+  return (
+    <View style={[styles.pill, {backgroundColor: tones[tone].color}]}>
+      <Text variant="caption" tone="inverse" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export type Status = keyof typeof words.status;
+
+const STATUS_TONES: Record<Status, Tone> = {
+  draft: 'neutral',
+  pending: 'warning',
+  active: 'success',
+  inactive: 'neutral',
+  closed: 'neutral',
+  applied: 'warning',
+  approved: 'primary',
+  disbursed: 'success',
+  rejected: 'danger',
+  open: 'primary',
+  submitted: 'warning',
+  synced: 'success',
+  queued: 'neutral',
+  sending: 'primary',
+  failed: 'danger',
+  conflict: 'danger',
+  review: 'warning',
+  local: 'neutral',
+  uploading: 'primary',
+  uploaded: 'success',
+  online: 'success',
+  offline: 'neutral',
+};
+
+/** Any status of a client, account, sheet, change or upload, in its one word and color. */
+export function StatusPill({status}: {status: Status}) {
+  const {t} = useTranslation();
+  return <Pill label={t(`words.status.${status}`)} tone={STATUS_TONES[status]} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.pill},
+  label: {fontWeight: '700'},
+});

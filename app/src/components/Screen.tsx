@@ -1,0 +1,76 @@
+import {createContext, useContext, type ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Header, type HeaderProps} from './Header';
+import {Column} from './layout';
+import {BottomClearance, Page} from './Page';
+import {colors, space} from './theme';
+import type {Action} from './useAction';
+
+/** What every screen shows under its header: the connection's state, once signed in. */
+export const ScreenBanner = createContext<ReactNode>(null);
+
+const FLOATING_CLEARANCE = 72;
+
+type Props = HeaderProps & {
+  children: ReactNode;
+  /** False when the content scrolls by itself, as a `List` or tabs do. */
+  scroll?: boolean;
+  /** Stays under the header, padded: a search field and its filters. */
+  toolbar?: ReactNode;
+  /** Stays under the header, on white: a profile's summary or a wizard's steps. */
+  summary?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  banner?: boolean;
+  onRefresh?: Action;
+};
+
+export function Screen(props: Props) {
+  const {children, scroll = true, toolbar, summary, footer, floating, banner = true} = props;
+  const {bottom, left, right} = useSafeAreaInsets();
+  const bannerNode = useContext(ScreenBanner);
+  const inset = footer ? 0 : bottom;
+  return (
+    // Android draws edge to edge and no longer resizes the window, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
+      <Header title={props.title} leading={props.leading} actions={props.actions} />
+      {banner && bannerNode}
+      {!!summary && <Column style={styles.summary}>{summary}</Column>}
+      {!!toolbar && (
+        <Column gap="sm" style={styles.toolbar}>
+          {toolbar}
+        </Column>
+      )}
+      <View style={styles.body}>
+        <BottomClearance value={inset + (floating ? FLOATING_CLEARANCE : 0)}>
+          {scroll ? <Page onRefresh={props.onRefresh}>{children}</Page> : children}
+        </BottomClearance>
+        {!!floating && <View style={[styles.floating, {bottom: inset}]}>{floating}</View>}
+      </View>
+      {!!footer && (
+        <Column gap="sm" style={[styles.footer, {paddingBottom: Math.max(space.md, bottom)}]}>
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.page},
+  body: {flex: 1},
+  summary: {paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.card},
+  toolbar: {paddingHorizontal: space.lg, paddingTop: space.md},
+  floating: {position: 'absolute', right: space.lg, marginBottom: space.lg},
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

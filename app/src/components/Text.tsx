@@ -1,0 +1,31 @@
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {colors, fontSize, tones, type Tone} from './theme';
+
+type Props = TextProps & {variant?: keyof typeof variants; tone?: Tone; center?: boolean};
+
+export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
+  const color = tone && {color: tones[tone].color};
+  return (
+    <NativeText
+      {...rest}
+      style={[styles.base, variants[variant], color, center && styles.center, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create({
+  display: {fontSize: fontSize.display, lineHeight: 30, fontWeight: '700'},
+  title: {fontSize: fontSize.title, lineHeight: 26, fontWeight: '700'},
+  heading: {fontSize: fontSize.heading, lineHeight: 24, fontWeight: '700'},
+  strong: {fontSize: fontSize.body, lineHeight: 22, fontWeight: '700'},
+  body: {fontSize: fontSize.body, lineHeight: 22},
+  label: {fontSize: fontSize.detail, lineHeight: 20, fontWeight: '500'},
+  detail: {fontSize: fontSize.detail, lineHeight: 20, color: colors.secondaryText},
+  caption: {fontSize: fontSize.caption, lineHeight: 16, color: colors.secondaryText},
+});
+
+const styles = StyleSheet.create({
+  // A right-to-left name stays in its column.
+  base: {color: colors.text, textAlign: 'left', flexShrink: 1},
+  center: {textAlign: 'center'},
+});

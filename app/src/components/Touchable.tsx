@@ -1,0 +1,32 @@
+import type {ReactNode, Ref} from 'react';
+import {Pressable, StyleSheet, type PressableProps, type View, type ViewProps} from 'react-native';
+import {TOUCH_TARGET} from './theme';
+import {useAction, type Action} from './useAction';
+
+type Props = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
+  onPress: Action;
+  style?: ViewProps['style'];
+  ref?: Ref<View>;
+  children: ReactNode | ((busy: boolean) => ReactNode);
+};
+
+/** The base of every control: thumb-sized, dimmed while pressed, and safe against a double tap. */
+export function Touchable({onPress, style, disabled, children, ...rest}: Props) {
+  const {run, busy} = useAction(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-busy={busy}
+      {...rest}
+      disabled={disabled}
+      onPress={run}
+      style={({pressed}) => [styles.target, style, (pressed || disabled) && styles.dimmed]}>
+      {typeof children === 'function' ? children(busy) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+  dimmed: {opacity: 0.6},
+});

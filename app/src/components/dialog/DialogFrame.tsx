@@ -1,0 +1,67 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {Dialog as PaperDialog} from 'react-native-paper';
+import {Row} from '../layout';
+import {Text} from '../Text';
+import {radius, space} from '../theme';
+import {ToastHost} from '../toast/ToastHost';
+
+export type DialogProps = {
+  title: string;
+  /** Called for the back button, Escape and a tap outside. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons, side by side at the foot. */
+  actions?: ReactNode;
+  /** False when the content scrolls by itself. */
+  scroll?: boolean;
+};
+
+/** A window of its own keeps focus and screen readers inside the dialog. */
+export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
+  const {title, onClose, children, actions, scroll = true} = props;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <PaperDialog visible onDismiss={onClose} style={styles.dialog}>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            <Row style={styles.actions}>{actions}</Row>
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+      {props.above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.dialog,
+  },
+  title: {flexShrink: 0, marginTop: 20, marginBottom: space.sm, paddingHorizontal: 20},
+  body: {gap: space.md, paddingHorizontal: 20, paddingVertical: space.xs},
+  actions: {alignItems: 'stretch', padding: 20, paddingTop: space.lg},
+});

@@ -1,0 +1,56 @@
+import {StyleSheet} from 'react-native';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {Column} from './layout';
+import {Text} from './Text';
+import {space, type Tone} from './theme';
+import {Touchable} from './Touchable';
+import type {Action} from './useAction';
+
+type Figure = {label: string; value: string | number; tone?: Tone};
+
+/** A figure over its name. Put two or three in a `Row`. */
+export function StatTile({label, value, tone = 'primary'}: Figure) {
+  return (
+    <Card accessible style={styles.stat}>
+      <Text variant="title" tone={tone} center>
+        {value}
+      </Text>
+      <Text variant="detail" center>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+type HomeTileProps = Figure & {icon: IconName; onPress: Action};
+
+/** One of the two-column doors on Home. */
+export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTileProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.door}>
+      <Card style={styles.doorCard}>
+        <Icon name={icon} size={34} tone="primary" />
+        <Column grow gap="none">
+          <Text variant="detail">{label}</Text>
+          <Text variant="title" tone={tone}>
+            {value}
+          </Text>
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+  door: {flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch'},
+  doorCard: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: space.md},
+});

@@ -1,0 +1,4 @@
+// One line for each file of text. Its export's name is the first part of its keys.
+export {problemTexts as problems} from '@field/core/problems/texts';
+export {common} from './en/common';
+export {words} from './en/words';
