@@ -6,6 +6,7 @@ export const valueTexts = {
   tooBig: 'Use {{max}} or less.',
   tooSmall: 'Use {{min}} or more.',
   notAChoice: 'Choose one of: {{choices}}.',
+  notAUsername: 'Use 2 to 64 letters, digits, dots or dashes, with no spaces.',
   needsLetter: 'A name needs at least one letter.',
 
   notADate: 'This is not a day on the calendar. Check the day, month and year.',

@@ -1,5 +1,6 @@
 import type {EntityName} from '@field/core/entities/records';
 import type {Kysely} from 'kysely';
+import type {AuthTables} from '../auth/tables';
 
 /** Both databases store booleans as 0 and 1, so that one set of queries serves them. */
 export type Flag = 0 | 1;
@@ -76,7 +77,7 @@ export type ChangeRow = {
   position: number;
 };
 
-export type Tables = Record<EntityName, RecordRow> & {
+export type Tables = Record<EntityName, RecordRow> & AuthTables & {
   branch: BranchRow;
   scope: ScopeRow;
   feed: FeedRow;

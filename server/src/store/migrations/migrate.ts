@@ -2,10 +2,12 @@ import {type Kysely, Migrator} from 'kysely';
 import type {Engine} from '../database';
 import type {Db} from '../tables';
 import {createRecords} from './001-records';
+import {createAccounts} from './002-accounts';
 
 /** Once released, a migration never changes: add the next one. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-records': createRecords,
+  '002-accounts': createAccounts,
 };
 
 export async function migrate(db: Db, engine: Engine): Promise<void> {

@@ -1,0 +1,115 @@
+import {resolve} from 'node:path';
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import {SERVER_TIME_HEADER} from '@field/core/signIn';
+import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
+import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
+import {requireSession} from './auth/guards';
+import {signInPageRoutes} from './auth/pageRoutes';
+import {tokenRoutes} from './auth/tokenRoutes';
+import {answerError, ApiError, validatorCompiler} from './http/errors';
+import {loggerOptions, logRequests, type LogStream} from './http/logging';
+import {protectPages, serveWebBuild} from './http/pages';
+import {SIGNED_IN_ROUTES} from './routes/registry';
+import type {Routes, Services} from './routes/routes';
+
+/** Counted after unzipping too. */
+export const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+
+/** For each session, or each address where there is none. */
+export const REQUESTS_PER_MINUTE = 6000;
+
+export type AppOptions = Services & {
+  /** The folder of the browser build. Without it, only the API and sign-in are served. */
+  webRoot?: string;
+  /** Other origins that the browser build may call, such as Sentry's. */
+  connectTo?: string[];
+  log?: LogStream;
+  requestsPerMinute?: number;
+  trustProxy?: FastifyServerOptions['trustProxy'];
+  /** Runs before any route is added, so that its hooks reach them all. */
+  prepare?: (app: FastifyInstance) => void;
+};
+
+const describeApi = (app: FastifyInstance) =>
+  app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: {
+        title: 'Loan Officer Field',
+        version: '1',
+        description: 'Every failure is answered as `{code, error}`, where `error` is a sentence.',
+      },
+      components: {securitySchemes: {sessionToken: {type: 'http', scheme: 'bearer'}}},
+      security: [{sessionToken: []}],
+    },
+  });
+
+const limitRate = (app: FastifyInstance, max: number) =>
+  app.register(rateLimit, {
+    max,
+    timeWindow: 60_000,
+    keyGenerator: request => request.bearer?.sessionId ?? request.ip,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: () =>
+      new ApiError(429, 'tooManyRequests', `The limit is ${max} requests a minute. Try again soon.`),
+  });
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const {now, webRoot, requestsPerMinute = REQUESTS_PER_MINUTE} = options;
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    // Long enough for the largest document on 2G.
+    requestTimeout: 60 * 60_000,
+    logger: loggerOptions(options.log),
+    disableRequestLogging: true,
+    trustProxy: options.trustProxy,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'noSuchRoute', 'There is no such route. /openapi.json lists them.');
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    void reply.header(SERVER_TIME_HEADER, now()).header('x-content-type-options', 'nosniff');
+    if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
+  });
+  logRequests(app);
+  options.prepare?.(app);
+
+  await describeApi(app);
+  await limitRate(app, requestsPerMinute);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    threshold: 256,
+    onInvalidRequestPayload: () => new ApiError(400, 'badRequest', 'The body is not valid gzip.'),
+  });
+
+  // Each file of routes has a scope of its own, so its plugins and hooks reach no other.
+  const mount = (parent: FastifyInstance, routes: Routes) =>
+    parent.register(async scope => routes(scope.withTypeProvider(), options));
+
+  app.get('/health', {schema: {summary: 'Answers 204', security: []}}, (_request, reply) =>
+    reply.code(204).send(),
+  );
+  app.get('/openapi.json', {schema: {hide: true}}, async () => app.swagger());
+  await mount(app, tokenRoutes);
+  await app.register(async api => {
+    requireSession(api.withTypeProvider(), options);
+    for (const routes of SIGNED_IN_ROUTES) await mount(api, routes);
+  });
+  await app.register(async pages => {
+    await protectPages(pages, options.connectTo);
+    await mount(pages, signInPageRoutes);
+    if (webRoot) await serveWebBuild(pages, resolve(webRoot));
+  });
+  return app;
+}

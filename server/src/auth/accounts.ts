@@ -1,0 +1,89 @@
+import type {Role} from '@field/core/branch';
+import {foldUsername} from '@field/core/signIn';
+import {ApiError} from '../http/errors';
+import {newServerId, withBranchLock} from '../store/branches';
+import type {Db} from '../store/tables';
+import {saveOfficer} from '../sync/saveOfficer';
+import {hashPassword} from './passwords';
+
+export type Credentials = {username: string; passwordHash: string; isOneTime?: boolean};
+
+export const findAccount = (db: Db, username: string) =>
+  db
+    .selectFrom('account')
+    .selectAll()
+    .where('username', '=', foldUsername(username))
+    .executeTakeFirst();
+
+/** Gives the officer `id` an account. Without a branch, the account has no officer profile. */
+export async function addAccount(
+  db: Db,
+  {id, branchId}: {id: string; branchId: string | null},
+  {username, passwordHash, isOneTime}: Credentials,
+): Promise<void> {
+  const added = await db
+    .insertInto('account')
+    .values({
+      id,
+      branchId,
+      username: foldUsername(username),
+      passwordHash,
+      mustChangePassword: isOneTime ? 1 : 0,
+    })
+    .onConflict(conflict => conflict.column('username').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) throw new ApiError(409, 'usernameTaken', 'That username is taken. Choose another.');
+}
+
+export type NewOfficer = {
+  branchId: string;
+  name: string;
+  role: Role;
+  username: string;
+  password: string;
+  isOneTime?: boolean;
+  /** Missing when the operator adds her from the command line. */
+  addedBy?: string;
+};
+
+/** Adds an officer with her account, and returns her id. */
+export async function addOfficer(db: Db, officer: NewOfficer, now: number): Promise<string> {
+  const {branchId, name, role, username, isOneTime} = officer;
+  const id = newServerId('u');
+  const passwordHash = await hashPassword(officer.password);
+  await withBranchLock(db, branchId, async (transaction, branch) => {
+    const author = {changedBy: officer.addedBy ?? id, changedAt: now};
+    await saveOfficer(transaction, branch, {id, name, role, active: true}, author);
+    await addAccount(transaction, {id, branchId}, {username, passwordHash, isOneTime});
+  });
+  return id;
+}
+
+/** Ends all that the former password opened. Phones keep their work and ask for a sign-in. */
+export async function setPassword(db: Db, id: string, password: string, isOneTime: boolean) {
+  const passwordHash = await hashPassword(password);
+  await db.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('account')
+      .set({passwordHash, mustChangePassword: isOneTime ? 1 : 0})
+      .where('id', '=', id)
+      .execute();
+    await transaction.deleteFrom('signInTicket').where('accountId', '=', id).execute();
+    await transaction.deleteFrom('session').where('officerId', '=', id).where('lost', '=', 0).execute();
+  });
+}
+
+const SYNC_TIME_PRECISION_MS = 60_000;
+
+/** Kept to the minute, so that most pulls write nothing. */
+export async function noteSync(db: Db, id: string, now: number) {
+  await db
+    .updateTable('account')
+    .set({lastSyncAt: now})
+    .where('id', '=', id)
+    .where(eb =>
+      eb('lastSyncAt', 'is', null).or('lastSyncAt', '<=', now - SYNC_TIME_PRECISION_MS),
+    )
+    .execute();
+}

@@ -1,0 +1,43 @@
+import type {FastifyRequest} from 'fastify';
+import {ApiError} from '../http/errors';
+import type {Api, Services} from '../routes/routes';
+import type {Caller} from '../sync/caller';
+import {deactivated, notSignedIn, signedOut} from './refusals';
+import {type Bearer, findBearer} from './sessions';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    bearer?: Bearer;
+    /** Set on every route in `routes/registry.ts`. */
+    caller: Caller;
+  }
+  interface FastifyContextConfig {
+    adminOnly?: boolean;
+    /** For pushes and uploads: a deactivated officer's phone may still hand in its work. */
+    openToDeactivated?: boolean;
+  }
+}
+
+function admit({bearer, routeOptions: {config}}: FastifyRequest): Caller {
+  if (!bearer) throw notSignedIn();
+  if (bearer.isLost) throw signedOut();
+  if (!bearer.caller.active && !config.openToDeactivated) throw deactivated();
+  if (config.adminOnly && bearer.caller.role !== 'admin') {
+    throw new ApiError(403, 'adminOnly', 'Only a branch administrator can do this.');
+  }
+  return bearer.caller;
+}
+
+/** Lets only signed-in callers reach the routes of `api`. */
+export function requireSession(api: Api, {database, now}: Services) {
+  api.decorateRequest('bearer');
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async request => {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token) request.bearer = await findBearer(database.db, token, now());
+  });
+  // After the rate limiter has counted the request, and before its body is read.
+  api.addHook('preParsing', async request => {
+    request.caller = admit(request);
+  });
+}

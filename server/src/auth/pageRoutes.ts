@@ -1,0 +1,114 @@
+import formbody from '@fastify/formbody';
+import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/signIn';
+import type {FastifyReply, FastifyRequest} from 'fastify';
+import {z} from 'zod';
+import type {Routes} from '../routes/routes';
+import {findAccount, setPassword} from './accounts';
+import {badLinkPage, NEW_PASSWORD_PATH, newPasswordPage, signInPage} from './page';
+import type {PageText} from './pageTexts';
+import {isAcceptablePassword, isPasswordOf} from './passwords';
+import type {TicketRow} from './tables';
+import {admitAttempt, forgetAttempts} from './throttle';
+import {issueTicket, takeTicket} from './tickets';
+
+const linkSchema = z.object({
+  response_type: z.literal('code'),
+  client_id: z.literal(OAUTH_CLIENT_ID),
+  redirect_uri: z.string(),
+  state: z.string().regex(/^[ -~]{1,200}$/),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256'),
+});
+
+/** The OAuth request, which each form carries along. */
+type Link = z.output<typeof linkSchema>;
+
+const typed = z.string().catch('');
+const signInForm = z.object({username: typed, password: typed});
+const newPasswordForm = z.object({ticket: typed, newPassword: typed, repeatPassword: typed});
+
+const ROUTE_OPTIONS = {schema: {hide: true}, bodyLimit: 16_384};
+
+const show = (reply: FastifyReply, status: number, html: string) =>
+  reply.code(status).type('text/html; charset=utf-8').send(html);
+
+type Step = (link: Link, request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
+
+/** A code goes only to the phone app, or to the browser build on this same origin. */
+const withLink = (step: Step) => (request: FastifyRequest, reply: FastifyReply) => {
+  const link = linkSchema.safeParse(request.body ?? request.query).data;
+  const registered = [PHONE_REDIRECT, `${request.protocol}://${request.host}/`];
+  const isValid = link && registered.includes(link.redirect_uri);
+  return isValid ? step(link, request, reply) : show(reply, 400, badLinkPage());
+};
+
+/** The server's own sign-in page: OAuth's authorization endpoint. */
+export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
+  void pages.register(formbody);
+
+  const ticketFor = (purpose: TicketRow['purpose'], accountId: string, link: Link) =>
+    issueTicket(
+      db,
+      {purpose, accountId, challenge: link.code_challenge, redirectUri: link.redirect_uri},
+      now(),
+    );
+
+  async function returnToApp(accountId: string, link: Link, reply: FastifyReply) {
+    const code = await ticketFor('code', accountId, link);
+    const query = new URLSearchParams({code, state: link.state});
+    return reply.redirect(`${link.redirect_uri}?${query}`, 303);
+  }
+
+  async function askForPassword(id: string, link: Link, reply: FastifyReply, problem?: PageText) {
+    const ticket = await ticketFor('newPassword', id, link);
+    return show(reply, problem ? 400 : 200, newPasswordPage({...link, ticket}, problem));
+  }
+
+  async function faultOfPassword(id: string, password: string, repeated: string) {
+    if (!isAcceptablePassword(password)) return 'badLength';
+    if (password !== repeated) return 'notRepeated';
+    const {passwordHash} = await db
+      .selectFrom('account')
+      .select('passwordHash')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    return (await isPasswordOf(passwordHash, password)) ? 'samePassword' : undefined;
+  }
+
+  pages.get(
+    AUTH_PATHS.page,
+    {schema: ROUTE_OPTIONS.schema},
+    withLink(async (link, _request, reply) => show(reply, 200, signInPage(link))),
+  );
+
+  pages.post(
+    AUTH_PATHS.page,
+    ROUTE_OPTIONS,
+    withLink(async (link, request, reply) => {
+      const {username, password} = signInForm.parse(request.body ?? {});
+      if (!(await admitAttempt(db, username, request.ip, now()))) {
+        return show(reply, 429, signInPage(link, username, 'throttled'));
+      }
+      const account = await findAccount(db, username);
+      if (!(await isPasswordOf(account?.passwordHash, password)) || !account) {
+        return show(reply, 400, signInPage(link, username, 'wrongPassword'));
+      }
+      await forgetAttempts(db, username);
+      return (account.mustChangePassword ? askForPassword : returnToApp)(account.id, link, reply);
+    }),
+  );
+
+  pages.post(
+    NEW_PASSWORD_PATH,
+    ROUTE_OPTIONS,
+    withLink(async (link, request, reply) => {
+      const {ticket, newPassword, repeatPassword} = newPasswordForm.parse(request.body ?? {});
+      const id = (await takeTicket(db, 'newPassword', ticket, now()))?.accountId;
+      if (!id) return show(reply, 400, signInPage(link, '', 'tookTooLong'));
+      const fault = await faultOfPassword(id, newPassword, repeatPassword);
+      if (fault) return askForPassword(id, link, reply, fault);
+      await setPassword(db, id, newPassword, false);
+      return returnToApp(id, link, reply);
+    }),
+  );
+};

@@ -1,0 +1,32 @@
+import {randomInt} from 'node:crypto';
+import {hash, verify} from '@node-rs/argon2';
+import {newSecret} from './secrets';
+
+export const PASSWORD_LENGTH = {min: 8, max: 200};
+
+/** Phone keyboards add a space after a word, and compose one letter in several ways. */
+const normalize = (password: string) => password.normalize('NFKC').trim();
+
+export function isAcceptablePassword(password: string): boolean {
+  const {length} = [...normalize(password)];
+  return length >= PASSWORD_LENGTH.min && length <= PASSWORD_LENGTH.max;
+}
+
+/** The library's defaults are argon2id with 19 MiB and two passes, as OWASP advises. */
+export const hashPassword = (password: string) => hash(normalize(password));
+
+let decoyHash: Promise<string> | undefined;
+
+/** Takes as long without an account as with one, so that timing reveals no username. */
+export async function isPasswordOf(passwordHash: string | undefined, password: string) {
+  const decoy = await (decoyHash ??= hashPassword(newSecret()));
+  return verify(passwordHash ?? decoy, normalize(password));
+}
+
+const UNMISTAKABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
+
+const randomGroup = () =>
+  Array.from({length: 4}, () => UNMISTAKABLE[randomInt(UNMISTAKABLE.length)]).join('');
+
+/** Easy to read out over a phone, such as `k7mp-x3qa-9tfe`. */
+export const newOneTimePassword = () => Array.from({length: 3}, randomGroup).join('-');

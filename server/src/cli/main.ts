@@ -1,0 +1,19 @@
+import {Command} from 'commander';
+import {branchCommand} from './branch';
+import {demoCommand} from './demo';
+import {serveCommand} from './serve';
+import {tokenCommand} from './token';
+import {userCommand} from './user';
+
+new Command('loan-officer-field')
+  .description('The server of Loan Officer Field')
+  .addCommand(demoCommand)
+  .addCommand(serveCommand)
+  .addCommand(branchCommand)
+  .addCommand(userCommand)
+  .addCommand(tokenCommand)
+  .parseAsync()
+  .catch((error: NodeJS.ErrnoException) => {
+    console.error(`error: ${error.message || error.code}`);
+    process.exitCode = 1;
+  });

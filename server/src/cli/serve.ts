@@ -1,0 +1,15 @@
+import {Command} from 'commander';
+import {isDemoFolder, openData} from './dataFolder';
+import {listen} from './listen';
+import {dataOption, portOption} from './options';
+
+export const serveCommand = new Command('serve')
+  .description('run the server; DATABASE_URL selects PostgreSQL')
+  .addOption(dataOption())
+  .addOption(portOption())
+  .action(async ({data, port}: {data: string; port: number}) => {
+    if (isDemoFolder(data)) {
+      throw new Error(`${data} is a demo's folder, whose passwords are public. Choose another.`);
+    }
+    console.log(`Serving at ${await listen(await openData(data), port, process.stderr)}`);
+  });

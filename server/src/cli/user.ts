@@ -1,0 +1,50 @@
+import {text} from 'node:stream/consumers';
+import {newOfficerSchema} from '@field/core/signIn';
+import askPassword from '@inquirer/password';
+import {Command} from 'commander';
+import {addOfficer} from '../auth/accounts';
+import {pageText} from '../auth/pageTexts';
+import {isAcceptablePassword, PASSWORD_LENGTH} from '../auth/passwords';
+import {parseOrRefuse} from '../http/errors';
+import {requireData, withData} from './dataFolder';
+import {dataOption} from './options';
+
+async function readPassword(): Promise<string> {
+  if (!process.stdin.isTTY) return text(process.stdin);
+  // Standard output carries only the new id.
+  const ask = (message: string) => askPassword({message}, {output: process.stderr});
+  const password = await ask('Password:');
+  if (password !== (await ask('Repeat it:'))) throw new Error(pageText('notRepeated'));
+  return password;
+}
+
+type Options = {data: string; branch: string; role: string; name: string};
+
+export const userCommand = new Command('user').description('manage accounts');
+
+userCommand
+  .command('add')
+  .description('add an account and print its id; the password is asked for, or read from stdin')
+  .argument('<username>')
+  .addOption(dataOption())
+  .requiredOption('--branch <id>', 'the id that "branch add" printed')
+  .requiredOption('--role <role>', 'officer or admin', role => role.trim().toLowerCase())
+  .requiredOption('--name <name>', 'her full name')
+  .action(async (username: string, {data, branch, role, name}: Options) => {
+    const officer = parseOrRefuse(newOfficerSchema, {username, role, name});
+    const branchId = branch.trim();
+    requireData(data);
+    const id = await withData(data, async ({db}) => {
+      const branches = await db.selectFrom('branch').select(['id', 'name']).execute();
+      if (!branches.some(known => known.id === branchId)) {
+        const list = branches.map(known => `\n  ${known.id}  ${known.name}`).join('');
+        throw new Error(`No branch has the id ${branchId}. Use "branch add", or one of:${list}`);
+      }
+      const password = await readPassword();
+      if (!isAcceptablePassword(password)) {
+        throw new Error(`password: ${pageText('badLength', PASSWORD_LENGTH)}`);
+      }
+      return addOfficer(db, {...officer, branchId, password}, Date.now());
+    });
+    console.log(id);
+  });

@@ -1,0 +1,13 @@
+import {officerRoutes} from './officers';
+import type {Routes} from './routes';
+import {syncRoutes} from './sync';
+
+/**
+ * Every route here needs a session, and finds who is asking in `request.caller`. A route's `config`
+ * may add `adminOnly` or `openToDeactivated`.
+ */
+// prettier-ignore
+export const SIGNED_IN_ROUTES: Routes[] = [
+  syncRoutes,
+  officerRoutes,
+];

@@ -1,0 +1,41 @@
+import {noteSync} from '../auth/accounts';
+import {ApiError} from '../http/errors';
+import {BadCursor} from '../sync/cursor';
+import {pullChanges} from '../sync/pull';
+import {pushChanges} from '../sync/push';
+import type {Routes} from './routes';
+import {pullQuery, pullReply, pushReply, pushRequest} from './syncSchemas';
+
+/** These replies are large and already typed, so their schemas only describe them. */
+const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);
+
+export const syncRoutes: Routes = (api, {database, now}) => {
+  api.post(
+    '/sync/push',
+    {
+      schema: {summary: 'Apply changes in order', body: pushRequest, response: {200: pushReply}},
+      config: {openToDeactivated: true},
+      serializerCompiler,
+    },
+    ({caller, body: {changes, epoch}}) => pushChanges(database, caller, {changes, epoch}, now()),
+  );
+
+  api.get(
+    '/sync/pull',
+    {
+      schema: {
+        summary: "Read what has changed in the caller's centers",
+        querystring: pullQuery,
+        response: {200: pullReply},
+      },
+      serializerCompiler,
+    },
+    async ({caller, query}) => {
+      const page = await pullChanges(database, caller, query.since || undefined, now()).catch(error => {
+        throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
+      });
+      if (!page.more) await noteSync(database.db, caller.id, now());
+      return page;
+    },
+  );
+};
