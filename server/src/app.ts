@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
-import Fastify, {type FastifyInstance, type FastifyServerOptions} from 'fastify';
+import Fastify, {type FastifyInstance, type FastifyServerOptions, LogController} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
 import {requireSession} from './auth/guards';
 import {signInPageRoutes} from './auth/pageRoutes';
@@ -57,7 +57,11 @@ const limitRate = (app: FastifyInstance, max: number) =>
       'x-ratelimit-reset': false,
     },
     errorResponseBuilder: () =>
-      new ApiError(429, 'tooManyRequests', `The limit is ${max} requests a minute. Try again soon.`),
+      new ApiError(
+        429,
+        'tooManyRequests',
+        `The limit is ${max} requests a minute. Try again soon.`,
+      ),
   });
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
@@ -67,7 +71,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     // Long enough for the largest document on 2G.
     requestTimeout: 60 * 60_000,
     logger: loggerOptions(options.log),
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
+    // One change's bad key must not fail its whole push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     trustProxy: options.trustProxy,
     frameworkErrors: answerError,
   });

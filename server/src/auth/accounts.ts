@@ -70,7 +70,11 @@ export async function setPassword(db: Db, id: string, password: string, isOneTim
       .where('id', '=', id)
       .execute();
     await transaction.deleteFrom('signInTicket').where('accountId', '=', id).execute();
-    await transaction.deleteFrom('session').where('officerId', '=', id).where('lost', '=', 0).execute();
+    await transaction
+      .deleteFrom('session')
+      .where('officerId', '=', id)
+      .where('lost', '=', 0)
+      .execute();
   });
 }
 
@@ -82,8 +86,6 @@ export async function noteSync(db: Db, id: string, now: number) {
     .updateTable('account')
     .set({lastSyncAt: now})
     .where('id', '=', id)
-    .where(eb =>
-      eb('lastSyncAt', 'is', null).or('lastSyncAt', '<=', now - SYNC_TIME_PRECISION_MS),
-    )
+    .where(eb => eb('lastSyncAt', 'is', null).or('lastSyncAt', '<=', now - SYNC_TIME_PRECISION_MS))
     .execute();
 }

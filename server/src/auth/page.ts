@@ -69,7 +69,10 @@ ${form(AUTH_PATHS.page, carried, fields, 'signIn')}<p>${text('forgotten')}</p>`,
 
 export function newPasswordPage(carried: Record<string, string>, problem?: PageText) {
   const attributes = `type="password" autocomplete="new-password" minlength="${PASSWORD_LENGTH.min}"`;
-  const fields = [field('newPassword', `${attributes} autofocus`), field('repeatPassword', attributes)];
+  const fields = [
+    field('newPassword', `${attributes} autofocus`),
+    field('repeatPassword', attributes),
+  ];
   return page(
     'choosePassword',
     `<p>${text('choosePasswordHint')} ${text('badLength')}</p>${alert(problem)}

@@ -12,17 +12,15 @@ export async function listOfficers(db: Db, branchId: string, id?: string) {
   const officers = await selectRecords(db, branchId, 'officer', 'id', accounts.keys());
   const centers = await selectRecords(db, branchId, 'center', 'officerId', accounts.keys());
   return officers
-    .map(
-      (officer): OfficerSummary => ({
-        id: officer.id,
-        name: officer.name,
-        role: officer.role,
-        active: officer.active,
-        username: accounts.get(officer.id)?.username ?? '',
-        lastSyncAt: accounts.get(officer.id)?.lastSyncAt ?? undefined,
-        centerIds: centers.filter(center => center.officerId === officer.id).map(center => center.id),
-      }),
-    )
+    .map((officer): OfficerSummary => ({
+      id: officer.id,
+      name: officer.name,
+      role: officer.role,
+      active: officer.active,
+      username: accounts.get(officer.id)?.username ?? '',
+      lastSyncAt: accounts.get(officer.id)?.lastSyncAt ?? undefined,
+      centerIds: centers.filter(center => center.officerId === officer.id).map(center => center.id),
+    }))
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 

@@ -65,7 +65,11 @@ const sessionIdOf = (refreshToken: string) => /^\w+(?=\.)/.exec(refreshToken)?.[
  */
 export async function refreshSession(db: Db, refreshToken: string, now: number) {
   const id = sessionIdOf(refreshToken);
-  const session = await db.selectFrom('session').selectAll().where('id', '=', id).executeTakeFirst();
+  const session = await db
+    .selectFrom('session')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (session?.lost) throw signedOut();
   if (!session || now - session.issuedAt > SESSION_MS) throw notSignedIn();
 
@@ -119,5 +123,9 @@ export async function findBearer(db: Db, token: string, now: number): Promise<Be
     .executeTakeFirst();
   if (!row) return undefined;
   const {sessionId, lost, officerId, branchId, role, active} = row;
-  return {sessionId, isLost: lost === 1, caller: {id: officerId, role, branchId, active: active === 1}};
+  return {
+    sessionId,
+    isLost: lost === 1,
+    caller: {id: officerId, role, branchId, active: active === 1},
+  };
 }

@@ -16,7 +16,10 @@ const hashOfUsername = (username: string) => sha256(foldUsername(username));
 export async function admitAttempt(db: Db, username: string, address: string, now: number) {
   const id = newSecret();
   const [usernameHash, addressHash] = [hashOfUsername(username), sha256(address)];
-  await db.deleteFrom('signInAttempt').where('at', '<=', now - THROTTLE_MINUTES * 60_000).execute();
+  await db
+    .deleteFrom('signInAttempt')
+    .where('at', '<=', now - THROTTLE_MINUTES * 60_000)
+    .execute();
   await db.insertInto('signInAttempt').values({id, usernameHash, addressHash, at: now}).execute();
   const recent = await db
     .selectFrom('signInAttempt')
@@ -34,5 +37,8 @@ export async function admitAttempt(db: Db, username: string, address: string, no
 }
 
 export async function forgetAttempts(db: Db, username: string) {
-  await db.deleteFrom('signInAttempt').where('usernameHash', '=', hashOfUsername(username)).execute();
+  await db
+    .deleteFrom('signInAttempt')
+    .where('usernameHash', '=', hashOfUsername(username))
+    .execute();
 }

@@ -4,7 +4,11 @@ import type {TicketRow} from './tables';
 
 const TICKET_MS = 10 * 60_000;
 
-export async function issueTicket(db: Db, ticket: Omit<TicketRow, 'hash' | 'expiresAt'>, now: number) {
+export async function issueTicket(
+  db: Db,
+  ticket: Omit<TicketRow, 'hash' | 'expiresAt'>,
+  now: number,
+) {
   const secret = newSecret();
   await db.deleteFrom('signInTicket').where('expiresAt', '<', now).execute();
   await db

@@ -18,7 +18,9 @@ export class ApiError extends Error {
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  const [problem = {code: 'invalid' as const}] = parsed.error.issues.slice(0, 1).map(problemFromIssue);
+  const [problem = {code: 'invalid' as const}] = parsed.error.issues
+    .slice(0, 1)
+    .map(problemFromIssue);
   throw new ApiError(400, problem.code, problemText(problem));
 }
 

@@ -59,7 +59,10 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
 
   api.post(
     '/officers',
-    {config, schema: {summary: 'Add an officer', body: newOfficerSchema, response: {200: passwordReply}}},
+    {
+      config,
+      schema: {summary: 'Add an officer', body: newOfficerSchema, response: {200: passwordReply}},
+    },
     async ({caller, body}) => {
       const password = newOneTimePassword();
       const details = {branchId: caller.branchId, password, isOneTime: true, addedBy: caller.id};
@@ -88,9 +91,13 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
     },
   );
 
-  api.post('/officers/:id/sign-out', action('Sign out her phones as lost', officerReply), async request => {
-    const officer = await colleague(db, request.caller, request.params.id);
-    await signOutAsLost(db, officer.id);
-    return {officer};
-  });
+  api.post(
+    '/officers/:id/sign-out',
+    action('Sign out her phones as lost', officerReply),
+    async request => {
+      const officer = await colleague(db, request.caller, request.params.id);
+      await signOutAsLost(db, officer.id);
+      return {officer};
+    },
+  );
 };

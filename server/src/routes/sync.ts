@@ -31,9 +31,11 @@ export const syncRoutes: Routes = (api, {database, now}) => {
       serializerCompiler,
     },
     async ({caller, query}) => {
-      const page = await pullChanges(database, caller, query.since || undefined, now()).catch(error => {
-        throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
-      });
+      const page = await pullChanges(database, caller, query.since || undefined, now()).catch(
+        error => {
+          throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
+        },
+      );
       if (!page.more) await noteSync(database.db, caller.id, now());
       return page;
     },

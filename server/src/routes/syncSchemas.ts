@@ -9,7 +9,12 @@ const row = z
 
 const result = z
   .union([
-    z.object({id: z.string(), status: z.literal('ok'), version: z.int(), review: z.literal(true).optional()}),
+    z.object({
+      id: z.string(),
+      status: z.literal('ok'),
+      version: z.int(),
+      review: z.literal(true).optional(),
+    }),
     z.object({
       id: z.string(),
       status: z.literal('conflict'),

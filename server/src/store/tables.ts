@@ -77,12 +77,13 @@ export type ChangeRow = {
   position: number;
 };
 
-export type Tables = Record<EntityName, RecordRow> & AuthTables & {
-  branch: BranchRow;
-  scope: ScopeRow;
-  feed: FeedRow;
-  assignment: AssignmentRow;
-  change: ChangeRow;
-};
+export type Tables = Record<EntityName, RecordRow> &
+  AuthTables & {
+    branch: BranchRow;
+    scope: ScopeRow;
+    feed: FeedRow;
+    assignment: AssignmentRow;
+    change: ChangeRow;
+  };
 
 export type Db = Kysely<Tables>;

@@ -33,7 +33,12 @@ export async function startTestServer(options: Omit<FakeOptions, 'now'> = {}) {
   }
 
   /** One call over HTTP, with JSON both ways. */
-  async function call(user: {token: string} | undefined, method: string, path: string, body?: unknown) {
+  async function call(
+    user: {token: string} | undefined,
+    method: string,
+    path: string,
+    body?: unknown,
+  ) {
     const reply = await fetch(fake.url + path, {
       method,
       headers: {
@@ -43,7 +48,11 @@ export async function startTestServer(options: Omit<FakeOptions, 'now'> = {}) {
       body: JSON.stringify(body),
     });
     const text = await reply.text();
-    return {status: reply.status, headers: reply.headers, body: text ? JSON.parse(text) : undefined};
+    return {
+      status: reply.status,
+      headers: reply.headers,
+      body: text ? JSON.parse(text) : undefined,
+    };
   }
 
   return {
