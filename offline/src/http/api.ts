@@ -1,0 +1,52 @@
+import type {Call, Link} from './link';
+import {LinkError} from './linkError';
+
+type Options = Pick<Call, 'timeoutMs'>;
+
+/** The one way to the server, as one officer. Every failure is a `LinkError`. */
+export type Api = {
+  serverUrl: string;
+  get<Reply>(path: string, query?: Call['query'], options?: Options): Promise<Reply>;
+  post<Reply>(path: string, body?: unknown, options?: Options): Promise<Reply>;
+  delete(path: string): Promise<void>;
+  /**
+   * For native uploads and downloads. `send` gets a fresh bearer token, and throws
+   * `linkErrorOf(status, body)` on a refusal. After a 401 it runs once more with a new token.
+   */
+  withToken<Reply>(send: (token: string) => Promise<Reply>): Promise<Reply>;
+};
+
+export type TokenSource = {
+  /** A usable token: never the `refused` one. */
+  token(refused?: string): Promise<string>;
+  onRevoked(error: LinkError): Promise<void>;
+};
+
+export function createApi(link: Link, serverUrl: string, source: TokenSource): Api {
+  async function withToken<Reply>(
+    send: (token: string) => Promise<Reply>,
+    refused?: string,
+  ): Promise<Reply> {
+    const token = await source.token(refused);
+    try {
+      return await send(token);
+    } catch (error) {
+      if (!(error instanceof LinkError)) throw error;
+      if (error.kind === 'revoked') await source.onRevoked(error);
+      if (error.kind !== 'refused' || error.status !== 401) throw error;
+      // A token just issued and refused all the same is no fault of her changes.
+      if (refused) throw new LinkError('busy', error.message, error.status, error.code);
+      return withToken(send, token);
+    }
+  }
+
+  const call = <Reply>(request: Call) => withToken(token => link<Reply>(serverUrl, request, token));
+
+  return {
+    serverUrl,
+    get: (path, query, options) => call({method: 'GET', path, query, ...options}),
+    post: (path, body, options) => call({method: 'POST', path, body, ...options}),
+    delete: path => call({method: 'DELETE', path}),
+    withToken: send => withToken(send),
+  };
+}

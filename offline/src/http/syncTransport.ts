@@ -1,0 +1,10 @@
+import type {Transport} from '../sync/syncer';
+import type {Api} from './api';
+
+/** Time for a full page on a poor 2G link. */
+const OPTIONS = {timeoutMs: 90_000};
+
+export const syncTransport = (api: Api): Transport => ({
+  push: request => api.post('/sync/push', request, OPTIONS),
+  pull: since => api.get('/sync/pull', {since}, OPTIONS),
+});

@@ -1,0 +1,38 @@
+import type {Authorization} from '@field/core/signIn';
+import type {GzipBody} from '../http/link';
+import type {KeyValueStorage} from '../store/disk';
+
+export type Tokens = {
+  /** The server and officer that they belong to. */
+  owner: string;
+  sessionToken: string;
+  sessionTokenExpiresAt: number;
+  refreshToken?: string;
+};
+
+export type TokenVault = {
+  /** In a browser, where the refresh token is out of the app's reach. */
+  usesCookie: boolean;
+  load(): Promise<Tokens | undefined>;
+  save(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+};
+
+/** Shows the server's sign-in page. */
+export type SignInPage = {
+  /** Gives nothing when she backs out, and in a browser, which leaves the app for the page. */
+  open(serverUrl: string): Promise<Authorization | undefined>;
+  /** What a browser has brought back from the page, once. */
+  takeReturned(): Authorization | undefined;
+};
+
+export type SessionPorts = {
+  /** A store of the session's own, apart from any officer's records. */
+  storage: Pick<KeyValueStorage, 'getMany' | 'setMany'>;
+  tokens: TokenVault;
+  signInPage: SignInPage;
+  gzipBody: GzipBody;
+  /** Offered until she signs in to another. May be empty. */
+  defaultServerUrl: string;
+  phoneTime?: () => number;
+};

@@ -1,0 +1,234 @@
+import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
+import {type Api, createApi} from '../http/api';
+import {createLink, type Link} from '../http/link';
+import {LinkError} from '../http/linkError';
+import {advance, setByServer, UNSET_CLOCK} from './clock';
+import type {SessionPorts, Tokens} from './ports';
+import {
+  ownerOf,
+  SessionNotSaved,
+  type SessionRecord,
+  type SessionState,
+  type SignInProgress,
+  signInProblemOf,
+  stateOf,
+} from './state';
+
+const KEY = 'session';
+/** A token this near its end is renewed first, so that a large push is not sent twice. */
+const TOKEN_MARGIN_MS = 2 * 60_000;
+
+const ignore = () => {};
+
+/**
+ * Who is signed in on this phone. Read `state` and `subscribe` to it, as with
+ * `useSyncExternalStore`, and call `check` on foreground, on reconnect and each minute.
+ */
+export class Session {
+  state: SessionState;
+  private progress: SignInProgress = {isSigningIn: false};
+  private tokens?: Tokens;
+  private refreshing?: Promise<string>;
+  /** Counts sign-ins and sign-outs, so that a late reply cannot touch a later session. */
+  private turn = 0;
+  private readonly apis = new Map<string, Api>();
+  private readonly listeners = new Set<() => void>();
+  private readonly phoneTime: () => number;
+  private readonly link: Link;
+
+  /** Needs no network. In a browser just back from the sign-in page, `isSigningIn` is then set. */
+  static async open(ports: SessionPorts): Promise<Session> {
+    const saved = (await ports.storage.getMany([KEY]))[KEY];
+    const fresh = {version: 1, serverUrl: ports.defaultServerUrl, clock: UNSET_CLOCK};
+    const session = new Session(ports, saved ? JSON.parse(saved) : fresh);
+    // A keychain that has lost its key costs an online sign-in, and nothing else.
+    const tokens = await ports.tokens.load().catch(ignore);
+    if (tokens && tokens.owner === session.owner) session.tokens = tokens;
+    const returned = ports.signInPage.takeReturned();
+    if (returned) void session.attempt(() => session.exchange(session.record.serverUrl, returned));
+    void session.check();
+    return session;
+  }
+
+  private constructor(
+    private readonly ports: SessionPorts,
+    private record: SessionRecord,
+  ) {
+    this.phoneTime = ports.phoneTime ?? Date.now;
+    this.state = stateOf(record, this.progress);
+    this.link = createLink({
+      gzipBody: ports.gzipBody,
+      onServerTime: time => this.update({clock: setByServer(time, this.phoneTime())}),
+    });
+  }
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** The phone's clock plus its last known offset from the server's. */
+  now = (): number => advance(this.record.clock, this.phoneTime()).lastSeen;
+
+  /** Names the signed-in officer and her server, for example to name her store. */
+  get owner(): string | undefined {
+    const {serverUrl, signedIn} = this.record;
+    return signedIn && ownerOf(serverUrl, signedIn.profile);
+  }
+
+  /** The signed-in officer's API. It is hers alone: it never sends the next officer's token. */
+  get api(): Api {
+    const owner = this.owner ?? '';
+    const api =
+      this.apis.get(owner) ??
+      createApi(this.link, this.record.serverUrl, {
+        token: refused => this.tokenFor(owner, refused),
+        onRevoked: async error => (owner === this.owner ? this.end(error) : undefined),
+      });
+    this.apis.set(owner, api);
+    return api;
+  }
+
+  /** Takes a URL from `parseServerAddress`. It never throws: see `state.problem`. */
+  signIn = (serverUrl = this.record.serverUrl): Promise<void> =>
+    this.attempt(async () => {
+      await this.link(serverUrl, {method: 'GET', path: '/health', timeoutMs: 15_000});
+      const authorization = await this.ports.signInPage.open(serverUrl);
+      if (authorization) await this.exchange(serverUrl, authorization);
+    });
+
+  /** Works offline, and leaves her records and unsent work on the phone for her next sign-in. */
+  signOut = async (): Promise<void> => {
+    const refreshToken = this.tokens?.refreshToken;
+    const {usesCookie} = this.ports.tokens;
+    await this.commit({signedIn: undefined, owesSignOut: usesCookie}, undefined);
+    await this.ports.tokens.clear().catch(ignore);
+    if (refreshToken || usesCookie) void this.tellSignedOut(refreshToken);
+  };
+
+  /** Reads the clock, which may lock the session. It never throws. */
+  check = async (): Promise<void> => {
+    this.update({clock: advance(this.record.clock, this.phoneTime())});
+    await this.save().catch(ignore);
+    if (this.progress.isSigningIn) return;
+    if (this.record.owesSignOut) await this.tellSignedOut();
+    // Only the server can tell seven days from a clock that jumped ahead.
+    if (this.state.status === 'locked') await this.refresh().catch(ignore);
+  };
+
+  private async attempt(signIn: () => Promise<void>) {
+    if (this.progress.isSigningIn) return;
+    this.update({}, {isSigningIn: true});
+    const problem = await signIn().then(() => undefined, signInProblemOf);
+    this.update({}, {isSigningIn: false, problem});
+  }
+
+  private async exchange(serverUrl: string, body: Authorization) {
+    const grant = await this.link<Grant>(serverUrl, {method: 'POST', path: AUTH_PATHS.token, body});
+    const tokens = tokensOf(serverUrl, grant);
+    try {
+      await this.ports.tokens.save(tokens);
+      await this.commit({serverUrl, signedIn: signedInBy(grant), owesSignOut: false}, tokens);
+    } catch {
+      throw new SessionNotSaved();
+    }
+  }
+
+  private async tellSignedOut(refreshToken?: string) {
+    const call = {method: 'POST', path: AUTH_PATHS.signOut, body: {refreshToken}} as const;
+    await this.link(this.record.serverUrl, call).then(
+      () => this.update({owesSignOut: false}),
+      ignore,
+    );
+  }
+
+  private async tokenFor(owner: string, refused?: string): Promise<string> {
+    if (owner !== this.owner) throw new LinkError('signIn');
+    const {sessionToken, sessionTokenExpiresAt = 0} = this.tokens ?? {};
+    const isUsable =
+      sessionTokenExpiresAt - this.now() > TOKEN_MARGIN_MS && sessionToken !== refused;
+    return sessionToken && isUsable ? sessionToken : this.refresh();
+  }
+
+  private refresh(): Promise<string> {
+    const refreshing: Promise<string> =
+      this.refreshing ??
+      this.renew().finally(() => {
+        if (this.refreshing === refreshing) this.refreshing = undefined;
+      });
+    return (this.refreshing = refreshing);
+  }
+
+  private async renew(): Promise<string> {
+    const {turn, owner} = this;
+    const {serverUrl} = this.record;
+    const ended = this.record.signedIn?.ended;
+    if (ended === 'refused') throw new LinkError('signIn');
+    if (ended === 'signedOut') throw new LinkError('revoked', undefined, 401, ended);
+    const body = {refreshToken: this.tokens?.refreshToken};
+    const grant = await this.link<Grant>(serverUrl, {
+      method: 'POST',
+      path: AUTH_PATHS.refresh,
+      body,
+    }).catch(async (error: LinkError) => {
+      if (error.kind !== 'refused' && error.kind !== 'revoked') throw error;
+      if (turn === this.turn) await this.end(error);
+      throw error.kind === 'revoked' ? error : new LinkError('signIn', error.message, error.status);
+    });
+    if (turn !== this.turn) throw new LinkError('signIn');
+    const tokens = tokensOf(serverUrl, grant);
+    // A browser's cookie may by now be another officer's.
+    if (tokens.owner !== owner) {
+      await this.end(new LinkError('signIn'));
+      throw new LinkError('signIn');
+    }
+    this.tokens = tokens;
+    this.update({signedIn: {...signedInBy(grant), ended: this.record.signedIn?.ended}});
+    // Unsaved, the new tokens still serve until the app closes.
+    await Promise.allSettled([this.ports.tokens.save(tokens), this.save()]);
+    return tokens.sessionToken;
+  }
+
+  /** The server has refused the session. A deactivated officer keeps her tokens, to hand in work. */
+  private async end({code}: LinkError) {
+    const {signedIn} = this.record;
+    if (!signedIn) return;
+    const revokedAs = code === 'deactivated' || code === 'signedOut' ? code : undefined;
+    this.update({signedIn: {...signedIn, ended: revokedAs ?? signedIn.ended ?? 'refused'}});
+    await this.save().catch(ignore);
+    if (code === 'deactivated') return;
+    this.tokens = undefined;
+    await this.ports.tokens.clear().catch(ignore);
+  }
+
+  /** Changes who is signed in, once that is stored. */
+  private async commit(change: Partial<SessionRecord>, tokens: Tokens | undefined) {
+    await this.save({...this.record, ...change});
+    this.turn++;
+    this.refreshing = undefined;
+    this.tokens = tokens;
+    this.update(change);
+    // A `check` during the first write has stored the former record.
+    await this.save().catch(ignore);
+  }
+
+  private save(record = this.record) {
+    return this.ports.storage.setMany({[KEY]: JSON.stringify(record)});
+  }
+
+  private update(change: Partial<SessionRecord>, progress = this.progress) {
+    this.record = {...this.record, ...change};
+    this.progress = progress;
+    const state = stateOf(this.record, progress);
+    if (JSON.stringify(state) === JSON.stringify(this.state)) return;
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+}
+
+const signedInBy = ({profile, serverTime}: Grant) => ({profile, issuedAt: serverTime});
+
+const tokensOf = (serverUrl: string, {profile, serverTime, ...tokens}: Grant): Tokens => ({
+  ...tokens,
+  owner: ownerOf(serverUrl, profile),
+});

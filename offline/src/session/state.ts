@@ -1,0 +1,74 @@
+import type {Profile} from '@field/core/branch';
+import {SESSION_MS} from '@field/core/signIn';
+import {DAY_MS} from '@field/core/values/dates';
+import {LinkError} from '../http/linkError';
+import {type ClockRecord, isBehind} from './clock';
+
+const WARN_AFTER_MS = 5 * DAY_MS;
+
+/** What the phone keeps, so that the app opens offline. It holds no secret. */
+export type SessionRecord = {
+  version: 1;
+  serverUrl: string;
+  clock: ClockRecord;
+  signedIn?: {profile: Profile; issuedAt: number; ended?: 'refused' | 'deactivated' | 'signedOut'};
+  /** A browser signed out while offline, so its cookie is still good. */
+  owesSignOut?: boolean;
+};
+
+export type SignInProblem =
+  /** No network, or no server of ours at that address. */
+  | 'unreachable'
+  | 'busy'
+  /** "Account not enabled, contact your branch". */
+  | 'notEnabled'
+  /** The phone could not store the session. */
+  | 'storage'
+  | 'failed';
+
+export type SignInProgress = {isSigningIn: boolean; problem?: SignInProblem};
+
+export type SessionState = SignInProgress & {
+  /**
+   * - `signedOut`: show the sign-in screen.
+   * - `active`: show the app.
+   * - `needsSignIn`: show the app and ask for an online sign-in. Nothing syncs until then.
+   * - `locked`: over seven days old. Show the sign-in screen; her work is kept.
+   * - `revoked`: see `revokedAs`. Show the sign-in screen; her unsent work is kept.
+   */
+  status: 'signedOut' | 'active' | 'needsSignIn' | 'locked' | 'revoked';
+  serverUrl: string;
+  /** Missing only when signed out. */
+  profile?: Profile;
+  revokedAs?: 'deactivated' | 'signedOut';
+  /** Set after five days, to warn her: 2, then 1. */
+  daysLeft?: number;
+  /** The phone's clock has gone back since it was last read, so "today" cannot be trusted. */
+  isClockWrong: boolean;
+};
+
+export function stateOf(record: SessionRecord, progress: SignInProgress): SessionState {
+  const {serverUrl, clock, signedIn} = record;
+  const common = {...progress, serverUrl, isClockWrong: isBehind(clock)};
+  if (!signedIn) return {...common, status: 'signedOut'};
+  const {profile, issuedAt, ended} = signedIn;
+  if (ended && ended !== 'refused')
+    return {...common, profile, status: 'revoked', revokedAs: ended};
+  const age = clock.highWater - issuedAt;
+  if (age > SESSION_MS) return {...common, profile, status: 'locked'};
+  const daysLeft = age > WARN_AFTER_MS ? Math.ceil((SESSION_MS - age) / DAY_MS) || 1 : undefined;
+  return {...common, profile, status: ended ? 'needsSignIn' : 'active', daysLeft};
+}
+
+export class SessionNotSaved extends Error {}
+
+export function signInProblemOf(error: unknown): SignInProblem {
+  if (error instanceof SessionNotSaved) return 'storage';
+  if (!(error instanceof LinkError)) return 'failed';
+  if (error.status === 403 && error.code) return 'notEnabled';
+  if (error.kind === 'busy') return 'busy';
+  return error.kind === 'refused' ? 'failed' : 'unreachable';
+}
+
+/** Names one officer on one server. */
+export const ownerOf = (serverUrl: string, profile: Profile) => `${profile.id}@${serverUrl}`;
