@@ -2,3 +2,4 @@
 export {problemTexts as problems} from '@field/core/problems/texts';
 export {common} from './en/common';
 export {words} from './en/words';
+export {about} from './en/about';

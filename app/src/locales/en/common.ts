@@ -37,6 +37,8 @@ export const common = {
   noMatch: 'Nothing matches.',
   noChoices: 'There is nothing to choose from.',
   requiredLabel: '{{label}} *',
+  labelled: '{{label}}: {{value}}',
+  datePattern: {dmy: 'DD / MM / YYYY', mdy: 'MM / DD / YYYY', ymd: 'YYYY / MM / DD'},
   failed: 'That did not work. Try again.',
   unsaved: {
     title: 'Discard your changes?',

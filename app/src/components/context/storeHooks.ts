@@ -1,0 +1,77 @@
+import {NavigationContext} from '@react-navigation/native';
+import {type DependencyList, useCallback, useContext, useMemo, useSyncExternalStore} from 'react';
+import type {Book} from '@field/core/changes/book';
+import type {EntityName} from '@field/core/entities/records';
+import {marksOf} from '@field/offline/store/marks';
+import type {Shelf} from '@field/offline/store/shelves';
+import type {Outcome, Store} from '@field/offline/store/store';
+import type {SyncStatus} from '@field/offline/sync/syncer';
+import {problemText} from '../../locales/problemText';
+import {useSignal} from '../signal';
+import {toast} from '../toast/toast';
+import {useWorkspace} from './workspace';
+
+type Subscribe = (listener: () => void) => () => void;
+
+/** Follows a value outside React. A covered screen skips changes, and catches up when it is shown. */
+export function useWhileShown<Value>(subscribe: Subscribe, read: () => Value): Value {
+  const navigation = useContext(NavigationContext);
+  const subscribeWhileShown = useCallback<Subscribe>(
+    listener => {
+      const stop = subscribe(() => (navigation?.isFocused() ?? true) && listener());
+      const stopFocus = navigation?.addListener('focus', listener);
+      return () => {
+        stop();
+        stopFocus?.();
+      };
+    },
+    [subscribe, navigation],
+  );
+  return useSyncExternalStore(subscribeWhileShown, read);
+}
+
+export const useStore = () => useWorkspace().store;
+
+/** `read` must give the same value until something has changed. */
+export function useStoreValue<Value>(read: (store: Store) => Value): Value {
+  const store = useStore();
+  return useWhileShown(store.subscribe, () => read(store));
+}
+
+/** Derives a value from the records, again whenever they or `deps` change. */
+export function useBook<Value>(select: (book: Book) => Value, deps: DependencyList): Value {
+  const store = useStore();
+  const revision = useStoreValue(each => each.revision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the caller lists what `select` uses
+  return useMemo(() => select(store.book), [store, revision, ...deps]);
+}
+
+export const useRecord = <Name extends EntityName>(entity: Name, id: string | undefined) =>
+  useStoreValue(({book}) => book.get(entity, id));
+
+export const useRecords = <Name extends EntityName>(entity: Name) =>
+  useStoreValue(({book}) => book.all(entity));
+
+export const useShelf = <Value extends {id: string}>(shelf: Shelf<Value>) =>
+  useStoreValue(({shelves}) => shelves.all(shelf));
+
+export const useActions = () => useStoreValue(store => store.actions);
+
+export const useMark = (id: string) => useStoreValue(({actions}) => marksOf(actions).get(id));
+
+export function useSyncStatus<Value>(read: (status: SyncStatus) => Value): Value {
+  const {syncer} = useWorkspace();
+  return useWhileShown(syncer.subscribe, () => read(syncer.status));
+}
+
+export function useIsOnline(): boolean {
+  const hasNetwork = useSignal(useWorkspace().hasNetwork);
+  const isUnreachable = useSyncStatus(({trouble}) => trouble === 'unreachable');
+  return hasNetwork && !isUnreachable;
+}
+
+/** Shows a refusal as a toast, for a save that has no form. Returns whether it was saved. */
+export function isSaved(outcome: Outcome): boolean {
+  if (!outcome.ok) toast.error(outcome.problems.map(problemText).join(' '));
+  return outcome.ok;
+}

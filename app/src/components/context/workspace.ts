@@ -1,0 +1,37 @@
+import {createContext, useContext} from 'react';
+import type {Profile} from '@field/core/branch';
+import type {IsoDate} from '@field/core/values/dates';
+import {formatsFor} from '@field/core/values/formats';
+import type {Store} from '@field/offline/store/store';
+import type {Syncer} from '@field/offline/sync/syncer';
+import {type Signal, useSignal} from '../signal';
+
+/** All that belongs to the signed-in person on this phone. It keeps its identity until she leaves. */
+export type Workspace = {
+  /** Unique to the server and officer; it names her storage and her folder of files. */
+  name: string;
+  profile: Profile;
+  store: Store;
+  syncer: Syncer;
+  hasNetwork: Signal<boolean>;
+  today: Signal<IsoDate>;
+};
+
+export const WorkspaceContext = createContext<Workspace | undefined>(undefined);
+
+export function useWorkspace(): Workspace {
+  const workspace = useContext(WorkspaceContext);
+  if (!workspace) throw new Error('This screen needs a signed-in officer.');
+  return workspace;
+}
+
+export const useProfile = () => useWorkspace().profile;
+
+export const useIsAdmin = () => useProfile().role === 'admin';
+
+export const useBranch = () => useProfile().branch;
+
+export const useFormats = () => formatsFor(useBranch());
+
+/** The branch's date, by the corrected clock. */
+export const useToday = () => useSignal(useWorkspace().today);

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  dateOrderOf,
+  maskTypedDate,
+  parseTypedDate,
+  toTypedDate,
+} from '@field/core/values/typedDates';
+import {Calendar} from '../../device/Calendar';
+import {useBranch, useToday} from '../context/workspace';
+import {IconButton} from '../IconButton';
+import {TextField, type TextFieldProps} from './TextField';
+
+/** A date typed as digits in the branch's order. Its schema is `typedDate`. */
+export function DateField(props: TextFieldProps) {
+  const {t} = useTranslation();
+  const {country} = useBranch();
+  const today = useToday();
+  const {getValues, setValue} = useFormContext();
+  const [startAt, setStartAt] = useState<string>();
+
+  function openCalendar() {
+    const typed = parseTypedDate(getValues(props.name) ?? '', country);
+    setStartAt(typed.ok ? typed.value : today);
+  }
+
+  function closeCalendar(date?: string) {
+    setStartAt(undefined);
+    if (date) setValue(props.name, toTypedDate(date, country), {shouldDirty: true});
+  }
+
+  return (
+    <>
+      <TextField
+        icon="calendar"
+        inputMode="numeric"
+        placeholder={t(`common.datePattern.${dateOrderOf(country)}`)}
+        mask={text => maskTypedDate(text, country)}
+        trailing={
+          Calendar && (
+            <IconButton
+              icon="calendar-search"
+              label={t('common.openCalendar')}
+              onPress={openCalendar}
+            />
+          )
+        }
+        {...props}
+      />
+      {Calendar && !!startAt && <Calendar date={startAt} onClose={closeCalendar} />}
+    </>
+  );
+}
+
+/** Its schema is `typedAmount`. */
+export const AmountField = (props: TextFieldProps) => (
+  <TextField icon="cash" inputMode="decimal" {...props} />
+);
+
+/** Its schema is `typedPhone`. */
+export const PhoneField = (props: TextFieldProps) => (
+  <TextField icon="phone" inputMode="tel" {...props} />
+);

@@ -1,0 +1,2 @@
+// One line for each feature's `routes.ts`.
+export {about} from '../screens/about/routes';

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {version} from '../../../package.json';
+import {Card} from '../../components/Card';
+import {useProfile} from '../../components/context/workspace';
+import {FactRow} from '../../components/rows';
+import {Screen} from '../../components/Screen';
+
+export function AboutScreen() {
+  const {t} = useTranslation();
+  const {name, role, branch} = useProfile();
+  return (
+    <Screen title={t('about.title')}>
+      <Card dense>
+        <FactRow icon="account" label={t(`words.role.${role}`)} value={name} />
+        <FactRow icon="bank" label={t('about.branch')} value={branch.name} />
+        <FactRow icon="cash" label={t('about.currency')} value={branch.currency} />
+        <FactRow icon="clock-outline" label={t('about.timeZone')} value={branch.timeZone} />
+      </Card>
+      <Card dense>
+        <FactRow icon="sprout" label={t('common.appName')} value={t('about.version', {version})} />
+      </Card>
+    </Screen>
+  );
+}
