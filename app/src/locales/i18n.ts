@@ -20,4 +20,4 @@ void i18n.use(initReactI18next).init({
 });
 
 /** For plain functions. Components take theirs from `useTranslation`. */
-export const t = i18n.getFixedT(null);
+export const t = i18n.getFixedT(null, 'translation');
