@@ -97,7 +97,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
     threshold: 256,
-    onInvalidRequestPayload: () => new ApiError(400, 'badRequest', 'The body is not valid gzip.'),
   });
 
   // Each file of routes has a scope of its own, so its plugins and hooks reach no other.
