@@ -74,7 +74,7 @@ test.each([
   ['broken JSON', '{"changes":', 400, /JSON/],
   ['no changes', '{}', 400, /^changes: /],
   ['too many changes', JSON.stringify({changes: Array(2001).fill(0)}), 400, /2000/],
-  ['broken gzip', Buffer.from('not gzip'), 400, /gzip/],
+  ['broken gzip', Buffer.from('not gzip'), 400, /decompress/],
   ['a body too large once unzipped', gzipSync(' '.repeat(BODY_LIMIT_BYTES * 2)), 413, /limit/],
 ])('%s is refused with its cause', async (_name, body, status, cause) => {
   expect(await push(body)).toEqual({

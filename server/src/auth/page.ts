@@ -13,7 +13,7 @@ font:1rem/1.4 system-ui,Roboto,sans-serif}
 main{width:100%;max-width:400px;padding:24px 20px;text-align:center}
 h1{margin:0;font-size:1.5rem}
 p{margin:8px 0 16px;color:#D1D5DB}
-label{display:block;margin:16px 0 4px;font-size:.875rem;font-weight:600;text-align:start}
+label{display:block;margin:16px 0 8px;font-size:.875rem;font-weight:600;text-align:start}
 input,button{width:100%;min-height:52px;border:0;font:inherit}
 input{padding:0 12px;border-radius:8px;background:#F9FAFB;color:#333}
 button{margin:24px 0 12px;border-radius:999px;background:#10B981;color:#1F2937;font-weight:700;

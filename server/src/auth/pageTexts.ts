@@ -3,7 +3,7 @@ import {createInstance} from 'i18next';
 const texts = {
   appName: 'Loan Officer Field',
   signIn: 'Sign in',
-  signInHint: 'Use the account that your branch gave you.',
+  signInHint: 'Use your branch account.',
   username: 'Username',
   password: 'Password',
   forgotten: 'Forgot your password? Your branch administrator can reset it.',

@@ -42,9 +42,6 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
     const limit = request.routeOptions.bodyLimit;
     return new ApiError(413, 'tooLarge', `The request is too large. The limit is ${limit} bytes.`);
   }
-  if (statusCode === 400 && error.code?.startsWith('Z_')) {
-    return new ApiError(400, 'badRequest', 'The body is not valid gzip.');
-  }
   if (statusCode < 500) return new ApiError(statusCode, 'badRequest', error.message);
   return new ApiError(500, 'serverError', 'The server could not do this. Try again soon.');
 }
