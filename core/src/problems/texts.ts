@@ -1,8 +1,9 @@
+import {fileTexts} from './fileTexts';
 import {ruleTexts} from './ruleTexts';
 import {valueTexts} from './valueTexts';
 
 /** English for every problem code, as i18next resources shared by the app and the server. */
-export const problemTexts = {...valueTexts, ...ruleTexts};
+export const problemTexts = {...valueTexts, ...ruleTexts, ...fileTexts};
 
 export type ProblemCode = keyof typeof problemTexts;
 

@@ -1,0 +1,43 @@
+import {DAY_MS} from '@field/core/values/dates';
+import type {Action} from '../store/action';
+import {deletion} from '../store/edits';
+import {KEEP_DAYS} from '../store/queue';
+import type {Saving, Store} from '../store/store';
+import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
+
+export type Onboarding = {action: Action; changeId: string};
+
+/** The actions that create a client, by her id. */
+export function onboardingsIn(actions: readonly Action[]): Map<string, Onboarding> {
+  const found = new Map<string, Onboarding>();
+  for (const action of actions) {
+    for (const {id, entity, op, recordId} of action.changes) {
+      if (entity === 'client' && op === 'create') found.set(recordId, {action, changeId: id});
+    }
+  }
+  return found;
+}
+
+/** What must happen to an upload in the light of the records: writes, `forget`, or nothing. */
+export function upkeepOf(upload: Upload, store: Store): Saving[] | 'forget' | undefined {
+  const {id, state, settledAt = Infinity} = upload;
+  const {epoch, lastSyncAt, staleBefore} = store.pullState;
+  const isExpired = settledAt < store.now() - KEEP_DAYS * DAY_MS;
+  if (state === 'withdrawn') {
+    if (store.book.get('document', id)) return [deletion('document', id)];
+    return isExpired ? 'forget' : undefined;
+  }
+  // Until a pull has finished, a missing record means nothing.
+  if (lastSyncAt === undefined || staleBefore !== undefined) return undefined;
+
+  if (store.confirmedBook.get('document', id)) {
+    if (upload.isPulled && upload.epoch === epoch) return isExpired ? 'forget' : undefined;
+    const pulled = {state: 'uploaded', isPulled: true, epoch, settledAt: store.now()} as const;
+    return [uploadShelf.replace({...upload, refusal: undefined, ...pulled})];
+  }
+  // The server was restored from a backup that lacks it.
+  if (state !== 'local' && upload.epoch !== epoch) return [queueUpload(upload.file, upload)];
+  if (isUnsent(upload)) return undefined;
+  const isDeletedElsewhere = upload.isPulled && store.confirmedBook.get('client', upload.clientId);
+  return isDeletedElsewhere || isExpired ? 'forget' : undefined;
+}

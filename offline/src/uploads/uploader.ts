@@ -1,0 +1,187 @@
+import {LinkError} from '../http/linkError';
+import {isPending, isStuck} from '../store/action';
+import type {Saving, Store} from '../store/store';
+import type {Syncer, SyncStatus} from '../sync/syncer';
+import {type Folder, sendUpload, type TransferApi} from './transfer';
+import {onboardingsIn, upkeepOf} from './upkeep';
+import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
+
+export const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+
+export type UploaderOptions = {
+  store: Store;
+  syncer: Pick<Syncer, 'status' | 'sync' | 'subscribe'>;
+  api: TransferApi;
+  folder: Folder;
+  onUnexpected(error: unknown): void;
+  retryDelaysMs?: number[];
+};
+
+class NotSaved extends Error {}
+
+const isCutOff = ({trouble}: SyncStatus) =>
+  trouble === 'unreachable' || trouble === 'timeout' || trouble === 'signIn';
+
+/** Sends files one at a time, each after its client. The syncer tells it when the link is back. */
+export class Uploader {
+  /** The upload under way. It is never stored, so a kill leaves it `local`. */
+  sending?: {id: string; fraction: number};
+  private running?: Promise<void>;
+  private isWantedAgain = false;
+  private isStopped = true;
+  private transfer?: {id: string; abort: AbortController};
+  private stuckClients = new Set<string>();
+  private readonly failures = new Map<string, number>();
+  private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly options: UploaderOptions) {}
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Returns the function that stops it. */
+  start(): () => void {
+    const {store, syncer} = this.options;
+    this.isStopped = false;
+    const stops = [store.subscribe(this.wake), syncer.subscribe(this.wake)];
+    void this.wake();
+    return () => {
+      this.isStopped = true;
+      stops.forEach(stop => stop());
+      this.resting.forEach(timer => clearTimeout(timer));
+      this.resting.clear();
+      this.transfer?.abort.abort();
+    };
+  }
+
+  /** Resolves once nothing is left that can be done now. */
+  wake = (): Promise<void> => {
+    if (this.transfer && this.find(this.transfer.id)?.state === 'withdrawn') {
+      this.transfer.abort.abort();
+    }
+    this.isWantedAgain = true;
+    return (this.running ??= Promise.resolve().then(() => this.runWhileWanted()));
+  };
+
+  /** Gives a failed upload a new set of retries. */
+  async retry(id: string): Promise<void> {
+    const upload = this.find(id);
+    if (upload?.state !== 'failed') return;
+    await this.options.store.save([queueUpload(upload.file, upload)]);
+    void this.options.syncer.sync();
+  }
+
+  private find = (id: string) => this.options.store.shelves.get(uploadShelf, id);
+
+  private async runWhileWanted() {
+    while (this.isWantedAgain && !this.isStopped) {
+      this.isWantedAgain = false;
+      try {
+        await this.tidy();
+        await this.sendNext();
+      } catch (error) {
+        // Most likely the disk is full. A failed save wakes us too, so wait for the next event.
+        this.isWantedAgain = false;
+        if (!(error instanceof NotSaved)) this.options.onUnexpected(error);
+      }
+    }
+    this.running = undefined;
+  }
+
+  /** Saves only if she has not changed the upload since it was read. */
+  private async saveFor(upload: Upload, writes: Saving[]) {
+    const outcome = await this.options.store.save(() =>
+      this.find(upload.id) === upload ? writes : [],
+    );
+    if (!outcome.ok) throw new NotSaved();
+  }
+
+  private async forget(upload: Upload) {
+    await this.options.folder.remove(upload.file.name);
+    await this.saveFor(upload, [uploadShelf.remove(upload.id)]);
+  }
+
+  private async tidy() {
+    const {store} = this.options;
+    const onboardings = onboardingsIn(store.actions);
+    const isGone = (id: string) => !onboardings.has(id) && !store.book.get('client', id);
+    const discarded = new Set([...this.stuckClients].filter(isGone));
+    const stuck = [...onboardings].filter(([, {action}]) => isStuck(action));
+    this.stuckClients = new Set(stuck.map(([clientId]) => clientId));
+
+    for (const upload of store.shelves.all(uploadShelf)) {
+      const isDiscarded = isUnsent(upload) && discarded.has(upload.clientId);
+      const upkeep = isDiscarded ? 'forget' : upkeepOf(upload, store);
+      if (upkeep) await (upkeep === 'forget' ? this.forget(upload) : this.saveFor(upload, upkeep));
+    }
+  }
+
+  private async sendNext() {
+    const {store, syncer, api, folder} = this.options;
+    if (this.isStopped || isCutOff(syncer.status)) return;
+    const onboardings = onboardingsIn(store.actions);
+    const upload = store.shelves.all(uploadShelf).find(({id, clientId, state}) => {
+      const action = onboardings.get(clientId)?.action;
+      return state === 'local' && !this.resting.has(id) && !(action && isPending(action));
+    });
+    if (!upload) return;
+
+    const {id, clientId} = upload;
+    const abort = new AbortController();
+    this.transfer = {id, abort};
+    this.isWantedAgain = true;
+    try {
+      await sendUpload(api, folder, upload, {
+        after: onboardings.get(clientId)?.changeId,
+        signal: abort.signal,
+        // Without a link no byte leaves, so it never shows as uploading.
+        onProgress: fraction => fraction > 0 && this.report({id, fraction}),
+      });
+      await this.settle(upload, {state: 'uploaded'});
+      void syncer.sync();
+    } catch (error) {
+      if (!(error instanceof LinkError)) throw error;
+      this.report(undefined);
+      if (!abort.signal.aborted) await this.takeFailure(upload, error);
+    } finally {
+      this.transfer = undefined;
+      this.report(undefined);
+    }
+  }
+
+  private async takeFailure(upload: Upload, {kind, code, message}: LinkError) {
+    const {store, syncer, retryDelaysMs = RETRY_DELAYS_MS} = this.options;
+    const {id, clientId} = upload;
+    if (kind === 'refused') {
+      // Neither the server nor the phone has her: the onboarding was discarded.
+      if (code === 'notFound' && !store.book.get('client', clientId)) return this.forget(upload);
+      return this.settle(upload, {state: 'failed', refusal: {code, message}});
+    }
+    // If a sync cannot get through either, she is offline, which uses up no retry.
+    await syncer.sync();
+    if (this.isStopped || isCutOff(syncer.status)) return;
+    const failures = this.failures.get(id) ?? 0;
+    const delay = retryDelaysMs[failures];
+    if (delay === undefined) return this.settle(upload, {state: 'failed'});
+    this.failures.set(id, failures + 1);
+    this.resting.set(
+      id,
+      setTimeout(() => this.resting.delete(id) && this.wake(), delay),
+    );
+  }
+
+  private settle(upload: Upload, outcome: Pick<Upload, 'state' | 'refusal'>) {
+    const {now, pullState} = this.options.store;
+    this.failures.delete(upload.id);
+    const settled = {...upload, ...outcome, settledAt: now(), epoch: pullState.epoch};
+    return this.saveFor(upload, [uploadShelf.replace(settled)]);
+  }
+
+  private report(sending: Uploader['sending']) {
+    this.sending = sending;
+    this.listeners.forEach(listener => listener());
+  }
+}

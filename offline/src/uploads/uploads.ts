@@ -1,0 +1,70 @@
+import type {DOCUMENT_KINDS} from '@field/core/entities/document';
+import {deletion, revision} from '../store/edits';
+import {defineShelf, type ShelfWrite} from '../store/shelves';
+import type {Saving, Store} from '../store/store';
+
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/** A checked file in the officer's private folder. It is plain data, so a draft can hold it. */
+export type KeptFile = {name: string; mime: string; sizeBytes: number};
+
+/** `id` becomes the document's, so `photoDocId` and `scanDocId` can name it at once. */
+export type UploadTarget = {id: string; clientId: string; kind: DocumentKind};
+
+export type Upload = UploadTarget & {
+  file: KeptFile;
+  /** `withdrawn`: she deleted it, but the server may have it already. */
+  state: 'local' | 'uploaded' | 'failed' | 'withdrawn';
+  /** With `failed`: the server's reason, if it gave one. */
+  refusal?: {code?: string; message: string};
+  /** When it left the state `local`, and the server's epoch then. */
+  settledAt?: number;
+  epoch?: string;
+  /** Its record has reached the phone, and now speaks for it. */
+  isPulled?: boolean;
+};
+
+export const uploadShelf = defineShelf<Upload>('uploads');
+
+export const isUnsent = ({state}: Upload) => state === 'local' || state === 'failed';
+
+/** Put this in the `store.save` that refers to the file, so that both are saved or neither. */
+export const queueUpload = (file: KeptFile, {id, clientId, kind}: UploadTarget): ShelfWrite =>
+  uploadShelf.put({id, clientId, kind, file, state: 'local'});
+
+/** What `store.save` needs to delete a document, whether or not it was uploaded. */
+export function documentRemoval({book, shelves, now}: Store, id: string): Saving[] {
+  const upload = shelves.get(uploadShelf, id);
+  const withdrawal = upload
+    ? [uploadShelf.put({...upload, state: 'withdrawn', settledAt: now()})]
+    : [];
+  if (book.get('document', id) || !upload) return [deletion('document', id), ...withdrawal];
+  const {clientId} = upload;
+  const isPhoto = book.get('client', clientId)?.photoDocId === id;
+  const scanned = book.find('identifier', 'clientId', clientId).filter(it => it.scanDocId === id);
+  return [
+    ...(isPhoto ? [revision('client', clientId, {photoDocId: null})] : []),
+    ...scanned.map(identifier => revision('identifier', identifier.id, {scanDocId: null})),
+    ...withdrawal,
+  ];
+}
+
+export type ClientDocument = UploadTarget & {
+  mime: string;
+  sizeBytes: number;
+  /** Absent once the record has been pulled. */
+  upload?: Upload;
+};
+
+/** A client's documents: those still on their way first, then the server's. */
+export function documentsOf({book, shelves}: Store, clientId: string): ClientDocument[] {
+  const isWithdrawn = (id: string) => shelves.get(uploadShelf, id)?.state === 'withdrawn';
+  const onTheirWay = shelves
+    .all(uploadShelf)
+    .filter(({id, ...upload}) => upload.clientId === clientId && !book.peek('document', id))
+    .filter(upload => !upload.isPulled)
+    .map(upload => ({...upload.file, id: upload.id, clientId, kind: upload.kind, upload}));
+  return [...onTheirWay, ...book.find('document', 'clientId', clientId)].filter(
+    ({id}) => !isWithdrawn(id),
+  );
+}
