@@ -13,14 +13,12 @@ export type Random = {
 /** The same seed gives the same values on every machine (Mulberry32). Not for secrets or ids. */
 export function createRandom(seed: number): Random {
   let state = seed;
-  /* eslint-disable no-bitwise -- the generator is defined on 32-bit integers */
   function float(): number {
     state = (state + 0x6d2b79f5) | 0;
     let mixed = Math.imul(state ^ (state >>> 15), state | 1);
     mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
     return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
   }
-  /* eslint-enable no-bitwise */
   const int = (min: number, max: number) => min + Math.floor(float() * (max - min + 1));
   return {
     float,

@@ -43,7 +43,7 @@ export const NATIONAL_IDS: Record<string, Scheme> = {
   MX: {name: 'CURP', hasLetters: true, validate: mexico},
   MY: {name: 'MyKad', layout: '######-##-####', validate: malaysia},
   NG: {name: 'NIN', layout: '#### ### ####', shape: /^\d{11}$/},
-  PE: {name: 'DNI', layout: '########-#', hasLetters: true, validate: peru},
+  PE: {name: 'DNI', validate: peru},
   PH: {name: 'PhilSys', layout: '####-####-####-####', shape: /^(\d{12}|\d{16})$/},
   PK: {name: 'CNIC', layout: '#####-#######-#', validate: pakistan},
   RW: {layout: '# #### # ####### # ##', shape: /^\d{16}$/},

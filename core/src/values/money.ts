@@ -48,24 +48,23 @@ const symbolsIn = memoize((country: string) =>
 export const currencySymbol = ({country, currency}: MoneyConvention): string =>
   symbolsIn(country)(currency);
 
+// The dot of "Rs.50" ends an abbreviation, but that of "₹.50" is a decimal mark.
+const signPattern = (sign: string) =>
+  sign.replace(/[$.]/g, '\\$&').replace(/\s/g, ' ') + (/[a-z]$/i.test(sign) ? '\\.?' : '');
+
 // Only the branch's own currency is dropped: "5k" or "$5" must not be read as 5 rupees.
 function withoutCurrency(text: string, branch: MoneyConvention): string {
-  const plain = plainText(text)
-    .toLowerCase()
-    .replace(/ ?\/[-=]$/, '');
+  const plain = plainText(text);
   if (/^[\d .,]*$/.test(plain)) return plain;
   const signs = [
     branch.currency,
     currencySymbol(branch),
     ...(INFORMAL_SIGNS[branch.currency] ?? []),
-  ];
-  const bare = plain.replace(/[^\d .,'+-]+\.?/, word => {
-    // A dot belongs to an abbreviation, as in "Rs.50", but is a decimal mark in "₹.50".
-    const sign = word.replace(/\.$/, '');
-    if (!signs.some(known => known.toLowerCase() === sign)) return word;
-    return /[a-z]$/.test(sign) ? '' : word.slice(sign.length);
-  });
-  return bare.trim() || plain;
+  ]
+    .sort((a, b) => b.length - a.length)
+    .map(signPattern)
+    .join('|');
+  return plain.replace(new RegExp(`^(-?)(?:${signs})|(?:${signs}|/[-=])$`, 'gi'), '$1') || plain;
 }
 
 export function parseAmount(text: string, branch: MoneyConvention): Parsed<number> {

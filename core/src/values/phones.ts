@@ -19,15 +19,19 @@ export function parsePhone(text: string, country: string): Parsed<string> {
   if (!plain) return refuse('required');
   if (!PHONE_CHARACTERS.test(plain)) return refuse('phoneCharacters');
   const dialed = plain.replace(/[^\d+]/g, '').replace(/^\+?000?/, '+');
-  const phone = readPhone(dialed, country);
-  return phone ? accept(phone.number) : refuse('notAPhone');
+  const number = readPhone(dialed, country)?.number;
+  // Each reading drops one trunk prefix, and the server must read the stored form unchanged.
+  const isStable = number === dialed || (number && readPhone(number, country)?.number === number);
+  return number && isStable ? accept(number) : refuse('notAPhone');
 }
 
 /** As it is dialed from the branch's country. */
 export function formatPhone(e164: string, country: string): string {
   const phone = readPhone(e164, country);
   if (!phone) return e164;
-  return phone.country === country ? phone.formatNational() : phone.formatInternational();
+  // An edit form starts from this text, so the short form must read back as the same number.
+  const national = phone.formatNational();
+  return readPhone(national, country)?.number === e164 ? national : phone.formatInternational();
 }
 
 /** A stored number matches a query when `phoneSearchKey(number).includes(phoneQueryKey(query))`. */

@@ -1,6 +1,8 @@
 import {distance} from 'fastest-levenshtein';
 import {memoize} from './memoize';
 
+const REMEMBERED_NAMES = 20_000;
+
 const NON_ASCII = /[^ -~]/;
 const NOT_CLEAN_ASCII = /[^ -~]|^ | $| {2}/;
 const NOT_PLAIN_WORDS = /[^A-Za-z0-9 ]|^ | $| {2}/;
@@ -76,16 +78,23 @@ const SWAPPED_LETTERS = new RegExp(`[${Object.keys(PLAINER_LETTERS).join('')}]`,
 const OPTIONAL_MARKS = /[\u0300-\u036f\u064b-\u0655]|\u093c|\u200c|\u200d|[\u0640'`‘’ʼ]/g;
 const WORD_BREAKS = /[^\p{L}\p{M}\p{N}]+/gu;
 
+// Names repeat across a branch, so each word is folded once.
+const foldWord = memoize(
+  (word: string) =>
+    plainText(word)
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(OPTIONAL_MARKS, '')
+      .replace(SWAPPED_LETTERS, letter => PLAINER_LETTERS[letter] ?? letter)
+      .replace(WORD_BREAKS, ' ')
+      .trim(),
+  REMEMBERED_NAMES,
+);
+
 /** Lower-case words, one space apart, without accents or punctuation. */
 export function foldForSearch(text: string): string {
   if (!NOT_PLAIN_WORDS.test(text)) return text.toLowerCase();
-  return plainText(text)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(SWAPPED_LETTERS, letter => PLAINER_LETTERS[letter] ?? letter)
-    .replace(WORD_BREAKS, ' ')
-    .trim();
+  return text.split(' ').map(foldWord).filter(Boolean).join(' ');
 }
 
 export const hasLetter = (text: string): boolean => LETTER.test(text);
@@ -101,10 +110,13 @@ const soundOf = memoize(
       .replace(/x/g, 'ks')
       .replace(/([^aeiou])h|h$/g, '$1')
       .replace(/(.)\1+/g, '$1'),
-  20_000,
+  REMEMBERED_NAMES,
 );
 
-const soundsOf = memoize((name: string) => foldForSearch(name).split(' ').map(soundOf), 20_000);
+const soundsOf = memoize((name: string) => {
+  const words = foldForSearch(name).split(' ').map(soundOf);
+  return {words, joined: words.join('')};
+}, REMEMBERED_NAMES);
 
 // One letter tells short names apart (Sita, Sima), and so does the first (Kavita, Savita).
 function isSimilarWord(a: string, b: string): boolean {
@@ -117,19 +129,20 @@ function isSimilarWord(a: string, b: string): boolean {
 function hasEveryWord(name: string[], words: string[]): boolean {
   if (words.length < Math.min(name.length, 2) || words.length > name.length) return false;
   const unmatched = name.slice();
-  return words.every(word => {
+  for (const word of words) {
     const index = unmatched.findIndex(other => isSimilarWord(word, other));
-    return index >= 0 && unmatched.splice(index, 1).length > 0;
-  });
+    if (index < 0) return false;
+    unmatched.splice(index, 1);
+  }
+  return true;
 }
 
 /** Whether two full names may be one person's, whatever the spelling, order or middle name. */
 export function isSimilarName(a: string, b: string): boolean {
   const first = soundsOf(a);
   const second = soundsOf(b);
-  const joined = first.join('');
-  if (!joined) return false;
-  return joined === second.join('') || hasEveryWord(first, second) || hasEveryWord(second, first);
+  if (first.joined === second.joined) return first.joined !== '';
+  return hasEveryWord(first.words, second.words) || hasEveryWord(second.words, first.words);
 }
 
 /** The first letters of the first and last words. */

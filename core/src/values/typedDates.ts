@@ -77,14 +77,16 @@ function splitDigits(digits: string, [width, ...later]: number[]): string[] {
 
 /**
  * Adds a slash only once a digit follows it, so backspace never meets one that comes back.
- * Earlier parts stay as typed, so that mending the middle of a date moves no digit.
+ * Once there are three parts they stay as typed, so that mending one moves no digit.
  */
 export function maskTypedDate(text: string, country: string): string {
   if (hasLetter(text)) return text;
   const parts = plainText(text.replace(/(\d) $/, '$1/')).split(/ ?[^\d ] ?| /);
-  const last = parts.pop() ?? '';
-  const widths = WIDTHS[dateOrderOf(country)].slice(parts.length);
-  return [...parts, ...splitDigits(last, widths)].join('/');
+  const widths = WIDTHS[dateOrderOf(country)];
+  if (parts.length >= widths.length) return parts.join('/');
+  const masked: string[] = [];
+  for (const part of parts) masked.push(...splitDigits(part, widths.slice(masked.length)));
+  return masked.join('/');
 }
 
 export function toTypedDate(date: IsoDate, country: string): string {
