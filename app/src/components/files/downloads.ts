@@ -1,0 +1,63 @@
+import type {Document} from '@field/core/entities/document';
+import type {Store} from '@field/offline/store/store';
+import {fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
+import {uploadShelf} from '@field/offline/uploads/uploads';
+import {fileName} from '../../device/fileNames';
+import type {FileFolder} from '../../device/files.types';
+
+const PREFIX = 'download-';
+
+const downloadName = ({fileKey, mime}: Document) => fileName(PREFIX + fileKey, mime);
+
+export type Downloads = ReturnType<typeof createDownloads>;
+
+/** Finds a document's file on the phone, or downloads it once and keeps it. */
+export function createDownloads(store: Store, api: TransferApi, folder: FileFolder) {
+  let lastDownload: Promise<unknown> = Promise.resolve();
+
+  async function findLocal(id: string): Promise<string | undefined> {
+    const record = store.book.get('document', id);
+    const names = [store.shelves.get(uploadShelf, id)?.file.name, record && downloadName(record)];
+    for (const name of names) if (name && (await folder.size(name))) return name;
+    return undefined;
+  }
+
+  /**
+   * The file's name in the folder. Downloads go one at a time, to leave a thin link to sync, and
+   * one that has scrolled out of view by its turn is skipped.
+   */
+  async function obtain(id: string, isWanted: () => boolean): Promise<string | undefined> {
+    async function download() {
+      const record = store.book.get('document', id);
+      if (!record || !isWanted()) return undefined;
+      const name = downloadName(record);
+      if (!(await folder.size(name))) await fetchDocument(api, folder, record.fileKey, name);
+      return name;
+    }
+    const local = await findLocal(id);
+    if (local) return local;
+    const turn = lastDownload.then(download);
+    lastDownload = turn.catch(() => {});
+    return turn;
+  }
+
+  async function removeStrays() {
+    const names = (await folder.list()).filter(name => name.startsWith(PREFIX));
+    if (names.length === 0) return;
+    const wanted = new Set(store.book.all('document').map(downloadName));
+    for (const name of names) if (!wanted.has(name)) await folder.remove(name);
+  }
+
+  /** A download leaves the phone with its record. Returns the way to stop. */
+  function keepTidy(onError: (error: unknown) => void) {
+    let count = store.book.all('document').length;
+    removeStrays().catch(onError);
+    return store.subscribe(() => {
+      const before = count;
+      count = store.book.all('document').length;
+      if (count < before) removeStrays().catch(onError);
+    });
+  }
+
+  return {obtain, keepTidy};
+}

@@ -1,0 +1,40 @@
+import {useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {documentRemoval, isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
+import {isSaved, useShelf, useStore} from '../context/storeHooks';
+import {confirm} from '../dialog/confirm';
+import {toast} from '../toast/toast';
+import {useFiles} from './FilesService';
+
+/** Files that the server does not have yet, failed ones included. */
+export const usePendingUploads = () => useShelf(uploadShelf).filter(isUnsent);
+
+export const usePendingUploadCount = () => usePendingUploads().length;
+
+/** From 0 to 1 while this file is being sent. */
+export function useUploadProgress(id: string): number | undefined {
+  const {uploader} = useFiles();
+  return useSyncExternalStore(uploader.subscribe, () =>
+    uploader.sending?.id === id ? uploader.sending.fraction : undefined,
+  );
+}
+
+/** Asks, deletes a document whether or not it was uploaded, and resolves to whether it did. */
+export function useDocumentRemoval() {
+  const {t} = useTranslation();
+  const store = useStore();
+  const {folder} = useFiles();
+  return async (id: string): Promise<boolean> => {
+    const upload = store.shelves.get(uploadShelf, id);
+    const isSure = await confirm({
+      title: t('files.remove.title'),
+      detail: t(upload && isUnsent(upload) ? 'files.remove.onlyCopy' : 'files.remove.detail'),
+      confirmLabel: t('common.delete'),
+      tone: 'danger',
+    });
+    if (!isSure || !isSaved(await store.save(() => documentRemoval(store, id)))) return false;
+    if (upload) await folder.remove(upload.file.name);
+    toast.success(t('files.remove.done'));
+    return true;
+  };
+}

@@ -1,0 +1,6 @@
+export const map = {
+  of: 'Map of {{places}}',
+  meters: '{{length}} m',
+  kilometers: '{{length}} km',
+  north: 'N',
+} as const;
