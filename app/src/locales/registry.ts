@@ -3,3 +3,5 @@ export {problemTexts as problems} from '@field/core/problems/texts';
 export {common} from './en/common';
 export {words} from './en/words';
 export {about} from './en/about';
+export {files} from './en/files';
+export {map} from './en/map';

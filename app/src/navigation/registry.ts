@@ -1,2 +1,3 @@
 // One line for each feature's `routes.ts`.
 export {about} from '../screens/about/routes';
+export {documents} from '../screens/officer/documents/routes';

@@ -2,6 +2,7 @@ import {createContext, useContext} from 'react';
 import type {Profile} from '@field/core/branch';
 import type {IsoDate} from '@field/core/values/dates';
 import {formatsFor} from '@field/core/values/formats';
+import type {Api} from '@field/offline/http/api';
 import type {Store} from '@field/offline/store/store';
 import type {Syncer} from '@field/offline/sync/syncer';
 import {type Signal, useSignal} from '../signal';
@@ -11,6 +12,7 @@ export type Workspace = {
   /** Unique to the server and officer; it names her storage and her folder of files. */
   name: string;
   profile: Profile;
+  api: Api;
   store: Store;
   syncer: Syncer;
   hasNetwork: Signal<boolean>;

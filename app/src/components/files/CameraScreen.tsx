@@ -68,8 +68,20 @@ export function CameraScreen({onPhoto, onGallery, onFile, onClose}: Props) {
       </View>
       <Column gap="sm" style={styles.footer}>
         <Row gap="sm">
-          <Button grow variant="outline" icon="image" label={t('files.gallery')} onPress={onGallery} />
-          <Button grow variant="outline" icon="paperclip" label={t('files.file')} onPress={onFile} />
+          <Button
+            grow
+            variant="outline"
+            icon="image"
+            label={t('files.gallery')}
+            onPress={onGallery}
+          />
+          <Button
+            grow
+            variant="outline"
+            icon="paperclip"
+            label={t('files.file')}
+            onPress={onFile}
+          />
         </Row>
         {access === 'granted' && (
           <Button tone="success" icon="camera" label={t('files.takePhoto')} onPress={shoot} />

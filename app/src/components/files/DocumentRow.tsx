@@ -25,7 +25,8 @@ export function DocumentRow({item: {id, mime, sizeBytes, upload}, title, onPress
   const {uploader} = useFiles();
   const remove = useDocumentRemoval();
   const progress = useUploadProgress(id);
-  const resting = upload?.state === 'local' || upload?.state === 'failed' ? upload.state : 'uploaded';
+  const resting =
+    upload?.state === 'local' || upload?.state === 'failed' ? upload.state : 'uploaded';
   const size =
     sizeBytes < MB
       ? t('files.size.kb', {size: formats.number(Math.ceil(sizeBytes / KB))})
@@ -47,7 +48,9 @@ export function DocumentRow({item: {id, mime, sizeBytes, upload}, title, onPress
       {resting === 'failed' && (
         <>
           <Text variant="detail" tone="danger">
-            {isLost ? problemText({code: 'fileLost'}) : (refusal?.message ?? t('files.uploads.gaveUp'))}
+            {isLost
+              ? problemText({code: 'fileLost'})
+              : (refusal?.message ?? t('files.uploads.gaveUp'))}
           </Text>
           <Row gap="lg">
             {!isLost && (

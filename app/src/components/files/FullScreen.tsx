@@ -16,7 +16,11 @@ export function FullScreen({title, onClose, actions, children}: Props) {
   const {bottom} = useSafeAreaInsets();
   const close = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
       <View style={[styles.page, {paddingBottom: bottom}]}>
         <Header title={title} leading={close} actions={actions} />
         {children}
