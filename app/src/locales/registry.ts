@@ -5,3 +5,4 @@ export {words} from './en/words';
 export {about} from './en/about';
 export {files} from './en/files';
 export {map} from './en/map';
+export {records} from './en/records';

@@ -1,7 +1,7 @@
 import type {Branch} from '../branch';
 import {MONTHS, SHORT_MONTHS, SHORT_WEEKDAYS, WEEKDAYS} from './calendarNames';
 import {countsInLakhs, decimalMarkOf} from './conventions';
-import {clockTimeOf, partsOf, weekdayOf, type IsoDate} from './dates';
+import {clockTimeOf, dayOf, partsOf, weekdayOf, type IsoDate} from './dates';
 import {memoize} from './memoize';
 import {currencySymbol} from './money';
 import {formatPhone} from './phones';
@@ -86,6 +86,8 @@ const formatsByKey = memoize((key: string) => {
   return {
     ...numberFormats({country, currency, timeZone}),
     ...dateFormats,
+    /** The branch's date at an instant. */
+    day: (instant: number) => dayOf(instant, timeZone),
     /** 14:30, on the branch's clock. */
     time: (instant: number) => clockTimeOf(instant, timeZone),
     phone: memoize((e164: string) => formatPhone(e164, country)),

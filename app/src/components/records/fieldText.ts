@@ -1,0 +1,127 @@
+import type {Book} from '@field/core/changes/book';
+import {dateField, instantField, kindOfField, unwrapField} from '@field/core/entities/fields';
+import type {EntityName, Fields} from '@field/core/entities/records';
+import {storedFieldsOf} from '@field/core/entities/registry';
+import {partsOf} from '@field/core/values/dates';
+import type {Formats} from '@field/core/values/formats';
+import {toTypedCoordinates} from '@field/core/values/geo';
+import {maskIdentifier} from '@field/core/values/identifiers';
+import {records} from '../../locales/en/records';
+import {words} from '../../locales/en/words';
+import {t} from '../../locales/i18n';
+
+/** With the whole `record`, a pin reads as one fact and an estimated birth date as an estimate. */
+export type Wording = {book: Book; formats: Formats; record?: Fields};
+
+export const PIN_FIELDS = ['lat', 'lng', 'accuracyM'];
+
+const FILE_FIELDS = ['photoDocId', 'scanDocId', 'fileKey'];
+
+const NAMED_BY: Record<string, EntityName> = {
+  centerId: 'center',
+  clientId: 'client',
+  createdBy: 'officer',
+  decidedBy: 'officer',
+  groupId: 'group',
+  heldFromId: 'collectionEntry',
+  leaderClientId: 'client',
+  loanAccountId: 'loanAccount',
+  mergedInto: 'collectionSheet',
+  officerId: 'officer',
+  productId: 'loanProduct',
+  reversesId: 'ledgerLine',
+  savingsAccountId: 'savingsAccount',
+  sheetId: 'collectionSheet',
+};
+
+const WORD_LISTS: Record<string, keyof typeof words> = {
+  'address.type': 'addressType',
+  'document.kind': 'documentKind',
+  'identifier.type': 'identifierType',
+  'visit.purpose': 'visitPurpose',
+  frequency: 'frequency',
+  gender: 'gender',
+  meetingWeekday: 'weekday',
+  relation: 'relation',
+  role: 'role',
+  status: 'status',
+  uploadState: 'status',
+};
+
+const isKeyOf = <List extends object>(list: List, key: PropertyKey): key is keyof List =>
+  Object.hasOwn(list, key);
+
+export const entityLabel = (entity: EntityName): string => t(`records.entity.${entity}`);
+
+export const fieldLabel = (entity: EntityName, field: string): string =>
+  isKeyOf(records.field, field) ? t(`records.field.${field}`) : entityLabel(entity);
+
+/** A deleted group keeps its name, and so does an officer who has left. */
+export function recordName(entity: EntityName, id: string, book: Book): string {
+  const record: Fields | undefined = book.peek(entity, id);
+  if (!record) return t('records.elsewhere');
+  const name = record.displayName ?? record.name;
+  return typeof name === 'string' ? name : entityLabel(entity);
+}
+
+function pinText({lat, lng, accuracyM}: Fields): string {
+  if (typeof lat !== 'number' || typeof lng !== 'number') return t('common.notSet');
+  const place = toTypedCoordinates({lat, lng});
+  if (typeof accuracyM !== 'number') return place;
+  return `${place} (${t('records.accuracy', {meters: Math.round(accuracyM)})})`;
+}
+
+function numberText(field: string, value: number, formats: Formats): string {
+  if (field === 'meetingEveryWeeks') return t('records.everyWeeks', {count: value});
+  if (field === 'accuracyM') return t('records.accuracy', {meters: Math.round(value)});
+  if (field === 'lat' || field === 'lng') return value.toFixed(6);
+  if (field === 'sizeBytes')
+    return t('records.kilobytes', {value: formats.number(Math.ceil(value / 1024))});
+  const figure = formats.number(value);
+  return field.endsWith('Pct') ? t('records.percent', {value: figure}) : figure;
+}
+
+function wordFor(entity: EntityName, field: string, value: string): string | undefined {
+  const list = WORD_LISTS[`${entity}.${field}`] ?? WORD_LISTS[field];
+  if (list && value in words[list]) return t(`words.${list}.${value}`, {defaultValue: value});
+  const isKind = field === 'kind' || field === 'status';
+  return isKind && isKeyOf(records.kind, value) ? t(`records.kind.${value}`) : undefined;
+}
+
+/** Any field's value as an officer reads it: never an id, and never a whole identifier. */
+export function fieldText(
+  entity: EntityName,
+  field: string,
+  value: unknown,
+  {book, formats, record}: Wording,
+): string {
+  const schema = storedFieldsOf(entity)[field];
+  const plain = schema && unwrapField(schema);
+  if (plain?.type === 'boolean') return t(value ? 'common.yes' : 'common.no');
+  if (record && PIN_FIELDS.includes(field)) return pinText({...record, [field]: value});
+  if (field === 'meetingEveryWeeks') return numberText(field, Number(value ?? 1), formats);
+  if (value === undefined || value === null || value === '') return t('common.notSet');
+  if (Array.isArray(value)) return t('records.changes', {count: value.length});
+
+  const text = String(value);
+  const named = NAMED_BY[field];
+  if (named) return recordName(named, text, book);
+  if (FILE_FIELDS.includes(field)) return t('records.attached');
+  if (field === 'branchId') return fieldLabel(entity, field);
+  if (entity === 'identifier' && field === 'value') return maskIdentifier('other', text, '');
+  if (field === 'dateOfBirth' && record?.birthDateEstimated) {
+    return t('records.estimated', {year: partsOf(text).year});
+  }
+  if (plain === dateField) return formats.date(text);
+  const kind = schema && kindOfField(schema);
+  if (kind === 'phone') return formats.phone(text);
+  const word = wordFor(entity, field, text);
+  if (word !== undefined || typeof value !== 'number') return word ?? text;
+  if (plain === instantField) {
+    return t('records.when.other', {
+      date: formats.date(formats.day(value)),
+      time: formats.time(value),
+    });
+  }
+  return kind === 'money' ? formats.money(value) : numberText(field, value, formats);
+}
