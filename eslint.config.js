@@ -32,7 +32,7 @@ module.exports = [
       'no-void': 'off',
     },
   },
-  {files: ['**/*.js'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  {files: ['**/*.{js,cjs}'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
   {
     files: TESTS,
     rules: {

@@ -6,3 +6,6 @@ export {about} from './en/about';
 export {files} from './en/files';
 export {map} from './en/map';
 export {records} from './en/records';
+export {link} from './en/link';
+export {signIn} from './en/signIn';
+export {home} from './en/home';

@@ -3,7 +3,5 @@ export const about = {
   branch: 'Branch',
   currency: 'Currency',
   timeZone: 'Time zone',
-  server: 'Server',
-  offlineUntil: 'Works offline until',
   version: 'Version {{version}}',
 } as const;

@@ -1,0 +1,32 @@
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {SessionProvider} from './src/components/context/session';
+import {ConfirmHost} from './src/components/dialog/ConfirmHost';
+import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {paperTheme} from './src/components/libraryThemes';
+import {reportError} from './src/components/reportError';
+import {ToastHost} from './src/components/toast/ToastHost';
+import {SessionGate} from './src/navigation/SessionGate';
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar barStyle="dark-content" />
+          <ErrorBoundary onError={reportError}>
+            <SessionProvider>
+              <SessionGate />
+            </SessionProvider>
+          </ErrorBoundary>
+          <ConfirmHost />
+          <ToastHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,64 @@
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import {Session} from '@field/offline/session/session';
+import {buildSettings} from '../../device/buildSettings';
+import {onForeground} from '../../device/foreground';
+import {gzipBody} from '../../device/gzip';
+import {signInPage} from '../../device/signIn';
+import {openStorage} from '../../device/storage';
+import {tokenVault} from '../../device/tokens';
+
+const CHECK_EVERY_MS = 60_000;
+
+const SessionContext = createContext<Session | undefined>(undefined);
+
+const openSession = () =>
+  Session.open({
+    storage: openStorage('session'),
+    tokens: tokenVault,
+    signInPage,
+    gzipBody,
+    defaultServerUrl: buildSettings.serverUrl,
+  });
+
+export function SessionProvider({children}: {children: ReactNode}) {
+  const [session, setSession] = useState<Session>();
+
+  useEffect(() => {
+    // Thrown while drawing, a failure reaches the error boundary, which offers another try.
+    openSession().then(setSession, (error: unknown) =>
+      setSession(() => {
+        throw error;
+      }),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (!session) return undefined;
+    const timer = setInterval(session.check, CHECK_EVERY_MS);
+    const stop = onForeground(session.check);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [session]);
+
+  return session && <SessionContext value={session}>{children}</SessionContext>;
+}
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('This needs a SessionProvider.');
+  return session;
+}
+
+export function useSessionState() {
+  const session = useSession();
+  return useSyncExternalStore(session.subscribe, () => session.state);
+}

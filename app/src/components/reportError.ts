@@ -1,0 +1,4 @@
+/** Where every unexpected error that the app catches goes. */
+export function reportError(error: unknown): void {
+  console.error(error);
+}

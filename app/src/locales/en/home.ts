@@ -1,0 +1,27 @@
+export const home = {
+  menu: 'Open menu',
+  search: 'Search clients',
+  account: 'Your account',
+  roleAtBranch: '{{role}} · {{branch}}',
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  newClient: 'New client',
+  pending_one: '{{count}} pending change',
+  pending_other: '{{count}} pending changes',
+  lastSync: 'Last sync {{when}}',
+  neverSynced: 'Not synced yet',
+  download: {
+    starting: "Downloading today's centers first",
+    todayReady: "Today's centers are ready for offline work",
+    progress: '{{done}} of {{total}} centers downloaded',
+    ready: 'Ready for offline work',
+  },
+  locksIn_one: 'The app locks within a day',
+  locksIn_other: 'The app locks within {{count}} days',
+  locksDetail: 'Find a signal and sync before then.',
+  clockWrong: "The phone's clock is wrong",
+  clockWrongDetail: 'Set the right date and time, or connect. Sheets cannot be opened until then.',
+} as const;

@@ -1,0 +1,19 @@
+export const link = {
+  notLoaded: 'This could not be loaded',
+  lastLoaded: 'Showing what was last loaded',
+  error: {
+    unreachable: 'This needs a connection, and the server cannot be reached.',
+    timeout: 'The connection is too slow. Try again where the signal is better.',
+    busy: 'The server has a problem. Try again soon.',
+    signIn: 'Sign in again to reach the server.',
+    revoked: 'This phone no longer has access. Contact your branch.',
+  },
+  banner: {
+    offline: 'Offline. Your work is saved on this phone.',
+    timeout: 'The connection is slow. Your work is saved on this phone.',
+    busy: 'The server has a problem. Your work is saved on this phone.',
+    storage: "The phone's storage is full. Free some space to sync.",
+    signIn: 'Sign in again to sync. Your work is saved.',
+  },
+  moment: {today: 'today {{time}}', yesterday: 'yesterday {{time}}', earlier: '{{date}}, {{time}}'},
+} as const;

@@ -1,0 +1,70 @@
+import {useDrawerStatus} from '@react-navigation/drawer';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Avatar} from '../../../components/Avatar';
+import {useSession} from '../../../components/context/session';
+import {useProfile} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {Column, Row} from '../../../components/layout';
+import {ListRow} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import {colors, space} from '../../../components/theme';
+import {partsFor} from '../../../navigation/features';
+import {useStack} from '../../../navigation/useStack';
+import {usePendingCount} from '../sync/usePendingCount';
+
+export function DrawerMenu({onLeave}: {onLeave(): void}) {
+  const {t} = useTranslation();
+  const {name, role, branch} = useProfile();
+  const {top, bottom} = useSafeAreaInsets();
+  const session = useSession();
+  const stack = useStack();
+  const count = usePendingCount();
+  const isOpen = useDrawerStatus() === 'open';
+
+  async function signOut() {
+    const isSure = await confirm({
+      title: t('signIn.signOut.title'),
+      detail: count > 0 ? t('signIn.signOut.kept', {count}) : t('signIn.signOut.detail'),
+      confirmLabel: t('signIn.signOut.label'),
+    });
+    if (isSure) await session.signOut();
+  }
+
+  const entries = [
+    ...partsFor(role, feature => feature.drawerEntries).map(({label, icon, route}) => ({
+      title: t(label),
+      icon,
+      onPress() {
+        onLeave();
+        stack.navigate(route);
+      },
+    })),
+    {title: t('signIn.signOut.label'), icon: 'logout' as const, onPress: signOut},
+  ];
+
+  return (
+    <ScrollView aria-hidden={!isOpen} contentContainerStyle={{paddingBottom: bottom}}>
+      <Row style={[styles.person, {paddingTop: top + space.xl}]}>
+        <Avatar name={name} />
+        <Column grow gap="none">
+          <Text variant="heading">{name}</Text>
+          <Text variant="detail">
+            {t('home.roleAtBranch', {role: t(`words.role.${role}`), branch: branch.name})}
+          </Text>
+        </Column>
+      </Row>
+      {entries.map(entry => (
+        <View key={entry.title} style={styles.entry}>
+          <ListRow {...entry} iconTone="plain" />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: {padding: space.lg, paddingBottom: space.xl, backgroundColor: colors.neutralTint},
+  entry: {paddingHorizontal: space.lg, borderBottomWidth: 1, borderBottomColor: colors.divider},
+});

@@ -1,0 +1,104 @@
+import {DrawerActions} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {FloatingButton} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useSessionState} from '../../../components/context/session';
+import {useFormats, useToday, useWorkspace} from '../../../components/context/workspace';
+import {IconButton} from '../../../components/IconButton';
+import {Column, Row} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {partsFor} from '../../../navigation/features';
+import {useStack} from '../../../navigation/useStack';
+import {FirstDownload} from '../sync/FirstDownload';
+import {SyncSummary} from '../sync/SyncSummary';
+
+function partOfDay(time: string) {
+  if (time < '12:00') return 'morning';
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+function SessionWarnings() {
+  const {t} = useTranslation();
+  const {daysLeft, isClockWrong} = useSessionState();
+  return (
+    <>
+      {isClockWrong && (
+        <Notice
+          tone="danger"
+          icon="clock-alert"
+          title={t('home.clockWrong')}
+          detail={t('home.clockWrongDetail')}
+        />
+      )}
+      {!!daysLeft && (
+        <Notice
+          icon="lock-clock"
+          title={t('home.locksIn', {count: daysLeft})}
+          detail={t('home.locksDetail')}
+        />
+      )}
+    </>
+  );
+}
+
+export function Home() {
+  const {t} = useTranslation();
+  const {profile, store, syncer} = useWorkspace();
+  const [formats, today, stack] = [useFormats(), useToday(), useStack()];
+  const [name] = profile.name.split(' ');
+  const parts = (place: 'tiles' | 'statusRows' | 'sections') =>
+    partsFor(profile.role, feature => feature[place]).map(({Component}, index) => (
+      <Component key={index} />
+    ));
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      leading={
+        <IconButton
+          icon="menu"
+          label={t('home.menu')}
+          onPress={() => stack.dispatch(DrawerActions.openDrawer())}
+        />
+      }
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t('home.search')}
+            onPress={() => stack.navigate('Clients', {focusSearch: true})}
+          />
+          <IconButton
+            icon="account-circle"
+            label={t('home.account')}
+            onPress={() => stack.navigate('About')}
+          />
+        </>
+      }
+      floating={
+        <FloatingButton
+          icon="account-plus"
+          label={t('home.newClient')}
+          onPress={() => stack.navigate('Onboarding')}
+        />
+      }
+      onRefresh={syncer.syncNow}>
+      <Column gap="none">
+        <Text variant="display">
+          {t(`home.greeting.${partOfDay(formats.time(store.now()))}`, {name})}
+        </Text>
+        <Text variant="detail">{formats.longDate(today)}</Text>
+      </Column>
+      <SessionWarnings />
+      <FirstDownload />
+      <Card dense>
+        <SyncSummary onPress={() => stack.navigate('Sync')} />
+        {parts('statusRows')}
+      </Card>
+      <Row wrap>{parts('tiles')}</Row>
+      {parts('sections')}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {Obstacle} from '../../components/context/useOpenWorkspace';
+import {EmptyState} from '../../components/EmptyState';
+import {colors} from '../../components/theme';
+
+/** Shown while her store opens, or says why it cannot. */
+export function OpeningScreen({obstacle, onRetry}: {obstacle?: Obstacle; onRetry(): void}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.page}>
+      {obstacle ? (
+        <EmptyState
+          icon={obstacle === 'otherTab' ? 'tab' : 'alert-circle-outline'}
+          title={t(`signIn.obstacle.${obstacle}.title`)}
+          detail={t(`signIn.obstacle.${obstacle}.detail`)}
+          action={{label: t(`signIn.obstacle.${obstacle}.action`), onPress: onRetry}}
+        />
+      ) : (
+        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, justifyContent: 'center', backgroundColor: colors.page},
+});

@@ -1,0 +1,98 @@
+import AxeBuilder from '@axe-core/playwright';
+import {type BrowserContext, expect, type Page} from '@playwright/test';
+import {PASSWORD} from './server';
+
+const named = (name: string | RegExp) => ({name, exact: true});
+
+/** One browser context, used as an officer uses a phone. Locators see only the screen on top. */
+export class Phone {
+  /** Counts `tap`, `choose` and `open`. */
+  taps = 0;
+
+  constructor(
+    readonly context: BrowserContext,
+    readonly page: Page,
+  ) {}
+
+  button = (name: string | RegExp) => this.page.getByRole('button', named(name)).last();
+
+  field = (label: string | RegExp) => this.page.getByRole('textbox', named(label)).last();
+
+  text = (text: string | RegExp) => this.page.getByText(text).filter({visible: true});
+
+  async tap(name: string | RegExp) {
+    this.taps++;
+    await this.button(name).click();
+  }
+
+  /** Taps a radio chip, a tab or a menu entry. */
+  async choose(name: string | RegExp, role: 'radio' | 'tab' | 'menuitem' | 'checkbox' = 'radio') {
+    this.taps++;
+    await this.page.getByRole(role, named(name)).last().click();
+  }
+
+  /** Taps a row or tile whose text starts so. */
+  open = (start: string) =>
+    this.tap(new RegExp(`^${start.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`));
+
+  see = (text: string | RegExp) => expect(this.text(text).first()).toBeVisible();
+
+  async backToHome() {
+    const back = this.button('Go back');
+    while (await back.isVisible()) await back.click();
+    await expect(this.button('Open menu')).toBeVisible();
+  }
+
+  async fromDrawer(entry: string) {
+    await this.tap('Open menu');
+    await this.tap(entry);
+  }
+
+  async enterPassword(username: string, password = PASSWORD) {
+    await this.tap('Sign in');
+    await this.page.getByLabel('Username').fill(username);
+    await this.page.getByLabel('Password', {exact: true}).fill(password);
+    await this.tap('Sign in');
+  }
+
+  /** Signs in through the server's page, and waits until the app would work offline. */
+  async signIn(username: string, password = PASSWORD) {
+    await this.enterPassword(username, password);
+    await this.see(/Last sync/);
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
+  async signOut() {
+    await this.fromDrawer('Sign out');
+    await this.page.getByRole('dialog').getByRole('button', named('Sign out')).click();
+    await expect(this.button('Sign in')).toBeVisible();
+  }
+
+  async goOffline() {
+    await this.context.setOffline(true);
+    await this.see('Offline. Your work is saved on this phone.');
+  }
+
+  goOnline = () => this.context.setOffline(false);
+
+  /** As after a kill: the app starts again on Home. */
+  async restart() {
+    await this.page.reload();
+    await expect(this.button('Open menu')).toBeVisible();
+  }
+
+  /** Syncs from the Sync screen, and returns to Home. */
+  async sync() {
+    await this.backToHome();
+    await this.tap(/pending change/);
+    await this.tap('Sync now');
+    await expect(this.button('Sync now')).toHaveAttribute('aria-busy', 'false');
+    await this.backToHome();
+  }
+
+  async checkAccessibility() {
+    const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+    const {violations} = await new AxeBuilder({page: this.page}).withTags(tags).analyze();
+    expect(violations.map(({id, nodes}) => [id, ...nodes.map(node => node.html)])).toEqual([]);
+  }
+}
