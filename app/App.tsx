@@ -7,12 +7,13 @@ import {ConfirmHost} from './src/components/dialog/ConfirmHost';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {paperTheme} from './src/components/libraryThemes';
 import {reportError} from './src/components/reportError';
+import {COLUMN_WIDTH} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
 import {SessionGate} from './src/navigation/SessionGate';
 
 export function App() {
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.column}>
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme}>
           <StatusBar barStyle="dark-content" />
@@ -29,4 +30,6 @@ export function App() {
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', overflow: 'hidden'},
+});

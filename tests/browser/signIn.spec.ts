@@ -26,7 +26,7 @@ test('a wrong password is named, and keeps the username', async ({openPhone}) =>
 
 test('an account with no officer profile is not enabled', async ({openPhone, server}) => {
   const account = {username: 'guest', passwordHash: await hashPassword(PASSWORD)};
-  await addAccount(server.database.db, undefined, account);
+  await addAccount(server.database.db, {id: 'guest-account', branchId: null}, account);
   const phone = await openPhone();
   await phone.enterPassword('guest');
   await phone.see('Account not enabled, contact your branch');

@@ -1,14 +1,10 @@
 import {Image, StyleSheet, View} from 'react-native';
+import {initialsOf} from '@field/core/values/text';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {colors, radius} from './theme';
 
 type Props = {name?: string; uri?: string; size?: number};
-
-function initialsOf(name: string): string {
-  const letters = name.split(/\s+/).flatMap(word => Array.from(word).slice(0, 1));
-  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
-}
 
 /** A photo, or else initials, or else a figure. The name beside it is what screen readers get. */
 export function Avatar({name = '', uri, size = 52}: Props) {

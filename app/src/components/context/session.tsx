@@ -6,26 +6,13 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import {Session} from '@field/offline/session/session';
-import {buildSettings} from '../../device/buildSettings';
+import type {Session} from '@field/offline/session/session';
 import {onForeground} from '../../device/foreground';
-import {gzipBody} from '../../device/gzip';
-import {signInPage} from '../../device/signIn';
-import {openStorage} from '../../device/storage';
-import {tokenVault} from '../../device/tokens';
+import {openSession} from '../../device/openSession';
 
 const CHECK_EVERY_MS = 60_000;
 
 const SessionContext = createContext<Session | undefined>(undefined);
-
-const openSession = () =>
-  Session.open({
-    storage: openStorage('session'),
-    tokens: tokenVault,
-    signInPage,
-    gzipBody,
-    defaultServerUrl: buildSettings.serverUrl,
-  });
 
 export function SessionProvider({children}: {children: ReactNode}) {
   const [session, setSession] = useState<Session>();

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {foldForSearch} from '@field/core/values/text';
 import {Button} from '../Button';
 import {Divider} from '../Card';
 import {Icon} from '../Icon';
@@ -30,9 +31,9 @@ export function Chooser<Value extends string | number>(props: Props<Value>) {
   const {title, options, value, onChoose, onClose, emptyText} = props;
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const wanted = query.toLowerCase().split(/\s+/);
+  const wanted = foldForSearch(query).split(' ');
   const shown = options.filter(({label, detail = ''}) =>
-    wanted.every(word => `${label} ${detail}`.toLowerCase().includes(word)),
+    wanted.every(word => foldForSearch(`${label} ${detail}`).includes(word)),
   );
 
   async function choose(option: Option<Value>) {

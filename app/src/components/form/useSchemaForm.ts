@@ -17,6 +17,9 @@ import {problemText} from '../../locales/problemText';
 import {toast} from '../toast/toast';
 import {createFocusOrder} from './focusOrder';
 
+/** Not `root`, which react-hook-form clears before it decides whether to submit. */
+const WHOLE_FORM = 'wholeForm';
+
 const resolverFor =
   <Typed extends FieldValues, Clean>(
     schema: z.ZodType<Clean, Typed>,
@@ -26,7 +29,7 @@ const resolverFor =
     if (parsed.success) return {values: parsed.data, errors: {}};
     const errors: FieldErrors<Typed> = {};
     for (const problem of parsed.error.issues.map(problemFromIssue)) {
-      const {code, field = 'root'} = problem;
+      const {code, field = WHOLE_FORM} = problem;
       const message = code === 'notAChoice' ? t('common.chooseOne') : problemText(problem);
       if (!get(errors, field)) set(errors, field, {type: code, message});
     }
@@ -50,7 +53,8 @@ export function useSchemaForm<Typed extends FieldValues, Clean>(
     /** The action for the form's main button. With errors, it goes to the first one instead. */
     submit: (onClean: (values: Clean) => unknown) => () =>
       form.handleSubmit(onClean, errors => {
-        if (errors.root?.message) toast.error(errors.root.message);
+        const message: string | undefined = get(errors, `${WHOLE_FORM}.message`);
+        if (message) toast.error(message);
         return focusOrder.focusFirst(name => Boolean(get(errors, name)));
       })(),
     /** Shows why a save was refused: each problem under its field, or else as a toast. */

@@ -47,7 +47,7 @@ export function Home() {
   const {t} = useTranslation();
   const {profile, store, syncer} = useWorkspace();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
-  const [name] = profile.name.split(' ');
+  const [name = ''] = profile.name.split(' ');
   const parts = (place: 'tiles' | 'statusRows' | 'sections') =>
     partsFor(profile.role, feature => feature[place]).map(({Component}, index) => (
       <Component key={index} />
