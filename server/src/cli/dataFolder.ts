@@ -1,5 +1,7 @@
 import {existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
+import {diskFileStore} from '../files/diskFileStore';
+import type {FileStore} from '../files/fileStore';
 import {type Database, openDatabase} from '../store/database';
 
 export const databaseFileOf = (folder: string) => join(folder, 'field.sqlite');
@@ -15,6 +17,8 @@ export function openData(folder: string): Promise<Database> {
   const url = isDemoFolder(folder) ? undefined : process.env.DATABASE_URL;
   return openDatabase(url ? {url} : {file: databaseFileOf(folder)});
 }
+
+export const openFileStore = (folder: string): FileStore => diskFileStore(join(folder, 'files'));
 
 export async function withData<T>(folder: string, use: (database: Database) => Promise<T>) {
   const database = await openData(folder);

@@ -1,5 +1,5 @@
 import {Command} from 'commander';
-import {isDemoFolder, openData} from './dataFolder';
+import {isDemoFolder} from './dataFolder';
 import {listen} from './listen';
 import {dataOption, portOption} from './options';
 
@@ -11,5 +11,5 @@ export const serveCommand = new Command('serve')
     if (isDemoFolder(data)) {
       throw new Error(`${data} is a demo's folder, whose passwords are public. Choose another.`);
     }
-    console.log(`Serving at ${await listen(await openData(data), port, process.stderr)}`);
+    console.log(`Serving at ${await listen(data, port, process.stderr)}`);
   });

@@ -1,3 +1,4 @@
+import {documentRoutes} from './documents';
 import {officerRoutes} from './officers';
 import type {Routes} from './routes';
 import {syncRoutes} from './sync';
@@ -10,4 +11,5 @@ import {syncRoutes} from './sync';
 export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
   officerRoutes,
+  documentRoutes,
 ];

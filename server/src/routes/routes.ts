@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import type {FileStore} from '../files/fileStore';
 import type {Database} from '../store/database';
 
 /** Fastify, with requests typed by their zod schemas. */
@@ -17,6 +18,6 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export type Services = {database: Database; now: () => number};
+export type Services = {database: Database; files: FileStore; now: () => number};
 
 export type Routes = (api: Api, services: Services) => void;

@@ -1,4 +1,5 @@
 import {noteSync} from '../auth/accounts';
+import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
 import {BadCursor} from '../sync/cursor';
 import {pullChanges} from '../sync/pull';
@@ -9,7 +10,8 @@ import {pullQuery, pullReply, pushReply, pushRequest} from './syncSchemas';
 /** These replies are large and already typed, so their schemas only describe them. */
 const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);
 
-export const syncRoutes: Routes = (api, {database, now}) => {
+export const syncRoutes: Routes = (api, services) => {
+  const {database, now} = services;
   api.post(
     '/sync/push',
     {
@@ -17,7 +19,13 @@ export const syncRoutes: Routes = (api, {database, now}) => {
       config: {openToDeactivated: true},
       serializerCompiler,
     },
-    ({caller, body: {changes, epoch}}) => pushChanges(database, caller, {changes, epoch}, now()),
+    async ({caller, log, body: {changes, epoch}}) => {
+      const reply = await pushChanges(database, caller, {changes, epoch}, now());
+      await removeUnwantedFiles(services, caller.branchId, changes).catch(err =>
+        log.error({err}, 'A deleted file could not be removed'),
+      );
+      return reply;
+    },
   );
 
   api.get(

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {type AppOptions, buildApp} from '../app';
+import {memoryFileStore} from '../files/fileStore';
 import {openTestDatabase} from './testDatabase';
 
 /** Set them at any time. */
@@ -35,10 +36,12 @@ function obey(app: FastifyInstance, switches: Switches) {
 export async function startFakeServer(options: FakeOptions = {}) {
   const {database, drop} = await openTestDatabase();
   const switches: Switches = {latencyMs: 0, offline: false, failing: false, repliesToLose: 0};
+  const files = options.files ?? memoryFileStore();
   const app = await buildApp({
     now: Date.now,
     ...options,
     database,
+    files,
     prepare: instance => obey(instance, switches),
   });
   const url = await app.listen({host: '127.0.0.1', port: 0});
@@ -47,5 +50,5 @@ export async function startFakeServer(options: FakeOptions = {}) {
     await app.close();
     await drop();
   }
-  return {app, url, database, switches, close};
+  return {app, url, database, files, switches, close};
 }
