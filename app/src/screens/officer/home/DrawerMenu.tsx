@@ -1,6 +1,6 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
 import {useSession} from '../../../components/context/session';
@@ -44,8 +44,11 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
     {title: t('signIn.signOut.label'), icon: 'logout' as const, onPress: signOut},
   ];
 
+  // A browser's Tab key would reach a closed drawer. A phone's must stay drawn, for the swipe.
+  if (!isOpen && Platform.OS === 'web') return null;
+
   return (
-    <ScrollView aria-hidden={!isOpen} contentContainerStyle={{paddingBottom: bottom}}>
+    <ScrollView contentContainerStyle={{paddingBottom: bottom}}>
       <Row style={[styles.person, {paddingTop: top + space.xl}]}>
         <Avatar name={name} />
         <Column grow gap="none">
