@@ -2,6 +2,7 @@ import {documentRoutes} from './documents';
 import {officerRoutes} from './officers';
 import type {Routes} from './routes';
 import {syncRoutes} from './sync';
+import {trackRoutes} from './tracks';
 
 /**
  * Every route here needs a session, and finds who is asking in `request.caller`. A route's `config`
@@ -12,4 +13,5 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
   officerRoutes,
   documentRoutes,
+  trackRoutes,
 ];

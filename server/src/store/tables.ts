@@ -1,4 +1,5 @@
 import type {EntityName} from '@field/core/entities/records';
+import type {TrackPoint} from '@field/core/tracks';
 import type {Kysely} from 'kysely';
 import type {AuthTables} from '../auth/tables';
 
@@ -84,6 +85,7 @@ export type Tables = Record<EntityName, RecordRow> &
     feed: FeedRow;
     assignment: AssignmentRow;
     change: ChangeRow;
+    trackPoint: Required<TrackPoint> & {branchId: string};
   };
 
 export type Db = Kysely<Tables>;

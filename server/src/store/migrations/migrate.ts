@@ -3,11 +3,13 @@ import type {Engine} from '../database';
 import type {Db} from '../tables';
 import {createRecords} from './001-records';
 import {createAccounts} from './002-accounts';
+import {createTracks} from './003-tracks';
 
 /** Once released, a migration never changes: add the next one. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-records': createRecords,
   '002-accounts': createAccounts,
+  '003-tracks': createTracks,
 };
 
 export async function migrate(db: Db, engine: Engine): Promise<void> {

@@ -1,0 +1,49 @@
+import {dateField, idField} from '@field/core/entities/fields';
+import {TRACKING, trackPointSchema} from '@field/core/tracks';
+import {z} from 'zod';
+import {ApiError} from '../http/errors';
+import {selectRecords} from '../store/records';
+import {dayPathOf, savePoints} from '../tracks/dayPaths';
+import type {Routes} from './routes';
+
+const notHers = (message: string) => new ApiError(403, 'forbidden', message);
+
+export const trackRoutes: Routes = (api, {database}) => {
+  api.post(
+    '/tracks',
+    {
+      schema: {
+        summary: "Add points to the caller's own path; a repeat adds nothing",
+        body: z.object({points: z.array(trackPointSchema).max(TRACKING.perBatch)}),
+      },
+      config: {openToDeactivated: true},
+    },
+    async ({caller, body: {points}}) => {
+      if (points.some(({officerId = caller.id}) => officerId !== caller.id)) {
+        throw notHers('You can add only to your own path.');
+      }
+      await savePoints(database.db, caller, points);
+      return {received: points.length};
+    },
+  );
+
+  api.get(
+    '/tracks',
+    {
+      schema: {
+        summary: "Read an officer's day as `{points, visits, distanceKm}`",
+        querystring: z.object({officerId: idField.optional(), date: dateField}),
+      },
+    },
+    async ({caller, query: {officerId = caller.id, date}}) => {
+      if (officerId !== caller.id && caller.role !== 'admin') {
+        throw notHers('You can read only your own path.');
+      }
+      const [officer] = await selectRecords(database.db, caller.branchId, 'officer', 'id', [
+        officerId,
+      ]);
+      if (!officer) throw new ApiError(404, 'notFound', 'Your branch has no such officer.');
+      return database.snapshot(db => dayPathOf(db, caller, officerId, date));
+    },
+  );
+};

@@ -1,0 +1,14 @@
+import type {Kysely} from 'kysely';
+import type {Engine} from '../database';
+import {createTable} from './createTable';
+
+// prettier-ignore
+export const createTracks = (db: Kysely<unknown>, engine: Engine) =>
+  createTable(db, engine, 'trackPoint', {
+    columns: {
+      branchId: 'text', officerId: 'text', dayDate: 'text', id: 'text',
+      lat: 'real', lng: 'real', accuracyM: 'real', at: 'int',
+    },
+    key: ['branchId', 'officerId', 'dayDate', 'id'],
+    references: {officerId: 'officer'},
+  });
