@@ -25,13 +25,15 @@ export const ledgerLineSchema = z.object({
   savingsAccountId: idField.optional(),
   savingsAmount: amountField.optional(),
   reversesId: idField.optional(),
+  /** The reversed line whose right amounts this one posts. */
+  correctsId: idField.optional(),
   reason: lineField.optional(),
 });
 
 /** `centerId` and `officerId` say whose collection totals the line counts towards. */
 const derived = z.object({
   feeAmount: amountField.optional(),
-  /** The entry whose cash this is, where it was posted only after a review. */
+  /** The entry whose cash this is, where it was posted by a review or a correction. */
   heldFromId: idField.optional(),
   centerId: idField.optional(),
   officerId: idField,
@@ -53,6 +55,10 @@ function checkReversal(line: LedgerLine, {book}: Context): Problem | undefined {
 function checkMovement(line: LedgerLine, {book, today}: Context): Problem | undefined {
   const {kind, clientId, loanAmount, savingsAmount} = line;
   if (line.reversesId) return {code: 'invalid', field: 'reversesId'};
+  if (line.correctsId) {
+    const [reversal] = book.find('ledgerLine', 'uniqueKey', reversalKey(line.correctsId));
+    if (reversal?.clientId !== clientId) return {code: 'notFound', field: 'correctsId'};
+  }
   if (kind === 'withdrawal' && loanAmount) return {code: 'invalid', field: 'loanAmount'};
   if (!loanAmount && !savingsAmount) return {code: 'nothingToPost'};
   const loan = book.get('loanAccount', line.loanAccountId);
@@ -73,19 +79,29 @@ function check({record}: Step<LedgerLine>, context: Context): Problem | undefine
   const {kind, reason} = record;
   if (kind === 'collection' || kind === 'disbursement') return {code: 'forbidden', field: 'kind'};
   if (kind !== 'withdrawal' && !reason) return {code: 'required', field: 'reason'};
+  if (context.book.get('client', record.clientId)?.status === 'closed') {
+    return {code: 'clientNotActive'};
+  }
   const checkKind = kind === 'reversal' ? checkReversal : checkMovement;
   return checkKind(record, context) ?? checkBalances(context.book, record);
+}
+
+/** A correction stays the cash of the officer, center and sheet row that it mends. */
+function originOf(corrected: LedgerLine | undefined) {
+  if (!corrected) return undefined;
+  const {id, kind, centerId, officerId, heldFromId = kind === 'collection' ? id : undefined} = corrected;
+  return {centerId, officerId, ...(heldFromId && {heldFromId})};
 }
 
 function effects({record}: Step<LedgerLine>, context: Context) {
   if (record.kind === 'reversal') {
     const original = context.book.get('ledgerLine', record.reversesId);
     if (original) postLine(context, {...reversalOf(original, record), clientId: record.clientId});
-  } else if (record.kind === 'withdrawal') {
-    postLine(context, {...record, savingsAmount: record.savingsAmount && -record.savingsAmount});
-  } else {
-    postLine(context, record);
+    return;
   }
+  const line = {...record, ...originOf(context.book.get('ledgerLine', record.correctsId))};
+  if (line.kind === 'withdrawal' && line.savingsAmount) line.savingsAmount = -line.savingsAmount;
+  postLine(context, line);
 }
 
 export const ledgerLine: Entity<LedgerLine> = {

@@ -4,6 +4,7 @@ import type {Context} from '../entities/entity';
 import {reversalKey} from '../entities/ledgerLine';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
+import {activeSavingsOf} from './dues';
 import {checkBalances, postLine, reversalOf} from './ledger';
 import {countRow, postableAmounts, sharesAccount} from './sheetPosting';
 
@@ -27,9 +28,7 @@ function postCash(
   const {loanAmount} = postableAmounts(book, row);
   const savingsAmount = sumAmounts([row.collectedAmount, -loanAmount, row.savingsAmount]);
   if (loanAmount === 0 && savingsAmount === 0) return undefined;
-  const accounts = book
-    .find('savingsAccount', 'clientId', row.clientId)
-    .filter(account => account.status === 'active');
+  const accounts = activeSavingsOf(book, row.clientId);
   const savings = accounts.find(account => account.id === row.savingsAccountId) ?? accounts[0];
   if (client.status === 'closed' || (savingsAmount > 0 && !savings)) {
     return {code: 'noAccountForCash'} as const;

@@ -40,6 +40,7 @@ export const reversalOf = (
   kind: 'reversal',
   reversesId: original.id,
   heldFromId: undefined,
+  correctsId: undefined,
   loanAmount: original.loanAmount && -original.loanAmount,
   savingsAmount: original.savingsAmount && -original.savingsAmount,
 });

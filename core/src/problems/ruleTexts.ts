@@ -45,6 +45,8 @@ export const ruleTexts = {
   accountNotOpen: 'Choose an open account of this client.',
   nothingToPost: 'Enter an amount above zero.',
   moreThanOwed: 'This is more than is owed.',
+  aboveOutstanding: 'This is more than the {{max, number}} that is owed.',
+  periodOutOfRange: 'The last day must be on or after the first, and within {{max}} days of it.',
   moreThanSaved: 'This would take more than the savings hold.',
   notReversible: 'A disbursement or a reversal cannot be reversed.',
   alreadyReversed: 'This has already been reversed.',

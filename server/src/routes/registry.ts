@@ -1,5 +1,6 @@
 import {documentRoutes} from './documents';
 import {officerRoutes} from './officers';
+import {reportRoutes} from './reports';
 import type {Routes} from './routes';
 import {syncRoutes} from './sync';
 import {trackRoutes} from './tracks';
@@ -14,4 +15,5 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   officerRoutes,
   documentRoutes,
   trackRoutes,
+  reportRoutes,
 ];

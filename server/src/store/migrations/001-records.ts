@@ -98,7 +98,7 @@ const TABLES: Record<string, TableShape> = {
     clientId: 'text', kind: 'text', date: 'text', loanAccountId: 'text?', loanAmount: 'int?',
     savingsAccountId: 'text?', savingsAmount: 'int?', feeAmount: 'int?', reversesId: 'text?',
     reason: 'text?', heldFromId: 'text?', centerId: 'text?', officerId: 'text', postedOn: 'text',
-    uniqueKey: 'text?',
+    correctsId: 'text?', uniqueKey: 'text?',
   }, {
     ...OF_CLIENT, loanAccountId: 'loanAccount', savingsAccountId: 'savingsAccount',
     centerId: 'center', officerId: 'officer',

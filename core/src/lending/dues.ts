@@ -1,0 +1,57 @@
+import type {Book} from '../changes/book';
+import type {LoanAccount} from '../entities/loanAccount';
+import type {IsoDate} from '../values/dates';
+import {meetsOn} from '../values/meetings';
+import {sumAmounts} from '../values/money';
+import {lastPassedMeeting, sheetOn} from './meetingHistory';
+import {type RunningLoan, unpaidBy} from './schedule';
+
+export type DisbursedLoan = LoanAccount & RunningLoan;
+
+export const wasDisbursed = (loan: LoanAccount): loan is DisbursedLoan =>
+  loan.disbursedOn !== undefined;
+
+export const isRunning = (loan: LoanAccount): loan is DisbursedLoan => loan.status === 'disbursed';
+
+export const runningLoansOf = (book: Book, clientId: string) =>
+  book.find('loanAccount', 'clientId', clientId).filter(isRunning);
+
+export const activeSavingsOf = (book: Book, clientId: string) =>
+  book.find('savingsAccount', 'clientId', clientId).filter(({status}) => status === 'active');
+
+/** An installment is in arrears only once a meeting on or after its due date has passed. */
+export const arrearsAfter = (loan: RunningLoan, passedMeeting: IsoDate | undefined) =>
+  passedMeeting ? unpaidBy(loan, passedMeeting) : 0;
+
+export function arrearsOf(book: Book, loan: DisbursedLoan, today: IsoDate): number {
+  const center = book.get('center', book.get('client', loan.clientId)?.centerId);
+  return arrearsAfter(loan, center && lastPassedMeeting(book, center, today));
+}
+
+export const owedBy = (book: Book, clientId: string): number =>
+  sumAmounts(runningLoansOf(book, clientId).map(loan => loan.outstanding));
+
+const membersOf = (book: Book, centerId: string) => book.find('client', 'centerId', centerId);
+
+const loansAt = (book: Book, centerId: string) =>
+  membersOf(book, centerId).flatMap(({id}) => runningLoansOf(book, id));
+
+/** What today's sheet asks for in loans: nothing on another day, or once it is submitted. */
+export function dueToday(book: Book, centerId: string, today: IsoDate): number {
+  const center = book.get('center', centerId);
+  if (!center || !meetsOn(center, today) || sheetOn(book, centerId, today)) return 0;
+  return sumAmounts(loansAt(book, centerId).map(loan => unpaidBy(loan, today)));
+}
+
+export function centerFigures(book: Book, centerId: string, today: IsoDate) {
+  const center = book.get('center', centerId);
+  const passedMeeting = center && lastPassedMeeting(book, center, today);
+  const loans = loansAt(book, centerId);
+  const savings = membersOf(book, centerId).flatMap(({id}) => activeSavingsOf(book, id));
+  return {
+    outstanding: sumAmounts(loans.map(loan => loan.outstanding)),
+    arrears: sumAmounts(loans.map(loan => arrearsAfter(loan, passedMeeting))),
+    savings: sumAmounts(savings.map(account => account.balance)),
+    dueToday: dueToday(book, centerId, today),
+  };
+}

@@ -1,0 +1,42 @@
+import {z} from 'zod';
+import {dateField, idField} from '../entities/fields';
+import {raise} from '../problems/problem';
+import {daysBetween} from '../values/dates';
+import {sumAmounts} from '../values/money';
+
+export const MAX_REPORT_DAYS = 366;
+
+export const periodSchema = z.object({from: dateField, to: dateField}).superRefine((period, context) => {
+  const days = daysBetween(period.from, period.to) + 1;
+  if (days < 1 || days > MAX_REPORT_DAYS) {
+    raise(context, {code: 'periodOutOfRange', field: 'to', params: {max: MAX_REPORT_DAYS}});
+  }
+});
+
+/** What one officer took at one center on one day, less what was reversed. */
+export const collectionTotalSchema = z.object({
+  date: z.string(),
+  officerId: idField,
+  centerId: idField,
+  collectedTotal: z.number(),
+  savingsTotal: z.number(),
+});
+
+export type CollectionTotal = z.output<typeof collectionTotalSchema>;
+
+export type Grouping = 'date' | 'officerId' | 'centerId';
+
+export const addUp = (totals: readonly CollectionTotal[]) => ({
+  collectedTotal: sumAmounts(totals.map(total => total.collectedTotal)),
+  savingsTotal: sumAmounts(totals.map(total => total.savingsTotal)),
+});
+
+export function totalsBy(totals: readonly CollectionTotal[], grouping: Grouping) {
+  const groups = new Map<string, CollectionTotal[]>();
+  for (const total of totals) {
+    const group = groups.get(total[grouping]) ?? [];
+    groups.set(total[grouping], group);
+    group.push(total);
+  }
+  return [...groups].map(([key, group]) => ({key, ...addUp(group)}));
+}

@@ -1,0 +1,55 @@
+import {addDaysTo, addMonthsTo, daysBetween, type IsoDate, partsOf} from '../values/dates';
+import {fromCents, toCents} from '../values/money';
+import {type Frequency, installmentOf, type LoanTerms, totalRepayable} from './terms';
+
+export type RunningLoan = LoanTerms & {disbursedOn: IsoDate; outstanding: number};
+
+export type Installment = {number: number; dueOn: IsoDate; amount: number; unpaid: number};
+
+const PERIOD_DAYS = {weekly: 7, biweekly: 14};
+
+const dueDateOf = (start: IsoDate, frequency: Frequency, number: number) =>
+  frequency === 'monthly'
+    ? addMonthsTo(start, number)
+    : addDaysTo(start, number * PERIOD_DAYS[frequency]);
+
+function periodsBetween(start: IsoDate, frequency: Frequency, date: IsoDate): number {
+  if (frequency !== 'monthly') return Math.floor(daysBetween(start, date) / PERIOD_DAYS[frequency]);
+  const [from, to] = [partsOf(start), partsOf(date)];
+  const months = (to.year - from.year) * 12 + to.month - from.month;
+  return addMonthsTo(start, months) > date ? months - 1 : months;
+}
+
+// Records are immutable, and the exact arithmetic is too slow to repeat for a branch's loans.
+const knownCents = new WeakMap<LoanTerms, {total: number; installment: number}>();
+
+function centsOf(loan: LoanTerms) {
+  let cents = knownCents.get(loan);
+  if (!cents) {
+    cents = {total: toCents(totalRepayable(loan)), installment: toCents(installmentOf(loan))};
+    knownCents.set(loan, cents);
+  }
+  return cents;
+}
+
+/** The sum of the first installments. The last absorbs the rounding, and none passes the total. */
+function centsThrough(loan: LoanTerms, count: number): number {
+  const {total, installment} = centsOf(loan);
+  return count >= loan.termCount ? total : Math.min(total, installment * count);
+}
+
+/** Payments settle the oldest installment first, so the outstanding amount says which are paid. */
+const unpaidCentsThrough = (loan: RunningLoan, count: number) =>
+  Math.max(0, centsThrough(loan, count) - centsOf(loan).total + toCents(loan.outstanding));
+
+/** What has fallen due by this day and is still unpaid. */
+export const unpaidBy = (loan: RunningLoan, date: IsoDate): number =>
+  fromCents(unpaidCentsThrough(loan, periodsBetween(loan.disbursedOn, loan.frequency, date)));
+
+export const scheduleOf = (loan: RunningLoan): Installment[] =>
+  Array.from({length: loan.termCount}, (_, index) => ({
+    number: index + 1,
+    dueOn: dueDateOf(loan.disbursedOn, loan.frequency, index + 1),
+    amount: fromCents(centsThrough(loan, index + 1) - centsThrough(loan, index)),
+    unpaid: fromCents(unpaidCentsThrough(loan, index + 1) - unpaidCentsThrough(loan, index)),
+  }));

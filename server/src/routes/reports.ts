@@ -1,0 +1,62 @@
+import {idField} from '@field/core/entities/fields';
+import {collectionTotalSchema, periodSchema} from '@field/core/lending/reports';
+import {z} from 'zod';
+import {ApiError} from '../http/errors';
+import {selectCollectionTotals} from '../store/collectionTotals';
+import {selectRecords} from '../store/records';
+import type {Caller} from '../sync/caller';
+import {reachRecord, type RecordName} from '../sync/reach';
+import type {Routes} from './routes';
+
+const params = z.object({id: idField});
+const records = z.array(z.looseObject({id: idField}));
+
+export const reportRoutes: Routes = (api, {database: {db}}) => {
+  async function requireReach(caller: Caller, name: RecordName) {
+    const {reach} = await reachRecord(db, caller, name);
+    if (reach !== 'now') throw new ApiError(404, 'notFound', 'Your centers have no such record.');
+  }
+
+  api.get(
+    '/reports/clients/:id/ledger',
+    {
+      schema: {
+        summary: "Every ledger line of a client's accounts, however old",
+        params,
+        response: {200: z.object({lines: records})},
+      },
+    },
+    async ({caller, params: {id}}) => {
+      await requireReach(caller, {entity: 'client', id});
+      return {lines: await selectRecords(db, caller.branchId, 'ledgerLine', 'clientId', [id])};
+    },
+  );
+
+  api.get(
+    '/reports/sheets/:id/entries',
+    {
+      schema: {
+        summary: 'The rows of a collection sheet, however old',
+        params,
+        response: {200: z.object({entries: records})},
+      },
+    },
+    async ({caller, params: {id}}) => {
+      await requireReach(caller, {entity: 'collectionSheet', id});
+      return {entries: await selectRecords(db, caller.branchId, 'collectionEntry', 'sheetId', [id])};
+    },
+  );
+
+  api.get(
+    '/reports/collections',
+    {
+      config: {adminOnly: true},
+      schema: {
+        summary: 'Repayments and deposits by day, officer and center, less reversals',
+        querystring: periodSchema,
+        response: {200: z.object({totals: z.array(collectionTotalSchema)})},
+      },
+    },
+    async ({caller, query}) => ({totals: await selectCollectionTotals(db, caller.branchId, query)}),
+  );
+};
