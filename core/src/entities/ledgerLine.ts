@@ -89,7 +89,13 @@ function check({record}: Step<LedgerLine>, context: Context): Problem | undefine
 /** A correction stays the cash of the officer, center and sheet row that it mends. */
 function originOf(corrected: LedgerLine | undefined) {
   if (!corrected) return undefined;
-  const {id, kind, centerId, officerId, heldFromId = kind === 'collection' ? id : undefined} = corrected;
+  const {
+    id,
+    kind,
+    centerId,
+    officerId,
+    heldFromId = kind === 'collection' ? id : undefined,
+  } = corrected;
   return {centerId, officerId, ...(heldFromId && {heldFromId})};
 }
 

@@ -6,12 +6,14 @@ import {sumAmounts} from '../values/money';
 
 export const MAX_REPORT_DAYS = 366;
 
-export const periodSchema = z.object({from: dateField, to: dateField}).superRefine((period, context) => {
-  const days = daysBetween(period.from, period.to) + 1;
-  if (days < 1 || days > MAX_REPORT_DAYS) {
-    raise(context, {code: 'periodOutOfRange', field: 'to', params: {max: MAX_REPORT_DAYS}});
-  }
-});
+export const periodSchema = z
+  .object({from: dateField, to: dateField})
+  .superRefine((period, context) => {
+    const days = daysBetween(period.from, period.to) + 1;
+    if (days < 1 || days > MAX_REPORT_DAYS) {
+      raise(context, {code: 'periodOutOfRange', field: 'to', params: {max: MAX_REPORT_DAYS}});
+    }
+  });
 
 /** What one officer took at one center on one day, less what was reversed. */
 export const collectionTotalSchema = z.object({

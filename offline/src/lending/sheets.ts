@@ -22,7 +22,12 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
       const {clientId, loanAccountId, savingsAccountId} = row;
       const arrearsAmount = row.arrearsAmount || undefined;
       const accounts = {clientId, loanAccountId, savingsAccountId};
-      return creation('collectionEntry', newId(), {sheetId, ...accounts, ...figures, arrearsAmount});
+      return creation('collectionEntry', newId(), {
+        sheetId,
+        ...accounts,
+        ...figures,
+        arrearsAmount,
+      });
     };
     return [
       creation('collectionSheet', sheetId, {centerId, meetingDate, submittedAt: at}),

@@ -43,7 +43,9 @@ export const reportRoutes: Routes = (api, {database: {db}}) => {
     },
     async ({caller, params: {id}}) => {
       await requireReach(caller, {entity: 'collectionSheet', id});
-      return {entries: await selectRecords(db, caller.branchId, 'collectionEntry', 'sheetId', [id])};
+      return {
+        entries: await selectRecords(db, caller.branchId, 'collectionEntry', 'sheetId', [id]),
+      };
     },
   );
 

@@ -12,7 +12,9 @@ export async function selectCollectionTotals(
   const rows = await db
     .selectFrom('ledgerLine as line')
     .leftJoin('ledgerLine as reversed', join =>
-      join.onRef('reversed.branchId', '=', 'line.branchId').onRef('reversed.id', '=', 'line.reversesId'),
+      join
+        .onRef('reversed.branchId', '=', 'line.branchId')
+        .onRef('reversed.id', '=', 'line.reversesId'),
     )
     .where('line.branchId', '=', branchId)
     .where('line.date', '>=', from)
