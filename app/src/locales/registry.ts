@@ -9,3 +9,5 @@ export {records} from './en/records';
 export {link} from './en/link';
 export {signIn} from './en/signIn';
 export {home} from './en/home';
+export {profile} from './en/profile';
+export {history} from './en/history';

@@ -1,3 +1,4 @@
 // One line for each feature's `routes.ts`.
 export {about} from '../screens/about/routes';
 export {documents} from '../screens/officer/documents/routes';
+export {profile} from '../screens/officer/profile/routes';

@@ -1,0 +1,18 @@
+export const history = {
+  title: 'History',
+  empty: 'No changes yet',
+  emptyDetail: 'Each change is listed here, with who made it and when.',
+  unavailable: 'The history is not on this phone yet',
+  unavailableDetail: 'Connect once to read it. It is then kept for offline use.',
+  stale: 'As read {{when}}. Newer changes appear when you are online.',
+  older: 'Show older changes',
+  byline: '{{name}}, {{when}}',
+  create: '{{what}} added',
+  update: '{{what}} changed',
+  delete: '{{what}} deleted',
+  kindOf: {identifier: '{{type}}', address: '{{type}} address', named: '{{entity}} {{name}}'},
+  fromTo: '{{from}} → {{to}}',
+  spokenFromTo: '{{label}}: from {{from}} to {{to}}',
+  showNumber: 'Show number',
+  hideNumber: 'Hide number',
+} as const;

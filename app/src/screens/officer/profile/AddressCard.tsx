@@ -1,0 +1,104 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Address} from '@field/core/entities/address';
+import type {Center} from '@field/core/entities/center';
+import {metersBetween, type Point} from '@field/core/values/geo';
+import {Button} from '../../../components/Button';
+import {Card, Divider} from '../../../components/Card';
+import {useFormats} from '../../../components/context/workspace';
+import {Icon} from '../../../components/Icon';
+import {Column, Row} from '../../../components/layout';
+import {PlaceMap} from '../../../components/map/PlaceMap';
+import {Pill} from '../../../components/Pill';
+import {SyncMark} from '../../../components/records/SyncMark';
+import {IconLine} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import type {Tone} from '../../../components/theme';
+import type {Action} from '../../../components/useAction';
+import {addressName} from './clientParts';
+
+type Props = {
+  address: Address;
+  center?: Center;
+  onMakePrimary: Action;
+  onEdit: Action;
+  onDelete: Action;
+};
+
+export function AddressCard({address, center, onMakePrimary, onEdit, onDelete}: Props) {
+  const {t} = useTranslation();
+  const {type, line, landmark, village, district, isPrimary} = address;
+  const name = addressName(address);
+  const link = (action: string, onPress: Action, tone?: Tone) => (
+    <Button
+      variant="link"
+      label={action}
+      spokenLabel={t('profile.addresses.spoken', {action, name})}
+      {...{onPress, tone}}
+    />
+  );
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <Row>
+        <Icon name={type === 'home' ? 'home' : 'store'} tone="success" />
+        <Column grow>
+          <Text variant="strong">{t(`words.addressType.${type}`)}</Text>
+        </Column>
+        {isPrimary && <Pill label={t('profile.addresses.primary')} />}
+      </Row>
+      <Column gap="none">
+        {!!line && <Text>{line}</Text>}
+        <Text>{t('profile.addresses.place', {village, district})}</Text>
+        {!!landmark && <Text variant="detail">{t('profile.addresses.landmark', {landmark})}</Text>}
+      </Column>
+      <Pin address={address} center={center} />
+      <SyncMark id={address.id} />
+      <Column gap="none">
+        <Divider />
+        <Row gap="lg" wrap>
+          {!isPrimary && link(t('profile.addresses.makePrimary'), onMakePrimary)}
+          <Column grow />
+          {link(t('common.edit'), onEdit)}
+          {link(t('common.delete'), onDelete, 'danger')}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const pointOf = ({lat, lng}: Partial<Point> = {}) =>
+  lat === undefined || lng === undefined ? undefined : {lat, lng};
+
+function Pin({address, center}: Pick<Props, 'address' | 'center'>) {
+  const {t} = useTranslation();
+  const formats = useFormats();
+  const [door, meeting] = [pointOf(address), pointOf(center)];
+  if (!door) return <IconLine icon="crosshairs-question" text={t('profile.addresses.noPin')} />;
+
+  const {accuracyM} = address;
+  const pin =
+    accuracyM === undefined
+      ? t('profile.addresses.pinned')
+      : t('profile.addresses.pinnedTo', {meters: Math.round(accuracyM)});
+  const meters = meeting && Math.round(metersBetween(door, meeting) / 10) * 10;
+  const distance =
+    meters !== undefined &&
+    (meters < 1000
+      ? t('profile.meters', {value: meters})
+      : t('profile.kilometers', {value: formats.number(Math.round(meters / 100) / 10)}));
+  const pins = [
+    {...door, id: address.id, title: t(`words.addressType.${address.type}`)},
+    ...(center && meeting ? [{...meeting, id: center.id, title: center.name}] : []),
+  ];
+  return (
+    <>
+      <PlaceMap pins={pins} height={120} />
+      <IconLine
+        icon="crosshairs-gps"
+        text={distance ? t('profile.addresses.fromCenter', {pin, distance}) : pin}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: 8, paddingBottom: 0}});

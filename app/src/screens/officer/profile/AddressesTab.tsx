@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Address} from '@field/core/entities/address';
+import {deletion, revision} from '@field/offline/store/edits';
+import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
+import {Chooser} from '../../../components/dialog/Chooser';
+import {Page} from '../../../components/Page';
+import {Section} from '../../../components/Section';
+import {toast} from '../../../components/toast/toast';
+import {useStack} from '../../../navigation/useStack';
+import {AddressCard} from './AddressCard';
+import {addressesOf, addressName} from './clientParts';
+import {useRemoval} from './useRemoval';
+
+const promotion = (id: string) => revision('address', id, {isPrimary: true});
+
+export function AddressesTab({clientId}: {clientId: string}) {
+  const {t} = useTranslation();
+  const {navigate} = useStack();
+  const store = useStore();
+  const remove = useRemoval();
+  const center = useRecord('center', useRecord('client', clientId)?.centerId);
+  const addresses = useBook(book => addressesOf(book, clientId), [clientId]);
+  const [leaving, setLeaving] = useState<Address>();
+
+  async function makePrimary({id}: Address) {
+    if (isSaved(await store.save([promotion(id)])))
+      toast.success(t('profile.addresses.nowPrimary'));
+  }
+
+  function askToDelete(address: Address, successorId?: string) {
+    if (address.isPrimary && !successorId && addresses.length > 1) return setLeaving(address);
+    const handOver = successorId ? [promotion(successorId)] : [];
+    return remove([...handOver, deletion('address', address.id)], {
+      title: t('profile.addresses.deleteTitle'),
+      detail: t('profile.addresses.deleteDetail', {name: addressName(address)}),
+      done: t('profile.addresses.deleted'),
+    });
+  }
+
+  return (
+    <Page>
+      <Section
+        title={t('profile.addresses.title')}
+        add={{
+          label: t('profile.addresses.add'),
+          onPress: () => navigate('EditAddress', {clientId}),
+        }}>
+        {addresses.map(address => (
+          <AddressCard
+            key={address.id}
+            address={address}
+            center={center}
+            onMakePrimary={() => makePrimary(address)}
+            onEdit={() => navigate('EditAddress', {clientId, addressId: address.id})}
+            onDelete={() => askToDelete(address)}
+          />
+        ))}
+      </Section>
+      {leaving && (
+        <Chooser
+          title={t('profile.addresses.successor')}
+          options={addresses
+            .filter(({id}) => id !== leaving.id)
+            .map(each => ({value: each.id, label: addressName(each), detail: each.line}))}
+          onChoose={successorId => askToDelete(leaving, successorId)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

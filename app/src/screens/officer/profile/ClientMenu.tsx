@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {checkCanClose, type Client} from '@field/core/entities/client';
+import {revision} from '@field/offline/store/edits';
+import {Button} from '../../../components/Button';
+import {useStore} from '../../../components/context/storeHooks';
+import {Dialog} from '../../../components/dialog/Dialog';
+import {ReasonDialog} from '../../../components/form/FormDialog';
+import {OverflowMenu} from '../../../components/OverflowMenu';
+import {Text} from '../../../components/Text';
+import {toast} from '../../../components/toast/toast';
+import {problemText} from '../../../locales/problemText';
+import {useStack} from '../../../navigation/useStack';
+
+export function ClientMenu({client}: {client: Client}) {
+  const {t} = useTranslation();
+  const {navigate} = useStack();
+  const [isClosing, setClosing] = useState(false);
+  const clientId = client.id;
+  return (
+    <>
+      <OverflowMenu
+        choices={[
+          {
+            icon: 'pencil',
+            label: t('profile.personal.edit'),
+            onPress: () => navigate('EditClient', {clientId}),
+          },
+          {
+            icon: 'account-switch',
+            label: t('profile.move.action'),
+            onPress: () => navigate('MoveClient', {clientId}),
+          },
+          {
+            icon: 'history',
+            label: t('history.title'),
+            onPress: () => navigate('History', {entity: 'client', id: clientId}),
+          },
+          client.status !== 'closed' && {
+            icon: 'account-cancel',
+            tone: 'danger',
+            label: t('profile.status.close'),
+            onPress: () => setClosing(true),
+          },
+        ]}
+      />
+      {isClosing && <ClosingDialog client={client} onClose={() => setClosing(false)} />}
+    </>
+  );
+}
+
+/** Says what stands in the way before she has typed a reason for nothing. */
+function ClosingDialog({client, onClose}: {client: Client; onClose(): void}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const [obstacle] = useState(() => checkCanClose(store.book, client.id));
+
+  async function close(closeReason: string) {
+    const outcome = await store.save([
+      revision('client', client.id, {status: 'closed', closeReason}),
+    ]);
+    if (outcome.ok) toast.success(t('profile.status.closed'));
+    return outcome;
+  }
+
+  if (obstacle) {
+    return (
+      <Dialog
+        title={t('profile.status.cannotClose')}
+        onClose={onClose}
+        actions={<Button grow variant="outline" label={t('common.back')} onPress={onClose} />}>
+        <Text>{problemText(obstacle)}</Text>
+      </Dialog>
+    );
+  }
+  return (
+    <ReasonDialog
+      title={t('profile.status.closeTitle')}
+      detail={t('profile.status.closeDetail', {name: client.displayName})}
+      confirmLabel={t('profile.status.close')}
+      tone="danger"
+      onSave={close}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord} from '../../../components/context/storeHooks';
+import {Screen} from '../../../components/Screen';
+import type {ScreenProps} from '../../../navigation/params';
+import {ClientGone} from './ClientGone';
+import {ClientMenu} from './ClientMenu';
+import {ClientSummary} from './ClientSummary';
+import {ProfileTabs} from './ProfileTabs';
+
+export function ClientScreen({route}: ScreenProps<'Client'>) {
+  const {t} = useTranslation();
+  const client = useRecord('client', route.params.clientId);
+  if (!client) return <ClientGone />;
+  return (
+    <Screen
+      key={client.id}
+      title={t('profile.title')}
+      scroll={false}
+      actions={<ClientMenu client={client} />}
+      summary={<ClientSummary client={client} />}>
+      <ProfileTabs clientId={client.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import {useTranslation} from 'react-i18next';
+import type {Client} from '@field/core/entities/client';
+import {ageOn} from '@field/core/values/dates';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useBook, useRecord} from '../../../components/context/storeHooks';
+import {useFormats, useToday} from '../../../components/context/workspace';
+import {Row} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {Page} from '../../../components/Page';
+import {fieldLabel} from '../../../components/records/fieldText';
+import {whenText} from '../../../components/records/whenText';
+import {FactRow} from '../../../components/rows';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import {toast} from '../../../components/toast/toast';
+import {call} from '../../../device/dialer';
+import {useStack} from '../../../navigation/useStack';
+import {identifiersOf} from './clientParts';
+import {IdentifierRow} from './IdentifierRow';
+import {MissingPrompts} from './MissingPrompts';
+
+const GENDER_ICONS = {female: 'gender-female', male: 'gender-male', other: 'human'} as const;
+
+export function DetailsTab({clientId}: {clientId: string}) {
+  const {t} = useTranslation();
+  const {navigate} = useStack();
+  const [today, formats] = [useToday(), useFormats()];
+  const client = useRecord('client', clientId);
+  const identifiers = useBook(book => identifiersOf(book, clientId), [clientId]);
+  if (!client) return null;
+  return (
+    <Page>
+      {client.status === 'closed' ? (
+        <Notice
+          tone="primary"
+          title={fieldLabel('client', 'closeReason')}
+          detail={client.closeReason}
+        />
+      ) : (
+        <MissingPrompts client={client} />
+      )}
+      <Section
+        title={t('profile.personal.title')}
+        link={{
+          label: t('common.edit'),
+          spokenLabel: t('profile.personal.edit'),
+          onPress: () => navigate('EditClient', {clientId}),
+        }}>
+        <PersonalFacts client={client} />
+      </Section>
+      <Section
+        title={t('profile.identifiers.title')}
+        add={{
+          label: t('profile.identifiers.add'),
+          onPress: () => navigate('EditIdentifier', {clientId}),
+        }}>
+        <Card divided>
+          {identifiers.map(identifier => (
+            <IdentifierRow key={identifier.id} identifier={identifier} />
+          ))}
+        </Card>
+      </Section>
+      <Row spread>
+        <Text variant="detail">
+          {t('profile.changed', {when: whenText(client.updatedAt, today, formats)})}
+        </Text>
+        <Button
+          variant="link"
+          icon="history"
+          label={t('history.title')}
+          onPress={() => navigate('History', {entity: 'client', id: clientId})}
+        />
+      </Row>
+    </Page>
+  );
+}
+
+function PersonalFacts({client}: {client: Client}) {
+  const {t} = useTranslation();
+  const formats = useFormats();
+  const {dateOfBirth, gender, phone, displayName} = client;
+  const age = ageOn(dateOfBirth, useToday());
+  const birth = client.birthDateEstimated
+    ? t('profile.personal.about', {age})
+    : t('profile.personal.born', {age, date: formats.date(dateOfBirth)});
+
+  async function dial(number: string) {
+    if (!(await call(number))) toast.error(t('profile.personal.cannotCall'));
+  }
+
+  return (
+    <Card dense>
+      <FactRow icon="cake-variant" label={fieldLabel('client', 'dateOfBirth')} value={birth} />
+      <FactRow
+        icon={GENDER_ICONS[gender]}
+        label={fieldLabel('client', 'gender')}
+        value={t(`words.gender.${gender}`)}
+      />
+      <FactRow
+        icon="phone"
+        label={fieldLabel('client', 'phone')}
+        value={phone ? formats.phone(phone) : t('common.notSet')}
+        tone={phone ? undefined : 'neutral'}
+        trailing={
+          !!phone && (
+            <Button
+              variant="link"
+              label={t('common.call')}
+              spokenLabel={t('profile.personal.call', {name: displayName})}
+              onPress={() => dial(phone)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import type {ComponentType} from 'react';
+import type {IconName} from '../../../components/Icon';
+import type {profile} from '../../../locales/en/profile';
+import {AddressesTab} from './AddressesTab';
+import {DetailsTab} from './DetailsTab';
+
+export type Tab = {
+  name: keyof typeof profile.tabs;
+  icon: IconName;
+  /** Brings its own `Page` or `List`. */
+  Content: ComponentType<{clientId: string}>;
+};
+
+/** In the order details, family, addresses, documents, accounts, visits. */
+export const TABS: Tab[] = [
+  {name: 'details', icon: 'account', Content: DetailsTab},
+  {name: 'addresses', icon: 'map-marker', Content: AddressesTab},
+];

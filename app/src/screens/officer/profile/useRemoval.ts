@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import type {Edit} from '@field/offline/store/edits';
+import {isSaved, useStore} from '../../../components/context/storeHooks';
+import {confirm} from '../../../components/dialog/confirm';
+import {toast} from '../../../components/toast/toast';
+import {problemText} from '../../../locales/problemText';
+
+type Texts = {title: string; detail: string; done: string};
+
+/** Asks, then saves edits that delete something. What the rules would refuse is said instead of asked. */
+export function useRemoval() {
+  const {t} = useTranslation();
+  const store = useStore();
+  return async (edits: Edit[], {title, detail, done}: Texts) => {
+    const [obstacle] = store.problemsWith(edits);
+    if (obstacle) return toast.error(problemText(obstacle));
+    const isSure = await confirm({title, detail, confirmLabel: t('common.delete'), tone: 'danger'});
+    if (isSure && isSaved(await store.save(edits))) toast.success(done);
+  };
+}
