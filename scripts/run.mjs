@@ -1,0 +1,65 @@
+// The commands that must work on a fresh clone. Each installs and builds only what is missing.
+import {join} from 'node:path';
+import {buildServer, buildWeb} from './lib/build.mjs';
+import {main, npm, ROOT} from './lib/commands.mjs';
+import {installBrowser, installPackages, installSqlite} from './lib/install.mjs';
+
+const script = (name, args = []) => npm(['run', name, '--', ...args]);
+
+function build() {
+  buildServer();
+  buildWeb();
+}
+
+function prepareBrowserTests() {
+  installSqlite();
+  installBrowser();
+  build();
+}
+
+/** npm passes a signal only to its shell, which would die and leave the server holding its port. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
+
+const TASKS = {
+  build,
+
+  /** Runs in this process, so that signals and standard input reach the server. */
+  async cli(args) {
+    stopWithParent();
+    installSqlite();
+    buildServer();
+    if (['demo', 'serve'].includes(args[0])) buildWeb();
+    process.argv.splice(2, 1);
+    await import('../bin/loan-officer-field.js');
+  },
+
+  test() {
+    for (const name of ['lint', 'typecheck']) script(name);
+    prepareBrowserTests();
+    for (const name of ['test:unit', 'test:browser', 'check:phone']) script(name);
+  },
+
+  acceptance(args) {
+    prepareBrowserTests();
+    script('test:browser', ['tests/browser/acceptance', ...args]);
+  },
+
+  bench(args) {
+    prepareBrowserTests();
+    installPackages(join(ROOT, 'bench'));
+    npm(['--silent', '--prefix', 'bench', 'start', '--', ...args]);
+  },
+};
+
+const [task, ...args] = process.argv.slice(2);
+await main(() => {
+  installPackages();
+  return TASKS[task](args);
+});
