@@ -83,7 +83,9 @@ function effects({before, record, sets}: Step<LoanAccount>, context: Context) {
     const installment = installmentOf(terms);
     book.put('loanAccount', {...terms, installment, appliedOn: today, outstanding: 0});
   }
-  if (before?.frequency && sets('status') && record.status === 'disbursed') {
+  const isPaidOut = before?.frequency && sets('status') && record.status === 'disbursed';
+  // A phone may replay this over records that already hold it.
+  if (isPaidOut && !book.get('ledgerLine', record.id)) {
     postLine(context, {
       id: record.id,
       kind: 'disbursement',
