@@ -11,3 +11,4 @@ export {signIn} from './en/signIn';
 export {home} from './en/home';
 export {profile} from './en/profile';
 export {history} from './en/history';
+export {reviews, sync} from './en/sync';

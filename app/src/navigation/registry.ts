@@ -2,3 +2,5 @@
 export {about} from '../screens/about/routes';
 export {documents} from '../screens/officer/documents/routes';
 export {profile} from '../screens/officer/profile/routes';
+export {sync} from '../screens/officer/sync/routes';
+export {reviews} from '../screens/admin/reviews/routes';

@@ -37,7 +37,7 @@ function checkTarget(
   return seen && differ(entity, seen, current) ? {code: 'changedMeanwhile', current} : undefined;
 }
 
-function subjectOf({change, record}: AppliedStep, book: Book): Subject {
+export function subjectOf({change, record}: AppliedStep, book: Book): Subject {
   const {clientId, centerId} = homeOf(book, change.entity, record) ?? {};
   const ownName = change.entity === 'group' || !centerId ? record.name : undefined;
   const name =

@@ -15,5 +15,4 @@ export const link = {
     storage: "The phone's storage is full. Free some space to sync.",
     signIn: 'Sign in again to sync. Your work is saved.',
   },
-  moment: {today: 'today {{time}}', yesterday: 'yesterday {{time}}', earlier: '{{date}}, {{time}}'},
 } as const;

@@ -1,16 +1,16 @@
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
-import {useBranch, useToday} from '../../../components/context/workspace';
+import {useFormats, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
+import {whenText} from '../../../components/records/whenText';
 import {ListRow} from '../../../components/rows';
-import {momentText} from '../../../locales/momentText';
 import {usePendingCount} from './usePendingCount';
 
 /** The connectivity badge, the pending count and the last sync. */
 export function SyncSummary(props: Pick<ComponentProps<typeof ListRow>, 'onPress' | 'action'>) {
   const {t} = useTranslation();
-  const [branch, today] = [useBranch(), useToday()];
+  const [formats, today] = [useFormats(), useToday()];
   const count = usePendingCount();
   const isOnline = useIsOnline();
   const lastSyncAt = useStoreValue(({pullState}) => pullState.lastSyncAt);
@@ -20,7 +20,7 @@ export function SyncSummary(props: Pick<ComponentProps<typeof ListRow>, 'onPress
       title={t('home.pending', {count})}
       detail={
         lastSyncAt
-          ? t('home.lastSync', {when: momentText(lastSyncAt, branch, today)})
+          ? t('home.lastSync', {when: whenText(lastSyncAt, today, formats)})
           : t('home.neverSynced')
       }
       {...props}

@@ -1,0 +1,115 @@
+import {useTranslation} from 'react-i18next';
+import {type Change, type Conflict, fromRow} from '@field/core/changes/change';
+import type {Fields} from '@field/core/entities/records';
+import {type Action, dependantsOf} from '@field/offline/store/action';
+import {Button} from '../../../components/Button';
+import {useActions, useRecord} from '../../../components/context/storeHooks';
+import {useToday} from '../../../components/context/workspace';
+import {differencesBetween} from '../../../components/records/differences';
+import {FieldComparison} from '../../../components/records/FieldComparison';
+import {fieldText, recordName} from '../../../components/records/fieldText';
+import {useWording} from '../../../components/records/useWording';
+import {whenText} from '../../../components/records/whenText';
+import {Text} from '../../../components/Text';
+import {useStack} from '../../../navigation/useStack';
+import {rowsIn} from './describe';
+import {DifferingRows} from './DifferingRows';
+
+type Props = {action: Action; index: number; change: Change; result: Conflict};
+
+/** Keep mine resends all her queued edits of the record, so all of them are shown. */
+function useMyFields({action, change}: Props): Fields {
+  const edits = [action, ...dependantsOf(action, useActions())].flatMap(each => each.changes);
+  const ofRecord = edits.filter(
+    ({entity, recordId}) => entity === change.entity && recordId === change.recordId,
+  );
+  return Object.assign({}, ...ofRecord.map(edit => edit.payload));
+}
+
+function EditConflict(props: Props) {
+  const {action, index, change, result} = props;
+  const {t} = useTranslation();
+  const [wording, today, mine] = [useWording(), useToday(), useMyFields(props)];
+  if (!result.record) return <Text>{t('sync.conflict.elsewhere')}</Text>;
+  const theirs = fromRow(result.record);
+  const isDelete = change.op === 'delete';
+  const differences = isDelete
+    ? differencesBetween(change.entity, [action.former[index] ?? {}, theirs], wording)
+    : differencesBetween(change.entity, [{...theirs, ...mine}, theirs], wording, Object.keys(mine));
+  const isDeleted = result.code === 'deleted';
+  return (
+    <>
+      <Text variant="detail">
+        {t(isDeleted ? 'sync.conflict.deletedBy' : 'sync.conflict.changedBy', {
+          name: recordName('officer', result.by ?? '', wording.book),
+          when: whenText(result.at ?? 0, today, wording.formats),
+        })}
+      </Text>
+      {isDelete && <Text>{t('sync.conflict.deletedByMe')}</Text>}
+      {!isDelete && differences.length === 0 && <Text>{t('sync.conflict.sameValues')}</Text>}
+      <FieldComparison
+        differences={differences}
+        titles={[
+          t(isDelete ? 'sync.conflict.before' : 'sync.conflict.mine'),
+          t(isDeleted ? 'sync.conflict.before' : 'sync.conflict.server'),
+        ]}
+      />
+    </>
+  );
+}
+
+function NumberConflict({change, result}: Props) {
+  const {t} = useTranslation();
+  const [wording, stack] = [useWording(), useStack()];
+  const mine: Fields = {...useRecord('identifier', change.recordId), ...change.payload};
+  const holder = useRecord('client', result.record && String(result.record.data.clientId));
+  const card = {
+    type: fieldText('identifier', 'type', mine.type, wording),
+    number: fieldText('identifier', 'value', mine.value, wording),
+  };
+  return (
+    <>
+      <Text>
+        {holder
+          ? t('sync.conflict.registeredTo', {...card, name: holder.displayName})
+          : t('sync.conflict.registered', card)}
+      </Text>
+      <Text variant="detail">{t('sync.conflict.mendNumber')}</Text>
+      {holder && (
+        <Button
+          variant="link"
+          label={t('sync.conflict.openClient', {name: holder.displayName})}
+          onPress={() => stack.navigate('Client', {clientId: holder.id})}
+        />
+      )}
+    </>
+  );
+}
+
+function SheetConflict({action, result}: Props) {
+  const {t} = useTranslation();
+  const hasReview = action.results?.some(each => each.status === 'ok' && each.review);
+  return (
+    <>
+      <Text>{t('sync.conflict.sheet')}</Text>
+      {hasReview && <Text variant="detail">{t('sync.conflict.sheetDiffers')}</Text>}
+      <DifferingRows
+        rows={rowsIn(action.changes)}
+        postedSheetId={result.record?.id ?? ''}
+        titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
+      />
+    </>
+  );
+}
+
+const DETAILS = {
+  version: EditConflict,
+  deleted: EditConflict,
+  duplicateIdentifier: NumberConflict,
+  duplicateSheet: SheetConflict,
+};
+
+export function ConflictDetail(props: Props) {
+  const Detail = DETAILS[props.result.code];
+  return <Detail {...props} />;
+}

@@ -1,0 +1,146 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import type {Rejected} from '@field/core/changes/change';
+import type {EntityName} from '@field/core/entities/records';
+import {isProblemCode} from '@field/core/problems/texts';
+import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {isSaved} from '../../../components/context/storeHooks';
+import {useFormats, useWorkspace} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {Column, Row} from '../../../components/layout';
+import {StatusPill} from '../../../components/Pill';
+import {fieldLabel} from '../../../components/records/fieldText';
+import {Text} from '../../../components/Text';
+import {t as translate} from '../../../locales/i18n';
+import {problemText} from '../../../locales/problemText';
+import {ConflictDetail} from './ConflictDetail';
+import {correctionInputFor} from './correctionInput';
+import {describe} from './describe';
+
+const MOST_NAMED = 8;
+
+function rejectionText(entity: EntityName, {code, field, params, error}: Rejected): string {
+  if (code === 'waiting') return translate('sync.failure.lostParent');
+  // A newer server may know a rule that this app does not.
+  if (!isProblemCode(code)) return error;
+  const problem = problemText({code, params});
+  return field
+    ? translate('sync.failure.field', {label: fieldLabel(entity, field), problem})
+    : problem;
+}
+
+/** An action that is failed or in conflict: why, and the ways on. */
+export function StuckCard({action}: {action: Action}) {
+  const {t} = useTranslation();
+  const {store, profile} = useWorkspace();
+  const formats = useFormats();
+  const [isCorrecting, setCorrecting] = useState(false);
+  const titleOf = ({changes, subject}: Action) => describe(changes, subject.name, formats).title;
+  const failure = action.refusal ? undefined : failureOf(action);
+  const {change, result} = failure ?? {};
+  const isConflict = result?.status === 'conflict';
+
+  const field =
+    result?.status === 'rejected'
+      ? result.field
+      : result?.code === 'duplicateIdentifier' && 'value';
+  const correction =
+    change && field && change.payload
+      ? correctionInputFor({
+          entity: change.entity,
+          field,
+          record: {...store.book.get(change.entity, change.recordId), ...change.payload},
+          book: store.book,
+          branch: profile.branch,
+        })
+      : undefined;
+
+  const decide = async (kind: 'keepMine' | 'keepServer' | 'retry') =>
+    isSaved(await store.decide(action, {kind}));
+
+  async function discard() {
+    const dropped = [action, ...dependantsOf(action, store.actions)];
+    // The card itself names a lone edit, and shows what takes its place.
+    const isPlain = isConflict && result.code !== 'duplicateIdentifier' && dropped.length === 1;
+    const lines = dropped.slice(0, MOST_NAMED).map(each => `• ${titleOf(each)}`);
+    if (dropped.length > MOST_NAMED)
+      lines.push(t('sync.discard.more', {count: dropped.length - MOST_NAMED}));
+    const isSure =
+      isPlain ||
+      (await confirm({
+        title: t('sync.discard.title'),
+        detail: t('sync.discard.detail', {list: lines.join('\n')}),
+        confirmLabel: t('common.discard'),
+        tone: 'danger',
+      }));
+    if (isSure) await decide('keepServer');
+  }
+
+  const correct = () => setCorrecting(true);
+  return (
+    <Card>
+      <Column gap="sm">
+        <Row>
+          <Column grow>
+            <Text variant="strong">{titleOf(action)}</Text>
+          </Column>
+          <StatusPill status={isConflict ? 'conflict' : 'failed'} />
+        </Row>
+        {failure && result?.status === 'conflict' && (
+          <ConflictDetail {...failure} {...{action, result}} />
+        )}
+        {change && result?.status === 'rejected' && (
+          <Text>{rejectionText(change.entity, result)}</Text>
+        )}
+        {action.refusal && <Text>{action.refusal.message}</Text>}
+        {isConflict ? (
+          <Row gap="sm">
+            <Button
+              grow
+              variant="outline"
+              label={t('sync.conflict.keepMine')}
+              onPress={correction ? correct : () => decide('keepMine')}
+            />
+            <Button
+              grow
+              variant="outline"
+              label={t('sync.conflict.keepServer')}
+              onPress={discard}
+            />
+          </Row>
+        ) : (
+          <Row gap="sm">
+            {correction && <Button grow label={t('sync.failure.correct')} onPress={correct} />}
+            <Button
+              grow
+              variant="outline"
+              label={t('common.retry')}
+              onPress={() => decide('retry')}
+            />
+            <Button variant="link" tone="danger" label={t('common.discard')} onPress={discard} />
+          </Row>
+        )}
+      </Column>
+      {isCorrecting && correction && change && !!field && (
+        <FormDialog
+          title={titleOf(action)}
+          confirmLabel={t('sync.failure.resend')}
+          schema={z.object({[field]: correction.schema})}
+          defaults={{[field]: correction.typed}}
+          onSave={values =>
+            store.decide(action, {
+              kind: 'correct',
+              fields: {[change.recordId]: {[field]: values[field] ?? null}},
+            })
+          }
+          onClose={() => setCorrecting(false)}>
+          {correction.input}
+        </FormDialog>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type {ReactElement} from 'react';
+import {z} from 'zod';
+import type {Branch} from '@field/core/branch';
+import type {Book} from '@field/core/changes/book';
+import {dateField, kindOfField, unwrapField} from '@field/core/entities/fields';
+import type {EntityName, Fields} from '@field/core/entities/records';
+import {entityOf} from '@field/core/entities/registry';
+import {toTypedDecimal} from '@field/core/values/numbers';
+import {blankOr, typedAmount, typedDate, typedDecimal} from '@field/core/values/typed';
+import {toTypedDate} from '@field/core/values/typedDates';
+import {SelectField} from '../../../components/form/choiceFields';
+import {TextField} from '../../../components/form/TextField';
+import {DateField} from '../../../components/form/typedFields';
+import {fieldLabel, recordName} from '../../../components/records/fieldText';
+import {t} from '../../../locales/i18n';
+
+export type CorrectionInput = {
+  schema: z.ZodType<unknown, string>;
+  typed: string;
+  input: ReactElement;
+};
+
+type Subject = {entity: EntityName; field: string; record: Fields; book: Book; branch: Branch};
+
+/** The records that a refused reference could name instead. */
+function candidatesFor({field, record, book}: Subject) {
+  const among = (entity: EntityName, records: readonly {id: string}[]) =>
+    records.map(({id}) => ({value: id, label: recordName(entity, id, book)}));
+  const none = {value: '', label: t('common.none')};
+  if (field === 'centerId')
+    return among(
+      'center',
+      book.all('center').filter(each => !each.closed),
+    );
+  if (field === 'officerId')
+    return among(
+      'officer',
+      book.all('officer').filter(each => each.active),
+    );
+  if (field === 'productId')
+    return among(
+      'loanProduct',
+      book.all('loanProduct').filter(each => each.active),
+    );
+  if (field === 'groupId')
+    return [none, ...among('group', book.find('group', 'centerId', String(record.centerId)))];
+  if (field !== 'leaderClientId') return undefined;
+  return [none, ...among('client', book.find('client', 'groupId', String(record.id)))];
+}
+
+/** An input for the one field that the server refused, if it is of a kind that she can mend. */
+export function correctionInputFor(subject: Subject): CorrectionInput | undefined {
+  const {entity, field, record, branch} = subject;
+  const declared: z.ZodType | undefined = entityOf(entity).schema.shape[field];
+  if (!declared) return undefined;
+  const [value, plain] = [record[field], unwrapField(declared)];
+  const props = {name: field, label: fieldLabel(entity, field)};
+  const typed = typeof value === 'string' ? value : '';
+
+  const options = candidatesFor(subject);
+  if (options)
+    return {schema: z.string(), typed, input: <SelectField {...props} options={options} />};
+  if (plain === dateField) {
+    const schema = blankOr(typedDate(branch));
+    return {
+      schema,
+      typed: typed && toTypedDate(typed, branch.country),
+      input: <DateField {...props} />,
+    };
+  }
+  if (plain.type === 'number') {
+    return {
+      schema: blankOr(
+        kindOfField(declared) === 'money' ? typedAmount(branch) : typedDecimal(branch),
+      ),
+      typed: typeof value === 'number' ? toTypedDecimal(value, branch.country) : '',
+      input: <TextField {...props} inputMode="decimal" />,
+    };
+  }
+  const isText = (plain.type === 'string' || plain.type === 'pipe') && !field.endsWith('Id');
+  return isText
+    ? {schema: z.string(), typed, input: <TextField {...props} autoFocus />}
+    : undefined;
+}

@@ -1,0 +1,70 @@
+import type {Change} from '@field/core/changes/change';
+import type {CollectionEntry} from '@field/core/entities/collectionEntry';
+import type {EntityName} from '@field/core/entities/records';
+import type {Formats} from '@field/core/values/formats';
+import {sumAmounts} from '@field/core/values/money';
+import type {IconName} from '../../../components/Icon';
+import {entityLabel, fieldLabel} from '../../../components/records/fieldText';
+import {t} from '../../../locales/i18n';
+
+export type Description = {title: string; detail?: string; icon: IconName};
+
+const ICONS: Partial<Record<EntityName, IconName>> = {
+  client: 'account-edit',
+  identifier: 'card-account-details',
+  address: 'map-marker',
+  familyMember: 'account-group',
+  group: 'account-group',
+  center: 'home-group',
+  document: 'file-document',
+  visit: 'walk',
+  reviewItem: 'clipboard-check',
+};
+
+export const rowsIn = (changes: readonly Change[]) =>
+  changes.flatMap(({entity, payload}) =>
+    entity === 'collectionEntry' ? (payload as CollectionEntry) : [],
+  );
+
+export const cashIn = (changes: readonly Change[]) =>
+  sumAmounts(rowsIn(changes).flatMap(row => [row.collectedAmount, row.savingsAmount]));
+
+/** A unit of changes in an officer's words. `name` is whom or what it is about. */
+export function describe(
+  changes: readonly Change[],
+  name: string | undefined,
+  formats: Formats,
+): Description {
+  const count = (wanted: EntityName) => changes.filter(({entity}) => entity === wanted).length;
+  const [{entity, op, payload}] = changes as [Change];
+  const icon = ICONS[entity] ?? 'cash-multiple';
+  if (entity === 'reviewItem') return {icon, title: t('sync.action.review')};
+  if (!name) return {icon, title: entityLabel(entity)};
+  if (entity === 'collectionSheet') {
+    const [date, cash] = [
+      formats.date(String(payload?.meetingDate)),
+      formats.money(cashIn(changes)),
+    ];
+    return {
+      icon,
+      title: t('sync.action.sheet', {name}),
+      detail: t('sync.action.sheetDetail', {date, cash}),
+    };
+  }
+  if (entity === 'client' && op === 'create') {
+    const detail = t('sync.action.onboarding', {
+      identifiers: t('sync.action.identifiers', {count: count('identifier')}),
+      addresses: t('sync.action.addresses', {count: count('address')}),
+    });
+    return {icon: 'account-plus', title: t('sync.action.newClient', {name}), detail};
+  }
+  const fields = op === 'update' ? Object.keys(payload ?? {}) : [];
+  return {
+    icon,
+    title:
+      entity === 'client'
+        ? t('sync.action.clientEdit', {name})
+        : t(`sync.action.${op}`, {entity: entityLabel(entity), name}),
+    detail: [...new Set(fields.map(field => fieldLabel(entity, field)))].join(', '),
+  };
+}
