@@ -1,0 +1,7 @@
+export const documents = {
+  title: 'Documents',
+  kind: 'Add as',
+  empty: 'No documents yet',
+  emptyDetail: 'Photograph a card or an agreement, or choose a file of up to {{max}} MB.',
+  delete: 'Delete document',
+} as const;

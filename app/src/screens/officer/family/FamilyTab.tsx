@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type FamilyMember, RELATIONS} from '@field/core/entities/familyMember';
+import {ageOn} from '@field/core/values/dates';
+import {deletion} from '@field/offline/store/edits';
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
+import {useToday} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/layout';
+import {Page} from '../../../components/Page';
+import {SyncMark} from '../../../components/records/SyncMark';
+import {ListRow} from '../../../components/rows';
+import {Section} from '../../../components/Section';
+import {MemberDialog} from './MemberDialog';
+
+const byRelation = (a: FamilyMember, b: FamilyMember) =>
+  RELATIONS.indexOf(a.relation) - RELATIONS.indexOf(b.relation) || a.name.localeCompare(b.name);
+
+export function FamilyTab({clientId}: {clientId: string}) {
+  const {t} = useTranslation();
+  const [form, setForm] = useState<{opened?: FamilyMember}>();
+  const members = useBook(
+    book => book.find('familyMember', 'clientId', clientId).sort(byRelation),
+    [clientId],
+  );
+  return (
+    <Page>
+      <Section title={t('family.title')} add={{label: t('family.add'), onPress: () => setForm({})}}>
+        {members.length === 0 ? (
+          <EmptyState icon="account-group" title={t('family.empty')} detail={t('family.emptyDetail')} />
+        ) : (
+          <Card divided>
+            {members.map(member => (
+              <MemberRow key={member.id} member={member} onEdit={() => setForm({opened: member})} />
+            ))}
+          </Card>
+        )}
+      </Section>
+      {form && <MemberDialog {...form} clientId={clientId} onClose={() => setForm(undefined)} />}
+    </Page>
+  );
+}
+
+function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
+  const {t} = useTranslation();
+  const [store, today] = [useStore(), useToday()];
+  const {id, name, dateOfBirth} = member;
+  const facts = [
+    t(`words.relation.${member.relation}`),
+    dateOfBirth && t('family.age', {count: ageOn(dateOfBirth, today)}),
+    member.occupation,
+    member.isDependent && t('family.dependent'),
+  ];
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('family.confirmDelete', {name}),
+      detail: t('family.confirmDeleteDetail'),
+      confirmLabel: t('common.delete'),
+      tone: 'danger',
+    });
+    if (isSure) isSaved(await store.save([deletion('familyMember', id)]));
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={40} />}
+      title={name}
+      detail={facts.filter(Boolean).join(' · ')}
+      action={
+        <Row gap="none">
+          <IconButton icon="pencil" tone="primary" label={t('family.edit', {name})} onPress={onEdit} />
+          <IconButton icon="delete-outline" tone="danger" label={t('family.delete', {name})} onPress={remove} />
+        </Row>
+      }>
+      <SyncMark id={id} />
+    </ListRow>
+  );
+}

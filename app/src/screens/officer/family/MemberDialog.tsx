@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import type {Branch} from '@field/core/branch';
+import {type FamilyMember, familyMemberSchema, RELATIONS} from '@field/core/entities/familyMember';
+import {labelField} from '@field/core/entities/fields';
+import {blankOr, typedDate} from '@field/core/values/typed';
+import {toTypedDate} from '@field/core/values/typedDates';
+import {creation, revision} from '@field/offline/store/edits';
+import {useStore} from '../../../components/context/storeHooks';
+import {useBranch} from '../../../components/context/workspace';
+import {ChoiceChips, SwitchField} from '../../../components/form/choiceFields';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {TextField} from '../../../components/form/TextField';
+import {DateField} from '../../../components/form/typedFields';
+import {useSaveEdit} from '../../../components/records/useSaveEdit';
+
+const {shape} = familyMemberSchema;
+
+const schemaFor = (branch: Branch) =>
+  z.object({
+    name: shape.name,
+    relation: z.string().pipe(shape.relation),
+    dateOfBirth: blankOr(typedDate(branch)).transform(date => date ?? null),
+    occupation: blankOr(labelField).transform(text => text ?? null),
+    isDependent: z.boolean(),
+  });
+
+type Props = {clientId: string; opened?: FamilyMember; onClose(): void};
+
+/** Adds a member, or edits the one that is `opened`. */
+export function MemberDialog({clientId, opened, onClose}: Props) {
+  const {t} = useTranslation();
+  const [store, branch, edit] = [useStore(), useBranch(), useSaveEdit()];
+  return (
+    <FormDialog
+      title={t(opened ? 'family.editTitle' : 'family.add')}
+      tone="success"
+      schema={schemaFor(branch)}
+      defaults={{
+        name: opened?.name ?? '',
+        relation: opened?.relation ?? '',
+        dateOfBirth: opened?.dateOfBirth ? toTypedDate(opened.dateOfBirth, branch.country) : '',
+        occupation: opened?.occupation ?? '',
+        isDependent: opened?.isDependent ?? false,
+      }}
+      onSave={fields =>
+        opened
+          ? edit.save(revision('familyMember', opened.id, fields, {opened}))
+          : store.save(newId => [creation('familyMember', newId(), {...fields, clientId})])
+      }
+      onClose={onClose}>
+      <TextField name="name" label={t('family.name')} icon="account" autoCapitalize="words" required />
+      <ChoiceChips
+        name="relation"
+        label={t('family.relation')}
+        options={RELATIONS.map(value => ({value, label: t(`words.relation.${value}`)}))}
+        required
+      />
+      <DateField name="dateOfBirth" label={t('family.dateOfBirth')} />
+      <TextField name="occupation" label={t('family.occupation')} icon="briefcase" />
+      <SwitchField name="isDependent" label={t('family.isDependent')} />
+      {edit.dialog}
+    </FormDialog>
+  );
+}

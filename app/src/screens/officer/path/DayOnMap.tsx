@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import type {Visit} from '@field/core/entities/visit';
+import type {IsoDate} from '@field/core/values/dates';
+import {chunkShelf, unsentCount} from '@field/offline/tracking/points';
+import {ReadState} from '../../../components/api/ReadState';
+import {Card} from '../../../components/Card';
+import {useShelf} from '../../../components/context/storeHooks';
+import {useToday} from '../../../components/context/workspace';
+import {EmptyState} from '../../../components/EmptyState';
+import {Row} from '../../../components/layout';
+import {PlaceMap} from '../../../components/map/PlaceMap';
+import {useWording} from '../../../components/records/useWording';
+import {IconLine} from '../../../components/rows';
+import {Section} from '../../../components/Section';
+import {StatTile} from '../../../components/tiles';
+import {VisitRow} from '../visits/VisitRow';
+import {mergedByTime, useDayPath} from './useDayPath';
+
+export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) {
+  const {t} = useTranslation();
+  const {book, formats} = useWording();
+  const {read, points, distance, isHers} = useDayPath(officerId, date);
+  const isHerToday = useToday() === date && isHers;
+  const unsent = unsentCount(useShelf(chunkShelf).filter(chunk => isHers && chunk.dayDate === date));
+  const onPhone = book.find('visit', 'officerId', officerId).filter(({at}) => formats.day(at) === date);
+  const visits = mergedByTime([...(read.data?.visits ?? []), ...onPhone]);
+  const [first, last] = [points[0], points.at(-1)];
+
+  function captionOf({clientId, centerId, at}: Visit) {
+    const name = book.get('client', clientId)?.displayName ?? book.get('center', centerId)?.name;
+    return [formats.time(at), name].filter(Boolean).join(' · ');
+  }
+
+  const pins = visits.flatMap(visit => {
+    const {id, lat, lng} = visit;
+    return lat === undefined || lng === undefined ? [] : {id, lat, lng, title: captionOf(visit)};
+  });
+
+  const day = (
+    <>
+      <Row>
+        <StatTile label={t('path.distance')} value={distance} />
+        <StatTile label={t('visits.title')} value={visits.length} />
+        <StatTile label={t('path.points')} value={points.length} />
+      </Row>
+      {first || pins.length > 0 ? (
+        <Card>
+          <PlaceMap line={points} pins={pins} height={300} label={t('path.map', {km: distance})} />
+          {first && last && (
+            <IconLine
+              icon="clock-outline"
+              text={t('path.span', {from: formats.time(first.at), to: formats.time(last.at)})}
+            />
+          )}
+          {unsent > 0 && (
+            <IconLine icon="cloud-upload-outline" text={t('path.unsent', {count: unsent})} />
+          )}
+        </Card>
+      ) : (
+        <EmptyState
+          icon="map-marker-path"
+          title={t('path.empty')}
+          detail={t(isHerToday ? 'path.emptyToday' : 'path.emptyOther')}
+        />
+      )}
+      {visits.length > 0 && (
+        <Section title={t('visits.title')}>
+          <Card divided>
+            {visits.map(visit => (
+              <VisitRow key={visit.id} visit={visit} detail={captionOf(visit)} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+  // What she recorded herself needs no answer from the server.
+  return isHerToday || unsent > 0 ? day : <ReadState read={read}>{() => day}</ReadState>;
+}
