@@ -9,7 +9,10 @@ import {paperTheme} from './src/components/libraryThemes';
 import {reportError} from './src/components/reportError';
 import {COLUMN_WIDTH} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
+import {startCrashReports} from './src/device/crashReports';
 import {SessionGate} from './src/navigation/SessionGate';
+
+startCrashReports();
 
 export function App() {
   return (

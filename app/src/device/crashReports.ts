@@ -14,4 +14,4 @@ export const setCrashOfficer = (id: string | undefined): void => setUser(id ? {i
 export const noteScreen = (name: string): void =>
   addBreadcrumb({category: SCREEN_CRUMB, message: name});
 
-export const reportError = (error: unknown): void => void captureException(error);
+export const sendCrashReport = (error: unknown): void => void captureException(error);

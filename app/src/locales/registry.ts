@@ -12,3 +12,7 @@ export {home} from './en/home';
 export {profile} from './en/profile';
 export {history} from './en/history';
 export {reviews, sync} from './en/sync';
+export {family} from './en/family';
+export {documents} from './en/documents';
+export {visits} from './en/visits';
+export {path} from './en/path';

@@ -5,6 +5,7 @@ import {ConnectionBanner} from '../components/ConnectionBanner';
 import {useIsAdmin} from '../components/context/workspace';
 import {navigationTheme} from '../components/libraryThemes';
 import {ScreenBanner} from '../components/Screen';
+import {noteScreen} from '../device/crashReports';
 import {allFeatures} from './features';
 import {MainDrawer} from './MainDrawer';
 
@@ -20,7 +21,10 @@ export function SignedInStack() {
   );
   return (
     <ScreenBanner value={BANNER}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+      <NavigationContainer
+        theme={navigationTheme}
+        documentTitle={{enabled: false}}
+        onStateChange={state => noteScreen(state?.routes.at(-1)?.name ?? '')}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Main" component={MainDrawer} />
           {screens.map(([name, screen]) => (

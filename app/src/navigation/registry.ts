@@ -4,3 +4,4 @@ export {documents} from '../screens/officer/documents/routes';
 export {profile} from '../screens/officer/profile/routes';
 export {sync} from '../screens/officer/sync/routes';
 export {reviews} from '../screens/admin/reviews/routes';
+export {path} from '../screens/officer/path/routes';

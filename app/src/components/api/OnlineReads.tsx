@@ -62,7 +62,15 @@ export function OnlineReads({children}: {children: ReactNode}) {
 }
 
 /** A GET that is kept for offline: `data` is its last answer, also beside an `error`. */
-export function useOnlineRead<Reply>(path: string, query?: Record<string, string | undefined>) {
+export function useOnlineRead<Reply>(
+  path: string,
+  query?: Record<string, string | undefined>,
+  options?: {staleTime: number},
+) {
   const {api} = useWorkspace();
-  return useQuery({queryKey: [path, query], queryFn: () => api.get<Reply>(path, query)});
+  return useQuery({
+    queryKey: [path, query],
+    queryFn: () => api.get<Reply>(path, query),
+    ...options,
+  });
 }

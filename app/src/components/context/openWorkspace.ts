@@ -6,6 +6,7 @@ import {Store} from '@field/offline/store/store';
 import {startSchedule} from '@field/offline/sync/schedule';
 import {Syncer} from '@field/offline/sync/syncer';
 import {watchConnectivity} from '../../device/connectivity';
+import {setCrashOfficer} from '../../device/crashReports';
 import {holdStore} from '../../device/exclusiveTab';
 import {onForeground} from '../../device/foreground';
 import {randomBytes} from '../../device/random';
@@ -39,6 +40,7 @@ export async function openWorkspace(
     hold.release();
     throw error;
   });
+  setCrashOfficer(profile.id);
   const syncer = new Syncer(store, syncTransport(api), reportError);
   const readDate = () => dayOf(now(), profile.branch.timeZone);
   const [hasNetwork, today] = [createSignal(true), createSignal(readDate())];
@@ -48,6 +50,7 @@ export async function openWorkspace(
   let {status} = session.state;
   const stops = [
     () => clearInterval(timer),
+    () => setCrashOfficer(undefined),
     startSchedule(store, syncer),
     syncer.subscribe(updateDate),
     onForeground(() => {

@@ -1,9 +1,9 @@
 import {createContext, type ReactNode, useContext, useEffect, useMemo} from 'react';
 import {Uploader} from '@field/offline/uploads/uploader';
-import {reportError} from '../../device/crashReports';
 import {openFiles} from '../../device/files';
 import type {FileFolder} from '../../device/files.types';
 import {useWorkspace} from '../context/workspace';
+import {reportError} from '../reportError';
 import {createDownloads, type Downloads} from './downloads';
 
 type Files = {folder: FileFolder; uploader: Uploader; downloads: Downloads};

@@ -16,4 +16,5 @@ export const family = {
   age_other: '{{count}} years old',
   confirmDelete: 'Delete {{name}}?',
   confirmDeleteDetail: 'This removes them from the family list.',
+  deleted: 'Family member deleted',
 } as const;

@@ -11,8 +11,10 @@ export const path = {
   openSettings: 'Open settings',
   byHand: 'Open the settings of this phone or browser, and allow location for this app.',
   problem: {
-    denied: 'Location permission is denied, so your path cannot be recorded. Allow it in the settings.',
-    approximate: 'Only an approximate location is allowed. Turn on precise location in the settings.',
+    denied:
+      'Location permission is denied, so your path cannot be recorded. Allow it in the settings.',
+    approximate:
+      'Only an approximate location is allowed. Turn on precise location in the settings.',
     switchedOff: 'Location is switched off, so your path cannot be recorded. Switch it on.',
     noSignal: 'Waiting for a GPS signal',
     foregroundOnly: 'Your path is recorded only while the app is open.',

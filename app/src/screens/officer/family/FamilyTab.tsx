@@ -5,9 +5,8 @@ import {ageOn} from '@field/core/values/dates';
 import {deletion} from '@field/offline/store/edits';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
-import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
+import {useBook} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
-import {confirm} from '../../../components/dialog/confirm';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout';
@@ -15,6 +14,7 @@ import {Page} from '../../../components/Page';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
+import {useRemoval} from '../profile/useRemoval';
 import {MemberDialog} from './MemberDialog';
 
 const byRelation = (a: FamilyMember, b: FamilyMember) =>
@@ -31,7 +31,11 @@ export function FamilyTab({clientId}: {clientId: string}) {
     <Page>
       <Section title={t('family.title')} add={{label: t('family.add'), onPress: () => setForm({})}}>
         {members.length === 0 ? (
-          <EmptyState icon="account-group" title={t('family.empty')} detail={t('family.emptyDetail')} />
+          <EmptyState
+            icon="account-group"
+            title={t('family.empty')}
+            detail={t('family.emptyDetail')}
+          />
         ) : (
           <Card divided>
             {members.map(member => (
@@ -47,7 +51,7 @@ export function FamilyTab({clientId}: {clientId: string}) {
 
 function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
   const {t} = useTranslation();
-  const [store, today] = [useStore(), useToday()];
+  const [askAndRemove, today] = [useRemoval(), useToday()];
   const {id, name, dateOfBirth} = member;
   const facts = [
     t(`words.relation.${member.relation}`),
@@ -56,15 +60,12 @@ function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
     member.isDependent && t('family.dependent'),
   ];
 
-  async function remove() {
-    const isSure = await confirm({
+  const remove = () =>
+    askAndRemove([deletion('familyMember', id)], {
       title: t('family.confirmDelete', {name}),
       detail: t('family.confirmDeleteDetail'),
-      confirmLabel: t('common.delete'),
-      tone: 'danger',
+      done: t('family.deleted'),
     });
-    if (isSure) isSaved(await store.save([deletion('familyMember', id)]));
-  }
 
   return (
     <ListRow
@@ -73,8 +74,18 @@ function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
       detail={facts.filter(Boolean).join(' · ')}
       action={
         <Row gap="none">
-          <IconButton icon="pencil" tone="primary" label={t('family.edit', {name})} onPress={onEdit} />
-          <IconButton icon="delete-outline" tone="danger" label={t('family.delete', {name})} onPress={remove} />
+          <IconButton
+            icon="pencil"
+            tone="primary"
+            label={t('family.edit', {name})}
+            onPress={onEdit}
+          />
+          <IconButton
+            icon="delete-outline"
+            tone="danger"
+            label={t('family.delete', {name})}
+            onPress={remove}
+          />
         </Row>
       }>
       <SyncMark id={id} />

@@ -49,7 +49,13 @@ export function MemberDialog({clientId, opened, onClose}: Props) {
           : store.save(newId => [creation('familyMember', newId(), {...fields, clientId})])
       }
       onClose={onClose}>
-      <TextField name="name" label={t('family.name')} icon="account" autoCapitalize="words" required />
+      <TextField
+        name="name"
+        label={t('family.name')}
+        icon="account"
+        autoCapitalize="words"
+        required
+      />
       <ChoiceChips
         name="relation"
         label={t('family.relation')}

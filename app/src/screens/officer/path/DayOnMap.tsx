@@ -21,8 +21,12 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
   const {book, formats} = useWording();
   const {read, points, distance, isHers} = useDayPath(officerId, date);
   const isHerToday = useToday() === date && isHers;
-  const unsent = unsentCount(useShelf(chunkShelf).filter(chunk => isHers && chunk.dayDate === date));
-  const onPhone = book.find('visit', 'officerId', officerId).filter(({at}) => formats.day(at) === date);
+  const unsent = unsentCount(
+    useShelf(chunkShelf).filter(chunk => isHers && chunk.dayDate === date),
+  );
+  const onPhone = book
+    .find('visit', 'officerId', officerId)
+    .filter(({at}) => formats.day(at) === date);
   const visits = mergedByTime([...(read.data?.visits ?? []), ...onPhone]);
   const [first, last] = [points[0], points.at(-1)];
 

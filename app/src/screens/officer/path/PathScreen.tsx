@@ -11,7 +11,8 @@ import {DayPicker} from './DayPicker';
 
 const rank = ({role, active}: Officer) => Number(role === 'admin') + 2 * Number(!active);
 
-const fieldStaffFirst = (a: Officer, b: Officer) => rank(a) - rank(b) || a.name.localeCompare(b.name);
+const fieldStaffFirst = (a: Officer, b: Officer) =>
+  rank(a) - rank(b) || a.name.localeCompare(b.name);
 
 export function PathScreen() {
   const {t} = useTranslation();

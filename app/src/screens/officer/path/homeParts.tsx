@@ -47,7 +47,8 @@ export function DayToggle() {
   }
 
   const stop = () => tracker.stopDay().then(isSaved);
-  const progress = shownProblem === 'noSignal' ? t('path.problem.noSignal') : t('path.soFar', {km: distance});
+  const progress =
+    shownProblem === 'noSignal' ? t('path.problem.noSignal') : t('path.soFar', {km: distance});
   return (
     <>
       <Divider />

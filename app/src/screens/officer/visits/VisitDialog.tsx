@@ -35,7 +35,12 @@ export function VisitDialog({target, onClose}: {target: VisitTarget; onClose(): 
 
   async function save(fields: Pick<Visit, 'purpose' | 'note'>) {
     const found = search.current && (await nullAfter(LAST_CHANCE_MS, search.current));
-    const visit = {...fields, ...target, ...(found?.kind === 'located' && found.fix), at: store.now()};
+    const visit = {
+      ...fields,
+      ...target,
+      ...(found?.kind === 'located' && found.fix),
+      at: store.now(),
+    };
     const outcome = await store.save(newId => [creation('visit', newId(), visit)]);
     if (outcome.ok) toast.success(t('visits.recorded'));
     return outcome;

@@ -38,7 +38,7 @@ export function VisitsSection({target, shownAtFirst = 3}: Props) {
               visit={visit}
               detail={t('visits.by', {
                 date: formats.date(formats.day(visit.at)),
- time: formats.time(visit.at),
+                time: formats.time(visit.at),
                 officer: recordName('officer', visit.officerId, book),
               })}
             />
