@@ -1,6 +1,9 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../../../components/Icon';
 import type {profile} from '../../../locales/en/profile';
+import {DocumentsTab} from '../documents/DocumentsTab';
+import {FamilyTab} from '../family/FamilyTab';
+import {VisitsTab} from '../visits/VisitsTab';
 import {AddressesTab} from './AddressesTab';
 import {DetailsTab} from './DetailsTab';
 
@@ -14,5 +17,8 @@ export type Tab = {
 /** In the order details, family, addresses, documents, accounts, visits. */
 export const TABS: Tab[] = [
   {name: 'details', icon: 'account', Content: DetailsTab},
+  {name: 'family', icon: 'account-group', Content: FamilyTab},
   {name: 'addresses', icon: 'map-marker', Content: AddressesTab},
+  {name: 'documents', icon: 'file-document', Content: DocumentsTab},
+  {name: 'visits', icon: 'walk', Content: VisitsTab},
 ];
