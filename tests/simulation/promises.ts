@@ -156,7 +156,7 @@ function checkSavedWork(world: World, book: Book, history: any[]) {
       const former = JSON.parse(row.former)?.[TRACED[row.entity]];
       // An administrator who applies held work has seen what it replaces.
       if (row.op !== 'update' || former === undefined || row.held) continue;
-      assert(seen.has(former), 'No silent overwrite');
+      assert(seen.has(former), `No silent overwrite: ${row.recordId} held ${former}`);
     }
   }
 }

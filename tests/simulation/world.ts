@@ -115,7 +115,11 @@ export class World {
   private async perform(phone: Phone, task: work.Task) {
     const {store} = phone;
     const {book, queuedCount} = store;
-    const seen = new Set<unknown>();
+    // After a restore, a record may be back at a value that this phone itself wrote earlier.
+    const own = [...this.saved.values()].filter(saved => saved.phone === phone);
+    const seen = new Set<unknown>(
+      own.flatMap(({changes}) => changes.map(each => each.payload?.[work.TRACED[each.entity]])),
+    );
     await store.save(newId => {
       const desk = {book, newId, random: this.random, today: TODAY, word: () => `W${this.tick()}`};
       const edits = task(desk) ?? [];

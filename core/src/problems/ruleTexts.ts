@@ -2,6 +2,7 @@
 export const ruleTexts = {
   forbidden: 'Your role does not allow this change.',
   notFound: 'This record is not on the server, or is not in your centers.',
+  notAChange: 'A change is an object with id, entity, recordId, op, payload and baseVersion.',
   notAnId: 'An id is 8 to 64 letters, digits, "-" or "_".',
   waiting: 'This waits for an earlier change that has not been applied.',
   staleEpoch: 'The server was restored from a backup. Sync again to resend your work.',

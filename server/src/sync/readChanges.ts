@@ -26,7 +26,8 @@ const textAt = (raw: unknown, key: string) => {
 export function readItem(raw: unknown, branch: Branch, now: number): Item {
   const parsed = changeSchema.safeParse(raw);
   if (!parsed.success) {
-    const [problem = {code: 'invalid' as const}] = parsed.error.issues.map(problemFromIssue);
+    const [found] = parsed.error.issues.map(problemFromIssue);
+    const problem: Problem = found?.field ? found : {code: 'notAChange'};
     return {id: textAt(raw, 'id') ?? '', unit: textAt(raw, 'unit'), problem};
   }
   const {id, unit, after, at = now} = parsed.data;

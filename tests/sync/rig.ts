@@ -1,0 +1,80 @@
+import {randomBytes} from 'node:crypto';
+import {gzipSync} from 'node:zlib';
+import {createApi} from '@field/offline/http/api';
+import {createLink} from '@field/offline/http/link';
+import {syncTransport} from '@field/offline/http/syncTransport';
+import {isStuck} from '@field/offline/store/action';
+import {creation} from '@field/offline/store/edits';
+import {type Saving, Store} from '@field/offline/store/store';
+import {Syncer} from '@field/offline/sync/syncer';
+import {MemoryStorage} from '@field/offline/testing/memoryStorage';
+import {startTestServer, type TestServer, type TestUser} from '@field/server/testing/testServer';
+
+const gzipBody = async (json: string) => ({
+  body: new Uint8Array(gzipSync(json)).buffer,
+  headers: {'Content-Type': 'application/json', 'Content-Encoding': 'gzip'},
+});
+
+export type TestPhone = Awaited<ReturnType<typeof openPhone>>;
+
+/** The real store, syncer and HTTP layer. Pass an old phone's storage to launch it again. */
+export async function openPhone(server: TestServer, user: TestUser, storage = new MemoryStorage()) {
+  const owner = {id: user.id, role: user.role, branch: server.branch};
+  const store = await Store.open({storage, owner, now: () => server.clock.now, randomBytes});
+  const link = createLink({gzipBody, onServerTime() {}});
+  const api = createApi(link, server.url, {token: async () => user.token, async onRevoked() {}});
+  const transport = syncTransport(api);
+  const requests: string[] = [];
+  const syncer = new Syncer(
+    store,
+    {
+      push: request => (requests.push('push'), transport.push(request)),
+      pull: since => (requests.push('pull'), transport.pull(since)),
+    },
+    error => {
+      throw error;
+    },
+  );
+
+  async function save(plan: Saving[] | ((newId: () => string) => Saving[])) {
+    const outcome = await store.save(plan);
+    if (!outcome.ok) throw new Error(JSON.stringify(outcome.problems));
+    return outcome.recordIds;
+  }
+
+  let serial = 0;
+  /** Returns the ids of the client, her identifier and her address. */
+  const onboard = (centerId: string, value = `K${randomBytes(4).readUInt32BE()}${serial++}`) =>
+    save(newId => {
+      const clientId = newId();
+      const person = {firstName: 'Asha', lastName: 'Devi', dateOfBirth: '1990-03-14'};
+      return [
+        creation('client', clientId, {...person, gender: 'female', centerId}),
+        creation('identifier', newId(), {clientId, type: 'passport', value}),
+        creation('address', newId(), {clientId, type: 'home', village: 'Rampur', district: 'Gaya'}),
+      ];
+    });
+
+  const stuck = () => store.actions.filter(isStuck);
+  return {storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
+}
+
+/** A server with one center for the officer and one for her colleague, and a synced phone each. */
+export async function startBranch() {
+  const server = await startTestServer();
+  const admin = await openPhone(server, server.admin);
+  await admin.sync();
+  const [centerId, otherCenterId] = await admin.save(newId =>
+    [server.officer, server.colleague].map(({id: officerId, name}) =>
+      creation('center', newId(), {name, officerId, meetingWeekday: 3, meetingTime: '09:30'}),
+    ),
+  );
+  const [phone, colleague] = [
+    await openPhone(server, server.officer),
+    await openPhone(server, server.colleague),
+  ];
+  for (const each of [admin, phone, colleague]) await each.sync();
+  return {server, admin, phone, colleague, centerId, otherCenterId};
+}
+
+export type Rig = Awaited<ReturnType<typeof startBranch>>;
