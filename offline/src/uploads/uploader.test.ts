@@ -1,0 +1,184 @@
+import {DAY_MS} from '@field/core/values/dates';
+import {
+  addOneClient,
+  handCenterOver,
+  JPEG_BYTES,
+  onboardingOf,
+} from '@field/server/testing/oneClient';
+import {startTestServer, type TestServer} from '@field/server/testing/testServer';
+import {creation} from '../store/edits';
+import {openFieldPhone} from '../testing/fieldPhone';
+import type {Folder} from './transfer';
+import {Uploader} from './uploader';
+import {documentRemoval, documentsOf, queueUpload, uploadShelf} from './uploads';
+
+const FILE = {name: 'photo.jpg', mime: 'image/jpeg', sizeBytes: JPEG_BYTES.length};
+
+let server: TestServer;
+let phone: Awaited<ReturnType<typeof openFieldPhone>>;
+let uploader: Uploader;
+let stop: () => void;
+let onPhone: Set<string>;
+let attempts: number;
+
+const folder: Folder = {
+  remove: async name => void onPhone.delete(name),
+  download: jest.fn(),
+  async upload(name, {url, headers, fields}) {
+    attempts++;
+    if (!onPhone.has(name)) return {kind: 'missing'};
+    const body = new FormData();
+    for (const [field, value] of Object.entries(fields)) body.append(field, value);
+    body.append('file', new Blob([JPEG_BYTES], {type: FILE.mime}), name);
+    return fetch(url, {method: 'POST', headers, body}).then(
+      async reply => ({kind: 'answered', status: reply.status, body: await reply.text()}),
+      () => ({kind: 'unreachable'}),
+    );
+  },
+};
+
+async function launch() {
+  phone = await openFieldPhone(server, server.officer, phone?.storage);
+  uploader = new Uploader({...phone, folder, retryDelaysMs: [1, 2, 3]});
+  stop = uploader.start();
+}
+
+beforeEach(async () => {
+  [onPhone, attempts, phone] = [new Set([FILE.name]), 0, undefined as any];
+  server = await startTestServer();
+  await addOneClient(server);
+  await launch();
+  await phone.syncer.sync();
+});
+afterEach(async () => {
+  stop();
+  await phone.syncer.sync();
+  await server.close();
+});
+
+const upload = () => phone.store.shelves.get(uploadShelf, 'document-1');
+const queued = (clientId = 'client-1') =>
+  queueUpload(FILE, {id: 'document-1', clientId, kind: 'photo'});
+
+const onboard = (passport: string) =>
+  phone.store.save([
+    ...onboardingOf('client-2', 'center-1', passport).map(({entity, recordId, payload}) =>
+      creation(entity, recordId, payload as any),
+    ),
+    queued('client-2'),
+  ]);
+
+async function settle() {
+  for (let round = 0; round < 3; round++) {
+    await phone.syncer.sync();
+    await uploader.wake();
+  }
+}
+
+const until = (isSo: () => boolean) =>
+  new Promise<void>(resolve => phone.store.subscribe(() => isSo() && resolve()));
+
+test('a photo waits for its client, survives a kill, and leaves the phone after 30 days', async () => {
+  await onboard('K7654321');
+  await uploader.wake();
+  expect([attempts, upload()?.state]).toEqual([0, 'local']);
+  stop();
+  await launch();
+  await settle();
+  expect(documentsOf(phone.store, 'client-2')).toMatchObject([{id: 'document-1', version: 1}]);
+  server.clock.now += 29 * DAY_MS;
+  await settle();
+  expect([attempts, onPhone.size]).toEqual([1, 1]);
+  server.clock.now += 2 * DAY_MS;
+  await settle();
+  expect([upload(), onPhone.size]).toEqual([undefined, 0]);
+});
+
+test('time offline uses up no retry', async () => {
+  server.switches.offline = true;
+  await phone.store.save([queued()]);
+  for (let round = 0; round < 5; round++) await settle();
+  expect([attempts, upload()?.state]).toEqual([1, 'local']);
+  server.switches.offline = false;
+  await settle();
+  expect(upload()?.state).toBe('uploaded');
+});
+
+test('after three retries it has failed, until she retries it', async () => {
+  server.switches.failing = true;
+  await phone.store.save([queued()]);
+  await until(() => upload()?.state === 'failed');
+  server.switches.failing = false;
+  await settle();
+  expect([attempts, upload()?.state]).toEqual([4, 'failed']);
+  await uploader.retry('document-1');
+  await settle();
+  expect(upload()?.state).toBe('uploaded');
+});
+
+test('a lost reply stores one file', async () => {
+  server.switches.repliesToLose = 1;
+  await phone.store.save([queued()]);
+  await until(() => upload()?.state === 'uploaded');
+  expect(await server.files.list()).toHaveLength(1);
+});
+
+test('a file that has vanished fails at once', async () => {
+  onPhone.clear();
+  await phone.store.save([queued()]);
+  await settle();
+  expect(upload()).toMatchObject({state: 'failed', refusal: {code: 'fileLost'}});
+});
+
+test('a delete wins over an upload that the server has already taken', async () => {
+  const sending = jest.spyOn(folder, 'upload');
+  sending.mockImplementationOnce(async (...request) => {
+    sending.mockRestore();
+    const outcome = await folder.upload(...request);
+    await phone.store.save(() => documentRemoval(phone.store, 'document-1'));
+    return outcome;
+  });
+  await phone.store.save([queued()]);
+  await uploader.wake();
+  await settle();
+  expect(attempts).toBe(1);
+  expect([documentsOf(phone.store, 'client-1'), await server.files.list()]).toEqual([[], []]);
+});
+
+test('a discarded onboarding takes its photo with it', async () => {
+  const other = await openFieldPhone(server, server.admin);
+  await other.syncer.sync();
+  const taken = {clientId: 'client-1', type: 'passport', value: 'K7654321'} as const;
+  await other.store.save([creation('identifier', 'passport-2', taken)]);
+  await other.syncer.sync();
+  await onboard('K7654321');
+  await settle();
+  expect(upload()?.state).toBe('local');
+  await phone.store.decide(phone.store.actions[0]!, {kind: 'keepServer'});
+  await settle();
+  expect([attempts, upload(), onPhone.size]).toEqual([0, undefined, 0]);
+});
+
+test('the photo of an onboarding in review reaches the server too', async () => {
+  await handCenterOver(server);
+  await onboard('K7654321');
+  await settle();
+  expect(upload()?.state).toBe('uploaded');
+  expect(await server.files.list()).toHaveLength(1);
+});
+
+test('a restored server gets the file again', async () => {
+  await phone.store.save([queued()]);
+  await uploader.wake();
+  await settle();
+  const {db} = server.database;
+  for (const table of ['feed', 'change'] as const) {
+    await db.deleteFrom(table).where('entity', '=', 'document').execute();
+  }
+  await db.deleteFrom('document').execute();
+  await db.updateTable('branch').set({epoch: 'restored'}).execute();
+  await server.files.remove((await server.files.list())[0]!);
+  await settle();
+  expect([attempts, (await server.files.list()).length]).toEqual([2, 1]);
+  expect(phone.store.book.all('document')).toHaveLength(1);
+});
