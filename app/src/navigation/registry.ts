@@ -5,3 +5,4 @@ export {profile} from '../screens/officer/profile/routes';
 export {sync} from '../screens/officer/sync/routes';
 export {reviews} from '../screens/admin/reviews/routes';
 export {path} from '../screens/officer/path/routes';
+export {history} from '../screens/officer/history/routes';

@@ -1,4 +1,5 @@
 import {documentRoutes} from './documents';
+import {historyRoutes} from './history';
 import {officerRoutes} from './officers';
 import {reportRoutes} from './reports';
 import type {Routes} from './routes';
@@ -13,6 +14,7 @@ import {trackRoutes} from './tracks';
 export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
   officerRoutes,
+  historyRoutes,
   documentRoutes,
   trackRoutes,
   reportRoutes,

@@ -10,8 +10,14 @@ import {records} from '../../locales/en/records';
 import {words} from '../../locales/en/words';
 import {t} from '../../locales/i18n';
 
-/** With the whole `record`, a pin reads as one fact and an estimated birth date as an estimate. */
-export type Wording = {book: Book; formats: Formats; record?: Fields};
+export type Wording = {
+  book: Book;
+  formats: Formats;
+  /** With the whole record, a pin reads as one fact and an estimated birth date as an estimate. */
+  record?: Fields;
+  /** She has tapped to see an identifier whole. */
+  isUnmasked?: boolean;
+};
 
 export const PIN_FIELDS = ['lat', 'lng', 'accuracyM'];
 
@@ -88,12 +94,12 @@ function wordFor(entity: EntityName, field: string, value: string): string | und
   return isKind && isKeyOf(records.kind, value) ? t(`records.kind.${value}`) : undefined;
 }
 
-/** Any field's value as an officer reads it: never an id, and never a whole identifier. */
+/** Any field's value as an officer reads it: never an id, and an identifier masked. */
 export function fieldText(
   entity: EntityName,
   field: string,
   value: unknown,
-  {book, formats, record}: Wording,
+  {book, formats, record, isUnmasked}: Wording,
 ): string {
   const schema = storedFieldsOf(entity)[field];
   const plain = schema && unwrapField(schema);
@@ -108,7 +114,9 @@ export function fieldText(
   if (named) return recordName(named, text, book);
   if (FILE_FIELDS.includes(field)) return t('records.attached');
   if (field === 'branchId') return fieldLabel(entity, field);
-  if (entity === 'identifier' && field === 'value') return maskIdentifier('other', text, '');
+  if (entity === 'identifier' && field === 'value') {
+    return isUnmasked ? text : maskIdentifier('other', text, '');
+  }
   if (field === 'dateOfBirth' && record?.birthDateEstimated) {
     return t('records.estimated', {year: partsOf(text).year});
   }

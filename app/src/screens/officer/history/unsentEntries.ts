@@ -1,0 +1,24 @@
+import {HISTORY_OF, type HistoryEntry, type HistorySubject} from '@field/core/changes/history';
+import type {Action} from '@field/offline/store/action';
+import type {Store} from '@field/offline/store/store';
+
+export type UnsentEntry = HistoryEntry & {state: Exclude<Action['state'], 'accepted'>};
+
+/** Her own changes to a client or center that the server has not applied, newest first. */
+export function unsentEntries(store: Store, subject: HistorySubject, id: string): UnsentEntry[] {
+  const entries = store.actions.flatMap(({changes, former, state}) =>
+    changes.flatMap((change, index): UnsentEntry[] => {
+      const entity = HISTORY_OF[subject].find(name => name === change.entity);
+      if (!entity || state === 'accepted') return [];
+      const {op, recordId, payload, at = store.now()} = change;
+      const present = op === 'update' ? store.book.peek(entity, recordId) : undefined;
+      const record = {...present, ...(payload ?? former[index])};
+      const ownerId = entity === subject ? recordId : Reflect.get(record, `${subject}Id`);
+      if (ownerId !== id) return [];
+      const replaced = (op === 'update' && former[index]) || undefined;
+      const officerId = store.owner.id;
+      return [{id: change.id, entity, op, officerId, at, record, former: replaced, state}];
+    }),
+  );
+  return entries.reverse();
+}
