@@ -16,3 +16,4 @@ export {family} from './en/family';
 export {documents} from './en/documents';
 export {visits} from './en/visits';
 export {path} from './en/path';
+export {clientForms} from './en/clientForms';

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import type {Client} from '@field/core/entities/client';
+import {ageOn} from '@field/core/values/dates';
+import {useRecord} from '../../../components/context/storeHooks';
+import {useToday} from '../../../components/context/workspace';
+import {Notice} from '../../../components/Notice';
+import {useStack} from '../../../navigation/useStack';
+
+/** `canOpen` is false in a dialog, which would stay on top of her profile. */
+type Props = {title: string; client: Client; canOpen?: boolean};
+
+/** Points at a client who may be the person in the form. */
+export function ClientNotice({title, client, canOpen = true}: Props) {
+  const {t} = useTranslation();
+  const [stack, today] = [useStack(), useToday()];
+  const center = useRecord('center', client.centerId);
+  const closed = client.status === 'closed' && t('words.status.closed');
+  const facts = [client.displayName, ageOn(client.dateOfBirth, today), center?.name, closed];
+  const open = {
+    label: t('common.open'),
+    spokenLabel: t('clientForms.openClient', {name: client.displayName}),
+    onPress: () => stack.push('Client', {clientId: client.id}),
+  };
+  return (
+    <Notice
+      icon="account-alert"
+      title={title}
+      detail={facts.filter(Boolean).join(', ')}
+      action={canOpen ? open : undefined}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {KeptFile} from '@field/offline/uploads/uploads';
+import {Button} from '../../../components/Button';
+import {LocalImage} from '../../../components/files/LocalImage';
+import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/rows';
+import type {Action} from '../../../components/useAction';
+
+type Props = {
+  name: string;
+  /** Awaited first, since the system may end the app while the camera is open. */
+  beforeCamera?: Action;
+};
+
+/** An optional photo of a card. Its value is a `KeptFile` or `null`. */
+export function ScanField({name, beforeCamera}: Props) {
+  const {t} = useTranslation();
+  const {field} = useController({name});
+  const {takePhoto, discard, cameraScreen} = usePhotoCapture();
+  const scan: KeptFile | null = field.value;
+
+  async function take() {
+    await beforeCamera?.();
+    field.onChange((await takePhoto('scan')) ?? null);
+  }
+
+  function remove(file: KeptFile) {
+    field.onChange(null);
+    return discard(file);
+  }
+
+  return scan ? (
+    <ListRow
+      leading={<LocalImage source={scan} size={48} />}
+      title={t('clientForms.scan.taken')}
+      action={
+        <IconButton
+          icon="close"
+          tone="neutral"
+          label={t('clientForms.scan.remove')}
+          onPress={() => remove(scan)}
+        />
+      }
+    />
+  ) : (
+    <>
+      <Button variant="outline" icon="camera" label={t('clientForms.scan.take')} onPress={take} />
+      {cameraScreen}
+    </>
+  );
+}

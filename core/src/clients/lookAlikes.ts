@@ -1,0 +1,39 @@
+import type {Book} from '../changes/book';
+import type {Client} from '../entities/client';
+import {addMonthsTo, type IsoDate} from '../values/dates';
+import {isSimilarName} from '../values/text';
+
+/** People who guess their age round it, often to the nearest five years. */
+const YEARS_APART = {known: 2, estimated: 5};
+
+export type Person = {
+  /** Her own id, when she is already a client. */
+  id?: string;
+  name: string;
+  dateOfBirth: IsoDate;
+  birthDateEstimated?: boolean;
+};
+
+function bornWithin(years: number, date: IsoDate) {
+  const [from, to] = [addMonthsTo(date, -12 * years), addMonthsTo(date, 12 * years)];
+  return (other: IsoDate) => other >= from && other <= to;
+}
+
+/** Clients with a similar name and age, the nearest in age first. Closed ones count too. */
+export function lookAlikesOf(book: Book, person: Person): Client[] {
+  const isClose = bornWithin(YEARS_APART.known, person.dateOfBirth);
+  const isRoughlyClose = bornWithin(YEARS_APART.estimated, person.dateOfBirth);
+  const gap = ({dateOfBirth}: Client) =>
+    Math.abs(Date.parse(dateOfBirth) - Date.parse(person.dateOfBirth));
+  return book
+    .all('client')
+    .filter(({id, displayName, dateOfBirth, birthDateEstimated}) => {
+      const isOfAge = birthDateEstimated || person.birthDateEstimated ? isRoughlyClose : isClose;
+      return isOfAge(dateOfBirth) && id !== person.id && isSimilarName(displayName, person.name);
+    })
+    .sort((a, b) => gap(a) - gap(b));
+}
+
+/** The other clients who gave this number, which is in international form. */
+export const sharersOfPhone = (book: Book, phone: string, ownId?: string): Client[] =>
+  book.find('client', 'phone', phone).filter(client => client.id !== ownId);

@@ -1,0 +1,92 @@
+import {z} from 'zod';
+import type {Branch} from '../branch';
+import {checkAge, type Client, clientSchema} from '../entities/client';
+import {ageOn, birthDateForAge, type IsoDate} from '../values/dates';
+import {formatPhone} from '../values/phones';
+import {typedDate, typedInteger, typedPhone} from '../values/typed';
+import {toTypedDate} from '../values/typedDates';
+import {clearable, heldTo, schemaByInput, unused} from './formSchema';
+
+/** With `birthDateEstimated` she gave `age`; otherwise `dateOfBirth`. */
+export type TypedPersonal = {
+  firstName: string;
+  lastName: string;
+  birthDateEstimated: boolean;
+  dateOfBirth: string;
+  age: string;
+  gender: Client['gender'] | '';
+  phone: string;
+};
+
+type Birth = Pick<Client, 'dateOfBirth' | 'birthDateEstimated'>;
+type Personal = Birth & Pick<Client, 'firstName' | 'lastName' | 'gender' | 'phone'>;
+
+/** `opened` is the client being edited. */
+export type PersonalSetting = {branch: Pick<Branch, 'country'>; today: IsoDate; opened?: Birth};
+
+const OLDEST_PERSON = 120;
+
+export const BLANK_PERSONAL: TypedPersonal = {
+  firstName: '',
+  lastName: '',
+  birthDateEstimated: false,
+  dateOfBirth: '',
+  age: '',
+  gender: '',
+  phone: '',
+};
+
+export function toTypedPersonal(client: Personal, {branch, today}: PersonalSetting): TypedPersonal {
+  const {firstName, lastName, gender, dateOfBirth, phone, birthDateEstimated = false} = client;
+  return {
+    firstName,
+    lastName,
+    gender,
+    birthDateEstimated,
+    dateOfBirth: birthDateEstimated ? '' : toTypedDate(dateOfBirth, branch.country),
+    age: birthDateEstimated ? String(ageOn(dateOfBirth, today)) : '',
+    phone: phone ? formatPhone(phone, branch.country) : '',
+  };
+}
+
+/** An age that was left as it stood keeps its date, so that an edit never shifts her birthday. */
+const typedAge = ({today, opened}: PersonalSetting) =>
+  typedInteger()
+    .pipe(z.number().min(0).max(OLDEST_PERSON))
+    .transform(age =>
+      opened && ageOn(opened.dateOfBirth, today) === age
+        ? opened.dateOfBirth
+        : birthDateForAge(age, today),
+    );
+
+/** The date of birth as typed so far, whatever age it makes. */
+export const birthDateOf = (typed: TypedPersonal, setting: PersonalSetting): IsoDate | undefined =>
+  typed.birthDateEstimated
+    ? typedAge(setting).safeParse(typed.age).data
+    : typedDate(setting.branch).safeParse(typed.dateOfBirth).data;
+
+/** Gives the fields of a client, for a creation or a revision. */
+export function personalForm(setting: PersonalSetting) {
+  const {branch, today, opened} = setting;
+  const checkBirth = (date: IsoDate) =>
+    date === opened?.dateOfBirth ? undefined : checkAge(date, today);
+
+  return schemaByInput((typed: TypedPersonal) => {
+    const common = clientSchema
+      .pick({firstName: true, lastName: true, gender: true})
+      .extend({phone: clearable(typedPhone(branch))});
+    const byAge = common
+      .extend({age: heldTo(typedAge(setting), checkBirth)})
+      .transform(({age, ...rest}) => ({...rest, dateOfBirth: age, birthDateEstimated: true}));
+    const byDate = common.extend({
+      dateOfBirth: heldTo(typedDate(branch), checkBirth),
+      birthDateEstimated: unused,
+    });
+    return (typed.birthDateEstimated ? byAge : byDate) as z.ZodType<CleanPersonal>;
+  });
+}
+
+export type CleanPersonal = Omit<Personal, 'phone' | 'birthDateEstimated'> & {
+  phone: string | null;
+  birthDateEstimated: boolean | null;
+};

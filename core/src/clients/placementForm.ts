@@ -1,0 +1,43 @@
+import {z} from 'zod';
+import type {Book} from '../changes/book';
+import type {Client} from '../entities/client';
+import {idField} from '../entities/fields';
+import {foldForSearch} from '../values/text';
+import {clearable} from './formSchema';
+
+/** Gives a client's center and group, for a creation or a revision. */
+export const placementForm = z.object({
+  centerId: z.string().min(1, 'notAChoice'),
+  groupId: clearable(idField),
+});
+
+export type TypedPlacement = z.input<typeof placementForm>;
+export type CleanPlacement = z.output<typeof placementForm>;
+
+export const toTypedPlacement = ({
+  centerId = '',
+  groupId = '',
+}: Partial<Pick<Client, 'centerId' | 'groupId'>>): TypedPlacement => ({centerId, groupId});
+
+export const openCenters = (book: Book) => book.all('center').filter(center => !center.closed);
+
+/**
+ * What is left of a choice that the records may have overtaken. A group implies its center, and an
+ * officer's only center needs no choosing.
+ */
+export function possiblePlacement(book: Book, wanted: Partial<TypedPlacement>): TypedPlacement {
+  const centers = openCenters(book);
+  const group = book.get('group', wanted.groupId);
+  const wantedId = wanted.centerId || group?.centerId;
+  const center = centers.find(({id}) => id === wantedId);
+  const [onlyCenter] = centers.length === 1 && !wantedId ? centers : [];
+  return toTypedPlacement({
+    centerId: (center ?? onlyCenter)?.id,
+    groupId: group?.centerId === center?.id ? group?.id : undefined,
+  });
+}
+
+export const groupNamed = (book: Book, centerId: string, name: string) =>
+  book
+    .find('group', 'centerId', centerId)
+    .find(group => (foldForSearch(group.name) || group.name) === (foldForSearch(name) || name));
