@@ -92,7 +92,7 @@ export class Phone {
   }
 
   private sabotaged(change: any) {
-    const {sabotage} = this.world;
+    const sabotage = this.world.isStormy && this.world.sabotage;
     if (sabotage !== 'idempotency') return sabotage ? {...change, [sabotage]: undefined} : change;
     this.wireIds.set(change.id, `${change.id}-${this.world.tick()}`);
     const after = change.after?.map((id: string) => this.wireIds.get(id) ?? id);
