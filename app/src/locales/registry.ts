@@ -17,3 +17,5 @@ export {documents} from './en/documents';
 export {visits} from './en/visits';
 export {path} from './en/path';
 export {clientForms} from './en/clientForms';
+export {onboarding} from './en/onboarding';
+export {clients} from './en/clients';

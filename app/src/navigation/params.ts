@@ -8,8 +8,10 @@ export interface RouteParams {
   Main: undefined;
   About: undefined;
   Clients: {centerId?: string; groupId?: string; focusSearch?: boolean} | undefined;
-  Onboarding: {draftId?: string; centerId?: string; groupId?: string} | undefined;
-  Client: {clientId: string};
+  Onboarding:
+    {draftId?: string; centerId?: string; groupId?: string; afterClientId?: string} | undefined;
+  /** `isNew`: she was onboarded a moment ago. */
+  Client: {clientId: string; isNew?: boolean};
   Centers: undefined;
   Center: {centerId: string};
   Group: {groupId: string};

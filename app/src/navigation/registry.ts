@@ -6,3 +6,5 @@ export {sync} from '../screens/officer/sync/routes';
 export {reviews} from '../screens/admin/reviews/routes';
 export {path} from '../screens/officer/path/routes';
 export {history} from '../screens/officer/history/routes';
+export {onboarding} from '../screens/officer/onboarding/routes';
+export {clients} from '../screens/officer/clients/routes';

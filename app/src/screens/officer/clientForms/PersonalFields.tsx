@@ -1,13 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {lookAlikesOf, sharersOfPhone} from '@field/core/clients/lookAlikes';
 import {birthDateOf, type TypedPersonal} from '@field/core/clients/personalForm';
-import {checkAge, displayNameOf, GENDERS} from '@field/core/entities/client';
+import {checkAge, GENDERS} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
-import {parsePhone} from '@field/core/values/phones';
 import {Button} from '../../../components/Button';
-import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
@@ -15,10 +12,7 @@ import {DateField, PhoneField} from '../../../components/form/typedFields';
 import {Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
-import {ClientNotice} from './ClientNotice';
 import {useSection} from './useSection';
-
-const MOST_NOTICES = 3;
 
 function BirthField({path}: {path?: string}) {
   const {t} = useTranslation();
@@ -77,49 +71,6 @@ export function PersonalFields({path, autoFocus}: {path?: string; autoFocus?: bo
         options={GENDERS.map(value => ({value, label: t(`words.gender.${value}`)}))}
       />
       <PhoneField name={nameOf('phone')} label={t('records.field.phone')} />
-    </>
-  );
-}
-
-/** The clients whom the typed details resemble, and those who only share the phone. */
-export function useLookAlikes(typed: TypedPersonal, id?: string) {
-  const [branch, today] = [useBranch(), useToday()];
-  const {birthDateEstimated} = typed;
-  const name = typed.firstName.trim() && typed.lastName.trim() && displayNameOf(typed);
-  const dateOfBirth = birthDateOf(typed, {branch, today});
-  const parsed = parsePhone(typed.phone, branch.country);
-  const phone = parsed.ok ? parsed.value : undefined;
-  const alike = useBook(
-    book =>
-      name && dateOfBirth ? lookAlikesOf(book, {id, name, dateOfBirth, birthDateEstimated}) : [],
-    [id, name, dateOfBirth, birthDateEstimated],
-  );
-  const sharers = useBook(book => (phone ? sharersOfPhone(book, phone, id) : []), [id, phone]);
-  // One who has the phone as well is the likeliest of all.
-  const both = alike.filter(client => sharers.includes(client));
-  return {
-    alike: [...new Set([...both, ...alike])],
-    sharers: sharers.filter(client => !both.includes(client)),
-  };
-}
-
-type NoticesProps = {path?: string; clientId?: string; canOpen?: boolean};
-
-/** Warnings that never block, for under `PersonalFields`. `clientId` is the client being edited. */
-export function LookAlikeNotices({path, clientId, canOpen}: NoticesProps) {
-  const {t} = useTranslation();
-  const {alike, sharers} = useLookAlikes(useSection<TypedPersonal>(path).typed, clientId);
-  const notices = [
-    ...alike.slice(0, MOST_NOTICES).map(client => ({client, title: t('clientForms.lookAlike')})),
-    ...sharers.slice(0, MOST_NOTICES).map(client => ({client, title: t('clientForms.samePhone')})),
-  ];
-  const count = alike.length + sharers.length - notices.length;
-  return (
-    <>
-      {notices.map(notice => (
-        <ClientNotice key={notice.client.id} {...notice} canOpen={canOpen} />
-      ))}
-      {count > 0 && <Text variant="detail">{t('clientForms.moreAlike', {count})}</Text>}
     </>
   );
 }

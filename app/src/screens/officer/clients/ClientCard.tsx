@@ -1,0 +1,76 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Client} from '@field/core/entities/client';
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {useMark, useRecord, useStoreValue} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {useDocumentUri} from '../../../components/files/useDocumentUri';
+import {Icon} from '../../../components/Icon';
+import {Column, Row} from '../../../components/layout';
+import {StatusPill} from '../../../components/Pill';
+import {SyncMark} from '../../../components/records/SyncMark';
+import {IconLine} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import {space} from '../../../components/theme';
+import {Touchable} from '../../../components/Touchable';
+import {useStack} from '../../../navigation/useStack';
+
+/** For a `List`'s `rowHeight`. */
+export const CLIENT_CARD_HEIGHT = 114;
+
+/** What she owes, unless her record has news of its own. */
+function Standing({clientId}: {clientId: string}) {
+  const {t} = useTranslation();
+  const [formats, mark] = [useFormats(), useMark(clientId)];
+  const owed = useStoreValue(({book}) =>
+    book
+      .find('loanAccount', 'clientId', clientId)
+      .reduce((sum, loan) => sum + (loan.status === 'disbursed' ? loan.outstanding : 0), 0),
+  );
+  if (mark || owed === 0) return <SyncMark id={clientId} />;
+  return (
+    <Text variant="detail" numberOfLines={1}>
+      {t('clients.owed', {amount: formats.money(owed)})}
+    </Text>
+  );
+}
+
+/** Opens her profile. */
+export const ClientCard = memo(({client}: {client: Client}) => {
+  const {t} = useTranslation();
+  const [formats, stack] = [useFormats(), useStack()];
+  const photo = useDocumentUri(client.photoDocId);
+  const places = [useRecord('center', client.centerId), useRecord('group', client.groupId)];
+  const phone = client.phone ? formats.phone(client.phone) : t('clients.noPhone');
+  return (
+    <Touchable onPress={() => stack.push('Client', {clientId: client.id})} style={styles.fill}>
+      <Card style={styles.card}>
+        <Avatar name={client.displayName} uri={photo} />
+        <Column grow gap="none">
+          <Text variant="strong" numberOfLines={1}>
+            {client.displayName}
+          </Text>
+          <IconLine singleLine icon="phone" text={phone} />
+          <IconLine
+            singleLine
+            icon="map-marker"
+            text={places.flatMap(place => place?.name ?? []).join(' · ')}
+          />
+          <Row gap="sm" style={styles.standing}>
+            <StatusPill status={client.status} />
+            <Standing clientId={client.id} />
+          </Row>
+        </Column>
+        <Icon name="chevron-right" />
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: {flexGrow: 1},
+  card: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md},
+  standing: {marginTop: space.xs},
+});

@@ -1,0 +1,42 @@
+import {useMemo} from 'react';
+import {type ClientSearch, createClientSearch, nameMatcher} from '@field/core/clients/search';
+import {type Client, displayNameOf} from '@field/core/entities/client';
+import type {Draft} from '@field/offline/onboarding/drafts';
+import type {Store} from '@field/offline/store/store';
+import {useBook, useStore} from '../../../components/context/storeHooks';
+import {useDrafts} from '../onboarding/DraftCard';
+
+export type Filters = {centerId?: string; groupId?: string; status?: Client['status'] | 'draft'};
+
+// The index outlives the screen, and goes with the store at sign-out.
+const searches = new WeakMap<Store, ClientSearch>();
+
+export function useClientSearch(): ClientSearch {
+  const store = useStore();
+  const search = searches.get(store) ?? createClientSearch();
+  searches.set(store, search);
+  return search;
+}
+
+function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filters) {
+  const isNamed = nameMatcher(query);
+  return ({answers: {personal, identifiers, placement}}: Draft) =>
+    status === 'draft' &&
+    (!centerId || placement.centerId === centerId) &&
+    (!groupId || placement.groupId === groupId) &&
+    [displayNameOf(personal), personal.phone, ...identifiers.map(({value}) => value)].some(isNamed);
+}
+
+export function useClientList(query: string, filters: Filters) {
+  const [search, allDrafts] = [useClientSearch(), useDrafts()];
+  const {status} = filters;
+  const clients = useBook(
+    book => (status === 'draft' ? [] : search(book, query, {...filters, status})),
+    [search, query, filters],
+  );
+  const drafts = useMemo(
+    () => allDrafts.filter(draftMatcher(query, filters)),
+    [allDrafts, query, filters],
+  );
+  return {clients, drafts};
+}

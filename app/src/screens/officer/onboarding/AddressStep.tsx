@@ -1,0 +1,16 @@
+import {Card} from '../../../components/Card';
+import {AddressFields} from '../clientForms/AddressFields';
+import {StepFrame, type StepProps, useStepForm} from './StepFrame';
+
+export function AddressStep({wizard}: StepProps) {
+  const form = useStepForm(wizard);
+  const {village, line} = wizard.keeper.draft.answers.address;
+  const firstBlank = village === '' ? 'village' : 'line';
+  return (
+    <StepFrame wizard={wizard} form={form}>
+      <Card>
+        <AddressFields path="address" autoFocus={line === '' ? firstBlank : undefined} />
+      </Card>
+    </StepFrame>
+  );
+}

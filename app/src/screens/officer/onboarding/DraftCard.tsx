@@ -1,0 +1,62 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {displayNameOf} from '@field/core/entities/client';
+import {type Draft, draftShelf, filesOf} from '@field/offline/onboarding/drafts';
+import {Card} from '../../../components/Card';
+import {isSaved, useShelf, useStore} from '../../../components/context/storeHooks';
+import {confirm} from '../../../components/dialog/confirm';
+import {useFiles} from '../../../components/files/FilesService';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import {useStack} from '../../../navigation/useStack';
+import {stepCount} from './StepBar';
+
+/** The latest first. */
+export function useDrafts(): Draft[] {
+  const drafts = useShelf(draftShelf);
+  return useMemo(() => [...drafts].sort((a, b) => b.savedAt - a.savedAt), [drafts]);
+}
+
+export function DraftCard({draft}: {draft: Draft}) {
+  const {t} = useTranslation();
+  const [store, stack, {folder}] = [useStore(), useStack(), useFiles()];
+  const name = displayNameOf(draft.answers.personal).trim() || t('onboarding.drafts.unnamed');
+
+  async function discard() {
+    const isSure = await confirm({
+      title: t('onboarding.drafts.confirm'),
+      detail: t('onboarding.drafts.confirmDetail', {name}),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('onboarding.drafts.keep'),
+      tone: 'danger',
+    });
+    if (!isSure || !isSaved(await store.save([draftShelf.consume(draft.id)]))) return;
+    for (const file of filesOf(draft.answers)) await folder.remove(file.name);
+  }
+
+  return (
+    <Card dense>
+      <ListRow
+        singleLine
+        icon="pencil-outline"
+        title={name}
+        detail={t('onboarding.drafts.at', stepCount(draft.step))}
+        onPress={() => stack.push('Onboarding', {draftId: draft.id})}
+        trailing={
+          <Text variant="label" tone="primary">
+            {t('onboarding.drafts.resume')}
+          </Text>
+        }
+        action={
+          <IconButton
+            icon="trash-can-outline"
+            tone="neutral"
+            label={t('onboarding.drafts.discard', {name})}
+            onPress={discard}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import {useFieldArray} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {BLANK_DRAFT_IDENTIFIER, MAX_IDENTIFIERS} from '@field/offline/onboarding/drafts';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useFiles} from '../../../components/files/FilesService';
+import {Section} from '../../../components/Section';
+import {IdentifierFields} from '../clientForms/IdentifierFields';
+import {ScanField} from '../clientForms/ScanField';
+import {StepFrame, type StepProps, useStepForm} from './StepFrame';
+
+export function IdentifiersStep({wizard}: StepProps) {
+  const {t} = useTranslation();
+  const {folder} = useFiles();
+  const form = useStepForm(wizard);
+  const rows = useFieldArray({control: form.control, name: 'identifiers'});
+
+  async function remove(index: number) {
+    const scan = form.getValues(`identifiers.${index}.scan`);
+    rows.remove(index);
+    if (scan) await folder.remove(scan.name);
+  }
+
+  return (
+    <StepFrame wizard={wizard} form={form}>
+      {rows.fields.map((row, index) => (
+        <Card key={row.id}>
+          {rows.fields.length > 1 && (
+            <Section
+              title={t('onboarding.identifierNumber', {number: index + 1})}
+              link={{
+                label: t('common.remove'),
+                spokenLabel: t('onboarding.removeIdentifier', {number: index + 1}),
+                onPress: () => remove(index),
+              }}
+            />
+          )}
+          <IdentifierFields path={`identifiers.${index}`} autoFocus={row.value === ''} />
+          <ScanField
+            name={`identifiers.${index}.scan`}
+            beforeCamera={() => wizard.keeper.flush()}
+          />
+        </Card>
+      ))}
+      {rows.fields.length < MAX_IDENTIFIERS && (
+        <Button
+          variant="link"
+          icon="plus"
+          label={t('onboarding.addIdentifier')}
+          onPress={() =>
+            rows.append({...BLANK_DRAFT_IDENTIFIER, type: 'voterId'}, {shouldFocus: false})
+          }
+        />
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,19 @@
+import type {ScreenProps} from '../../../navigation/params';
+import {AddressStep} from './AddressStep';
+import {IdentifiersStep} from './IdentifiersStep';
+import {PersonalStep} from './PersonalStep';
+import {PlacementStep} from './PlacementStep';
+import {useWizard} from './useWizard';
+
+const STEP_SCREENS = {
+  personal: PersonalStep,
+  identifiers: IdentifiersStep,
+  address: AddressStep,
+  placement: PlacementStep,
+};
+
+export function OnboardingScreen({route}: ScreenProps<'Onboarding'>) {
+  const wizard = useWizard(route.params);
+  const Step = STEP_SCREENS[wizard.step];
+  return <Step wizard={wizard} />;
+}

@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {birthDateOf} from '@field/core/clients/personalForm';
+import {displayNameOf} from '@field/core/entities/client';
+import {ageOn} from '@field/core/values/dates';
+import {maskIdentifier} from '@field/core/values/identifiers';
+import {typedPhone} from '@field/core/values/typed';
+import type {Answers, StepName} from '@field/offline/onboarding/drafts';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
+import {FactRow} from '../../../components/rows';
+
+type Props = {answers: Answers; onEdit(step: StepName): void};
+
+const lines = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join('\n');
+
+/** The first three steps, to read back to the client before Submit. */
+export function Recap({answers: {personal, identifiers, address}, onEdit}: Props) {
+  const {t} = useTranslation();
+  const [branch, today, formats] = [useBranch(), useToday(), useFormats()];
+  const birthDate = birthDateOf(personal, {branch, today});
+  const phone = typedPhone(branch).safeParse(personal.phone).data;
+  const person = t(`onboarding.recap.${personal.birthDateEstimated ? 'personAbout' : 'person'}`, {
+    name: displayNameOf(personal),
+    age: birthDate ? ageOn(birthDate, today) : '',
+  });
+  const editLink = (step: StepName, part: string) => (
+    <Button
+      variant="link"
+      label={t('common.edit')}
+      spokenLabel={t('onboarding.recap.edit', {part})}
+      onPress={() => onEdit(step)}
+    />
+  );
+
+  return (
+    <Card dense>
+      <FactRow
+        icon="account"
+        label={t('onboarding.step.personal')}
+        value={lines(person, phone && formats.phone(phone))}
+        trailing={editLink('personal', t('onboarding.step.personal'))}
+      />
+      {identifiers.map(({type, label, value}, index) => {
+        const card = type === 'other' ? label : t(`words.identifierType.${type}`);
+        return (
+          !!value && (
+            <FactRow
+              key={index}
+              icon="card-account-details"
+              label={card}
+              value={maskIdentifier(type, value, branch.country)}
+              trailing={editLink('identifiers', card)}
+            />
+          )
+        );
+      })}
+      <FactRow
+        icon={address.pin ? 'map-marker-check' : 'map-marker'}
+        label={t(`words.addressType.${address.type}`)}
+        value={lines(address.line, t('clientForms.village', address))}
+        trailing={editLink('address', t('onboarding.step.address'))}
+      />
+    </Card>
+  );
+}

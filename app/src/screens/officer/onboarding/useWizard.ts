@@ -1,0 +1,121 @@
+import {StackActions, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Pin} from '@field/core/clients/addressForm';
+import {possiblePlacement} from '@field/core/clients/placementForm';
+import {DraftKeeper} from '@field/offline/onboarding/draftKeeper';
+import {
+  type Draft,
+  draftShelf,
+  firstAnswers,
+  type StepName,
+  STEPS,
+} from '@field/offline/onboarding/drafts';
+import {firstFaultyStep, submissionOf} from '@field/offline/onboarding/submission';
+import type {Outcome, Store} from '@field/offline/store/store';
+import {useStore} from '../../../components/context/storeHooks';
+import {useBranch, useToday} from '../../../components/context/workspace';
+import {confirmDiscard} from '../../../components/dialog/confirm';
+import {toast} from '../../../components/toast/toast';
+import {currentPosition} from '../../../device/location';
+import type {RouteParams} from '../../../navigation/params';
+import {useStack} from '../../../navigation/useStack';
+
+/** About as long as an onboarding takes. */
+const POSITION_DEADLINE_MS = 60_000;
+
+/** `edit` comes from the recap and returns to it; `fault` also shows the step's errors at once. */
+type Arrival = 'inOrder' | 'edit' | 'fault';
+
+function openDraft({shelves, book, newIds, now}: Store, params: RouteParams['Onboarding']): Draft {
+  const kept = params?.draftId && shelves.get(draftShelf, params.draftId);
+  if (!kept) {
+    const answers = firstAnswers(book, params ?? {});
+    return {id: newIds()(), step: 'personal', savedAt: now(), answers};
+  }
+  const placement = possiblePlacement(book, kept.answers.placement);
+  return {...kept, answers: {...kept.answers, placement}};
+}
+
+/** Looks for the visit's position while she types, so that Submit never waits for it. */
+function useEarlyPosition() {
+  const position = useRef<Pin>(undefined);
+  useEffect(() => {
+    void currentPosition({deadlineMs: POSITION_DEADLINE_MS}).then(outcome => {
+      if (outcome.kind === 'located') position.current = outcome.fix;
+    });
+  }, []);
+  return position;
+}
+
+export function useWizard(params: RouteParams['Onboarding']) {
+  const {t} = useTranslation();
+  const [ruledOut] = useState(() => new Set<string>());
+  const [store, stack, branch, today] = [useStore(), useStack(), useBranch(), useToday()];
+  const [saveState, setSaveState] = useState<'saved' | 'failed'>();
+  const [keeper] = useState(
+    () =>
+      new DraftKeeper(store, openDraft(store, params), ({ok}) => {
+        setSaveState(ok ? 'saved' : 'failed');
+      }),
+  );
+  const [place, setPlace] = useState({step: keeper.draft.step, arrival: 'inOrder' as Arrival});
+  const position = useEarlyPosition();
+  const isFinished = useRef(false);
+  const index = STEPS.indexOf(place.step);
+  const previous = STEPS[index - 1];
+
+  useEffect(() => {
+    if (saveState === 'failed') toast.error(t('problems.saveFailed'));
+  }, [saveState, t]);
+
+  function goTo(step: StepName, arrival: Arrival = 'inOrder') {
+    void keeper.change({step});
+    setPlace({step, arrival});
+  }
+
+  const back = previous && (() => goTo(previous));
+  // The phone's back button steps back; Close leaves, and asks only if the draft cannot be kept.
+  usePreventRemove(!!back || saveState === 'failed', async ({data: {action}}) => {
+    if (isFinished.current) return stack.dispatch(action);
+    if (back && action.type === 'GO_BACK') return back();
+    if ((await keeper.flush()) || (await confirmDiscard())) stack.dispatch(action);
+  });
+
+  /** Resolves to nothing when an earlier step needs mending first. */
+  async function submit(): Promise<Outcome | undefined> {
+    if (isFinished.current) return undefined;
+    await keeper.flush();
+    const {draft} = keeper;
+    const setting = {branch, today, book: store.book};
+    const faulty = firstFaultyStep(draft.answers, setting);
+    if (faulty) return void goTo(faulty, 'fault');
+    if (!store.shelves.get(draftShelf, draft.id)) {
+      return {ok: false, problems: [{code: 'saveFailed'}]};
+    }
+    const visit = {at: store.now(), position: position.current};
+    const parts = submissionOf(draft, setting, visit, store.newIds());
+    const outcome = await store.save(parts);
+    const client = outcome.ok && store.book.get('client', outcome.recordIds[0]);
+    if (client) {
+      isFinished.current = true;
+      stack.replace('Client', {clientId: client.id, isNew: true});
+    }
+    return outcome;
+  }
+
+  return {
+    ...place,
+    keeper,
+    /** Look-alikes whom she has said are other people. */
+    ruledOut,
+    saveState: saveState ?? (params?.draftId ? 'saved' : undefined),
+    goTo,
+    back,
+    next: () => goTo((place.arrival === 'inOrder' && STEPS[index + 1]) || 'placement'),
+    close: () => stack.dispatch(StackActions.pop()),
+    submit,
+  };
+}
+
+export type Wizard = ReturnType<typeof useWizard>;
