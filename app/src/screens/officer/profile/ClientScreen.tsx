@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../../components/context/storeHooks';
 import {Screen} from '../../../components/Screen';
 import type {ScreenProps} from '../../../navigation/params';
+import {AddAnotherBar} from '../onboarding/AddAnotherBar';
 import {ClientGone} from './ClientGone';
 import {ClientMenu} from './ClientMenu';
 import {ClientSummary} from './ClientSummary';
@@ -16,6 +17,7 @@ export function ClientScreen({route}: ScreenProps<'Client'>) {
       key={client.id}
       title={t('profile.title')}
       scroll={false}
+      toolbar={route.params.isNew && <AddAnotherBar clientId={client.id} />}
       actions={<ClientMenu client={client} />}
       summary={<ClientSummary client={client} />}>
       <ProfileTabs clientId={client.id} />
