@@ -25,10 +25,12 @@ export function madeUpAadhaar(serial: number): string {
   return candidates.find(isValid) ?? `9999${scrambled(serial)}0`;
 }
 
+type Recorder = Pick<SampleAuthor, 'create'> & {startUnit(): Recorder};
+
 type Onboarding = {serial: number; place: Place; groupId?: string; today: IsoDate; random: Random};
 
 /** One client with her identifiers, addresses and family, as one unit. Returns her id. */
-export function onboard(author: SampleAuthor, {serial, place, groupId, today, random}: Onboarding) {
+export function onboard(author: Recorder, {serial, place, groupId, today, random}: Onboarding) {
   const yearsAgo = (min: number, max: number) =>
     addDaysTo(today, -random.int(min * 365, max * 365));
   const sometimes = <T>(probability: number, make: () => T) =>
