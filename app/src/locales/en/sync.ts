@@ -51,7 +51,7 @@ export const sync = {
   },
   failure: {
     correct: 'Correct',
-    resend: 'Save and resend',
+    resend: 'Resend',
     field: '{{label}}: {{problem}}',
     lostParent: 'An earlier change that this builds on is missing. Retry sends it by itself.',
   },

@@ -1,16 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import type {Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
 import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {isSaved} from '../../../components/context/storeHooks';
-import {useFormats, useWorkspace} from '../../../components/context/workspace';
+import {isSaved, useStore} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
-import {FormDialog} from '../../../components/form/FormDialog';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
 import {fieldLabel} from '../../../components/records/fieldText';
@@ -18,7 +16,7 @@ import {Text} from '../../../components/Text';
 import {t as translate} from '../../../locales/i18n';
 import {problemText} from '../../../locales/problemText';
 import {ConflictDetail} from './ConflictDetail';
-import {correctionInputFor} from './correctionInput';
+import {correctionOf} from './correction';
 import {describe} from './describe';
 
 const MOST_NAMED = 8;
@@ -36,7 +34,7 @@ function rejectionText(entity: EntityName, {code, field, params, error}: Rejecte
 /** An action that is failed or in conflict: why, and the ways on. */
 export function StuckCard({action}: {action: Action}) {
   const {t} = useTranslation();
-  const {store, profile} = useWorkspace();
+  const store = useStore();
   const formats = useFormats();
   const [isCorrecting, setCorrecting] = useState(false);
   const titleOf = ({changes, subject}: Action) => describe(changes, subject.name, formats).title;
@@ -44,20 +42,7 @@ export function StuckCard({action}: {action: Action}) {
   const {change, result} = failure ?? {};
   const isConflict = result?.status === 'conflict';
 
-  const field =
-    result?.status === 'rejected'
-      ? result.field
-      : result?.code === 'duplicateIdentifier' && 'value';
-  const correction =
-    change && field && change.payload
-      ? correctionInputFor({
-          entity: change.entity,
-          field,
-          record: {...store.book.get(change.entity, change.recordId), ...change.payload},
-          book: store.book,
-          branch: profile.branch,
-        })
-      : undefined;
+  const correction = correctionOf(action, store);
 
   const decide = async (kind: 'keepMine' | 'keepServer' | 'retry') =>
     isSaved(await store.decide(action, {kind}));
@@ -125,22 +110,7 @@ export function StuckCard({action}: {action: Action}) {
           </Row>
         )}
       </Column>
-      {isCorrecting && correction && change && !!field && (
-        <FormDialog
-          title={titleOf(action)}
-          confirmLabel={t('sync.failure.resend')}
-          schema={z.object({[field]: correction.schema})}
-          defaults={{[field]: correction.typed}}
-          onSave={values =>
-            store.decide(action, {
-              kind: 'correct',
-              fields: {[change.recordId]: {[field]: values[field] ?? null}},
-            })
-          }
-          onClose={() => setCorrecting(false)}>
-          {correction.input}
-        </FormDialog>
-      )}
+      {isCorrecting && correction?.({title: titleOf(action), onClose: () => setCorrecting(false)})}
     </Card>
   );
 }

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {z} from 'zod';
+import {identifierForm, toTypedIdentifier} from '@field/core/clients/identifierForm';
+import type {Identifier} from '@field/core/entities/identifier';
+import type {Fields} from '@field/core/entities/records';
+import {type Action, failureOf} from '@field/offline/store/action';
+import type {Store} from '@field/offline/store/store';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {t} from '../../../locales/i18n';
+import {IdentifierFields} from '../clientForms/IdentifierFields';
+import {correctionInputFor} from './correctionInput';
+
+type Frame = {title: string; onClose(): void};
+
+/** Draws the dialog that mends what the server refused, if that is something she can mend. */
+export function correctionOf(
+  action: Action,
+  store: Store,
+): ((frame: Frame) => ReactElement) | undefined {
+  const failure = action.refusal ? undefined : failureOf(action);
+  if (!failure?.change.payload) return undefined;
+  const {change, result} = failure;
+  const {entity, recordId} = change;
+  const {book} = store;
+  const {branch} = store.owner;
+  const record: Fields = {...book.get(entity, recordId), ...change.payload};
+  const resend = (fields: Fields) =>
+    store.decide(action, {kind: 'correct', fields: {[recordId]: fields}});
+  const confirmLabel = t('sync.failure.resend');
+  const field = result.status === 'rejected' ? result.field : undefined;
+
+  const isCard = entity === 'identifier' && typeof record.value === 'string' && record.type;
+  if (isCard && (result.code === 'duplicateIdentifier' || (field && field !== 'clientId'))) {
+    const opened = {...record, id: recordId} as Identifier;
+    return frame => (
+      <FormDialog
+        {...{...frame, confirmLabel}}
+        schema={identifierForm({branch, book, opened})}
+        defaults={toTypedIdentifier(opened, {branch})}
+        onSave={resend}>
+        <IdentifierFields opened={opened} canOpen={false} autoFocus />
+      </FormDialog>
+    );
+  }
+
+  const single = field && correctionInputFor({entity, field, record, book, branch});
+  if (!field || !single) return undefined;
+  return frame => (
+    <FormDialog
+      {...{...frame, confirmLabel}}
+      schema={z.object({[field]: single.schema})}
+      defaults={{[field]: single.typed}}
+      onSave={values => resend({[field]: values[field] ?? null})}>
+      {single.input}
+    </FormDialog>
+  );
+}
