@@ -14,4 +14,5 @@ body,
 
 #root {
   display: flex;
+  flex-direction: column;
 }
