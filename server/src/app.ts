@@ -3,11 +3,12 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
-import Fastify, {type FastifyInstance, type FastifyServerOptions, LogController} from 'fastify';
+import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
 import {requireSession} from './auth/guards';
 import {signInPageRoutes} from './auth/pageRoutes';
 import {tokenRoutes} from './auth/tokenRoutes';
+import {requireEncryption} from './http/encryption';
 import {answerError, ApiError, validatorCompiler} from './http/errors';
 import {loggerOptions, logRequests, type LogStream} from './http/logging';
 import {protectPages, serveWebBuild} from './http/pages';
@@ -20,6 +21,8 @@ export const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 /** For each session, or each address where there is none. */
 export const REQUESTS_PER_MINUTE = 6000;
 
+export type Certificate = {cert: Buffer; key: Buffer};
+
 export type AppOptions = Services & {
   /** The folder of the browser build. Without it, only the API and sign-in are served. */
   webRoot?: string;
@@ -27,7 +30,9 @@ export type AppOptions = Services & {
   connectTo?: string[];
   log?: LogStream;
   requestsPerMinute?: number;
-  trustProxy?: FastifyServerOptions['trustProxy'];
+  https?: Certificate;
+  /** The addresses of the proxy that does TLS, separated by commas. */
+  proxies?: string;
   /** Runs before any route is added, so that its hooks reach them all. */
   prepare?: (app: FastifyInstance) => void;
 };
@@ -75,7 +80,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     // One change's bad key must not fail its whole push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
-    trustProxy: options.trustProxy,
+    https: options.https ?? null,
+    trustProxy: options.proxies,
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -89,6 +95,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
   });
   logRequests(app);
+  if (options.proxies) requireEncryption(app);
   options.prepare?.(app);
 
   await describeApi(app);

@@ -1,24 +1,59 @@
-import {existsSync, mkdirSync} from 'node:fs';
+import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {diskFileStore} from '../files/diskFileStore';
 import type {FileStore} from '../files/fileStore';
+import {s3FileStore} from '../files/s3FileStore';
 import {type Database, openDatabase} from '../store/database';
 
 export const databaseFileOf = (folder: string) => join(folder, 'field.sqlite');
 
 /** A folder that holds this file has the demo's well-known passwords. */
-export const demoMarkerOf = (folder: string) => join(folder, 'DEMO');
+const demoMarkerOf = (folder: string) => join(folder, 'DEMO');
 
 export const isDemoFolder = (folder: string) => existsSync(demoMarkerOf(folder));
 
-/** Opens the folder's SQLite file, or the PostgreSQL of `DATABASE_URL`, which a demo never uses. */
-export function openData(folder: string): Promise<Database> {
+export const demoAccountsIn = (folder: string) =>
+  isDemoFolder(folder) ? readFileSync(demoMarkerOf(folder), 'utf8') : undefined;
+
+export function markAsDemo(folder: string, accounts: string) {
   mkdirSync(folder, {recursive: true, mode: 0o700});
-  const url = isDemoFolder(folder) ? undefined : process.env.DATABASE_URL;
-  return openDatabase(url ? {url} : {file: databaseFileOf(folder)});
+  writeFileSync(demoMarkerOf(folder), accounts);
 }
 
-export const openFileStore = (folder: string): FileStore => diskFileStore(join(folder, 'files'));
+/** A demo never touches the real database or bucket. */
+const settingsFor = (folder: string): NodeJS.ProcessEnv =>
+  isDemoFolder(folder) ? {} : process.env;
+
+const blame = (setting: string) => (error: NodeJS.ErrnoException) => {
+  const {message, code} = (error.cause ?? error) as NodeJS.ErrnoException;
+  throw new Error(`${setting} cannot be used: ${message || code}`);
+};
+
+/** Opens the folder's SQLite file, or the PostgreSQL of `DATABASE_URL`. */
+export function openData(folder: string): Promise<Database> {
+  mkdirSync(folder, {recursive: true, mode: 0o700});
+  const url = settingsFor(folder).DATABASE_URL;
+  if (url) return openDatabase({url}).catch(blame('DATABASE_URL'));
+  return openDatabase({file: databaseFileOf(folder)}).catch(blame(databaseFileOf(folder)));
+}
+
+/** The folder's `files`, or the bucket of `S3_URL`. */
+export async function openFileStore(folder: string): Promise<FileStore> {
+  const {
+    S3_URL: url,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+    S3_REGION: region,
+  } = settingsFor(folder);
+  if (!url) return diskFileStore(join(folder, 'files'));
+  if (!accessKeyId || !secretAccessKey) {
+    throw new Error('S3_URL needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  }
+  const files = s3FileStore({url, accessKeyId, secretAccessKey, region: region || undefined});
+  // A wrong bucket or key shows now, and not at an officer's first upload.
+  await files.get('0'.repeat(64)).catch(blame('S3_URL'));
+  return files;
+}
 
 export async function withData<T>(folder: string, use: (database: Database) => Promise<T>) {
   const database = await openData(folder);

@@ -1,35 +1,75 @@
 import {existsSync} from 'node:fs';
+import {type AddressInfo, isIPv6} from 'node:net';
 import {join} from 'node:path';
-import {buildApp} from '../app';
-import type {LogStream} from '../http/logging';
+import {Server as TlsServer} from 'node:tls';
+import type {FastifyInstance} from 'fastify';
+import {type AppOptions, buildApp, type Certificate} from '../app';
 import {openData, openFileStore} from './dataFolder';
+
+export const LOOPBACK = '127.0.0.1';
 
 const WEB_BUILD = process.env.FIELD_WEB_ROOT ?? join(__dirname, '../../../dist/web');
 const GRACE_MS = 10_000;
 
-const LISTEN_FAULTS: Record<string, string> = {
-  EADDRINUSE: 'is in use. Stop the program that has it, or choose another with --port.',
-  EACCES: 'needs special rights. Choose one above 1023 with --port.',
+export type Listening = Pick<AppOptions, 'log' | 'proxies'> & {
+  port: number;
+  host?: string;
+  certificate?: () => Certificate;
 };
 
-/** Serves on loopback until SIGINT or SIGTERM, which let running requests finish. */
-export async function listen(folder: string, port: number, log?: LogStream): Promise<string> {
-  const [database, files] = [await openData(folder), openFileStore(folder)];
-  const webRoot = existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
-  if (!webRoot) console.error(`No browser build is in ${WEB_BUILD}, so only the API is served.`);
-  const app = await buildApp({database, files, now: Date.now, webRoot, log});
-  app.addHook('onClose', () => database.db.destroy());
+function listenFault(error: NodeJS.ErrnoException, host: string, port: number): Error {
+  const advice = {
+    EADDRINUSE: `Port ${port} is in use. Stop the program that has it, or choose another with --port.`,
+    EACCES: `Port ${port} needs special rights. Choose one above 1023 with --port.`,
+    EADDRNOTAVAIL: `${host} is not an address of this machine. Check --host.`,
+  }[error.code ?? ''];
+  return advice ? new Error(advice) : error;
+}
 
-  const url = await app.listen({host: '127.0.0.1', port}).catch(async error => {
-    await app.close();
-    const fault = LISTEN_FAULTS[error.code];
-    throw fault ? new Error(`Port ${port} ${fault}`) : error;
-  });
+/** The browser build sends its crash reports there. */
+function sentryOrigins(): string[] {
+  const dsn = process.env.FIELD_SENTRY_DSN;
+  if (dsn && !URL.canParse(dsn)) throw new Error('FIELD_SENTRY_DSN is not a URL.');
+  return dsn ? [new URL(dsn).origin] : [];
+}
+
+function stopOnSignals(app: FastifyInstance) {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
+      setInterval(() => app.server.closeIdleConnections(), 100).unref();
       setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
       void app.close();
     });
   }
-  return url;
+}
+
+function renewOnHangUp({server, log}: FastifyInstance, certificate: () => Certificate) {
+  process.on('SIGHUP', () => {
+    try {
+      if (server instanceof TlsServer) server.setSecureContext(certificate());
+      log.info('The certificate was read again');
+    } catch (error) {
+      log.error(`The former certificate stays. ${(error as Error).message}`);
+    }
+  });
+}
+
+/** Serves until SIGINT or SIGTERM, which let running requests finish. Returns the address. */
+export async function listen(folder: string, listening: Listening): Promise<string> {
+  const {port, host = LOOPBACK, certificate, ...options} = listening;
+  const [https, connectTo] = [certificate?.(), sentryOrigins()];
+  const webRoot = existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
+  if (!webRoot) console.error(`No browser build is in ${WEB_BUILD}, so only the API is served.`);
+  const services = {files: await openFileStore(folder), database: await openData(folder)};
+  const app = await buildApp({...options, ...services, now: Date.now, webRoot, https, connectTo});
+  app.addHook('onClose', () => services.database.db.destroy());
+
+  await app.listen({host, port}).catch(async error => {
+    await app.close();
+    throw listenFault(error, host, port);
+  });
+  stopOnSignals(app);
+  if (certificate) renewOnHangUp(app, certificate);
+  const bound = (app.server.address() as AddressInfo).port;
+  return `${https ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound}`;
 }

@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {backupCommand, restoreCommand} from './backup';
 import {branchCommand} from './branch';
 import {demoCommand} from './demo';
 import {serveCommand} from './serve';
@@ -12,6 +13,8 @@ new Command('loan-officer-field')
   .addCommand(branchCommand)
   .addCommand(userCommand)
   .addCommand(tokenCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .parseAsync()
   .catch((error: NodeJS.ErrnoException) => {
     console.error(`error: ${error.message || error.code}`);

@@ -8,7 +8,7 @@ function noneIfMissing(error: NodeJS.ErrnoException): undefined {
 }
 
 /** A new name is durable only once its folder is flushed. Windows cannot flush one. */
-async function flushFolder(path: string) {
+export async function flushFolder(path: string) {
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());

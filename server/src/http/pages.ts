@@ -8,8 +8,12 @@ const SELF = "'self'";
 const NONE = "'none'";
 
 /** For what a browser shows. API replies go without these headers, which are dear on 2G. */
-export const protectPages = (pages: FastifyInstance, connectTo: string[] = []) =>
-  pages.register(helmet, {
+export async function protectPages(pages: FastifyInstance, connectTo: string[] = []) {
+  pages.addHook('onRequest', async ({protocol}, reply) => {
+    if (protocol === 'https') void reply.header('strict-transport-security', 'max-age=31536000');
+  });
+  await pages.register(helmet, {
+    strictTransportSecurity: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,6 +30,7 @@ export const protectPages = (pages: FastifyInstance, connectTo: string[] = []) =
       },
     },
   });
+}
 
 /** Files in `assets/` carry their hash in their name, so they never change. */
 export const serveWebBuild = (pages: FastifyInstance, root: string) =>

@@ -37,7 +37,13 @@ function postgresDialect(url: string) {
   // Cents, instants and counters all stay far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({connectionString: url, types, connectionTimeoutMillis: 30_000});
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 30_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A lost connection fails its own query and is replaced; unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));

@@ -1,8 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {type AppOptions, buildApp} from '../app';
-import {memoryFileStore} from '../files/fileStore';
 import {openTestDatabase} from './testDatabase';
+import {openTestFiles} from './testFiles';
 
 /** Set them at any time. */
 export type Switches = {
@@ -36,7 +36,7 @@ function obey(app: FastifyInstance, switches: Switches) {
 export async function startFakeServer(options: FakeOptions = {}) {
   const {database, drop} = await openTestDatabase();
   const switches: Switches = {latencyMs: 0, offline: false, failing: false, repliesToLose: 0};
-  const files = options.files ?? memoryFileStore();
+  const files = options.files ?? (await openTestFiles());
   const app = await buildApp({
     now: Date.now,
     ...options,

@@ -10,19 +10,26 @@ async function administer(url: string, statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty database: in memory, or on the PostgreSQL server that `TEST_DATABASE_URL` names. */
-export async function openTestDatabase(): Promise<TestDatabase> {
+/** Creates an empty database on the server of `TEST_DATABASE_URL`, if that is set. */
+export async function createTestPostgres() {
   const serverUrl = process.env.TEST_DATABASE_URL;
+  if (!serverUrl) return undefined;
   const name = `test_${newSecret()}`;
-  let location: DatabaseLocation = {file: ':memory:'};
-  if (serverUrl) {
-    await administer(serverUrl, `create database ${name}`);
-    location = {url: Object.assign(new URL(serverUrl), {pathname: name}).href};
-  }
+  await administer(serverUrl, `create database ${name}`);
+  return {
+    url: Object.assign(new URL(serverUrl), {pathname: name}).href,
+    drop: () => administer(serverUrl, `drop database ${name} with (force)`),
+  };
+}
+
+/** An empty database: in memory, or on PostgreSQL. */
+export async function openTestDatabase(): Promise<TestDatabase> {
+  const postgres = await createTestPostgres();
+  const location = postgres ? {url: postgres.url} : {file: ':memory:'};
   const database = await openDatabase(location);
   async function drop() {
     await database.db.destroy();
-    if (serverUrl) await administer(serverUrl, `drop database ${name} with (force)`);
+    await postgres?.drop();
   }
   return {database, location, drop};
 }

@@ -1,0 +1,47 @@
+import type {Services} from '../routes/routes';
+import type {Db} from '../store/tables';
+import {type Entry, writeBackupFile} from './backupFile';
+import {batchesOf, schemaOf, tableNames} from './everyTable';
+
+export type BackupReport = {rows: number; files: number; missingFiles: number};
+
+async function documentKeys(db: Db): Promise<Set<string>> {
+  const rows = await db.selectFrom('document').select('fileKey').where('deleted', '=', 0).execute();
+  return new Set(rows.map(({fileKey}) => String(fileKey)));
+}
+
+/**
+ * Rows come from one snapshot, so a server can go on writing. Files are listed after it has begun:
+ * each is stored before the row that names it, and never changes.
+ */
+export async function backUp({database, files, now}: Services, path: string, demo?: string) {
+  const {engine} = database;
+  const report: BackupReport = {rows: 0, files: 0, missingFiles: 0};
+
+  const uncopied = await database.snapshot(async db => {
+    const header = {madeAt: new Date(now()).toISOString(), schema: await schemaOf(db), demo};
+    const wanted = await documentKeys(db);
+    async function* entries(): AsyncGenerator<Entry> {
+      for (const table of await tableNames(db, engine)) {
+        for await (const rows of batchesOf(db, engine, table)) {
+          report.rows += rows.length;
+          yield {table, rows};
+        }
+      }
+      for (const fileKey of await files.list()) {
+        const bytes = await files.get(fileKey);
+        if (!bytes) continue;
+        wanted.delete(fileKey);
+        report.files++;
+        yield {fileKey, base64: bytes.toString('base64')};
+      }
+    }
+    await writeBackupFile(path, header, entries());
+    return wanted;
+  });
+
+  // A document deleted meanwhile is no loss.
+  const stillWanted = await documentKeys(database.db);
+  report.missingFiles = [...uncopied].filter(key => stillWanted.has(key)).length;
+  return report;
+}

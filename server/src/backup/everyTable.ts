@@ -1,0 +1,59 @@
+import {sql} from 'kysely';
+import type {Engine} from '../store/database';
+import type {Db} from '../store/tables';
+import type {TableRow} from './backupFile';
+
+const ROWS_PER_BATCH = 500;
+
+const TABLE_QUERIES = {
+  sqlite: sql<{name: string}>`select name from sqlite_schema where type = 'table'`,
+  postgres: sql<{name: string}>`
+    select tablename as name from pg_tables where schemaname = current_schema()`,
+};
+
+/**
+ * Asks the database, so that no later table is missed. `branch` comes first: the references to it
+ * are the only ones that are checked before a transaction ends.
+ */
+export async function tableNames(db: Db, engine: Engine): Promise<string[]> {
+  const {rows} = await TABLE_QUERIES[engine].execute(db);
+  const others = rows
+    .map(({name}) => name)
+    .filter(name => !/^(sqlite_|kysely_|branch$)/.test(name));
+  return ['branch', ...others.sort()];
+}
+
+export async function schemaOf(db: Db): Promise<string> {
+  const {rows} = await sql<{name: string}>`select max(name) as name from kysely_migration`.execute(
+    db,
+  );
+  return rows[0]?.name ?? '';
+}
+
+async function* postgresBatches(transaction: Db, table: string) {
+  await sql`declare batches cursor for select * from ${sql.id(table)}`.execute(transaction);
+  for (;;) {
+    const next = sql<TableRow>`fetch ${sql.lit(ROWS_PER_BATCH)} from batches`;
+    const {rows} = await next.execute(transaction);
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close batches`.execute(transaction);
+}
+
+async function* sqliteBatches(transaction: Db, table: string) {
+  let rows: TableRow[] = [];
+  for await (const row of transaction
+    .selectFrom(table as 'officer')
+    .selectAll()
+    .stream()) {
+    if (rows.push(row) < ROWS_PER_BATCH) continue;
+    yield rows;
+    rows = [];
+  }
+  if (rows.length > 0) yield rows;
+}
+
+/** A table's rows, a few hundred at a time. */
+export const batchesOf = (transaction: Db, engine: Engine, table: string) =>
+  (engine === 'postgres' ? postgresBatches : sqliteBatches)(transaction, table);

@@ -1,0 +1,79 @@
+import {existsSync, mkdirSync, readdirSync, statSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {Command} from 'commander';
+import {backUp} from '../backup/backUp';
+import {verifyBackupFile} from '../backup/backupFile';
+import {holdsData, restore} from '../backup/restore';
+import {
+  databaseFileOf,
+  demoAccountsIn,
+  isDemoFolder,
+  markAsDemo,
+  openFileStore,
+  requireData,
+  withData,
+} from './dataFolder';
+import {dataOption} from './options';
+
+const DATED_NAME = /^field-\d{8}T\d{6}Z\.backup$/;
+
+const datedName = () => `field-${new Date().toISOString().replace(/[-:]|\.\d+/g, '')}.backup`;
+
+const isFolder = (path: string) =>
+  /[/\\]$/.test(path) || statSync(path, {throwIfNoEntry: false})?.isDirectory();
+
+function newestIn(folder: string) {
+  const name = readdirSync(folder)
+    .filter(each => DATED_NAME.test(each))
+    .sort()
+    .at(-1);
+  if (!name) throw new Error(`${folder} holds no dated backup. Name the file.`);
+  return join(folder, name);
+}
+
+export const backupCommand = new Command('backup')
+  .description('write all rows and files to one file; the server may be running')
+  .argument('<target>', 'a new file, or a folder for a dated one')
+  .addOption(dataOption())
+  .action(async (target: string, {data}: {data: string}) => {
+    requireData(data);
+    const path = isFolder(target) ? join(target, datedName()) : target;
+    if (existsSync(path)) throw new Error(`${path} exists already. Choose another name.`);
+    mkdirSync(dirname(path), {recursive: true, mode: 0o700});
+    const files = await openFileStore(data);
+    const report = await withData(data, async database => {
+      if (!(await holdsData(database.db))) {
+        throw new Error('The database has no branch. Check --data and DATABASE_URL.');
+      }
+      return backUp({database, files, now: Date.now}, path, demoAccountsIn(data));
+    });
+    console.log(`Wrote ${report.rows} rows and ${report.files} files to ${path}`);
+    if (report.missingFiles > 0) {
+      throw new Error(
+        `The backup lacks the files of ${report.missingFiles} documents. Check --data and S3_URL.`,
+      );
+    }
+  });
+
+export const restoreCommand = new Command('restore')
+  .description('load a backup into an empty data folder or database')
+  .argument('<source>', 'a backup, or a folder whose newest dated one is taken')
+  .addOption(dataOption())
+  .action(async (source: string, {data}: {data: string}) => {
+    if (!existsSync(source)) throw new Error(`${source} does not exist.`);
+    const path = isFolder(source) ? newestIn(source) : source;
+    const header = await verifyBackupFile(path);
+    if (isDemoFolder(data) || (header.demo && existsSync(databaseFileOf(data)))) {
+      throw new Error(`${data} holds data, and a restore never overwrites any. Choose another.`);
+    }
+    // Before any row, so that sample passwords cannot go live by way of a backup.
+    if (header.demo) markAsDemo(data, header.demo);
+    const files = await openFileStore(data);
+    const restored = await withData(data, database => restore({database, files}, path, header));
+    console.log(`Restored ${restored.rows} rows and ${restored.files} files of ${header.madeAt}.`);
+    console.log(
+      header.demo
+        ? `This is a demo's data, so it went into ${data}, and only "demo" serves it.`
+        : 'Everyone must sign in again. Phones then send the work done since the backup.',
+    );
+  });
