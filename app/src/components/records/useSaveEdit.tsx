@@ -13,6 +13,8 @@ import {differencesBetween} from './differences';
 import {FieldComparison} from './FieldComparison';
 import {useWording} from './useWording';
 
+export type SaveEdit = (edit: Edit, ...alongside: Saving[]) => Promise<Outcome>;
+
 type Review = {edit: Edit; opened: AnyRecord; current: AnyRecord; answer(goOn: boolean): void};
 
 /**

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {pinOf} from '@field/core/clients/addressForm';
 import type {Address} from '@field/core/entities/address';
 import type {Center} from '@field/core/entities/center';
-import {metersBetween, type Point} from '@field/core/values/geo';
+import {metersBetween} from '@field/core/values/geo';
 import {Button} from '../../../components/Button';
 import {Card, Divider} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
@@ -13,7 +14,7 @@ import {Pill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
-import type {Tone} from '../../../components/theme';
+import {space, type Tone} from '../../../components/theme';
 import type {Action} from '../../../components/useAction';
 import {addressName} from './clientParts';
 
@@ -66,13 +67,10 @@ export function AddressCard({address, center, onMakePrimary, onEdit, onDelete}: 
   );
 }
 
-const pointOf = ({lat, lng}: Partial<Point> = {}) =>
-  lat === undefined || lng === undefined ? undefined : {lat, lng};
-
 function Pin({address, center}: Pick<Props, 'address' | 'center'>) {
   const {t} = useTranslation();
   const formats = useFormats();
-  const [door, meeting] = [pointOf(address), pointOf(center)];
+  const [door, meeting] = [pinOf(address), pinOf(center ?? {})];
   if (!door) return <IconLine icon="crosshairs-question" text={t('profile.addresses.noPin')} />;
 
   const {accuracyM} = address;
@@ -82,7 +80,7 @@ function Pin({address, center}: Pick<Props, 'address' | 'center'>) {
       : t('profile.addresses.pinnedTo', {meters: Math.round(accuracyM)});
   const meters = meeting && Math.round(metersBetween(door, meeting) / 10) * 10;
   const distance =
-    meters !== undefined &&
+    meters !== null &&
     (meters < 1000
       ? t('profile.meters', {value: meters})
       : t('profile.kilometers', {value: formats.number(Math.round(meters / 100) / 10)}));
@@ -101,4 +99,4 @@ function Pin({address, center}: Pick<Props, 'address' | 'center'>) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: 8, paddingBottom: 0}});
+const styles = StyleSheet.create({card: {gap: space.sm, paddingBottom: 0}});

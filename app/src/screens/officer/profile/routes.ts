@@ -1,5 +1,9 @@
 import type {Feature} from '../../../navigation/feature';
 import {ClientScreen} from './ClientScreen';
+import {EditAddressScreen} from './EditAddressScreen';
+import {EditClientScreen} from './EditClientScreen';
+import {EditIdentifierScreen} from './EditIdentifierScreen';
+import {MoveClientScreen} from './MoveClientScreen';
 
 declare module '../../../navigation/params' {
   interface RouteParams {
@@ -11,5 +15,11 @@ declare module '../../../navigation/params' {
 }
 
 export const profile: Feature = {
-  screens: {Client: ClientScreen},
+  screens: {
+    Client: ClientScreen,
+    EditClient: EditClientScreen,
+    MoveClient: MoveClientScreen,
+    EditIdentifier: EditIdentifierScreen,
+    EditAddress: EditAddressScreen,
+  },
 };

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {addressForm, BLANK_ADDRESS, toTypedAddress} from '@field/core/clients/addressForm';
+import {creation, revision} from '@field/offline/store/edits';
+import {Card} from '../../../components/Card';
+import {useStore} from '../../../components/context/storeHooks';
+import {SwitchField} from '../../../components/form/choiceFields';
+import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import type {ScreenProps} from '../../../navigation/params';
+import {AddressFields} from '../clientForms/AddressFields';
+import {addressesOf} from './clientParts';
+import {EditFrame} from './EditFrame';
+import {useOpened} from './useOpened';
+
+const schema = z.object({address: addressForm, isPrimary: z.boolean()});
+
+export function EditAddressScreen({route}: ScreenProps<'EditAddress'>) {
+  const {t} = useTranslation();
+  const {clientId, addressId} = route.params;
+  const store = useStore();
+  const opened = useOpened('address', addressId);
+  const [newId] = useState(() => store.newIds()());
+  const hasBusiness = addressesOf(store.book, clientId).some(({type}) => type === 'business');
+  const form = useSchemaForm(schema, {
+    address: opened
+      ? toTypedAddress(opened)
+      : {...BLANK_ADDRESS, type: hasBusiness ? 'home' : 'business'},
+    isPrimary: opened?.isPrimary ?? false,
+  });
+  return (
+    <EditFrame
+      title={t(opened ? 'profile.addresses.edit' : 'profile.addresses.add')}
+      form={form}
+      onSave={({address, isPrimary}, save) =>
+        save(
+          opened
+            ? revision('address', opened.id, {...address, isPrimary}, {opened})
+            : creation('address', newId, {...address, isPrimary, clientId}),
+        )
+      }>
+      <Card>
+        <AddressFields path="address" />
+      </Card>
+      {!opened?.isPrimary && (
+        <Card dense>
+          <SwitchField name="isPrimary" label={t('profile.addresses.asPrimary')} />
+        </Card>
+      )}
+    </EditFrame>
+  );
+}
