@@ -7,7 +7,8 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 export interface RouteParams {
   Main: undefined;
   About: undefined;
-  Clients: {centerId?: string; groupId?: string; focusSearch?: boolean} | undefined;
+  Clients:
+    {centerId?: string; groupId?: string; status?: 'draft'; focusSearch?: boolean} | undefined;
   Onboarding:
     {draftId?: string; centerId?: string; groupId?: string; afterClientId?: string} | undefined;
   /** `isNew`: she was onboarded a moment ago. */

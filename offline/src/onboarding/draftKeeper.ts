@@ -16,10 +16,16 @@ export class DraftKeeper {
     this.written = this.contents();
   }
 
-  change(changed: {step?: StepName; answers?: Answers}): Promise<boolean> {
+  moveTo(step: StepName): void {
+    this.draft = {...this.draft, step};
+    void this.flush();
+  }
+
+  answer(changed: Partial<Answers>): void {
     // A form changes its values in place, so the draft takes a copy.
-    this.draft = {...this.draft, ...JSON.parse(JSON.stringify(changed))};
-    return this.flush();
+    const answers = {...this.draft.answers, ...JSON.parse(JSON.stringify(changed))};
+    this.draft = {...this.draft, answers};
+    void this.flush();
   }
 
   /** Resolves to whether all changes so far are on disk. */

@@ -4,6 +4,7 @@ export const clients = {
   add: 'Add a client',
   count_one: '{{count}} client',
   count_other: '{{count, number}} clients',
+  allDrafts: 'Show all {{count}} drafts',
   noPhone: 'No phone',
   owed: '{{amount}} owed',
   empty: {title: 'No clients yet', detail: 'You can add the first one with or without a signal.'},

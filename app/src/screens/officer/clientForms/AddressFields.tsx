@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {TypedAddress} from '@field/core/clients/addressForm';
+import type {Pin, TypedAddress} from '@field/core/clients/addressForm';
 import {suggestVillages} from '@field/core/clients/villages';
 import {ADDRESS_TYPES} from '@field/core/entities/address';
 import {Chip, ChipRow} from '../../../components/Chip';
@@ -30,8 +30,10 @@ function VillageSuggestions({path}: {path?: string}) {
   );
 }
 
+type Props = {path?: string; autoFocus?: 'village' | 'line'; onPinned?: (pin: Pin) => void};
+
 /** Its schema is `addressForm`. `path` is where its values sit, if not at the top of the form. */
-export function AddressFields({path, autoFocus}: {path?: string; autoFocus?: 'village' | 'line'}) {
+export function AddressFields({path, autoFocus, onPinned}: Props) {
   const {t} = useTranslation();
   const {nameOf} = useSection<TypedAddress>(path);
   const text = (field: 'village' | 'district' | 'line' | 'landmark') =>
@@ -49,7 +51,7 @@ export function AddressFields({path, autoFocus}: {path?: string; autoFocus?: 'vi
         label={t('records.field.type')}
         options={ADDRESS_TYPES.map(value => ({value, label: t(`words.addressType.${value}`)}))}
       />
-      <PinField name={nameOf('pin')} />
+      <PinField name={nameOf('pin')} onPinned={onPinned} />
       <TextField
         {...text('village')}
         required

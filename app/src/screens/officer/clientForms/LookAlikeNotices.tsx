@@ -32,12 +32,19 @@ export function useLookAlikes(typed: TypedPersonal, id?: string) {
   };
 }
 
-type NoticesProps = {typed: TypedPersonal; clientId?: string; canOpen?: boolean};
+type NoticesProps = {
+  typed: TypedPersonal;
+  clientId?: string;
+  canOpen?: boolean;
+  /** Look-alikes whom the officer has already ruled out. */
+  except?: ReadonlySet<string>;
+};
 
 /** Warnings that never block, for under `PersonalFields`. `clientId` is the client being edited. */
-export function LookAlikeNotices({typed, clientId, canOpen}: NoticesProps) {
+export function LookAlikeNotices({typed, clientId, canOpen, except}: NoticesProps) {
   const {t} = useTranslation();
-  const {alike, sharers} = useLookAlikes(typed, clientId);
+  const {sharers, ...found} = useLookAlikes(typed, clientId);
+  const alike = found.alike.filter(({id}) => !except?.has(id));
   const notices = [
     ...alike.slice(0, MOST_NOTICES).map(client => ({client, title: t('clientForms.lookAlike')})),
     ...sharers.slice(0, MOST_NOTICES).map(client => ({client, title: t('clientForms.samePhone')})),

@@ -15,8 +15,14 @@ import {openSettings} from '../../../device/settings';
 
 const ROUGH_M = 100;
 
+type Props = {
+  name: string;
+  /** Also called when the position comes after the form has closed. */
+  onPinned?: (pin: Pin) => void;
+};
+
 /** Takes the phone's position in one tap. Its value is a `Pin` or `null`, and it never blocks. */
-export function PinField({name}: {name: string}) {
+export function PinField({name, onPinned}: Props) {
   const {t} = useTranslation();
   const {field} = useController({name});
   const [problem, setProblem] = useState<LocationProblem>();
@@ -28,7 +34,9 @@ export function PinField({name}: {name: string}) {
     const outcome = await currentPosition({ask: true});
     if (outcome.kind !== 'located') return setProblem(outcome.kind);
     const {lat, lng, accuracyM} = outcome.fix;
-    field.onChange({lat, lng, accuracyM: Math.ceil(accuracyM)});
+    const taken = {lat, lng, accuracyM: Math.ceil(accuracyM)};
+    field.onChange(taken);
+    onPinned?.(taken);
   });
 
   async function toSettings() {

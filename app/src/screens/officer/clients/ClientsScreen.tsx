@@ -1,5 +1,6 @@
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
@@ -15,6 +16,9 @@ import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
 import {FilterBar} from './FilterBar';
 import {type Filters, useClientList} from './useClientList';
 
+/** More would push the clients off the screen. */
+const DRAFTS_ABOVE_CLIENTS = 3;
+
 export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Clients'>) {
   const {t} = useTranslation();
   const {syncer} = useWorkspace();
@@ -22,6 +26,7 @@ export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Client
   const [filters, setFilters] = useState<Filters>({
     centerId: params?.centerId,
     groupId: params?.groupId,
+    status: params?.status,
   });
   const query = useDeferredValue(typed);
   const {clients, drafts} = useClientList(query, filters);
@@ -50,7 +55,21 @@ export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Client
         action={{label: t('clients.add'), icon: 'account-plus', tone: 'success', onPress: add}}
       />
     );
-  const draftCards = drafts.map(draft => <DraftCard key={draft.id} draft={draft} />);
+  const shownDrafts = clients.length > 0 ? drafts.slice(0, DRAFTS_ABOVE_CLIENTS) : drafts;
+  const draftCards = (
+    <Column>
+      {shownDrafts.map(draft => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      {shownDrafts.length < drafts.length && (
+        <Button
+          variant="link"
+          label={t('clients.allDrafts', {count: drafts.length})}
+          onPress={() => setFilters({...filters, status: 'draft'})}
+        />
+      )}
+    </Column>
+  );
   const count = (
     <Text variant="detail" center>
       {t('clients.count', {count: clients.length})}
@@ -80,7 +99,7 @@ export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Client
         keyOf={client => client.id}
         renderItem={client => <ClientCard client={client} />}
         rowHeight={CLIENT_CARD_HEIGHT}
-        header={drafts.length > 0 ? <Column>{draftCards}</Column> : undefined}
+        header={drafts.length > 0 ? draftCards : undefined}
         footer={clients.length > 0 ? count : undefined}
         empty={drafts.length > 0 ? <Column /> : empty}
         onRefresh={syncer.syncNow}

@@ -4,12 +4,18 @@ import {StepFrame, type StepProps, useStepForm} from './StepFrame';
 
 export function AddressStep({wizard}: StepProps) {
   const form = useStepForm(wizard);
-  const {village, line} = wizard.keeper.draft.answers.address;
+  const {keeper} = wizard;
+  const {village, line} = keeper.draft.answers.address;
   const firstBlank = village === '' ? 'village' : 'line';
   return (
     <StepFrame wizard={wizard} form={form}>
       <Card>
-        <AddressFields path="address" autoFocus={line === '' ? firstBlank : undefined} />
+        <AddressFields
+          path="address"
+          autoFocus={line === '' ? firstBlank : undefined}
+          // She need not wait on this step for a slow position.
+          onPinned={pin => keeper.answer({address: {...keeper.draft.answers.address, pin}})}
+        />
       </Card>
     </StepFrame>
   );

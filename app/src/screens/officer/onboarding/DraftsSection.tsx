@@ -12,7 +12,7 @@ export function DraftsSection() {
   if (drafts.length === 0) return null;
   const all = {
     label: t('onboarding.drafts.all', {count: drafts.length}),
-    onPress: () => stack.navigate('Clients'),
+    onPress: () => stack.navigate('Clients', {status: 'draft'}),
   };
   return (
     <Section title={t('onboarding.drafts.title')} link={drafts.length > SHOWN ? all : undefined}>

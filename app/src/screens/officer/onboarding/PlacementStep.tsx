@@ -23,7 +23,9 @@ export function PlacementStep({wizard}: StepProps) {
         <PlacementFields path="placement" />
       </Card>
       <Recap answers={answers} onEdit={step => wizard.goTo(step, 'edit')} />
-      {!form.formState.isSubmitting && <LookAlikeNotices typed={answers.personal} />}
+      {!form.formState.isSubmitting && (
+        <LookAlikeNotices typed={answers.personal} except={wizard.ruledOut} />
+      )}
     </StepFrame>
   );
 }

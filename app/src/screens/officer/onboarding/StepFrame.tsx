@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useEffectEvent} from 'react';
+import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Answers} from '@field/offline/onboarding/drafts';
@@ -17,6 +17,8 @@ import type {Action} from '../../../components/useAction';
 import {StepBar} from './StepBar';
 import type {Wizard} from './useWizard';
 
+const DOUBLE_TAP_MS = 400;
+
 export type StepProps = {wizard: Wizard};
 
 /** A form over all the answers that checks only this step's, and saves the draft as she types. */
@@ -29,15 +31,25 @@ export function useStepForm({step, arrival, keeper}: Wizard) {
     () =>
       subscribe({
         formState: {values: true},
-        callback: () => void keeper.change({answers: getValues()}),
+        callback: () => keeper.answer({[step]: getValues(step), photo: getValues('photo')}),
       }),
-    [subscribe, getValues, keeper],
+    [subscribe, getValues, keeper, step],
   );
   const showErrors = useEffectEvent(form.submit(() => {}));
   useEffect(() => {
     if (arrival === 'fault') void showErrors();
   }, [arrival]);
   return form;
+}
+
+/** Submit appears where Next was, so the second half of a double tap must miss it. */
+function useHasSettled() {
+  const [hasSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasSettled;
 }
 
 type Props = StepProps & {
@@ -51,6 +63,7 @@ export function StepFrame({wizard, form, onNext = wizard.next, children}: Props)
   const {t} = useTranslation();
   const {step, arrival, saveState, back} = wizard;
   const goOn = form.submit(onNext);
+  const hasSettled = useHasSettled();
   const isLast = step === 'placement';
   const forward = arrival === 'inOrder' ? t('common.next') : t('common.done');
   return (
@@ -76,6 +89,7 @@ export function StepFrame({wizard, form, onNext = wizard.next, children}: Props)
             grow
             tone={isLast ? 'success' : 'primary'}
             label={isLast ? t('common.submit') : forward}
+            disabled={isLast && !hasSettled}
             onPress={goOn}
           />
         </Row>

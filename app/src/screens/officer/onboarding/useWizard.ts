@@ -70,7 +70,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
   }, [saveState, t]);
 
   function goTo(step: StepName, arrival: Arrival = 'inOrder') {
-    void keeper.change({step});
+    keeper.moveTo(step);
     setPlace({step, arrival});
   }
 

@@ -1,0 +1,138 @@
+import type {z} from 'zod';
+import {Book} from '../changes/book';
+import {problemFromIssue} from '../problems/fromIssue';
+import {addressForm, BLANK_ADDRESS, toTypedAddress} from './addressForm';
+import {BLANK_IDENTIFIER, identifierForm, identifierListForm} from './identifierForm';
+import {BLANK_PERSONAL, personalForm, toTypedPersonal} from './personalForm';
+import {possiblePlacement} from './placementForm';
+
+const branch = {country: 'IN'};
+const today = '2027-01-06';
+
+/** The first problem of each field, as a form shows them. */
+function faultsOf(schema: z.ZodType, typed: unknown) {
+  const problems = schema.safeParse(typed).error?.issues.map(problemFromIssue) ?? [];
+  return Object.fromEntries(problems.reverse().map(({field, code}) => [field, code]));
+}
+
+describe('personal details', () => {
+  const form = personalForm({branch, today});
+  const asha = {...BLANK_PERSONAL, firstName: ' Ma ', lastName: 'Nu', gender: 'female'};
+
+  test.each([
+    ['06012009', undefined],
+    ['07012009', 'ageOutOfRange'],
+    ['07/01/1951', undefined],
+    ['06/01/1951', 'ageOutOfRange'],
+    ['31021990', 'noSuchDay'],
+    ['07012027', 'inTheFuture'],
+    ['१४०३१९९२', undefined],
+  ])('born %s: %s', (dateOfBirth, code) => {
+    expect(faultsOf(form, {...asha, dateOfBirth}).dateOfBirth).toBe(code);
+  });
+
+  test('every error shows at once', () => {
+    const typed = {...BLANK_PERSONAL, firstName: '123', dateOfBirth: '01012015', phone: '12'};
+    expect(faultsOf(form, typed)).toEqual({
+      firstName: 'needsLetter',
+      lastName: 'required',
+      dateOfBirth: 'ageOutOfRange',
+      gender: 'notAChoice',
+      phone: 'notAPhone',
+    });
+  });
+
+  test.each([
+    ['17', 'ageOutOfRange'],
+    ['18', undefined],
+    ['७५', undefined],
+    ['76', 'ageOutOfRange'],
+    ['99999999', 'tooBig'],
+    ['', 'required'],
+  ])('age %s: %s', (age, code) => {
+    expect(faultsOf(form, {...asha, birthDateEstimated: true, age}).age).toBe(code);
+  });
+
+  test('an age reopens as an age, grows, and keeps its date through an edit', () => {
+    const opened: any = form.parse({...asha, birthDateEstimated: true, age: '42'});
+    expect(opened).toMatchObject({firstName: 'Ma', birthDateEstimated: true, phone: null});
+    expect(toTypedPersonal(opened, {branch, today}).age).toBe('42');
+    const later = {branch, today: '2028-02-20', opened};
+    const reopened = toTypedPersonal(opened, later);
+    expect(reopened).toMatchObject({age: '43', dateOfBirth: ''});
+    expect(personalForm(later).parse(reopened)).toEqual(opened);
+  });
+
+  test('a client who has since turned 76 can be edited', () => {
+    const opened: any = {...asha, dateOfBirth: '1950-01-01', phone: '+918123456789'};
+    const setting = {branch, today, opened};
+    expect(faultsOf(personalForm(setting), toTypedPersonal(opened, setting))).toEqual({});
+  });
+
+  test('a Kenyan phone is stored in international form', () => {
+    const typed = {...asha, dateOfBirth: '14031992', phone: '0712 123456'};
+    expect(personalForm({branch: {country: 'KE'}, today}).parse(typed).phone).toBe('+254712123456');
+  });
+});
+
+describe('identifiers', () => {
+  const book = new Book();
+  const held: any = {id: 'held', version: 1, clientId: 'c', type: 'passport', value: 'K1234567'};
+  book.put('identifier', held);
+  const form = identifierForm({branch, book});
+  const sound = {...BLANK_IDENTIFIER, value: '9999 4105 7058'};
+  const failing = {...BLANK_IDENTIFIER, value: '9999 4105 7059'};
+
+  test.each([
+    [sound, {}],
+    [failing, {value: 'identifierCheckDigit'}],
+    [{...failing, retyped: '9999 41'}, {value: 'identifierCheckDigit'}],
+    [
+      {...failing, retyped: sound.value},
+      {value: 'identifierCheckDigit', retyped: 'retypeDiffers'},
+    ],
+    [{...failing, retyped: '९९९९४१०५७०५९'}, {}],
+    [{...sound, retyped: failing.value}, {}],
+    [{...sound, value: '0000', retyped: '0000'}, {value: 'identifierFiller'}],
+    [{...sound, type: 'voterId', value: '12345'}, {}],
+    [{...sound, type: 'other'}, {label: 'needsLabel'}],
+    [{...sound, type: 'passport', value: 'k-123 4567'}, {value: 'duplicateIdentifier'}],
+    [{...sound, expiry: '05012027'}, {}],
+  ])('%j', (typed, faults) => expect(faultsOf(form, typed)).toEqual(faults));
+
+  test('a stored number is neither its own duplicate nor typed twice again', () => {
+    for (const opened of [held, {...failing, id: 'other', value: '999941057059'}]) {
+      const typed = {...BLANK_IDENTIFIER, ...opened};
+      expect(faultsOf(identifierForm({branch, book, opened}), typed)).toEqual({});
+    }
+  });
+
+  test('a list needs one number, skips blank rows and refuses a repeat', () => {
+    const list = identifierListForm({branch, book});
+    expect(faultsOf(list, [BLANK_IDENTIFIER, BLANK_IDENTIFIER])).toEqual({'0.value': 'required'});
+    expect(faultsOf(list, [sound, sound])).toEqual({'1.value': 'identifierRepeated'});
+    expect(list.parse([BLANK_IDENTIFIER, sound])).toEqual([
+      null,
+      {type: 'nationalId', label: null, value: '999941057058', expiry: null},
+    ]);
+  });
+});
+
+test('an address needs only its village and district, and a removed pin is cleared', () => {
+  expect(faultsOf(addressForm, BLANK_ADDRESS)).toEqual({village: 'required', district: 'required'});
+  const stored: any = {type: 'home', village: 'Rampur', district: 'Gaya', lat: 0, lng: 85};
+  const typed = toTypedAddress(stored);
+  expect(addressForm.parse(typed)).toMatchObject({...stored, line: null});
+  expect(addressForm.parse({...typed, pin: null})).toMatchObject({lat: null, accuracyM: null});
+});
+
+test('a placement keeps only what still exists, and never swaps a chosen center', () => {
+  const book = new Book();
+  book.put('center', {id: 'east', version: 1});
+  book.put('center', {id: 'shut', version: 1, closed: true});
+  book.put('group', {id: 'lotus', version: 1, centerId: 'east'});
+  expect(possiblePlacement(book, {})).toEqual({centerId: 'east', groupId: ''});
+  expect(possiblePlacement(book, {groupId: 'lotus'})).toEqual({centerId: 'east', groupId: 'lotus'});
+  expect(possiblePlacement(book, {centerId: 'east', groupId: 'gone'}).groupId).toBe('');
+  expect(possiblePlacement(book, {centerId: 'shut'})).toEqual({centerId: '', groupId: ''});
+});
