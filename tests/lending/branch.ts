@@ -58,6 +58,7 @@ export async function openBranch() {
 
     return {
       store,
+      api: {post: (path, body) => call('POST', path, body)},
       draft,
       sync: syncer.sync,
       save: (...edits) => saved(store.save(edits)),

@@ -1,5 +1,5 @@
 import {addDaysTo} from '@field/core/values/dates';
-import {correctionOf} from '@field/offline/lending/corrections';
+import {correctLine} from '@field/offline/lending/corrections';
 import {creation, revision} from '@field/offline/store/edits';
 import {branchForEachTest, CENTER, idsOf, PRODUCT, saved} from './branch';
 
@@ -10,9 +10,7 @@ const lineOf = (kind: string) =>
   branch.admin.store.book.find('ledgerLine', 'clientId', clientId).find(line => line.kind === kind);
 
 const correct = (kind: string, loanAmount: number, savingsAmount: number) =>
-  branch.admin.store.save(newId =>
-    correctionOf(lineOf(kind), {loanAmount, savingsAmount, reason: 'Miscounted'}, newId),
-  );
+  correctLine(branch.admin, lineOf(kind), {loanAmount, savingsAmount, reason: 'Miscounted'});
 
 async function holdMeeting() {
   await branch.officer.submit();
@@ -128,4 +126,17 @@ test("totals are for the branch's administrator, and for at most a year", async 
   expect((await report(await server.addOtherBranch())).body.totals).toEqual([]);
   expect((await report(server.admin, '2025-01-01')).status).toBe(400);
   expect((await report(server.admin, '2027-02-30')).status).toBe(400);
+});
+
+test('a line that has left the phone is corrected online, once', async () => {
+  const {server, passDays, phoneOf} = branch;
+  await holdMeeting();
+  const line = lineOf('collection');
+  passDays(61);
+  const desk = await phoneOf(server.admin);
+  const right = {loanAmount: 10, savingsAmount: 20, reason: 'Miscounted'};
+  await saved(correctLine(desk, line, right));
+  expect((await correctLine(desk, line, right)).problems).toEqual([{code: 'alreadyReversed'}]);
+  await desk.sync();
+  expect([desk.owed('asha'), desk.savings('asha')]).toEqual([990, 20]);
 });

@@ -1,4 +1,5 @@
-import {correctionOf} from '@field/offline/lending/corrections';
+import {correctLine} from '@field/offline/lending/corrections';
+import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {revision} from '@field/offline/store/edits';
 import {branchForEachTest, CENTER, idsOf, OTHER_CENTER, saved} from './branch';
 
@@ -45,7 +46,7 @@ describe('a duplicate sheet', () => {
       .find('ledgerLine', 'clientId', idsOf('bina').clientId)
       .filter(({kind}) => kind === 'collection');
     const right = {loanAmount: 70, savingsAmount: 0, reason: 'Miscounted'};
-    await saved(admin.store.save(newId => correctionOf(line, right, newId)));
+    await saved(correctLine(admin, line, right));
     await decide('applied');
     expect(admin.owed('bina')).toBe(940);
   });
@@ -118,4 +119,19 @@ test('the sheet of a center that was reassigned is held whole, and posted when a
   await officer.sync();
   expect((await decide('applied')).kind).toBe('leftBehind');
   expect(['asha', 'bina', 'gita'].map(admin.owed)).toEqual([900, 900, 900]);
+});
+
+test('an open sheet can still be handed in after its center has left the phone', async () => {
+  const {admin, officer, decide, server} = branch;
+  const draft = officer.draft();
+  await officer.save(sheetDrafts.put(draft));
+  await admin.save(revision('center', CENTER, {officerId: server.colleague.id}));
+  await admin.sync();
+  await officer.sync();
+  expect(officer.store.book.all('center')).toEqual([]);
+
+  await saved(submitSheet(officer.store, draft));
+  await officer.sync();
+  expect((await decide('applied')).kind).toBe('leftBehind');
+  expect(admin.owed('asha')).toBe(900);
 });

@@ -19,3 +19,7 @@ export {path} from './en/path';
 export {clientForms} from './en/clientForms';
 export {onboarding} from './en/onboarding';
 export {clients} from './en/clients';
+export {accounts} from './en/accounts';
+export {backOffice} from './en/backOffice';
+export {collections} from './en/collections';
+export {products} from './en/products';

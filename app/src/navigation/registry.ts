@@ -8,3 +8,8 @@ export {path} from '../screens/officer/path/routes';
 export {history} from '../screens/officer/history/routes';
 export {onboarding} from '../screens/officer/onboarding/routes';
 export {clients} from '../screens/officer/clients/routes';
+export {accounts} from '../screens/officer/accounts/routes';
+export {collections} from '../screens/officer/collections/routes';
+export {products} from '../screens/officer/products/routes';
+export {loanApplications} from '../screens/admin/loanApplications/routes';
+export {totals} from '../screens/admin/totals/routes';

@@ -40,7 +40,8 @@ function checkStep(step: AppliedStep, context: Context, unit: Change[]): Refusal
   const missing = referencesIn(entity, op === 'delete' ? undefined : record).find(
     to => !to.isLoose && step.sets(to.field) && !context.book.get(to.entity, to.id),
   );
-  if (missing) return {code: 'notFound', field: missing.field};
+  const isExcused = !context.onServer && entityOf(entity).outlivesAccess;
+  if (missing && !isExcused) return {code: 'notFound', field: missing.field};
   return entityOf(entity).check?.({...step, record}, context, unit);
 }
 

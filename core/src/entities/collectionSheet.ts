@@ -40,6 +40,7 @@ export const collectionSheet: Entity<CollectionSheet> = {
   parent: ({id}) => ({entity: 'collectionSheet', id}),
   rights: forBothRoles<CollectionSheet>({create: true}),
   references: {centerId: 'center'},
+  outlivesAccess: true,
   uniqueKey: ({centerId, meetingDate}) => sheetKey(centerId, meetingDate),
   check: ({record}, {today}) => checkMeetingDate(record.meetingDate, today),
   effects({record}, {book, actor, at, onServer}) {

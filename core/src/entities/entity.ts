@@ -49,6 +49,8 @@ export type Entity<Data> = {
   references?: Partial<Record<keyof Data & string, EntityName>>;
   /** References that may have gone stale. `effects` copes with that, so nothing waits for them. */
   looseReferences?: Partial<Record<keyof Data & string, EntityName>>;
+  /** A phone queues it even after losing what it refers to, and the server holds it for review. */
+  outlivesAccess?: true;
   /** Unique within the branch, among records that are not deleted. */
   uniqueKey?(record: Data): string;
   /** May refuse a unit. `record` and the book are in the unit's end state. */

@@ -60,7 +60,9 @@ function checkMovement(line: LedgerLine, {book, today}: Context): Problem | unde
     if (reversal?.clientId !== clientId) return {code: 'notFound', field: 'correctsId'};
   }
   if (kind === 'withdrawal' && loanAmount) return {code: 'invalid', field: 'loanAmount'};
-  if (!loanAmount && !savingsAmount) return {code: 'nothingToPost'};
+  if (!loanAmount && !savingsAmount) {
+    return {code: 'nothingToPost', field: line.loanAccountId ? 'loanAmount' : 'savingsAmount'};
+  }
   const loan = book.get('loanAccount', line.loanAccountId);
   if ((loanAmount || loan) && (loan?.clientId !== clientId || !loan.disbursedOn)) {
     return {code: 'accountNotOpen', field: 'loanAccountId'};

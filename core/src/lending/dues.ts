@@ -23,9 +23,9 @@ export const activeSavingsOf = (book: Book, clientId: string) =>
 export const arrearsAfter = (loan: RunningLoan, passedMeeting: IsoDate | undefined) =>
   passedMeeting ? unpaidBy(loan, passedMeeting) : 0;
 
-export function arrearsOf(book: Book, loan: DisbursedLoan, today: IsoDate): number {
+export function passedMeetingOf(book: Book, loan: LoanAccount, today: IsoDate) {
   const center = book.get('center', book.get('client', loan.clientId)?.centerId);
-  return arrearsAfter(loan, center && lastPassedMeeting(book, center, today));
+  return center && lastPassedMeeting(book, center, today);
 }
 
 export const owedBy = (book: Book, clientId: string): number =>

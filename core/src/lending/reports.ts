@@ -3,6 +3,7 @@ import {dateField, idField} from '../entities/fields';
 import {raise} from '../problems/problem';
 import {daysBetween} from '../values/dates';
 import {sumAmounts} from '../values/money';
+import {cashInHand} from './sheet';
 
 export const MAX_REPORT_DAYS = 366;
 
@@ -15,6 +16,8 @@ export const periodSchema = z
     }
   });
 
+export type Period = z.output<typeof periodSchema>;
+
 /** What one officer took at one center on one day, less what was reversed. */
 export const collectionTotalSchema = z.object({
   date: z.string(),
@@ -26,13 +29,15 @@ export const collectionTotalSchema = z.object({
 
 export type CollectionTotal = z.output<typeof collectionTotalSchema>;
 
-export type Grouping = 'date' | 'officerId' | 'centerId';
+export const GROUPINGS = ['date', 'officerId', 'centerId'] as const;
+export type Grouping = (typeof GROUPINGS)[number];
 
 export const addUp = (totals: readonly CollectionTotal[]) => ({
   collectedTotal: sumAmounts(totals.map(total => total.collectedTotal)),
   savingsTotal: sumAmounts(totals.map(total => total.savingsTotal)),
 });
 
+/** Days come newest first, and officers and centers largest first. */
 export function totalsBy(totals: readonly CollectionTotal[], grouping: Grouping) {
   const groups = new Map<string, CollectionTotal[]>();
   for (const total of totals) {
@@ -40,5 +45,9 @@ export function totalsBy(totals: readonly CollectionTotal[], grouping: Grouping)
     groups.set(total[grouping], group);
     group.push(total);
   }
-  return [...groups].map(([key, group]) => ({key, ...addUp(group)}));
+  return [...groups]
+    .map(([key, group]) => ({key, ...addUp(group)}))
+    .sort((a, b) =>
+      grouping === 'date' ? daysBetween(a.key, b.key) : cashInHand(b) - cashInHand(a),
+    );
 }

@@ -10,7 +10,7 @@ import {unpaidBy} from './schedule';
 export type SheetRow = Pick<
   CollectionEntry,
   'clientId' | 'loanAccountId' | 'savingsAccountId' | 'dueAmount'
-> & {arrearsAmount: number; outstanding: number; savingsDue: number};
+> & {clientName: string; arrearsAmount: number; outstanding: number; savingsDue: number};
 
 const byId = (a: {id: string}, b: {id: string}) => (a.id < b.id ? -1 : 1);
 
@@ -29,7 +29,11 @@ export function generateRows(
   const wanted = <Account extends {id: string}>(accounts: Account[]) =>
     accounts.filter(({id}) => !skip?.has(id)).sort(byId);
   const rows: SheetRow[] = [];
-  for (const {id: clientId, status} of book.find('client', 'centerId', centerId)) {
+  for (const {id: clientId, displayName: clientName, status} of book.find(
+    'client',
+    'centerId',
+    centerId,
+  )) {
     if (status === 'closed') continue;
     const loans = wanted(runningLoansOf(book, clientId).filter(loan => loan.disbursedOn <= date));
     const accounts = wanted(activeSavingsOf(book, clientId));
@@ -37,6 +41,7 @@ export function generateRows(
       const [loan, savings] = [loans[index], accounts[index]];
       rows.push({
         clientId,
+        clientName,
         loanAccountId: loan?.id,
         savingsAccountId: savings?.id,
         dueAmount: loan ? unpaidBy(loan, date) : 0,
@@ -80,14 +85,17 @@ function byName(a: {name?: string}, b: {name?: string}): number {
   return Number(first > second) - Number(first < second);
 }
 
-export function groupRows<Row extends {clientId: string}>(book: Book, rows: readonly Row[]) {
+export function groupRows<Row extends {clientId: string; clientName?: string}>(
+  book: Book,
+  rows: readonly Row[],
+) {
   const groups = new Map<string, RowGroup<Row>>();
   for (const row of rows) {
     const client = book.get('client', row.clientId);
     const {id = '', name} = book.get('group', client?.groupId) ?? {};
     const group = groups.get(id) ?? {id, name, rows: []};
     groups.set(id, group);
-    group.rows.push({row, name: client?.displayName});
+    group.rows.push({row, name: client?.displayName ?? row.clientName});
   }
   for (const group of groups.values()) group.rows.sort(byName);
   return [...groups.values()].sort(byName);

@@ -9,8 +9,14 @@ import {generateRows, type RowFigures, type SheetRow} from './sheet';
 /** A row with its amounts as they are typed. */
 export type DraftRow = SheetRow & {collected: string; savings: string; attended: boolean};
 
-/** An open sheet. It keeps the dues that the officer saw, whatever a later sync brings. */
-export type SheetDraft = {id: string; centerId: string; date: IsoDate; rows: DraftRow[]};
+/** An open sheet. It keeps the names and dues that the officer saw, whatever a later sync brings. */
+export type SheetDraft = {
+  id: string;
+  centerId: string;
+  centerName: string;
+  date: IsoDate;
+  rows: DraftRow[];
+};
 
 export const AMOUNT_COLUMNS = ['collected', 'savings'] as const;
 export type AmountColumn = (typeof AMOUNT_COLUMNS)[number];
@@ -33,6 +39,7 @@ export const newDraft = (
 ): SheetDraft => ({
   id: sheetKey(centerId, date),
   centerId,
+  centerName: book.get('center', centerId)?.name ?? '',
   date,
   rows: generateRows(book, centerId, date).map(row => ({
     ...row,

@@ -1,5 +1,4 @@
-import type {CollectionTotal} from '@field/core/lending/reports';
-import type {IsoDate} from '@field/core/values/dates';
+import type {CollectionTotal, Period} from '@field/core/lending/reports';
 import {fromCents} from '@field/core/values/money';
 import type {Db} from './tables';
 
@@ -7,7 +6,7 @@ import type {Db} from './tables';
 export async function selectCollectionTotals(
   db: Db,
   branchId: string,
-  {from, to}: {from: IsoDate; to: IsoDate},
+  {from, to}: Period,
 ): Promise<CollectionTotal[]> {
   const rows = await db
     .selectFrom('ledgerLine as line')

@@ -1,0 +1,19 @@
+import {Row} from './layout';
+import {Text} from './Text';
+import type {Tone} from './theme';
+
+type Props = {label: string; value: string; tone?: Tone; isTotal?: boolean};
+
+/** A line of a bill: its name on the left and its figure on the right. */
+export function FigureLine({label, value, tone, isTotal}: Props) {
+  return (
+    <Row spread accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant={isTotal ? 'strong' : 'body'} tone={isTotal ? 'plain' : 'neutral'}>
+        {label}
+      </Text>
+      <Text variant={isTotal ? 'title' : 'body'} tone={tone}>
+        {value}
+      </Text>
+    </Row>
+  );
+}

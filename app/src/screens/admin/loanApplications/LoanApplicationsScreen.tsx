@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import type {Book} from '@field/core/changes/book';
+import {Card} from '../../../components/Card';
+import {useBook} from '../../../components/context/storeHooks';
+import {EmptyState} from '../../../components/EmptyState';
+import {List} from '../../../components/List';
+import {Screen} from '../../../components/Screen';
+import {LoanRow} from '../../officer/accounts/LoanRow';
+
+/** Those to decide and then those to disburse, each with the longest wait first. */
+const waitingLoans = (book: Book) =>
+  ['applied', 'approved']
+    .flatMap(status =>
+      book
+        .find('loanAccount', 'status', status)
+        .sort((a, b) => (a.appliedOn + a.id < b.appliedOn + b.id ? -1 : 1)),
+    )
+    .map(loan => ({loan, title: book.get('client', loan.clientId)?.displayName}));
+
+export function LoanApplicationsScreen() {
+  const {t} = useTranslation();
+  const waiting = useBook(waitingLoans, []);
+  return (
+    <Screen title={t('backOffice.applications.title')} scroll={false}>
+      <List
+        items={waiting}
+        keyOf={({loan}) => loan.id}
+        renderItem={item => (
+          <Card dense>
+            <LoanRow {...item} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="clipboard-check-outline"
+            title={t('backOffice.applications.empty')}
+            detail={t('backOffice.applications.emptyDetail')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {feeOf, installmentOf, type LoanTerms, totalRepayable} from '@field/core/lending/terms';
+import {useFormats} from '../../../components/context/workspace';
+import {FigureLine} from '../../../components/FigureLine';
+
+type Props = {terms: LoanTerms & {feePct: number}; stressInstallment?: boolean};
+
+export function LoanCost({terms, stressInstallment}: Props) {
+  const {t} = useTranslation();
+  const {money, number} = useFormats();
+  const frequency = t(`words.frequency.${terms.frequency}`);
+  return (
+    <>
+      <FigureLine
+        label={t('accounts.loan.installment')}
+        value={money(installmentOf(terms))}
+        isTotal={stressInstallment}
+      />
+      <FigureLine
+        label={t('accounts.loan.term')}
+        value={t('accounts.loan.termValue', {count: terms.termCount, frequency})}
+      />
+      <FigureLine
+        label={t('accounts.loan.rate')}
+        value={t('products.rateValue', {rate: number(terms.annualRatePct)})}
+      />
+      <FigureLine label={t('accounts.loan.total')} value={money(totalRepayable(terms))} />
+      <FigureLine label={t('accounts.loan.fee')} value={money(feeOf(terms))} />
+    </>
+  );
+}

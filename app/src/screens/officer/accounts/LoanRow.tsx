@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import type {LoanAccount} from '@field/core/entities/loanAccount';
+import {totalRepayable} from '@field/core/lending/terms';
+import {useRecord} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {StatusPill} from '../../../components/Pill';
+import {ListRow} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import {useStack} from '../../../navigation/useStack';
+
+/** With a `title`, such as the client's name, the product goes on a line under it. */
+export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
+  const {t} = useTranslation();
+  const [{money}, stack] = [useFormats(), useStack()];
+  const product = useRecord('loanProduct', loan.productId)?.name ?? t('accounts.loan.title');
+  const detail =
+    loan.status === 'disbursed'
+      ? t('accounts.loan.owes', {
+          outstanding: money(loan.outstanding),
+          total: money(totalRepayable(loan)),
+        })
+      : t('accounts.loan.terms', {
+          principal: money(loan.principal),
+          count: loan.termCount,
+          installment: money(loan.installment),
+        });
+  return (
+    <ListRow
+      title={title ?? product}
+      detail={detail}
+      trailing={<StatusPill status={loan.status} />}
+      onPress={() => stack.navigate('Loan', {loanId: loan.id})}>
+      {!!title && <Text variant="detail">{product}</Text>}
+    </ListRow>
+  );
+}

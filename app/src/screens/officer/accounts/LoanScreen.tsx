@@ -1,0 +1,135 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isLoanOpen, type LoanAccount} from '@field/core/entities/loanAccount';
+import {
+  arrearsAfter,
+  type DisbursedLoan,
+  passedMeetingOf,
+  wasDisbursed,
+} from '@field/core/lending/dues';
+import {scheduleOf} from '@field/core/lending/schedule';
+import {Card, Divider} from '../../../components/Card';
+import {useBook, useRecord} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {FigureLine} from '../../../components/FigureLine';
+import {Column, Row} from '../../../components/layout';
+import {Pill, StatusPill} from '../../../components/Pill';
+import {ListRow} from '../../../components/rows';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {ViewChips} from '../../../components/ViewChips';
+import type {ScreenProps} from '../../../navigation/params';
+import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
+import {AccountHeading} from './AccountHeading';
+import {GoneScreen} from './GoneScreen';
+import {Ledger} from './Ledger';
+import {LoanCost} from './LoanCost';
+
+function Owed({loan}: {loan: DisbursedLoan}) {
+  const {t} = useTranslation();
+  const [{money}, today] = [useFormats(), useToday()];
+  const arrears = useBook(
+    book => arrearsAfter(loan, passedMeetingOf(book, loan, today)),
+    [loan, today],
+  );
+  return (
+    <>
+      <FigureLine
+        isTotal
+        tone="primary"
+        label={t('accounts.loan.outstanding')}
+        value={money(loan.outstanding)}
+      />
+      {arrears > 0 && (
+        <FigureLine tone="danger" label={t('accounts.loan.arrears')} value={money(arrears)} />
+      )}
+      <Divider />
+    </>
+  );
+}
+
+function Summary({loan}: {loan: LoanAccount}) {
+  const {t} = useTranslation();
+  const {money, date} = useFormats();
+  const product = useRecord('loanProduct', loan.productId);
+  const {disbursedOn, purpose, rejectReason} = loan;
+  return (
+    <Card>
+      <AccountHeading
+        clientId={loan.clientId}
+        detail={product?.name}
+        pill={<StatusPill status={loan.status} />}
+      />
+      <Column gap="sm">
+        {wasDisbursed(loan) && <Owed loan={loan} />}
+        <FigureLine label={t('accounts.loan.principal')} value={money(loan.principal)} />
+        <LoanCost terms={loan} />
+        <FigureLine
+          label={t(disbursedOn ? 'accounts.loan.disbursedOn' : 'accounts.loan.appliedOn')}
+          value={date(disbursedOn ?? loan.appliedOn)}
+        />
+        {!!purpose && <FigureLine label={t('accounts.loan.purpose')} value={purpose} />}
+        {!!rejectReason && (
+          <FigureLine tone="danger" label={t('accounts.loan.rejectReason')} value={rejectReason} />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+function Schedule({loan}: {loan: DisbursedLoan}) {
+  const {t} = useTranslation();
+  const [{money, date}, today] = [useFormats(), useToday()];
+  const overdueBy = useBook(book => passedMeetingOf(book, loan, today), [loan, today]) ?? '';
+  return (
+    <Card divided>
+      {scheduleOf(loan).map(({number, dueOn, amount, unpaid}) => (
+        <ListRow
+          key={number}
+          title={t('accounts.loan.installmentOn', {number, date: date(dueOn)})}
+          detail={
+            unpaid > 0 && unpaid < amount
+              ? t('accounts.loan.partlyPaid', {amount: money(unpaid)})
+              : undefined
+          }
+          trailing={
+            <Row gap="sm">
+              {unpaid === 0 && <Pill tone="success" label={t('accounts.loan.paid')} />}
+              {unpaid > 0 && dueOn <= overdueBy && (
+                <Pill tone="danger" label={t('accounts.loan.overdue')} />
+              )}
+              <Text>{money(amount)}</Text>
+            </Row>
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+const VIEWS = ['schedule', 'history'] as const;
+
+export function LoanScreen({route: {params}}: ScreenProps<'Loan'>) {
+  const {t} = useTranslation();
+  const isAdmin = useIsAdmin();
+  const loan = useRecord('loanAccount', params.loanId);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('schedule');
+  const title = t('accounts.loan.title');
+  if (!loan) return <GoneScreen title={title} />;
+  return (
+    <Screen title={title} footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
+      <Summary loan={loan} />
+      {wasDisbursed(loan) && (
+        <>
+          <ViewChips
+            label={title}
+            options={VIEWS.map(value => ({value, label: t(`accounts.loan.${value}`)}))}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'schedule' ? <Schedule loan={loan} /> : <Ledger side="loan" account={loan} />}
+        </>
+      )}
+    </Screen>
+  );
+}

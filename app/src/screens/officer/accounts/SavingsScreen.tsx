@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {revision} from '@field/offline/store/edits';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {isSaved, useRecord, useStore} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {FigureLine} from '../../../components/FigureLine';
+import {Row} from '../../../components/layout';
+import {OverflowMenu} from '../../../components/OverflowMenu';
+import {StatusPill} from '../../../components/Pill';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import type {ScreenProps} from '../../../navigation/params';
+import {AccountHeading} from './AccountHeading';
+import {GoneScreen} from './GoneScreen';
+import {Ledger} from './Ledger';
+import {PostingDialog} from './postingDialogs';
+import {SavingsDialog} from './SavingsDialog';
+
+export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
+  const {t} = useTranslation();
+  const [{money}, isAdmin, store] = [useFormats(), useIsAdmin(), useStore()];
+  const account = useRecord('savingsAccount', params.accountId);
+  const [dialog, setDialog] = useState<'amount' | 'payment' | 'withdrawal'>();
+  const title = t('accounts.savings.title');
+  if (!account) return <GoneScreen title={title} />;
+  const {id, clientId, status, balance, meetingAmount = 0} = account;
+  const isActive = status === 'active';
+  const onClose = () => setDialog(undefined);
+
+  async function close() {
+    const isSure = await confirm({
+      title: t('accounts.savings.closeTitle'),
+      detail: t('accounts.savings.closeDetail'),
+      confirmLabel: t('accounts.savings.close'),
+      tone: 'danger',
+    });
+    if (isSure) isSaved(await store.save([revision('savingsAccount', id, {status: 'closed'})]));
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        isActive && (
+          <OverflowMenu
+            choices={[
+              {
+                label: t('accounts.savings.changeAmount'),
+                icon: 'pencil',
+                onPress: () => setDialog('amount'),
+              },
+              {
+                label: t('accounts.savings.close'),
+                icon: 'close-circle',
+                tone: 'danger',
+                onPress: close,
+              },
+            ]}
+          />
+        )
+      }
+      footer={
+        isAdmin &&
+        isActive && (
+          <Row>
+            <Button
+              grow
+              variant="outline"
+              label={t('accounts.savings.deposit')}
+              onPress={() => setDialog('payment')}
+            />
+            <Button
+              grow
+              label={t('accounts.savings.withdraw')}
+              onPress={() => setDialog('withdrawal')}
+            />
+          </Row>
+        )
+      }>
+      <Card>
+        <AccountHeading
+          clientId={clientId}
+          detail={t('accounts.savings.perMeeting', {amount: money(meetingAmount)})}
+          pill={<StatusPill status={status} />}
+        />
+        <FigureLine
+          isTotal
+          tone="primary"
+          label={t('accounts.savings.balance')}
+          value={money(balance)}
+        />
+      </Card>
+      <Section title={t('accounts.savings.transactions')}>
+        <Ledger side="savings" account={account} />
+      </Section>
+      {dialog === 'amount' ? (
+        <SavingsDialog clientId={clientId} account={account} onClose={onClose} />
+      ) : (
+        dialog && (
+          <PostingDialog
+            title={t(
+              dialog === 'payment'
+                ? 'accounts.savings.recordDeposit'
+                : 'accounts.savings.recordWithdrawal',
+            )}
+            kind={dialog}
+            side="savings"
+            account={account}
+            onClose={onClose}
+          />
+        )
+      )}
+    </Screen>
+  );
+}

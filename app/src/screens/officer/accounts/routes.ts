@@ -1,0 +1,16 @@
+import type {Feature} from '../../../navigation/feature';
+import {ApplicationScreen} from './ApplicationScreen';
+import {LoanScreen} from './LoanScreen';
+import {SavingsScreen} from './SavingsScreen';
+
+declare module '../../../navigation/params' {
+  interface RouteParams {
+    LoanApplication: {clientId: string};
+    Loan: {loanId: string};
+    Savings: {accountId: string};
+  }
+}
+
+export const accounts: Feature = {
+  screens: {LoanApplication: ApplicationScreen, Loan: LoanScreen, Savings: SavingsScreen},
+};

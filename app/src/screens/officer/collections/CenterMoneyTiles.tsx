@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {centerFigures} from '@field/core/lending/dues';
+import {useBook} from '../../../components/context/storeHooks';
+import {useFormats, useToday} from '../../../components/context/workspace';
+import {Row} from '../../../components/layout';
+import {StatTile} from '../../../components/tiles';
+
+export function CenterMoneyTiles({centerId}: {centerId: string}) {
+  const {t} = useTranslation();
+  const [{shortMoney}, today] = [useFormats(), useToday()];
+  const {outstanding, arrears, savings} = useBook(
+    book => centerFigures(book, centerId, today),
+    [centerId, today],
+  );
+  return (
+    <Row>
+      <StatTile label={t('collections.outstanding')} value={shortMoney(outstanding)} />
+      <StatTile
+        label={t('collections.arrears')}
+        value={shortMoney(arrears)}
+        tone={arrears > 0 ? 'danger' : 'success'}
+      />
+      <StatTile label={t('collections.savings')} value={shortMoney(savings)} />
+    </Row>
+  );
+}

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {sheetOn} from '@field/core/lending/meetingHistory';
+import {meetsOn} from '@field/core/values/meetings';
+import {Button} from '../../../components/Button';
+import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
+import {useToday} from '../../../components/context/workspace';
+import {useStack} from '../../../navigation/useStack';
+
+/** On other days there is no button: `CenterMeetings` leads to earlier sheets. */
+export function CenterSheetButton({centerId}: {centerId: string}) {
+  const {t} = useTranslation();
+  const [today, stack] = [useToday(), useStack()];
+  const center = useRecord('center', centerId);
+  const isSubmitted = useStoreValue(({book}) => Boolean(sheetOn(book, centerId, today)));
+  if (!isSubmitted && !(center && !center.closed && meetsOn(center, today))) return null;
+  return (
+    <Button
+      variant={isSubmitted ? 'outline' : 'filled'}
+      label={t(isSubmitted ? 'collections.viewToday' : 'collections.openToday')}
+      onPress={() => stack.navigate('Sheet', {centerId, date: today})}
+    />
+  );
+}

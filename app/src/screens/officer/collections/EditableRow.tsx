@@ -1,0 +1,77 @@
+import {memo, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/lending/sheetDraft';
+import {useBranch} from '../../../components/context/workspace';
+import {boxStyles} from '../../../components/form/FieldFrame';
+import {Text} from '../../../components/Text';
+import {colors, fontSize, space} from '../../../components/theme';
+import {Checkbox} from '../../../components/toggles';
+import {problemText} from '../../../locales/problemText';
+import type {DraftEditor} from './draftEditor';
+import {columnStyles, RowLayout} from './sheetParts';
+
+const ACCOUNT_OF = {collected: 'loanAccountId', savings: 'savingsAccountId'} as const;
+
+type Props = {editor: DraftEditor; index: number; name: string};
+
+export const EditableRow = memo(function EditableRow({editor, index, name}: Props) {
+  const {t} = useTranslation();
+  const branch = useBranch();
+  const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
+  if (!row) return null;
+  const figures = editor.check(row);
+
+  const input = (column: AmountColumn) => {
+    if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
+    const isInvalid = figures.problems.some(({field}) => field === column);
+    return (
+      <TextInput
+        key={column}
+        aria-label={t(`collections.row.${column}`, {name})}
+        aria-invalid={isInvalid}
+        inputMode="decimal"
+        enterKeyHint="done"
+        autoComplete="off"
+        selectTextOnFocus
+        placeholder="0"
+        placeholderTextColor={colors.secondaryText}
+        value={row[column]}
+        onChangeText={text => editor.change(index, each => ({...each, [column]: text}))}
+        style={[boxStyles.box, styles.input, columnStyles[column], isInvalid && boxStyles.invalid]}
+      />
+    );
+  };
+
+  return (
+    <RowLayout
+      name={name}
+      asked={row}
+      figures={figures}
+      isInvalid={figures.problems.length > 0}
+      attendance={
+        <Checkbox
+          bare
+          label={t('collections.row.present', {name})}
+          value={row.attended}
+          onChange={attended =>
+            editor.change(index, each => withAttendance(each, attended, branch))
+          }
+        />
+      }
+      amounts={AMOUNT_COLUMNS.map(input)}
+      notes={figures.problems.map(problem => (
+        <Text key={problem.field} variant="detail" tone="danger" role="alert">
+          {t('common.labelled', {
+            label: t(`collections.${problem.field}`),
+            value: problemText(problem),
+          })}
+        </Text>
+      ))}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  input: {paddingLeft: 0, paddingRight: space.sm, fontSize: fontSize.body, color: colors.text},
+});

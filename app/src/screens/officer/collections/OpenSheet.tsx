@@ -1,0 +1,102 @@
+import {memo, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {sheetOn} from '@field/core/lending/meetingHistory';
+import {groupRows} from '@field/core/lending/sheet';
+import {sheetDrafts} from '@field/offline/lending/sheets';
+import {isSaved, useStore, useStoreValue} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {EmptyState} from '../../../components/EmptyState';
+import {Notice} from '../../../components/Notice';
+import {OverflowMenu} from '../../../components/OverflowMenu';
+import {Screen} from '../../../components/Screen';
+import {useSignal} from '../../../components/signal';
+import type {RouteParams} from '../../../navigation/params';
+import {useStack} from '../../../navigation/useStack';
+import {createDraftEditor, type DraftEditor} from './draftEditor';
+import {EditableRow} from './EditableRow';
+import {ColumnHeads, GroupCard} from './sheetParts';
+import {SubmitBar} from './SubmitBar';
+
+function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]}) {
+  const {rows} = useSignal(editor.draft);
+  const {collectedTotal} = editor.totals(indexes.flatMap(index => rows[index] ?? []));
+  return useFormats().money(collectedTotal);
+}
+
+const Groups = memo(function Groups({editor}: {editor: DraftEditor}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  // Worked out once, so that a sync never moves a row from under her thumb.
+  const groups = useMemo(
+    () =>
+      groupRows(
+        store.book,
+        editor.draft.get().rows.map((row, index) => ({...row, index})),
+      ),
+    [store, editor],
+  );
+  return groups.map(({id, name, rows}) => (
+    <GroupCard
+      key={id}
+      name={name}
+      total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
+      {rows.map(({row: {index}, name: client = t('collections.formerClient')}) => (
+        <EditableRow key={index} editor={editor} index={index} name={client} />
+      ))}
+    </GroupCard>
+  ));
+});
+
+export function OpenSheet({title, centerId, date}: RouteParams['Sheet'] & {title: string}) {
+  const {t} = useTranslation();
+  const [store, stack] = [useStore(), useStack()];
+  const [editor] = useState(() => createDraftEditor(store, centerId, date));
+  const {id, rows} = editor.draft.get();
+  const isDuplicate = useStoreValue(({book}) => Boolean(sheetOn(book, centerId, date)));
+
+  async function discard() {
+    const isSure = await confirm({
+      title: t('collections.discard.title'),
+      detail: t('collections.discard.detail'),
+      confirmLabel: t('common.discard'),
+      tone: 'danger',
+    });
+    if (isSure && isSaved(await store.save([sheetDrafts.remove(id)]))) stack.goBack();
+  }
+
+  if (rows.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="cash-remove"
+          title={t('collections.noRows')}
+          detail={t('collections.noRowsDetail')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      actions={
+        <OverflowMenu
+          choices={[
+            {
+              label: t('collections.discard.action'),
+              icon: 'delete',
+              tone: 'danger',
+              onPress: discard,
+            },
+          ]}
+        />
+      }
+      footer={<SubmitBar editor={editor} />}>
+      {isDuplicate && (
+        <Notice title={t('collections.duplicate')} detail={t('collections.duplicateDetail')} />
+      )}
+      <ColumnHeads />
+      <Groups editor={editor} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {checkMeetingDate, sheetKey} from '@field/core/entities/collectionSheet';
+import {sheetOn} from '@field/core/lending/meetingHistory';
+import type {Problem} from '@field/core/problems/problem';
+import {sheetDrafts} from '@field/offline/lending/sheets';
+import {useSessionState} from '../../../components/context/session';
+import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
+import {useFormats, useToday} from '../../../components/context/workspace';
+import {EmptyState} from '../../../components/EmptyState';
+import {Screen} from '../../../components/Screen';
+import {problemText} from '../../../locales/problemText';
+import type {ScreenProps} from '../../../navigation/params';
+import {OpenSheet} from './OpenSheet';
+import {SubmittedSheet} from './SubmittedSheet';
+
+export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
+  const {t} = useTranslation();
+  const {centerId, date} = params;
+  const key = sheetKey(centerId, date);
+  const [formats, today, {isClockWrong}] = [useFormats(), useToday(), useSessionState()];
+  const center = useRecord('center', centerId);
+  const sheet = useStoreValue(({book}) => sheetOn(book, centerId, date));
+  const draftCenter = useStoreValue(({shelves}) => shelves.get(sheetDrafts, key)?.centerName);
+  const hasDraft = draftCenter !== undefined;
+  const title = t('collections.sheetTitle', {
+    center: center?.name ?? draftCenter ?? t('collections.formerCenter'),
+    date: formats.shortDate(date),
+  });
+  if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
+
+  function obstacle(): Problem | undefined {
+    if (isClockWrong) return {code: 'clockWrong'};
+    return center || hasDraft ? checkMeetingDate(date, today) : {code: 'notFound'};
+  }
+  const problem = obstacle();
+  if (!problem) return <OpenSheet key={key} title={title} {...params} />;
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="calendar-alert"
+        title={t('collections.unavailable')}
+        detail={problemText(problem)}
+      />
+    </Screen>
+  );
+}

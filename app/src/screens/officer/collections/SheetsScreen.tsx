@@ -1,0 +1,150 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {checkMeetingDate} from '@field/core/entities/collectionSheet';
+import {typedDate} from '@field/core/values/typed';
+import {toTypedDate} from '@field/core/values/typedDates';
+import {sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
+import {Card} from '../../../components/Card';
+import {ChipRow} from '../../../components/Chip';
+import {useBook, useRecord, useShelf, useStoreValue} from '../../../components/context/storeHooks';
+import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
+import type {Option} from '../../../components/dialog/Chooser';
+import {EmptyState} from '../../../components/EmptyState';
+import {FilterChip} from '../../../components/FilterChip';
+import {SelectField} from '../../../components/form/choiceFields';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {DateField} from '../../../components/form/typedFields';
+import {IconButton} from '../../../components/IconButton';
+import {List} from '../../../components/List';
+import {StatusPill} from '../../../components/Pill';
+import {ListRow} from '../../../components/rows';
+import {Screen} from '../../../components/Screen';
+import {HomeTile} from '../../../components/tiles';
+import {useStack} from '../../../navigation/useStack';
+import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';
+
+function SheetCard({sheet}: {sheet: ListedSheet}) {
+  const {t} = useTranslation();
+  const [{money, date}, stack, today] = [useFormats(), useStack(), useToday()];
+  const {centerId, meetingDate, centerName = t('collections.formerCenter')} = sheet;
+  const center = useRecord('center', centerId)?.name ?? centerName;
+  const trouble = useStoreValue(({actions}) => submissionOf(actions, sheet)?.trouble);
+  return (
+    <Card dense>
+      <ListRow
+        title={t('collections.sheetTitle', {
+          center,
+          date: meetingDate === today ? t('common.today') : date(meetingDate),
+        })}
+        detail={t('collections.progress', {
+          collected: money(sheet.collectedTotal),
+          due: money(sheet.dueTotal),
+        })}
+        trailing={<StatusPill status={trouble ?? sheet.status} />}
+        onPress={() => stack.navigate('Sheet', {centerId, date: meetingDate})}
+      />
+    </Card>
+  );
+}
+
+type NewSheetProps = {centers: Option[]; centerId?: string; onClose(): void};
+
+/** For a meeting that was held on another day than planned, or was not written down in time. */
+function NewSheetDialog({centers, centerId = '', onClose}: NewSheetProps) {
+  const {t} = useTranslation();
+  const [branch, today, stack] = [useBranch(), useToday(), useStack()];
+  return (
+    <FormDialog
+      title={t('collections.newSheet')}
+      confirmLabel={t('collections.openSheet')}
+      schema={z.object({centerId: z.string().min(1), meetingDate: typedDate(branch)})}
+      defaults={{centerId, meetingDate: toTypedDate(today, branch.country)}}
+      onClose={onClose}
+      onSave={async chosen => {
+        const problem = checkMeetingDate(chosen.meetingDate, today);
+        if (problem) return {ok: false, problems: [problem]};
+        stack.navigate('Sheet', {centerId: chosen.centerId, date: chosen.meetingDate});
+        return {ok: true};
+      }}>
+      <SelectField
+        name="centerId"
+        label={t('collections.center')}
+        icon="home-group"
+        options={centers}
+        required
+      />
+      <DateField name="meetingDate" label={t('collections.date')} required />
+    </FormDialog>
+  );
+}
+
+export function SheetsScreen() {
+  const {t} = useTranslation();
+  const [branch, today, drafts] = [useBranch(), useToday(), useShelf(sheetDrafts)];
+  const [centerId, setCenterId] = useState<string>();
+  const [isAdding, setAdding] = useState(false);
+  const sheets = useBook(book => listSheets(book, drafts, today, branch), [drafts, today, branch]);
+  const centers = useBook(
+    book =>
+      book
+        .all('center')
+        .map(({id, name}) => ({value: id, label: name}))
+        .sort((a, b) => (a.label < b.label ? -1 : 1)),
+    [],
+  );
+  return (
+    <Screen
+      title={t('collections.title')}
+      scroll={false}
+      actions={
+        <IconButton icon="plus" label={t('collections.newSheet')} onPress={() => setAdding(true)} />
+      }
+      toolbar={
+        centers.length > 1 && (
+          <ChipRow>
+            <FilterChip
+              label={t('collections.center')}
+              options={centers}
+              value={centerId}
+              onChange={setCenterId}
+            />
+          </ChipRow>
+        )
+      }>
+      <List
+        items={centerId ? sheets.filter(sheet => sheet.centerId === centerId) : sheets}
+        keyOf={keyOfListed}
+        renderItem={sheet => <SheetCard sheet={sheet} />}
+        empty={
+          <EmptyState
+            icon="clipboard-text-outline"
+            title={t('collections.empty')}
+            detail={t('collections.emptyDetail')}
+          />
+        }
+      />
+      {isAdding && (
+        <NewSheetDialog
+          centers={centers}
+          centerId={centers.length === 1 ? centers[0]?.value : centerId}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function SheetsTile() {
+  const {t} = useTranslation();
+  const [today, drafts, stack] = [useToday(), useShelf(sheetDrafts), useStack()];
+  const unstarted = useBook(book => unstartedMeetings(book, drafts, today).length, [drafts, today]);
+  return (
+    <HomeTile
+      icon="cash-multiple"
+      label={t('collections.title')}
+      value={t('collections.toDo', {count: drafts.length + unstarted})}
+      onPress={() => stack.navigate('Sheets')}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {cashInHand} from '@field/core/lending/sheet';
+import {submitSheet} from '@field/offline/lending/sheets';
+import {Button} from '../../../components/Button';
+import {isSaved, useStore} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {Dialog} from '../../../components/dialog/Dialog';
+import {Column} from '../../../components/layout';
+import {useSignal} from '../../../components/signal';
+import {Text} from '../../../components/Text';
+import {currentPosition} from '../../../device/location';
+import type {Fix} from '../../../device/location.types';
+import type {DraftEditor} from './draftEditor';
+import {SheetRecap} from './SheetRecap';
+
+/** Looks for a position while she fills in the sheet, so that submitting never waits for one. */
+function usePositionAtHand() {
+  const fix = useRef<Fix>(undefined);
+  useEffect(() => {
+    void currentPosition({deadlineMs: 60_000}).then(outcome => {
+      if (outcome.kind === 'located') fix.current = outcome.fix;
+    });
+  }, []);
+  return () => fix.current;
+}
+
+export function SubmitBar({editor}: {editor: DraftEditor}) {
+  const {t} = useTranslation();
+  const [store, {money}] = [useStore(), useFormats()];
+  const draft = useSignal(editor.draft);
+  const positionAtHand = usePositionAtHand();
+  const [isRecapShown, setRecapShown] = useState(false);
+  const totals = editor.totals(draft.rows);
+  const invalid = draft.rows.filter(row => editor.check(row).problems.length > 0);
+  const closeRecap = () => setRecapShown(false);
+
+  async function showRecap() {
+    Keyboard.dismiss();
+    setRecapShown(await editor.save());
+  }
+
+  return (
+    <>
+      <Column gap="none" accessible>
+        <Text variant="detail">
+          {t('collections.running', {
+            collected: money(totals.collectedTotal),
+            due: money(totals.dueTotal),
+            savings: money(totals.savingsTotal),
+          })}
+        </Text>
+        {invalid[0] ? (
+          <Text variant="strong" tone="danger">
+            {t('collections.mend', {count: invalid.length, name: invalid[0].clientName})}
+          </Text>
+        ) : (
+          <Text variant="strong">{t('collections.cash', {amount: money(cashInHand(totals))})}</Text>
+        )}
+      </Column>
+      <Button
+        tone="success"
+        label={t('collections.submit')}
+        disabled={invalid.length > 0}
+        onPress={showRecap}
+      />
+      {isRecapShown && (
+        <Dialog
+          title={t('collections.recap.title')}
+          onClose={closeRecap}
+          actions={
+            <>
+              <Button grow variant="outline" label={t('common.back')} onPress={closeRecap} />
+              <Button
+                grow
+                tone="success"
+                label={t('collections.recap.confirm')}
+                onPress={() => submitSheet(store, draft, positionAtHand()).then(isSaved)}
+              />
+            </>
+          }>
+          <SheetRecap totals={totals} />
+          <Text variant="detail">{t('collections.recap.final')}</Text>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import {useTranslation} from 'react-i18next';
+import type {CollectionEntry} from '@field/core/entities/collectionEntry';
+import type {CollectionSheet} from '@field/core/entities/collectionSheet';
+import {groupRows, totalsOf} from '@field/core/lending/sheet';
+import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
+import {dayOf} from '@field/core/values/dates';
+import {submissionOf} from '@field/offline/lending/sheets';
+import {useOnlineRead} from '../../../components/api/OnlineReads';
+import {ReadState} from '../../../components/api/ReadState';
+import {Card} from '../../../components/Card';
+import {useActions, useBook} from '../../../components/context/storeHooks';
+import {useBranch, useFormats} from '../../../components/context/workspace';
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {StatusPill} from '../../../components/Pill';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useStack} from '../../../navigation/useStack';
+import {ColumnHeads, columnStyles, GroupCard, RowLayout} from './sheetParts';
+import {SheetRecap} from './SheetRecap';
+
+/** `ownRows` are this phone's, which a duplicate sheet keeps on screen where they differ. */
+type RowsProps = {entries: CollectionEntry[]; ownRows?: Partial<CollectionEntry>[]};
+
+function PostedRows({entries, ownRows}: RowsProps) {
+  const {t} = useTranslation();
+  const {money, number} = useFormats();
+  const groups = useBook(book => groupRows(book, entries), [entries]);
+
+  function postedRow(row: CollectionEntry, name: string = t('collections.formerClient')) {
+    const own = ownRows?.find(each => sharesAccount(each, row) && !rowsAgree(each, row));
+    return (
+      <RowLayout
+        key={row.id}
+        name={name}
+        asked={row}
+        figures={row}
+        attendance={
+          <Row
+            accessible
+            role="img"
+            aria-label={t(row.attended ? 'collections.present' : 'collections.absent')}>
+            <Icon
+              name={row.attended ? 'check' : 'close'}
+              tone={row.attended ? 'success' : 'neutral'}
+            />
+          </Row>
+        }
+        amounts={
+          <>
+            <Text style={columnStyles.collected}>
+              {row.loanAccountId && number(row.collectedAmount)}
+            </Text>
+            <Text style={columnStyles.savings}>
+              {row.savingsAccountId && number(row.savingsAmount)}
+            </Text>
+          </>
+        }
+        notes={
+          own && (
+            <Text variant="detail" tone="warning">
+              {t('collections.row.mine', {
+                collected: number(own.collectedAmount ?? 0),
+                savings: number(own.savingsAmount ?? 0),
+              })}
+            </Text>
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <ColumnHeads />
+      {groups.map(({id, name, rows}) => (
+        <GroupCard
+          key={id}
+          name={name}
+          total={money(totalsOf(rows.map(({row}) => row)).collectedTotal)}>
+          {rows.map(each => postedRow(each.row, each.name))}
+        </GroupCard>
+      ))}
+    </>
+  );
+}
+
+function OlderRows({sheetId}: {sheetId: string}) {
+  const read = useOnlineRead<{entries: CollectionEntry[]}>(`/reports/sheets/${sheetId}/entries`);
+  return <ReadState read={read}>{({entries}) => <PostedRows entries={entries} />}</ReadState>;
+}
+
+export function SubmittedSheet({title, sheet}: {title: string; sheet: CollectionSheet}) {
+  const {t} = useTranslation();
+  const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
+  const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
+  const {trouble, rows} = submissionOf(useActions(), sheet) ?? {};
+  const {submittedAt = 0} = sheet;
+  return (
+    <Screen title={title}>
+      {trouble && (
+        <Notice
+          tone={trouble === 'review' ? 'warning' : 'danger'}
+          title={t(`collections.attention.${trouble}`)}
+          action={{label: t('common.open'), onPress: () => stack.navigate('Sync')}}
+        />
+      )}
+      <Card>
+        <Row spread>
+          <Text variant="detail">
+            {t('collections.readOnly', {
+              date: formats.shortDate(dayOf(submittedAt, timeZone)),
+              time: formats.time(submittedAt),
+            })}
+          </Text>
+          <StatusPill status={trouble ?? sheet.status} />
+        </Row>
+        <SheetRecap totals={sheet} />
+      </Card>
+      {entries.length < sheet.rowCount ? (
+        <OlderRows sheetId={sheet.id} />
+      ) : (
+        <PostedRows entries={entries} ownRows={rows} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type {Branch} from '@field/core/branch';
+import type {Book} from '@field/core/changes/book';
+import {type CollectionSheet, sheetKey} from '@field/core/entities/collectionSheet';
+import {dueToday} from '@field/core/lending/dues';
+import {sheetOn} from '@field/core/lending/meetingHistory';
+import {totalsOf} from '@field/core/lending/sheet';
+import {checkRow, type SheetDraft} from '@field/core/lending/sheetDraft';
+import type {IsoDate} from '@field/core/values/dates';
+import {meetsOn} from '@field/core/values/meetings';
+
+export type ListedSheet = Pick<
+  CollectionSheet,
+  'centerId' | 'meetingDate' | 'dueTotal' | 'collectedTotal'
+> & {
+  status: CollectionSheet['status'] | 'open';
+  centerName?: string;
+};
+
+export const keyOfListed = ({centerId, meetingDate}: ListedSheet) =>
+  sheetKey(centerId, meetingDate);
+
+/** Today's meetings that have no sheet yet, in the order of their times. */
+export function unstartedMeetings(book: Book, drafts: readonly SheetDraft[], today: IsoDate) {
+  const begun = new Set(drafts.map(draft => draft.id));
+  return book
+    .all('center')
+    .filter(center => !center.closed && meetsOn(center, today))
+    .filter(({id}) => !begun.has(sheetKey(id, today)) && !sheetOn(book, id, today))
+    .sort((a, b) => (a.meetingTime < b.meetingTime ? -1 : 1));
+}
+
+/** One for each center and date: open ones first, then the rest, newest first. */
+export function listSheets(
+  book: Book,
+  drafts: readonly SheetDraft[],
+  today: IsoDate,
+  branch: Branch,
+): ListedSheet[] {
+  const open = [
+    ...drafts.map(({centerId, centerName, date, rows}) => ({
+      centerId,
+      centerName,
+      meetingDate: date,
+      ...totalsOf(rows.map(row => checkRow(row, branch))),
+    })),
+    ...unstartedMeetings(book, drafts, today).map(({id}) => ({
+      centerId: id,
+      meetingDate: today,
+      dueTotal: dueToday(book, id, today),
+      collectedTotal: 0,
+    })),
+  ].map((sheet): ListedSheet => ({...sheet, status: 'open'}));
+  const openKeys = new Set(open.map(keyOfListed));
+  const submitted = book
+    .all('collectionSheet')
+    .filter(sheet => !openKeys.has(keyOfListed(sheet)))
+    .sort((a, b) => Number(a.meetingDate < b.meetingDate) - Number(a.meetingDate > b.meetingDate));
+  return [...open, ...submitted];
+}
