@@ -5,7 +5,7 @@ type Props<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 /** Chooses what a screen shows, outside any form. */

@@ -1,6 +1,4 @@
 export const accounts = {
-  gone: 'This is no longer on your phone',
-  goneDetail: 'Its client may have moved to another officer’s center.',
   needsActive: 'Activate this client to open a loan or savings account.',
   amount: 'Amount',
   date: 'Date',

@@ -20,8 +20,8 @@ import {Text} from '../../../components/Text';
 import {ViewChips} from '../../../components/ViewChips';
 import type {ScreenProps} from '../../../navigation/params';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
+import {ClientGone} from '../profile/ClientGone';
 import {AccountHeading} from './AccountHeading';
-import {GoneScreen} from './GoneScreen';
 import {Ledger} from './Ledger';
 import {LoanCost} from './LoanCost';
 
@@ -115,7 +115,7 @@ export function LoanScreen({route: {params}}: ScreenProps<'Loan'>) {
   const loan = useRecord('loanAccount', params.loanId);
   const [view, setView] = useState<(typeof VIEWS)[number]>('schedule');
   const title = t('accounts.loan.title');
-  if (!loan) return <GoneScreen title={title} />;
+  if (!loan) return <ClientGone />;
   return (
     <Screen title={title} footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
       <Summary loan={loan} />

@@ -13,8 +13,8 @@ import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import type {ScreenProps} from '../../../navigation/params';
+import {ClientGone} from '../profile/ClientGone';
 import {AccountHeading} from './AccountHeading';
-import {GoneScreen} from './GoneScreen';
 import {Ledger} from './Ledger';
 import {PostingDialog} from './postingDialogs';
 import {SavingsDialog} from './SavingsDialog';
@@ -25,7 +25,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
   const account = useRecord('savingsAccount', params.accountId);
   const [dialog, setDialog] = useState<'amount' | 'payment' | 'withdrawal'>();
   const title = t('accounts.savings.title');
-  if (!account) return <GoneScreen title={title} />;
+  if (!account) return <ClientGone />;
   const {id, clientId, status, balance, meetingAmount = 0} = account;
   const isActive = status === 'active';
   const onClose = () => setDialog(undefined);

@@ -15,7 +15,7 @@ const ACCOUNT_OF = {collected: 'loanAccountId', savings: 'savingsAccountId'} as 
 
 type Props = {editor: DraftEditor; index: number; name: string};
 
-export const EditableRow = memo(function EditableRow({editor, index, name}: Props) {
+export const EditableRow = memo(({editor, index, name}: Props) => {
   const {t} = useTranslation();
   const branch = useBranch();
   const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);

@@ -24,7 +24,7 @@ function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]})
   return useFormats().money(collectedTotal);
 }
 
-const Groups = memo(function Groups({editor}: {editor: DraftEditor}) {
+const Groups = memo(({editor}: {editor: DraftEditor}) => {
   const {t} = useTranslation();
   const store = useStore();
   // Worked out once, so that a sync never moves a row from under her thumb.

@@ -5,19 +5,25 @@ import {Card} from '../../../components/Card';
 import {isSaved, useRecord, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
+import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {StatusPill} from '../../../components/Pill';
 import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import type {ScreenProps} from '../../../navigation/params';
-import {GoneScreen} from '../accounts/GoneScreen';
 import {productText} from './productText';
 
 export function ProductScreen({navigation, route: {params}}: ScreenProps<'Product'>) {
   const {t} = useTranslation();
   const [formats, isAdmin, store] = [useFormats(), useIsAdmin(), useStore()];
   const product = useRecord('loanProduct', params.productId);
-  if (!product) return <GoneScreen title={t('products.one')} />;
+  if (!product) {
+    return (
+      <Screen title={t('products.one')}>
+        <EmptyState icon="tag-outline" title={t('problems.productInactive')} />
+      </Screen>
+    );
+  }
   const {id, name, active, feePct} = product;
   const {amounts, terms} = productText(product, formats);
 

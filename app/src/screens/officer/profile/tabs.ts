@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../../../components/Icon';
 import type {profile} from '../../../locales/en/profile';
+import {AccountsTab} from '../accounts/AccountsTab';
 import {DocumentsTab} from '../documents/DocumentsTab';
 import {FamilyTab} from '../family/FamilyTab';
 import {VisitsTab} from '../visits/VisitsTab';
@@ -20,5 +21,6 @@ export const TABS: Tab[] = [
   {name: 'family', icon: 'account-group', Content: FamilyTab},
   {name: 'addresses', icon: 'map-marker', Content: AddressesTab},
   {name: 'documents', icon: 'file-document', Content: DocumentsTab},
+  {name: 'accounts', icon: 'bank', Content: AccountsTab},
   {name: 'visits', icon: 'walk', Content: VisitsTab},
 ];
