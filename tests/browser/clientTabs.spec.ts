@@ -60,6 +60,7 @@ test('with the camera denied she picks a file, and bad files are refused by name
   const phone = await openPhone('ravi');
   await phone.context.grantPermissions([]);
   await openClientTab(phone, server, 'Documents');
+  await phone.tap('Add document');
   await phone.choose('Agreement');
   await phone.tap('Camera');
   await phone.see('The camera is not allowed');
@@ -85,6 +86,7 @@ test('another phone downloads a photo, shows it offline, and deletes it for all'
 }) => {
   const phone = await openPhone('ravi', {permissions: ['camera']});
   await openClientTab(phone, server, 'Documents');
+  await phone.tap('Add document');
   await phone.tap('Camera');
   await phone.tap('Take photo');
   await expect(phone.button(/^ID scan/)).toContainText('Uploaded');

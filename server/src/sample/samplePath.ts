@@ -1,7 +1,7 @@
 import type {Branch} from '@field/core/branch';
 import {createRandom} from '@field/core/testing/random';
 import {TRACKING, type TrackPoint} from '@field/core/tracks';
-import {dayOf, startOfDay} from '@field/core/values/dates';
+import {DAY_MS, dayOf, startOfDay} from '@field/core/values/dates';
 import type {Database} from '../store/database';
 import {selectRecords} from '../store/records';
 import {savePoints} from '../tracks/dayPaths';
@@ -14,12 +14,12 @@ const POINTS_PER_LEG = 15;
 /** About 20 m to either side of the straight way. */
 const WANDER_DEGREES = 0.0004;
 
-type Walker = {branch: Branch; officerId: string; now: number};
+type Walker = {branch: Branch; officerId: string; now: number; seed: number};
 
 /** A round from one of the officer's centers to a few homes, with a visit at each, ending now. */
-export async function addSamplePath(database: Database, {branch, officerId, now}: Walker) {
+async function addRound(database: Database, {branch, officerId, now, seed}: Walker) {
   const {db} = database;
-  const random = createRandom(1_000_003);
+  const random = createRandom(seed);
   const [center] = await selectRecords(db, branch.id, 'center', 'officerId', [officerId]);
   if (center?.lat === undefined || center.lng === undefined) return;
   const clients = await selectRecords(db, branch.id, 'client', 'centerId', [center.id]);
@@ -53,4 +53,15 @@ export async function addSamplePath(database: Database, {branch, officerId, now}
   }
   await author.push(now);
   await savePoints(db, caller, points);
+}
+
+/** Today's path is the colleague's, so that the first officer's Start Day begins from nothing. */
+export async function addSamplePaths(
+  database: Database,
+  branch: Branch,
+  [first, colleague]: {id: string}[],
+  now: number,
+) {
+  if (first) await addRound(database, {branch, officerId: first.id, now: now - DAY_MS, seed: 1001});
+  if (colleague) await addRound(database, {branch, officerId: colleague.id, now, seed: 1002});
 }

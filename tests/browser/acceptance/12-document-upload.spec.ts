@@ -8,6 +8,7 @@ test('Acceptance 12: a document photo taken offline is local, then uploaded', as
   const phone = await openPhone('ravi', {permissions: ['camera']});
   await phone.goOffline();
   await openClientTab(phone, server, 'Documents');
+  await phone.tap('Add document');
   await phone.tap('Camera');
   await phone.tap('Take photo');
   await expect(phone.button(/^ID scan/)).toContainText('Local');

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'Documents',
-  kind: 'Add as',
+  add: 'Add document',
+  kind: 'Kind of document',
   empty: 'No documents yet',
   emptyDetail: 'Photograph a card or an agreement, or choose a file of up to {{max}} MB.',
   delete: 'Delete document',

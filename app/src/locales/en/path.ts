@@ -5,7 +5,7 @@ export const path = {
   start: 'Start Day',
   stop: 'Stop Day',
   notStarted: 'Day not started',
-  notTracked: 'Your path is not recorded',
+  notTracked: 'Tracking is off',
   started: 'Day started {{time}}',
   soFar: '{{km}} so far',
   openSettings: 'Open settings',

@@ -68,7 +68,7 @@ export function VisitDialog({target, onClose}: {target: VisitTarget; onClose(): 
         options={VISIT_PURPOSES.map(value => ({value, label: t(`words.visitPurpose.${value}`)}))}
         required
       />
-      <TextField name="note" label={t('visits.note')} icon="text" multiline />
+      <TextField name="note" label={t('visits.note')} multiline />
       <IconLine icon="crosshairs-gps" text={positionText()} />
     </FormDialog>
   );
