@@ -24,6 +24,9 @@ export const setByServer = (serverTime: number, phoneTime: number): ClockRecord 
 
 export const isBehind = ({highWater, lastSeen}: ClockRecord) => lastSeen < highWater - TOLERANCE_MS;
 
+/** A clock that was set back is not believed, so that ages and dates stay near the truth. */
+export const timeBy = (clock: ClockRecord) => (isBehind(clock) ? clock.highWater : clock.lastSeen);
+
 /** Takes in a reading of the phone's clock. While that is set back, its ticks still count. */
 export function advance(clock: ClockRecord, phoneTime: number): ClockRecord {
   const distance = (time: number) => Math.abs(time - clock.highWater);

@@ -2,7 +2,7 @@ import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
 import {LinkError} from '../http/linkError';
-import {advance, setByServer, UNSET_CLOCK} from './clock';
+import {advance, setByServer, timeBy, UNSET_CLOCK} from './clock';
 import type {SessionPorts, Tokens} from './ports';
 import {
   ownerOf,
@@ -68,7 +68,7 @@ export class Session {
   };
 
   /** The phone's clock plus its last known offset from the server's. */
-  now = (): number => advance(this.record.clock, this.phoneTime()).lastSeen;
+  now = (): number => timeBy(advance(this.record.clock, this.phoneTime()));
 
   /** Names the signed-in officer and her server, for example to name her store. */
   get owner(): string | undefined {

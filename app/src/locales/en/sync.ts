@@ -53,6 +53,7 @@ export const sync = {
     correct: 'Correct',
     resend: 'Resend',
     field: '{{label}}: {{problem}}',
+    gone: 'It has been deleted, or is no longer in your centers.',
     lostParent: 'An earlier change that this builds on is missing. Retry sends it by itself.',
   },
   discard: {
@@ -61,7 +62,7 @@ export const sync = {
     more: 'and {{count}} more',
   },
   review: {
-    open: 'An administrator will apply or dismiss it.',
+    open: 'An administrator decides.',
     dismissed: 'Dismissed: {{reason}}',
   },
 } as const;

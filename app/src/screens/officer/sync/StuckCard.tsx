@@ -25,7 +25,8 @@ function rejectionText(entity: EntityName, {code, field, params, error}: Rejecte
   if (code === 'waiting') return translate('sync.failure.lostParent');
   // A newer server may know a rule that this app does not.
   if (!isProblemCode(code)) return error;
-  const problem = problemText({code, params});
+  const problem =
+    code === 'notFound' ? translate('sync.failure.gone') : problemText({code, params});
   return field
     ? translate('sync.failure.field', {label: fieldLabel(entity, field), problem})
     : problem;
@@ -37,7 +38,8 @@ export function StuckCard({action}: {action: Action}) {
   const store = useStore();
   const formats = useFormats();
   const [isCorrecting, setCorrecting] = useState(false);
-  const titleOf = ({changes, subject}: Action) => describe(changes, subject.name, formats).title;
+  const wordsFor = ({changes, subject}: Action) => describe(changes, subject.name, formats);
+  const {title} = wordsFor(action);
   const failure = action.refusal ? undefined : failureOf(action);
   const {change, result} = failure ?? {};
   const isConflict = result?.status === 'conflict';
@@ -51,7 +53,10 @@ export function StuckCard({action}: {action: Action}) {
     const dropped = [action, ...dependantsOf(action, store.actions)];
     // The card itself names a lone edit, and shows what takes its place.
     const isPlain = isConflict && result.code !== 'duplicateIdentifier' && dropped.length === 1;
-    const lines = dropped.slice(0, MOST_NAMED).map(each => `• ${titleOf(each)}`);
+    const lines = dropped
+      .slice(0, MOST_NAMED)
+      .map(wordsFor)
+      .map(each => `• ${each.title}${each.detail ? ` (${each.detail})` : ''}`);
     if (dropped.length > MOST_NAMED)
       lines.push(t('sync.discard.more', {count: dropped.length - MOST_NAMED}));
     const isSure =
@@ -71,7 +76,7 @@ export function StuckCard({action}: {action: Action}) {
       <Column gap="sm">
         <Row>
           <Column grow>
-            <Text variant="strong">{titleOf(action)}</Text>
+            <Text variant="strong">{title}</Text>
           </Column>
           <StatusPill status={isConflict ? 'conflict' : 'failed'} />
         </Row>
@@ -110,7 +115,7 @@ export function StuckCard({action}: {action: Action}) {
           </Row>
         )}
       </Column>
-      {isCorrecting && correction?.({title: titleOf(action), onClose: () => setCorrecting(false)})}
+      {isCorrecting && correction?.({title, onClose: () => setCorrecting(false)})}
     </Card>
   );
 }

@@ -73,9 +73,12 @@ export function SyncScreen() {
   const {size: unreadable} = store.unreadable;
 
   return (
-    <Screen title={t('sync.title')} onRefresh={syncer.syncNow}>
+    <Screen
+      title={t('sync.title')}
+      onRefresh={syncer.syncNow}
+      footer={<Button icon="sync" label={t('sync.now')} onPress={syncer.syncNow} />}>
       <Card dense>
-        <SyncSummary action={<Button label={t('sync.now')} onPress={syncer.syncNow} />} />
+        <SyncSummary />
       </Card>
       <PushProgress queued={queued.length} />
       <FirstDownload />

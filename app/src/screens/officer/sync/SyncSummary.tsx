@@ -1,4 +1,3 @@
-import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
@@ -8,7 +7,7 @@ import {ListRow} from '../../../components/rows';
 import {usePendingCount} from './usePendingCount';
 
 /** The connectivity badge, the pending count and the last sync. */
-export function SyncSummary(props: Pick<ComponentProps<typeof ListRow>, 'onPress' | 'action'>) {
+export function SyncSummary({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
   const count = usePendingCount();
@@ -23,7 +22,7 @@ export function SyncSummary(props: Pick<ComponentProps<typeof ListRow>, 'onPress
           ? t('home.lastSync', {when: whenText(lastSyncAt, today, formats)})
           : t('home.neverSynced')
       }
-      {...props}
+      onPress={onPress}
     />
   );
 }
