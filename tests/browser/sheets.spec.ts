@@ -1,0 +1,123 @@
+import {DAY_MS} from '@field/core/values/dates';
+import {expect, test} from './support/fixtures';
+import {addLakeside, openSheet, seeFigure, submitSheet, tapText} from './support/lending';
+
+test.describe('a meeting of 20', () => {
+  // The sample's last client is still pending, and has no row.
+  test.use({sample: {clients: 21, weeks: 2}});
+
+  test('takes at most 5 taps from Home when all pay, and records a visit', async ({
+    openPhone,
+    server,
+  }) => {
+    const place = {permissions: ['geolocation'], geolocation: {latitude: 24.8, longitude: 85}};
+    const phone = await openPhone('ravi', place);
+    phone.taps = 0;
+    await openSheet(phone, 'Rampur East');
+    await submitSheet(phone);
+    expect(phone.taps).toBeLessThanOrEqual(5);
+
+    await seeFigure(phone, 'Present: 20 of 20');
+    await phone.see(/^Synced$/);
+    const visits = (await server.book()).find('visit', 'purpose', 'collection');
+    expect(visits).toMatchObject([{lat: 24.8, lng: 85}]);
+  });
+
+  test('redraws only the row that is typed in', async ({openPhone}) => {
+    const phone = await openPhone('ravi');
+    await openSheet(phone, 'Rampur East');
+    const fields = phone.page.getByRole('textbox', {name: /^Collected from/});
+    await fields.first().focus();
+    // React hands an element a new props object each time that it is drawn.
+    const redrawn = () =>
+      fields.evaluateAll(inputs =>
+        inputs.flatMap((input: any, index) => {
+          const [, props] = Object.entries(input).find(([key]) => key.startsWith('__reactProps'));
+          const isNew = input.seenProps !== props;
+          input.seenProps = props;
+          return isNew ? index : [];
+        }),
+      );
+    expect((await redrawn()).length).toBeGreaterThan(15);
+
+    await fields.first().fill('');
+    await fields.first().pressSequentially('12.5');
+    await expect(fields.first()).toHaveValue('12.5');
+    expect(await redrawn()).toEqual([0]);
+  });
+});
+
+test.describe('a small center', () => {
+  test.beforeEach(({server}) => addLakeside(server));
+
+  test('an invalid row blocks the sheet, and what was typed survives a restart', async ({
+    openPhone,
+  }) => {
+    const phone = await openPhone('meera');
+    await phone.goOffline();
+    await openSheet(phone, 'Lakeside');
+    await phone.choose('Chanda Zed is present', 'checkbox');
+    const field = phone.field('Collected from Amina Zed');
+    for (const [text, message] of [
+      ['-5', 'cannot be negative'],
+      ['10.125', 'at most two decimals'],
+      ['1,200', 'more than the 1,000 that is owed'],
+    ]) {
+      await field.fill(text);
+      await phone.see(message);
+      await expect(phone.button('Submit sheet')).toBeDisabled();
+    }
+    await field.fill('75');
+    await phone.tap('Go back');
+    await phone.see('Collected ₹175.00 of ₹300.00');
+
+    await phone.restart();
+    await openSheet(phone, 'Lakeside');
+    await expect(field).toHaveValue('75');
+    await submitSheet(phone);
+    await seeFigure(phone, 'Present: 2 of 3');
+  });
+
+  test('a second phone’s sheet is a conflict that keeps its figures on screen', async ({
+    openPhone,
+  }) => {
+    const [first, second] = [await openPhone('meera'), await openPhone('meera')];
+    await second.goOffline();
+    await openSheet(first, 'Lakeside');
+    await submitSheet(first);
+    await first.see(/^Synced$/);
+    await openSheet(second, 'Lakeside');
+    await second.field('Collected from Bela Zed').fill('60');
+    await submitSheet(second);
+
+    await second.goOnline();
+    await second.see('Another phone submitted this sheet first');
+    await second.see('Your figures: 60 and savings 0');
+    await seeFigure(second, 'Collected: ₹300.00');
+  });
+
+  test('a phone whose clock has gone back opens no sheet', async ({openPhone}) => {
+    const phone = await openPhone('meera');
+    await phone.goOffline();
+    await phone.page.clock.setFixedTime(Date.now() - 7 * DAY_MS);
+    await phone.restart();
+    await openSheet(phone, 'Lakeside');
+    await phone.see("Check the phone's clock");
+    await expect(phone.button('Submit sheet')).toBeHidden();
+  });
+});
+
+test.describe('a center with a long history', () => {
+  test.use({sample: {clients: 4, weeks: 11}});
+
+  test('reads the rows of a sheet older than 60 days online', async ({openPhone}) => {
+    const phone = await openPhone('ravi', {viewport: {width: 390, height: 1600}});
+    await tapText(phone, 'Collections');
+    const sheets = phone.page.getByRole('button', {name: /Synced/});
+    await expect(sheets).toHaveCount(11);
+    const read = phone.page.waitForResponse(/reports\/sheets/);
+    await sheets.last().click();
+    await read;
+    await expect(phone.page.getByRole('img', {name: /^(Present|Absent)$/})).toHaveCount(3);
+  });
+});
