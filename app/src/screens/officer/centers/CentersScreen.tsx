@@ -1,0 +1,110 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type CenterFilter, filterCenters} from '@field/core/centers/directory';
+import {byName} from '@field/core/centers/order';
+import {FloatingButton} from '../../../components/Button';
+import {Chip, ChipRow} from '../../../components/Chip';
+import {useRecords} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useWorkspace} from '../../../components/context/workspace';
+import {EmptyState} from '../../../components/EmptyState';
+import {FilterChip} from '../../../components/FilterChip';
+import {List} from '../../../components/List';
+import {Screen} from '../../../components/Screen';
+import {SearchField} from '../../../components/SearchField';
+import type {ScreenProps} from '../../../navigation/params';
+import {CenterCard} from './CenterCard';
+import {WEEKDAYS} from './meetingText';
+import {useListedCenters} from './useListedCenters';
+import {WeekAtAGlance} from './WeekAtAGlance';
+
+export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
+  const {t} = useTranslation();
+  const [formats, isAdmin, {syncer}] = [useFormats(), useIsAdmin(), useWorkspace()];
+  const [listed, officers] = [useListedCenters(), useRecords('officer')];
+  const [filter, setFilter] = useState<CenterFilter>({});
+  const [showsWeek, setShowsWeek] = useState(false);
+  const shown = useMemo(() => filterCenters(listed, filter), [listed, filter]);
+  const narrow = (change: CenterFilter) => setFilter({...filter, ...change});
+
+  const toolbar = (
+    <>
+      <SearchField
+        label={t('centers.search')}
+        value={filter.query ?? ''}
+        onChange={query => narrow({query})}
+      />
+      <ChipRow>
+        <Chip
+          role="checkbox"
+          aria-checked={showsWeek}
+          icon="calendar-week"
+          label={t('centers.week.title')}
+          selected={showsWeek}
+          onPress={() => {
+            narrow({weekday: undefined});
+            setShowsWeek(!showsWeek);
+          }}
+        />
+        {!showsWeek && (
+          <FilterChip
+            label={t('centers.weekday')}
+            options={WEEKDAYS.map(value => ({value, label: formats.weekday(value)}))}
+            value={filter.weekday}
+            onChange={weekday => narrow({weekday})}
+          />
+        )}
+        {isAdmin && (
+          <FilterChip
+            label={t('centers.officer')}
+            options={[...officers].sort(byName).map(({id, name}) => ({value: id, label: name}))}
+            value={filter.officerId}
+            onChange={officerId => narrow({officerId})}
+          />
+        )}
+      </ChipRow>
+    </>
+  );
+
+  const empty =
+    listed.length > 0 ? (
+      <EmptyState
+        icon="magnify"
+        title={t('centers.noMatch.title')}
+        action={{label: t('centers.noMatch.action'), onPress: () => setFilter({})}}
+      />
+    ) : (
+      <EmptyState
+        icon="home-group"
+        title={t('centers.none.title')}
+        detail={t(isAdmin ? 'centers.none.admin' : 'centers.none.officer')}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('centers.title')}
+      scroll={false}
+      toolbar={listed.length > 0 && toolbar}
+      floating={
+        isAdmin && (
+          <FloatingButton
+            icon="plus"
+            label={t('centers.newCenter')}
+            onPress={() => navigation.navigate('CenterForm', {})}
+          />
+        )
+      }>
+      {showsWeek && shown.length > 0 ? (
+        <WeekAtAGlance listed={shown} />
+      ) : (
+        <List
+          items={shown}
+          keyOf={({center}) => center.id}
+          renderItem={each => <CenterCard listed={each} />}
+          empty={empty}
+          onRefresh={syncer.syncNow}
+        />
+      )}
+    </Screen>
+  );
+}

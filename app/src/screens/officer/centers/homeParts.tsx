@@ -1,0 +1,98 @@
+import {useTranslation} from 'react-i18next';
+import type {ListedCenter} from '@field/core/centers/directory';
+import {Card} from '../../../components/Card';
+import {useRecords, useStoreValue} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {ListRow} from '../../../components/rows';
+import {Section} from '../../../components/Section';
+import {HomeTile} from '../../../components/tiles';
+import {useStack} from '../../../navigation/useStack';
+import {dotted, nextSlotText} from './meetingText';
+import {useListedCenters} from './useListedCenters';
+
+/** Home shows this many centers, and more only for today's meetings. */
+const ROWS = {least: 3, most: 8};
+
+export function CentersTile() {
+  const {t} = useTranslation();
+  const stack = useStack();
+  return (
+    <HomeTile
+      icon="home-group"
+      label={t('centers.title')}
+      value={useRecords('center').filter(center => !center.closed).length}
+      onPress={() => stack.navigate('Centers')}
+    />
+  );
+}
+
+export function MyCenters() {
+  const {t} = useTranslation();
+  const [today, stack, isAdmin] = [useToday(), useStack(), useIsAdmin()];
+  const open = useListedCenters().filter(({nextOn}) => nextOn);
+  const hasDownloaded = useStoreValue(store => store.lastSyncAt !== undefined);
+  const title = t(isAdmin ? 'centers.ofBranch' : 'centers.mine');
+
+  if (open.length === 0) {
+    if (!hasDownloaded) return null;
+    return isAdmin ? (
+      <BranchSetUp />
+    ) : (
+      <Section title={title}>
+        <Card dense>
+          <ListRow title={t('centers.none.title')} detail={t('centers.none.officer')} />
+        </Card>
+      </Section>
+    );
+  }
+
+  const shown = open.filter(({nextOn}, index) => index < (nextOn === today ? ROWS.most : ROWS.least));
+  const all = {label: t('centers.all', {count: open.length}), onPress: () => stack.navigate('Centers')};
+  return (
+    <Section title={title} link={all}>
+      <Card divided>
+        {shown.map(listed => (
+          <CenterRow key={listed.center.id} listed={listed} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function CenterRow({listed}: {listed: ListedCenter}) {
+  const {t} = useTranslation();
+  const [formats, today, stack] = [useFormats(), useToday(), useStack()];
+  const {center, openClients: count} = listed;
+  return (
+    <ListRow
+      title={center.name}
+      detail={dotted(nextSlotText(listed, today, formats), t('centers.clients', {count}))}
+      onPress={() => stack.navigate('Center', {centerId: center.id})}
+    />
+  );
+}
+
+function BranchSetUp() {
+  const {t} = useTranslation();
+  const stack = useStack();
+  const hasOfficer = useRecords('officer').some(({role, active}) => role === 'officer' && active);
+  return (
+    <Section title={t('centers.setUp.title')}>
+      <Card divided>
+        <ListRow
+          icon={hasOfficer ? 'check-circle' : 'numeric-1-circle'}
+          iconTone={hasOfficer ? 'success' : 'primary'}
+          title={t('centers.setUp.officer')}
+          detail={t('centers.setUp.officerDetail')}
+          onPress={() => stack.navigate('Officers')}
+        />
+        <ListRow
+          icon="numeric-2-circle"
+          title={t('centers.setUp.center')}
+          detail={t('centers.setUp.centerDetail')}
+          onPress={() => stack.navigate('CenterForm', {})}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import type {ListedCenter} from '@field/core/centers/directory';
+import type {Center} from '@field/core/entities/center';
+import {daysBetween, type IsoDate, weekdayOf} from '@field/core/values/dates';
+import type {Formats} from '@field/core/values/formats';
+import {t} from '../../../locales/i18n';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+const nearDay = (date: IsoDate, today: IsoDate) =>
+  (['today', 'tomorrow'] as const)[daysBetween(today, date)];
+
+/** "Today", "Tomorrow" or "Fri 8 Jan". */
+export function dayText(date: IsoDate, today: IsoDate, formats: Formats): string {
+  const near = nearDay(date, today);
+  if (near) return t(`common.${near}`);
+  return `${formats.shortWeekday(weekdayOf(date))} ${formats.shortDate(date)}`;
+}
+
+/** "Today 09:30", or "Closed". */
+export const nextSlotText = ({center, nextOn}: ListedCenter, today: IsoDate, formats: Formats) =>
+  nextOn
+    ? t('centers.dayAndTime', {day: dayText(nextOn, today, formats), time: center.meetingTime})
+    : t('words.status.closed');
+
+/** "Next: today" or "Next: Friday, 8 January". */
+export const nextMeetingText = (date: IsoDate, today: IsoDate, formats: Formats) =>
+  t(`centers.next.${nearDay(date, today) ?? 'later'}`, {date: formats.longDate(date)});
+
+export const scheduleText = (center: Center, formats: Formats) =>
+  t('centers.meets', {
+    count: center.meetingEveryWeeks ?? 1,
+    weekday: formats.weekday(center.meetingWeekday),
+    time: center.meetingTime,
+  });
+
+export const clashText = (officer: string, others: readonly Center[]) =>
+  t('centers.clash.detail', {
+    officer,
+    others: others
+      .map(({name, meetingTime: time}) => t('centers.clash.other', {name, time}))
+      .join(', '),
+  });

@@ -1,0 +1,14 @@
+import {memoize} from '../values/memoize';
+import {foldForSearch} from '../values/text';
+
+/** Numbers are padded, so that "Ward 2" comes before "Ward 10". */
+const sortKey = memoize((name: string) =>
+  foldForSearch(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
+);
+
+export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+/** Hermes makes `localeCompare` slow. */
+export const compareNames = (a: string, b: string) => compareText(sortKey(a), sortKey(b));
+
+export const byName = (a: {name: string}, b: {name: string}) => compareNames(a.name, b.name);
