@@ -35,6 +35,7 @@ export const ruleTexts = {
   centerHasClients: 'This center still has open clients ({{open}}). Move or close them first.',
   centerClosed: 'This center is closed. Choose another.',
   groupOfOtherCenter: "Choose a group of the client's own center.",
+  groupNameTaken: 'This center already has a group of this name.',
   groupNotEmpty: 'This group still has members. Remove them first.',
   leaderNotMember: 'The leader must be a member of the group, and not closed.',
 

@@ -30,7 +30,7 @@ export function MyCenters() {
   const {t} = useTranslation();
   const [today, stack, isAdmin] = [useToday(), useStack(), useIsAdmin()];
   const open = useListedCenters().filter(({nextOn}) => nextOn);
-  const hasDownloaded = useStoreValue(store => store.lastSyncAt !== undefined);
+  const hasDownloaded = useStoreValue(({pullState}) => pullState.lastSyncAt !== undefined);
   const title = t(isAdmin ? 'centers.ofBranch' : 'centers.mine');
 
   if (open.length === 0) {

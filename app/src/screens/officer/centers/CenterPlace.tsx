@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import type {Center} from '@field/core/entities/center';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useRecord} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {FactRow} from '../../../components/rows';
+import {toast} from '../../../components/toast/toast';
+import {call} from '../../../device/dialer';
+import {useStack} from '../../../navigation/useStack';
+import {CenterPin} from './CenterPin';
+
+/** Where the center meets, and whom to ask. */
+export function CenterPlace({center}: {center: Center}) {
+  const {t} = useTranslation();
+  const [formats, stack] = [useFormats(), useStack()];
+  const officer = useRecord('officer', center.officerId);
+  const {village, meetingPlace, contactName, contactPhone, notes} = center;
+  const phone = contactPhone && formats.phone(contactPhone);
+
+  const callButton = !!contactPhone && (
+    <Button
+      variant="link"
+      label={t('common.call')}
+      spokenLabel={t('centers.detail.callContact', {name: contactName ?? phone})}
+      onPress={async () => (await call(contactPhone)) || toast.error(t('centers.detail.cannotCall'))}
+    />
+  );
+
+  return (
+    <Card dense>
+      <CenterPin center={center} />
+      {!!village && <FactRow icon="home-group" label={t('centers.detail.village')} value={village} />}
+      {!!meetingPlace && <FactRow icon="tree" label={t('centers.detail.place')} value={meetingPlace} />}
+      {!!(contactName ?? phone) && (
+        <FactRow
+          icon="phone"
+          label={t('centers.detail.contact')}
+          value={[contactName, phone].filter(Boolean).join('\n')}
+          trailing={callButton}
+        />
+      )}
+      {!!notes && <FactRow icon="note-text" label={t('centers.detail.notes')} value={notes} />}
+      {officer && <FactRow icon="account-tie" label={t('centers.officer')} value={officer.name} />}
+      {!(meetingPlace ?? contactName ?? phone) && (
+        <Button
+          variant="link"
+          icon="plus"
+          label={t('centers.detail.addPlace')}
+          onPress={() => stack.navigate('CenterForm', {centerId: center.id})}
+        />
+      )}
+    </Card>
+  );
+}

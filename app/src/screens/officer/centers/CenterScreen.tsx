@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {nextMeetingOf} from '@field/core/centers/directory';
+import {centerRoster} from '@field/core/centers/members';
+import type {Center} from '@field/core/entities/center';
+import {Card} from '../../../components/Card';
+import {useBook, useRecord} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useToday, useWorkspace} from '../../../components/context/workspace';
+import {EmptyState} from '../../../components/EmptyState';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {Column, Row} from '../../../components/layout';
+import {OverflowMenu} from '../../../components/OverflowMenu';
+import {SyncMark} from '../../../components/records/SyncMark';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {StatTile} from '../../../components/tiles';
+import type {ScreenProps} from '../../../navigation/params';
+import {useStack} from '../../../navigation/useStack';
+import {CenterGroups} from '../groups/CenterGroups';
+import {CenterMembers} from './CenterMembers';
+import {CenterNotices} from './CenterNotices';
+import {CenterPlace} from './CenterPlace';
+import {nextMeetingText, scheduleText} from './meetingText';
+import {useClosing} from './useClosing';
+
+export function CenterScreen({route}: ScreenProps<'Center'>) {
+  const center = useRecord('center', route.params.centerId);
+  return center ? <CenterDetail center={center} /> : <CenterGone />;
+}
+
+export function CenterGone() {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('centers.center')}>
+      <EmptyState icon="home-export-outline" title={t('centers.gone.title')} detail={t('centers.gone.detail')} />
+    </Screen>
+  );
+}
+
+function CenterDetail({center}: {center: Center}) {
+  const {t} = useTranslation();
+  const [stack, isAdmin, {syncer}] = [useStack(), useIsAdmin(), useWorkspace()];
+  const centerId = center.id;
+  const roster = useBook(book => centerRoster(book, centerId), [centerId]);
+  const {close} = useClosing(center);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil"
+        label={t('centers.detail.edit')}
+        onPress={() => stack.navigate('CenterForm', {centerId})}
+      />
+      <OverflowMenu
+        choices={[
+          {
+            icon: 'history',
+            label: t('centers.detail.history'),
+            onPress: () => stack.navigate('History', {entity: 'center', id: centerId}),
+          },
+          isAdmin &&
+            !center.closed && {
+              icon: 'calendar-remove',
+              tone: 'danger',
+              label: t('centers.closing.close'),
+              onPress: close,
+            },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={center.name} actions={actions} onRefresh={syncer.syncNow}>
+      <CenterNotices center={center} />
+      <NextMeeting center={center} />
+      <Row gap="sm">
+        <StatTile
+          label={t('centers.detail.clients')}
+          value={roster.byStatus.active + roster.byStatus.pending}
+        />
+      </Row>
+      <CenterPlace center={center} />
+      <CenterGroups center={center} groups={roster.groups} />
+      <CenterMembers center={center} roster={roster} />
+    </Screen>
+  );
+}
+
+function NextMeeting({center}: {center: Center}) {
+  const [formats, today] = [useFormats(), useToday()];
+  const nextOn = nextMeetingOf(center, today);
+  if (!nextOn) return <SyncMark id={center.id} />;
+  return (
+    <Card>
+      <Row>
+        <Icon name="calendar-clock" tone="success" />
+        <Column grow gap="none">
+          <Text variant="detail">{scheduleText(center, formats)}</Text>
+          <Text variant="strong">{nextMeetingText(nextOn, today, formats)}</Text>
+          <SyncMark id={center.id} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {namesakeOf} from '@field/core/centers/members';
+import {type Group, groupSchema} from '@field/core/entities/group';
+import {creation, revision} from '@field/offline/store/edits';
+import {useStore} from '../../../components/context/storeHooks';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {TextField} from '../../../components/form/TextField';
+
+const schema = groupSchema.pick({name: true});
+
+type Props = {centerId: string; group?: Group; onClose(): void};
+
+/** Makes a group, or renames `group`. */
+export function GroupNameDialog({centerId, group, onClose}: Props) {
+  const {t} = useTranslation();
+  const store = useStore();
+
+  async function save({name}: {name: string}) {
+    if (namesakeOf(store.book, {id: group?.id, centerId, name})) {
+      return {ok: false, problems: [{code: 'groupNameTaken', field: 'name'}]} as const;
+    }
+    return store.save(newId => [
+      group ? revision('group', group.id, {name}) : creation('group', newId(), {centerId, name}),
+    ]);
+  }
+
+  return (
+    <FormDialog
+      title={t(group ? 'groups.rename' : 'groups.add')}
+      tone="success"
+      schema={schema}
+      defaults={{name: group?.name ?? ''}}
+      onSave={save}
+      onClose={onClose}>
+      <TextField name="name" label={t('groups.name')} icon="account-group" autoCapitalize="words" required autoFocus />
+    </FormDialog>
+  );
+}

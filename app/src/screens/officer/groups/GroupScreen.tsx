@@ -1,0 +1,124 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type GroupRoster, groupRoster} from '@field/core/centers/members';
+import type {Client} from '@field/core/entities/client';
+import {deletion, revision} from '@field/offline/store/edits';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
+import {confirm} from '../../../components/dialog/confirm';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/layout';
+import {OverflowMenu} from '../../../components/OverflowMenu';
+import {SyncMark} from '../../../components/records/SyncMark';
+import {FactRow, ListRow} from '../../../components/rows';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {toast} from '../../../components/toast/toast';
+import {problemText} from '../../../locales/problemText';
+import type {ScreenProps} from '../../../navigation/params';
+import {useStack} from '../../../navigation/useStack';
+import {LeaderChooser, MemberChooser} from './choosers';
+import {GroupNameDialog} from './GroupNameDialog';
+import {MemberRow} from './MemberRow';
+
+export function GroupScreen({route: {params}}: ScreenProps<'Group'>) {
+  const {t} = useTranslation();
+  const group = useRecord('group', params.groupId);
+  const roster = useBook(book => group && groupRoster(book, group), [group]);
+  if (roster) return <GroupDetail {...roster} />;
+  return (
+    <Screen title={t('groups.group')}>
+      <EmptyState icon="account-group" title={t('groups.gone')} detail={t('groups.goneDetail')} />
+    </Screen>
+  );
+}
+
+function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
+  const {t} = useTranslation();
+  const [store, stack] = [useStore(), useStack()];
+  const {id: groupId, centerId} = group;
+  const center = useRecord('center', centerId);
+  const [dialog, setDialog] = useState<'name' | 'leader' | 'member'>();
+  const onClose = () => setDialog(undefined);
+
+  async function remove({id, displayName: name}: Client) {
+    const agreed = await confirm({
+      title: t('groups.removeQuestion', {name, group: group.name}),
+      detail: t(id === leader?.id ? 'groups.removeLeaderDetail' : 'groups.removeDetail'),
+      confirmLabel: t('common.remove'),
+      tone: 'danger',
+    });
+    if (agreed) isSaved(await store.save([revision('client', id, {groupId: null})]));
+  }
+
+  async function deleteGroup() {
+    const edits = [deletion('group', groupId)];
+    const [problem] = store.problemsWith(edits);
+    if (problem) return toast.error(problemText(problem));
+    const title = t('groups.deleteQuestion', {name: group.name});
+    const agreed = await confirm({title, confirmLabel: t('common.delete'), tone: 'danger'});
+    if (agreed && isSaved(await store.save(edits))) stack.goBack();
+  }
+
+  const actions = (
+    <>
+      <IconButton icon="pencil" label={t('groups.rename')} onPress={() => setDialog('name')} />
+      <OverflowMenu choices={[{icon: 'delete', tone: 'danger', label: t('groups.delete'), onPress: deleteGroup}]} />
+    </>
+  );
+  const footer = !center?.closed && (
+    <Row>
+      <Button grow variant="outline" label={t('centers.members.newClient')} onPress={() => stack.navigate('Onboarding', {centerId, groupId})} />
+      <Button grow tone="success" label={t('groups.addMember')} onPress={() => setDialog('member')} />
+    </Row>
+  );
+  const chooseLeader = openMembers > 0 && (
+    <Button
+      variant="link"
+      label={t(leader ? 'common.change' : 'common.choose')}
+      spokenLabel={t(leader ? 'groups.changeLeader' : 'groups.chooseLeader')}
+      onPress={() => setDialog('leader')}
+    />
+  );
+
+  return (
+    <Screen title={group.name} actions={actions} footer={footer}>
+      <Card dense>
+        {center && <FactRow icon="home-group" label={t('groups.center')} value={center.name} />}
+        <FactRow
+          icon="account-star"
+          label={t('groups.leader')}
+          value={leader?.displayName ?? t('groups.noLeader')}
+          tone={leader ? undefined : 'warning'}
+          trailing={chooseLeader}
+        />
+      </Card>
+      <SyncMark id={groupId} />
+      <Section title={t('groups.membersTitle')}>
+        <Card divided>
+          {members.map(client => (
+            <MemberRow
+              key={client.id}
+              client={client}
+              isLeader={client === leader}
+              action={
+                <IconButton
+                  icon="account-minus-outline"
+                  tone="danger"
+                  label={t('groups.remove', {name: client.displayName})}
+                  onPress={() => remove(client)}
+                />
+              }
+            />
+          ))}
+          {members.length === 0 && <ListRow title={t('groups.empty')} detail={t('groups.emptyDetail')} />}
+        </Card>
+      </Section>
+      {dialog === 'name' && <GroupNameDialog {...{centerId, group, onClose}} />}
+      {dialog === 'leader' && <LeaderChooser {...{group, members, onClose}} />}
+      {dialog === 'member' && <MemberChooser {...{group, onClose}} />}
+    </Screen>
+  );
+}

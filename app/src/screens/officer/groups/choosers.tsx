@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {candidatesFor} from '@field/core/centers/members';
+import type {Client} from '@field/core/entities/client';
+import type {Group} from '@field/core/entities/group';
+import {revision} from '@field/offline/store/edits';
+import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
+import {Chooser} from '../../../components/dialog/Chooser';
+
+type Props = {group: Group; onClose(): void};
+
+export function LeaderChooser({group, members, onClose}: Props & {members: Client[]}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  return (
+    <Chooser
+      title={t('groups.chooseLeader')}
+      options={members
+        .filter(({status}) => status !== 'closed')
+        .map(({id, displayName}) => ({value: id, label: displayName}))}
+      value={group.leaderClientId}
+      onChoose={async leaderClientId => isSaved(await store.save([revision('group', group.id, {leaderClientId})]))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function MemberChooser({group, onClose}: Props) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const options = useBook(
+    book =>
+      candidatesFor(book, group).map(({id, displayName, groupId}) => {
+        const present = book.get('group', groupId);
+        const move = present?.leaderClientId === id ? 'groups.leadsOther' : 'groups.movesFrom';
+        const detail = present ? t(move, {name: present.name}) : t('groups.inNoGroup');
+        return {value: id, label: displayName, detail};
+      }),
+    [group, t],
+  );
+  return (
+    <Chooser
+      title={t('groups.addMember')}
+      options={options}
+      emptyText={t('groups.noCandidates')}
+      onChoose={async id => isSaved(await store.save([revision('client', id, {groupId: group.id})]))}
+      onClose={onClose}
+    />
+  );
+}
