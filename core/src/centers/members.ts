@@ -1,7 +1,6 @@
 import type {Book} from '../changes/book';
 import type {Client} from '../entities/client';
 import type {Group} from '../entities/group';
-import {foldForSearch} from '../values/text';
 import {byName, compareNames} from './order';
 
 export type GroupRoster = {
@@ -52,9 +51,3 @@ export const candidatesFor = (book: Book, group: Group): Client[] =>
   openClientsOf(book, group.centerId)
     .filter(client => client.groupId !== group.id)
     .sort((a, b) => Number(!!a.groupId) - Number(!!b.groupId) || byDisplayName(a, b));
-
-/** Another group of the center with this name. Only forms ask, so that sync never loses a group to it. */
-export const namesakeOf = (book: Book, group: Pick<Group, 'centerId' | 'name'> & {id?: string}) =>
-  book
-    .find('group', 'centerId', group.centerId)
-    .find(({id, name}) => id !== group.id && foldForSearch(name) === foldForSearch(group.name));

@@ -5,7 +5,6 @@ import type {Center} from '@field/core/entities/center';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday, useWorkspace} from '../../../components/context/workspace';
-import {EmptyState} from '../../../components/EmptyState';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
@@ -13,10 +12,14 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {StatTile} from '../../../components/tiles';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
+import {CenterMeetings} from '../collections/CenterMeetings';
+import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';
+import {CenterSheetButton} from '../collections/CenterSheetButton';
 import {CenterGroups} from '../groups/CenterGroups';
+import {VisitsSection} from '../visits/VisitsSection';
+import {CenterGone} from './CenterGone';
 import {CenterMembers} from './CenterMembers';
 import {CenterNotices} from './CenterNotices';
 import {CenterPlace} from './CenterPlace';
@@ -26,15 +29,6 @@ import {useClosing} from './useClosing';
 export function CenterScreen({route}: ScreenProps<'Center'>) {
   const center = useRecord('center', route.params.centerId);
   return center ? <CenterDetail center={center} /> : <CenterGone />;
-}
-
-export function CenterGone() {
-  const {t} = useTranslation();
-  return (
-    <Screen title={t('centers.center')}>
-      <EmptyState icon="home-export-outline" title={t('centers.gone.title')} detail={t('centers.gone.detail')} />
-    </Screen>
-  );
 }
 
 function CenterDetail({center}: {center: Center}) {
@@ -74,15 +68,12 @@ function CenterDetail({center}: {center: Center}) {
     <Screen title={center.name} actions={actions} onRefresh={syncer.syncNow}>
       <CenterNotices center={center} />
       <NextMeeting center={center} />
-      <Row gap="sm">
-        <StatTile
-          label={t('centers.detail.clients')}
-          value={roster.byStatus.active + roster.byStatus.pending}
-        />
-      </Row>
+      <CenterMoneyTiles centerId={centerId} />
       <CenterPlace center={center} />
       <CenterGroups center={center} groups={roster.groups} />
       <CenterMembers center={center} roster={roster} />
+<CenterMeetings centerId={centerId} />
+<VisitsSection target={{centerId}} />
     </Screen>
   );
 }
@@ -101,6 +92,7 @@ function NextMeeting({center}: {center: Center}) {
           <SyncMark id={center.id} />
         </Column>
       </Row>
+<CenterSheetButton centerId={center.id} />
     </Card>
   );
 }

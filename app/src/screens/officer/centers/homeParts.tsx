@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import type {ListedCenter} from '@field/core/centers/directory';
+import {dueToday} from '@field/core/lending/dues';
 import {Card} from '../../../components/Card';
-import {useRecords, useStoreValue} from '../../../components/context/storeHooks';
+import {useBook, useRecords, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {HomeTile} from '../../../components/tiles';
@@ -63,10 +65,12 @@ function CenterRow({listed}: {listed: ListedCenter}) {
   const {t} = useTranslation();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const {center, openClients: count} = listed;
+  const due = useBook(book => dueToday(book, center.id, today), [center.id, today]);
   return (
     <ListRow
       title={center.name}
       detail={dotted(nextSlotText(listed, today, formats), t('centers.clients', {count}))}
+      trailing={due > 0 && <Pill label={t('collections.duePill', {amount: formats.symbol + formats.number(due)})} />}
       onPress={() => stack.navigate('Center', {centerId: center.id})}
     />
   );

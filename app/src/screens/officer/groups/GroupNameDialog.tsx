@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {namesakeOf} from '@field/core/centers/members';
+import {groupNamed} from '@field/core/clients/placementForm';
 import {type Group, groupSchema} from '@field/core/entities/group';
 import {creation, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
@@ -16,7 +16,8 @@ export function GroupNameDialog({centerId, group, onClose}: Props) {
   const store = useStore();
 
   async function save({name}: {name: string}) {
-    if (namesakeOf(store.book, {id: group?.id, centerId, name})) {
+    const namesake = groupNamed(store.book, centerId, name);
+    if (namesake && namesake.id !== group?.id) {
       return {ok: false, problems: [{code: 'groupNameTaken', field: 'name'}]} as const;
     }
     return store.save(newId => [

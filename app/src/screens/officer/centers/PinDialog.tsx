@@ -1,0 +1,52 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {pinForm, type TypedPin} from '@field/core/centers/forms';
+import {pinOf} from '@field/core/clients/addressForm';
+import type {Center} from '@field/core/entities/center';
+import {toTypedCoordinates} from '@field/core/values/geo';
+import {revision} from '@field/offline/store/edits';
+import {useStore} from '../../../components/context/storeHooks';
+import {ChoiceChips} from '../../../components/form/choiceFields';
+import {FormDialog} from '../../../components/form/FormDialog';
+import {TextField} from '../../../components/form/TextField';
+import {PinField} from '../clientForms/PinField';
+
+const SOURCES = ['here', 'typed'] as const;
+
+export function PinDialog({center, onClose}: {center: Center; onClose(): void}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const pin = pinOf(center);
+  const defaults: TypedPin = {source: 'here', pin, coordinates: pin ? toTypedCoordinates(pin) : ''};
+  return (
+    <FormDialog
+      title={t('centers.pin.title', {name: center.name})}
+      tone="success"
+      schema={pinForm}
+      defaults={defaults}
+      onSave={fields => store.save([revision('center', center.id, fields)])}
+      onClose={onClose}>
+      <ChoiceChips
+        name="source"
+        label={t('centers.pin.source')}
+        options={SOURCES.map(value => ({value, label: t(`centers.pin.sources.${value}`)}))}
+      />
+      <PinSource />
+    </FormDialog>
+  );
+}
+
+function PinSource() {
+  const {t} = useTranslation();
+  if (useWatch<TypedPin>({name: 'source'}) === 'here') return <PinField name="pin" />;
+  return (
+    <TextField
+      required
+      autoFocus
+      name="coordinates"
+      icon="map-marker"
+      label={t('centers.pin.coordinates')}
+      hint={t('centers.pin.coordinatesHint')}
+    />
+  );
+}

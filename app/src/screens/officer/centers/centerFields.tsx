@@ -1,0 +1,81 @@
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {TypedCenter} from '@field/core/centers/forms';
+import {comingMeetingDays} from '@field/core/centers/rescheduling';
+import {type Center, MEETING_INTERVALS} from '@field/core/entities/center';
+import type {IsoDate} from '@field/core/values/dates';
+import {Card} from '../../../components/Card';
+import {useRecord} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
+import {TextField} from '../../../components/form/TextField';
+import {PhoneField} from '../../../components/form/typedFields';
+import {dayText, WEEKDAYS} from './meetingText';
+import {useOfficerOptions} from './useOfficerOptions';
+
+/** What only the administrator sets. */
+export function ScheduleFields({today, opened}: {today: IsoDate; opened?: Center}) {
+  const {t} = useTranslation();
+  const formats = useFormats();
+  const {setValue} = useFormContext<TypedCenter>();
+  const {meetingWeekday = 0, everyWeeks = 1, officerId} = useWatch<TypedCenter>();
+  const [former, chosen] = [useRecord('officer', opened?.officerId), useRecord('officer', officerId)];
+  const isMoving = former && chosen && former.id !== chosen.id;
+  return (
+    <Card>
+      <TextField required name="name" icon="home-group" label={t('centers.form.name')} autoCapitalize="words" />
+      <SelectField
+        required
+        name="officerId"
+        icon="account-tie"
+        label={t('centers.officer')}
+        options={useOfficerOptions()}
+        hint={isMoving ? t('centers.form.moves', {from: former.name, to: chosen.name}) : undefined}
+      />
+      <ChoiceChips
+        required
+        name="meetingWeekday"
+        label={t('centers.form.weekday')}
+        options={WEEKDAYS.map(value => ({value, label: formats.shortWeekday(value)}))}
+      />
+      <TextField
+        required
+        name="meetingTime"
+        icon="clock-outline"
+        inputMode="decimal"
+        label={t('centers.form.time')}
+        hint={t('centers.form.timeHint')}
+      />
+      <ChoiceChips
+        name="everyWeeks"
+        label={t('centers.form.every')}
+        options={MEETING_INTERVALS.map(count => ({value: count, label: t('centers.form.everyWeeks', {count})}))}
+        onChange={() => setValue('turn', 0)}
+      />
+      {everyWeeks > 1 && meetingWeekday > 0 && (
+        <ChoiceChips
+          name="turn"
+          label={t('centers.form.turn')}
+          options={comingMeetingDays({meetingWeekday, everyWeeks}, today).map((date, value) => ({
+            value,
+            label: dayText(date, today, formats),
+          }))}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** What an officer learns on the spot. */
+export function PlaceFields() {
+  const {t} = useTranslation();
+  return (
+    <Card>
+      <TextField name="village" icon="map-marker" label={t('centers.detail.village')} autoCapitalize="words" />
+      <TextField name="meetingPlace" icon="tree" label={t('centers.detail.place')} hint={t('centers.form.placeHint')} />
+      <TextField name="contactName" icon="account" label={t('centers.form.contactName')} autoCapitalize="words" />
+      <PhoneField name="contactPhone" label={t('centers.form.contactPhone')} />
+      <TextField multiline name="notes" label={t('centers.detail.notes')} />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import type {Branch} from '../branch';
+import {type Pin, pinColumns} from '../clients/addressForm';
+import {clearable, schemaByInput} from '../clients/formSchema';
+import {type Center, MEETING_INTERVALS} from '../entities/center';
+import {labelField, lineField, nameField, noteField} from '../entities/fields';
+import type {IsoDate} from '../values/dates';
+import {formatPhone} from '../values/phones';
+import {typedCoordinates, typedPhone, typedTime} from '../values/typed';
+import {meetingDaysFor, rhythmOf} from './rescheduling';
+
+/** `opened` is the center being edited. */
+export type CenterSetting = {branch: Pick<Branch, 'country'>; today: IsoDate; opened?: Center};
+
+/** Gives a center's fields, for a creation or a revision. The pin has a form of its own. */
+export const centerForm = ({branch, today, opened}: CenterSetting) =>
+  z
+    .object({
+      name: labelField,
+      meetingWeekday: z.number().min(1, 'notAChoice'),
+      meetingTime: typedTime(),
+      everyWeeks: z.number(),
+      turn: z.number(),
+      officerId: z.string().min(1, 'notAChoice'),
+      village: clearable(labelField),
+      meetingPlace: clearable(lineField),
+      contactName: clearable(nameField),
+      contactPhone: clearable(typedPhone(branch)),
+      notes: clearable(noteField),
+    })
+    .transform(({everyWeeks, turn, ...fields}) => {
+      const days = meetingDaysFor({...fields, everyWeeks, turn}, today, opened);
+      return {
+        ...fields,
+        meetingEveryWeeks: MEETING_INTERVALS.find(each => each === days.meetingEveryWeeks) ?? null,
+        firstMeetingOn: days.firstMeetingOn ?? null,
+      };
+    });
+
+export type TypedCenter = z.input<ReturnType<typeof centerForm>>;
+export type CleanCenter = z.output<ReturnType<typeof centerForm>>;
+
+export const toTypedCenter = ({branch, today, opened}: CenterSetting): TypedCenter => ({
+  name: opened?.name ?? '',
+  meetingTime: opened?.meetingTime ?? '',
+  ...(opened ? rhythmOf(opened, today) : {meetingWeekday: 0, everyWeeks: 1, turn: 0}),
+  officerId: opened?.officerId ?? '',
+  village: opened?.village ?? '',
+  meetingPlace: opened?.meetingPlace ?? '',
+  contactName: opened?.contactName ?? '',
+  contactPhone: opened?.contactPhone ? formatPhone(opened.contactPhone, branch.country) : '',
+  notes: opened?.notes ?? '',
+});
+
+export type TypedPin = {source: 'here' | 'typed'; pin: Pin | null; coordinates: string};
+
+const takenPin = z.object({pin: z.custom<Pin | null>()}).transform(({pin}) => pinColumns(pin));
+const typedPin = z
+  .object({coordinates: typedCoordinates()})
+  .transform(({coordinates}) => pinColumns(coordinates));
+
+/** Typed coordinates have no accuracy. */
+export const pinForm = schemaByInput<TypedPin, ReturnType<typeof pinColumns>>(({source}) =>
+  source === 'here' ? takenPin : typedPin,
+);
