@@ -31,6 +31,7 @@ export const ruleTexts = {
   notAWeekday: 'The weekday is a number from 1 (Monday) to 7 (Sunday).',
   firstMeetingOffDay: "The first meeting must fall on the center's meeting day.",
   centerNameTaken: 'Another center already has this name.',
+  usernameTaken: 'That username is taken. Choose another.',
   officerUnavailable: 'Choose an active officer of this branch.',
   centerHasClients: 'This center still has open clients ({{open}}). Move or close them first.',
   centerClosed: 'This center is closed. Choose another.',

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {centersOf, handoverClashes} from '@field/core/centers/assignment';
+import type {OfficerSummary} from '@field/core/signIn';
+import {revision} from '@field/offline/store/edits';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {Chooser} from '../../../components/dialog/Chooser';
+import {confirm} from '../../../components/dialog/confirm';
+import {Notice} from '../../../components/Notice';
+import {recordName} from '../../../components/records/fieldText';
+import {ListRow} from '../../../components/rows';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import {toast} from '../../../components/toast/toast';
+import {useStack} from '../../../navigation/useStack';
+import {scheduleText} from '../../officer/centers/meetingText';
+import {useOfficerOptions} from '../../officer/centers/useOfficerOptions';
+
+export function OfficerCenters({id, name: from, active}: OfficerSummary) {
+  const {t} = useTranslation();
+  const [store, stack, formats] = [useStore(), useStack(), useFormats()];
+  const centers = useBook(book => centersOf(book, id), [id]);
+  const colleagues = useOfficerOptions().filter(({value}) => value !== id);
+  const [isChoosing, setChoosing] = useState(false);
+
+  async function handOver(officerId: string) {
+    const to = recordName('officer', officerId, store.book);
+    const clashes = handoverClashes(store.book, id, officerId).map(([first, second]) =>
+      t('officers.handOver.clash', {to, first: first.name, second: second.name}),
+    );
+    const agreed = await confirm({
+      title: t('officers.handOver.question', {count: centers.length, to}),
+      detail: [t('officers.handOver.detail', {from}), ...clashes].join('\n\n'),
+      confirmLabel: t('officers.handOver.confirm'),
+      tone: clashes.length > 0 ? 'warning' : 'primary',
+    });
+    if (!agreed) return;
+    const edits = centers.map(center => revision('center', center.id, {officerId}));
+    if (isSaved(await store.save(edits))) toast.success(t('officers.handOver.done', {to}));
+  }
+
+  return (
+    <Section title={t('centers.title')}>
+      {!active && centers.some(center => !center.closed) && <Notice title={t('officers.stranded')} />}
+      {centers.length === 0 ? (
+        <Text tone="neutral">{t('centers.count', {count: 0})}</Text>
+      ) : (
+        <>
+          <Card divided>
+            {centers.map(center => (
+              <ListRow
+                key={center.id}
+                title={center.name}
+                detail={center.closed ? t('words.status.closed') : scheduleText(center, formats)}
+                onPress={() => stack.navigate('Center', {centerId: center.id})}
+              />
+            ))}
+          </Card>
+          <Button icon="account-switch" label={t('officers.handOver.label')} onPress={() => setChoosing(true)} />
+        </>
+      )}
+      {isChoosing && (
+        <Chooser
+          title={t('officers.handOver.to')}
+          options={colleagues}
+          emptyText={t('officers.handOver.nobody')}
+          onChoose={handOver}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+}

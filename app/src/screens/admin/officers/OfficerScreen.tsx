@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {OfficerSummary} from '@field/core/signIn';
+import {ReadState} from '../../../components/api/ReadState';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useBranch, useProfile, useToday} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
+import {StatusPill} from '../../../components/Pill';
+import {FactRow} from '../../../components/rows';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {toast} from '../../../components/toast/toast';
+import {momentText} from '../../../locales/momentText';
+import type {ScreenProps} from '../../../navigation/params';
+import {PasswordDialog} from './dialogs';
+import {OfficerCenters} from './OfficerCenters';
+import {type IssuedPassword, useOfficers} from './useOfficers';
+
+export function OfficerScreen({route: {params}}: ScreenProps<'Officer'>) {
+  const {t} = useTranslation();
+  const {read} = useOfficers();
+  const officer = read.data?.officers.find(({id}) => id === params.officerId);
+  return (
+    <Screen title={officer?.name ?? t('officers.officer')} onRefresh={() => read.refetch()}>
+      <ReadState read={read}>
+        {() =>
+          officer && (
+            <>
+              <OfficerFacts {...officer} />
+              <OfficerCenters {...officer} />
+              <AccountActions {...officer} />
+            </>
+          )
+        }
+      </ReadState>
+    </Screen>
+  );
+}
+
+function OfficerFacts({role, username, active, lastSyncAt}: OfficerSummary) {
+  const {t} = useTranslation();
+  const [branch, today] = [useBranch(), useToday()];
+  return (
+    <Card dense>
+      <FactRow
+        icon="account-tie"
+        label={t('officers.role')}
+        value={t(`words.role.${role}`)}
+        trailing={<StatusPill status={active ? 'active' : 'inactive'} />}
+      />
+      <FactRow icon="at" label={t('officers.username')} value={username} />
+      <FactRow
+        icon="sync"
+        label={t('officers.lastSync')}
+        value={lastSyncAt ? momentText(lastSyncAt, branch, today) : t('home.neverSynced')}
+      />
+    </Card>
+  );
+}
+
+function AccountActions({id, name, active}: OfficerSummary) {
+  const {t} = useTranslation();
+  const {post} = useOfficers();
+  const isOwn = useProfile().id === id;
+  const [issued, setIssued] = useState<IssuedPassword>();
+
+  const agreesTo = (action: 'reset' | 'lost' | 'deactivate') =>
+    confirm({
+      title: t(`officers.${action}.question`, {name}),
+      detail: t(`officers.${action}.detail`),
+      confirmLabel: t(`officers.${action}.confirm`),
+      tone: 'danger',
+    });
+
+  async function resetPassword() {
+    if (await agreesTo('reset')) setIssued(await post(`/${id}/reset-password`));
+  }
+
+  async function signOutPhones() {
+    if (!(await agreesTo('lost'))) return;
+    await post(`/${id}/sign-out`);
+    toast.success(t('officers.lost.done', {name}));
+  }
+
+  async function deactivate() {
+    if (await agreesTo('deactivate')) await post(`/${id}/deactivate`);
+  }
+
+  return (
+    <Section title={t('officers.account')}>
+      {/* Resetting her own would sign her out before she could read the new password. */}
+      {active && !isOwn && <Button variant="outline" icon="lock-reset" label={t('officers.reset.label')} onPress={resetPassword} />}
+      <Button variant="outline" icon="cellphone-off" label={t('officers.lost.label')} onPress={signOutPhones} />
+      {active && !isOwn && (
+        <Button variant="outline" tone="danger" icon="account-off" label={t('officers.deactivate.label')} onPress={deactivate} />
+      )}
+      {!active && (
+        <Button tone="success" icon="account-check" label={t('officers.reactivate')} onPress={() => post(`/${id}/reactivate`)} />
+      )}
+      {issued && <PasswordDialog {...issued} onClose={() => setIssued(undefined)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {openCentersOf} from '@field/core/centers/assignment';
+import {byName} from '@field/core/centers/order';
+import type {OfficerSummary} from '@field/core/signIn';
+import {ReadState} from '../../../components/api/ReadState';
+import {Avatar} from '../../../components/Avatar';
+import {FloatingButton} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useBook} from '../../../components/context/storeHooks';
+import {useBranch, useProfile, useToday} from '../../../components/context/workspace';
+import {StatusPill} from '../../../components/Pill';
+import {IconLine, ListRow} from '../../../components/rows';
+import {Screen} from '../../../components/Screen';
+import {momentText} from '../../../locales/momentText';
+import {useStack} from '../../../navigation/useStack';
+import {dotted} from '../../officer/centers/meetingText';
+import {NewOfficerDialog, PasswordDialog} from './dialogs';
+import {type IssuedPassword, useOfficers} from './useOfficers';
+
+const activeFirst = (a: OfficerSummary, b: OfficerSummary) => Number(b.active) - Number(a.active) || byName(a, b);
+
+export function OfficersScreen() {
+  const {t} = useTranslation();
+  const {read} = useOfficers();
+  const [isAdding, setAdding] = useState(false);
+  const [issued, setIssued] = useState<IssuedPassword>();
+  return (
+    <Screen
+      title={t('officers.title')}
+      onRefresh={() => read.refetch()}
+      floating={<FloatingButton icon="account-plus" label={t('officers.add')} onPress={() => setAdding(true)} />}>
+      <ReadState read={read}>
+        {({officers}) =>
+          [...officers].sort(activeFirst).map(officer => <OfficerCard key={officer.id} officer={officer} />)
+        }
+      </ReadState>
+      {isAdding && <NewOfficerDialog onAdded={setIssued} onClose={() => setAdding(false)} />}
+      {issued && !isAdding && <PasswordDialog {...issued} onClose={() => setIssued(undefined)} />}
+    </Screen>
+  );
+}
+
+function OfficerCard({officer}: {officer: OfficerSummary}) {
+  const {t} = useTranslation();
+  const [profile, branch, today, stack] = [useProfile(), useBranch(), useToday(), useStack()];
+  const {id, name, role, active, lastSyncAt} = officer;
+  const count = useBook(book => openCentersOf(book, id).length, [id]);
+  return (
+    <Card dense>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={id === profile.id ? t('officers.you', {name}) : name}
+        detail={dotted(t(`words.role.${role}`), t('centers.count', {count}))}
+        tone={!active && count > 0 ? 'warning' : undefined}
+        trailing={!active && <StatusPill status="inactive" />}
+        onPress={() => stack.navigate('Officer', {officerId: id})}>
+        <IconLine
+          icon="sync"
+          text={lastSyncAt ? t('home.lastSync', {when: momentText(lastSyncAt, branch, today)}) : t('home.neverSynced')}
+        />
+      </ListRow>
+    </Card>
+  );
+}
