@@ -23,3 +23,6 @@ export {accounts} from './en/accounts';
 export {backOffice} from './en/backOffice';
 export {collections} from './en/collections';
 export {products} from './en/products';
+export {centers} from './en/centers';
+export {groups} from './en/groups';
+export {officers} from './en/officers';

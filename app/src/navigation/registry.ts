@@ -13,3 +13,5 @@ export {collections} from '../screens/officer/collections/routes';
 export {products} from '../screens/officer/products/routes';
 export {loanApplications} from '../screens/admin/loanApplications/routes';
 export {totals} from '../screens/admin/totals/routes';
+export {centers} from '../screens/officer/centers/routes';
+export {officers} from '../screens/admin/officers/routes';

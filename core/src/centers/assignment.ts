@@ -29,5 +29,8 @@ export const clashesWith = (book: Book, planned: Planned): Center[] =>
 /** Pairs of a center handed over and one that the receiver already has at that time. */
 export const handoverClashes = (book: Book, fromId: string, toId: string): [Center, Center][] =>
   openCentersOf(book, fromId).flatMap(center =>
-    clashesWith(book, {...center, officerId: toId}).map((other): [Center, Center] => [center, other]),
+    clashesWith(book, {...center, officerId: toId}).map((other): [Center, Center] => [
+      center,
+      other,
+    ]),
   );

@@ -26,7 +26,8 @@ export const openClientsOf = (book: Book, centerId: string): Client[] =>
   book.find('client', 'centerId', centerId).filter(isOpen);
 
 export function groupRoster(book: Book, group: Group): GroupRoster {
-  const rank = (client: Client) => (client.id === group.leaderClientId ? -1 : isOpen(client) ? 0 : 1);
+  const rank = (client: Client) =>
+    client.id === group.leaderClientId ? -1 : isOpen(client) ? 0 : 1;
   const members = book
     .find('client', 'groupId', group.id)
     .sort((a, b) => rank(a) - rank(b) || byDisplayName(a, b));

@@ -7,7 +7,9 @@ export type Rhythm = {meetingWeekday: number; everyWeeks: number; turn: number};
 /** The days on which the next meeting can fall: one for each week of the cycle. */
 export function comingMeetingDays(rhythm: Omit<Rhythm, 'turn'>, today: IsoDate): IsoDate[] {
   const daysAway = (rhythm.meetingWeekday + 7 - weekdayOf(today)) % 7;
-  return Array.from({length: rhythm.everyWeeks}, (_, turn) => addDaysTo(today, daysAway + 7 * turn));
+  return Array.from({length: rhythm.everyWeeks}, (_, turn) =>
+    addDaysTo(today, daysAway + 7 * turn),
+  );
 }
 
 export function rhythmOf(schedule: Schedule, today: IsoDate): Rhythm {
@@ -23,7 +25,11 @@ export function meetingDaysFor(rhythm: Rhythm, today: IsoDate, former?: Schedule
   const {meetingWeekday, everyWeeks} = rhythm;
   const turn = rhythm.turn % everyWeeks;
   const was = former && rhythmOf(former, today);
-  if (was?.meetingWeekday === meetingWeekday && was.everyWeeks === everyWeeks && was.turn === turn) {
+  if (
+    was?.meetingWeekday === meetingWeekday &&
+    was.everyWeeks === everyWeeks &&
+    was.turn === turn
+  ) {
     const {meetingEveryWeeks, firstMeetingOn} = former ?? {};
     return {meetingWeekday, meetingEveryWeeks, firstMeetingOn};
   }

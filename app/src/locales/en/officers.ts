@@ -19,7 +19,8 @@ export const officers = {
     label: 'Reset password',
     confirm: 'Reset',
     question: "Reset {{name}}'s password?",
-    detail: 'The old one stops working. Work on the phone is kept, and syncs after the next sign-in.',
+    detail:
+      'The old one stops working. Work on the phone is kept, and syncs after the next sign-in.',
   },
   lost: {
     label: 'Sign out a lost phone',

@@ -44,7 +44,9 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
 
   return (
     <Section title={t('centers.title')}>
-      {!active && centers.some(center => !center.closed) && <Notice title={t('officers.stranded')} />}
+      {!active && centers.some(center => !center.closed) && (
+        <Notice title={t('officers.stranded')} />
+      )}
       {centers.length === 0 ? (
         <Text tone="neutral">{t('centers.count', {count: 0})}</Text>
       ) : (
@@ -59,7 +61,11 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
               />
             ))}
           </Card>
-          <Button icon="account-switch" label={t('officers.handOver.label')} onPress={() => setChoosing(true)} />
+          <Button
+            icon="account-switch"
+            label={t('officers.handOver.label')}
+            onPress={() => setChoosing(true)}
+          />
         </>
       )}
       {isChoosing && (

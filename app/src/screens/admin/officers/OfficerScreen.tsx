@@ -90,13 +90,36 @@ function AccountActions({id, name, active}: OfficerSummary) {
   return (
     <Section title={t('officers.account')}>
       {/* Resetting her own would sign her out before she could read the new password. */}
-      {active && !isOwn && <Button variant="outline" icon="lock-reset" label={t('officers.reset.label')} onPress={resetPassword} />}
-      <Button variant="outline" icon="cellphone-off" label={t('officers.lost.label')} onPress={signOutPhones} />
       {active && !isOwn && (
-        <Button variant="outline" tone="danger" icon="account-off" label={t('officers.deactivate.label')} onPress={deactivate} />
+        <Button
+          variant="outline"
+          icon="lock-reset"
+          label={t('officers.reset.label')}
+          onPress={resetPassword}
+        />
+      )}
+      <Button
+        variant="outline"
+        icon="cellphone-off"
+        label={t('officers.lost.label')}
+        onPress={signOutPhones}
+      />
+      {active && !isOwn && (
+        <Button
+          variant="outline"
+          tone="danger"
+          icon="account-off"
+          label={t('officers.deactivate.label')}
+          onPress={deactivate}
+        />
       )}
       {!active && (
-        <Button tone="success" icon="account-check" label={t('officers.reactivate')} onPress={() => post(`/${id}/reactivate`)} />
+        <Button
+          tone="success"
+          icon="account-check"
+          label={t('officers.reactivate')}
+          onPress={() => post(`/${id}/reactivate`)}
+        />
       )}
       {issued && <PasswordDialog {...issued} onClose={() => setIssued(undefined)} />}
     </Section>

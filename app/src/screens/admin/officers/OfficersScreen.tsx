@@ -18,7 +18,8 @@ import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';
 import {type IssuedPassword, useOfficers} from './useOfficers';
 
-const activeFirst = (a: OfficerSummary, b: OfficerSummary) => Number(b.active) - Number(a.active) || byName(a, b);
+const activeFirst = (a: OfficerSummary, b: OfficerSummary) =>
+  Number(b.active) - Number(a.active) || byName(a, b);
 
 export function OfficersScreen() {
   const {t} = useTranslation();
@@ -29,10 +30,18 @@ export function OfficersScreen() {
     <Screen
       title={t('officers.title')}
       onRefresh={() => read.refetch()}
-      floating={<FloatingButton icon="account-plus" label={t('officers.add')} onPress={() => setAdding(true)} />}>
+      floating={
+        <FloatingButton
+          icon="account-plus"
+          label={t('officers.add')}
+          onPress={() => setAdding(true)}
+        />
+      }>
       <ReadState read={read}>
         {({officers}) =>
-          [...officers].sort(activeFirst).map(officer => <OfficerCard key={officer.id} officer={officer} />)
+          [...officers]
+            .sort(activeFirst)
+            .map(officer => <OfficerCard key={officer.id} officer={officer} />)
         }
       </ReadState>
       {isAdding && <NewOfficerDialog onAdded={setIssued} onClose={() => setAdding(false)} />}
@@ -57,7 +66,11 @@ function OfficerCard({officer}: {officer: OfficerSummary}) {
         onPress={() => stack.navigate('Officer', {officerId: id})}>
         <IconLine
           icon="sync"
-          text={lastSyncAt ? t('home.lastSync', {when: momentText(lastSyncAt, branch, today)}) : t('home.neverSynced')}
+          text={
+            lastSyncAt
+              ? t('home.lastSync', {when: momentText(lastSyncAt, branch, today)})
+              : t('home.neverSynced')
+          }
         />
       </ListRow>
     </Card>

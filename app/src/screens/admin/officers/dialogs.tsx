@@ -37,14 +37,36 @@ export function NewOfficerDialog({onAdded, onClose}: Props) {
       defaults={{name: '', username: '', role: 'officer'}}
       onSave={add}
       onClose={onClose}>
-      <TextField required autoFocus name="name" icon="account" label={t('officers.name')} autoCapitalize="words" />
-      <TextField required name="username" icon="at" label={t('officers.username')} hint={t('officers.usernameHint')} autoCapitalize="none" />
-      <ChoiceChips name="role" label={t('officers.role')} options={ROLES.map(value => ({value, label: t(`words.role.${value}`)}))} />
+      <TextField
+        required
+        autoFocus
+        name="name"
+        icon="account"
+        label={t('officers.name')}
+        autoCapitalize="words"
+      />
+      <TextField
+        required
+        name="username"
+        icon="at"
+        label={t('officers.username')}
+        hint={t('officers.usernameHint')}
+        autoCapitalize="none"
+      />
+      <ChoiceChips
+        name="role"
+        label={t('officers.role')}
+        options={ROLES.map(value => ({value, label: t(`words.role.${value}`)}))}
+      />
     </FormDialog>
   );
 }
 
-export function PasswordDialog({officer, oneTimePassword, onClose}: IssuedPassword & {onClose(): void}) {
+export function PasswordDialog({
+  officer,
+  oneTimePassword,
+  onClose,
+}: IssuedPassword & {onClose(): void}) {
   const {t} = useTranslation();
   return (
     <Dialog

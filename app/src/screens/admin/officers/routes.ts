@@ -11,5 +11,7 @@ declare module '../../../navigation/params' {
 
 export const officers: Feature = {
   adminScreens: {Officers: OfficersScreen, Officer: OfficerScreen},
-  drawerEntries: [{order: 10, role: 'admin', label: 'officers.title', icon: 'account-tie', route: 'Officers'}],
+  drawerEntries: [
+    {order: 10, role: 'admin', label: 'officers.title', icon: 'account-tie', route: 'Officers'},
+  ],
 };

@@ -28,7 +28,11 @@ export function CenterCard({listed}: {listed: ListedCenter}) {
           text={dotted(t('centers.clients', {count: openClients}), officer?.name)}
         />
         {officer?.active === false && !center.closed && (
-          <IconLine icon="alert" tone="warning" text={t('centers.detail.officerInactive', officer)} />
+          <IconLine
+            icon="alert"
+            tone="warning"
+            text={t('centers.detail.officerInactive', officer)}
+          />
         )}
         <SyncMark id={center.id} />
       </ListRow>

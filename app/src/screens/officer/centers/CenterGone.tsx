@@ -6,8 +6,11 @@ export function CenterGone() {
   const {t} = useTranslation();
   return (
     <Screen title={t('centers.center')}>
-      <EmptyState icon="home-export-outline" title={t('centers.gone.title')} detail={t('centers.gone.detail')} />
+      <EmptyState
+        icon="home-export-outline"
+        title={t('centers.gone.title')}
+        detail={t('centers.gone.detail')}
+      />
     </Screen>
   );
 }
-

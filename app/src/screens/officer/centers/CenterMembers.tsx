@@ -28,10 +28,18 @@ export function CenterMembers({center, roster}: {center: Center; roster: CenterR
     <>
       <Section
         title={t('centers.members.title')}
-        link={{label: t('centers.members.all'), onPress: () => stack.navigate('Clients', {centerId})}}>
+        link={{
+          label: t('centers.members.all'),
+          onPress: () => stack.navigate('Clients', {centerId}),
+        }}>
         <Row gap="sm">
           {STATUS_TONES.map(([status, tone]) => (
-            <StatTile key={status} label={t(`words.status.${status}`)} value={byStatus[status]} tone={tone} />
+            <StatTile
+              key={status}
+              label={t(`words.status.${status}`)}
+              value={byStatus[status]}
+              tone={tone}
+            />
           ))}
         </Row>
         {!center.closed && (

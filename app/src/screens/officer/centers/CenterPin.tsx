@@ -2,7 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Center} from '@field/core/entities/center';
-import {compassDirection, metersBetween, type Point, toTypedCoordinates} from '@field/core/values/geo';
+import {
+  compassDirection,
+  metersBetween,
+  type Point,
+  toTypedCoordinates,
+} from '@field/core/values/geo';
 import {Button} from '../../../components/Button';
 import {useFormats} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
@@ -83,7 +88,12 @@ function WayThere({pin, accuracyM, onMove}: {pin: Point; accuracyM?: number; onM
         }
       />
       {isBlocked && (
-        <Button variant="outline" icon="crosshairs-gps" label={t('centers.pin.allow')} onPress={allow} />
+        <Button
+          variant="outline"
+          icon="crosshairs-gps"
+          label={t('centers.pin.allow')}
+          onPress={allow}
+        />
       )}
     </>
   );

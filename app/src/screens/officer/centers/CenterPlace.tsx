@@ -23,15 +23,21 @@ export function CenterPlace({center}: {center: Center}) {
       variant="link"
       label={t('common.call')}
       spokenLabel={t('centers.detail.callContact', {name: contactName ?? phone})}
-      onPress={async () => (await call(contactPhone)) || toast.error(t('centers.detail.cannotCall'))}
+      onPress={async () =>
+        (await call(contactPhone)) || toast.error(t('centers.detail.cannotCall'))
+      }
     />
   );
 
   return (
     <Card dense>
       <CenterPin center={center} />
-      {!!village && <FactRow icon="home-group" label={t('centers.detail.village')} value={village} />}
-      {!!meetingPlace && <FactRow icon="tree" label={t('centers.detail.place')} value={meetingPlace} />}
+      {!!village && (
+        <FactRow icon="home-group" label={t('centers.detail.village')} value={village} />
+      )}
+      {!!meetingPlace && (
+        <FactRow icon="tree" label={t('centers.detail.place')} value={meetingPlace} />
+      )}
       {!!(contactName ?? phone) && (
         <FactRow
           icon="phone"

@@ -4,7 +4,12 @@ import {centerRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
-import {useFormats, useIsAdmin, useToday, useWorkspace} from '../../../components/context/workspace';
+import {
+  useFormats,
+  useIsAdmin,
+  useToday,
+  useWorkspace,
+} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
@@ -72,8 +77,8 @@ function CenterDetail({center}: {center: Center}) {
       <CenterPlace center={center} />
       <CenterGroups center={center} groups={roster.groups} />
       <CenterMembers center={center} roster={roster} />
-<CenterMeetings centerId={centerId} />
-<VisitsSection target={{centerId}} />
+      <CenterMeetings centerId={centerId} />
+      <VisitsSection target={{centerId}} />
     </Screen>
   );
 }
@@ -92,7 +97,7 @@ function NextMeeting({center}: {center: Center}) {
           <SyncMark id={center.id} />
         </Column>
       </Row>
-<CenterSheetButton centerId={center.id} />
+      <CenterSheetButton centerId={center.id} />
     </Card>
   );
 }

@@ -57,7 +57,11 @@ function Day({date, meetings}: MeetingDay) {
   return (
     <Row gap="sm" style={styles.day}>
       <Row style={styles.date}>
-        <Text variant="label" role="heading" aria-level={2} tone={date === today ? 'success' : 'neutral'}>
+        <Text
+          variant="label"
+          role="heading"
+          aria-level={2}
+          tone={date === today ? 'success' : 'neutral'}>
           {dayText(date, today, formats)}
         </Text>
       </Row>

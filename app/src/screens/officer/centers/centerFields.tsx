@@ -19,11 +19,20 @@ export function ScheduleFields({today, opened}: {today: IsoDate; opened?: Center
   const formats = useFormats();
   const {setValue} = useFormContext<TypedCenter>();
   const {meetingWeekday = 0, everyWeeks = 1, officerId} = useWatch<TypedCenter>();
-  const [former, chosen] = [useRecord('officer', opened?.officerId), useRecord('officer', officerId)];
+  const [former, chosen] = [
+    useRecord('officer', opened?.officerId),
+    useRecord('officer', officerId),
+  ];
   const isMoving = former && chosen && former.id !== chosen.id;
   return (
     <Card>
-      <TextField required name="name" icon="home-group" label={t('centers.form.name')} autoCapitalize="words" />
+      <TextField
+        required
+        name="name"
+        icon="home-group"
+        label={t('centers.form.name')}
+        autoCapitalize="words"
+      />
       <SelectField
         required
         name="officerId"
@@ -49,7 +58,10 @@ export function ScheduleFields({today, opened}: {today: IsoDate; opened?: Center
       <ChoiceChips
         name="everyWeeks"
         label={t('centers.form.every')}
-        options={MEETING_INTERVALS.map(count => ({value: count, label: t('centers.form.everyWeeks', {count})}))}
+        options={MEETING_INTERVALS.map(count => ({
+          value: count,
+          label: t('centers.form.everyWeeks', {count}),
+        }))}
         onChange={() => setValue('turn', 0)}
       />
       {everyWeeks > 1 && meetingWeekday > 0 && (
@@ -71,9 +83,24 @@ export function PlaceFields() {
   const {t} = useTranslation();
   return (
     <Card>
-      <TextField name="village" icon="map-marker" label={t('centers.detail.village')} autoCapitalize="words" />
-      <TextField name="meetingPlace" icon="tree" label={t('centers.detail.place')} hint={t('centers.form.placeHint')} />
-      <TextField name="contactName" icon="account" label={t('centers.form.contactName')} autoCapitalize="words" />
+      <TextField
+        name="village"
+        icon="map-marker"
+        label={t('centers.detail.village')}
+        autoCapitalize="words"
+      />
+      <TextField
+        name="meetingPlace"
+        icon="tree"
+        label={t('centers.detail.place')}
+        hint={t('centers.form.placeHint')}
+      />
+      <TextField
+        name="contactName"
+        icon="account"
+        label={t('centers.form.contactName')}
+        autoCapitalize="words"
+      />
       <PhoneField name="contactPhone" label={t('centers.form.contactPhone')} />
       <TextField multiline name="notes" label={t('centers.detail.notes')} />
     </Card>

@@ -48,8 +48,13 @@ export function MyCenters() {
     );
   }
 
-  const shown = open.filter(({nextOn}, index) => index < (nextOn === today ? ROWS.most : ROWS.least));
-  const all = {label: t('centers.all', {count: open.length}), onPress: () => stack.navigate('Centers')};
+  const shown = open.filter(
+    ({nextOn}, index) => index < (nextOn === today ? ROWS.most : ROWS.least),
+  );
+  const all = {
+    label: t('centers.all', {count: open.length}),
+    onPress: () => stack.navigate('Centers'),
+  };
   return (
     <Section title={title} link={all}>
       <Card divided>
@@ -70,7 +75,11 @@ function CenterRow({listed}: {listed: ListedCenter}) {
     <ListRow
       title={center.name}
       detail={dotted(nextSlotText(listed, today, formats), t('centers.clients', {count}))}
-      trailing={due > 0 && <Pill label={t('collections.duePill', {amount: formats.symbol + formats.number(due)})} />}
+      trailing={
+        due > 0 && (
+          <Pill label={t('collections.duePill', {amount: formats.symbol + formats.number(due)})} />
+        )
+      }
       onPress={() => stack.navigate('Center', {centerId: center.id})}
     />
   );

@@ -12,7 +12,12 @@ declare module '../../../navigation/params' {
 }
 
 export const centers: Feature = {
-  screens: {Centers: CentersScreen, Center: CenterScreen, CenterForm: CenterFormScreen, Group: GroupScreen},
+  screens: {
+    Centers: CentersScreen,
+    Center: CenterScreen,
+    CenterForm: CenterFormScreen,
+    Group: GroupScreen,
+  },
   tiles: [{order: 20, Component: CentersTile}],
   sections: [{order: 20, Component: MyCenters}],
 };

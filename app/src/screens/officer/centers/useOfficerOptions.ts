@@ -12,7 +12,10 @@ export function useOfficerOptions(): Option[] {
       activeOfficers(book).map(({id, name, role}) => ({
         value: id,
         label: name,
-        detail: dotted(t(`words.role.${role}`), t('centers.count', {count: openCentersOf(book, id).length})),
+        detail: dotted(
+          t(`words.role.${role}`),
+          t('centers.count', {count: openCentersOf(book, id).length}),
+        ),
       })),
     [t],
   );

@@ -19,7 +19,9 @@ export function CenterGroups({center, groups}: {center: Center; groups: GroupRos
         {groups.map(roster => (
           <GroupRow key={roster.group.id} {...roster} />
         ))}
-        {groups.length === 0 && <ListRow title={t('groups.none')} detail={t('groups.noneDetail')} />}
+        {groups.length === 0 && (
+          <ListRow title={t('groups.none')} detail={t('groups.noneDetail')} />
+        )}
       </Card>
       {isAdding && <GroupNameDialog centerId={center.id} onClose={() => setAdding(false)} />}
     </Section>

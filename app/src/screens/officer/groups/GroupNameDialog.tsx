@@ -33,7 +33,14 @@ export function GroupNameDialog({centerId, group, onClose}: Props) {
       defaults={{name: group?.name ?? ''}}
       onSave={save}
       onClose={onClose}>
-      <TextField name="name" label={t('groups.name')} icon="account-group" autoCapitalize="words" required autoFocus />
+      <TextField
+        name="name"
+        label={t('groups.name')}
+        icon="account-group"
+        autoCapitalize="words"
+        required
+        autoFocus
+      />
     </FormDialog>
   );
 }

@@ -65,13 +65,27 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
   const actions = (
     <>
       <IconButton icon="pencil" label={t('groups.rename')} onPress={() => setDialog('name')} />
-      <OverflowMenu choices={[{icon: 'delete', tone: 'danger', label: t('groups.delete'), onPress: deleteGroup}]} />
+      <OverflowMenu
+        choices={[
+          {icon: 'delete', tone: 'danger', label: t('groups.delete'), onPress: deleteGroup},
+        ]}
+      />
     </>
   );
   const footer = !center?.closed && (
     <Row>
-      <Button grow variant="outline" label={t('centers.members.newClient')} onPress={() => stack.navigate('Onboarding', {centerId, groupId})} />
-      <Button grow tone="success" label={t('groups.addMember')} onPress={() => setDialog('member')} />
+      <Button
+        grow
+        variant="outline"
+        label={t('centers.members.newClient')}
+        onPress={() => stack.navigate('Onboarding', {centerId, groupId})}
+      />
+      <Button
+        grow
+        tone="success"
+        label={t('groups.addMember')}
+        onPress={() => setDialog('member')}
+      />
     </Row>
   );
   const chooseLeader = openMembers > 0 && (
@@ -113,7 +127,9 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
               }
             />
           ))}
-          {members.length === 0 && <ListRow title={t('groups.empty')} detail={t('groups.emptyDetail')} />}
+          {members.length === 0 && (
+            <ListRow title={t('groups.empty')} detail={t('groups.emptyDetail')} />
+          )}
         </Card>
       </Section>
       {dialog === 'name' && <GroupNameDialog {...{centerId, group, onClose}} />}

@@ -18,7 +18,9 @@ export function LeaderChooser({group, members, onClose}: Props & {members: Clien
         .filter(({status}) => status !== 'closed')
         .map(({id, displayName}) => ({value: id, label: displayName}))}
       value={group.leaderClientId}
-      onChoose={async leaderClientId => isSaved(await store.save([revision('group', group.id, {leaderClientId})]))}
+      onChoose={async leaderClientId =>
+        isSaved(await store.save([revision('group', group.id, {leaderClientId})]))
+      }
       onClose={onClose}
     />
   );
@@ -42,7 +44,9 @@ export function MemberChooser({group, onClose}: Props) {
       title={t('groups.addMember')}
       options={options}
       emptyText={t('groups.noCandidates')}
-      onChoose={async id => isSaved(await store.save([revision('client', id, {groupId: group.id})]))}
+      onChoose={async id =>
+        isSaved(await store.save([revision('client', id, {groupId: group.id})]))
+      }
       onClose={onClose}
     />
   );
