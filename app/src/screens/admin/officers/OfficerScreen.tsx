@@ -4,14 +4,14 @@ import type {OfficerSummary} from '@field/core/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBranch, useProfile, useToday} from '../../../components/context/workspace';
+import {useFormats, useProfile, useToday} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {StatusPill} from '../../../components/Pill';
+import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
-import {momentText} from '../../../locales/momentText';
 import type {ScreenProps} from '../../../navigation/params';
 import {PasswordDialog} from './dialogs';
 import {OfficerCenters} from './OfficerCenters';
@@ -40,7 +40,7 @@ export function OfficerScreen({route: {params}}: ScreenProps<'Officer'>) {
 
 function OfficerFacts({role, username, active, lastSyncAt}: OfficerSummary) {
   const {t} = useTranslation();
-  const [branch, today] = [useBranch(), useToday()];
+  const [formats, today] = [useFormats(), useToday()];
   return (
     <Card dense>
       <FactRow
@@ -53,7 +53,7 @@ function OfficerFacts({role, username, active, lastSyncAt}: OfficerSummary) {
       <FactRow
         icon="sync"
         label={t('officers.lastSync')}
-        value={lastSyncAt ? momentText(lastSyncAt, branch, today) : t('home.neverSynced')}
+        value={lastSyncAt ? whenText(lastSyncAt, today, formats) : t('home.neverSynced')}
       />
     </Card>
   );

@@ -8,11 +8,11 @@ import {Avatar} from '../../../components/Avatar';
 import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';
-import {useBranch, useProfile, useToday} from '../../../components/context/workspace';
+import {useFormats, useProfile, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
+import {whenText} from '../../../components/records/whenText';
 import {IconLine, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
-import {momentText} from '../../../locales/momentText';
 import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';
@@ -52,7 +52,7 @@ export function OfficersScreen() {
 
 function OfficerCard({officer}: {officer: OfficerSummary}) {
   const {t} = useTranslation();
-  const [profile, branch, today, stack] = [useProfile(), useBranch(), useToday(), useStack()];
+  const [profile, formats, today, stack] = [useProfile(), useFormats(), useToday(), useStack()];
   const {id, name, role, active, lastSyncAt} = officer;
   const count = useBook(book => openCentersOf(book, id).length, [id]);
   return (
@@ -68,7 +68,7 @@ function OfficerCard({officer}: {officer: OfficerSummary}) {
           icon="sync"
           text={
             lastSyncAt
-              ? t('home.lastSync', {when: momentText(lastSyncAt, branch, today)})
+              ? t('home.lastSync', {when: whenText(lastSyncAt, today, formats)})
               : t('home.neverSynced')
           }
         />

@@ -22,7 +22,7 @@ export function CenterPlace({center}: {center: Center}) {
     <Button
       variant="link"
       label={t('common.call')}
-      spokenLabel={t('centers.detail.callContact', {name: contactName ?? phone})}
+      spokenLabel={t('centers.detail.callContact', {name: contactName ?? contactPhone})}
       onPress={async () =>
         (await call(contactPhone)) || toast.error(t('centers.detail.cannotCall'))
       }
