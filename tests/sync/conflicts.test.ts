@@ -2,7 +2,7 @@ import {failureOf} from '@field/offline/store/action';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {marksOf} from '@field/offline/store/marks';
 import {reviewItemsOf} from '@field/offline/store/settle';
-import {type Rig, startBranch} from './rig';
+import {openPhone, type Rig, startBranch} from './rig';
 
 let rig: Rig;
 let clientId: string;
@@ -132,6 +132,18 @@ describe('a client moved to a colleague while her officer is offline', () => {
     await decide('applied');
     expect(rig.colleague.store.book.get('client', clientId)!.lastName).toBe('Kumari');
     expect(rig.phone.store.actions).toEqual([]);
+  });
+
+  test("a deactivated administrator's decision is refused, and the item stays open", async () => {
+    const {server, admin} = rig;
+    const [{id}] = admin.store.book.all('reviewItem');
+    await admin.save([revision('reviewItem', id, {status: 'applied', reason: 'Checked with her'})]);
+    const successor = await openPhone(server, await server.addUser('Zara', 'admin'));
+    await server.call(successor.user, 'POST', `/officers/${server.admin.id}/deactivate`);
+    await admin.sync();
+    await successor.sync();
+    expect(failureOf(admin.stuck()[0])!.result.code).toBe('forbidden');
+    expect(successor.store.book.all('reviewItem')).toMatchObject([{id, status: 'open'}]);
   });
 
   test('a dismissal stays on her phone, with its reason, until she has seen it', async () => {

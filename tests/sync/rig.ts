@@ -56,7 +56,7 @@ export async function openPhone(server: TestServer, user: TestUser, storage = ne
     });
 
   const stuck = () => store.actions.filter(isStuck);
-  return {storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
+  return {user, storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
 }
 
 /** A server with one center for the officer and one for her colleague, and a synced phone each. */

@@ -132,6 +132,9 @@ export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court:
     if (problem) return {failure: rejected(change.id, problem)};
     mustHold ||= reach === 'former';
   }
+  // Held and then released, a decision would close its item without carrying out the work in it.
+  const decision = mustHold && unit.find(({entity}) => entity === 'reviewItem');
+  if (decision) return {failure: rejected(decision.id, {code: 'forbidden'})};
   const {at} = unit[0];
   const today = dayOf(at, branch.timeZone);
   const context = {book: new Book(before), branch, actor: caller, at, today, onServer: true};
