@@ -28,6 +28,8 @@ function sqliteDialect(file: string) {
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL flushes each commit, and an acknowledged change must outlive a power cut.
   database.pragma('synchronous = FULL');
+  // A day's push writes about 2,000 pages, so at the default of 1,000 each would wait for a checkpoint.
+  database.pragma('wal_autocheckpoint = 10000');
   database.pragma('foreign_keys = ON');
   return new TransactionalSqlite({database});
 }

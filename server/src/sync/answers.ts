@@ -39,15 +39,6 @@ export function repeated(result: Result, book: Book, reachOf: ReachOf, caller: C
   return {id: result.id, status: 'conflict', code: result.code};
 }
 
-const HISTORY_COLUMNS = {
-  entity: null,
-  recordId: null,
-  op: null,
-  payload: null,
-  former: null,
-  subjectId: null,
-};
-
 function historyOf({change, before, record}: Credited['step']) {
   const {entity, recordId, op, payload} = change;
   const parent = entityOf(entity).parent(record);
@@ -75,9 +66,10 @@ export async function saveAnswers(
   const rows = new Map<string, ChangeRow>();
   const rowFor = (officerId: string, id: string) => {
     const key = `${officerId}/${id}`;
+    // prettier-ignore
     const row = rows.get(key) ?? {
-      ...{branchId, officerId, id, result: '', held: 0 as const},
-      ...{...HISTORY_COLUMNS, at: now, seq, position: rows.size},
+      branchId, officerId, id, result: '', held: 0, at: now, seq, position: rows.size,
+      entity: null, recordId: null, op: null, payload: null, former: null, subjectId: null,
     };
     rows.set(key, row);
     return row;

@@ -155,6 +155,6 @@ const APPEND_ONLY_LEDGER = {
 };
 
 export async function createRecords(db: Kysely<unknown>, engine: Engine) {
-  for (const [name, shape] of Object.entries(TABLES)) await createTable(db, engine, name, shape);
+  for (const [name, shape] of Object.entries(TABLES)) await createTable(db, name, shape);
   for (const statement of APPEND_ONLY_LEDGER[engine]) await sql.raw(statement).execute(db);
 }

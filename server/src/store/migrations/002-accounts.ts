@@ -1,5 +1,4 @@
 import type {Kysely} from 'kysely';
-import type {Engine} from '../database';
 import {createTable, type TableShape} from './createTable';
 
 // prettier-ignore
@@ -41,6 +40,6 @@ const TABLES: Record<string, TableShape> = {
   },
 };
 
-export async function createAccounts(db: Kysely<unknown>, engine: Engine) {
-  for (const [name, shape] of Object.entries(TABLES)) await createTable(db, engine, name, shape);
+export async function createAccounts(db: Kysely<unknown>) {
+  for (const [name, shape] of Object.entries(TABLES)) await createTable(db, name, shape);
 }

@@ -1,10 +1,9 @@
 import type {Kysely} from 'kysely';
-import type {Engine} from '../database';
 import {createTable} from './createTable';
 
 // prettier-ignore
-export const createTracks = (db: Kysely<unknown>, engine: Engine) =>
-  createTable(db, engine, 'trackPoint', {
+export const createTracks = (db: Kysely<unknown>) =>
+  createTable(db, 'trackPoint', {
     columns: {
       branchId: 'text', officerId: 'text', dayDate: 'text', id: 'text',
       lat: 'real', lng: 'real', accuracyM: 'real', at: 'int',

@@ -1,5 +1,4 @@
-import {type CreateTableBuilder, type Kysely, sql} from 'kysely';
-import type {Engine} from '../database';
+import type {CreateTableBuilder, Kysely} from 'kysely';
 
 const SQL_TYPES = {
   text: 'text',
@@ -24,7 +23,6 @@ export type TableShape = {
 
 export async function createTable(
   db: Kysely<unknown>,
-  engine: Engine,
   name: string,
   {columns, key, references = {}, indexes = [], unique = []}: TableShape,
 ) {
@@ -48,7 +46,8 @@ export async function createTable(
       constraint => constraint.deferrable().initiallyDeferred(),
     );
   }
-  await (engine === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table).execute();
+  // Not `without rowid`: SQLite would then scan a whole branch in preference to using an index.
+  await table.execute();
   for (const indexed of [...indexes, ...unique]) {
     const index = db.schema
       .createIndex([name, ...indexed].join('_'))
