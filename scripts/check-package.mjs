@@ -3,17 +3,26 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {cpSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {main, npm, ROOT, run} from './lib/commands.mjs';
 
-const SQLITE_LIBRARY = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
+const SQLITE = join(ROOT, 'node_modules/better-sqlite3');
 const PHONE_TOOLCHAIN = /react|metro|hermes|babel|vite|typescript/;
 
 const scratch = mkdtempSync(join(tmpdir(), 'package-'));
 const env = {...process.env, DATABASE_URL: '', S3_URL: '', FIELD_WEB_ROOT: undefined};
+
+/** Offers the checkout's SQLite library as the prebuilt one, since compiling it takes minutes. */
+function lendSqlite() {
+  const {version} = JSON.parse(readFileSync(join(SQLITE, 'package.json'), 'utf8'));
+  const target = `node-v${process.versions.modules}-${process.platform}-${process.arch}`;
+  const archive = join(scratch, `better-sqlite3-v${version}-${target}.tar.gz`);
+  run('tar', ['-czf', archive, '-C', SQLITE, 'build/Release/better_sqlite3.node']);
+  env.npm_config_better_sqlite3_local_prebuilds = scratch;
+}
 
 async function checkServes(command, cwd, name) {
   const args = [name, '--data', name, '--port', '0'];
@@ -36,9 +45,7 @@ async function checkInstall(name, source) {
   const cwd = join(scratch, name);
   mkdirSync(cwd);
   writeFileSync(join(cwd, 'package.json'), '{}');
-  // Compiling SQLite again would take minutes. npm runs a git package's `prepare` regardless.
-  npm(['install', '--ignore-scripts', '--prefer-offline', source], {cwd, quiet: true});
-  cpSync(join(ROOT, SQLITE_LIBRARY), join(cwd, SQLITE_LIBRARY));
+  npm(['install', '--prefer-offline', source], {cwd, env, quiet: true});
 
   const packages = readdirSync(join(cwd, 'node_modules'));
   assert.deepEqual(
@@ -53,6 +60,7 @@ async function checkInstall(name, source) {
 }
 
 await main(async () => {
+  lendSqlite();
   const packed = npm(['pack', '--silent', '--pack-destination', scratch], {quiet: true});
   await checkInstall('tarball', join(scratch, packed.trim().split('\n').at(-1)));
   const commit = run('git', ['rev-parse', 'HEAD'], {quiet: true}).trim();

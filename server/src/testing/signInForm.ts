@@ -22,5 +22,5 @@ export function signInForm(url: string, redirectUri = PHONE_REDIRECT) {
       : undefined;
     return {status: reply.status, html: await reply.text(), location, authorization};
   }
-  return {link, submit};
+  return {link, codeVerifier, submit};
 }

@@ -1,0 +1,112 @@
+import {type ChildProcess, execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {databaseFileOf} from '@field/server/cli/dataFolder';
+import {openDatabase} from '@field/server/store/database';
+import {centerOf} from '@field/server/testing/oneClient';
+import {createTestPostgres} from '@field/server/testing/testDatabase';
+import {createTestBucket} from '@field/server/testing/testFiles';
+import {TEST_PASSWORD} from '@field/server/testing/testServer';
+import {call, expectOk, push, unitOf} from './calls';
+
+const ROOT = join(__dirname, '../../..');
+
+export const ADD_BRANCH =
+  'branch add --name Gaya --country in --currency inr --time-zone Asia/Kolkata';
+
+export const failure = (cause: RegExp) => ({code: 1, out: '', err: expect.stringMatching(cause)});
+
+const cleanUps: (() => unknown)[] = [];
+
+beforeAll(() => {
+  // Brings the server's bundle up to date.
+  execFileSync(process.execPath, [join(ROOT, 'scripts/run.mjs'), 'cli', '--help']);
+});
+afterEach(async () => {
+  for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+});
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'field-'));
+  cleanUps.push(() => rmSync(folder, {recursive: true}));
+  return folder;
+}
+
+export type Launch = {input?: string; env?: Record<string, string>; stderr?: number};
+
+/**
+ * Empty storage, and the real command on it. It is on PostgreSQL and S3 when the test settings
+ * name them, unless it is `embedded`.
+ */
+export async function newDeployment({embedded = false} = {}) {
+  const data = join(scratchFolder(), 'data');
+  const postgres = embedded ? undefined : await createTestPostgres();
+  const bucket = embedded ? undefined : await createTestBucket();
+  cleanUps.push(() => postgres?.drop());
+  const settings = {
+    DATABASE_URL: postgres?.url ?? '',
+    S3_URL: bucket?.url ?? '',
+    S3_ACCESS_KEY_ID: bucket?.accessKeyId,
+    S3_SECRET_ACCESS_KEY: bucket?.secretAccessKey,
+  };
+
+  function launch(args: string, {input = '', env, stderr}: Launch = {}) {
+    const argv = [join(ROOT, 'bin/loan-officer-field.js'), ...args.split(' '), '--data', data];
+    const child: ChildProcess = spawn(process.execPath, argv, {
+      env: {...process.env, ...settings, ...env},
+      stdio: ['pipe', 'pipe', stderr ?? 'pipe'],
+    });
+    child.stdin!.end(input);
+    const output = {out: '', err: ''};
+    child.stdout!.on('data', chunk => (output.out += chunk));
+    child.stderr?.on('data', chunk => (output.err += chunk));
+    const ended = once(child, 'close').then(([code]) => ({code, ...output}));
+    const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
+    cleanUps.push(() => stop('SIGKILL'));
+    return {child, output, ended, stop};
+  }
+
+  const run = (args: string, options?: Launch) => launch(args, options).ended;
+
+  async function printed(args: string, options?: Launch) {
+    const {code, out, err} = await run(args, options);
+    if (code !== 0) throw new Error(err);
+    return out.trim();
+  }
+
+  async function start(args = 'serve', options?: Launch) {
+    const server = launch(args.includes('--port') ? args : `${args} --port 0`, options);
+    await Promise.race([once(server.child.stdout!, 'data'), server.ended]);
+    const url = /https?:\S+/.exec(server.output.out)?.[0];
+    if (!url) throw new Error(server.output.err);
+    return {...server, url};
+  }
+
+  /** Every row of a table, read past the server. */
+  async function rows(table: string): Promise<any[]> {
+    const {db} = await openDatabase(postgres ?? {file: databaseFileOf(data)});
+    const query = db.selectFrom(table as any).selectAll();
+    return query.execute().finally(() => db.destroy());
+  }
+
+  return {data, postgres, bucket, run, printed, start, rows};
+}
+
+/** A serving branch, set up by an operator. Ravi has `center-1`, and Priya is the administrator. */
+export async function servingBranch(options?: {embedded: boolean}) {
+  const deployment = await newDeployment(options);
+  const {printed} = deployment;
+  const branchId = await printed(ADD_BRANCH);
+  async function addUser(name: string, role: string) {
+    const add = `user add --branch ${branchId} --role ${role} --name ${name} ${name}`;
+    const id = await printed(add, {input: TEST_PASSWORD});
+    return {id, token: await printed(`token ${name}`)};
+  }
+  const [admin, officer] = [await addUser('Priya', 'admin'), await addUser('Ravi', 'officer')];
+  const server = await deployment.start();
+  expectOk(await push(server.url, admin, unitOf('center', centerOf('center-1', officer as any))));
+  expect((await call(server.url, officer, 'GET', '/sync/pull')).status).toBe(200);
+  return {...deployment, admin, officer, server};
+}
