@@ -1,5 +1,5 @@
 import type {ComponentProps} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
@@ -29,12 +29,10 @@ export function Chip({label, selected, icon, trailingIcon, ...rest}: Props) {
 }
 
 /** Chips side by side, wrapping onto more lines. */
-export const ChipRow = (props: ComponentProps<typeof Row>) => (
-  <Row wrap gap="none" {...props} style={styles.row} />
-);
+export const ChipRow = (props: ViewProps) => <View {...props} style={styles.row} />;
 
 const styles = StyleSheet.create({
-  row: {columnGap: space.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
   target: {maxWidth: '100%'},
   chip: {
     justifyContent: 'center',
