@@ -69,7 +69,7 @@ function Photo({uri, label, zoom}: {uri: string; label: string; zoom: number}) {
   return (
     <ScrollView style={styles.dark} onLayout={event => setFrame(event.nativeEvent.layout)}>
       <ScrollView horizontal>
-        <Image accessible alt={label} source={{uri}} resizeMode="contain" style={size} />
+        <Image accessible aria-label={label} source={{uri}} resizeMode="contain" style={size} />
       </ScrollView>
     </ScrollView>
   );
