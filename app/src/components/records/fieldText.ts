@@ -26,6 +26,7 @@ const FILE_FIELDS = ['photoDocId', 'scanDocId', 'fileKey'];
 const NAMED_BY: Record<string, EntityName> = {
   centerId: 'center',
   clientId: 'client',
+  correctsId: 'ledgerLine',
   createdBy: 'officer',
   decidedBy: 'officer',
   groupId: 'group',

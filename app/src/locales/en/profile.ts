@@ -40,7 +40,7 @@ export const profile = {
     call: 'Call {{name}}',
     cannotCall: 'This device cannot make calls.',
   },
-  changed: 'Changed {{when}}',
+  changed: 'Details changed {{when}}',
   missing: {
     title: 'Still missing',
     photo: 'Take a photo',
@@ -57,7 +57,7 @@ export const profile = {
     actions: 'Actions for {{name}}',
     valid: 'Valid until {{date}}',
     expiring: 'Valid until {{date}}',
-    expired: 'Expired on {{date}}',
+    expired: 'Was valid until {{date}}',
     mark: {expiring: 'Expires soon', expired: 'Expired', unverified: 'Unverified'},
     viewScan: 'View scan',
     viewScanOf: 'View scan of {{name}}',
@@ -86,6 +86,4 @@ export const profile = {
     successor: 'Which address becomes primary?',
     deleted: 'Address deleted',
   },
-  meters: '{{value}} m',
-  kilometers: '{{value}} km',
 } as const;

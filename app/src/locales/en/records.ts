@@ -37,6 +37,7 @@ export const records = {
     collectedTotal: 'Collected',
     contactName: 'Contact',
     contactPhone: "Contact's phone",
+    correctsId: 'Corrects',
     createdBy: 'Onboarded by',
     date: 'Date',
     dateOfBirth: 'Date of birth',

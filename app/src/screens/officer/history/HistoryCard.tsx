@@ -31,7 +31,9 @@ const LOOKS = {
 function subjectOf({entity, record}: HistoryEntry, wording: Wording): string {
   const text = (field: string) => fieldText(entity, field, record[field], wording);
   if (entity === 'identifier') return text(record.label ? 'label' : 'type');
-  if (entity === 'address') return translate('history.address', {type: text('type')});
+  if (entity === 'address') {
+    return translate('profile.addresses.named', {type: text('type'), village: text('village')});
+  }
   if (entity === 'group') return translate('history.group', {name: text('name')});
   return entityLabel(entity);
 }
@@ -79,14 +81,21 @@ export function HistoryCard({entry, state}: Props) {
         })}
         trailing={mark}
       />
-      <Column gap="sm" style={styles.facts}>
-        {facts.map(({field, label, left, right}) => (
-          <Column key={field} gap="none" accessible>
-            <Text variant="detail">{label}</Text>
-            <Text>{right}</Text>
-            {op === 'update' && <Text variant="detail">{t('history.was', {value: left})}</Text>}
-          </Column>
-        ))}
+      <Column gap={op === 'update' ? 'sm' : 'xs'} style={styles.facts}>
+        {facts.map(({field, label, left, right}) =>
+          op !== 'update' ? (
+            <Text key={field} variant="detail">
+              {t('history.fact', {label})}
+              <Text variant="label">{right}</Text>
+            </Text>
+          ) : (
+            <Column key={field} gap="none" accessible>
+              <Text variant="detail">{label}</Text>
+              <Text>{right}</Text>
+              <Text variant="detail">{t('history.was', {value: left})}</Text>
+            </Column>
+          ),
+        )}
         {entity === 'identifier' && facts.some(({field}) => field === 'value') && (
           <Button
             variant="link"

@@ -9,6 +9,7 @@ import {Card, Divider} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
+import {distanceText} from '../../../components/map/distanceText';
 import {PlaceMap} from '../../../components/map/PlaceMap';
 import {Pill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
@@ -78,19 +79,10 @@ function Pin({address, center}: Pick<Props, 'address' | 'center'>) {
     accuracyM === undefined
       ? t('profile.addresses.pinned')
       : t('profile.addresses.pinnedTo', {meters: Math.round(accuracyM)});
-  const meters = meeting && Math.round(metersBetween(door, meeting) / 10) * 10;
-  const distance =
-    meters !== null &&
-    (meters < 1000
-      ? t('profile.meters', {value: meters})
-      : t('profile.kilometers', {value: formats.number(Math.round(meters / 100) / 10)}));
-  const pins = [
-    {...door, id: address.id, title: t(`words.addressType.${address.type}`)},
-    ...(center && meeting ? [{...meeting, id: center.id, title: center.name}] : []),
-  ];
+  const distance = meeting && distanceText(metersBetween(door, meeting), formats);
   return (
     <>
-      <PlaceMap pins={pins} height={120} />
+      <PlaceMap pins={[{...door, id: address.id, title: addressName(address)}]} height={120} />
       <IconLine
         icon="crosshairs-gps"
         text={distance ? t('profile.addresses.fromCenter', {pin, distance}) : pin}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
+import {CallButton} from '../../../components/CallButton';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
@@ -13,8 +14,6 @@ import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {toast} from '../../../components/toast/toast';
-import {call} from '../../../device/dialer';
 import {useStack} from '../../../navigation/useStack';
 import {identifiersOf} from './clientParts';
 import {IdentifierRow} from './IdentifierRow';
@@ -85,10 +84,6 @@ function PersonalFacts({client}: {client: Client}) {
     ? t('profile.personal.about', {age})
     : t('profile.personal.born', {age, date: formats.date(dateOfBirth)});
 
-  async function dial(number: string) {
-    if (!(await call(number))) toast.error(t('profile.personal.cannotCall'));
-  }
-
   return (
     <Card dense>
       <FactRow icon="cake-variant" label={fieldLabel('client', 'dateOfBirth')} value={birth} />
@@ -102,16 +97,7 @@ function PersonalFacts({client}: {client: Client}) {
         label={fieldLabel('client', 'phone')}
         value={phone ? formats.phone(phone) : t('common.notSet')}
         tone={phone ? undefined : 'neutral'}
-        trailing={
-          !!phone && (
-            <Button
-              variant="link"
-              label={t('common.call')}
-              spokenLabel={t('profile.personal.call', {name: displayName})}
-              onPress={() => dial(phone)}
-            />
-          )
-        }
+        trailing={!!phone && <CallButton phone={phone} name={displayName} />}
       />
     </Card>
   );

@@ -116,6 +116,6 @@ function Remarks({identifier, name}: {identifier: Identifier; name: string}) {
 const styles = StyleSheet.create({
   main: {marginRight: -space.md},
   // In line with the number, past its icon.
-  remarks: {marginLeft: space.xl + space.md, rowGap: space.xs},
+  remarks: {marginLeft: space.xl + space.md},
   spaced: {paddingBottom: space.md},
 });
