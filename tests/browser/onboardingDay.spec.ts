@@ -56,7 +56,7 @@ test('ten clients with photos, offline and across a reload; one repeats an unsee
   await phone.see('is already registered in this branch');
   await phone.tap('Keep mine');
   await phone.field('Aadhaar number').fill(newcomer(0).id);
-  await phone.tap('Save and resend');
+  await phone.tap('Resend');
   await expect.poll(onServer, {timeout: 90_000}).toEqual(Array(10).fill(['Sunrise', 'photo']));
   await phone.see('Everything is synced');
 });

@@ -87,6 +87,11 @@ test('a mistyped ID is the only error, and mending it keeps the rest', async ({o
   await phone.tap('Next');
   await expect(phone.page.getByRole('alert')).toHaveText([/A digit is wrong/]);
   await phone.checkAccessibility();
+  const number = phone.field('Aadhaar number');
+  await number.evaluate((input: HTMLInputElement) => input.setSelectionRange(7, 7));
+  await number.press('Backspace');
+  await number.press('2');
+  await expect(number).toHaveValue('9999 4205 7059');
   await fillCardAndAddress(phone, newcomer(0));
   await phone.see('Boja Tirkey, 30');
   await expect(phone.button('Submit')).toBeEnabled();

@@ -40,7 +40,7 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
   const [branch, store] = [useBranch(), useStore()];
   const {country} = branch;
   const {trigger} = useFormContext();
-  const {typed, nameOf, errorOf} = useSection<TypedIdentifier>(path);
+  const {typed, nameOf, errorOf, set} = useSection<TypedIdentifier>(path);
   const {type, label} = typed;
   const value = foldIdentifier(typed.value);
   const holder = useBook(
@@ -60,18 +60,22 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
 
   const card =
     (type === 'nationalId' && nationalIdName(country)) || t(`words.identifierType.${type}`);
-  const typing = {
-    icon: 'card-account-details',
-    autoCapitalize: 'characters',
-    inputMode: isNumericIdentifier(type, country) ? 'numeric' : 'text',
-    mask: (text: string) => groupIdentifier(type, text, country),
-  } as const;
+  const grouped = (text: string) => groupIdentifier(type, text, country);
+  const typing = (field: 'value' | 'retyped') =>
+    ({
+      name: nameOf(field),
+      icon: 'card-account-details',
+      autoCapitalize: 'characters',
+      inputMode: isNumericIdentifier(type, country) ? 'numeric' : 'text',
+      // Regrouping moves the cursor, so an edit in the middle is grouped only when she leaves.
+      mask: (text: string) => (text.startsWith(typed[field]) ? grouped(text) : text),
+      onFocusChange: (isFocused: boolean) => isFocused || set(field, grouped(typed[field])),
+    }) as const;
   return (
     <>
       <TextField
-        {...typing}
+        {...typing('value')}
         required
-        name={nameOf('value')}
         label={type === 'other' ? t('clientForms.cardNumber') : t('clientForms.number', {card})}
         hint={isDoubtful ? t('clientForms.doubtful') : undefined}
         autoFocus={autoFocus}
@@ -79,8 +83,7 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
       {holder && <ClientNotice title={t('clientForms.holder')} client={holder} canOpen={canOpen} />}
       {isRetyping && (
         <TextField
-          {...typing}
-          name={nameOf('retyped')}
+          {...typing('retyped')}
           label={t('clientForms.retype')}
           hint={t(isConfirmed ? 'clientForms.unverified' : 'clientForms.retypeHint')}
         />

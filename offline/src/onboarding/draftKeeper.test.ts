@@ -1,0 +1,63 @@
+import {randomBytes} from 'node:crypto';
+import {BLANK_PERSONAL} from '@field/core/clients/personalForm';
+import {Store} from '../store/store';
+import {MemoryStorage} from '../testing/memoryStorage';
+import {DraftKeeper} from './draftKeeper';
+import {draftShelf, firstAnswers} from './drafts';
+
+const branch = {id: 'b', name: 'Gaya', country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'};
+const owner = {id: 'officer1', role: 'officer', branch} as const;
+
+async function setUp() {
+  const storage = new MemoryStorage();
+  const open = () => Store.open({storage, owner, now: Date.now, randomBytes});
+  const store = await open();
+  const answers = firstAnswers(store.book, {});
+  const keeper = new DraftKeeper(store, {id: 'd', step: 'personal', savedAt: 0, answers}, () => {});
+  return {
+    storage,
+    store,
+    keeper,
+    type: (firstName: string) => keeper.answer({personal: {...BLANK_PERSONAL, firstName}}),
+    namesAfterKill: async () =>
+      (await open()).shelves.all(draftShelf).map(draft => draft.answers.personal.firstName),
+  };
+}
+
+test('a form that was left untouched makes no draft', async () => {
+  const {keeper, type, namesAfterKill} = await setUp();
+  type('');
+  await keeper.flush();
+  expect(await namesAfterKill()).toEqual([]);
+});
+
+test('a burst of typing is one write, of the latest text', async () => {
+  const {storage, keeper, type, namesAfterKill} = await setUp();
+  storage.beforeWrite = jest.fn();
+  ['A', 'As', 'Asha'].forEach(type);
+  await keeper.flush();
+  expect(storage.beforeWrite).toHaveBeenCalledTimes(1);
+  expect(await namesAfterKill()).toEqual(['Asha']);
+});
+
+test('a full disk is reported, and the text is written once there is room', async () => {
+  const {storage, keeper, type, namesAfterKill} = await setUp();
+  storage.beforeWrite = () => {
+    throw new Error('Disk full');
+  };
+  type('Asha');
+  expect(await keeper.flush()).toBe(false);
+  storage.beforeWrite = undefined;
+  expect(await keeper.flush()).toBe(true);
+  expect(await namesAfterKill()).toEqual(['Asha']);
+});
+
+test('a late change does not bring back a submitted draft', async () => {
+  const {store, keeper, type, namesAfterKill} = await setUp();
+  type('Asha');
+  await keeper.flush();
+  const submitting = store.save([draftShelf.consume('d')]);
+  type('Asha D');
+  await Promise.all([submitting, keeper.flush()]);
+  expect(await namesAfterKill()).toEqual([]);
+});
