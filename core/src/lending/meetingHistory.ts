@@ -10,10 +10,10 @@ export type PastMeeting = {date: IsoDate; sheet?: CollectionSheet};
 export const sheetOn = (book: Book, centerId: string, date: IsoDate): CollectionSheet | undefined =>
   book.find('collectionSheet', 'uniqueKey', sheetKey(centerId, date))[0];
 
-/** The present schedule says nothing of the days before it was set: there, only sheets count. */
+/** The present schedule says nothing of the days until it was set: there, only sheets count. */
 export function lastMeetingBefore(book: Book, center: Center, date: IsoDate): IsoDate | undefined {
   const scheduled = lastMeeting(center, addDaysTo(date, -1));
-  let latest = scheduled && scheduled >= center.scheduledSince ? scheduled : '';
+  let latest = scheduled && scheduled > center.scheduledSince ? scheduled : '';
   for (const {meetingDate} of book.find('collectionSheet', 'centerId', center.id)) {
     if (meetingDate < date && meetingDate > latest) latest = meetingDate;
   }

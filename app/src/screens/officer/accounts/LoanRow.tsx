@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import type {LoanAccount} from '@field/core/entities/loanAccount';
-import {totalRepayable} from '@field/core/lending/terms';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
@@ -17,7 +16,6 @@ export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
     loan.status === 'disbursed'
       ? t('accounts.loan.owes', {
           outstanding: money(loan.outstanding),
-          total: money(totalRepayable(loan)),
         })
       : t('accounts.loan.terms', {
           principal: money(loan.principal),

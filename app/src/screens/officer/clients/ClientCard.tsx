@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Client} from '@field/core/entities/client';
+import {owedBy} from '@field/core/lending/dues';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {useMark, useRecord, useStoreValue} from '../../../components/context/storeHooks';
@@ -24,11 +25,7 @@ export const CLIENT_CARD_HEIGHT = 114;
 function Standing({clientId}: {clientId: string}) {
   const {t} = useTranslation();
   const [formats, mark] = [useFormats(), useMark(clientId)];
-  const owed = useStoreValue(({book}) =>
-    book
-      .find('loanAccount', 'clientId', clientId)
-      .reduce((sum, loan) => sum + (loan.status === 'disbursed' ? loan.outstanding : 0), 0),
-  );
+  const owed = useStoreValue(({book}) => owedBy(book, clientId));
   if (mark || owed === 0) return <SyncMark id={clientId} />;
   return (
     <Text variant="detail" numberOfLines={1}>

@@ -48,7 +48,9 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
   ));
 });
 
-export function OpenSheet({title, centerId, date}: RouteParams['Sheet'] & {title: string}) {
+type Props = RouteParams['Sheet'] & {title: string; isArriving: boolean};
+
+export function OpenSheet({title, isArriving, centerId, date}: Props) {
   const {t} = useTranslation();
   const [store, stack] = [useStore(), useStack()];
   const [editor] = useState(() => createDraftEditor(store, centerId, date));
@@ -71,7 +73,7 @@ export function OpenSheet({title, centerId, date}: RouteParams['Sheet'] & {title
         <EmptyState
           icon="cash-remove"
           title={t('collections.noRows')}
-          detail={t('collections.noRowsDetail')}
+          detail={t(isArriving ? 'collections.arriving' : 'collections.noRowsDetail')}
         />
       </Screen>
     );
@@ -91,11 +93,12 @@ export function OpenSheet({title, centerId, date}: RouteParams['Sheet'] & {title
           ]}
         />
       }
+      toolbar={<ColumnHeads date={date} />}
       footer={<SubmitBar editor={editor} />}>
       {isDuplicate && (
         <Notice title={t('collections.duplicate')} detail={t('collections.duplicateDetail')} />
       )}
-      <ColumnHeads />
+      {isArriving && <Notice title={t('collections.arriving')} />}
       <Groups editor={editor} />
     </Screen>
   );

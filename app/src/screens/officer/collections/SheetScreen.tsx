@@ -5,7 +5,7 @@ import type {Problem} from '@field/core/problems/problem';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
-import {useFormats, useToday} from '../../../components/context/workspace';
+import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {problemText} from '../../../locales/problemText';
@@ -17,15 +17,16 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const {t} = useTranslation();
   const {centerId, date} = params;
   const key = sheetKey(centerId, date);
-  const [formats, today, {isClockWrong}] = [useFormats(), useToday(), useSessionState()];
+  const [today, {isClockWrong}] = [useToday(), useSessionState()];
   const center = useRecord('center', centerId);
   const sheet = useStoreValue(({book}) => sheetOn(book, centerId, date));
   const draftCenter = useStoreValue(({shelves}) => shelves.get(sheetDrafts, key)?.centerName);
   const hasDraft = draftCenter !== undefined;
-  const title = t('collections.sheetTitle', {
-    center: center?.name ?? draftCenter ?? t('collections.formerCenter'),
-    date: formats.shortDate(date),
-  });
+  const title = center?.name ?? draftCenter ?? t('collections.formerCenter');
+  const isArriving = useStoreValue(
+    ({pullState: {progress}}) =>
+      !!progress && progress.done < progress.total && !(progress.todayReady && date === today),
+  );
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
 
   function obstacle(): Problem | undefined {
@@ -33,7 +34,9 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
     return center || hasDraft ? checkMeetingDate(date, today) : {code: 'notFound'};
   }
   const problem = obstacle();
-  if (!problem) return <OpenSheet key={key} title={title} {...params} />;
+  // The key makes it look for rows again once the download has finished.
+  if (!problem)
+    return <OpenSheet key={`${key} ${isArriving}`} {...{title, isArriving}} {...params} />;
   return (
     <Screen title={title}>
       <EmptyState

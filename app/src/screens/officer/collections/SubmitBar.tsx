@@ -13,6 +13,7 @@ import {Text} from '../../../components/Text';
 import {currentPosition} from '../../../device/location';
 import type {Fix} from '../../../device/location.types';
 import type {DraftEditor} from './draftEditor';
+import {useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';
 
 /** Looks for a position while she fills in the sheet, so that submitting never waits for one. */
@@ -28,7 +29,7 @@ function usePositionAtHand() {
 
 export function SubmitBar({editor}: {editor: DraftEditor}) {
   const {t} = useTranslation();
-  const [store, {money}] = [useStore(), useFormats()];
+  const [store, {money}, bare] = [useStore(), useFormats(), useBareAmount()];
   const draft = useSignal(editor.draft);
   const positionAtHand = usePositionAtHand();
   const [isRecapShown, setRecapShown] = useState(false);
@@ -46,13 +47,13 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
       <Column gap="none" accessible>
         <Text variant="detail">
           {t('collections.running', {
-            collected: money(totals.collectedTotal),
-            due: money(totals.dueTotal),
-            savings: money(totals.savingsTotal),
+            collected: bare(totals.collectedTotal),
+            due: bare(totals.dueTotal),
+            savings: bare(totals.savingsTotal),
           })}
         </Text>
         {invalid[0] ? (
-          <Text variant="strong" tone="danger">
+          <Text variant="label" tone="danger">
             {t('collections.mend', {count: invalid.length, name: invalid[0].clientName})}
           </Text>
         ) : (

@@ -17,7 +17,7 @@ import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useStack} from '../../../navigation/useStack';
-import {ColumnHeads, columnStyles, GroupCard, RowLayout} from './sheetParts';
+import {ColumnHeads, columnStyles, GroupCard, RowLayout, useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';
 
 /** `ownRows` are this phone's, which a duplicate sheet keeps on screen where they differ. */
@@ -25,7 +25,7 @@ type RowsProps = {entries: CollectionEntry[]; ownRows?: Partial<CollectionEntry>
 
 function PostedRows({entries, ownRows}: RowsProps) {
   const {t} = useTranslation();
-  const {money, number} = useFormats();
+  const [{money}, bare] = [useFormats(), useBareAmount()];
   const groups = useBook(book => groupRows(book, entries), [entries]);
 
   function postedRow(row: CollectionEntry, name: string = t('collections.formerClient')) {
@@ -50,10 +50,10 @@ function PostedRows({entries, ownRows}: RowsProps) {
         amounts={
           <>
             <Text style={columnStyles.collected}>
-              {row.loanAccountId && number(row.collectedAmount)}
+              {row.loanAccountId && bare(row.collectedAmount)}
             </Text>
             <Text style={columnStyles.savings}>
-              {row.savingsAccountId && number(row.savingsAmount)}
+              {row.savingsAccountId && bare(row.savingsAmount)}
             </Text>
           </>
         }
@@ -61,8 +61,8 @@ function PostedRows({entries, ownRows}: RowsProps) {
           own && (
             <Text variant="detail" tone="warning">
               {t('collections.row.mine', {
-                collected: number(own.collectedAmount ?? 0),
-                savings: number(own.savingsAmount ?? 0),
+                collected: bare(own.collectedAmount ?? 0),
+                savings: bare(own.savingsAmount ?? 0),
               })}
             </Text>
           )
@@ -73,7 +73,6 @@ function PostedRows({entries, ownRows}: RowsProps) {
 
   return (
     <>
-      <ColumnHeads />
       {groups.map(({id, name, rows}) => (
         <GroupCard
           key={id}
@@ -108,16 +107,18 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
       )}
       <Card>
         <Row spread>
-          <Text variant="detail">
-            {t('collections.readOnly', {
-              date: formats.shortDate(dayOf(submittedAt, timeZone)),
-              time: formats.time(submittedAt),
-            })}
-          </Text>
+          <Text variant="heading">{formats.longDate(sheet.meetingDate)}</Text>
           <StatusPill status={trouble ?? sheet.status} />
         </Row>
+        <Text variant="detail">
+          {t('collections.readOnly', {
+            date: formats.shortDate(dayOf(submittedAt, timeZone)),
+            time: formats.time(submittedAt),
+          })}
+        </Text>
         <SheetRecap totals={sheet} />
       </Card>
+      <ColumnHeads date={sheet.meetingDate} />
       {entries.length < sheet.rowCount ? (
         <OlderRows sheetId={sheet.id} />
       ) : (

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
+import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {Card} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
@@ -14,12 +15,19 @@ export const columnStyles = StyleSheet.create({
   savings: {width: 60, textAlign: 'right', flexShrink: 0},
 });
 
-export function ColumnHeads() {
+/** Columns are narrow, so an amount has no symbol, and decimals only where it has cents. */
+export function useBareAmount() {
+  const {number, amount} = useFormats();
+  return (value: number) => (Number.isInteger(value) ? number(value) : amount(value));
+}
+
+export function ColumnHeads({date}: {date: IsoDate}) {
   const {t} = useTranslation();
+  const {shortDate} = useFormats();
   return (
-    <Row gap="sm" aria-hidden style={styles.heads}>
+    <Row gap="sm" style={styles.heads}>
       <Column grow>
-        <Text variant="detail">{t('collections.present')}</Text>
+        <Text variant="detail">{t('collections.presentOn', {date: shortDate(date)})}</Text>
       </Column>
       <Text variant="detail" style={columnStyles.collected}>
         {t('collections.collected')}
@@ -66,16 +74,14 @@ type RowProps = {
 /** One client's line, on an open or a submitted sheet. */
 export function RowLayout({name, asked, figures, isInvalid, attendance, amounts, notes}: RowProps) {
   const {t} = useTranslation();
-  const {number} = useFormats();
+  const bare = useBareAmount();
   const {loanAccountId, arrearsAmount = 0, savingsDue} = asked;
   const installment = sumAmounts([figures.dueAmount, -arrearsAmount]);
   const withArrears = installment > 0 ? 'dueWithArrears' : 'arrearsOnly';
   const loanDue = t(`collections.row.${arrearsAmount > 0 ? withArrears : 'due'}`, {
-    due: number(installment),
-    arrears: number(arrearsAmount),
+    due: bare(installment),
+    arrears: bare(arrearsAmount),
   });
-  const savings = savingsDue && t('collections.row.savingsDue', {amount: number(savingsDue)});
-  const dues = [loanAccountId && loanDue, savings].filter(Boolean).join(' · ');
   const short = isInvalid ? 0 : shortfallOf(figures);
   return (
     <Column gap="xs" style={styles.row}>
@@ -84,10 +90,19 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
           <Column style={styles.attendance}>{attendance}</Column>
           <Column grow gap="none">
             <Text variant="strong">{name}</Text>
-            <Text variant="detail">{dues || t('collections.row.savingsOnly')}</Text>
+            <Row wrap gap="none" style={styles.dues}>
+              <Text variant="detail" style={styles.loanDue}>
+                {loanAccountId ? loanDue : t('collections.row.noLoan')}
+              </Text>
+              {!!savingsDue && (
+                <Text variant="caption">
+                  {t('collections.row.savingsDue', {amount: bare(savingsDue)})}
+                </Text>
+              )}
+            </Row>
             {short > 0 && (
               <Text variant="detail" tone="warning">
-                {t('collections.row.short', {amount: number(short)})}
+                {t('collections.row.short', {amount: bare(short)})}
               </Text>
             )}
           </Column>
@@ -100,9 +115,11 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
 }
 
 const styles = StyleSheet.create({
-  heads: {paddingHorizontal: space.md},
+  heads: {paddingHorizontal: space.md, paddingBottom: space.xs},
   card: {paddingHorizontal: space.md},
   groupHead: {minHeight: 44},
   row: {minHeight: TOUCH_TARGET, paddingVertical: 6},
+  dues: {alignItems: 'baseline'},
+  loanDue: {marginRight: space.sm},
   attendance: {width: TOUCH_TARGET, marginLeft: -space.md, alignItems: 'center'},
 });
