@@ -120,7 +120,9 @@ test('deleting the primary asks for its successor', async ({server, openPhone}) 
   await phone.choose('Addresses', 'tab');
   await phone.tap('Delete: Home address in Rampur');
   await phone.see('Which address becomes primary?');
-  await phone.open('Business address in Belaganj');
+  await expect(
+    phone.page.getByRole('radio', {name: 'Business · Belaganj · Stall 9'}),
+  ).toBeChecked();
   await phone.tap('Delete');
   await expect(cardOf(phone, 'Business address in Belaganj')).toContainText('Primary');
   await phone.tap('Delete: Business address in Belaganj');

@@ -3,16 +3,14 @@ import {useTranslation} from 'react-i18next';
 import type {Address} from '@field/core/entities/address';
 import {deletion, revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
-import {Chooser} from '../../../components/dialog/Chooser';
 import {Page} from '../../../components/Page';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
 import {useStack} from '../../../navigation/useStack';
 import {AddressCard} from './AddressCard';
 import {addressesOf, addressName} from './clientParts';
+import {SuccessorDialog} from './SuccessorDialog';
 import {useRemoval} from './useRemoval';
-
-const promotion = (id: string) => revision('address', id, {isPrimary: true});
 
 export function AddressesTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();
@@ -24,14 +22,13 @@ export function AddressesTab({clientId}: {clientId: string}) {
   const [leaving, setLeaving] = useState<Address>();
 
   async function makePrimary({id}: Address) {
-    if (isSaved(await store.save([promotion(id)])))
+    if (isSaved(await store.save([revision('address', id, {isPrimary: true})])))
       toast.success(t('profile.addresses.nowPrimary'));
   }
 
-  function askToDelete(address: Address, successorId?: string) {
-    if (address.isPrimary && !successorId && addresses.length > 1) return setLeaving(address);
-    const handOver = successorId ? [promotion(successorId)] : [];
-    return remove([...handOver, deletion('address', address.id)], {
+  function askToDelete(address: Address) {
+    if (address.isPrimary && addresses.length > 1) return setLeaving(address);
+    return remove([deletion('address', address.id)], {
       title: t('profile.addresses.deleteTitle'),
       detail: t('profile.addresses.deleteDetail', {name: addressName(address)}),
       done: t('profile.addresses.deleted'),
@@ -58,12 +55,9 @@ export function AddressesTab({clientId}: {clientId: string}) {
         ))}
       </Section>
       {leaving && (
-        <Chooser
-          title={t('profile.addresses.successor')}
-          options={addresses
-            .filter(({id}) => id !== leaving.id)
-            .map(each => ({value: each.id, label: addressName(each), detail: each.line}))}
-          onChoose={successorId => askToDelete(leaving, successorId)}
+        <SuccessorDialog
+          primary={leaving}
+          others={addresses.filter(({id}) => id !== leaving.id)}
           onClose={() => setLeaving(undefined)}
         />
       )}

@@ -19,6 +19,9 @@ import {identifiersOf} from './clientParts';
 import {IdentifierRow} from './IdentifierRow';
 import {MissingPrompts} from './MissingPrompts';
 
+/** The header may cut a longer name, so it is repeated in full. */
+const SHORT_NAME = 20;
+
 const GENDER_ICONS = {female: 'gender-female', male: 'gender-male', other: 'human'} as const;
 
 export function DetailsTab({clientId}: {clientId: string}) {
@@ -86,6 +89,9 @@ function PersonalFacts({client}: {client: Client}) {
 
   return (
     <Card dense>
+      {displayName.length > SHORT_NAME && (
+        <FactRow icon="account" label={fieldLabel('client', 'displayName')} value={displayName} />
+      )}
       <FactRow icon="cake-variant" label={fieldLabel('client', 'dateOfBirth')} value={birth} />
       <FactRow
         icon={GENDER_ICONS[gender]}
