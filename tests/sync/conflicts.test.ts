@@ -57,6 +57,19 @@ describe('two edits of one record', () => {
   });
 });
 
+test("after Keep mine the server's other fields show at once, before any pull", async () => {
+  const {server, phone, admin} = rig;
+  await admin.save([revision('client', clientId, {lastName: 'Theirs'})]);
+  await admin.sync();
+  await phone.save([revision('client', clientId, {firstName: 'Mine'})]);
+  const stop = phone.store.subscribe(() => (server.switches.offline = true));
+  await phone.sync();
+  stop();
+  await phone.store.decide(phone.stuck()[0], {kind: 'keepMine'});
+  expect(phone.store.confirmedBook.get('client', clientId)!.lastName).toBe('Devi');
+  expect(phone.store.book.get('client', clientId)!.displayName).toBe('Mine Theirs');
+});
+
 test('a delete does not conflict with a delete, and Keep mine restores a deleted record', async () => {
   const {phone, admin} = rig;
   const [twice, edited] = await phone.save(newId =>

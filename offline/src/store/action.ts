@@ -1,4 +1,4 @@
-import type {Change, Conflict, Rejected, Result} from '@field/core/changes/change';
+import type {Change, Conflict, Rejected, Result, Row} from '@field/core/changes/change';
 import type {Fields} from '@field/core/entities/records';
 
 /** Whom an action is about, as she was called then: she may since have left the phone. */
@@ -12,6 +12,8 @@ export type Action = {
   /** For each change, the values that an update replaced or the record that a delete removed. */
   former: (Fields | null)[];
   subject: Subject;
+  /** The server's records that Keep mine built on, which a pull may not have brought yet. */
+  builtOn?: Row[];
   /** `accepted` lasts until a pull has finished; `review` until an administrator has decided. */
   state: 'queued' | 'failed' | 'conflict' | 'accepted' | 'review';
   /** The server's answers, one for each change. */
@@ -41,11 +43,12 @@ export function failureOf({changes, results = []}: Action) {
 export const isMergedSheet = (action: Action) =>
   failureOf(action)?.result.code === 'duplicateSheet';
 
-export const asQueued = ({seq, changes, former, subject}: Action): Action => ({
+export const asQueued = ({seq, changes, former, subject, builtOn}: Action): Action => ({
   seq,
   changes,
   former,
   subject,
+  builtOn,
   state: 'queued',
 });
 

@@ -42,8 +42,9 @@ function keepMine(action: Action, setting: Setting): Rewrite {
     const kept = Object.entries(change.payload ?? {}).filter(([field]) => fields.includes(field));
     mine = {...mine, op: 'update', payload: Object.fromEntries(kept)};
   }
+  const builtOn = [...(action.builtOn ?? []), ...(result.record ? [result.record] : [])];
   return replaced(
-    action,
+    {...action, builtOn},
     action.changes.map(each => (each === change ? mine : each)),
     setting,
   );

@@ -48,6 +48,6 @@ export function requeueAfterRestore(actions: readonly Action[]): Action[] {
         ),
       );
     });
-    return asQueued({...action, changes});
+    return asQueued({...action, changes, builtOn: undefined});
   });
 }
