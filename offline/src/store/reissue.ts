@@ -26,6 +26,12 @@ export function reissue(set: readonly Action[], newId: NewId): Action[] {
   });
 }
 
+/** An edit whose base an earlier recovery has set to 0 is known only through `after`. */
+const followsDirectly = (change: Change, previous: Change) =>
+  previous.baseVersion === 0 && previous.op !== 'create'
+    ? change.after?.includes(previous.id)
+    : previous.baseVersion + 1 === change.baseVersion;
+
 /**
  * Queues everything again under its own ids, for a server that was restored from a backup. Versions
  * may have been reused there, so only an edit that follows this phone's own keeps its base.
@@ -35,9 +41,7 @@ export function requeueAfterRestore(actions: readonly Action[]): Action[] {
   return actions.map(action => {
     const changes = action.changes.map(change => {
       const previous = lineage.latestOf(change.entity, change.recordId);
-      const follows =
-        previous &&
-        (change.after?.includes(previous.id) || previous.baseVersion + 1 === change.baseVersion);
+      const follows = previous && followsDirectly(change, previous);
       const after = [...(change.after ?? []), previous?.id, ...lineage.parentsOf(change)];
       const ownIds = action.changes.map(({id}) => id);
       lineage.add(change);
