@@ -42,7 +42,7 @@ test('a visit has coordinates when location is allowed, and none when it is deni
     await openClientTab(phone, server, 'Visits');
     await phone.tap('Record a visit');
     await phone.see(lat ? /Location found/ : /saved without it/);
-    const note = lat ? 'Roof mended' : 'Not at home';
+    const note = lat ? 'Roof mended' : 'Gone to the fair';
     await phone.field('Note').fill(note);
     await phone.tap('Save');
     await phone.see('Visit recorded');
