@@ -32,14 +32,16 @@ test('an officer finds a center and keeps its place, offline', async ({openPhone
   await phone.page.getByRole('searchbox').fill(' SERGHATI ');
   await expect(cards).toHaveText([/Amwa/]);
   await phone.tap('Clear search');
-  await phone.tap('Weekday');
+  await phone.tap('Day');
   await phone.tap(WEEKDAYS[later - 1]);
   await expect(cards).toHaveText([/Amwa/]);
-  await phone.choose('Week', 'checkbox');
+  await phone.choose('Week view', 'checkbox');
   await phone.checkAccessibility();
   await phone.open('08:00');
 
   await phone.tap('Set the pin');
+  await phone.tap('Save');
+  await phone.see('No position has been taken yet');
   await phone.choose('Coordinates');
   await phone.field('Latitude and longitude').fill('95, 85');
   await phone.tap('Save');
@@ -47,7 +49,7 @@ test('an officer finds a center and keeps its place, offline', async ({openPhone
   await phone.field('Latitude and longitude').fill('24,5 84,75');
   await phone.tap('Save');
   await phone.see('24.5, 84.75');
-  await phone.see('Location is off');
+  await phone.see('Distance unknown');
 
   await phone.tap('Edit center');
   await expect(phone.field('Meeting time')).toHaveCount(0);
@@ -91,7 +93,7 @@ test('a group gains members and a leader, loses them and is deleted', async ({
   await phone.tap('Save');
   await noDialog(phone);
   await phone.open('Tulip');
-  await phone.tap('Add a client');
+  await phone.tap('Add member');
   await phone.open(displayName);
   await phone.tap('Choose the leader');
   await inDialog(phone, displayName);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Branch} from '../branch';
 import {type Pin, pinColumns} from '../clients/addressForm';
-import {clearable, schemaByInput} from '../clients/formSchema';
+import {clearable, schemaByInput, unused} from '../clients/formSchema';
 import {type Center, MEETING_INTERVALS} from '../entities/center';
 import {labelField, lineField, nameField, noteField} from '../entities/fields';
 import type {IsoDate} from '../values/dates';
@@ -52,14 +52,23 @@ export const toTypedCenter = ({branch, today, opened}: CenterSetting): TypedCent
   notes: opened?.notes ?? '',
 });
 
-export type TypedPin = {source: 'here' | 'typed'; pin: Pin | null; coordinates: string};
+export const PIN_SOURCES = ['here', 'typed', 'none'] as const;
 
-const takenPin = z.object({pin: z.custom<Pin | null>()}).transform(({pin}) => pinColumns(pin));
-const typedPin = z
-  .object({coordinates: typedCoordinates()})
-  .transform(({coordinates}) => pinColumns(coordinates));
+export type TypedPin = {
+  source: (typeof PIN_SOURCES)[number];
+  pin: Pin | null;
+  coordinates: string;
+};
 
-/** Typed coordinates have no accuracy. */
-export const pinForm = schemaByInput<TypedPin, ReturnType<typeof pinColumns>>(({source}) =>
-  source === 'here' ? takenPin : typedPin,
-);
+const pinBySource = {
+  here: z
+    .custom<{pin: Pin}>(typed => (typed as TypedPin).pin, 'pinNotTaken')
+    .transform(({pin}) => pin),
+  typed: z.object({coordinates: typedCoordinates()}).transform(({coordinates}) => coordinates),
+  none: unused,
+};
+
+/** Gives a center's three pin fields. Typed coordinates have no accuracy. */
+export const pinForm = schemaByInput<TypedPin, Pin | null>(
+  ({source}) => pinBySource[source],
+).transform(pinColumns);

@@ -30,6 +30,7 @@ export const ruleTexts = {
 
   notAWeekday: 'The weekday is a number from 1 (Monday) to 7 (Sunday).',
   firstMeetingOffDay: "The first meeting must fall on the center's meeting day.",
+  pinNotTaken: 'No position has been taken yet. Pin this place, or type its coordinates.',
   centerNameTaken: 'Another center already has this name.',
   usernameTaken: 'That username is taken. Choose another.',
   officerUnavailable: 'Choose an active officer of this branch.',

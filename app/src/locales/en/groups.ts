@@ -19,7 +19,7 @@ export const groups = {
   chooseLeader: 'Choose the leader',
   changeLeader: 'Change the leader',
   membersTitle: 'Members',
-  addMember: 'Add a client',
+  addMember: 'Add member',
   empty: 'No members yet',
   emptyDetail: 'Add clients of this center, or register a new one.',
   noCandidates: 'Every open client of this center is in this group.',

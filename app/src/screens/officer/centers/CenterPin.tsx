@@ -78,14 +78,7 @@ function WayThere({pin, accuracyM, onMove}: {pin: Point; accuracyM?: number; onM
             ? coordinates
             : t('centers.pin.accuracy', {coordinates, meters: Math.round(accuracyM)})
         }
-        action={
-          <Button
-            variant="link"
-            label={t('common.change')}
-            spokenLabel={t('centers.pin.move')}
-            onPress={onMove}
-          />
-        }
+        action={<Button variant="link" label={t('centers.pin.move')} onPress={onMove} />}
       />
       {isBlocked && (
         <Button

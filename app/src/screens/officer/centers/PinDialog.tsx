@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {pinForm, type TypedPin} from '@field/core/centers/forms';
+import {PIN_SOURCES, pinForm, type TypedPin} from '@field/core/centers/forms';
 import {pinOf} from '@field/core/clients/addressForm';
 import type {Center} from '@field/core/entities/center';
 import {toTypedCoordinates} from '@field/core/values/geo';
@@ -11,13 +11,13 @@ import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {PinField} from '../clientForms/PinField';
 
-const SOURCES = ['here', 'typed'] as const;
-
 export function PinDialog({center, onClose}: {center: Center; onClose(): void}) {
   const {t} = useTranslation();
   const store = useStore();
   const pin = pinOf(center);
-  const defaults: TypedPin = {source: 'here', pin, coordinates: pin ? toTypedCoordinates(pin) : ''};
+  const coordinates = pin ? toTypedCoordinates(pin) : '';
+  const defaults: TypedPin = {source: 'here', pin: null, coordinates};
+  const sources = PIN_SOURCES.filter(source => pin || source !== 'none');
   return (
     <FormDialog
       title={t('centers.pin.title', {name: center.name})}
@@ -29,7 +29,7 @@ export function PinDialog({center, onClose}: {center: Center; onClose(): void}) 
       <ChoiceChips
         name="source"
         label={t('centers.pin.source')}
-        options={SOURCES.map(value => ({value, label: t(`centers.pin.sources.${value}`)}))}
+        options={sources.map(value => ({value, label: t(`centers.pin.sources.${value}`)}))}
       />
       <PinSource />
     </FormDialog>
@@ -38,7 +38,9 @@ export function PinDialog({center, onClose}: {center: Center; onClose(): void}) 
 
 function PinSource() {
   const {t} = useTranslation();
-  if (useWatch<TypedPin>({name: 'source'}) === 'here') return <PinField name="pin" />;
+  const source = useWatch<TypedPin>({name: 'source'});
+  if (source === 'none') return null;
+  if (source === 'here') return <PinField name="pin" />;
   return (
     <TextField
       required

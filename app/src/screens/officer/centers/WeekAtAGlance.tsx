@@ -97,7 +97,7 @@ function Meeting({center}: ListedCenter) {
 
 const styles = StyleSheet.create({
   day: {alignItems: 'flex-start'},
-  date: {width: 80, minHeight: TOUCH_TARGET},
+  date: {width: 84, minHeight: TOUCH_TARGET},
   meetings: {justifyContent: 'center', minHeight: TOUCH_TARGET},
   time: {flexShrink: 0},
 });

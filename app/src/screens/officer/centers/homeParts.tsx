@@ -75,11 +75,7 @@ function CenterRow({listed}: {listed: ListedCenter}) {
     <ListRow
       title={center.name}
       detail={dotted(nextSlotText(listed, today, formats), t('centers.clients', {count}))}
-      trailing={
-        due > 0 && (
-          <Pill label={t('collections.duePill', {amount: formats.symbol + formats.number(due)})} />
-        )
-      }
+      trailing={due > 0 && <Pill label={t('collections.duePill', {amount: formats.money(due)})} />}
       onPress={() => stack.navigate('Center', {centerId: center.id})}
     />
   );
