@@ -12,7 +12,6 @@ import {fillWizard, newcomer, submit, WITH_CAMERA_AND_GPS} from './support/onboa
 import type {Phone} from './support/phone';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async server({}, use) {
     const server = await serveEmptyBranch();
     await use(server as any);
