@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {isIsoDate} from '../values/dates';
+import {isIsoDate, LAST_YEAR} from '../values/dates';
 import {hasWholeCents, MAX_AMOUNT} from '../values/money';
 import {cleanParagraphs, cleanText, hasLetter} from '../values/text';
 
@@ -18,7 +18,10 @@ export const nameField = labelField.refine(hasLetter, 'needsLetter');
 
 export const phoneField = z.string().max(TEXT_LIMITS.name).register(fieldKinds, {kind: 'phone'});
 export const dateField = z.string().refine(isIsoDate, 'notADate');
-export const instantField = z.int().min(0);
+export const instantField = z
+  .int()
+  .min(0)
+  .max(Date.UTC(LAST_YEAR + 1, 0));
 
 export const amountField = z
   .number()
