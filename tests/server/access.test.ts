@@ -122,7 +122,7 @@ test('the tables cover every route and entity', async () => {
   expect(Object.keys(OFFICER_MAY)).toEqual(ENTITY_NAMES);
 });
 
-test.each(ENTITY_NAMES)('a %s is read and written only by those who have it', async entity => {
+test.each(ENTITY_NAMES)('%s: only those who have it read and write it', async entity => {
   const {url} = branch.server;
   const recordId = branch.records[entity];
   const pulled = async (caller: string) => {

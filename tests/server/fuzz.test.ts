@@ -54,7 +54,7 @@ async function expectNoDamage() {
   expect(({} as any).polluted).toBeUndefined();
 }
 
-test.each(ENTITY_NAMES)('a spoiled change of a %s causes no 500 and no damage', async entity => {
+test.each(ENTITY_NAMES)('%s: a spoiled change causes no 500 and no damage', async entity => {
   const {url, admin, officer, database} = branch.server;
   const recordId = branch.records[entity];
   const sound = await push(
