@@ -1,12 +1,9 @@
-import {randomBytes} from 'node:crypto';
 import {newDraft} from '@field/core/lending/sheetDraft';
 import {addDaysTo, DAY_MS, dayOf} from '@field/core/values/dates';
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {creation, revision} from '@field/offline/store/edits';
-import {Store} from '@field/offline/store/store';
-import {Syncer} from '@field/offline/sync/syncer';
-import {MemoryStorage} from '@field/offline/testing/memoryStorage';
 import {startTestServer} from '@field/server/testing/testServer';
+import {openPhone} from '../sync/rig';
 
 export const CENTER = 'center-rampur';
 export const OTHER_CENTER = 'center-belaganj';
@@ -33,17 +30,7 @@ export async function openBranch() {
   const passDays = (days: number) => void (clock.now += days * DAY_MS);
 
   async function phoneOf(user) {
-    const owner = {id: user.id, role: user.role, branch};
-    const storage = new MemoryStorage();
-    const store = await Store.open({storage, owner, now: () => clock.now, randomBytes});
-    const call = async (method, path, body?) => (await server.call(user, method, path, body)).body;
-    const transport = {
-      push: request => call('POST', '/sync/push', request),
-      pull: since => call('GET', `/sync/pull?${new URLSearchParams(since ? {since} : {})}`),
-    };
-    const syncer = new Syncer(store, transport, error => {
-      throw error;
-    });
+    const {store, syncer, api} = await openPhone(server, user);
     await syncer.sync();
 
     /** The draft with these changes, by the client's name. A `null` takes her row off. */
@@ -58,7 +45,7 @@ export async function openBranch() {
 
     return {
       store,
-      api: {post: (path, body) => call('POST', path, body)},
+      api,
       draft,
       sync: syncer.sync,
       save: (...edits) => saved(store.save(edits)),

@@ -15,8 +15,6 @@ const gzipBody = async (json: string) => ({
   headers: {'Content-Type': 'application/json', 'Content-Encoding': 'gzip'},
 });
 
-export type TestPhone = Awaited<ReturnType<typeof openPhone>>;
-
 /** The real store, syncer and HTTP layer. Pass an old phone's storage to launch it again. */
 export async function openPhone(server: TestServer, user: TestUser, storage = new MemoryStorage()) {
   const owner = {id: user.id, role: user.role, branch: server.branch};
@@ -56,7 +54,7 @@ export async function openPhone(server: TestServer, user: TestUser, storage = ne
     });
 
   const stuck = () => store.actions.filter(isStuck);
-  return {user, storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
+  return {user, api, storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
 }
 
 /** A server with one center for the officer and one for her colleague, and a synced phone each. */

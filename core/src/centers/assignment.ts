@@ -2,7 +2,7 @@ import type {Book} from '../changes/book';
 import type {Center} from '../entities/center';
 import type {Officer} from '../entities/officer';
 import {type Schedule, schedulesClash} from '../values/meetings';
-import {byName} from './order';
+import {byName} from '../values/order';
 
 /** A center as it is, or as a form would make it. */
 export type Planned = Schedule & {id?: string; officerId: string};

@@ -4,7 +4,7 @@ import {addDaysTo, type IsoDate, weekdayOf} from '../values/dates';
 import {meetsOn, nextMeeting} from '../values/meetings';
 import {foldForSearch} from '../values/text';
 import {openClientsOf} from './members';
-import {byName, compareText} from './order';
+import {byName, compareText} from '../values/order';
 
 /** A closed center has no `nextOn`. */
 export type ListedCenter = {center: Center; nextOn?: IsoDate; openClients: number};

@@ -1,7 +1,7 @@
 import type {Book} from '../changes/book';
 import type {Client} from '../entities/client';
 import type {Group} from '../entities/group';
-import {byName, compareNames} from './order';
+import {byName, compareNames} from '../values/order';
 
 export type GroupRoster = {
   group: Group;

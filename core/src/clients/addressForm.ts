@@ -26,8 +26,6 @@ export const addressForm = addressSchema
   .transform(({pin, ...fields}) => ({...fields, ...pinColumns(pin)}));
 
 export type TypedAddress = z.input<typeof addressForm>;
-export type CleanAddress = z.output<typeof addressForm>;
-
 export const BLANK_ADDRESS: TypedAddress = {
   type: 'home',
   village: '',

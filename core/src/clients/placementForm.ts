@@ -12,8 +12,6 @@ export const placementForm = z.object({
 });
 
 export type TypedPlacement = z.input<typeof placementForm>;
-export type CleanPlacement = z.output<typeof placementForm>;
-
 export const toTypedPlacement = ({
   centerId = '',
   groupId = '',

@@ -2,6 +2,7 @@ import type {Book} from '../changes/book';
 import type {CollectionEntry} from '../entities/collectionEntry';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
+import {compareNames} from '../values/order';
 import {activeSavingsOf, arrearsAfter, runningLoansOf} from './dues';
 import {lastMeetingBefore} from './meetingHistory';
 import {unpaidBy} from './schedule';
@@ -78,11 +79,10 @@ export type SheetTotals = ReturnType<typeof totalsOf>;
 /** A group or client that this phone no longer has comes without its name. */
 export type RowGroup<Row> = {id: string; name?: string; rows: {row: Row; name?: string}[]};
 
-/** Names in order, and the nameless last. Hermes makes `localeCompare` slow. */
+/** Names in order, and the nameless last. */
 function byName(a: {name?: string}, b: {name?: string}): number {
   if (!a.name || !b.name) return Number(!a.name) - Number(!b.name);
-  const [first, second] = [a.name.toLowerCase(), b.name.toLowerCase()];
-  return Number(first > second) - Number(first < second);
+  return compareNames(a.name, b.name);
 }
 
 export function groupRows<Row extends {clientId: string; clientName?: string}>(

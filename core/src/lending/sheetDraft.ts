@@ -21,9 +21,6 @@ export type SheetDraft = {
 export const AMOUNT_COLUMNS = ['collected', 'savings'] as const;
 export type AmountColumn = (typeof AMOUNT_COLUMNS)[number];
 
-export const rowKey = (row: Pick<SheetRow, 'clientId' | 'loanAccountId' | 'savingsAccountId'>) =>
-  row.loanAccountId ?? row.savingsAccountId ?? row.clientId;
-
 const NOTHING_PAID = {collected: '0', savings: '0'};
 
 const paidInFull = (row: SheetRow, branch: Branch) => ({

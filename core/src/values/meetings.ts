@@ -51,15 +51,6 @@ export function lastMeeting(schedule: Schedule, onOrBefore: IsoDate): IsoDate | 
 }
 
 /** Oldest first, with both ends included. */
-export function meetingsBetween(schedule: Schedule, from: IsoDate, to: IsoDate): IsoDate[] {
-  const dates: IsoDate[] = [];
-  const last = periodsUntil(schedule, to);
-  for (let index = nextIndex(schedule, from); index <= last; index++) {
-    dates.push(nthMeeting(schedule, index));
-  }
-  return dates;
-}
-
 /** Whether one officer would ever have both meetings at once. Alternate weeks do not clash. */
 export function schedulesClash(a: Schedule, b: Schedule): boolean {
   const minutesApart = Math.abs(minutesOf(a.meetingTime) - minutesOf(b.meetingTime));

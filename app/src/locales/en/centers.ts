@@ -53,8 +53,6 @@ export const centers = {
     village: 'Village',
     place: 'Meeting place',
     contact: 'Contact',
-    callContact: 'Call {{name}}',
-    cannotCall: 'This device cannot make calls.',
     notes: 'Notes',
     addPlace: 'Add the place and a contact',
     history: 'History',

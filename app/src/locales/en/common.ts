@@ -24,7 +24,6 @@ export const common = {
   notSet: 'Not set',
   today: 'Today',
   tomorrow: 'Tomorrow',
-  yesterday: 'Yesterday',
   reason: 'Reason',
   goBack: 'Go back',
   moreActions: 'More actions',

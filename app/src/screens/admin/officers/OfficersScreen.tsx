@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {openCentersOf} from '@field/core/centers/assignment';
-import {byName} from '@field/core/centers/order';
+import {byName} from '@field/core/values/order';
 import type {OfficerSummary} from '@field/core/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Avatar} from '../../../components/Avatar';

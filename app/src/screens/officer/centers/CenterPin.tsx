@@ -11,6 +11,7 @@ import {
 import {Button} from '../../../components/Button';
 import {useFormats} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
+import {distanceText} from '../../../components/map/distanceText';
 import {PlaceMap} from '../../../components/map/PlaceMap';
 import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
@@ -57,11 +58,7 @@ function WayThere({pin, accuracyM, onMove}: {pin: Point; accuracyM?: number; onM
   function wayFrom(here: Fix) {
     const meters = metersBetween(here, pin);
     if (meters <= ARRIVED_M) return t('centers.pin.here');
-    const tens = Math.round(meters / 10) * 10;
-    const distance =
-      tens < 1000
-        ? t('map.meters', {length: tens})
-        : t('map.kilometers', {length: formats.number(Math.round(meters / 100) / 10)});
+    const distance = distanceText(meters, formats);
     const direction = t(`centers.pin.direction.${compassDirection(here, pin)}`);
     return t('centers.pin.away', {distance, direction});
   }

@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {Center} from '@field/core/entities/center';
 import {Button} from '../../../components/Button';
+import {CallButton} from '../../../components/CallButton';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {FactRow} from '../../../components/rows';
-import {toast} from '../../../components/toast/toast';
-import {call} from '../../../device/dialer';
 import {useStack} from '../../../navigation/useStack';
 import {CenterPin} from './CenterPin';
 
@@ -17,17 +16,6 @@ export function CenterPlace({center}: {center: Center}) {
   const officer = useRecord('officer', center.officerId);
   const {village, meetingPlace, contactName, contactPhone, notes} = center;
   const phone = contactPhone && formats.phone(contactPhone);
-
-  const callButton = !!contactPhone && (
-    <Button
-      variant="link"
-      label={t('common.call')}
-      spokenLabel={t('centers.detail.callContact', {name: contactName ?? contactPhone})}
-      onPress={async () =>
-        (await call(contactPhone)) || toast.error(t('centers.detail.cannotCall'))
-      }
-    />
-  );
 
   return (
     <Card dense>
@@ -43,7 +31,9 @@ export function CenterPlace({center}: {center: Center}) {
           icon="phone"
           label={t('centers.detail.contact')}
           value={[contactName, phone].filter(Boolean).join('\n')}
-          trailing={callButton}
+          trailing={
+            !!contactPhone && <CallButton phone={contactPhone} name={contactName ?? contactPhone} />
+          }
         />
       )}
       {!!notes && <FactRow icon="note-text" label={t('centers.detail.notes')} value={notes} />}

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type CenterFilter, filterCenters} from '@field/core/centers/directory';
-import {byName} from '@field/core/centers/order';
+import {byName} from '@field/core/values/order';
 import {FloatingButton} from '../../../components/Button';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useRecords} from '../../../components/context/storeHooks';

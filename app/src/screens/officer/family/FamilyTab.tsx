@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type FamilyMember, RELATIONS} from '@field/core/entities/familyMember';
 import {ageOn} from '@field/core/values/dates';
+import {byName} from '@field/core/values/order';
 import {deletion} from '@field/offline/store/edits';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
@@ -18,7 +19,7 @@ import {useRemoval} from '../profile/useRemoval';
 import {MemberDialog} from './MemberDialog';
 
 const byRelation = (a: FamilyMember, b: FamilyMember) =>
-  RELATIONS.indexOf(a.relation) - RELATIONS.indexOf(b.relation) || a.name.localeCompare(b.name);
+  RELATIONS.indexOf(a.relation) - RELATIONS.indexOf(b.relation) || byName(a, b);
 
 export function FamilyTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Officer} from '@field/core/entities/officer';
+import {byName} from '@field/core/values/order';
 import {Chip} from '../../../components/Chip';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useIsAdmin, useProfile, useToday} from '../../../components/context/workspace';
@@ -11,8 +12,7 @@ import {DayPicker} from './DayPicker';
 
 const rank = ({role, active}: Officer) => Number(role === 'admin') + 2 * Number(!active);
 
-const fieldStaffFirst = (a: Officer, b: Officer) =>
-  rank(a) - rank(b) || a.name.localeCompare(b.name);
+const fieldStaffFirst = (a: Officer, b: Officer) => rank(a) - rank(b) || byName(a, b);
 
 export function PathScreen() {
   const {t} = useTranslation();

@@ -1,13 +1,12 @@
 import type {Book} from '@field/core/changes/book';
 import type {LoanProduct} from '@field/core/entities/loanProduct';
 import type {Formats} from '@field/core/values/formats';
+import {byName} from '@field/core/values/order';
 import {t} from '../../../locales/i18n';
 
 /** Active ones first, each by name. */
 export const productsInOrder = (book: Book) =>
-  [...book.all('loanProduct')].sort(
-    (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
-  );
+  [...book.all('loanProduct')].sort((a, b) => Number(b.active) - Number(a.active) || byName(a, b));
 
 export const productText = (product: LoanProduct, {money, number}: Formats) => ({
   summary: t('products.summary', {

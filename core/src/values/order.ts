@@ -1,5 +1,5 @@
-import {memoize} from '../values/memoize';
-import {foldForSearch} from '../values/text';
+import {memoize} from './memoize';
+import {foldForSearch} from './text';
 
 /** Numbers are padded, so that "Ward 2" comes before "Ward 10". */
 const sortKey = memoize((name: string) =>
