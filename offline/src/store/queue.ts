@@ -106,6 +106,10 @@ export class Queue {
     for (const action of this.actions) all.set(action.seq, action);
     const revived = rewrite([...all.values()].sort((a, b) => a.seq - b.seq));
     for (const run of inRuns(revived)) await this.write(run);
+    await this.dropKept();
+  }
+
+  async dropKept(): Promise<void> {
     for (const run of inRuns(this.keptKeys)) {
       await this.disk.write(Object.fromEntries(run.map(key => [key, undefined])));
     }

@@ -203,6 +203,7 @@ export class Store {
     return this.inTurn(async () => {
       await this.confirmed.dropAll();
       this.refreshView();
+      await this.queue.dropKept();
     });
   }
 

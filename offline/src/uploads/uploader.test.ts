@@ -182,3 +182,31 @@ test('a restored server gets the file again', async () => {
   expect([attempts, (await server.files.list()).length]).toEqual([2, 1]);
   expect(phone.store.book.all('document')).toHaveLength(1);
 });
+
+test('a phone signed out as lost keeps only what the server lacks', async () => {
+  await onboard('K7654321');
+  await settle();
+  await server.call(server.admin, 'POST', `/officers/${server.officer.id}/sign-out`);
+  onPhone.add('unsent.jpg');
+  await phone.store.save([
+    creation('familyMember', 'member-1', {
+      clientId: 'client-1',
+      name: 'Unsent',
+      relation: 'child',
+      isDependent: true,
+    }),
+    queueUpload({...FILE, name: 'unsent.jpg'}, {id: 'scan-1', clientId: 'client-1', kind: 'other'}),
+  ]);
+  await settle();
+  const stored = [...phone.storage.values.values()].join();
+  expect(stored).not.toContain('K7654321');
+  expect(stored).toContain('Unsent');
+  expect([...onPhone]).toEqual(['unsent.jpg']);
+});
+
+test("a deactivated officer's photo is handed in before it leaves the phone", async () => {
+  await server.call(server.admin, 'POST', `/officers/${server.officer.id}/deactivate`);
+  await onboard('K7654321');
+  await settle();
+  expect([(await server.files.list()).length, onPhone.size]).toEqual([1, 0]);
+});

@@ -105,7 +105,7 @@ export class Uploader {
   }
 
   private async tidy() {
-    const {store} = this.options;
+    const {store, syncer} = this.options;
     const onboardings = onboardingsIn(store.actions);
     const isGone = (id: string) => !onboardings.has(id) && !store.book.get('client', id);
     const discarded = new Set([...this.stuckClients].filter(isGone));
@@ -114,7 +114,9 @@ export class Uploader {
 
     for (const upload of store.shelves.all(uploadShelf)) {
       const isDiscarded = isUnsent(upload) && discarded.has(upload.clientId);
-      const upkeep = isDiscarded ? 'forget' : upkeepOf(upload, store);
+      // A phone that has lost its access keeps no copy of what the server has.
+      const isRevoked = upload.state === 'uploaded' && syncer.status.trouble === 'revoked';
+      const upkeep = isDiscarded || isRevoked ? 'forget' : upkeepOf(upload, store);
       if (upkeep) await (upkeep === 'forget' ? this.forget(upload) : this.saveFor(upload, upkeep));
     }
   }
