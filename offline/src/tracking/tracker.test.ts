@@ -97,3 +97,15 @@ test('a long day is written in small chunks, sent once, and leaves the phone the
   expect([points.length, distanceKm]).toEqual([1101, 60.5]);
   expect([...phone.storage.values.keys()].filter(key => key.includes('track'))).toEqual([]);
 });
+
+test('the day ends when its officer is deactivated', async () => {
+  close();
+  const stopFollowing = jest.fn();
+  close = new Tracker({...phone, follow: () => stopFollowing}).open();
+  await server.call(server.admin, 'POST', `/officers/${server.officer.id}/deactivate`);
+  await phone.syncer.sync();
+  await phone.store.save([]);
+  expect(stopFollowing).toHaveBeenCalledTimes(1);
+  expect(workingDayIn(phone.store)).toBeUndefined();
+  await phone.syncer.sync();
+});

@@ -39,7 +39,10 @@ export class Tracker {
 
   /** Goes on with a day that was started before. Returns the way to let go without ending it. */
   open(): () => void {
-    const stopSending = this.options.syncer.subscribe(() => void this.sendIfLinked());
+    const stopSending = this.options.syncer.subscribe(() => {
+      this.stopIfRevoked();
+      void this.sendIfLinked();
+    });
     this.isOpen = true;
     void this.check();
     return () => {
@@ -102,6 +105,12 @@ export class Tracker {
       this.openChunkId = chunk.id;
       return [chunkShelf.put(chunk)];
     });
+  }
+
+  /** She can no longer reach Stop Day. */
+  private stopIfRevoked() {
+    const {phase, trouble} = this.options.syncer.status;
+    if (this.stopFollowing && phase === 'idle' && trouble === 'revoked') void this.stopDay();
   }
 
   private async sendIfLinked() {
