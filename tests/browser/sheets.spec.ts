@@ -96,6 +96,30 @@ test.describe('a small center', () => {
     await seeFigure(second, 'Collected: ₹300.00');
   });
 
+  test('a sheet whose center is reassigned while it is open goes to review', async ({
+    openPhone,
+    server,
+  }) => {
+    const phone = await openPhone('meera');
+    await phone.goOffline();
+    await openSheet(phone, 'Lakeside');
+    await submitSheet(phone);
+    const center = (await server.book()).all('center').find(({name}) => name === 'Lakeside')!;
+    await server.push('priya', {
+      op: 'update',
+      entity: 'center',
+      recordId: center.id,
+      baseVersion: center.version,
+      payload: {officerId: server.users.ravi.id},
+    });
+
+    await phone.goOnline();
+    await phone.see('Your sheet is submitted');
+    await phone.tap('Follow it in Sync');
+    await phone.see('In review');
+    await phone.see(/₹300.00/);
+  });
+
   test('a phone whose clock has gone back opens no sheet', async ({openPhone}) => {
     const phone = await openPhone('meera');
     await phone.goOffline();

@@ -64,6 +64,11 @@ export const collections = {
     review: 'Some of this cash is with the administrator for review',
     failed: 'The server did not accept this sheet',
   },
+  leftBehind: {
+    title: 'Your sheet is submitted',
+    detail: 'This center is no longer yours, so the cash goes to the administrator for review.',
+    action: 'Follow it in Sync',
+  },
   meetings: {
     title: 'Recent meetings',
     none: 'No meeting has been held yet.',

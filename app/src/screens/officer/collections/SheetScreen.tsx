@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {checkMeetingDate, sheetKey} from '@field/core/entities/collectionSheet';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import type {Problem} from '@field/core/problems/problem';
-import {sheetDrafts} from '@field/offline/lending/sheets';
+import {sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
@@ -10,8 +10,25 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {problemText} from '../../../locales/problemText';
 import type {ScreenProps} from '../../../navigation/params';
+import {useStack} from '../../../navigation/useStack';
 import {OpenSheet} from './OpenSheet';
 import {SubmittedSheet} from './SubmittedSheet';
+
+/** Submitted for a center that has gone to a colleague, so only the queue still holds it. */
+function LeftBehindSheet({title}: {title: string}) {
+  const {t} = useTranslation();
+  const stack = useStack();
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="clipboard-check"
+        title={t('collections.leftBehind.title')}
+        detail={t('collections.leftBehind.detail')}
+        action={{label: t('collections.leftBehind.action'), onPress: () => stack.navigate('Sync')}}
+      />
+    </Screen>
+  );
+}
 
 export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const {t} = useTranslation();
@@ -27,7 +44,11 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
     ({pullState: {progress}}) =>
       !!progress && progress.done < progress.total && !(progress.todayReady && date === today),
   );
+  const isQueued = useStoreValue(
+    ({actions}) => !!submissionOf(actions, {centerId, meetingDate: date}),
+  );
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
+  if (isQueued && !center && !hasDraft) return <LeftBehindSheet title={title} />;
 
   function obstacle(): Problem | undefined {
     if (isClockWrong) return {code: 'clockWrong'};
