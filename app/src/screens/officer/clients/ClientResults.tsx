@@ -1,0 +1,83 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {useRecords} from '../../../components/context/storeHooks';
+import {useWorkspace} from '../../../components/context/workspace';
+import {EmptyState} from '../../../components/EmptyState';
+import {Column} from '../../../components/layout';
+import {List} from '../../../components/List';
+import {Text} from '../../../components/Text';
+import {DraftCard} from '../onboarding/DraftCard';
+import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
+import {type Filters, useClientList} from './useClientList';
+
+/** More would push the clients off the screen. */
+const DRAFTS_ABOVE_CLIENTS = 3;
+
+type Props = {
+  query: string;
+  filters: Filters;
+  onFilter(filters: Filters): void;
+  onShowAll(): void;
+  onAdd(): void;
+};
+
+/** Memoized, so that a typed letter shows before the list is drawn again. */
+export const ClientResults = memo(({query, filters, onFilter, onShowAll, onAdd}: Props) => {
+  const {t} = useTranslation();
+  const {syncer} = useWorkspace();
+  const {clients, drafts} = useClientList(query, filters);
+  const hasClients = useRecords('client').length > 0;
+  const {centerId, groupId, status} = filters;
+
+  const empty =
+    hasClients && (query.trim() || status) ? (
+      <EmptyState
+        icon="account-search-outline"
+        title={t('clients.noMatch.title')}
+        detail={t('clients.noMatch.detail')}
+        action={{label: t('clients.noMatch.clear'), variant: 'outline', onPress: onShowAll}}
+      />
+    ) : (
+      <EmptyState
+        icon="account-group-outline"
+        title={t('clients.empty.title')}
+        detail={t('clients.empty.detail')}
+        action={{label: t('clients.add'), icon: 'account-plus', tone: 'success', onPress: onAdd}}
+      />
+    );
+  const shownDrafts = clients.length > 0 ? drafts.slice(0, DRAFTS_ABOVE_CLIENTS) : drafts;
+  const draftCards = (
+    <Column>
+      {shownDrafts.map(draft => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      {shownDrafts.length < drafts.length && (
+        <Button
+          variant="link"
+          label={t('clients.allDrafts', {count: drafts.length})}
+          onPress={() => onFilter({...filters, status: 'draft'})}
+        />
+      )}
+    </Column>
+  );
+  const count = (
+    <Text variant="detail" center>
+      {t('clients.count', {count: clients.length})}
+    </Text>
+  );
+
+  return (
+    <List
+      subject={[query, centerId, groupId, status].join()}
+      items={clients}
+      keyOf={client => client.id}
+      renderItem={client => <ClientCard client={client} />}
+      rowHeight={CLIENT_CARD_HEIGHT}
+      header={drafts.length > 0 ? draftCards : undefined}
+      footer={clients.length > 0 ? count : undefined}
+      empty={drafts.length > 0 ? <Column /> : empty}
+      onRefresh={syncer.syncNow}
+    />
+  );
+});
