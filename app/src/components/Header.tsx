@@ -21,11 +21,11 @@ export function Header({title, leading, actions}: HeaderProps) {
   return (
     <View style={[styles.header, {paddingTop: top}]}>
       <Row gap="none" style={styles.bar}>
-        <Row style={styles.side}>{leading ?? <BackButton />}</Row>
+        <Row style={styles.yielding}>{leading ?? <BackButton />}</Row>
         <Text variant="heading" role="heading" center numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        <Row gap="none" style={[styles.side, styles.end]}>
+        <Row gap="none" style={[actions ? styles.side : styles.yielding, styles.end]}>
           {actions}
         </Row>
       </Row>
@@ -42,7 +42,9 @@ function BackButton() {
 const styles = StyleSheet.create({
   header: {borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.card},
   bar: {minHeight: 56, paddingHorizontal: space.xs},
-  title: {flex: 1},
+  title: {flexGrow: 1},
+  // Keeps a short title centered, and gives its spare room to a long one.
+  yielding: {width: 2 * TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1000},
   side: {minWidth: 2 * TOUCH_TARGET},
   end: {justifyContent: 'flex-end'},
 });

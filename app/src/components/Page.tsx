@@ -30,6 +30,8 @@ export function Page({children, onRefresh}: Props) {
   return (
     <ScrollView
       ref={scroller}
+      // A keyboard can then scroll a page that has no control in it.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />

@@ -50,3 +50,6 @@ export const tones = {
 };
 
 export type Tone = keyof typeof tones;
+
+/** How far the phone's font size enlarges text in a narrow column, where a figure must stay whole. */
+export const NARROW_TEXT_SCALE = 1.15;

@@ -3,7 +3,7 @@ import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
 import {Text} from './Text';
-import {space, type Tone} from './theme';
+import {NARROW_TEXT_SCALE, space, type Tone} from './theme';
 import {Touchable} from './Touchable';
 import type {Action} from './useAction';
 
@@ -13,10 +13,10 @@ type Figure = {label: string; value: string | number; tone?: Tone};
 export function StatTile({label, value, tone = 'primary'}: Figure) {
   return (
     <Card accessible style={styles.stat}>
-      <Text variant="title" tone={tone} center>
+      <Text variant="title" tone={tone} center maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
         {value}
       </Text>
-      <Text variant="detail" center>
+      <Text variant="detail" center maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
         {label}
       </Text>
     </Card>

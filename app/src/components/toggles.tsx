@@ -1,9 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Switch} from 'react-native-paper';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
-import {colors, TOUCH_TARGET} from './theme';
 import {Touchable} from './Touchable';
 
 type Props = {
@@ -37,24 +35,27 @@ export function Checkbox({label, value, onChange, disabled, bare}: Props & {bare
 
 export function SwitchRow({label, detail, value, onChange, disabled}: Props & {detail?: string}) {
   return (
-    <Row style={styles.row}>
-      <Column grow gap="none">
-        <Text onPress={() => disabled || onChange(!value)}>{label}</Text>
-        {!!detail && <Text variant="detail">{detail}</Text>}
-      </Column>
-      <Switch
-        aria-label={label}
-        color={colors.success}
-        hitSlop={14}
-        value={value}
-        disabled={disabled}
-        onValueChange={next => void onChange(next)}
-      />
-    </Row>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}>
+      <Row>
+        <Column grow gap="none">
+          <Text>{label}</Text>
+          {!!detail && <Text variant="detail">{detail}</Text>}
+        </Column>
+        <Icon
+          name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          size={48}
+          tone={value ? 'success' : 'neutral'}
+        />
+      </Row>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   bare: {alignItems: 'center'},
-  row: {minHeight: TOUCH_TARGET},
 });

@@ -1,4 +1,5 @@
 import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
+import {useWindowDimensions} from 'react-native';
 import {colors} from '../components/theme';
 import {DrawerMenu} from '../screens/officer/home/DrawerMenu';
 import {Home} from '../screens/officer/home/Home';
@@ -10,6 +11,7 @@ const drawerContent = ({navigation}: DrawerContentComponentProps) => (
 );
 
 export function MainDrawer() {
+  const {width} = useWindowDimensions();
   return (
     <Drawer.Navigator
       drawerContent={drawerContent}
@@ -18,8 +20,8 @@ export function MainDrawer() {
         drawerType: 'front',
         overlayColor: colors.backdrop,
         drawerStyle: {
-          width: '72%',
-          maxWidth: 340,
+          // The drawer slides by this number, so a `maxWidth` would misplace it on a wide screen.
+          width: Math.min(0.72 * width, 340),
           borderTopRightRadius: 0,
           borderBottomRightRadius: 0,
         },

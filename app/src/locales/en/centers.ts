@@ -77,7 +77,7 @@ export const centers = {
     coordinatesHint: 'Such as 24.7955, 85.0002',
     missing: 'No pin yet',
     missingDetail: 'Set it while you stand at the meeting place.',
-    accuracy: '{{coordinates}} · ±{{meters}} m',
+    accuracy: '{{coordinates}} · ±{{meters}}\u00a0m',
     away: '{{distance}} {{direction}} of you',
     here: 'You are at the pin',
     locating: 'Finding where you are',

@@ -5,7 +5,7 @@ import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/len
 import {useBranch} from '../../../components/context/workspace';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
-import {colors, fontSize, space} from '../../../components/theme';
+import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Checkbox} from '../../../components/toggles';
 import {problemText} from '../../../locales/problemText';
 import type {DraftEditor} from './draftEditor';
@@ -34,6 +34,7 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
         enterKeyHint="done"
         autoComplete="off"
         selectTextOnFocus
+        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
         placeholder="0"
         placeholderTextColor={colors.secondaryText}
         value={row[column]}

@@ -16,6 +16,7 @@ import {Notice} from '../../../components/Notice';
 import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {useStack} from '../../../navigation/useStack';
 import {ColumnHeads, columnStyles, GroupCard, RowLayout, useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';
@@ -49,10 +50,10 @@ function PostedRows({entries, ownRows}: RowsProps) {
         }
         amounts={
           <>
-            <Text style={columnStyles.collected}>
+            <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.collected}>
               {row.loanAccountId && bare(row.collectedAmount)}
             </Text>
-            <Text style={columnStyles.savings}>
+            <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.savings}>
               {row.savingsAccountId && bare(row.savingsAmount)}
             </Text>
           </>

@@ -8,7 +8,7 @@ import {Card} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
-import {space, TOUCH_TARGET} from '../../../components/theme';
+import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 
 export const columnStyles = StyleSheet.create({
   collected: {width: 80, textAlign: 'right', flexShrink: 0},
@@ -29,10 +29,13 @@ export function ColumnHeads({date}: {date: IsoDate}) {
       <Column grow>
         <Text variant="detail">{t('collections.presentOn', {date: shortDate(date)})}</Text>
       </Column>
-      <Text variant="detail" style={columnStyles.collected}>
+      <Text
+        variant="detail"
+        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+        style={columnStyles.collected}>
         {t('collections.collected')}
       </Text>
-      <Text variant="detail" style={columnStyles.savings}>
+      <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.savings}>
         {t('collections.savings')}
       </Text>
     </Row>

@@ -8,6 +8,7 @@ import {toTypedAmount} from '@field/core/values/money';
 import {typedAmount, typedDecimal, typedInteger} from '@field/core/values/typed';
 import {creation, revision} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
 import {ChoiceChips} from '../../../components/form/choiceFields';
@@ -74,20 +75,22 @@ export function ProductFormScreen({route: {params}}: ScreenProps<'ProductForm'>)
       title={t(opened ? 'products.edit' : 'products.add')}
       footer={<Button tone="success" label={t('common.save')} onPress={save} />}>
       {opened && <Text variant="detail">{t('products.keptTerms')}</Text>}
-      <Form form={form} onSubmit={save}>
-        <TextField {...field('name')} icon="tag" />
-        <AmountField {...field('annualRatePct')} icon="percent" />
-        <ChoiceChips
-          name="frequency"
-          label={t('products.frequency')}
-          options={FREQUENCIES.map(value => ({value, label: t(`words.frequency.${value}`)}))}
-        />
-        <AmountField {...field('minAmount')} />
-        <AmountField {...field('maxAmount')} />
-        <TextField {...field('minTerm')} icon="calendar-range" inputMode="numeric" />
-        <TextField {...field('maxTerm')} icon="calendar-range" inputMode="numeric" />
-        <AmountField {...field('feePct')} icon="receipt" />
-      </Form>
+      <Card>
+        <Form form={form} onSubmit={save}>
+          <TextField {...field('name')} icon="tag" />
+          <AmountField {...field('annualRatePct')} icon="percent" />
+          <ChoiceChips
+            name="frequency"
+            label={t('products.frequency')}
+            options={FREQUENCIES.map(value => ({value, label: t(`words.frequency.${value}`)}))}
+          />
+          <AmountField {...field('minAmount')} />
+          <AmountField {...field('maxAmount')} />
+          <TextField {...field('minTerm')} icon="calendar-range" inputMode="numeric" />
+          <TextField {...field('maxTerm')} icon="calendar-range" inputMode="numeric" />
+          <AmountField {...field('feePct')} icon="cash-minus" />
+        </Form>
+      </Card>
     </Screen>
   );
 }

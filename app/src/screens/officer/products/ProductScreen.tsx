@@ -65,7 +65,7 @@ export function ProductScreen({navigation, route: {params}}: ScreenProps<'Produc
           value={t(`words.frequency.${product.frequency}`)}
         />
         <FactRow
-          icon="receipt"
+          icon="cash-minus"
           label={t('products.fee')}
           value={feePct ? t('products.feeValue', {fee: formats.number(feePct)}) : t('common.none')}
         />
