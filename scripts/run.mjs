@@ -51,6 +51,12 @@ const TASKS = {
     script('test:browser', ['tests/browser/acceptance', ...args]);
   },
 
+  screenshots(args) {
+    prepareBrowserTests();
+    if (args.includes('--all')) process.env.ALL_SCREENS = '1';
+    script('test:browser', ['--config', 'tests/screenshots']);
+  },
+
   bench(args) {
     prepareBrowserTests();
     installPackages(join(ROOT, 'bench'));

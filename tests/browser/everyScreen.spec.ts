@@ -1,0 +1,60 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {join, resolve} from 'node:path';
+import {expect, test} from './support/fixtures';
+import type {Phone} from './support/phone';
+import {SMALL_PHONE, TOUR, walk} from './support/tour';
+
+const SOURCE = resolve(__dirname, '../../app/src');
+
+/** A screen can be registered only under a name that `RouteParams` declares. */
+function declaredRoutes() {
+  const files = readdirSync(SOURCE, {recursive: true, encoding: 'utf8'});
+  return files
+    .filter(file => /\.tsx?$/.test(file))
+    .flatMap(file => {
+      const source = readFileSync(join(SOURCE, file), 'utf8');
+      const members = /interface RouteParams \{([^]*?)\n *\}\n/.exec(source)?.[1] ?? '';
+      return members.match(/(?<=^ +)[A-Z]\w+(?=:)/gm) ?? [];
+    });
+}
+
+/** Controls smaller than a thumb, and text or controls past a side of the screen. */
+const layoutFaults = ({page}: Phone) =>
+  page.evaluate(() => {
+    const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'];
+    const controls = ['a', 'button', 'input', ...roles.map(role => `[role=${role}]`)].join();
+    const inSideScroller = (element: Element | null): boolean =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' || inSideScroller(element.parentElement));
+    const faults =
+      document.documentElement.scrollWidth > innerWidth ? ['The page is too wide'] : [];
+    for (const element of document.querySelectorAll(`${controls}, [dir=auto]`)) {
+      if (element.closest('[aria-hidden=true], [inert]')) continue;
+      if (!element.checkVisibility({visibilityProperty: true})) continue;
+      const {left, right, width, height} = element.getBoundingClientRect();
+      const name = element.getAttribute('aria-label') ?? element.textContent;
+      if (element.matches(controls) && Math.round(Math.min(width, height)) < 48)
+        faults.push(`"${name}" is only ${width} by ${height}`);
+      if ((left < -1 || right > innerWidth + 1) && !inSideScroller(element))
+        faults.push(`"${name}" is past the edge`);
+    }
+    return faults;
+  });
+
+test('the tour visits every route', () => {
+  const visited = new Set(TOUR.flatMap(leg => leg.stops.map(([, route]) => route)));
+  expect([...visited].sort()).toEqual([...declaredRoutes(), 'SignIn'].sort());
+});
+
+for (const leg of TOUR) {
+  test(`accessible on a small phone: ${leg.title}`, async ({openPhone, server}) => {
+    const openSmall: typeof openPhone = (username, options) =>
+      openPhone(username, {...options, viewport: SMALL_PHONE});
+    await walk(leg, {openPhone: openSmall, server}, (phone, name) =>
+      test.step(name, async () => {
+        await expect.soft(phone.checkAccessibility(), name).resolves.toBeUndefined();
+        expect.soft(await layoutFaults(phone), name).toEqual([]);
+      }),
+    );
+  });
+}

@@ -1,0 +1,52 @@
+import type {BrowserContextOptions} from '@playwright/test';
+import type {Phone} from './phone';
+import type {SampleServer} from './server';
+import {ADMIN_LEGS} from './tourAdmin';
+import {OFFICER_LEGS} from './tourOfficer';
+import {TROUBLE_LEGS} from './tourTrouble';
+
+type OpenPhone = (username?: string, options?: BrowserContextOptions) => Promise<Phone>;
+
+/** A name for its picture, the route on top, and the way there from the stop before. */
+export type Stop = [
+  name: string,
+  route: string,
+  reach: (phone: Phone, server: SampleServer) => Promise<unknown>,
+];
+
+/** Stops that one phone visits in order, on a server of its own. */
+export type Leg = {
+  title: string;
+  begin(openPhone: OpenPhone, server: SampleServer): Promise<Phone>;
+  stops: Stop[];
+};
+
+/** Every screen, tab and main dialog. The accessibility test and the screenshots both walk it. */
+export const TOUR: Leg[] = [...OFFICER_LEGS, ...ADMIN_LEGS, ...TROUBLE_LEGS];
+
+export const SMALL_PHONE = {width: 360, height: 640};
+
+/** Waits until fonts are in, and fades and slides are over. */
+export const settle = ({page}: Phone) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+    const ending = document
+      .getAnimations()
+      .filter(animation => animation.effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled(ending.map(animation => animation.finished));
+  });
+
+export async function walk(
+  leg: Leg,
+  {openPhone, server}: {openPhone: OpenPhone; server: SampleServer},
+  atStop: (phone: Phone, name: string) => Promise<void>,
+) {
+  const phone = await leg.begin(openPhone, server);
+  for (const [name, , reach] of leg.stops) {
+    await reach(phone, server);
+    await phone.page.mouse.move(0, 0);
+    await settle(phone);
+    await atStop(phone, name);
+  }
+}

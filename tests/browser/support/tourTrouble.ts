@@ -1,0 +1,103 @@
+import {editZoya} from './edits';
+import {addLakeside, openSheet, submitSheet} from './lending';
+import {addZoya, openProfile} from './profile';
+import type {Leg} from './tour';
+import {dismiss, drawer, home, offline, see, steps, tap} from './tourSteps';
+
+const conflict: Leg = {
+  title: 'two people change one client',
+  async begin(openPhone, server) {
+    const {clientId} = await addZoya(server);
+    const phone = await openPhone('ravi');
+    await phone.goOffline();
+    await editZoya(phone, 'Phone', '81234 22222');
+    const update = {op: 'update', entity: 'client', recordId: clientId, baseVersion: 1};
+    await server.push('priya', {...update, payload: {phone: '8123411111'}});
+    await phone.goOnline();
+    return phone;
+  },
+  stops: [
+    ['home-conflict', 'Main', see('1 to decide')],
+    ['sync', 'Sync', steps(tap(/pending change/), see('Also changed by'))],
+    ['profile-conflict', 'Client', phone => openProfile(phone)],
+    ['history-offline', 'History', steps(offline, 'History')],
+    [
+      'location-denied',
+      'Main',
+      steps(home, ({context}) => context.grantPermissions([]), 'Start Day', see('is denied')),
+    ],
+  ],
+};
+
+const twoSheets: Leg = {
+  title: 'two phones submit one meeting',
+  async begin(openPhone, server) {
+    await addLakeside(server);
+    const [first, second] = await Promise.all([openPhone('meera'), openPhone('meera')]);
+    await second.goOffline();
+    await openSheet(first, 'Lakeside');
+    await submitSheet(first);
+    await first.see(/^Synced$/);
+    await openSheet(second, 'Lakeside');
+    await second.field('Collected from Bela Zed').fill('60');
+    await submitSheet(second);
+    await second.goOnline();
+    return second;
+  },
+  stops: [
+    ['sheet-conflict', 'Sheet', see('Another phone submitted')],
+    ['sync-sheet', 'Sync', steps(home, tap(/pending change/), see('These rows differ'))],
+    [
+      'reviews',
+      'Reviews',
+      steps(
+        home,
+        phone => phone.signOut(),
+        phone => phone.signIn('priya'),
+        drawer('Review list'),
+        see('A second sheet'),
+      ),
+    ],
+    ['review-decision', 'Reviews', tap('Apply')],
+    [
+      'totals-loading',
+      'Totals',
+      steps(
+        dismiss,
+        // A request that is never answered.
+        ({context}) => context.route('**/reports/**', () => {}),
+        drawer('Collection totals'),
+      ),
+    ],
+    [
+      'officers-error',
+      'Officers',
+      steps(
+        async (_, server) => (server.switches.failing = true),
+        drawer('Officers'),
+        see(/server has a problem/),
+      ),
+    ],
+    ['path-offline', 'Path', steps(home, offline, 'Path')],
+  ],
+};
+
+const nothingYet: Leg = {
+  title: 'an officer has no center yet',
+  async begin(openPhone, server) {
+    const officerId = server.users.ravi.id;
+    for (const {id, version} of (await server.book('meera')).all('center')) {
+      const update = {op: 'update', entity: 'center', recordId: id, baseVersion: version};
+      await server.push('priya', {...update, payload: {officerId}});
+    }
+    return openPhone('meera');
+  },
+  stops: [
+    ['home-empty', 'Main', see('No centers yet')],
+    ['clients-empty', 'Clients', steps('Clients', see('No clients yet'))],
+    ['centers-empty', 'Centers', steps(home, 'Centers')],
+    ['sheets-empty', 'Sheets', steps(home, 'Collections', see('No sheets yet'))],
+  ],
+};
+
+export const TROUBLE_LEGS = [conflict, twoSheets, nothingYet];
