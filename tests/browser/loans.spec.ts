@@ -71,6 +71,10 @@ test('a corrected repayment shows in the history and in the totals', async ({ope
   await admin.choose('By center');
   await admin.see('Lakeside');
   await admin.checkAccessibility();
+
+  await officer.sync();
+  await openSheet(officer, 'Lakeside');
+  await officer.see('An amount was corrected later');
 });
 
 test('a savings account takes deposits and withdrawals up to its balance', async ({openPhone}) => {

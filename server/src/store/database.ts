@@ -42,7 +42,8 @@ function postgresDialect(url: string) {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    connectionTimeoutMillis: 30_000,
+    // This also bounds the wait for a free connection. In a rush, a phone waits 90 s for its turn.
+    connectionTimeoutMillis: 80_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });

@@ -58,6 +58,11 @@ export const collections = {
   unavailable: 'This sheet cannot be opened',
   duplicate: 'This meeting already has a sheet',
   duplicateDetail: 'If you submit, equal rows count once and differing rows go to review.',
+  corrected: {
+    title: 'An amount was corrected later',
+    detail:
+      'This sheet shows what was submitted. Accounts and collection totals show the correction.',
+  },
   readOnly: 'Submitted {{date}}, {{time}}. Read-only.',
   attention: {
     conflict: 'Another phone submitted this sheet first',

@@ -34,18 +34,20 @@ export function ReviewCard({item}: {item: ReviewItem}) {
   const [deciding, setDeciding] = useState<'applied' | 'dismissed'>();
   const {id, kind, officerId, at, work = []} = item;
   const row = work[0]?.entity === 'collectionEntry' ? rowsIn(work)[0] : undefined;
+  const held = describe(work, nameOfSubject(item, store), formats);
   const title = row
     ? t('reviews.cash', {
         cash: formats.money(cashIn(work)),
         name: recordName('client', row.clientId, book),
       })
-    : describe(work, nameOfSubject(item, store), formats).title;
+    : held.title;
 
   return (
     <Card>
       <Column gap="sm">
         <Column gap="none">
           <Text variant="strong">{title}</Text>
+          {work[0]?.entity === 'collectionSheet' && <Text>{held.detail}</Text>}
           <Text variant="detail">
             {t('reviews.from', {
               name: recordName('officer', officerId, book),

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
+import {reversalKey} from '@field/core/entities/ledgerLine';
 import {groupRows, totalsOf} from '@field/core/lending/sheet';
 import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
 import {dayOf} from '@field/core/values/dates';
@@ -96,6 +97,11 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
   const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
   const {trouble, rows} = submissionOf(useActions(), sheet) ?? {};
+  const isCorrected = useBook(
+    book =>
+      entries.some(({id}) => book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0),
+    [entries],
+  );
   const {submittedAt = 0} = sheet;
   return (
     <Screen title={title}>
@@ -119,6 +125,13 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
         </Text>
         <SheetRecap totals={sheet} />
       </Card>
+      {isCorrected && (
+        <Notice
+          tone="primary"
+          title={t('collections.corrected.title')}
+          detail={t('collections.corrected.detail')}
+        />
+      )}
       <ColumnHeads date={sheet.meetingDate} />
       {entries.length < sheet.rowCount ? (
         <OlderRows sheetId={sheet.id} />
