@@ -44,5 +44,5 @@ export async function signInAfresh(phone: Phone, username: string, oneTimePasswo
   await phone.page.getByLabel('Repeat new password').fill(PASSWORD);
   await phone.tap('Save and sign in');
   await phone.see(/Last sync/);
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.page.evaluate(async () => void (await navigator.serviceWorker.ready));
 }

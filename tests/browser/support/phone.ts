@@ -59,7 +59,7 @@ export class Phone {
   async signIn(username: string, password = PASSWORD) {
     await this.enterPassword(username, password);
     await this.see(/Last sync/);
-    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await this.page.evaluate(async () => void (await navigator.serviceWorker.ready));
   }
 
   async signOut() {
