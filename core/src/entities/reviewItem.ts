@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Change} from '../changes/change';
+import {awaitsEarlierReview} from '../changes/reviewOrder';
 import type {Context, Entity} from './entity';
 import {fieldKinds, idField, instantField, lineField, type Stored} from './fields';
 
@@ -48,9 +49,12 @@ export const reviewItem: Entity<ReviewItem> = {
   derived,
   parent: ({officerId}) => ({entity: 'officer', id: officerId}),
   rights: {admin: {update: ['status', 'reason']}},
-  check({before, record}) {
+  check({before, record}, {book}) {
     if (before?.status !== 'open') return {code: 'alreadyDecided'};
     if (record.status === 'open') return {code: 'required', field: 'status'};
+    if (record.status === 'applied' && awaitsEarlierReview(record, book)) {
+      return {code: 'earlierReviewOpen'};
+    }
     return record.reason ? undefined : {code: 'required', field: 'reason'};
   },
   effects: ({record}, {book, actor}) => book.patch('reviewItem', record.id, {decidedBy: actor.id}),

@@ -15,6 +15,8 @@ export const ruleTexts = {
   clockWrong: "This date cannot be right. Check the phone's clock.",
   statusOrder: 'That status cannot follow the present one.',
   alreadyDecided: 'This has already been decided.',
+  earlierReviewOpen: 'This follows earlier work by the same officer. Apply or dismiss that first.',
+  idTaken: "Another officer's change has this id. Send it again under a new one.",
 
   ageOutOfRange: 'This makes the age {{age}}. A client must be {{min}} to {{max}} years old.',
   startsPending: 'A new client starts as pending.',

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {type AppliedStep, applyChange, checkUnit} from '@field/core/changes/apply';
 import type {Change} from '@field/core/changes/change';
 import {idSeries} from '@field/core/changes/ids';
+import {holdsUnit} from '@field/core/changes/reviewOrder';
 import type {Context} from '@field/core/entities/entity';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
 import {applyDifferingRow, applyHeldCash} from '@field/core/lending/heldCash';
@@ -28,7 +29,7 @@ export function applyReview(item: ReviewItem, decision: Change, decided: Context
   const context: Context = {...decided, actor: {id: item.officerId, role: 'admin'}};
   const {kind, reason, at, work = []} = item;
   const [held] = work;
-  if (!held || kind === 'leftBehind' || kind === 'deactivated') {
+  if (!held || holdsUnit(item)) {
     return applyHeldUnit(work, {...context, at, today: dayOf(at, context.branch.timeZone)});
   }
   // A push is judged again after each load, and must come to the same ids every time.

@@ -135,6 +135,10 @@ export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court:
   // Held and then released, a decision would close its item without carrying out the work in it.
   const decision = mustHold && unit.find(({entity}) => entity === 'reviewItem');
   if (decision) return {failure: rejected(decision.id, {code: 'forbidden'})};
+  // A review item takes its change's id, which is unique only for one officer.
+  const mayBeHeld = unit.filter(({entity}) => mustHold || entity === 'collectionEntry');
+  const taken = mayBeHeld.filter(({id}) => before.get('reviewItem', id))[0];
+  if (taken) return {failure: rejected(taken.id, {code: 'idTaken'})};
   const {at} = unit[0];
   const today = dayOf(at, branch.timeZone);
   const context = {book: new Book(before), branch, actor: caller, at, today, onServer: true};
