@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Book} from '../changes/book';
 import type {Client} from '../entities/client';
 import {idField} from '../entities/fields';
-import {foldForSearch} from '../values/text';
+import {groupsNamed} from '../entities/group';
 import {clearable} from './formSchema';
 
 /** Gives a client's center and group, for a creation or a revision. */
@@ -36,6 +36,4 @@ export function possiblePlacement(book: Book, wanted: Partial<TypedPlacement>): 
 }
 
 export const groupNamed = (book: Book, centerId: string, name: string) =>
-  book
-    .find('group', 'centerId', centerId)
-    .find(group => (foldForSearch(group.name) || group.name) === (foldForSearch(name) || name));
+  groupsNamed(book, centerId, name)[0];
