@@ -83,6 +83,20 @@ test('a clock that says 1970 is reported, and extends nothing', async () => {
   expect((await afterDays(3.1)).status).toBe('locked');
 });
 
+test('a clock wound back before each launch locks after seven repeats, until it is put right', async () => {
+  server.switches.offline = true;
+  const wrongTime = server.clock.now - 3 * DAY_MS;
+  const statuses: string[] = [];
+  for (let launches = 0; launches < 9; launches++) {
+    phone.skew = wrongTime - server.clock.now;
+    statuses.push((await afterDays(0)).status);
+    await afterDays(0.001);
+  }
+  expect(statuses).toEqual([...Array(7).fill('active'), 'locked', 'locked']);
+  phone.skew = 0;
+  expect(await afterDays(1)).toMatchObject({status: 'active', daysLeft: undefined});
+});
+
 test.each([false, true])(
   'mending a 1970 clock offline costs nothing (synced meanwhile: %s)',
   async synced => {

@@ -2,7 +2,7 @@ import type {Profile} from '@field/core/branch';
 import {SESSION_MS} from '@field/core/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import {LinkError} from '../http/linkError';
-import {type ClockRecord, isBehind} from './clock';
+import {type ClockRecord, isBehind, sessionTimeBy} from './clock';
 
 const WARN_AFTER_MS = 5 * DAY_MS;
 
@@ -54,7 +54,7 @@ export function stateOf(record: SessionRecord, progress: SignInProgress): Sessio
   const {profile, issuedAt, ended} = signedIn;
   if (ended && ended !== 'refused')
     return {...common, profile, status: 'revoked', revokedAs: ended};
-  const age = clock.highWater - issuedAt;
+  const age = sessionTimeBy(clock) - issuedAt;
   if (age > SESSION_MS) return {...common, profile, status: 'locked'};
   const daysLeft = age > WARN_AFTER_MS ? Math.ceil((SESSION_MS - age) / DAY_MS) || 1 : undefined;
   return {...common, profile, status: ended ? 'needsSignIn' : 'active', daysLeft};
