@@ -11,6 +11,7 @@ import {tokenRoutes} from './auth/tokenRoutes';
 import {requireEncryption} from './http/encryption';
 import {answerError, ApiError, validatorCompiler} from './http/errors';
 import {loggerOptions, logRequests, type LogStream} from './http/logging';
+import {limitNesting} from './http/nesting';
 import {protectPages, serveWebBuild} from './http/pages';
 import {SIGNED_IN_ROUTES} from './routes/registry';
 import type {Routes, Services} from './routes/routes';
@@ -77,9 +78,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: 60 * 60_000,
     logger: loggerOptions(options.log),
     logController: new LogController({disableRequestLogging: true}),
-    // One change's bad key must not fail its whole push.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     https: options.https ?? null,
     trustProxy: options.proxies,
     frameworkErrors: answerError,
@@ -94,6 +92,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     void reply.header(SERVER_TIME_HEADER, now()).header('x-content-type-options', 'nosniff');
     if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
   });
+  limitNesting(app);
   logRequests(app);
   if (options.proxies) requireEncryption(app);
   options.prepare?.(app);

@@ -3,6 +3,7 @@ import {SYNC_LIMITS} from '@field/core/changes/change';
 import {TEXT_LIMITS} from '@field/core/entities/fields';
 import {TRACKING} from '@field/core/tracks';
 import {BODY_LIMIT_BYTES} from '@field/server/app';
+import {MAX_NESTING} from '@field/server/http/nesting';
 import {addOneClient} from '@field/server/testing/oneClient';
 import {startTestServer, type TestServer} from '@field/server/testing/testServer';
 import {call, expectOk, push, unitOf} from './support/calls';
@@ -39,6 +40,16 @@ test.each([
 ])('a visit whose %s is %j is rejected by that field', async (field, value) => {
   const {body} = await send(visit({[field]: value}));
   expect(body.results).toMatchObject([{status: 'rejected', field}]);
+});
+
+test('JSON may nest only so deep, and brackets in text do not count', async () => {
+  const nested = (levels: number) => JSON.parse('['.repeat(levels) + ']'.repeat(levels));
+  expect((await send([nested(MAX_NESTING - 2)])).status).toBe(200);
+  expect(await send([nested(MAX_NESTING - 1)])).toMatchObject({
+    status: 400,
+    body: {code: 'tooDeep', error: expect.stringContaining(String(MAX_NESTING))},
+  });
+  expectOk(await send([...visit({note: 'a\\'}), ...visit({note: `"${'[{'.repeat(99)}`})]));
 });
 
 test('a change may follow only so many others', async () => {
