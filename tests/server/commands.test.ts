@@ -15,6 +15,11 @@ test('an operator goes from nothing to a serving branch', async () => {
   expect(body).toMatchObject({officers: [{id, role: 'admin'}]});
   const signIn = await signInForm(url).submit({username: 'priya', password: 'long enough'});
   expect(signIn.status).toBe(303);
+  expect(await run(addUser, {input: 'long enough\n'})).toEqual(failure(/is taken/));
+  const oneTime = await printed('user reset-password priya');
+  const password = ` ${oneTime.toUpperCase().replace('-', ' ').replace('-', '')}`;
+  const afterReset = await signInForm(url).submit({username: 'priya', password});
+  expect(afterReset.html).toContain('Choose your password');
   expect(await run(`serve --port ${new URL(url).port}`)).toEqual(failure(/is in use/));
   expect(await run('demo --port 0')).toEqual(failure(/holds real data/));
   expect((await stop()).code).toBe(0);

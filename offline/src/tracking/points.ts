@@ -1,5 +1,5 @@
 import {byTime, TRACKING, type TrackPoint} from '@field/core/tracks';
-import {dayOf, type IsoDate} from '@field/core/values/dates';
+import {DAY_MS, dayOf, type IsoDate} from '@field/core/values/dates';
 import type {Api} from '../http/api';
 import {inRuns} from '../store/disk';
 import {defineShelf, type ShelfWrite} from '../store/shelves';
@@ -9,8 +9,17 @@ import type {Store} from '../store/store';
 export const POINTS_PER_CHUNK = 20;
 const CHUNKS_PER_BATCH = TRACKING.perBatch / POINTS_PER_CHUNK;
 
-/** The server has the first `sent` of its points. */
-export type Chunk = {id: string; dayDate: IsoDate; points: TrackPoint[]; sent: number};
+/** Long enough for a nightly backup to hold them, and short because shelves are in memory. */
+export const KEEP_SENT_DAYS = 3;
+
+export type Chunk = {
+  id: string;
+  dayDate: IsoDate;
+  points: TrackPoint[];
+  /** The server has this many of its points, unless it has been restored since `lastSent`. */
+  sent: number;
+  lastSent?: {at: number; epoch?: string};
+};
 
 export const chunkShelf = defineShelf<Chunk>('track');
 
@@ -26,27 +35,31 @@ export function withPoint(open: Chunk | undefined, point: TrackPoint): Chunk {
     : {id: point.id, dayDate: point.dayDate, points: [point], sent: 0};
 }
 
-const isSent = ({points, sent}: Chunk) => sent === points.length;
-
 export const unsentCount = (chunks: readonly Chunk[]) =>
   chunks.reduce((count, {points, sent}) => count + points.length - sent, 0);
 
-/** Sends what the server lacks. Today's points stay for the Path screen; older ones leave. */
+/** Sends what the server lacks. Sent points stay a few days, in case it is restored from a backup. */
 export async function sendPoints(store: Store, api: Pick<Api, 'post'>): Promise<void> {
   const chunks = () => store.shelves.all(chunkShelf);
-  const unsent = chunks().filter(chunk => !isSent(chunk));
+  const {epoch} = store.pullState;
+  const unsentOf = ({points, sent, lastSent}: Chunk) =>
+    points.slice(lastSent?.epoch === epoch ? sent : 0);
+  const unsent = chunks().filter(chunk => unsentOf(chunk).length > 0);
+  const lastSent = {at: store.now(), epoch};
   for (const batch of inRuns(unsent, CHUNKS_PER_BATCH)) {
-    await api.post('/tracks', {points: batch.flatMap(({points, sent}) => points.slice(sent))});
+    await api.post('/tracks', {points: batch.flatMap(unsentOf)});
     // The open chunk may have grown meanwhile.
     await store.save(() =>
       batch.flatMap(({id, points}): ShelfWrite | [] => {
         const current = store.shelves.get(chunkShelf, id);
-        return current ? chunkShelf.put({...current, sent: points.length}) : [];
+        return current ? chunkShelf.put({...current, sent: points.length, lastSent}) : [];
       }),
     );
   }
-  const today = todayIn(store);
-  for (const run of inRuns(chunks().filter(chunk => isSent(chunk) && chunk.dayDate < today))) {
+  const isSafe = (chunk: Chunk) =>
+    unsentOf(chunk).length === 0 &&
+    (chunk.lastSent?.at ?? 0) < store.now() - KEEP_SENT_DAYS * DAY_MS;
+  for (const run of inRuns(chunks().filter(isSafe))) {
     await store.save(run.map(({id}) => chunkShelf.remove(id)));
   }
 }

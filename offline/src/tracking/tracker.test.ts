@@ -1,7 +1,7 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {startTestServer, type TestServer} from '@field/server/testing/testServer';
 import {openFieldPhone} from '../testing/fieldPhone';
-import {chunkShelf, pointsOn, POINTS_PER_CHUNK, sendPoints} from './points';
+import {chunkShelf, KEEP_SENT_DAYS, pointsOn, POINTS_PER_CHUNK, sendPoints} from './points';
 import {Tracker, workingDayIn} from './tracker';
 
 const DATE = '2027-03-10';
@@ -84,7 +84,7 @@ test('goes on after a kill on the same day, and not on the next', async () => {
   expect(gps.isFollowed).toBe(false);
 });
 
-test('a long day is written in small chunks, sent once, and leaves the phone the day after', async () => {
+test('a long day is written in small chunks, sent once, and leaves the phone three days later', async () => {
   for (let step = 0; step < 1100; step++) await fix(10, step * 55);
   expect(Math.max(...chunks().map(({points}) => points.length))).toBe(POINTS_PER_CHUNK);
   server.switches.repliesToLose = 1;
@@ -92,6 +92,8 @@ test('a long day is written in small chunks, sent once, and leaves the phone the
   await sendPoints(phone.store, phone.api);
   await fix(10, 1100 * 55);
   server.clock.now += DAY_MS;
+  await sendPoints(phone.store, phone.api);
+  server.clock.now += KEEP_SENT_DAYS * DAY_MS + 1;
   await sendPoints(phone.store, phone.api);
   const {points, distanceKm} = await served();
   expect([points.length, distanceKm]).toEqual([1101, 60.5]);

@@ -1,10 +1,12 @@
 import type {Role} from '@field/core/branch';
 import {foldUsername} from '@field/core/signIn';
 import {ApiError} from '../http/errors';
-import {newServerId, withBranchLock} from '../store/branches';
+import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
 import {saveOfficer} from '../sync/saveOfficer';
-import {hashPassword} from './passwords';
+import {hashPassword, newOneTimePassword} from './passwords';
+import {sha256} from './secrets';
+import {forgetAttempts} from './throttle';
 
 export type Credentials = {username: string; passwordHash: string; isOneTime?: boolean};
 
@@ -14,6 +16,13 @@ export const findAccount = (db: Db, username: string) =>
     .selectAll()
     .where('username', '=', foldUsername(username))
     .executeTakeFirst();
+
+/** For the command line, where a wrong username may be told. */
+export async function accountNamed(db: Db, username: string) {
+  const account = await findAccount(db, username);
+  if (!account) throw new Error(`No account has the username ${username}.`);
+  return account;
+}
 
 /** Gives the officer `id` an account. Without a branch, the account has no officer profile. */
 export async function addAccount(
@@ -30,7 +39,7 @@ export async function addAccount(
       passwordHash,
       mustChangePassword: isOneTime ? 1 : 0,
     })
-    .onConflict(conflict => conflict.column('username').doNothing())
+    .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (!added) throw new ApiError(409, 'usernameTaken', 'That username is taken. Choose another.');
@@ -47,10 +56,17 @@ export type NewOfficer = {
   addedBy?: string;
 };
 
+/**
+ * A username is never freed, so an id repeats only for an account that a restore has lost. Added
+ * again, she is the same officer, and her phone resends her work.
+ */
+const officerIdOf = (branchId: string, username: string) =>
+  `u${sha256(`${branchId}/${foldUsername(username)}`).slice(0, 17)}`;
+
 /** Adds an officer with her account, and returns her id. */
 export async function addOfficer(db: Db, officer: NewOfficer, now: number): Promise<string> {
   const {branchId, name, role, username, isOneTime} = officer;
-  const id = newServerId('u');
+  const id = officerIdOf(branchId, username);
   const passwordHash = await hashPassword(officer.password);
   await withBranchLock(db, branchId, async (transaction, branch) => {
     const author = {changedBy: officer.addedBy ?? id, changedAt: now};
@@ -76,6 +92,14 @@ export async function setPassword(db: Db, id: string, password: string, isOneTim
       .where('lost', '=', 0)
       .execute();
   });
+}
+
+/** Gives her a one-time password, which it returns. */
+export async function resetPassword(db: Db, {id, username}: {id: string; username: string}) {
+  const oneTimePassword = newOneTimePassword();
+  await setPassword(db, id, oneTimePassword, true);
+  await forgetAttempts(db, username);
+  return oneTimePassword;
 }
 
 const SYNC_TIME_PRECISION_MS = 60_000;

@@ -6,7 +6,7 @@ import type {Routes} from '../routes/routes';
 import {findAccount, setPassword} from './accounts';
 import {badLinkPage, NEW_PASSWORD_PATH, newPasswordPage, signInPage} from './page';
 import type {PageText} from './pageTexts';
-import {isAcceptablePassword, isPasswordOf} from './passwords';
+import {asOneTimePassword, isAcceptablePassword, isPasswordOf} from './passwords';
 import type {TicketRow} from './tables';
 import {admitAttempt, forgetAttempts} from './throttle';
 import {issueTicket, takeTicket} from './tickets';
@@ -90,7 +90,8 @@ export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
         return show(reply, 429, signInPage(link, username, 'throttled'));
       }
       const account = await findAccount(db, username);
-      if (!(await isPasswordOf(account?.passwordHash, password)) || !account) {
+      const given = account?.mustChangePassword ? asOneTimePassword(password) : password;
+      if (!(await isPasswordOf(account?.passwordHash, given)) || !account) {
         return show(reply, 400, signInPage(link, username, 'wrongPassword'));
       }
       await forgetAttempts(db, username);

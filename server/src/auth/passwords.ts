@@ -25,8 +25,15 @@ export async function isPasswordOf(passwordHash: string | undefined, password: s
 
 const UNMISTAKABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
 
-const randomGroup = () =>
-  Array.from({length: 4}, () => UNMISTAKABLE[randomInt(UNMISTAKABLE.length)]).join('');
+/** As it was issued, whatever the case, spaces and dashes that it was typed with. */
+export const asOneTimePassword = (typed: string) =>
+  normalize(typed)
+    .toLowerCase()
+    .replace(/[\s\p{Pd}]/gu, '')
+    .replace(/.{4}(?!$)/g, '$&-');
 
 /** Easy to read out over a phone, such as `k7mp-x3qa-9tfe`. */
-export const newOneTimePassword = () => Array.from({length: 3}, randomGroup).join('-');
+export const newOneTimePassword = () =>
+  asOneTimePassword(
+    Array.from({length: 12}, () => UNMISTAKABLE[randomInt(UNMISTAKABLE.length)]).join(''),
+  );

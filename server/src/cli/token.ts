@@ -1,6 +1,6 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {Command} from 'commander';
-import {findAccount} from '../auth/accounts';
+import {accountNamed} from '../auth/accounts';
 import {startSession} from '../auth/sessions';
 import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
@@ -12,8 +12,7 @@ export const tokenCommand = new Command('token')
   .action(async (username: string, {data}: {data: string}) => {
     requireData(data);
     const {sessionToken} = await withData(data, async ({db}) => {
-      const account = await findAccount(db, username);
-      if (!account) throw new Error(`No account has the username ${username}.`);
+      const account = await accountNamed(db, username);
       return startSession(db, account.id, Date.now(), DAY_MS);
     });
     console.log(sessionToken);

@@ -2,7 +2,7 @@ import {text} from 'node:stream/consumers';
 import {newOfficerSchema} from '@field/core/signIn';
 import askPassword from '@inquirer/password';
 import {Command} from 'commander';
-import {addOfficer} from '../auth/accounts';
+import {accountNamed, addOfficer, resetPassword} from '../auth/accounts';
 import {pageText} from '../auth/pageTexts';
 import {isAcceptablePassword, PASSWORD_LENGTH} from '../auth/passwords';
 import {parseOrRefuse} from '../http/errors';
@@ -47,4 +47,16 @@ userCommand
       return addOfficer(db, {...officer, branchId, password}, Date.now());
     });
     console.log(id);
+  });
+
+userCommand
+  .command('reset-password')
+  .description("replace an account's password with a one-time password, and print it")
+  .argument('<username>')
+  .addOption(dataOption())
+  .action(async (username: string, {data}: {data: string}) => {
+    requireData(data);
+    console.log(
+      await withData(data, async ({db}) => resetPassword(db, await accountNamed(db, username))),
+    );
   });

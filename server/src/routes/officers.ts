@@ -1,12 +1,11 @@
 import {idField} from '@field/core/entities/fields';
 import {newOfficerSchema, officerSummarySchema} from '@field/core/signIn';
 import {z} from 'zod';
-import {addOfficer, setPassword} from '../auth/accounts';
+import {addOfficer, resetPassword} from '../auth/accounts';
 import {newOneTimePassword} from '../auth/passwords';
 import {listOfficers} from '../auth/profiles';
 import {deactivated} from '../auth/refusals';
 import {signOutAsLost} from '../auth/sessions';
-import {forgetAttempts} from '../auth/throttle';
 import {ApiError} from '../http/errors';
 import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
@@ -84,10 +83,7 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
     action('Replace her password with a one-time password', passwordReply),
     async request => {
       const officer = await colleague(db, request.caller, request.params.id);
-      const oneTimePassword = newOneTimePassword();
-      await setPassword(db, officer.id, oneTimePassword, true);
-      await forgetAttempts(db, officer.username);
-      return {officer, oneTimePassword};
+      return {officer, oneTimePassword: await resetPassword(db, officer)};
     },
   );
 

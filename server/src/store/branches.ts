@@ -6,9 +6,9 @@ import type {BranchRow, Db} from './tables';
 export const newEpoch = () => randomBytes(6).toString('base64url');
 
 /** The prefix keeps an id that is typed on a command line from starting with a dash. */
-export const newServerId = (prefix: string) => prefix + idSeries(randomBytes)();
+const newBranchId = () => `b${idSeries(randomBytes)()}`;
 
-export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newServerId('b')) {
+export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newBranchId()) {
   const branch: Branch = {id, ...details};
   await db
     .insertInto('branch')
