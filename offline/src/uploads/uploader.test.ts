@@ -4,6 +4,7 @@ import {
   handCenterOver,
   JPEG_BYTES,
   onboardingOf,
+  pushUnit,
 } from '@field/server/testing/oneClient';
 import {startTestServer, type TestServer} from '@field/server/testing/testServer';
 import {creation} from '../store/edits';
@@ -181,6 +182,16 @@ test('a restored server gets the file again', async () => {
   await settle();
   expect([attempts, (await server.files.list()).length]).toEqual([2, 1]);
   expect(phone.store.book.all('document')).toHaveLength(1);
+});
+
+test('a file is kept while its client is missing from a restored server', async () => {
+  await phone.store.save([queued('client-2')]);
+  await settle();
+  expect([upload()?.state, onPhone.size]).toEqual(['failed', 1]);
+  await pushUnit(server, server.admin, ...onboardingOf('client-2', 'center-1', 'K7654321'));
+  await uploader.retry('document-1');
+  await settle();
+  expect(await server.files.list()).toHaveLength(1);
 });
 
 test('a phone signed out as lost keeps only what the server lacks', async () => {

@@ -155,13 +155,10 @@ export class Uploader {
   }
 
   private async takeFailure(upload: Upload, {kind, code, message}: LinkError) {
-    const {store, syncer, retryDelaysMs = RETRY_DELAYS_MS} = this.options;
-    const {id, clientId} = upload;
-    if (kind === 'refused') {
-      // Neither the server nor the phone has her: the onboarding was discarded.
-      if (code === 'notFound' && !store.book.get('client', clientId)) return this.forget(upload);
-      return this.settle(upload, {state: 'failed', refusal: {code, message}});
-    }
+    const {syncer, retryDelaysMs = RETRY_DELAYS_MS} = this.options;
+    const {id} = upload;
+    // Even an unknown client's file is kept: after a restore, another phone may yet bring her back.
+    if (kind === 'refused') return this.settle(upload, {state: 'failed', refusal: {code, message}});
     // If a sync cannot get through either, she is offline, which uses up no retry.
     await syncer.sync();
     if (this.isStopped || isCutOff(syncer.status)) return;
