@@ -32,7 +32,7 @@ export type Grant = {
 
 export const foldUsername = (typed: string) => plainText(typed).normalize('NFKC').toLowerCase();
 
-export const USERNAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@-]{1,63}$/u;
+const USERNAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@-]{1,63}$/u;
 
 export const newOfficerSchema = z.object({
   name: nameField,

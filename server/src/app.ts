@@ -20,7 +20,7 @@ import type {Routes, Services} from './routes/routes';
 export const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
 /** For each session, or each address where there is none. */
-export const REQUESTS_PER_MINUTE = 6000;
+const REQUESTS_PER_MINUTE = 6000;
 
 export type Certificate = {cert: Buffer; key: Buffer};
 

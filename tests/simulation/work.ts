@@ -58,7 +58,7 @@ export const onboard = on('center', (center, desk) => {
   ];
 });
 
-export const isPendingClient = (client: any) => client.status === 'pending';
+const isPendingClient = (client: any) => client.status === 'pending';
 const isActive = (client: any) => client.status === 'active';
 
 export const activate = on(

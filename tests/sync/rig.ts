@@ -1,13 +1,10 @@
 import {randomBytes} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
-import {createApi} from '@field/offline/http/api';
-import {createLink} from '@field/offline/http/link';
-import {syncTransport} from '@field/offline/http/syncTransport';
 import {isStuck} from '@field/offline/store/action';
 import {creation} from '@field/offline/store/edits';
-import {type Saving, Store} from '@field/offline/store/store';
-import {Syncer} from '@field/offline/sync/syncer';
-import {MemoryStorage} from '@field/offline/testing/memoryStorage';
+import type {Saving} from '@field/offline/store/store';
+import {openFieldPhone} from '@field/offline/testing/fieldPhone';
+import type {MemoryStorage} from '@field/offline/testing/memoryStorage';
 import {startTestServer, type TestServer, type TestUser} from '@field/server/testing/testServer';
 
 const gzipBody = async (json: string) => ({
@@ -16,23 +13,19 @@ const gzipBody = async (json: string) => ({
 });
 
 /** The real store, syncer and HTTP layer. Pass an old phone's storage to launch it again. */
-export async function openPhone(server: TestServer, user: TestUser, storage = new MemoryStorage()) {
-  const owner = {id: user.id, role: user.role, branch: server.branch};
-  const store = await Store.open({storage, owner, now: () => server.clock.now, randomBytes});
-  const link = createLink({gzipBody, onServerTime() {}});
-  const api = createApi(link, server.url, {token: async () => user.token, async onRevoked() {}});
-  const transport = syncTransport(api);
+export async function openPhone(server: TestServer, user: TestUser, kept?: MemoryStorage) {
+  const {api, store, syncer, storage} = await openFieldPhone(server, user, kept, gzipBody);
   const requests: string[] = [];
-  const syncer = new Syncer(
-    store,
-    {
-      push: request => (requests.push('push'), transport.push(request)),
-      pull: since => (requests.push('pull'), transport.pull(since)),
-    },
-    error => {
-      throw error;
-    },
-  );
+  for (const [method, name] of [
+    ['get', 'pull'],
+    ['post', 'push'],
+  ]) {
+    const send = api[method];
+    api[method] = (path: string, ...rest) => {
+      if (path.startsWith('/sync/')) requests.push(name);
+      return send(path, ...rest);
+    };
+  }
 
   async function save(plan: Saving[] | ((newId: () => string) => Saving[])) {
     const outcome = await store.save(plan);

@@ -26,7 +26,7 @@ import {isLoanOpen} from './loanAccount';
 export const GENDERS = ['female', 'male', 'other'] as const;
 /** A draft is never a record: it stays on the phone until it is submitted. */
 export const CLIENT_STATUSES = ['pending', 'active', 'closed'] as const;
-export const AGE_LIMITS = {min: 18, max: 75};
+const AGE_LIMITS = {min: 18, max: 75};
 
 export const clientSchema = z.object({
   firstName: nameField,

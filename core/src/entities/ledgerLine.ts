@@ -4,13 +4,7 @@ import type {Problem} from '../problems/problem';
 import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
 
-export const LEDGER_KINDS = [
-  'disbursement',
-  'collection',
-  'payment',
-  'withdrawal',
-  'reversal',
-] as const;
+const LEDGER_KINDS = ['disbursement', 'collection', 'payment', 'withdrawal', 'reversal'] as const;
 
 /**
  * As stored, `loanAmount` comes off the loan's outstanding and `savingsAmount` adds to the balance,

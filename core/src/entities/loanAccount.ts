@@ -6,7 +6,7 @@ import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
 import type {LoanProduct} from './loanProduct';
 
-export const LOAN_STATUSES = ['applied', 'approved', 'disbursed', 'closed', 'rejected'] as const;
+const LOAN_STATUSES = ['applied', 'approved', 'disbursed', 'closed', 'rejected'] as const;
 
 export const loanAccountSchema = z.object({
   clientId: idField,

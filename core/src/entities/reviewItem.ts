@@ -4,7 +4,7 @@ import {awaitsEarlierReview} from '../changes/reviewOrder';
 import type {Context, Entity} from './entity';
 import {fieldKinds, idField, instantField, lineField, type Stored} from './fields';
 
-export const REVIEW_KINDS = [
+const REVIEW_KINDS = [
   /** A unit for a center or client that its officer no longer has. */
   'leftBehind',
   /** A unit from a deactivated officer's phone. */

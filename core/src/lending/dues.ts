@@ -11,7 +11,7 @@ export type DisbursedLoan = LoanAccount & RunningLoan;
 export const wasDisbursed = (loan: LoanAccount): loan is DisbursedLoan =>
   loan.disbursedOn !== undefined;
 
-export const isRunning = (loan: LoanAccount): loan is DisbursedLoan => loan.status === 'disbursed';
+const isRunning = (loan: LoanAccount): loan is DisbursedLoan => loan.status === 'disbursed';
 
 export const runningLoansOf = (book: Book, clientId: string) =>
   book.find('loanAccount', 'clientId', clientId).filter(isRunning);

@@ -5,7 +5,7 @@ import {daysBetween} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {cashInHand} from './sheet';
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 
 export const periodSchema = z
   .object({from: dateField, to: dateField})

@@ -3,7 +3,7 @@ import {plainText} from './text';
 
 export type Point = {lat: number; lng: number};
 
-export const COMPASS_DIRECTIONS = [
+const COMPASS_DIRECTIONS = [
   'north',
   'northEast',
   'east',

@@ -9,9 +9,9 @@ export type IdentifierType = (typeof IDENTIFIER_TYPES)[number];
 export type IdentifierVerdict = 'valid' | 'unknown' | 'doubtful' | 'badFormat' | 'badCheckDigit';
 export type ExpiryState = 'valid' | 'expiring' | 'expired';
 
-export const MIN_IDENTIFIER_LENGTH = 4;
-export const MAX_IDENTIFIER_LENGTH = 40;
-export const EXPIRY_WARNING_DAYS = 30;
+const MIN_IDENTIFIER_LENGTH = 4;
+const MAX_IDENTIFIER_LENGTH = 40;
+const EXPIRY_WARNING_DAYS = 30;
 
 const SHOWN_CHARACTERS = 4;
 const NOT_FOLDED = /[^A-Z0-9]/;

@@ -12,7 +12,7 @@ export type Schedule = {
 };
 
 /** Two meetings that start closer together than this cannot both be attended. */
-export const SHORTEST_MEETING_MINUTES = 30;
+const SHORTEST_MEETING_MINUTES = 30;
 
 /** Days are numbered from this Monday, which is before any center's first meeting. */
 const DAY_ZERO = '1900-01-01';

@@ -1,7 +1,7 @@
 import type {Profile} from '@field/core/branch';
 import {createRandom} from '@field/core/testing/random';
 import {createApi} from '../http/api';
-import {createLink} from '../http/link';
+import {createLink, type GzipBody} from '../http/link';
 import {syncTransport} from '../http/syncTransport';
 import {Store} from '../store/store';
 import {Syncer} from '../sync/syncer';
@@ -12,13 +12,20 @@ type User = Omit<Profile, 'branch' | 'centerIds'> & {token: string};
 
 let launches = 0;
 
+export const plainBody: GzipBody = async body => ({
+  body,
+  headers: {'Content-Type': 'application/json'},
+});
+
 /** A store and syncer that talk to a test server. Pass the same `storage` to launch again. */
-export async function openFieldPhone(server: Server, user: User, storage = new MemoryStorage()) {
+export async function openFieldPhone(
+  server: Server,
+  user: User,
+  storage = new MemoryStorage(),
+  gzipBody = plainBody,
+) {
   const random = createRandom(++launches);
-  const link = createLink({
-    gzipBody: async body => ({body, headers: {'Content-Type': 'application/json'}}),
-    onServerTime: () => {},
-  });
+  const link = createLink({gzipBody, onServerTime: () => {}});
   const api = createApi(link, server.url, {
     token: async () => user.token,
     onRevoked: async () => {},

@@ -6,7 +6,7 @@ import {type Folder, sendUpload, type TransferApi} from './transfer';
 import {onboardingsIn, upkeepOf} from './upkeep';
 import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
 
-export const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+const RETRY_DELAYS_MS = [2000, 8000, 30_000];
 
 export type UploaderOptions = {
   store: Store;

@@ -1,6 +1,6 @@
 import type {Role} from '@field/core/branch';
 import {foldUsername} from '@field/core/signIn';
-import {ApiError} from '../http/errors';
+import {refusal} from '../http/errors';
 import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
 import {saveOfficer} from '../sync/saveOfficer';
@@ -42,7 +42,7 @@ export async function addAccount(
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!added) throw new ApiError(409, 'usernameTaken', 'That username is taken. Choose another.');
+  if (!added) throw refusal(409, {code: 'usernameTaken'});
 }
 
 export type NewOfficer = {

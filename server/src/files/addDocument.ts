@@ -1,9 +1,7 @@
 import {createHash} from 'node:crypto';
 import type {Change} from '@field/core/changes/change';
 import type {Document} from '@field/core/entities/document';
-import type {Problem} from '@field/core/problems/problem';
-import {ApiError} from '../http/errors';
-import {problemText} from '../problemText';
+import {refusal} from '../http/errors';
 import type {Services} from '../routes/routes';
 import {selectRows} from '../store/records';
 import type {Db} from '../store/tables';
@@ -17,9 +15,6 @@ export type NewDocument = Pick<Document, 'id' | 'clientId' | 'kind' | 'mime'> & 
   /** The change that created the client, for when it is still in the review list. */
   after?: string;
 };
-
-export const refusal = (status: number, problem: Problem) =>
-  new ApiError(status, problem.code, problemText(problem));
 
 const digest = (name: string, bytes: Buffer | '' = '') =>
   createHash('sha256').update(`${name}/`).update(bytes).digest('hex');

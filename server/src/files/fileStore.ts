@@ -9,13 +9,3 @@ export type FileStore = {
 };
 
 export const FILE_KEY = /^[0-9a-f]{64}$/;
-
-export function memoryFileStore(): FileStore {
-  const files = new Map<string, Buffer>();
-  return {
-    put: async (key, bytes) => void files.set(key, Buffer.from(bytes)),
-    get: async key => files.get(key),
-    remove: async key => void files.delete(key),
-    list: async () => [...files.keys()],
-  };
-}

@@ -1,4 +1,5 @@
 import {problemFromIssue} from '@field/core/problems/fromIssue';
+import type {Problem} from '@field/core/problems/problem';
 import type {FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler} from 'fastify';
 import type {z} from 'zod';
 import {problemText} from '../problemText';
@@ -14,6 +15,9 @@ export class ApiError extends Error {
   }
 }
 
+export const refusal = (status: number, problem: Problem) =>
+  new ApiError(status, problem.code, problemText(problem));
+
 /** Parses with a zod schema, or refuses in the words that the app's forms use. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
   const parsed = schema.safeParse(input);
@@ -21,7 +25,7 @@ export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: u
   const [problem = {code: 'invalid' as const}] = parsed.error.issues
     .slice(0, 1)
     .map(problemFromIssue);
-  throw new ApiError(400, problem.code, problemText(problem));
+  throw refusal(400, problem);
 }
 
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =

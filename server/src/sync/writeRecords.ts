@@ -1,30 +1,9 @@
-import type {Book} from '@field/core/changes/book';
-import {homeOf} from '@field/core/changes/home';
-import type {AnyRecord, EntityName} from '@field/core/entities/records';
 import {ENTITY_NAMES, entityOf} from '@field/core/entities/registry';
-import {chunksOf, selectInChunks} from '../store/chunks';
-import {type Author, toColumns} from '../store/columns';
-import type {BranchRow, Db, FeedRow} from '../store/tables';
+import {chunksOf} from '../store/chunks';
+import {toColumns} from '../store/columns';
 import {upsert} from '../store/upsert';
-import type {LoadedBook} from './loadedBook';
-import {bundleOf, centerScope, clientBundle, scopeOf} from './scopes';
-
-export type Writing = {
-  db: Db;
-  /** As `withBranchLock` gave it. */
-  branch: BranchRow;
-  loaded: LoadedBook;
-  /** The layer over `loaded` that holds what is to be written. */
-  written: Book;
-  authorOf(entity: EntityName, id: string): Author;
-};
-
-const ownRecordsOf = (book: Book, name: EntityName): AnyRecord[] => [
-  ...(book
-    .ownRecords()
-    .find(([entity]) => entity === name)?.[1]
-    .values() ?? []),
-];
+import {writeFeed} from './writeFeed';
+import {ownRecordsOf, type Writing} from './writing';
 
 async function writeTables({db, branch, loaded, written, authorOf}: Writing) {
   const tables = new Map(written.ownRecords());
@@ -47,76 +26,6 @@ async function writeTables({db, branch, loaded, written, authorOf}: Writing) {
     );
     await upsert(db, entity, rows, {key: ['branchId', 'id']});
   }
-}
-
-const feedKey = ({entity, id, scope}: FeedRow) => `${entity}/${id}/${scope}`;
-
-/** Everything of a moved client leaves her old center's feed and enters the new one's. */
-async function feedOfMoves({db, branch, loaded, written}: Writing): Promise<FeedRow[]> {
-  const destinations = new Map<string, string>();
-  for (const {id, centerId} of ownRecordsOf(written, 'client')) {
-    if (loaded.authorOf('client', id) && loaded.peek('client', id)?.centerId !== centerId) {
-      destinations.set(clientBundle(id), centerScope(String(centerId)));
-    }
-  }
-  const present = await selectInChunks(destinations.keys(), bundles =>
-    db
-      .selectFrom('feed')
-      .selectAll()
-      .where('branchId', '=', branch.id)
-      .where('bundle', 'in', bundles)
-      .where('gone', '=', 0)
-      .execute(),
-  );
-  const {seq} = branch;
-  return present.flatMap(row => [
-    {...row, seq, gone: 1},
-    {...row, seq, firstSeq: seq, scope: destinations.get(row.bundle) ?? row.scope},
-  ]);
-}
-
-function feedOfRecords({branch: {id: branchId, seq}, written}: Writing): FeedRow[] {
-  return written.ownRecords().flatMap(([entity, records]) =>
-    [...records.values()].flatMap(record => {
-      const home = homeOf(written, entity, record);
-      if (!home) return [];
-      const {id, deleted, postedOn} = record;
-      return {
-        branchId,
-        scope: scopeOf(home),
-        bundle: bundleOf(home, id),
-        entity,
-        id,
-        firstSeq: seq,
-        seq,
-        gone: deleted ? 1 : 0,
-        postedOn: typeof postedOn === 'string' ? postedOn : null,
-      };
-    }),
-  );
-}
-
-async function writeFeed(writing: Writing) {
-  const {db, branch, loaded} = writing;
-  const moves = await feedOfMoves(writing);
-  const changed = await loaded.settle(() => feedOfRecords(writing));
-  const rows = [...new Map([...moves, ...changed].map(row => [feedKey(row), row])).values()];
-  if (rows.length === 0) return;
-  const key = ['branchId', 'bundle', 'entity', 'id', 'scope'];
-  await upsert(db, 'feed', rows, {key, keep: ['firstSeq']});
-
-  const known = await db
-    .selectFrom('scope')
-    .select(['id', 'number'])
-    .where('branchId', '=', branch.id)
-    .execute();
-  const numbers = new Map(known.map(({id, number}) => [id, number]));
-  const touched = [...new Set(rows.map(row => row.scope))].map(id => {
-    const number = numbers.get(id) ?? numbers.size;
-    numbers.set(id, number);
-    return {branchId: branch.id, id, number, seq: branch.seq};
-  });
-  await upsert(db, 'scope', touched, {key: ['branchId', 'id']});
 }
 
 async function writeAssignments({db, branch, loaded, written}: Writing) {

@@ -4,6 +4,7 @@ import type {Tokens} from '@field/offline/session/ports';
 import {Session} from '@field/offline/session/session';
 import {Store} from '@field/offline/store/store';
 import {Syncer} from '@field/offline/sync/syncer';
+import {plainBody} from '@field/offline/testing/fieldPhone';
 import {MemoryStorage} from '@field/offline/testing/memoryStorage';
 import {Uploader} from '@field/offline/uploads/uploader';
 import {signInForm} from '@field/server/testing/signInForm';
@@ -31,7 +32,7 @@ export async function signedInPhone(url: string, username: string) {
         (await signInForm(url).submit({username, password: TEST_PASSWORD})).authorization,
       takeReturned: () => undefined,
     },
-    gzipBody: async body => ({body, headers: {'Content-Type': 'application/json'}}),
+    gzipBody: plainBody,
   });
   await session.signIn();
   const {api, now, state} = session;
