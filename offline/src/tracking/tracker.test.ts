@@ -100,7 +100,8 @@ test('a long day is written in small chunks, sent once, and leaves the phone thr
   expect([...phone.storage.values.keys()].filter(key => key.includes('track'))).toEqual([]);
 });
 
-test('the day ends when its officer is deactivated', async () => {
+test('the day ends when its officer is deactivated, and its path is handed in', async () => {
+  await fix(0, 0);
   close();
   const stopFollowing = jest.fn();
   close = new Tracker({...phone, follow: () => stopFollowing}).open();
@@ -109,5 +110,7 @@ test('the day ends when its officer is deactivated', async () => {
   await phone.store.save([]);
   expect(stopFollowing).toHaveBeenCalledTimes(1);
   expect(workingDayIn(phone.store)).toBeUndefined();
+  while (chunks()[0]?.sent === 0) await phone.syncer.sync();
+  expect(await server.database.db.selectFrom('trackPoint').select('id').execute()).toHaveLength(1);
   await phone.syncer.sync();
 });

@@ -116,7 +116,8 @@ export class Tracker {
   private async sendIfLinked() {
     const {store, syncer, api, onUnexpected} = this.options;
     const {phase, trouble} = syncer.status;
-    if (phase !== 'idle' || trouble || this.isSending) return;
+    // A deactivated officer's phone may still hand in her path.
+    if (phase !== 'idle' || (trouble && trouble !== 'revoked') || this.isSending) return;
     this.isSending = true;
     await sendPoints(store, api).catch(error => error instanceof LinkError || onUnexpected(error));
     this.isSending = false;
