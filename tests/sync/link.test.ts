@@ -25,6 +25,19 @@ test.each(['offline', 'failing'] as const)(
   },
 );
 
+test('a request refused with a 4xx fails its saves, and Sync now sends them again', async () => {
+  const {phone, centerId} = rig;
+  const [clientId] = await phone.onboard(centerId);
+  const {post} = phone.api;
+  phone.api.post = path => post(path, {changes: 'garbled'});
+  await phone.sync();
+  expect(phone.store.actions).toMatchObject([{state: 'failed', refusal: {status: 400}}]);
+  phone.api.post = post;
+  await phone.syncer.syncNow();
+  expect(phone.store.actions).toEqual([]);
+  expect(phone.store.confirmedBook.get('client', clientId)).toMatchObject({version: 1});
+});
+
 test('a lost reply neither doubles a record nor makes the phone conflict with itself', async () => {
   const {server, phone, centerId} = rig;
   const [clientId] = await phone.onboard(centerId);

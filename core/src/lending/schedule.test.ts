@@ -76,3 +76,12 @@ test('every schedule sums to its total, has no negative part, and agrees with th
   );
   fc.assert(property, {seed: 7, numRuns: 400});
 });
+
+test.each([
+  ['weekly', 105.54],
+  ['biweekly', 111.08],
+] as const)('1,200 at 24%% over 12 %s installments is %d each', (frequency, installment) => {
+  expect(installmentOf({principal: 1200, annualRatePct: 24, termCount: 12, frequency})).toBe(
+    installment,
+  );
+});
