@@ -87,10 +87,10 @@ test('a group gains members and a leader, loses them and is deleted', async ({
   await phone.open('Rampur East');
   await phone.tap('New group');
   await phone.field('Group name').fill(taken.name.toUpperCase());
-  await phone.tap('Save');
+  await phone.tap('Add');
   await phone.see('already has a group of this name');
   await phone.field('Group name').fill('Tulip');
-  await phone.tap('Save');
+  await phone.tap('Add');
   await noDialog(phone);
   await phone.open('Tulip');
   await phone.tap('Add member');

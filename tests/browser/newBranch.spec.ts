@@ -53,7 +53,7 @@ test('a branch is set up from nothing, and its center is reassigned', async ({op
   await ravi.see('You are at the pin');
   await ravi.tap('New group');
   await ravi.field('Group name').fill('Lotus');
-  await ravi.tap('Save');
+  await ravi.tap('Add');
   await noDialog(ravi);
   await ravi.open('Lotus');
   await ravi.tap('New client');

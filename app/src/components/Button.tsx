@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet, type ViewProps} from 'react-native';
+import {ActivityIndicator, StyleSheet, View, type ViewProps} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {colors, radius, space, tones, type Tone} from './theme';
@@ -14,7 +14,7 @@ export type ButtonProps = {
   /** For work started elsewhere; a promise returned by `onPress` shows as busy by itself. */
   busy?: boolean;
   disabled?: boolean;
-  /** Shares a row equally with its neighbors. */
+  /** Takes half of a `ButtonRow`, or a whole line of it if its label needs that. */
   grow?: boolean;
   /** A fuller name for screen readers, such as "Edit home address" for "Edit". */
   spokenLabel?: string;
@@ -48,6 +48,9 @@ export function Button(props: ButtonProps) {
   );
 }
 
+/** Holds buttons that `grow`: side by side, and one above the other when their labels are too wide. */
+export const ButtonRow = (props: ViewProps) => <View {...props} style={styles.row} />;
+
 /** The main action of a hub or list. Hand it to `Screen` as `floating`. */
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
   return <Button {...props} tone="success" style={styles.floating} />;
@@ -64,7 +67,8 @@ const styles = StyleSheet.create({
   },
   link: {gap: space.xs},
   linkText: {fontWeight: '500'},
-  grow: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: '3%', rowGap: space.sm},
+  grow: {flexGrow: 1, flexShrink: 1, minWidth: '48.4%'},
   floating: {
     minHeight: 56,
     paddingHorizontal: 20,

@@ -1,3 +1,4 @@
+import type {ComponentProps} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
@@ -11,48 +12,43 @@ type Props = {
   disabled?: boolean;
 };
 
+type Look = Pick<ComponentProps<typeof Touchable>, 'role' | 'style' | 'children'>;
+
+const Toggle = ({label, value, onChange, ...rest}: Props & Look) => (
+  <Touchable {...rest} aria-label={label} aria-checked={value} onPress={() => onChange(!value)} />
+);
+
 /** With `bare`, only screen readers get the label. */
-export function Checkbox({label, value, onChange, disabled, bare}: Props & {bare?: boolean}) {
+export function Checkbox({bare, ...props}: Props & {bare?: boolean}) {
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={bare && styles.bare}>
+    <Toggle {...props} role="checkbox" style={bare && styles.bare}>
       <Row>
         <Icon
-          name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          name={props.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={28}
-          tone={value ? 'success' : 'neutral'}
+          tone={props.value ? 'success' : 'neutral'}
         />
-        {!bare && <Text>{label}</Text>}
+        {!bare && <Text>{props.label}</Text>}
       </Row>
-    </Touchable>
+    </Toggle>
   );
 }
 
-export function SwitchRow({label, detail, value, onChange, disabled}: Props & {detail?: string}) {
+export function SwitchRow({detail, ...props}: Props & {detail?: string}) {
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}>
+    <Toggle {...props} role="switch">
       <Row>
         <Column grow gap="none">
-          <Text>{label}</Text>
+          <Text>{props.label}</Text>
           {!!detail && <Text variant="detail">{detail}</Text>}
         </Column>
         <Icon
-          name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          name={props.value ? 'toggle-switch' : 'toggle-switch-off-outline'}
           size={48}
-          tone={value ? 'success' : 'neutral'}
+          tone={props.value ? 'success' : 'neutral'}
         />
       </Row>
-    </Touchable>
+    </Toggle>
   );
 }
 

@@ -2,9 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {foldForSearch} from '@field/core/values/text';
-import {Button} from '../Button';
 import {Divider} from '../Card';
-import {Icon} from '../Icon';
 import {ListRow} from '../rows';
 import {SearchField} from '../SearchField';
 import {Text} from '../Text';
@@ -42,11 +40,7 @@ export function Chooser<Value extends string | number>(props: Props<Value>) {
   }
 
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      scroll={false}
-      actions={<Button grow variant="outline" label={t('common.cancel')} onPress={onClose} />}>
+    <Dialog title={title} onClose={onClose} scroll={false}>
       {options.length > SHORT_LIST && (
         <View style={[styles.padded, styles.search]}>
           <SearchField label={t('common.search')} value={query} onChange={setQuery} />
@@ -68,7 +62,9 @@ export function Chooser<Value extends string | number>(props: Props<Value>) {
           <ListRow
             title={item.label}
             detail={item.detail}
-            trailing={item.value === value ? <Icon name="check" tone="primary" /> : <View />}
+            icon={item.value === value ? 'radiobox-marked' : 'radiobox-blank'}
+            iconTone={item.value === value ? 'primary' : 'neutral'}
+            trailing={<View />}
             onPress={() => choose(item)}
           />
         )}

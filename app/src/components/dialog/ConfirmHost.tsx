@@ -1,6 +1,5 @@
 import {useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../Button';
 import {createSignal, useSignal} from '../signal';
 import {Text} from '../Text';
 import {openQuestion} from './confirm';
@@ -26,12 +25,8 @@ export function ConfirmHost() {
     <DialogFrame
       title={title}
       onClose={() => answer(false)}
-      actions={
-        <>
-          <Button grow variant="outline" label={cancelLabel} onPress={() => answer(false)} />
-          <Button grow tone={tone} label={confirmLabel} onPress={() => answer(true)} />
-        </>
-      }>
+      cancel={{label: cancelLabel}}
+      action={{label: confirmLabel, tone, onPress: () => answer(true)}}>
       {!!detail && <Text>{detail}</Text>}
     </DialogFrame>
   );

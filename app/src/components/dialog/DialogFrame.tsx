@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog} from 'react-native-paper';
-import {Row} from '../layout';
+import {Button, type ButtonProps, ButtonRow} from '../Button';
 import {Text} from '../Text';
 import {radius, space} from '../theme';
 import {ToastHost} from '../toast/ToastHost';
@@ -11,15 +12,18 @@ export type DialogProps = {
   /** Called for the back button, Escape and a tap outside. */
   onClose: () => void;
   children?: ReactNode;
-  /** Buttons, side by side at the foot. */
-  actions?: ReactNode;
+  /** What differs from a Cancel button that calls `onClose`. */
+  cancel?: Partial<ButtonProps>;
+  /** The main button, beside Cancel. */
+  action?: ButtonProps;
   /** False when the content scrolls by itself. */
   scroll?: boolean;
 };
 
 /** A window of its own keeps focus and screen readers inside the dialog. */
 export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
-  const {title, onClose, children, actions, scroll = true} = props;
+  const {title, onClose, children, cancel, action, scroll = true} = props;
+  const {t} = useTranslation();
   return (
     <Modal
       transparent
@@ -40,7 +44,18 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
             ) : (
               children
             )}
-            <Row style={styles.actions}>{actions}</Row>
+            <View style={styles.actions}>
+              <ButtonRow>
+                <Button
+                  grow
+                  variant="outline"
+                  label={t('common.cancel')}
+                  onPress={onClose}
+                  {...cancel}
+                />
+                {action && <Button grow {...action} />}
+              </ButtonRow>
+            </View>
           </PaperDialog>
         </View>
       </KeyboardAvoidingView>
@@ -63,5 +78,5 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 0, marginTop: 20, marginBottom: space.sm, paddingHorizontal: 20},
   body: {gap: space.md, paddingHorizontal: 20, paddingVertical: space.xs},
-  actions: {alignItems: 'stretch', padding: 20, paddingTop: space.lg},
+  actions: {padding: 20, paddingTop: space.lg},
 });

@@ -7,9 +7,9 @@ import {CameraPreview} from '../../device/CameraPreview';
 import type {PickedFile} from '../../device/files.types';
 import {onForeground} from '../../device/foreground';
 import {openSettings} from '../../device/settings';
-import {Button} from '../Button';
+import {Button, ButtonRow} from '../Button';
 import {EmptyState} from '../EmptyState';
-import {Column, Row} from '../layout';
+import {Column} from '../layout';
 import {colors, space} from '../theme';
 import {toast} from '../toast/toast';
 import type {Action} from '../useAction';
@@ -67,7 +67,7 @@ export function CameraScreen({onPhoto, onGallery, onFile, onClose}: Props) {
         )}
       </View>
       <Column gap="sm" style={styles.footer}>
-        <Row gap="sm">
+        <ButtonRow>
           <Button
             grow
             variant="outline"
@@ -82,7 +82,7 @@ export function CameraScreen({onPhoto, onGallery, onFile, onClose}: Props) {
             label={t('files.file')}
             onPress={onFile}
           />
-        </Row>
+        </ButtonRow>
         {access === 'granted' && (
           <Button tone="success" icon="camera" label={t('files.takePhoto')} onPress={shoot} />
         )}

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {lineField} from '@field/core/entities/fields';
 import type {Problem} from '@field/core/problems/problem';
-import {Button} from '../Button';
 import {confirmDiscard} from '../dialog/confirm';
 import {Dialog} from '../dialog/Dialog';
 import {Text} from '../Text';
@@ -45,12 +44,8 @@ export function FormDialog<Typed extends FieldValues, Clean>(props: Props<Typed,
     <Dialog
       title={title}
       onClose={dismiss}
-      actions={
-        <>
-          <Button grow variant="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button grow tone={tone} label={confirmLabel} onPress={save} />
-        </>
-      }>
+      cancel={{onPress: onClose}}
+      action={{label: confirmLabel, tone, onPress: save}}>
       {!!detail && <Text>{detail}</Text>}
       <Form form={form} onSubmit={save}>
         {props.children}

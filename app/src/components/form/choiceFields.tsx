@@ -2,9 +2,9 @@ import {type ReactNode, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, ChipRow} from '../Chip';
 import {Chooser, type Option} from '../dialog/Chooser';
 import {Icon, type IconName} from '../Icon';
+import {RadioChips} from '../RadioChips';
 import {Text} from '../Text';
 import {space} from '../theme';
 import {SwitchRow} from '../toggles';
@@ -32,19 +32,7 @@ export function ChoiceChips<Value extends string | number>(
   const {value, error, choose} = useChoice(props);
   return (
     <FieldFrame {...props} error={error}>
-      <ChipRow role="radiogroup" aria-label={props.label}>
-        {props.options.map(option => (
-          <Chip
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => choose(option.value)}
-          />
-        ))}
-        {props.children}
-      </ChipRow>
+      <RadioChips {...props} value={value} onChange={choose} />
     </FieldFrame>
   );
 }

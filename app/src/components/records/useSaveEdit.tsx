@@ -4,7 +4,6 @@ import {withFields} from '@field/core/changes/book';
 import type {AnyRecord} from '@field/core/entities/records';
 import type {Edit} from '@field/offline/store/edits';
 import type {Outcome, Saving} from '@field/offline/store/store';
-import {Button} from '../Button';
 import {useStore} from '../context/storeHooks';
 import {Dialog} from '../dialog/Dialog';
 import {Column} from '../layout';
@@ -44,17 +43,12 @@ function ChangedMeanwhile({edit: {entity, fields = {}}, opened, current, answer}
   const wording = useWording();
   const theirs = differencesBetween(entity, [opened, current], wording);
   const mine = differencesBetween(entity, [opened, withFields(opened, definedIn(fields))], wording);
-  const goBack = () => answer(false);
   return (
     <Dialog
       title={t('records.meanwhile.title')}
-      onClose={goBack}
-      actions={
-        <>
-          <Button grow variant="outline" label={t('common.unsaved.keep')} onPress={goBack} />
-          <Button grow label={t('records.meanwhile.save')} onPress={() => answer(true)} />
-        </>
-      }>
+      onClose={() => answer(false)}
+      cancel={{label: t('common.unsaved.keep')}}
+      action={{label: t('records.meanwhile.save'), tone: 'success', onPress: () => answer(true)}}>
       <Text>{t('records.meanwhile.detail')}</Text>
       {theirs.map(difference => {
         const value = mine.find(each => each.field === difference.field)?.right;

@@ -24,10 +24,6 @@ export const centers = {
     admin: 'Add the places where your clients meet.',
   },
   noMatch: {title: 'No center matches', action: 'Show all centers'},
-  gone: {
-    title: 'This center is no longer on your phone',
-    detail: 'It has gone to a colleague. Your unsent work for it goes to the administrator.',
-  },
   setUp: {
     title: 'Set up your branch',
     officer: 'Add an officer',

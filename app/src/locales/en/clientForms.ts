@@ -39,6 +39,4 @@ export const clientForms = {
   noCenters: 'No center is assigned to you. Ask your branch, then sync.',
   noGroup: 'No group',
   groupSize: '{{name}} · {{size}}',
-  newGroup: 'New group',
-  groupName: 'Group name',
 } as const;

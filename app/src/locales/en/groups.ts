@@ -30,6 +30,4 @@ export const groups = {
   removeQuestion: 'Remove {{name}} from {{group}}?',
   removeDetail: 'The client stays in the center, in no group.',
   removeLeaderDetail: 'The client stays in the center, and the group will have no leader.',
-  gone: 'This group is no longer on your phone',
-  goneDetail: 'It was deleted, or its center has gone to a colleague.',
 } as const;

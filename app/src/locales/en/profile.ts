@@ -8,10 +8,6 @@ export const profile = {
     accounts: 'Accounts',
     visits: 'Visits',
   },
-  gone: {
-    title: 'This client is not on this phone',
-    detail: "The client may have moved to another officer's center.",
-  },
   placement: '{{center}} · {{group}}',
   photo: {add: 'Add photo', view: 'View photo', retake: 'Retake photo', saved: 'Photo saved'},
   status: {

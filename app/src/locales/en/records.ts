@@ -144,6 +144,20 @@ export const records = {
   accuracy: '±{{meters}} m',
   when: {today: 'today {{time}}', yesterday: 'yesterday {{time}}', other: '{{date}}, {{time}}'},
   unsynced: 'Not synced',
+  gone: {
+    client: {
+      title: 'This client is not on this phone',
+      detail: "The client may have moved to another officer's center.",
+    },
+    center: {
+      title: 'This center is no longer on your phone',
+      detail: 'It has gone to a colleague. Your unsent work for it goes to the administrator.',
+    },
+    group: {
+      title: 'This group is no longer on your phone',
+      detail: 'It was deleted, or its center has gone to a colleague.',
+    },
+  },
   meanwhile: {
     title: 'Changed while you were editing',
     detail: 'Saving keeps these changes, except in the fields that you edited.',

@@ -42,6 +42,12 @@ export const sync = {
     registered: '{{type}} {{number}} is already registered in this branch.',
     registeredTo: '{{type}} {{number}} is already registered to {{name}}.',
     mendNumber: 'Keep mine lets you correct the number.',
+    sameNumber: {
+      title: 'The number is unchanged',
+      detail:
+        "The server refuses it again, unless the other client's number has been corrected since.",
+      send: 'Send anyway',
+    },
     openClient: 'Open {{name}}',
     sheet:
       'This meeting was already submitted, and the two sheets were merged. No money is posted twice.',

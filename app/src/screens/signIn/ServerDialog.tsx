@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {parseServerAddress} from '@field/offline/session/serverAddress';
-import {Button} from '../../components/Button';
 import {Dialog} from '../../components/dialog/Dialog';
 import {Form} from '../../components/form/Form';
 import {TextField} from '../../components/form/TextField';
@@ -25,12 +24,7 @@ export function ServerDialog({serverUrl, onChoose, onClose}: Props) {
     <Dialog
       title={t('signIn.server.change')}
       onClose={onClose}
-      actions={
-        <>
-          <Button grow variant="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button grow label={t('common.save')} onPress={save} />
-        </>
-      }>
+      action={{label: t('common.save'), tone: 'success', onPress: save}}>
       <Form form={form} onSubmit={save}>
         <TextField
           name="address"

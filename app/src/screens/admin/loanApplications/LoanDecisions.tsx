@@ -6,12 +6,11 @@ import {feeOf} from '@field/core/lending/terms';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {type Input, revision} from '@field/offline/store/edits';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
-import {Row} from '../../../components/layout';
 import {PostingDialog} from '../../officer/accounts/postingDialogs';
 
 /** What the administrator can do next with an open loan. */
@@ -29,7 +28,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
       {loan.status === 'disbursed' ? (
         <Button label={paymentTitle} onPress={() => setDialog('payment')} />
       ) : (
-        <Row>
+        <ButtonRow>
           <Button
             grow
             variant="outline"
@@ -52,7 +51,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
               onPress={() => setDialog('disburse')}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
       {dialog === 'payment' && (
         <PostingDialog

@@ -3,7 +3,6 @@ import type {z} from 'zod';
 import {ROLES} from '@field/core/branch';
 import {newOfficerSchema} from '@field/core/signIn';
 import {LinkError} from '@field/offline/http/linkError';
-import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -72,7 +71,7 @@ export function PasswordDialog({
     <Dialog
       title={t('officers.password.title')}
       onClose={onClose}
-      actions={<Button grow label={t('common.done')} onPress={onClose} />}>
+      cancel={{label: t('common.done'), variant: 'filled'}}>
       <Text>{t('officers.password.detail', {name: officer.name})}</Text>
       <Credential label={t('officers.username')} value={officer.username} />
       <Credential label={t('officers.password.label')} value={oneTimePassword} />

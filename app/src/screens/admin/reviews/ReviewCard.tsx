@@ -7,12 +7,12 @@ import {revision} from '@field/offline/store/edits';
 import {subjectOf} from '@field/offline/store/prepare';
 import {contextOn} from '@field/offline/store/replay';
 import type {Store} from '@field/offline/store/store';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {ReasonDialog} from '../../../components/form/FormDialog';
-import {Column, Row} from '../../../components/layout';
+import {Column} from '../../../components/layout';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
@@ -21,10 +21,19 @@ import {cashIn, describe, rowsIn} from '../../officer/sync/describe';
 import {DifferingRows} from '../../officer/sync/DifferingRows';
 import {HeldWork} from './HeldWork';
 
-/** The record may not exist yet, so the first change is tried on a layer that is thrown away. */
+/**
+ * The record may not exist yet, so the first change is tried on a layer that is thrown away. Its
+ * client may be held too, as when a photo follows her onboarding.
+ */
 function nameOfSubject({work: [first] = [], at}: ReviewItem, {book, owner}: Store) {
+  if (!first) return undefined;
   const context = contextOn(new Book(book), owner, at);
-  const step = first && applyChange(first, context);
+  const heldClient = book
+    .find('reviewItem', 'status', 'open')
+    .flatMap(({work = []}) => work)
+    .find(({op, recordId}) => op === 'create' && recordId === first.payload?.clientId);
+  if (heldClient) applyChange(heldClient, context);
+  const step = applyChange(first, context);
   return step && subjectOf(step, context.book).name;
 }
 
@@ -64,22 +73,22 @@ export function ReviewCard({item}: {item: ReviewItem}) {
             titles={[t('reviews.held'), t('reviews.posted')]}
           />
         )}
-        <Row gap="sm">
-          <Button
-            grow
-            variant="outline"
-            tone="danger"
-            label={t('reviews.dismiss')}
-            onPress={() => setDeciding('dismissed')}
-          />
-          <Button
-            grow
-            tone="success"
-            label={t('reviews.apply')}
-            onPress={() => setDeciding('applied')}
-          />
-        </Row>
       </Column>
+      <ButtonRow>
+        <Button
+          grow
+          variant="outline"
+          tone="danger"
+          label={t('reviews.dismiss')}
+          onPress={() => setDeciding('dismissed')}
+        />
+        <Button
+          grow
+          tone="success"
+          label={t('reviews.apply')}
+          onPress={() => setDeciding('applied')}
+        />
+      </ButtonRow>
       {deciding && (
         <ReasonDialog
           title={t(`reviews.${deciding}`)}

@@ -8,7 +8,7 @@ import {toTypedDate} from '@field/core/values/typedDates';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
-import {ViewChips} from '../../../components/ViewChips';
+import {RadioChips} from '../../../components/RadioChips';
 
 const SPANS = [1, 7, 30];
 const OTHER = 0;
@@ -27,7 +27,7 @@ export function PeriodPicker({period, onChange}: {period: Period; onChange(perio
   );
   return (
     <>
-      <ViewChips
+      <RadioChips
         label={t('backOffice.totals.period')}
         options={[
           ...SPANS.map(count => ({value: count, label: t('backOffice.totals.lastDays', {count})})),

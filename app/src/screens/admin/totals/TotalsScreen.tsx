@@ -19,7 +19,7 @@ import {FigureLine} from '../../../components/FigureLine';
 import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {ViewChips} from '../../../components/ViewChips';
+import {RadioChips} from '../../../components/RadioChips';
 import {lastDays, PeriodPicker} from './PeriodPicker';
 
 type Props = {
@@ -63,7 +63,7 @@ function Totals({totals, period, grouping, onGroup}: Props) {
         />
         <Text variant="detail">{t('backOffice.totals.note')}</Text>
       </Card>
-      <ViewChips
+      <RadioChips
         label={t('backOffice.totals.groupBy')}
         options={GROUPINGS.map(value => ({value, label: t(`backOffice.totals.by.${value}`)}))}
         value={grouping}

@@ -12,15 +12,15 @@ import {Card, Divider} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {Column, Row} from '../../../components/layout';
 import {Pill, StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {ViewChips} from '../../../components/ViewChips';
+import {RadioChips} from '../../../components/RadioChips';
 import type {ScreenProps} from '../../../navigation/params';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
-import {ClientGone} from '../profile/ClientGone';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
 import {LoanCost} from './LoanCost';
@@ -115,13 +115,13 @@ export function LoanScreen({route: {params}}: ScreenProps<'Loan'>) {
   const loan = useRecord('loanAccount', params.loanId);
   const [view, setView] = useState<(typeof VIEWS)[number]>('schedule');
   const title = t('accounts.loan.title');
-  if (!loan) return <ClientGone />;
+  if (!loan) return <GoneScreen entity="client" />;
   return (
     <Screen title={title} footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
       <Summary loan={loan} />
       {wasDisbursed(loan) && (
         <>
-          <ViewChips
+          <RadioChips
             label={title}
             options={VIEWS.map(value => ({value, label: t(`accounts.loan.${value}`)}))}
             value={view}

@@ -1,19 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {revision} from '@field/offline/store/edits';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {isSaved, useRecord, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {FigureLine} from '../../../components/FigureLine';
-import {Row} from '../../../components/layout';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import type {ScreenProps} from '../../../navigation/params';
-import {ClientGone} from '../profile/ClientGone';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
 import {PostingDialog} from './postingDialogs';
@@ -25,7 +24,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
   const account = useRecord('savingsAccount', params.accountId);
   const [dialog, setDialog] = useState<'amount' | 'payment' | 'withdrawal'>();
   const title = t('accounts.savings.title');
-  if (!account) return <ClientGone />;
+  if (!account) return <GoneScreen entity="client" />;
   const {id, clientId, status, balance, meetingAmount = 0} = account;
   const isActive = status === 'active';
   const onClose = () => setDialog(undefined);
@@ -65,7 +64,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
       footer={
         isAdmin &&
         isActive && (
-          <Row>
+          <ButtonRow>
             <Button
               grow
               variant="outline"
@@ -77,7 +76,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
               label={t('accounts.savings.withdraw')}
               onPress={() => setDialog('withdrawal')}
             />
-          </Row>
+          </ButtonRow>
         )
       }>
       <Card>

@@ -62,6 +62,7 @@ export function CorrectionDialog({line, onClose}: {line: LedgerLine; onClose(): 
     <FormDialog
       title={t('accounts.ledger.correctTitle')}
       detail={t('accounts.ledger.correctDetail')}
+      tone="success"
       schema={z.object({
         loanAmount: typedAmount(branch),
         savingsAmount: typedAmount(branch),

@@ -10,6 +10,7 @@ import {useBranch, useIsAdmin, useToday} from '../../../components/context/works
 import {confirm} from '../../../components/dialog/confirm';
 import {Form} from '../../../components/form/Form';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {recordName} from '../../../components/records/fieldText';
 import {useSaveEdit} from '../../../components/records/useSaveEdit';
 import {Screen} from '../../../components/Screen';
@@ -18,13 +19,16 @@ import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {PlaceFields, ScheduleFields} from './centerFields';
-import {CenterGone} from './CenterGone';
 import {clashText} from './meetingText';
 
 export function CenterFormScreen({route: {params}}: ScreenProps<'CenterForm'>) {
   const {book} = useStore();
   const [opened] = useState(() => book.get('center', params.centerId));
-  return params.centerId && !opened ? <CenterGone /> : <CenterEditor opened={opened} />;
+  return params.centerId && !opened ? (
+    <GoneScreen entity="center" />
+  ) : (
+    <CenterEditor opened={opened} />
+  );
 }
 
 function CenterEditor({opened}: {opened?: Center}) {

@@ -10,6 +10,7 @@ import {
   useToday,
   useWorkspace,
 } from '../../../components/context/workspace';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
@@ -24,7 +25,6 @@ import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';
 import {CenterSheetButton} from '../collections/CenterSheetButton';
 import {CenterGroups} from '../groups/CenterGroups';
 import {VisitsSection} from '../visits/VisitsSection';
-import {CenterGone} from './CenterGone';
 import {CenterMembers} from './CenterMembers';
 import {CenterNotices} from './CenterNotices';
 import {CenterPlace} from './CenterPlace';
@@ -36,7 +36,7 @@ const HEADER_FITS = 16;
 
 export function CenterScreen({route}: ScreenProps<'Center'>) {
   const center = useRecord('center', route.params.centerId);
-  return center ? <CenterDetail center={center} /> : <CenterGone />;
+  return center ? <CenterDetail center={center} /> : <GoneScreen entity="center" />;
 }
 
 function CenterDetail({center}: {center: Center}) {

@@ -1,53 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {groupNamed, openCenters, type TypedPlacement} from '@field/core/clients/placementForm';
-import {groupSchema} from '@field/core/entities/group';
-import {creation} from '@field/offline/store/edits';
+import {openCenters, type TypedPlacement} from '@field/core/clients/placementForm';
 import {Chip} from '../../../components/Chip';
-import {useBook, useStore} from '../../../components/context/storeHooks';
+import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
-import {FormDialog} from '../../../components/form/FormDialog';
-import {TextField} from '../../../components/form/TextField';
+import {GroupNameDialog} from '../groups/GroupNameDialog';
 import {optionsOf} from './optionsOf';
 import {useSection} from './useSection';
-
-const newGroupForm = groupSchema.pick({name: true});
-
-type DialogProps = {centerId: string; onMade(groupId: string): void; onClose(): void};
-
-/** The group is saved by itself, so a client whom the server refuses holds up no other member. */
-function NewGroupDialog({centerId, onMade, onClose}: DialogProps) {
-  const {t} = useTranslation();
-  const store = useStore();
-
-  async function save({name}: {name: string}) {
-    const existing = groupNamed(store.book, centerId, name);
-    const id = existing?.id ?? store.newIds()();
-    const outcome = await store.save(existing ? [] : [creation('group', id, {centerId, name})]);
-    if (outcome.ok) onMade(id);
-    return outcome;
-  }
-
-  return (
-    <FormDialog
-      title={t('clientForms.newGroup')}
-      confirmLabel={t('common.add')}
-      tone="success"
-      schema={newGroupForm}
-      defaults={{name: ''}}
-      onSave={save}
-      onClose={onClose}>
-      <TextField
-        required
-        autoFocus
-        name="name"
-        label={t('clientForms.groupName')}
-        icon="account-group"
-        autoCapitalize="words"
-      />
-    </FormDialog>
-  );
-}
 
 /** Its schema is `placementForm`. `path` is where its values sit, if not at the top of the form. */
 export function PlacementFields({path}: {path?: string}) {
@@ -81,17 +40,14 @@ export function PlacementFields({path}: {path?: string}) {
           name={nameOf('groupId')}
           label={t('records.field.groupId')}
           options={[...groups, {value: '', label: t('clientForms.noGroup')}]}>
-          <Chip
-            icon="plus"
-            label={t('clientForms.newGroup')}
-            onPress={() => setAddingGroup(true)}
-          />
+          <Chip icon="plus" label={t('groups.add')} onPress={() => setAddingGroup(true)} />
         </ChoiceChips>
       )}
+      {/* The group is saved by itself, so a client whom the server refuses holds up no other member. */}
       {isAddingGroup && (
-        <NewGroupDialog
+        <GroupNameDialog
           centerId={centerId}
-          onMade={groupId => set('groupId', groupId)}
+          onReady={groupId => set('groupId', groupId)}
           onClose={() => setAddingGroup(false)}
         />
       )}

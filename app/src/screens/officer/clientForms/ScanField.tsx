@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import {Button} from '../../../components/Button';
 import {LocalImage} from '../../../components/files/LocalImage';
+import {type FileSource} from '../../../components/files/useDocumentUri';
 import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
@@ -32,22 +33,29 @@ export function ScanField({name, beforeCamera}: Props) {
   }
 
   return scan ? (
+    <TakenScan source={scan} onRemove={() => remove(scan)} />
+  ) : (
+    <>
+      <Button variant="outline" icon="camera" label={t('clientForms.scan.take')} onPress={take} />
+      {cameraScreen}
+    </>
+  );
+}
+
+export function TakenScan({source, onRemove}: {source: FileSource; onRemove: Action}) {
+  const {t} = useTranslation();
+  return (
     <ListRow
-      leading={<LocalImage source={scan} size={48} />}
+      leading={<LocalImage source={source} size={48} />}
       title={t('clientForms.scan.taken')}
       action={
         <IconButton
           icon="close"
           tone="neutral"
           label={t('clientForms.scan.remove')}
-          onPress={() => remove(scan)}
+          onPress={onRemove}
         />
       }
     />
-  ) : (
-    <>
-      <Button variant="outline" icon="camera" label={t('clientForms.scan.take')} onPress={take} />
-      {cameraScreen}
-    </>
   );
 }

@@ -35,7 +35,6 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
   const [isRecapShown, setRecapShown] = useState(false);
   const totals = editor.totals(draft.rows);
   const invalid = draft.rows.filter(row => editor.check(row).problems.length > 0);
-  const closeRecap = () => setRecapShown(false);
 
   async function showRecap() {
     Keyboard.dismiss();
@@ -69,18 +68,13 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
       {isRecapShown && (
         <Dialog
           title={t('collections.recap.title')}
-          onClose={closeRecap}
-          actions={
-            <>
-              <Button grow variant="outline" label={t('common.back')} onPress={closeRecap} />
-              <Button
-                grow
-                tone="success"
-                label={t('collections.recap.confirm')}
-                onPress={() => submitSheet(store, draft, positionAtHand()).then(isSaved)}
-              />
-            </>
-          }>
+          onClose={() => setRecapShown(false)}
+          cancel={{label: t('common.back')}}
+          action={{
+            label: t('collections.recap.confirm'),
+            tone: 'success',
+            onPress: () => submitSheet(store, draft, positionAtHand()).then(isSaved),
+          }}>
           <SheetRecap totals={totals} />
           <Text variant="detail">{t('collections.recap.final')}</Text>
         </Dialog>

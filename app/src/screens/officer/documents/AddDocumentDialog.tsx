@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DOCUMENT_KINDS} from '@field/core/entities/document';
 import {type DocumentKind, type KeptFile, queueUpload} from '@field/offline/uploads/uploads';
-import {Button} from '../../../components/Button';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {Button, ButtonRow} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
-import {Row} from '../../../components/layout';
+import {RadioChips} from '../../../components/RadioChips';
 
 export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClose(): void}) {
   const {t} = useTranslation();
@@ -22,23 +21,14 @@ export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClos
   }
 
   return (
-    <Dialog
-      title={t('documents.add')}
-      onClose={onClose}
-      actions={<Button grow variant="outline" label={t('common.cancel')} onPress={onClose} />}>
-      <ChipRow role="radiogroup" aria-label={t('documents.kind')}>
-        {DOCUMENT_KINDS.map(each => (
-          <Chip
-            key={each}
-            role="radio"
-            aria-checked={each === kind}
-            selected={each === kind}
-            label={t(`words.documentKind.${each}`)}
-            onPress={() => setKind(each)}
-          />
-        ))}
-      </ChipRow>
-      <Row gap="sm">
+    <Dialog title={t('documents.add')} onClose={onClose}>
+      <RadioChips
+        label={t('documents.kind')}
+        options={DOCUMENT_KINDS.map(value => ({value, label: t(`words.documentKind.${value}`)}))}
+        value={kind}
+        onChange={setKind}
+      />
+      <ButtonRow>
         <Button
           grow
           icon="camera"
@@ -51,7 +41,7 @@ export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClos
           label={t('files.file')}
           onPress={() => capture.pickFile().then(add)}
         />
-      </Row>
+      </ButtonRow>
       {capture.cameraScreen}
     </Dialog>
   );

@@ -8,26 +8,39 @@ import {TextField} from '../../../components/form/TextField';
 
 const schema = groupSchema.pick({name: true});
 
-type Props = {centerId: string; group?: Group; onClose(): void};
+type Props = {
+  centerId: string;
+  group?: Group;
+  /** For a form that wants a group to join: one that already has the name then serves too. */
+  onReady?(groupId: string): void;
+  onClose(): void;
+};
 
 /** Makes a group, or renames `group`. */
-export function GroupNameDialog({centerId, group, onClose}: Props) {
+export function GroupNameDialog({centerId, group, onReady, onClose}: Props) {
   const {t} = useTranslation();
   const store = useStore();
 
   async function save({name}: {name: string}) {
     const namesake = groupNamed(store.book, centerId, name);
     if (namesake && namesake.id !== group?.id) {
-      return {ok: false, problems: [{code: 'groupNameTaken', field: 'name'}]} as const;
+      if (!onReady)
+        return {ok: false, problems: [{code: 'groupNameTaken', field: 'name'}]} as const;
+      onReady(namesake.id);
+      return {ok: true} as const;
     }
-    return store.save(newId => [
-      group ? revision('group', group.id, {name}) : creation('group', newId(), {centerId, name}),
+    const id = group?.id ?? store.newIds()();
+    const outcome = await store.save([
+      group ? revision('group', id, {name}) : creation('group', id, {centerId, name}),
     ]);
+    if (outcome.ok) onReady?.(id);
+    return outcome;
   }
 
   return (
     <FormDialog
       title={t(group ? 'groups.rename' : 'groups.add')}
+      confirmLabel={t(group ? 'common.save' : 'common.add')}
       tone="success"
       schema={schema}
       defaults={{name: group?.name ?? ''}}

@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {type GroupRoster, groupRoster} from '@field/core/centers/members';
 import type {Client} from '@field/core/entities/client';
 import {deletion, revision} from '@field/offline/store/edits';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
 import {confirm} from '../../../components/dialog/confirm';
-import {EmptyState} from '../../../components/EmptyState';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/layout';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {FactRow, ListRow} from '../../../components/rows';
@@ -24,15 +23,9 @@ import {GroupNameDialog} from './GroupNameDialog';
 import {MemberRow} from './MemberRow';
 
 export function GroupScreen({route: {params}}: ScreenProps<'Group'>) {
-  const {t} = useTranslation();
   const group = useRecord('group', params.groupId);
   const roster = useBook(book => group && groupRoster(book, group), [group]);
-  if (roster) return <GroupDetail {...roster} />;
-  return (
-    <Screen title={t('groups.group')}>
-      <EmptyState icon="account-group" title={t('groups.gone')} detail={t('groups.goneDetail')} />
-    </Screen>
-  );
+  return roster ? <GroupDetail {...roster} /> : <GoneScreen entity="group" />;
 }
 
 function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
@@ -73,7 +66,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
     </>
   );
   const footer = !center?.closed && (
-    <Row>
+    <ButtonRow>
       <Button
         grow
         variant="outline"
@@ -86,7 +79,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
         label={t('groups.addMember')}
         onPress={() => setDialog('member')}
       />
-    </Row>
+    </ButtonRow>
   );
   const chooseLeader = openMembers > 0 && (
     <Button

@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {Text} from '../../../components/Text';
@@ -41,17 +40,7 @@ export function PersonalStep({wizard}: StepProps) {
         <Dialog
           title={t('onboarding.alike.title')}
           onClose={() => setAsking(false)}
-          actions={
-            <>
-              <Button
-                grow
-                variant="outline"
-                label={t('common.cancel')}
-                onPress={() => setAsking(false)}
-              />
-              <Button grow label={t('onboarding.alike.goOn')} onPress={goOn} />
-            </>
-          }>
+          action={{label: t('onboarding.alike.goOn'), onPress: goOn}}>
           <Text>{t('onboarding.alike.detail')}</Text>
           <LookAlikeNotices typed={personal} />
         </Dialog>

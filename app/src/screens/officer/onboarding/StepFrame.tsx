@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Answers} from '@field/offline/onboarding/drafts';
 import {stepForm} from '@field/offline/onboarding/submission';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {Form} from '../../../components/form/Form';
 import {type SchemaForm, useSchemaForm} from '../../../components/form/useSchemaForm';
 import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
@@ -83,7 +82,7 @@ export function StepFrame({wizard, form, onNext = wizard.next, children}: Props)
       }
       summary={<StepBar step={step} />}
       footer={
-        <Row>
+        <ButtonRow>
           {back && <Button grow variant="outline" label={t('common.back')} onPress={back} />}
           <Button
             grow
@@ -92,7 +91,7 @@ export function StepFrame({wizard, form, onNext = wizard.next, children}: Props)
             disabled={isLast && !hasSettled}
             onPress={goOn}
           />
-        </Row>
+        </ButtonRow>
       }>
       <Form form={form} onSubmit={goOn}>
         {children}

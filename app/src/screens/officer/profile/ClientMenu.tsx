@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {checkCanClose, type Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
-import {Button} from '../../../components/Button';
 import {useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ReasonDialog} from '../../../components/form/FormDialog';
@@ -68,7 +67,7 @@ function ClosingDialog({client, onClose}: {client: Client; onClose(): void}) {
       <Dialog
         title={t('profile.status.cannotClose')}
         onClose={onClose}
-        actions={<Button grow variant="outline" label={t('common.back')} onPress={onClose} />}>
+        cancel={{label: t('common.back')}}>
         <Text>{problemText(obstacle)}</Text>
       </Dialog>
     );

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../../components/context/storeHooks';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {Screen} from '../../../components/Screen';
 import type {ScreenProps} from '../../../navigation/params';
 import {AddAnotherBar} from '../onboarding/AddAnotherBar';
-import {ClientGone} from './ClientGone';
 import {ClientMenu} from './ClientMenu';
 import {ClientSummary} from './ClientSummary';
 import {ProfileTabs} from './ProfileTabs';
@@ -11,7 +11,7 @@ import {ProfileTabs} from './ProfileTabs';
 export function ClientScreen({route}: ScreenProps<'Client'>) {
   const {t} = useTranslation();
   const client = useRecord('client', route.params.clientId);
-  if (!client) return <ClientGone />;
+  if (!client) return <GoneScreen entity="client" />;
   return (
     <Screen
       key={client.id}

@@ -6,16 +6,16 @@ import {revision} from '@field/offline/store/edits';
 import {Card} from '../../../components/Card';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {GoneScreen} from '../../../components/GoneScreen';
 import type {ScreenProps} from '../../../navigation/params';
 import {LookAlikeNotices} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';
-import {ClientGone} from './ClientGone';
 import {EditFrame} from './EditFrame';
 import {useOpened} from './useOpened';
 
 export function EditClientScreen({route}: ScreenProps<'EditClient'>) {
   const opened = useOpened('client', route.params.clientId);
-  return opened ? <PersonalForm opened={opened} /> : <ClientGone />;
+  return opened ? <PersonalForm opened={opened} /> : <GoneScreen entity="client" />;
 }
 
 function PersonalForm({opened}: {opened: Client}) {

@@ -15,14 +15,11 @@ import {Card} from '../../../components/Card';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
 import {useFiles} from '../../../components/files/FilesService';
-import {LocalImage} from '../../../components/files/LocalImage';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
-import {IconButton} from '../../../components/IconButton';
 import type {SaveEdit} from '../../../components/records/useSaveEdit';
-import {ListRow} from '../../../components/rows';
 import type {ScreenProps} from '../../../navigation/params';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
-import {ScanField} from '../clientForms/ScanField';
+import {ScanField, TakenScan} from '../clientForms/ScanField';
 import {identifiersOf} from './clientParts';
 import {EditFrame} from './EditFrame';
 import {useOpened} from './useOpened';
@@ -87,21 +84,7 @@ export function EditIdentifierScreen({route}: ScreenProps<'EditIdentifier'>) {
 
 /** Taking a scan off an identifier leaves it among her documents. */
 function Scan() {
-  const {t} = useTranslation();
   const {field} = useController({name: 'scanDocId'});
   if (!field.value) return <ScanField name="scan" />;
-  return (
-    <ListRow
-      leading={<LocalImage source={field.value} size={48} />}
-      title={t('clientForms.scan.taken')}
-      action={
-        <IconButton
-          icon="close"
-          tone="neutral"
-          label={t('clientForms.scan.remove')}
-          onPress={() => field.onChange(null)}
-        />
-      }
-    />
-  );
+  return <TakenScan source={field.value} onRemove={() => field.onChange(null)} />;
 }

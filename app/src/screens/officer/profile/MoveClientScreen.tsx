@@ -6,17 +6,17 @@ import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useIsAdmin} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {GoneScreen} from '../../../components/GoneScreen';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import type {ScreenProps} from '../../../navigation/params';
 import {PlacementFields} from '../clientForms/PlacementFields';
-import {ClientGone} from './ClientGone';
 import {EditFrame} from './EditFrame';
 import {useOpened} from './useOpened';
 
 export function MoveClientScreen({route}: ScreenProps<'MoveClient'>) {
   const opened = useOpened('client', route.params.clientId);
-  return opened ? <PlacementForm opened={opened} /> : <ClientGone />;
+  return opened ? <PlacementForm opened={opened} /> : <GoneScreen entity="client" />;
 }
 
 function PlacementForm({opened}: {opened: Client}) {

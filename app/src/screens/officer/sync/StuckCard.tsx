@@ -4,7 +4,7 @@ import type {Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
 import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
@@ -87,34 +87,35 @@ export function StuckCard({action}: {action: Action}) {
           <Text>{rejectionText(change.entity, result)}</Text>
         )}
         {action.refusal && <Text>{action.refusal.message}</Text>}
-        {isConflict ? (
-          <Row gap="sm">
-            <Button
-              grow
-              variant="outline"
-              label={t('sync.conflict.keepMine')}
-              onPress={correction ? correct : () => decide('keepMine')}
-            />
-            <Button
-              grow
-              variant="outline"
-              label={t('sync.conflict.keepServer')}
-              onPress={discard}
-            />
-          </Row>
-        ) : (
-          <Row gap="sm">
-            {correction && <Button grow label={t('sync.failure.correct')} onPress={correct} />}
-            <Button
-              grow
-              variant="outline"
-              label={t('common.retry')}
-              onPress={() => decide('retry')}
-            />
-            <Button variant="link" tone="danger" label={t('common.discard')} onPress={discard} />
-          </Row>
-        )}
       </Column>
+      {isConflict ? (
+        <ButtonRow>
+          <Button
+            grow
+            variant="outline"
+            label={t('sync.conflict.keepMine')}
+            onPress={correction ? correct : () => decide('keepMine')}
+          />
+          <Button grow variant="outline" label={t('sync.conflict.keepServer')} onPress={discard} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button
+            grow
+            variant="outline"
+            tone="danger"
+            label={t('common.discard')}
+            onPress={discard}
+          />
+          <Button
+            grow
+            variant="outline"
+            label={t('common.retry')}
+            onPress={() => decide('retry')}
+          />
+          {correction && <Button grow label={t('sync.failure.correct')} onPress={correct} />}
+        </ButtonRow>
+      )}
       {isCorrecting && correction?.({title, onClose: () => setCorrecting(false)})}
     </Card>
   );

@@ -1,16 +1,30 @@
 import type {ReactElement} from 'react';
 import {z} from 'zod';
-import {identifierForm, toTypedIdentifier} from '@field/core/clients/identifierForm';
-import type {Identifier} from '@field/core/entities/identifier';
+import {
+  type CleanIdentifier,
+  identifierForm,
+  toTypedIdentifier,
+} from '@field/core/clients/identifierForm';
+import {type Identifier, identifierKey} from '@field/core/entities/identifier';
 import type {Fields} from '@field/core/entities/records';
 import {type Action, failureOf} from '@field/offline/store/action';
 import type {Store} from '@field/offline/store/store';
+import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {t} from '../../../locales/i18n';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
 import {correctionInputFor} from './correctionInput';
 
 type Frame = {title: string; onClose(): void};
+
+const confirmSameNumber = () =>
+  confirm({
+    title: t('sync.conflict.sameNumber.title'),
+    detail: t('sync.conflict.sameNumber.detail'),
+    confirmLabel: t('sync.conflict.sameNumber.send'),
+    cancelLabel: t('common.unsaved.keep'),
+    tone: 'warning',
+  });
 
 /** Draws the dialog that mends what the server refused, if that is something she can mend. */
 export function correctionOf(
@@ -32,12 +46,21 @@ export function correctionOf(
   const isCard = entity === 'identifier' && typeof record.value === 'string' && record.type;
   if (isCard && (result.code === 'duplicateIdentifier' || (field && field !== 'clientId'))) {
     const opened = {...record, id: recordId} as Identifier;
+    // The other card may have been corrected since, so the same number is questioned and not barred.
+    const resendCard = async (card: CleanIdentifier) => {
+      const isSame =
+        identifierKey({...card, label: card.label ?? undefined}) === identifierKey(opened);
+      if (result.code === 'duplicateIdentifier' && isSame && !(await confirmSameNumber()))
+        return {ok: false, problems: [{code: 'duplicateIdentifier', field: 'value'}]} as const;
+      return resend(card);
+    };
     return frame => (
       <FormDialog
         {...{...frame, confirmLabel}}
+        tone="success"
         schema={identifierForm({branch, book, opened})}
         defaults={toTypedIdentifier(opened, {branch})}
-        onSave={resend}>
+        onSave={resendCard}>
         <IdentifierFields opened={opened} canOpen={false} autoFocus />
       </FormDialog>
     );
@@ -48,6 +71,7 @@ export function correctionOf(
   return frame => (
     <FormDialog
       {...{...frame, confirmLabel}}
+      tone="success"
       schema={z.object({[field]: single.schema})}
       defaults={{[field]: single.typed}}
       onSave={values => resend({[field]: values[field] ?? null})}>

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Chip, ChipRow} from './Chip';
 import type {Option} from './dialog/Chooser';
 
@@ -6,15 +7,13 @@ type Props<Value> = {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
+  /** Further chips, such as "+ New". */
+  children?: ReactNode;
 };
 
-/** Chooses what a screen shows, outside any form. */
-export function ViewChips<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: Props<Value>) {
+/** One choice among a few, all in view. In a form, use `ChoiceChips`. */
+export function RadioChips<Value extends string | number>(props: Props<Value>) {
+  const {label, options, value, onChange} = props;
   return (
     <ChipRow role="radiogroup" aria-label={label}>
       {options.map(option => (
@@ -27,6 +26,7 @@ export function ViewChips<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {props.children}
     </ChipRow>
   );
 }
