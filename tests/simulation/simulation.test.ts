@@ -1,7 +1,7 @@
 import {simulate} from './world';
 
 test('the promises hold through every kind of trouble', async () => {
-  const tally = await simulate(1, 40);
+  const tally = await simulate(1, 100);
   expect(Object.keys(tally)).toEqual(
     expect.arrayContaining([
       'kill',
