@@ -86,7 +86,7 @@ test('a branch is set up from nothing, and its center is reassigned', async ({op
   await meera.goOffline();
   await meera.open('Rampur East');
   await meera.see('1.2 km north-east of you');
-  await meera.see('24.7955, 84.9994 · ±12 m');
+  await meera.see('24.7955, 84.9994 Pinned to ±12 m');
   await meera.checkAccessibility();
   await meera.open('Lotus');
   await meera.open('Doja Tirkey');

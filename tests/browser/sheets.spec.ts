@@ -1,6 +1,15 @@
 import {DAY_MS} from '@field/core/values/dates';
+import {handOver} from './support/centers';
 import {expect, test} from './support/fixtures';
-import {addLakeside, openSheet, seeFigure, submitSheet, tapText} from './support/lending';
+import {
+  addLakeside,
+  atLakeside,
+  submitFromTwoPhones,
+  openSheet,
+  seeFigure,
+  submitSheet,
+  tapText,
+} from './support/lending';
 
 test.describe('a meeting of 20', () => {
   // The sample's last client is still pending, and has no row.
@@ -53,9 +62,7 @@ test.describe('a small center', () => {
   test('an invalid row blocks the sheet, and what was typed survives a restart', async ({
     openPhone,
   }) => {
-    const phone = await openPhone('meera');
-    await phone.goOffline();
-    await openSheet(phone, 'Lakeside');
+    const phone = await atLakeside(openPhone);
     await phone.choose('Chanda Zed is present', 'checkbox');
     const field = phone.field('Collected from Amina Zed');
     for (const [text, message] of [
@@ -81,16 +88,7 @@ test.describe('a small center', () => {
   test('a second phone’s sheet is a conflict that keeps its figures on screen', async ({
     openPhone,
   }) => {
-    const [first, second] = [await openPhone('meera'), await openPhone('meera')];
-    await second.goOffline();
-    await openSheet(first, 'Lakeside');
-    await submitSheet(first);
-    await first.see(/^Synced$/);
-    await openSheet(second, 'Lakeside');
-    await second.field('Collected from Bela Zed').fill('60');
-    await submitSheet(second);
-
-    await second.goOnline();
+    const second = await submitFromTwoPhones(openPhone);
     await second.see('Another phone submitted this sheet first');
     await second.see('Your figures: 60 and savings 0');
     await seeFigure(second, 'Collected: ₹300.00');
@@ -100,18 +98,9 @@ test.describe('a small center', () => {
     openPhone,
     server,
   }) => {
-    const phone = await openPhone('meera');
-    await phone.goOffline();
-    await openSheet(phone, 'Lakeside');
+    const phone = await atLakeside(openPhone);
     await submitSheet(phone);
-    const center = (await server.book()).all('center').find(({name}) => name === 'Lakeside')!;
-    await server.push('priya', {
-      op: 'update',
-      entity: 'center',
-      recordId: center.id,
-      baseVersion: center.version,
-      payload: {officerId: server.users.ravi.id},
-    });
+    await handOver(server, 'meera', 'ravi');
 
     await phone.goOnline();
     await phone.see('Your sheet is submitted');

@@ -1,8 +1,6 @@
 import {DAY_MS} from '@field/core/values/dates';
-import {addAccount} from '@field/server/auth/accounts';
-import {hashPassword} from '@field/server/auth/passwords';
 import {expect, test} from './support/fixtures';
-import {PASSWORD} from './support/server';
+import {addGuest} from './support/tourSignIn';
 
 test('signs in, and opens again with no network', async ({openPhone}) => {
   const phone = await openPhone();
@@ -25,8 +23,7 @@ test('a wrong password is named, and keeps the username', async ({openPhone}) =>
 });
 
 test('an account with no officer profile is not enabled', async ({openPhone, server}) => {
-  const account = {username: 'guest', passwordHash: await hashPassword(PASSWORD)};
-  await addAccount(server.database.db, {id: 'guest-account', branchId: null}, account);
+  await addGuest(server);
   const phone = await openPhone();
   await phone.enterPassword('guest');
   await phone.see('Account not enabled, contact your branch');

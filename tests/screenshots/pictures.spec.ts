@@ -2,25 +2,19 @@ import {writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import UPNG from 'upng-js';
 import {test} from '../browser/support/fixtures';
+import {LARGE_TEXT, scaleText} from '../browser/support/largeText';
 import type {Phone} from '../browser/support/phone';
 import {settle, SMALL_PHONE, TOUR, walk} from '../browser/support/tour';
-import {scaleText} from './largeText';
 
 const ROOT = resolve(__dirname, '../..');
 const PHONE = {width: 390, height: 844};
+const DESK = {width: 1280, height: 800};
 
 /** The stops that the README and the guides show. */
 const IN_DOCS = new Set([
   ...['home', 'onboarding', 'profile', 'center', 'sheet', 'sync', 'path'],
   ...['officer', 'center-form', 'application', 'reviews', 'totals'],
 ]);
-
-const VIEWS = {
-  small: {size: SMALL_PHONE, textScale: 1},
-  'large-text': {size: SMALL_PHONE, textScale: 1.5},
-  desk: {size: {width: 1280, height: 800}, textScale: 1},
-  phone: {size: PHONE, textScale: 1},
-};
 
 async function saveForDocs(phone: Phone, name: string) {
   if (!IN_DOCS.has(name)) return;
@@ -33,18 +27,26 @@ async function saveForDocs(phone: Phone, name: string) {
   writeFileSync(`${ROOT}/docs/screens/${name}.png`, Buffer.from(paletted));
 }
 
+/** A change of size closes an open menu, so that shows only in the first picture. */
 async function saveEveryView(phone: Phone, name: string) {
-  for (const [view, {size, textScale}] of Object.entries(VIEWS)) {
-    await phone.page.setViewportSize(size);
+  const {page} = phone;
+  const save = (view: string) =>
+    page.screenshot({path: `${ROOT}/.cache/screens/${view}/${name}.png`});
+  await save('small');
+  await scaleText(phone, LARGE_TEXT);
+  await save('large-text');
+  await scaleText(phone, 1);
+  for (const [view, size] of Object.entries({phone: PHONE, desk: DESK})) {
+    await page.setViewportSize(size);
     await settle(phone);
-    await scaleText(phone, textScale);
-    await phone.page.screenshot({path: `${ROOT}/.cache/screens/${view}/${name}.png`});
-    await scaleText(phone, 1);
+    await save(view);
   }
+  await page.setViewportSize(SMALL_PHONE);
 }
 
 for (const leg of TOUR) {
-  test(leg.title, ({openPhone, server}) =>
-    walk(leg, {openPhone, server}, process.env.ALL_SCREENS ? saveEveryView : saveForDocs),
-  );
+  if (process.env.ALL_SCREENS)
+    test(leg.title, ({openPhone, server}) => walk(leg, {openPhone, server}, saveEveryView));
+  else if (leg.stops.some(([name]) => IN_DOCS.has(name)))
+    test(leg.title, ({openPhone, server}) => walk(leg, {openPhone, server}, saveForDocs, PHONE));
 }

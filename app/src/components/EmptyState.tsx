@@ -27,5 +27,5 @@ export function EmptyState({icon, title, detail, action}: Props) {
 
 const styles = StyleSheet.create({
   empty: {alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xxl},
-  action: {marginTop: space.sm},
+  action: {minWidth: 140, marginTop: space.sm},
 });

@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './IconButton';
 import {Row} from './layout';
 import {Text} from './Text';
-import {colors, space, TOUCH_TARGET} from './theme';
+import {colors, NARROW_TEXT_SCALE, space, TOUCH_TARGET} from './theme';
 
 export type HeaderProps = {
   title: string;
@@ -22,7 +22,13 @@ export function Header({title, leading, actions}: HeaderProps) {
     <View style={[styles.header, {paddingTop: top}]}>
       <Row gap="none" style={styles.bar}>
         <Row style={styles.yielding}>{leading ?? <BackButton />}</Row>
-        <Text variant="heading" role="heading" center numberOfLines={1} style={styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+          style={styles.title}>
           {title}
         </Text>
         <Row gap="none" style={[actions ? styles.side : styles.yielding, styles.end]}>

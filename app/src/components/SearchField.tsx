@@ -48,6 +48,8 @@ export function SearchField({label, value, onChange, autoFocus}: Props) {
 const styles = StyleSheet.create({
   field: {
     paddingLeft: space.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
     boxShadow: cardShadow,

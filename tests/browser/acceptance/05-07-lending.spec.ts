@@ -1,10 +1,10 @@
 import {expect, test} from '../support/fixtures';
 import {
   addLakeside,
+  atLakeside,
   BORROWERS,
   fillApplication,
   openAccounts,
-  openSheet,
   seeFigure,
   submitSheet,
 } from '../support/lending';
@@ -48,9 +48,7 @@ test('Acceptance 7: 100, 50 and 0 make 150, and the sheet becomes read-only', as
   openPhone,
   server,
 }) => {
-  const phone = await openPhone('meera');
-  await phone.goOffline();
-  await openSheet(phone, 'Lakeside');
+  const phone = await atLakeside(openPhone);
   for (const [index, amount] of ['100', '50', '0'].entries()) {
     const field = phone.field(`Collected from ${BORROWERS[index]}`);
     await expect(field).toHaveValue('100');

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import type {Phone} from './phone';
-import {PASSWORD} from './server';
+import {PASSWORD, type SampleServer} from './server';
 
 export const inDialog = (phone: Phone, name: string) =>
   phone.page.getByRole('dialog').getByRole('button', {name, exact: true}).last().click();
@@ -45,4 +45,17 @@ export async function signInAfresh(phone: Phone, username: string, oneTimePasswo
   await phone.tap('Save and sign in');
   await phone.see(/Last sync/);
   await phone.page.evaluate(async () => void (await navigator.serviceWorker.ready));
+}
+
+/** Gives all of one officer's centers to another, on the server. */
+export async function handOver(server: SampleServer, from: string, to: string) {
+  const payload = {officerId: server.users[to].id};
+  for (const {id, version} of (await server.book(from)).all('center'))
+    await server.push('priya', {
+      op: 'update',
+      entity: 'center',
+      recordId: id,
+      baseVersion: version,
+      payload,
+    });
 }

@@ -84,3 +84,25 @@ export async function submitSheet(phone: Phone) {
 
 export const seeFigure = (phone: Phone, line: string) =>
   expect(phone.page.getByRole('group', {name: line, exact: true}).last()).toBeVisible();
+
+/** Two of Meera's phones submit Lakeside's sheet. Returns the later one, which took 60 from Bela. */
+export async function submitFromTwoPhones(openPhone: (username: string) => Promise<Phone>) {
+  const [first, second] = await Promise.all([openPhone('meera'), openPhone('meera')]);
+  await second.goOffline();
+  await openSheet(first, 'Lakeside');
+  await submitSheet(first);
+  await first.see(/^Synced$/);
+  await openSheet(second, 'Lakeside');
+  await second.field('Collected from Bela Zed').fill('60');
+  await submitSheet(second);
+  await second.goOnline();
+  return second;
+}
+
+/** Meera's phone, offline, with Lakeside's sheet open. */
+export async function atLakeside(openPhone: (username: string) => Promise<Phone>) {
+  const phone = await openPhone('meera');
+  await phone.goOffline();
+  await openSheet(phone, 'Lakeside');
+  return phone;
+}

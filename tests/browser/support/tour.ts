@@ -3,6 +3,8 @@ import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
 import {OFFICER_LEGS} from './tourOfficer';
+import {REFUSAL_LEGS} from './tourRefusals';
+import {SIGN_IN_LEGS} from './tourSignIn';
 import {TROUBLE_LEGS} from './tourTrouble';
 
 type OpenPhone = (username?: string, options?: BrowserContextOptions) => Promise<Phone>;
@@ -21,8 +23,14 @@ export type Leg = {
   stops: Stop[];
 };
 
-/** Every screen, tab and main dialog. The accessibility test and the screenshots both walk it. */
-export const TOUR: Leg[] = [...OFFICER_LEGS, ...ADMIN_LEGS, ...TROUBLE_LEGS];
+/** Every screen, tab and dialog. The accessibility test and the screenshots both walk it. */
+export const TOUR: Leg[] = [
+  ...OFFICER_LEGS,
+  ...ADMIN_LEGS,
+  ...TROUBLE_LEGS,
+  ...REFUSAL_LEGS,
+  ...SIGN_IN_LEGS,
+];
 
 export const SMALL_PHONE = {width: 360, height: 640};
 
@@ -41,8 +49,12 @@ export async function walk(
   leg: Leg,
   {openPhone, server}: {openPhone: OpenPhone; server: SampleServer},
   atStop: (phone: Phone, name: string) => Promise<void>,
+  viewport = SMALL_PHONE,
 ) {
-  const phone = await leg.begin(openPhone, server);
+  const phone = await leg.begin(
+    (username, options) => openPhone(username, {...options, viewport}),
+    server,
+  );
   for (const [name, , reach] of leg.stops) {
     await reach(phone, server);
     await phone.page.mouse.move(0, 0);

@@ -1,7 +1,8 @@
+import {noDialog} from './centers';
 import {addLakeside} from './lending';
 import type {Leg} from './tour';
 import {openBorrower} from './tourOfficer';
-import {back, chip, dismiss, drawer, home, see, steps, tab, tap, type} from './tourSteps';
+import {back, chip, dismiss, drawer, home, menuItem, see, steps, tab, tap, type} from './tourSteps';
 
 const branch: Leg = {
   title: 'an administrator runs the branch',
@@ -17,14 +18,22 @@ const branch: Leg = {
       steps(type('Full name', 'Anil Oraon'), type('Username', 'anil'), tap('Add'), see('One-time')),
     ],
     ['officer', 'Officer', steps('Done', 'Ravi')],
-    ['officer-reset', 'Officer', tap('Reset password')],
+    ['hand-over-to', 'Officer', tap('Hand over all centers')],
+    ['hand-over', 'Officer', steps('Meera', see('They move with'))],
+    ['officer-reset', 'Officer', steps('Cancel', noDialog, 'Reset password')],
     [
       'centers-week',
       'Centers',
       steps(dismiss, home, 'Centers', phone => phone.choose('Week view', 'checkbox')),
     ],
     ['center-form', 'CenterForm', tap('New center')],
-    ['product-form', 'ProductForm', steps(home, 'Products', 'New product')],
+    [
+      'center-cannot-close',
+      'Center',
+      steps(home, 'Rampur East', 'More actions', menuItem('Close center')),
+    ],
+    ['admin-product', 'Product', steps(dismiss, home, 'Products', 'Starter loan')],
+    ['product-form', 'ProductForm', steps(back, 'New product')],
     ['product-form-errors', 'ProductForm', tap('Save')],
     ['admin-path', 'Path', steps(home, 'Path', see('No path on this day'))],
     ['reviews-empty', 'Reviews', steps(drawer('Review list'), see('Nothing to review'))],
@@ -46,13 +55,16 @@ const lending: Leg = {
   stops: [
     ['applications', 'LoanApplications', drawer('Loan applications')],
     ['application', 'Loan', tap(/Amina Zed/)],
-    ['disburse', 'Loan', steps('Approve', 'Disburse')],
+    ['reject', 'Loan', tap('Reject')],
+    ['disburse', 'Loan', steps(dismiss, 'Approve', 'Disburse')],
     [
       'totals',
       'Totals',
       steps(dismiss, drawer('Collection totals'), chip('30 days'), see('repaid')),
     ],
-    ['admin-loan', 'Loan', steps(openBorrower, tab('Accounts'), tap(/outstanding/))],
+    ['totals-empty', 'Totals', steps(chip('Today'), see('Nothing was collected'))],
+    ['totals-period', 'Totals', chip('Other')],
+    ['admin-loan', 'Loan', steps(dismiss, openBorrower, tab('Accounts'), tap(/outstanding/))],
     ['correction', 'Loan', steps(chip('Repayments'), 'Correct ')],
     ['admin-savings', 'Savings', steps(dismiss, back, tap(/Balance/))],
     ['withdrawal', 'Savings', tap('Withdraw')],

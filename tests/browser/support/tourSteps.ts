@@ -15,6 +15,7 @@ export const steps =
 export const home = (phone: Phone) => phone.backToHome();
 export const back = (phone: Phone) => phone.tap('Go back');
 export const offline = (phone: Phone) => phone.goOffline();
+export const online = (phone: Phone) => phone.goOnline();
 export const tap = (name: string | RegExp) => (phone: Phone) => phone.tap(name);
 export const see = (text: string | RegExp) => (phone: Phone) => phone.see(text);
 export const tab = (name: string) => (phone: Phone) => phone.choose(name, 'tab');
@@ -23,6 +24,13 @@ export const menuItem = (name: string) => (phone: Phone) => phone.choose(name, '
 export const drawer = (entry: string) => steps(home, phone => phone.fromDrawer(entry));
 export const type = (label: string, text: string) => (phone: Phone) =>
   phone.field(label).fill(text);
+
+export const search = (text: string) => (phone: Phone) =>
+  phone.page.getByRole('searchbox').fill(text);
+export const scrollTo = (name: string) => (phone: Phone) =>
+  phone.page
+    .getByRole('heading', {name, exact: true})
+    .evaluate(heading => heading.scrollIntoView());
 
 /** Closes the dialog or menu on top. */
 export async function dismiss(phone: Phone) {

@@ -1,5 +1,6 @@
+import {handOver} from './centers';
 import {editZoya} from './edits';
-import {addLakeside, openSheet, submitSheet} from './lending';
+import {addLakeside, submitFromTwoPhones} from './lending';
 import {addZoya, openProfile} from './profile';
 import type {Leg} from './tour';
 import {dismiss, drawer, home, offline, see, steps, tap} from './tourSteps';
@@ -33,16 +34,7 @@ const twoSheets: Leg = {
   title: 'two phones submit one meeting',
   async begin(openPhone, server) {
     await addLakeside(server);
-    const [first, second] = await Promise.all([openPhone('meera'), openPhone('meera')]);
-    await second.goOffline();
-    await openSheet(first, 'Lakeside');
-    await submitSheet(first);
-    await first.see(/^Synced$/);
-    await openSheet(second, 'Lakeside');
-    await second.field('Collected from Bela Zed').fill('60');
-    await submitSheet(second);
-    await second.goOnline();
-    return second;
+    return submitFromTwoPhones(openPhone);
   },
   stops: [
     ['sheet-conflict', 'Sheet', see('Another phone submitted')],
@@ -78,6 +70,11 @@ const twoSheets: Leg = {
         see(/server has a problem/),
       ),
     ],
+    [
+      'home-server-trouble',
+      'Main',
+      steps(home, tap(/pending change/), 'Sync now', home, see('Your work is saved')),
+    ],
     ['path-offline', 'Path', steps(home, offline, 'Path')],
   ],
 };
@@ -85,11 +82,7 @@ const twoSheets: Leg = {
 const nothingYet: Leg = {
   title: 'an officer has no center yet',
   async begin(openPhone, server) {
-    const officerId = server.users.ravi.id;
-    for (const {id, version} of (await server.book('meera')).all('center')) {
-      const update = {op: 'update', entity: 'center', recordId: id, baseVersion: version};
-      await server.push('priya', {...update, payload: {officerId}});
-    }
+    await handOver(server, 'meera', 'ravi');
     return openPhone('meera');
   },
   stops: [

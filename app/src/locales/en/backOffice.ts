@@ -2,7 +2,7 @@ export const backOffice = {
   applications: {
     title: 'Loan applications',
     empty: 'No applications are waiting',
-    emptyDetail: 'An officer’s application appears here once her phone has synced.',
+    emptyDetail: "An officer's application appears here once her phone has synced.",
     approve: 'Approve',
     reject: 'Reject',
     rejectTitle: 'Reject this application?',
@@ -26,7 +26,7 @@ export const backOffice = {
     repayments: 'Repayments',
     savings: 'Savings',
     total: 'Total',
-    parts: '{{collected}} repaid · {{savings}} saved',
+    parts: '{{collected}} repaid\n{{savings}} saved',
     note: 'Synced cash, less reversals. Cash in review counts once it is applied.',
     empty: 'Nothing was collected',
     emptyDetail: 'Choose a longer period, or wait for the officers to sync.',

@@ -37,6 +37,10 @@ export const clientForms = {
     byHand: 'Allow location for this app in the settings.',
   },
   noCenters: 'No center is assigned to you. Ask your branch, then sync.',
+  lostCenter: {
+    title: 'The center you chose is no longer open to you',
+    choose: 'Choose one of yours. Your administrator can move the client later.',
+  },
   noGroup: 'No group',
   groupSize: '{{name}} · {{size}}',
 } as const;

@@ -4,7 +4,7 @@ export const products = {
   add: 'New product',
   edit: 'Edit product',
   empty: 'No products yet',
-  emptyDetail: 'Your branch’s administrator adds loan products.',
+  emptyDetail: "Your branch's administrator adds loan products.",
   summary: '{{rate}}% a year · {{frequency}}',
   range: '{{min}} to {{max}}',
   termRange: '{{min}} to {{max}} installments',

@@ -60,6 +60,8 @@ export const sync = {
     resend: 'Resend',
     field: '{{label}}: {{problem}}',
     gone: 'It has been deleted, or is no longer in your centers.',
+    reviewOrphan:
+      'The record that this work builds on was dismissed or deleted. Discard this decision, then dismiss the work in the review list.',
     lostParent: 'An earlier change that this builds on is missing. Retry sends it by itself.',
   },
   discard: {

@@ -26,7 +26,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
   return (
     <>
       {loan.status === 'disbursed' ? (
-        <Button label={paymentTitle} onPress={() => setDialog('payment')} />
+        <Button tone="success" label={paymentTitle} onPress={() => setDialog('payment')} />
       ) : (
         <ButtonRow>
           <Button

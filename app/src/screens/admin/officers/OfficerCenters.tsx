@@ -48,7 +48,9 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
         <Notice title={t('officers.stranded')} />
       )}
       {centers.length === 0 ? (
-        <Text tone="neutral">{t('centers.count', {count: 0})}</Text>
+        <Card>
+          <Text tone="neutral">{t('centers.count', {count: 0})}</Text>
+        </Card>
       ) : (
         <>
           <Card divided>

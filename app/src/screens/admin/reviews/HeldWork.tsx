@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {withFields} from '@field/core/changes/book';
+import {type Book, withFields} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
 import {differencesBetween} from '../../../components/records/differences';
 import {FieldComparison} from '../../../components/records/FieldComparison';
@@ -7,11 +7,13 @@ import {entityLabel} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 
-/** What applying a held change would do to the record as it is now. */
-export function HeldWork({change: {entity, recordId, op, payload}}: {change: Change}) {
+type Props = {change: Change; book: Book};
+
+/** What applying a held change would do to its record in `book`. */
+export function HeldWork({change: {entity, recordId, op, payload}, book}: Props) {
   const {t} = useTranslation();
-  const wording = useWording();
-  const current = wording.book.get(entity, recordId) ?? {id: recordId, version: 0};
+  const wording = {...useWording(), book};
+  const current = book.get(entity, recordId) ?? {id: recordId, version: 0};
   const isRow = entity === 'collectionEntry';
   const only = isRow ? ['clientId', 'collectedAmount', 'savingsAmount'] : undefined;
   const differences = differencesBetween(

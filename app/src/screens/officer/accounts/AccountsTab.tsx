@@ -36,7 +36,9 @@ function Loans({clientId, canOpen}: Props) {
   return (
     <Section title={t('accounts.loan.section')} add={canOpen ? apply : undefined}>
       {loans.length === 0 ? (
-        <Text tone="neutral">{t('accounts.loan.none')}</Text>
+        <Card>
+          <Text tone="neutral">{t('accounts.loan.none')}</Text>
+        </Card>
       ) : (
         <Card divided>
           {loans.map(loan => (
@@ -58,7 +60,9 @@ function Savings({clientId, canOpen}: Props) {
   return (
     <Section title={t('accounts.savings.title')} add={needsOne ? open : undefined}>
       {accounts.length === 0 ? (
-        <Text tone="neutral">{t('accounts.savings.none')}</Text>
+        <Card>
+          <Text tone="neutral">{t('accounts.savings.none')}</Text>
+        </Card>
       ) : (
         <Card divided>
           {accounts.map(({id, balance, status, meetingAmount = 0}) => (

@@ -55,33 +55,35 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
       footer={<Button tone="success" label={t('accounts.loan.submit')} onPress={save} />}>
       <Text variant="heading">{client?.displayName}</Text>
       <Form form={form} onSubmit={save}>
-        <SelectField
-          name="productId"
-          label={t('accounts.loan.product')}
-          icon="tag"
-          required
-          hint={limits?.summary}
-          emptyText={t('accounts.loan.noProducts')}
-          options={offered.map(each => ({
-            value: each.id,
-            label: each.name,
-            detail: productText(each, formats).amounts,
-          }))}
-        />
-        <AmountField
-          name="principal"
-          label={t('accounts.amount')}
-          hint={limits?.amounts}
-          required
-        />
-        <TextField
-          name="termCount"
-          label={t('accounts.loan.termField')}
-          icon="calendar-range"
-          inputMode="numeric"
-          hint={limits?.terms}
-          required
-        />
+        <Card>
+          <SelectField
+            name="productId"
+            label={t('accounts.loan.product')}
+            icon="tag"
+            required
+            hint={limits?.summary}
+            emptyText={t('accounts.loan.noProducts')}
+            options={offered.map(each => ({
+              value: each.id,
+              label: each.name,
+              detail: productText(each, formats).amounts,
+            }))}
+          />
+          <AmountField
+            name="principal"
+            label={t('accounts.amount')}
+            hint={limits?.amounts}
+            required
+          />
+          <TextField
+            name="termCount"
+            label={t('accounts.loan.termField')}
+            icon="calendar-range"
+            inputMode="numeric"
+            hint={limits?.terms}
+            required
+          />
+        </Card>
         <Card>
           {terms ? (
             <LoanCost terms={terms} stressInstallment />
@@ -89,7 +91,10 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
             <Text variant="detail">{t('accounts.loan.pickFirst')}</Text>
           )}
         </Card>
-        <TextField name="purpose" label={t('accounts.loan.purpose')} icon="text" required />
+        <Card>
+          {' '}
+          <TextField name="purpose" label={t('accounts.loan.purpose')} icon="text" required />
+        </Card>
       </Form>
     </Screen>
   );

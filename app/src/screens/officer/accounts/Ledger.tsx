@@ -55,7 +55,12 @@ function LineRow({line, amount, isReversed}: StatementLine) {
 }
 
 function Lines({lines, empty}: {lines: StatementLine[]; empty: string}) {
-  if (lines.length === 0) return <Text tone="neutral">{empty}</Text>;
+  if (lines.length === 0)
+    return (
+      <Card>
+        <Text tone="neutral">{empty}</Text>
+      </Card>
+    );
   return (
     <Card divided>
       {lines.map(each => (

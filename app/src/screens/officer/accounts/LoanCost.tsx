@@ -8,7 +8,6 @@ type Props = {terms: LoanTerms & {feePct: number}; stressInstallment?: boolean};
 export function LoanCost({terms, stressInstallment}: Props) {
   const {t} = useTranslation();
   const {money, number} = useFormats();
-  const frequency = t(`words.frequency.${terms.frequency}`);
   return (
     <>
       <FigureLine
@@ -18,7 +17,7 @@ export function LoanCost({terms, stressInstallment}: Props) {
       />
       <FigureLine
         label={t('accounts.loan.term')}
-        value={t('accounts.loan.termValue', {count: terms.termCount, frequency})}
+        value={t(`accounts.loan.termValue.${terms.frequency}`, {count: terms.termCount})}
       />
       <FigureLine
         label={t('accounts.loan.rate')}

@@ -73,6 +73,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
             />
             <Button
               grow
+              variant="outline"
               label={t('accounts.savings.withdraw')}
               onPress={() => setDialog('withdrawal')}
             />

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {clashesWith} from '@field/core/centers/assignment';
 import {type ListedCenter, type MeetingDay, weekFrom} from '@field/core/centers/directory';
 import {addDaysTo} from '@field/core/values/dates';
@@ -13,7 +13,7 @@ import {Column, Row} from '../../../components/layout';
 import {Page} from '../../../components/Page';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
-import {TOUCH_TARGET} from '../../../components/theme';
+import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useStack} from '../../../navigation/useStack';
 import {dayText} from './meetingText';
@@ -54,9 +54,11 @@ export function WeekAtAGlance({listed}: {listed: readonly ListedCenter[]}) {
 function Day({date, meetings}: MeetingDay) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
+  // Large text leaves no room for the day beside its meetings.
+  const isStacked = useWindowDimensions().fontScale > NARROW_TEXT_SCALE;
   return (
-    <Row gap="sm" style={styles.day}>
-      <Row style={styles.date}>
+    <Column gap="none" style={!isStacked && styles.day}>
+      <Row style={isStacked ? styles.dateAbove : styles.date}>
         <Text
           variant="label"
           role="heading"
@@ -65,13 +67,13 @@ function Day({date, meetings}: MeetingDay) {
           {dayText(date, today, formats)}
         </Text>
       </Row>
-      <Column grow gap="none" style={styles.meetings}>
+      <Column grow={!isStacked} gap="none" style={styles.meetings}>
         {meetings.map(meeting => (
           <Meeting key={meeting.center.id} {...meeting} />
         ))}
         {meetings.length === 0 && <Text variant="detail">{t('centers.week.free')}</Text>}
       </Column>
-    </Row>
+    </Column>
   );
 }
 
@@ -96,8 +98,9 @@ function Meeting({center}: ListedCenter) {
 }
 
 const styles = StyleSheet.create({
-  day: {alignItems: 'flex-start'},
-  date: {width: 84, minHeight: TOUCH_TARGET},
+  day: {flexDirection: 'row', alignItems: 'flex-start'},
+  date: {width: 96, minHeight: TOUCH_TARGET},
+  dateAbove: {paddingTop: space.md},
   meetings: {justifyContent: 'center', minHeight: TOUCH_TARGET},
   time: {flexShrink: 0},
 });

@@ -17,7 +17,7 @@ import {useSection} from './useSection';
 function BirthField({path}: {path?: string}) {
   const {t} = useTranslation();
   const [branch, today] = [useBranch(), useToday()];
-  const {typed, nameOf, set} = useSection<TypedPersonal>(path);
+  const {typed, nameOf, errorOf, set} = useSection<TypedPersonal>(path);
   const [hasSwitched, setSwitched] = useState(false);
   const isAge = typed.birthDateEstimated;
   const date = birthDateOf(typed, {branch, today});
@@ -28,9 +28,12 @@ function BirthField({path}: {path?: string}) {
   }
 
   const below = (
-    <Row spread style={styles.underField}>
-      <Text variant="detail" tone={date && checkAge(date, today) ? 'warning' : undefined}>
-        {date && date <= today
+    <Row wrap gap="none" style={styles.underField}>
+      <Text
+        variant="detail"
+        style={styles.age}
+        tone={date && checkAge(date, today) ? 'warning' : undefined}>
+        {date && date <= today && !errorOf(isAge ? 'age' : 'dateOfBirth')
           ? t(isAge ? 'clientForms.aboutAge' : 'clientForms.yearsOld', {age: ageOn(date, today)})
           : ''}
       </Text>
@@ -75,5 +78,9 @@ export function PersonalFields({path, autoFocus}: {path?: string; autoFocus?: bo
   );
 }
 
-// The link's touch target is taller than its text.
-const styles = StyleSheet.create({underField: {marginTop: -space.xs, marginBottom: -space.md}});
+const styles = StyleSheet.create({
+  // The link's touch target is taller than its text.
+  underField: {marginTop: -space.xs, marginBottom: -space.sm},
+  // In large text the link drops to a line of its own.
+  age: {flexGrow: 1, paddingVertical: space.xs, paddingRight: space.md},
+});

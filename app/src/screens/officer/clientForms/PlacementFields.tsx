@@ -4,6 +4,7 @@ import {openCenters, type TypedPlacement} from '@field/core/clients/placementFor
 import {Chip} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
+import {Notice} from '../../../components/Notice';
 import {GroupNameDialog} from '../groups/GroupNameDialog';
 import {optionsOf} from './optionsOf';
 import {useSection} from './useSection';
@@ -24,8 +25,15 @@ export function PlacementFields({path}: {path?: string}) {
       }),
     [centerId, t],
   );
+  const isOffered = centers.some(({value}) => value === centerId);
   return (
     <>
+      {!!centerId && !isOffered && (
+        <Notice
+          title={t('clientForms.lostCenter.title')}
+          detail={t(centers.length > 0 ? 'clientForms.lostCenter.choose' : 'clientForms.noCenters')}
+        />
+      )}
       <SelectField
         required
         name={nameOf('centerId')}
@@ -35,7 +43,7 @@ export function PlacementFields({path}: {path?: string}) {
         emptyText={t('clientForms.noCenters')}
         onChange={chosen => chosen === centerId || set('groupId', '')}
       />
-      {!!centerId && (
+      {isOffered && (
         <ChoiceChips
           name={nameOf('groupId')}
           label={t('records.field.groupId')}

@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Client} from '@field/core/entities/client';
 import {Avatar} from '../../../components/Avatar';
 import {Row} from '../../../components/layout';
 import {Pill, StatusPill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
+import {space} from '../../../components/theme';
 import {useStack} from '../../../navigation/useStack';
 
 type Props = {client: Client; isLeader?: boolean; action?: ReactNode};
@@ -13,13 +15,14 @@ type Props = {client: Client; isLeader?: boolean; action?: ReactNode};
 export function MemberRow({client, isLeader, action}: Props) {
   const {t} = useTranslation();
   const stack = useStack();
+  const hasPill = isLeader || client.status !== 'active';
   return (
     <ListRow
       leading={<Avatar name={client.displayName} size={40} />}
       title={client.displayName}
       action={action}
       onPress={() => stack.navigate('Client', {clientId: client.id})}>
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" style={hasPill && styles.pills}>
         {isLeader && <Pill label={t('groups.leader')} />}
         {client.status !== 'active' && <StatusPill status={client.status} />}
         <SyncMark id={client.id} />
@@ -27,3 +30,5 @@ export function MemberRow({client, isLeader, action}: Props) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({pills: {marginTop: space.xs}});

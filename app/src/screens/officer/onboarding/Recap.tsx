@@ -3,6 +3,7 @@ import {birthDateOf} from '@field/core/clients/personalForm';
 import {displayNameOf} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
 import {maskIdentifier} from '@field/core/values/identifiers';
+import {cleanText} from '@field/core/values/text';
 import {typedPhone} from '@field/core/values/typed';
 import type {Answers, StepName} from '@field/offline/onboarding/drafts';
 import {Button} from '../../../components/Button';
@@ -58,7 +59,13 @@ export function Recap({answers: {personal, identifiers, address}, onEdit}: Props
       <FactRow
         icon={address.pin ? 'map-marker-check' : 'map-marker'}
         label={t(`words.addressType.${address.type}`)}
-        value={lines(address.line, t('clientForms.village', address))}
+        value={lines(
+          cleanText(address.line),
+          t('clientForms.village', {
+            village: cleanText(address.village),
+            district: cleanText(address.district),
+          }),
+        )}
         trailing={editLink('address', t('onboarding.step.address'))}
       />
     </Card>

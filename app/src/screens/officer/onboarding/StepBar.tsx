@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {type StepName, STEPS} from '@field/offline/onboarding/drafts';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
-import {colors, radius, space} from '../../../components/theme';
+import {colors, NARROW_TEXT_SCALE, radius, space} from '../../../components/theme';
 
 export const stepCount = (step: StepName) => ({
   number: STEPS.indexOf(step) + 1,
@@ -26,7 +26,11 @@ export function StepBar({step}: {step: StepName}) {
       {STEPS.map((each, index) => (
         <Column key={each} grow gap="xs">
           <View style={[styles.segment, index < number && styles.reached]} />
-          <Text variant="caption" numberOfLines={1} style={index < number && styles.reachedName}>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+            style={index < number && styles.reachedName}>
             {t(`onboarding.step.${each}`)}
           </Text>
         </Column>

@@ -18,11 +18,13 @@ import {problemText} from '../../../locales/problemText';
 import {ConflictDetail} from './ConflictDetail';
 import {correctionOf} from './correction';
 import {describe} from './describe';
+import {describeHeld} from './describeHeld';
 
 const MOST_NAMED = 8;
 
 function rejectionText(entity: EntityName, {code, field, params, error}: Rejected): string {
   if (code === 'waiting') return translate('sync.failure.lostParent');
+  if (entity === 'reviewItem' && code === 'notFound') return translate('sync.failure.reviewOrphan');
   // A newer server may know a rule that this app does not.
   if (!isProblemCode(code)) return error;
   const problem =
@@ -42,6 +44,7 @@ export function StuckCard({action}: {action: Action}) {
   const {title} = wordsFor(action);
   const failure = action.refusal ? undefined : failureOf(action);
   const {change, result} = failure ?? {};
+  const decided = change?.entity === 'reviewItem' && store.book.get('reviewItem', change.recordId);
   const isConflict = result?.status === 'conflict';
 
   const correction = correctionOf(action, store);
@@ -75,8 +78,9 @@ export function StuckCard({action}: {action: Action}) {
     <Card>
       <Column gap="sm">
         <Row>
-          <Column grow>
+          <Column grow gap="none">
             <Text variant="strong">{title}</Text>
+            {decided && <Text variant="detail">{describeHeld(decided, store, formats).title}</Text>}
           </Column>
           <StatusPill status={isConflict ? 'conflict' : 'failed'} />
         </Row>

@@ -1,0 +1,38 @@
+import {applyChange} from '@field/core/changes/apply';
+import {Book} from '@field/core/changes/book';
+import type {ReviewItem} from '@field/core/entities/reviewItem';
+import type {Formats} from '@field/core/values/formats';
+import {subjectOf} from '@field/offline/store/prepare';
+import {contextOn} from '@field/offline/store/replay';
+import type {Store} from '@field/offline/store/store';
+import {recordName} from '../../../components/records/fieldText';
+import {t} from '../../../locales/i18n';
+import {cashIn, describe, rowsIn} from './describe';
+
+/** The book, on a layer that is thrown away, with the held records that this item builds on. */
+export function bookBefore({id, at, work = []}: ReviewItem, {book, owner}: Store): Book {
+  const context = contextOn(new Book(book), owner, at);
+  const wanted = work.flatMap(({recordId, payload}) => [recordId, payload?.clientId]);
+  const earlier = book
+    .find('reviewItem', 'status', 'open')
+    .flatMap(other => (other.id === id ? [] : (other.work ?? [])));
+  for (const change of earlier)
+    if (change.op === 'create' && wanted.includes(change.recordId)) applyChange(change, context);
+  return context.book;
+}
+
+/** A review item in an administrator's words. `row` is its row of a sheet, if it holds just that. */
+export function describeHeld(item: ReviewItem, store: Store, formats: Formats) {
+  const {at, work = []} = item;
+  const [first] = work;
+  const [row] = first?.entity === 'collectionEntry' ? rowsIn(work) : [];
+  if (row) {
+    const name = recordName('client', row.clientId, store.book);
+    return {row, title: t('reviews.cash', {cash: formats.money(cashIn(work)), name})};
+  }
+  // Its record may not exist yet, so the first change is tried out.
+  const context = contextOn(bookBefore(item, store), store.owner, at);
+  const step = first && applyChange(first, context);
+  const {title, detail} = describe(work, step && subjectOf(step, context.book).name, formats);
+  return {title, detail: first?.entity === 'collectionSheet' ? detail : undefined};
+}
