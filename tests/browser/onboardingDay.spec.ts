@@ -55,6 +55,9 @@ test('ten clients with photos, offline and across a reload; one repeats an unsee
   await phone.tap(/pending change/);
   await phone.see('is already registered in this branch');
   await phone.tap('Keep mine');
+  await phone.tap('Resend');
+  await phone.see('The number is unchanged');
+  await phone.tap('Keep editing');
   await phone.field('Aadhaar number').fill(newcomer(0).id);
   await phone.tap('Resend');
   await expect.poll(onServer, {timeout: 90_000}).toEqual(Array(10).fill(['Sunrise', 'photo']));

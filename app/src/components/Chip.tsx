@@ -3,7 +3,7 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
-import {colors, radius, space} from './theme';
+import {colors, space} from './theme';
 import {Touchable} from './Touchable';
 
 type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
@@ -19,7 +19,7 @@ export function Chip({label, selected, icon, trailingIcon, ...rest}: Props) {
     <Touchable aria-label={label} {...rest} style={styles.target}>
       <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1}>
+        <Text variant="label" tone={tone}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} tone={tone} />}
@@ -33,14 +33,15 @@ export const ChipRow = (props: ViewProps) => <View {...props} style={styles.row}
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
-  target: {maxWidth: '100%'},
+  target: {maxWidth: '100%', paddingVertical: space.xs},
   chip: {
     justifyContent: 'center',
     minHeight: 40,
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radius.pill,
+    borderRadius: 24,
     backgroundColor: colors.card,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},

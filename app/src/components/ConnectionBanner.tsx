@@ -6,7 +6,7 @@ import {useIsOnline, useSyncStatus} from './context/storeHooks';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
-import {colors, space} from './theme';
+import {colors, NARROW_TEXT_SCALE, space} from './theme';
 import {toast} from './toast/toast';
 
 function useTrouble() {
@@ -42,7 +42,7 @@ export function ConnectionBanner() {
         tone="inverse"
       />
       <Column grow>
-        <Text variant="detail" tone="inverse">
+        <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE} tone="inverse">
           {t(`link.banner.${trouble}`)}
         </Text>
       </Column>

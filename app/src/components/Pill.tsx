@@ -2,12 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {words} from '../locales/en/words';
 import {Text} from './Text';
-import {radius, space, tones, type Tone} from './theme';
+import {NARROW_TEXT_SCALE, radius, space, type Tone, tones} from './theme';
 
 export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
   return (
     <View style={[styles.pill, {backgroundColor: tones[tone].color}]}>
-      <Text variant="caption" tone="inverse" style={styles.label}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+        tone="inverse"
+        style={styles.label}>
         {label}
       </Text>
     </View>

@@ -51,5 +51,5 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** How far the phone's font size enlarges text in a narrow column, where a figure must stay whole. */
+/** How far the phone's font size enlarges text that has a narrow column, or never scrolls away. */
 export const NARROW_TEXT_SCALE = 1.15;

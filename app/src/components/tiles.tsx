@@ -32,8 +32,10 @@ export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTi
       <Card style={styles.doorCard}>
         <Icon name={icon} size={34} tone="primary" />
         <Column grow gap="none">
-          <Text variant="detail">{label}</Text>
-          <Text variant="title" tone={tone}>
+          <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+            {label}
+          </Text>
+          <Text variant="title" tone={tone} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {value}
           </Text>
         </Column>

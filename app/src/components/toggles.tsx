@@ -34,13 +34,12 @@ export function Checkbox({bare, ...props}: Props & {bare?: boolean}) {
   );
 }
 
-export function SwitchRow({detail, ...props}: Props & {detail?: string}) {
+export function SwitchRow(props: Props) {
   return (
     <Toggle {...props} role="switch">
       <Row>
-        <Column grow gap="none">
+        <Column grow>
           <Text>{props.label}</Text>
-          {!!detail && <Text variant="detail">{detail}</Text>}
         </Column>
         <Icon
           name={props.value ? 'toggle-switch' : 'toggle-switch-off-outline'}

@@ -1,4 +1,3 @@
-import {noDialog} from './centers';
 import {addLakeside} from './lending';
 import type {Leg} from './tour';
 import {openBorrower} from './tourOfficer';
@@ -20,7 +19,7 @@ const branch: Leg = {
     ['officer', 'Officer', steps('Done', 'Ravi')],
     ['hand-over-to', 'Officer', tap('Hand over all centers')],
     ['hand-over', 'Officer', steps('Meera', see('They move with'))],
-    ['officer-reset', 'Officer', steps('Cancel', noDialog, 'Reset password')],
+    ['officer-reset', 'Officer', steps(dismiss, 'Reset password')],
     [
       'centers-week',
       'Centers',

@@ -12,7 +12,7 @@ import {Dialog} from './Dialog';
 export type Option<Value = string> = {value: Value; label: string; detail?: string};
 
 /** A longer list than this gets a search field. */
-export const SHORT_LIST = 8;
+const SHORT_LIST = 8;
 
 type Props<Value> = {
   title: string;

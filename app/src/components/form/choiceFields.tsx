@@ -70,9 +70,9 @@ export function SelectField<Value extends string | number>(
   );
 }
 
-export function SwitchField({name, label, hint}: Pick<FieldProps, 'name' | 'label' | 'hint'>) {
+export function SwitchField({name, label}: Pick<FieldProps, 'name' | 'label'>) {
   const {value, choose} = useChoice<boolean>({name});
-  return <SwitchRow label={label} detail={hint} value={value} onChange={choose} />;
+  return <SwitchRow label={label} value={value} onChange={choose} />;
 }
 
 const styles = StyleSheet.create({

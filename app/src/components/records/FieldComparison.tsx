@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Column, Row} from '../layout';
 import {Text} from '../Text';
-import {colors, radius, space} from '../theme';
+import {colors, NARROW_TEXT_SCALE, radius, space} from '../theme';
 import type {Difference} from './differences';
 
 type Props = {
@@ -27,7 +27,9 @@ export function FieldComparison({differences, titles}: Props) {
 const Side = ({title, text}: {title: string; text: string}) => (
   <Column grow gap="none" accessible style={styles.side}>
     <Text variant="detail">{title}</Text>
-    <Text variant="strong">{text}</Text>
+    <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+      {text}
+    </Text>
   </Column>
 );
 

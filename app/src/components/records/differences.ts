@@ -6,7 +6,7 @@ import {fieldLabel, fieldText, PIN_FIELDS, type Wording} from './fieldText';
 export type Difference = {field: string; label: string; left: string; right: string};
 
 /** The field that speaks for a fact of several: a pin, or a birth date and its being estimated. */
-export function leadingField(field: string): string {
+function leadingField(field: string): string {
   if (PIN_FIELDS.includes(field)) return 'lat';
   return field === 'birthDateEstimated' ? 'dateOfBirth' : field;
 }

@@ -1,6 +1,5 @@
 export const centers = {
   title: 'Centers',
-  center: 'Center',
   mine: 'My centers',
   ofBranch: 'Next meetings',
   all_one: 'See all',

@@ -25,7 +25,7 @@ export const clientForms = {
     take: 'Pin this place',
     taking: 'Finding your position',
     taken: 'Pinned',
-    takenWithin: 'Pinned, ±{{meters}} m',
+    takenWithin: 'Pinned, ±{{meters}}\u00a0m',
     again: 'Pin again',
     remove: 'Remove pin',
     rough: 'This pin is rough. Step into the open and pin again.',

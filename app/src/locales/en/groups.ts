@@ -1,6 +1,5 @@
 export const groups = {
   title: 'Groups',
-  group: 'Group',
   add: 'New group',
   name: 'Group name',
   rename: 'Rename group',

@@ -8,7 +8,6 @@ export const history = {
   update: '{{what}} changed',
   delete: '{{what}} deleted',
   group: 'Group {{name}}',
-  fact: '{{label}}: ',
   was: 'Was: {{value}}',
   showNumber: 'Show number',
   hideNumber: 'Hide number',

@@ -71,7 +71,7 @@ export const profile = {
     landmark: 'Landmark: {{landmark}}',
     noPin: 'No pin yet',
     pinned: 'Pinned',
-    pinnedTo: 'Pinned to ±{{meters}} m',
+    pinnedTo: 'Pinned to ±{{meters}}\u00a0m',
     fromCenter: '{{pin}} · {{distance}} from the center',
     asPrimary: 'Make this the primary address',
     makePrimary: 'Make primary',

@@ -141,9 +141,10 @@ export const records = {
   changes_other: '{{count}} changes',
   percent: '{{value}}%',
   kilobytes: '{{value}} kB',
-  accuracy: '±{{meters}} m',
+  accuracy: '±{{meters}}\u00a0m',
   when: {today: 'today {{time}}', yesterday: 'yesterday {{time}}', other: '{{date}}, {{time}}'},
   unsynced: 'Not synced',
+  fact: '{{label}}: ',
   gone: {
     client: {
       title: 'This client is not on this phone',

@@ -11,7 +11,7 @@ export const visits = {
   showAll: 'Show all {{count}}',
   position: {
     finding: 'Finding your location…',
-    located: 'Location found, to ±{{meters}} m',
+    located: 'Location found, to ±{{meters}}\u00a0m',
     noSignal: 'No GPS signal. The visit is saved without a location.',
     off: 'Location is off or not allowed. The visit is saved without it.',
   },

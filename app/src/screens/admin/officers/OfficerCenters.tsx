@@ -75,7 +75,8 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
           title={t('officers.handOver.to')}
           options={colleagues}
           emptyText={t('officers.handOver.nobody')}
-          onChoose={handOver}
+          // The list closes first, so that the question does not stand on top of it.
+          onChoose={officerId => void handOver(officerId).catch(toast.error)}
           onClose={() => setChoosing(false)}
         />
       )}

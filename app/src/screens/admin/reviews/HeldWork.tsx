@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {type Book, withFields} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
+import {Column} from '../../../components/layout';
 import {differencesBetween} from '../../../components/records/differences';
+import {FactLine} from '../../../components/records/FactLine';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {entityLabel} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
@@ -27,13 +29,15 @@ export function HeldWork({change: {entity, recordId, op, payload}, book}: Props)
       <FieldComparison differences={differences} titles={[t('reviews.now'), t('reviews.held')]} />
     );
   }
-  const facts = (op === 'create' ? differences : differencesBetween(entity, [{}, current], wording))
-    .filter(({field}) => isRow || field !== 'clientId')
-    .map(({label, right}) => t('common.labelled', {label, value: right}));
+  const facts = (
+    op === 'create' ? differences : differencesBetween(entity, [{}, current], wording)
+  ).filter(({field}) => isRow || field !== 'clientId');
   return (
-    <Text variant="detail">
-      <Text variant="label">{entityLabel(entity)}</Text>
-      {`\n${facts.join(' · ')}`}
-    </Text>
+    <Column gap="none">
+      <Text variant="strong">{entityLabel(entity)}</Text>
+      {facts.map(({field, label, right}) => (
+        <FactLine key={field} label={label} value={right} />
+      ))}
+    </Column>
   );
 }

@@ -70,7 +70,11 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
       <EmptyState
         icon="magnify"
         title={t('centers.noMatch.title')}
-        action={{label: t('centers.noMatch.action'), onPress: () => setFilter({})}}
+        action={{
+          variant: 'outline',
+          label: t('centers.noMatch.action'),
+          onPress: () => setFilter({}),
+        }}
       />
     ) : (
       <EmptyState

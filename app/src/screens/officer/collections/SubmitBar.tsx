@@ -10,6 +10,7 @@ import {Dialog} from '../../../components/dialog/Dialog';
 import {Column} from '../../../components/layout';
 import {useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
+import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {currentPosition} from '../../../device/location';
 import type {Fix} from '../../../device/location.types';
 import type {DraftEditor} from './draftEditor';
@@ -44,7 +45,7 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
   return (
     <>
       <Column gap="none" accessible>
-        <Text variant="detail">
+        <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
           {t('collections.running', {
             collected: bare(totals.collectedTotal),
             due: bare(totals.dueTotal),
@@ -52,11 +53,13 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
           })}
         </Text>
         {invalid[0] ? (
-          <Text variant="label" tone="danger">
+          <Text variant="label" maxFontSizeMultiplier={NARROW_TEXT_SCALE} tone="danger">
             {t('collections.mend', {count: invalid.length, name: invalid[0].clientName})}
           </Text>
         ) : (
-          <Text variant="strong">{t('collections.cash', {amount: money(cashInHand(totals))})}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+            {t('collections.cash', {amount: money(cashInHand(totals))})}
+          </Text>
         )}
       </Column>
       <Button

@@ -8,6 +8,7 @@ import {useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
 import {Pill, StatusPill} from '../../../components/Pill';
 import {type Difference, differencesBetween} from '../../../components/records/differences';
+import {FactLine} from '../../../components/records/FactLine';
 import {
   entityLabel,
   fieldText,
@@ -84,10 +85,7 @@ export function HistoryCard({entry, state}: Props) {
       <Column gap={op === 'update' ? 'sm' : 'xs'} style={styles.facts}>
         {facts.map(({field, label, left, right}) =>
           op !== 'update' ? (
-            <Text key={field} variant="detail">
-              {t('history.fact', {label})}
-              <Text variant="label">{right}</Text>
-            </Text>
+            <FactLine key={field} label={label} value={right} />
           ) : (
             <Column key={field} gap="none" accessible>
               <Text variant="detail">{label}</Text>

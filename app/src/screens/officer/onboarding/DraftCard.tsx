@@ -9,6 +9,7 @@ import {useFiles} from '../../../components/files/FilesService';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {useStack} from '../../../navigation/useStack';
 import {stepCount} from './StepBar';
 
@@ -38,13 +39,12 @@ export function DraftCard({draft}: {draft: Draft}) {
   return (
     <Card dense>
       <ListRow
-        singleLine
         icon="pencil-outline"
         title={name}
         detail={t('onboarding.drafts.at', stepCount(draft.step))}
         onPress={() => stack.push('Onboarding', {draftId: draft.id})}
         trailing={
-          <Text variant="label" tone="primary">
+          <Text variant="label" maxFontSizeMultiplier={NARROW_TEXT_SCALE} tone="primary">
             {t('onboarding.drafts.resume')}
           </Text>
         }

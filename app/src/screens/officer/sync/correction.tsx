@@ -51,7 +51,7 @@ export function correctionOf(
       const isSame =
         identifierKey({...card, label: card.label ?? undefined}) === identifierKey(opened);
       if (result.code === 'duplicateIdentifier' && isSame && !(await confirmSameNumber()))
-        return {ok: false, problems: [{code: 'duplicateIdentifier', field: 'value'}]} as const;
+        return {ok: false, problems: []} as const;
       return resend(card);
     };
     return frame => (

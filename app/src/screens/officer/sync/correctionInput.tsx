@@ -14,7 +14,7 @@ import {DateField} from '../../../components/form/typedFields';
 import {fieldLabel, recordName} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
 
-export type CorrectionInput = {
+type CorrectionInput = {
   schema: z.ZodType<unknown, string>;
   typed: string;
   input: ReactElement;

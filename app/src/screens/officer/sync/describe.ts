@@ -7,7 +7,7 @@ import type {IconName} from '../../../components/Icon';
 import {entityLabel, fieldLabel} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
 
-export type Description = {title: string; detail?: string; icon: IconName};
+type Description = {title: string; detail?: string; icon: IconName};
 
 const ICONS: Partial<Record<EntityName, IconName>> = {
   client: 'account-edit',
