@@ -4,7 +4,6 @@ import {Button, type ButtonProps} from './Button';
 import {IconButton} from './IconButton';
 import {Column, Row} from './layout';
 import {Text} from './Text';
-import {space} from './theme';
 
 export type LinkAction = Pick<ButtonProps, 'label' | 'onPress' | 'spokenLabel'>;
 
@@ -23,7 +22,7 @@ export function Section({title, link, add, children}: Props) {
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
-        <Row gap="sm" style={styles.actions}>
+        <Row gap="sm" style={[styles.actions, add && styles.flush]}>
           {link && <Button {...link} variant="link" />}
           {add && <IconButton {...add} icon="plus" tone="success" filled />}
         </Row>
@@ -35,5 +34,7 @@ export function Section({title, link, add, children}: Props) {
 
 const styles = StyleSheet.create({
   heading: {minHeight: 36},
-  actions: {marginVertical: -6, marginRight: -space.xs},
+  actions: {marginVertical: -6},
+  // The plus is smaller than its touch target.
+  flush: {marginRight: -6},
 });

@@ -1,5 +1,6 @@
 // One line for each file of text. Its export's name is the first part of its keys.
 export {problemTexts as problems} from '@field/core/problems/texts';
+export {calendarTexts as calendar} from '@field/core/values/calendarNames';
 export {common} from './en/common';
 export {words} from './en/words';
 export {about} from './en/about';

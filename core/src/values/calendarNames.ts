@@ -1,13 +1,17 @@
-import {format} from 'date-fns/format';
+const MONTHS = [
+  ...['January', 'February', 'March', 'April', 'May', 'June', 'July', 'August'],
+  ...['September', 'October', 'November', 'December'],
+];
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
-const monthNames = (pattern: string) =>
-  Array.from({length: 12}, (_, month) => format(new Date(2024, month, 15), pattern));
+const shortened = (names: string[]) => names.map(name => name.slice(0, 3));
 
-// 1 January 2024 is a Monday.
-const weekdayNames = (pattern: string) =>
-  Array.from({length: 7}, (_, index) => format(new Date(2024, 0, index + 1, 12), pattern));
+/** English for dates, as i18next resources. Weeks begin on Monday. */
+export const calendarTexts = {
+  months: MONTHS,
+  shortMonths: shortened(MONTHS),
+  weekdays: WEEKDAYS,
+  shortWeekdays: shortened(WEEKDAYS),
+};
 
-export const MONTHS = monthNames('MMMM');
-export const SHORT_MONTHS = monthNames('MMM');
-export const WEEKDAYS = weekdayNames('EEEE');
-export const SHORT_WEEKDAYS = weekdayNames('EEE');
+export type CalendarNames = typeof calendarTexts;

@@ -1,5 +1,5 @@
 import type {Branch} from '../branch';
-import {MONTHS, SHORT_MONTHS, SHORT_WEEKDAYS, WEEKDAYS} from './calendarNames';
+import {type CalendarNames, calendarTexts} from './calendarNames';
 import {countsInLakhs, decimalMarkOf} from './conventions';
 import {clockTimeOf, dayOf, partsOf, weekdayOf, type IsoDate} from './dates';
 import {memoize} from './memoize';
@@ -67,35 +67,40 @@ function dayAndMonth(date: IsoDate, monthNames: string[]): string {
   return `${day} ${monthNames[month - 1]}`;
 }
 
-const weekday = (day: number): string => WEEKDAYS[day - 1] ?? '';
+function dateFormats({months, shortMonths, weekdays, shortWeekdays}: CalendarNames) {
+  const weekday = (day: number): string => weekdays[day - 1] ?? '';
+  return {
+    /** 5 Jan 2027 */
+    date: (date: IsoDate) => `${dayAndMonth(date, shortMonths)} ${partsOf(date).year}`,
+    /** 6 Jan */
+    shortDate: (date: IsoDate) => dayAndMonth(date, shortMonths),
+    /** Wednesday, 6 January */
+    longDate: (date: IsoDate) => `${weekday(weekdayOf(date))}, ${dayAndMonth(date, months)}`,
+    /** 1 is Monday. */
+    weekday,
+    shortWeekday: (day: number): string => shortWeekdays[day - 1] ?? '',
+  };
+}
 
-const dateFormats = {
-  /** 5 Jan 2027 */
-  date: (date: IsoDate) => `${dayAndMonth(date, SHORT_MONTHS)} ${partsOf(date).year}`,
-  /** 6 Jan */
-  shortDate: (date: IsoDate) => dayAndMonth(date, SHORT_MONTHS),
-  /** Wednesday, 6 January */
-  longDate: (date: IsoDate) => `${weekday(weekdayOf(date))}, ${dayAndMonth(date, MONTHS)}`,
-  /** 1 is Monday. */
-  weekday,
-  shortWeekday: (day: number): string => SHORT_WEEKDAYS[day - 1] ?? '',
-};
-
-const formatsByKey = memoize((key: string) => {
+function makeFormats(key: string, names: CalendarNames) {
   const [country = '', currency = '', timeZone = ''] = key.split(' ');
   return {
     ...numberFormats({country, currency, timeZone}),
-    ...dateFormats,
+    ...dateFormats(names),
     /** The branch's date at an instant. */
     day: (instant: number) => dayOf(instant, timeZone),
     /** 14:30, on the branch's clock. */
     time: (instant: number) => clockTimeOf(instant, timeZone),
     phone: memoize((e164: string) => formatPhone(e164, country)),
   };
-});
+}
 
-export type Formats = ReturnType<typeof formatsByKey>;
+export type Formats = ReturnType<typeof makeFormats>;
+
+const formatsIn = memoize((names: CalendarNames) =>
+  memoize((key: string) => makeFormats(key, names)),
+);
 
 /** How a branch shows values. The same object comes back for the same settings. */
-export const formatsFor = ({country, currency, timeZone}: Place): Formats =>
-  formatsByKey(`${country} ${currency} ${timeZone}`);
+export const formatsFor = ({country, currency, timeZone}: Place, names = calendarTexts): Formats =>
+  formatsIn(names)(`${country} ${currency} ${timeZone}`);

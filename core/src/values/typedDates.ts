@@ -1,5 +1,5 @@
 import {accept, refuse, type Parsed} from '../problems/problem';
-import {MONTHS, WEEKDAYS} from './calendarNames';
+import {calendarTexts} from './calendarNames';
 import {dateOrderOf, type DateOrder} from './conventions';
 import {FIRST_YEAR, LAST_YEAR, daysInMonth, type IsoDate} from './dates';
 import {hasLetter, plainText} from './text';
@@ -25,7 +25,7 @@ function checkedDate(yearDigits: string, month: number, day: number): Parsed<Iso
   const year = Number(yearDigits);
   if (yearDigits.length < 4) return refuse('shortYear');
   if (year < FIRST_YEAR || year > LAST_YEAR) return refuse('noSuchYear', {year: yearDigits});
-  const monthName = MONTHS[month - 1];
+  const monthName = calendarTexts.months[month - 1];
   if (!monthName) return refuse('noSuchMonth', {month});
   const days = daysInMonth(year, month);
   if (day < 1 || day > days) return refuse('noSuchDay', {day, month: monthName, year, days});
@@ -51,7 +51,7 @@ function fromNumbers(numbers: string[], order: DateOrder): Parsed<IsoDate> | und
 
 function fromMonthName(words: string[], numbers: string[]): Parsed<IsoDate> | undefined {
   const [first = '', second = ''] = numbers;
-  const month = indexOfName(MONTHS, words[0] ?? '') + 1;
+  const month = indexOfName(calendarTexts.months, words[0] ?? '') + 1;
   if (month === 0 || words.length !== 1 || numbers.length !== 2) return undefined;
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
   return checkedDate(year, month, Number(day));
@@ -62,7 +62,8 @@ export function parseTypedDate(text: string, country: string): Parsed<IsoDate> {
   if (!plain) return refuse('required');
   const numbers = plain.match(/\d+/g) ?? [];
   const words = (plain.match(/\p{L}+/gu) ?? []).filter(
-    word => !/^(st|nd|rd|th|of|[年月日])$/.test(word) && indexOfName(WEEKDAYS, word) < 0,
+    word =>
+      !/^(st|nd|rd|th|of|[年月日])$/.test(word) && indexOfName(calendarTexts.weekdays, word) < 0,
   );
   const parsed =
     words.length > 0 ? fromMonthName(words, numbers) : fromNumbers(numbers, dateOrderOf(country));

@@ -44,6 +44,14 @@ const refused: Leg = {
   ],
 };
 
+const newPhone = ({id, version}: {id: string; version: number}, phone: string) => ({
+  op: 'update',
+  entity: 'client',
+  recordId: id,
+  baseVersion: version,
+  payload: {phone},
+});
+
 const movedOn: Leg = {
   title: 'records change under an officer',
   async begin(openPhone, server) {
@@ -59,16 +67,19 @@ const movedOn: Leg = {
         offline,
         'Edit personal details',
         type('Phone', '81234 22222'),
-        (_, server) =>
-          server.push('priya', {
-            ...{op: 'update', entity: 'client', recordId: 'client-zoya', baseVersion: 1},
-            payload: {phone: '8123411111'},
-          }),
-        async phone => {
-          const pulled = phone.page.waitForResponse(/sync\/pull/);
-          await phone.goOnline();
-          await (await pulled).finished();
+        async (_, server) => {
+          const other = (await server.book('ravi'))
+            .all('client')
+            .find(({id}) => id !== 'client-zoya')!;
+          await server.push(
+            'priya',
+            newPhone({id: 'client-zoya', version: 1}, '8123411111'),
+            newPhone(other, '8123422222'),
+          );
         },
+        online,
+        // The form's only sign that the sync has finished.
+        see('This phone is also used by'),
         'Save',
         see('081234 11111'),
       ),

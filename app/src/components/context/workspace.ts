@@ -5,6 +5,7 @@ import {formatsFor} from '@field/core/values/formats';
 import type {Api} from '@field/offline/http/api';
 import type {Store} from '@field/offline/store/store';
 import type {Syncer} from '@field/offline/sync/syncer';
+import {calendarNames} from '../../locales/calendarNames';
 import {type Signal, useSignal} from '../signal';
 
 /** All that belongs to the signed-in person on this phone. It keeps its identity until she leaves. */
@@ -33,7 +34,7 @@ export const useIsAdmin = () => useProfile().role === 'admin';
 
 export const useBranch = () => useProfile().branch;
 
-export const useFormats = () => formatsFor(useBranch());
+export const useFormats = () => formatsFor(useBranch(), calendarNames);
 
 /** The branch's date, by the corrected clock. */
 export const useToday = () => useSignal(useWorkspace().today);

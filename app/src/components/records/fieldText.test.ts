@@ -50,7 +50,7 @@ test.each([
 test('a pin is one fact, and so is an estimated birth date', () => {
   const pinned = {lat: 24.79, lng: 85.01, accuracyM: 8};
   expect(differencesBetween('address', [{}, pinned], wording)).toEqual([
-    {field: 'lat', label: 'Pin', left: 'Not set', right: '24.79, 85.01 (±8 m)'},
+    {field: 'lat', label: 'Pin', left: 'Not set', right: '24.79, 85.01 (±8\u00a0m)'},
   ]);
   const born = {dateOfBirth: '1984-07-06'};
   expect(

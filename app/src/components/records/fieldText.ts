@@ -48,7 +48,6 @@ const WORD_LISTS: Record<string, keyof typeof words> = {
   'visit.purpose': 'visitPurpose',
   frequency: 'frequency',
   gender: 'gender',
-  meetingWeekday: 'weekday',
   relation: 'relation',
   role: 'role',
   status: 'status',
@@ -80,10 +79,11 @@ function pinText({lat, lng, accuracyM}: Fields): string {
 
 function numberText(field: string, value: number, formats: Formats): string {
   if (field === 'meetingEveryWeeks') return t('records.everyWeeks', {count: value});
+  if (field === 'meetingWeekday') return formats.weekday(value);
   if (field === 'accuracyM') return t('records.accuracy', {meters: Math.round(value)});
   if (field === 'lat' || field === 'lng') return value.toFixed(6);
   if (field === 'sizeBytes')
-    return t('records.kilobytes', {value: formats.number(Math.ceil(value / 1024))});
+    return t('files.size.kb', {size: formats.number(Math.ceil(value / 1024))});
   const figure = formats.number(value);
   return field.endsWith('Pct') ? t('records.percent', {value: figure}) : figure;
 }

@@ -140,7 +140,6 @@ export const records = {
   changes_one: '{{count}} change',
   changes_other: '{{count}} changes',
   percent: '{{value}}%',
-  kilobytes: '{{value}} kB',
   accuracy: '±{{meters}}\u00a0m',
   when: {today: 'today {{time}}', yesterday: 'yesterday {{time}}', other: '{{date}}, {{time}}'},
   unsynced: 'Not synced',

@@ -43,13 +43,4 @@ export const words = {
   documentKind: {photo: 'Photo', idScan: 'ID scan', agreement: 'Agreement', other: 'Other'},
   frequency: {weekly: 'Weekly', biweekly: 'Every 2 weeks', monthly: 'Monthly'},
   visitPurpose: {onboarding: 'Onboarding', collection: 'Collection', followUp: 'Follow-up'},
-  weekday: {
-    1: 'Monday',
-    2: 'Tuesday',
-    3: 'Wednesday',
-    4: 'Thursday',
-    5: 'Friday',
-    6: 'Saturday',
-    7: 'Sunday',
-  },
 } as const;

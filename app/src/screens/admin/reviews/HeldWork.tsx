@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {type Book, withFields} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
+import type {EntityName} from '@field/core/entities/records';
 import {Column} from '../../../components/layout';
 import {differencesBetween} from '../../../components/records/differences';
 import {FactLine} from '../../../components/records/FactLine';
@@ -8,6 +9,12 @@ import {FieldComparison} from '../../../components/records/FieldComparison';
 import {entityLabel} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
+
+/** Where the other fields would only be noise. */
+const TELLING_FIELDS: Partial<Record<EntityName, string[]>> = {
+  collectionEntry: ['clientId', 'collectedAmount', 'savingsAmount'],
+  document: ['kind', 'sizeBytes'],
+};
 
 type Props = {change: Change; book: Book};
 
@@ -17,12 +24,11 @@ export function HeldWork({change: {entity, recordId, op, payload}, book}: Props)
   const wording = {...useWording(), book};
   const current = book.get(entity, recordId) ?? {id: recordId, version: 0};
   const isRow = entity === 'collectionEntry';
-  const only = isRow ? ['clientId', 'collectedAmount', 'savingsAmount'] : undefined;
   const differences = differencesBetween(
     entity,
     [current, withFields(current, payload ?? {})],
     wording,
-    only,
+    TELLING_FIELDS[entity],
   );
   if (op === 'update') {
     return (
