@@ -12,6 +12,7 @@ import {
   online,
   see,
   steps,
+  switchTo,
   tap,
   type,
 } from './tourSteps';
@@ -120,9 +121,7 @@ const movedOn: Leg = {
       'reviews-held-client',
       'Reviews',
       steps(
-        home,
-        phone => phone.signOut(),
-        phone => phone.signIn('priya'),
+        switchTo('priya'),
         drawer('Review list'),
         see('New client: Doja Tirkey'),
         see('Document added: Doja Tirkey'),

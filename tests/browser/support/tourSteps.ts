@@ -22,6 +22,12 @@ export const tab = (name: string) => (phone: Phone) => phone.choose(name, 'tab')
 export const chip = (name: string | RegExp) => (phone: Phone) => phone.choose(name);
 export const menuItem = (name: string) => (phone: Phone) => phone.choose(name, 'menuitem');
 export const drawer = (entry: string) => steps(home, phone => phone.fromDrawer(entry));
+export const switchTo = (username: string) =>
+  steps(
+    home,
+    phone => phone.signOut(),
+    phone => phone.signIn(username),
+  );
 export const type = (label: string, text: string) => (phone: Phone) =>
   phone.field(label).fill(text);
 

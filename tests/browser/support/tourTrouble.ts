@@ -3,7 +3,7 @@ import {editZoya} from './edits';
 import {addLakeside, submitFromTwoPhones} from './lending';
 import {addZoya, openProfile} from './profile';
 import type {Leg} from './tour';
-import {dismiss, drawer, home, offline, see, steps, tap} from './tourSteps';
+import {dismiss, drawer, home, offline, see, steps, switchTo, tap} from './tourSteps';
 
 const conflict: Leg = {
   title: 'two people change one client',
@@ -39,17 +39,7 @@ const twoSheets: Leg = {
   stops: [
     ['sheet-conflict', 'Sheet', see('Another phone submitted')],
     ['sync-sheet', 'Sync', steps(home, tap(/pending change/), see('These rows differ'))],
-    [
-      'reviews',
-      'Reviews',
-      steps(
-        home,
-        phone => phone.signOut(),
-        phone => phone.signIn('priya'),
-        drawer('Review list'),
-        see('A second sheet'),
-      ),
-    ],
+    ['reviews', 'Reviews', steps(switchTo('priya'), drawer('Review list'), see('A second sheet'))],
     ['review-decision', 'Reviews', tap('Apply')],
     [
       'totals-loading',
