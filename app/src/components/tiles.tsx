@@ -23,6 +23,9 @@ export function StatTile({label, value, tone = 'primary'}: Figure) {
   );
 }
 
+/** A longer one, such as "2 to decide", is set smaller to stay on one line. */
+const SHORT_VALUE = 8;
+
 type HomeTileProps = Figure & {icon: IconName; onPress: Action};
 
 /** One of the two-column doors on Home. */
@@ -35,7 +38,10 @@ export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTi
           <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {label}
           </Text>
-          <Text variant="title" tone={tone} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+          <Text
+            variant={String(value).length > SHORT_VALUE ? 'strong' : 'title'}
+            tone={tone}
+            maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {value}
           </Text>
         </Column>

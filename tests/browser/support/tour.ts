@@ -3,6 +3,7 @@ import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
 import {OFFICER_LEGS} from './tourOfficer';
+import {OUTAGE_LEGS} from './tourOutages';
 import {REFUSAL_LEGS} from './tourRefusals';
 import {SIGN_IN_LEGS} from './tourSignIn';
 import {TROUBLE_LEGS} from './tourTrouble';
@@ -29,6 +30,7 @@ export const TOUR: Leg[] = [
   ...ADMIN_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,
+  ...OUTAGE_LEGS,
   ...SIGN_IN_LEGS,
 ];
 

@@ -21,6 +21,7 @@ import {
   home,
   menuItem,
   offline,
+  openMenu,
   scrollTo,
   search,
   see,
@@ -210,7 +211,7 @@ const meeting: Leg = {
       'Client',
       steps(openBorrower, 'More actions', menuItem('Close client')),
     ],
-    ['profile-menu', 'Client', steps(dismiss, 'More actions', see('Close client'))],
+    ['profile-menu', 'Client', steps(dismiss, openMenu)],
   ],
 };
 

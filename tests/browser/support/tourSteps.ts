@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {noDialog} from './centers';
 import type {Phone} from './phone';
 import type {Stop} from './tour';
@@ -37,6 +38,13 @@ export const scrollTo = (name: string) => (phone: Phone) =>
   phone.page
     .getByRole('heading', {name, exact: true})
     .evaluate(heading => heading.scrollIntoView());
+
+/** The menu grows by script, which `settle` cannot see. */
+export async function openMenu(phone: Phone) {
+  await phone.tap('More actions');
+  const entry = phone.page.getByRole('menuitem').first();
+  await expect.poll(async () => (await entry.boundingBox())?.height).toBeGreaterThan(47.99);
+}
 
 /** Closes the dialog or menu on top. */
 export async function dismiss(phone: Phone) {

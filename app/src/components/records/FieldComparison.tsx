@@ -26,7 +26,9 @@ export function FieldComparison({differences, titles}: Props) {
 
 const Side = ({title, text}: {title: string; text: string}) => (
   <Column grow gap="none" accessible style={styles.side}>
-    <Text variant="detail">{title}</Text>
+    <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+      {title}
+    </Text>
     <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
       {text}
     </Text>

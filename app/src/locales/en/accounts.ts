@@ -8,7 +8,7 @@ export const accounts = {
     none: 'No loans yet.',
     apply: 'Apply for a loan',
     owes: '{{outstanding}} outstanding',
-    terms: '{{principal}} · {{count}} × {{installment}}',
+    terms: '{{principal}} · {{count}}\u00a0×\u00a0{{installment}}',
     product: 'Product',
     principal: 'Principal',
     term: 'Term',

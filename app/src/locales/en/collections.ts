@@ -36,7 +36,7 @@ export const collections = {
     short: '{{amount}} short',
     mine: 'Your figures: {{collected}} and savings {{savings}}',
   },
-  running: 'Collected {{collected}} of {{due}} · savings {{savings}}',
+  running: 'Collected {{collected}} of {{due}} · savings\u00a0{{savings}}',
   cash: 'Cash in hand {{amount}}',
   mend_one: "To submit, correct {{name}}'s row.",
   mend_other: "To submit, correct {{count}} rows, such as {{name}}'s.",

@@ -17,6 +17,8 @@ export const home = {
     starting: "Downloading today's centers first",
     todayReady: "Today's centers are ready for offline work",
     progress: '{{done}} of {{total}} centers downloaded',
+    waiting: 'Still downloading',
+    waitingDetail: 'Your records appear here as they arrive. Stay where you have a signal.',
     ready: 'Ready for offline work',
   },
   locksIn_one: 'The app locks within a day',

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Book} from '@field/core/changes/book';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
 import {LoanRow} from '../../officer/accounts/LoanRow';
@@ -31,7 +31,7 @@ export function LoanApplicationsScreen() {
           </Card>
         )}
         empty={
-          <EmptyState
+          <EmptyRecords
             icon="clipboard-check-outline"
             title={t('backOffice.applications.empty')}
             detail={t('backOffice.applications.emptyDetail')}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {isStuck} from '@field/offline/store/action';
 import {useActions, useBook} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
@@ -42,7 +42,7 @@ export function ReviewListScreen() {
         renderItem={item => <ReviewCard item={item} />}
         onRefresh={syncer.sync}
         empty={
-          <EmptyState
+          <EmptyRecords
             icon="inbox-outline"
             title={t('reviews.empty.title')}
             detail={t('reviews.empty.detail')}

@@ -6,7 +6,7 @@ import {FloatingButton} from '../../../components/Button';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useWorkspace} from '../../../components/context/workspace';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {FilterChip} from '../../../components/FilterChip';
 import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
@@ -67,7 +67,7 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
 
   const empty =
     listed.length > 0 ? (
-      <EmptyState
+      <EmptyRecords
         icon="magnify"
         title={t('centers.noMatch.title')}
         action={{
@@ -77,7 +77,7 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
         }}
       />
     ) : (
-      <EmptyState
+      <EmptyRecords
         icon="home-group"
         title={t('centers.none.title')}
         detail={t(isAdmin ? 'centers.none.admin' : 'centers.none.officer')}

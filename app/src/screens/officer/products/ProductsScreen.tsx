@@ -3,7 +3,7 @@ import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
 import {StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
@@ -34,7 +34,7 @@ export function ProductsScreen() {
         items={products}
         keyOf={product => product.id}
         empty={
-          <EmptyState
+          <EmptyRecords
             icon="tag-outline"
             title={t('products.empty')}
             detail={t('products.emptyDetail')}

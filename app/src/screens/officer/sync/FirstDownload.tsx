@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {useStoreValue} from '../../../components/context/storeHooks';
+import {useIsDownloading} from '../../../components/EmptyRecords';
 import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/progress';
@@ -14,7 +15,7 @@ export function FirstDownload() {
   const [wasAwaited, setAwaited] = useState(lastSyncAt === undefined);
   const {done = 0, total = 0, todayReady = false} = progress ?? {};
 
-  if (lastSyncAt !== undefined && done === total) {
+  if (!useIsDownloading()) {
     const dismiss = {label: t('common.done'), onPress: () => setAwaited(false)};
     return (
       wasAwaited && <Notice tone="success" title={t('home.download.ready')} action={dismiss} />

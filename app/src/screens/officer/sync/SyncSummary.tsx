@@ -1,18 +1,21 @@
 import {useTranslation} from 'react-i18next';
+import {isStuck} from '@field/offline/store/action';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
 import {whenText} from '../../../components/records/whenText';
 import {ListRow} from '../../../components/rows';
+import {Text} from '../../../components/Text';
 import {usePendingCount} from './usePendingCount';
 
-/** The connectivity badge, the pending count and the last sync. */
+/** The connectivity badge, the pending count and the last sync. With `onPress`, it also calls her to what is stuck. */
 export function SyncSummary({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
   const count = usePendingCount();
   const isOnline = useIsOnline();
   const lastSyncAt = useStoreValue(({pullState}) => pullState.lastSyncAt);
+  const needsHer = useStoreValue(({actions}) => actions.some(isStuck));
   return (
     <ListRow
       leading={<StatusPill status={isOnline ? 'online' : 'offline'} />}
@@ -22,7 +25,12 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
           ? t('home.lastSync', {when: whenText(lastSyncAt, today, formats)})
           : t('home.neverSynced')
       }
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      {onPress && needsHer && (
+        <Text variant="label" tone="danger">
+          {t('sync.sections.stuck')}
+        </Text>
+      )}
+    </ListRow>
   );
 }
