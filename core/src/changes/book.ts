@@ -16,9 +16,13 @@ export class Book {
 
   constructor(private readonly base?: Book) {}
 
+  protected tableOf(entity: EntityName): Table | undefined {
+    return this.tables.get(entity);
+  }
+
   /** A record, or its tombstone. */
   peek<Name extends EntityName>(entity: Name, id: string): Records[Name] | undefined {
-    const own = this.tables.get(entity)?.records.get(id) as Records[Name] | undefined;
+    const own = this.tableOf(entity)?.records.get(id) as Records[Name] | undefined;
     return own ?? this.base?.peek(entity, id);
   }
 
@@ -34,7 +38,7 @@ export class Book {
     key: string,
   ): Records[Name][] {
     const beneath = this.base?.find(entity, index, key) ?? [];
-    const table = this.tables.get(entity);
+    const table = this.tableOf(entity);
     if (!table) return beneath;
     const keyOf = (record: AnyRecord) =>
       index === 'uniqueKey' ? entityOf(entity).uniqueKey?.(record) : record[index];
@@ -45,7 +49,7 @@ export class Book {
   /** The same array until a record of the entity changes, so it can key a cache. */
   all<Name extends EntityName>(entity: Name): readonly Records[Name][] {
     const base = this.base?.all(entity) ?? NONE;
-    const table = this.tables.get(entity);
+    const table = this.tableOf(entity);
     if (!table) return base;
     if (table.list?.base !== base) {
       const records: AnyRecord[] = base.filter(record => !table.records.has(record.id));
@@ -63,7 +67,7 @@ export class Book {
   }
 
   put<Name extends EntityName>(entity: Name, record: Records[Name] | AnyRecord): void {
-    let table = this.tables.get(entity);
+    let table = this.tableOf(entity);
     if (!table) this.tables.set(entity, (table = new Table()));
     table.set(record.id, record);
   }
@@ -76,7 +80,7 @@ export class Book {
 
   /** Takes a record out of this layer, leaving no tombstone. */
   forget(entity: EntityName, id: string): void {
-    this.tables.get(entity)?.set(id, undefined);
+    this.tableOf(entity)?.set(id, undefined);
   }
 
   /** This layer's own records by entity, tombstones included. */

@@ -1,9 +1,11 @@
-import {Book} from '@field/core/changes/book';
 import {HISTORY_ENTITIES, type PullReply} from '@field/core/changes/change';
 import {z} from 'zod';
+import {ConfirmedBook} from './confirmedBook';
 import type {Disk, Writes} from './disk';
 import {
   applySegment,
+  currentOf,
+  historyOf,
   rowCountOf,
   type Segment,
   segmentOfPage,
@@ -12,7 +14,9 @@ import {
 } from './segments';
 
 const STATE_KEY = 'pull';
-const SEGMENT = 'records:';
+const CURRENT = 'records:';
+/** Stored apart, so that a launch need not parse it. */
+const HISTORY = 'history:';
 const MAX_SPARE = {rows: 3000, segments: 150};
 
 const stateSchema = z.object({
@@ -35,17 +39,21 @@ export type PullState = z.output<typeof stateSchema>;
 /** No server has this epoch, so a phone that has lost track of its own resends what it keeps. */
 const UNKNOWN_EPOCH = 'unknown';
 
+const numberOf = (key: string) => Number(key.slice(key.indexOf(':') + 1));
+
 /**
  * The records as the server last sent them. Each pulled page is appended as it came, together with
  * its cursor, so a write costs the same however much the phone holds.
  */
 export class Confirmed {
-  book = new Book();
+  book = new ConfirmedBook();
   state: PullState = {firstSegment: 0};
   /** While pulling afresh: only what has arrived since. */
-  private fresh?: Book;
-  private segments: number[] = [];
+  private fresh?: ConfirmedBook;
+  /** In the order of their numbers. */
+  private segmentKeys: string[] = [];
   private nextSegment = 0;
+  /** Not counting history, which is only ever added to. */
   private storedRows = 0;
 
   private constructor(private readonly disk: Disk) {}
@@ -58,36 +66,47 @@ export class Confirmed {
 
   private async load() {
     const {disk} = this;
-    const numberOf = (key: string) => Number(key.slice(SEGMENT.length));
-    this.segments = disk
-      .keysWith(SEGMENT)
-      .map(numberOf)
-      .sort((a, b) => a - b);
+    const keys = [...disk.keysWith(CURRENT), ...disk.keysWith(HISTORY)];
+    this.segmentKeys = keys.sort((a, b) => numberOf(a) - numberOf(b));
     let state: PullState | undefined;
     await disk.read([STATE_KEY], value => (state = stateSchema.parse(value)));
     this.state = state ?? this.state;
     const {firstSegment, staleBefore} = this.state;
-    this.nextSegment = Math.max(firstSegment, staleBefore ?? 0, (this.segments.at(-1) ?? -1) + 1);
-    await this.purgeSegments();
-    if (staleBefore !== undefined) this.fresh = new Book();
-    let readable = 0;
-    await disk.read(
-      this.segments.map(number => SEGMENT + number),
-      (value, key) => {
-        this.take(value as Segment, numberOf(key));
-        readable++;
-      },
+    this.nextSegment = Math.max(
+      firstSegment,
+      staleBefore ?? 0,
+      ...keys.slice(-1).map(key => numberOf(key) + 1),
     );
+    await this.purgeSegments();
+    if (staleBefore !== undefined) this.fresh = new ConfirmedBook();
+    let readable = 0;
+    await disk.readTexts(this.segmentKeys, (text, key) => {
+      if (key.startsWith(HISTORY)) this.takeHistory(() => JSON.parse(text), numberOf(key));
+      else this.take(JSON.parse(text), numberOf(key));
+      readable++;
+    });
     this.dropOldHistory();
     if (!state && disk.unreadable.has(STATE_KEY)) this.adopt(this.afresh(UNKNOWN_EPOCH));
-    else if (readable < this.segments.length)
+    else if (readable < this.segmentKeys.length)
       await this.startAfresh().catch(() => this.adopt(this.afresh()));
   }
 
+  private booksFor(segmentNumber: number) {
+    const isFresh = segmentNumber >= (this.state.staleBefore ?? 0);
+    return this.fresh && isFresh ? [this.book, this.fresh] : [this.book];
+  }
+
   private take(segment: Segment, number: number) {
-    applySegment(this.book, segment);
-    if (this.fresh && number >= (this.state.staleBefore ?? 0)) applySegment(this.fresh, segment);
-    this.storedRows += rowCountOf(segment);
+    const [current, history] = [currentOf(segment), historyOf(segment)];
+    for (const book of this.booksFor(number)) applySegment(book, current);
+    this.storedRows += rowCountOf(current);
+    if (history.length > 0) this.takeHistory(() => history, number);
+  }
+
+  private takeHistory(read: () => Segment, number: number) {
+    for (const book of this.booksFor(number)) {
+      book.putOffHistoryWork(() => applySegment(book, read()));
+    }
   }
 
   private afresh(epoch = this.state.epoch): PullState {
@@ -97,7 +116,7 @@ export class Confirmed {
 
   private adopt(state: PullState) {
     this.state = state;
-    this.fresh = new Book();
+    this.fresh = new ConfirmedBook();
   }
 
   /** Pulls everything again, showing the present records until that has finished. */
@@ -107,16 +126,18 @@ export class Confirmed {
     this.adopt(state);
   }
 
-  /** Writes segments and a state as one, and only then changes memory. */
-  private async commit(texts: string[], state: PullState) {
-    const writes: Writes = {[STATE_KEY]: JSON.stringify(state)};
-    const numbers = texts.map((text, index) => {
-      writes[SEGMENT + (this.nextSegment + index)] = text;
-      return this.nextSegment + index;
-    });
-    await this.disk.write(writes);
-    this.segments.push(...numbers);
-    this.nextSegment += numbers.length;
+  /** Writes a segment and a state as one, and only then changes memory. */
+  private async commit(segment: Segment, state: PullState) {
+    let number = this.nextSegment;
+    const keyed = (prefix: string, part: Segment) =>
+      serialize(part).map(text => [prefix + number++, text]);
+    const writes: Writes = Object.fromEntries([
+      ...keyed(CURRENT, currentOf(segment)),
+      ...keyed(HISTORY, historyOf(segment)),
+    ]);
+    await this.disk.write({...writes, [STATE_KEY]: JSON.stringify(state)});
+    this.segmentKeys.push(...Object.keys(writes));
+    this.nextSegment = number;
     this.state = state;
   }
 
@@ -140,7 +161,7 @@ export class Confirmed {
     }
     const segment = segmentOfPage(page);
     const number = this.nextSegment;
-    await this.commit(serialize(segment), state);
+    await this.commit(segment, state);
     this.take(segment, number);
     const replacement = more ? undefined : this.fresh;
     if (replacement) [this.book, this.fresh] = [replacement, undefined];
@@ -152,15 +173,19 @@ export class Confirmed {
   /** Rewrites the records once the segments hold much that later ones have replaced. */
   async compact(): Promise<void> {
     await this.purgeSegments();
-    const liveRows = this.book.ownRecords().reduce((count, [, records]) => count + records.size, 0);
+    if (this.fresh) return;
+    const liveRows = this.book.currentCount;
+    const segmentCount = this.segmentKeys.filter(key => key.startsWith(CURRENT)).length;
     const isWasteful =
       this.storedRows > liveRows * 1.3 + MAX_SPARE.rows ||
-      this.segments.length > liveRows / 500 + MAX_SPARE.segments;
-    if (this.fresh || !isWasteful) return;
+      segmentCount > liveRows / 500 + MAX_SPARE.segments;
+    const copies = isWasteful ? segmentsOfBook(this.book) : undefined;
+    // Between pulls is the one safe moment to give up the cursor.
+    if (this.book.isDamaged) return this.startAfresh();
+    if (!copies) return;
     // The copies say what the old segments say, so stopping half way does no harm.
     const firstSegment = this.nextSegment;
-    for (const segment of segmentsOfBook(this.book))
-      await this.commit(serialize(segment), this.state);
+    for (const segment of copies) await this.commit(segment, this.state);
     await this.commit([], {...this.state, firstSegment});
     this.storedRows = liveRows;
     await this.purgeSegments();
@@ -168,23 +193,26 @@ export class Confirmed {
 
   async dropAll(): Promise<void> {
     await this.commit([], {epoch: this.state.epoch, firstSegment: this.nextSegment});
-    [this.book, this.fresh, this.storedRows] = [new Book(), undefined, 0];
+    [this.book, this.fresh, this.storedRows] = [new ConfirmedBook(), undefined, 0];
     await this.purgeSegments();
   }
 
   private async purgeSegments() {
     const {firstSegment} = this.state;
-    const dead = this.segments.filter(number => number < firstSegment);
-    this.segments = this.segments.filter(number => number >= firstSegment);
-    await this.disk.purge(dead.map(number => SEGMENT + number));
+    const dead = this.segmentKeys.filter(key => numberOf(key) < firstSegment);
+    this.segmentKeys = this.segmentKeys.slice(dead.length);
+    await this.disk.purge(dead);
   }
 
   private dropOldHistory() {
+    const {book} = this;
     const {historyFrom = ''} = this.state;
     for (const entity of HISTORY_ENTITIES) {
-      for (const {id, postedOn} of this.book.all(entity)) {
-        if (postedOn < historyFrom) this.book.forget(entity, id);
-      }
+      book.putOffHistoryWork(() => {
+        for (const {id, postedOn} of book.all(entity)) {
+          if (postedOn < historyFrom) book.forget(entity, id);
+        }
+      });
     }
   }
 }

@@ -44,14 +44,18 @@ export class Disk {
   }
 
   /** Hands each value to `take`, in order. If that throws, the value is set aside. */
-  async read(keys: string[], take: (value: unknown, key: string) => void): Promise<void> {
+  read(keys: string[], take: (value: unknown, key: string) => void): Promise<void> {
+    return this.readTexts(keys, (text, key) => take(JSON.parse(text), key));
+  }
+
+  async readTexts(keys: string[], take: (text: string, key: string) => void): Promise<void> {
     for (const run of inRuns(keys)) {
       const texts = await this.storage.getMany(run).catch(() => this.readOneByOne(run));
       await this.purge(run.filter(key => texts[key] === TOMBSTONE));
       for (const key of run) {
         const text = texts[key];
         try {
-          if (text) take(JSON.parse(text), key);
+          if (text) take(text, key);
         } catch {
           this.unreadable.add(key);
           // On a full disk it stays where it is, and is met again at the next launch.

@@ -1,6 +1,7 @@
 import type {Book} from '@field/core/changes/book';
 import {fromRow, type PullReply} from '@field/core/changes/change';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
+import {isHistory} from './confirmedBook';
 import {inRuns} from './disk';
 
 /** Some records of one entity to hold, and the ids of some to drop. */
@@ -31,6 +32,10 @@ export const segmentsOfBook = (book: Book): Segment[] =>
     .flatMap(([entity, records]) =>
       inRuns([...records.values()], ROWS_PER_SEGMENT).map((run): Segment => [[entity, run, []]]),
     );
+
+export const historyOf = (segment: Segment) => segment.filter(([entity]) => isHistory(entity));
+
+export const currentOf = (segment: Segment) => segment.filter(([entity]) => !isHistory(entity));
 
 export const rowCountOf = (segment: Segment) =>
   segment.reduce((count, [, records, removed]) => count + records.length + removed.length, 0);

@@ -3,6 +3,7 @@ import type {PullReply, Result} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {type Action, isStuck} from './action';
 import {Confirmed, type PullState} from './confirmed';
+import type {ConfirmedBook} from './confirmedBook';
 import {type Decision, rewriteFor} from './decisions';
 import {Disk, inRuns, type KeyValueStorage, WriteFailed} from './disk';
 import type {Edit} from './edits';
@@ -65,7 +66,7 @@ export class Store {
     return this.view.book;
   }
 
-  get confirmedBook(): Book {
+  get confirmedBook(): ConfirmedBook {
     return this.confirmed.book;
   }
 

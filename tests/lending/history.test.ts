@@ -1,0 +1,53 @@
+import {openPhone} from '../sync/rig';
+import {idsOf, openBranch} from './branch';
+
+let branch;
+let server;
+
+beforeEach(async () => {
+  branch = await openBranch();
+  ({server} = branch);
+});
+afterEach(() => server.close());
+
+const linesOf = ({store}) => store.book.find('ledgerLine', 'clientId', idsOf('asha').clientId);
+const owedOn = ({store}) => store.book.get('loanAccount', idsOf('asha').loanAccountId).outstanding;
+
+/** The storage of a phone that has pulled one disbursement and one collection for Asha. */
+async function storageWithHistory() {
+  await branch.officer.submit();
+  await branch.officer.sync();
+  const phone = await openPhone(server, server.officer);
+  await phone.sync();
+  expect(linesOf(phone)).toHaveLength(2);
+  return phone.storage;
+}
+
+const keysWith = (storage, prefix: string) =>
+  [...storage.values.keys()].filter(key => key.startsWith(prefix));
+
+test('history that a launch has put off is there at its first reading', async () => {
+  const phone = await openPhone(server, server.officer, await storageWithHistory());
+  expect(linesOf(phone)).toHaveLength(2);
+  expect(phone.store.confirmedBook.workOnHistory()).toBe(false);
+});
+
+test('history stored among the other records opens whole', async () => {
+  const storage = await storageWithHistory();
+  for (const key of keysWith(storage, 'history:')) {
+    storage.values.set(key.replace('history:', 'records:'), storage.values.get(key));
+    storage.values.delete(key);
+  }
+  expect(linesOf(await openPhone(server, server.officer, storage))).toHaveLength(2);
+});
+
+test('damaged history leaves balances right, and is downloaded again', async () => {
+  const storage = await storageWithHistory();
+  storage.values.set(keysWith(storage, 'history:')[0], '[["ledgerLine",[{"id"');
+  const phone = await openPhone(server, server.officer, storage);
+  expect([linesOf(phone), owedOn(phone)]).toEqual([[], 900]);
+  await phone.sync();
+  await phone.sync();
+  expect(linesOf(phone)).toHaveLength(2);
+  expect(linesOf(await openPhone(server, server.officer, storage))).toHaveLength(2);
+});
