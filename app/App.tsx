@@ -10,6 +10,7 @@ import {reportError} from './src/components/reportError';
 import {COLUMN_WIDTH} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
 import {startCrashReports} from './src/device/crashReports';
+import {TranslationProvider} from './src/locales/useTranslation';
 import {SessionGate} from './src/navigation/SessionGate';
 
 startCrashReports();
@@ -18,16 +19,18 @@ export function App() {
   return (
     <GestureHandlerRootView style={styles.column}>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar barStyle="dark-content" />
-          <ErrorBoundary onError={reportError}>
-            <SessionProvider>
-              <SessionGate />
-            </SessionProvider>
-          </ErrorBoundary>
-          <ConfirmHost />
-          <ToastHost />
-        </PaperProvider>
+        <TranslationProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar barStyle="dark-content" />
+            <ErrorBoundary onError={reportError}>
+              <SessionProvider>
+                <SessionGate />
+              </SessionProvider>
+            </ErrorBoundary>
+            <ConfirmHost />
+            <ToastHost />
+          </PaperProvider>
+        </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

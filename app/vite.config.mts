@@ -1,12 +1,28 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
+import {defineConfig, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 const ICONS = '@react-native-vector-icons/material-design-icons';
+
+/**
+ * Chromium compiles a classic script whole when a service worker stores it, as a phone's build
+ * does with Hermes. A module is compiled anew at each launch.
+ */
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      rolldownOptions: {output: {format: 'iife'}, transform: {define: {'import.meta': '{}'}}},
+    },
+  }),
+  transformIndexHtml: html => html.replace('type="module" crossorigin', 'defer'),
+};
 
 export default defineConfig(({mode}) => ({
   root: here('web'),
@@ -37,6 +53,7 @@ export default defineConfig(({mode}) => ({
   },
   plugins: [
     react(),
+    classicScript,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {

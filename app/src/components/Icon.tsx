@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
-import type {ComponentProps} from 'react';
+import {type ComponentProps, memo} from 'react';
 import {tones, type Tone} from './theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -7,6 +7,8 @@ export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 type Props = {name: IconName; size?: number; tone?: Tone; color?: string};
 
 /** Decoration only: the text or control around it carries the meaning. */
-export function Icon({name, size = 24, tone = 'neutral', color = tones[tone].color}: Props) {
-  return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
-}
+export const Icon = memo(
+  ({name, size = 24, tone = 'neutral', color = tones[tone].color}: Props) => (
+    <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+  ),
+);

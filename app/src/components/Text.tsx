@@ -4,11 +4,10 @@ import {colors, fontSize, tones, type Tone} from './theme';
 type Props = TextProps & {variant?: keyof typeof variants; tone?: Tone; center?: boolean};
 
 export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
-  const color = tone && {color: tones[tone].color};
   return (
     <NativeText
       {...rest}
-      style={[styles.base, variants[variant], color, center && styles.center, style]}
+      style={[styles.base, variants[variant], tone && inks[tone], center && styles.center, style]}
     />
   );
 }
@@ -23,6 +22,10 @@ const variants = StyleSheet.create({
   detail: {fontSize: fontSize.detail, lineHeight: 20, color: colors.secondaryText},
   caption: {fontSize: fontSize.caption, lineHeight: 16, color: colors.secondaryText},
 });
+
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([tone, {color}]) => [tone, {color}])),
+);
 
 const styles = StyleSheet.create({
   // A right-to-left name stays in its column.

@@ -15,3 +15,4 @@ export {loanApplications} from '../screens/admin/loanApplications/routes';
 export {totals} from '../screens/admin/totals/routes';
 export {centers} from '../screens/officer/centers/routes';
 export {officers} from '../screens/admin/officers/routes';
+export {warmUp} from '../screens/officer/warmUp/routes';

@@ -22,16 +22,17 @@ import {
 
 export type FormSetting = {branch: Branch; today: IsoDate; book: Book};
 
-const stepForms = (setting: FormSetting) => ({
-  personal: personalForm(setting),
-  identifiers: identifierListForm<DraftIdentifier>(setting, row => row.scan !== null),
-  address: addressForm,
-  placement: placementForm,
-});
+const STEP_FORMS = {
+  personal: personalForm,
+  identifiers: (setting: FormSetting) =>
+    identifierListForm<DraftIdentifier>(setting, row => row.scan !== null),
+  address: () => addressForm,
+  placement: () => placementForm,
+};
 
 /** Checks one step's part of the answers. */
 export const stepForm = (step: StepName, setting: FormSetting) =>
-  schemaByInput<Answers, unknown>(() => z.object({[step]: stepForms(setting)[step]}));
+  schemaByInput<Answers, unknown>(() => z.object({[step]: STEP_FORMS[step](setting)}));
 
 /** A draft can be days old, so each step is judged again before it is submitted. */
 export const firstFaultyStep = (answers: Answers, setting: FormSetting) =>
@@ -46,7 +47,10 @@ type Visit = {at: number; position?: Pin};
  */
 export function submissionOf(draft: Draft, setting: FormSetting, visit: Visit, newId: NewId) {
   const {answers} = draft;
-  const {personal, identifiers, address, placement} = z.object(stepForms(setting)).parse(answers);
+  const personal = STEP_FORMS.personal(setting).parse(answers.personal);
+  const identifiers = STEP_FORMS.identifiers(setting).parse(answers.identifiers);
+  const address = addressForm.parse(answers.address);
+  const placement = placementForm.parse(answers.placement);
   const clientId = newId();
   const uploads: Saving[] = [];
 

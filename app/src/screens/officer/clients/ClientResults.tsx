@@ -1,11 +1,12 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Client} from '@field/core/entities/client';
 import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {Column} from '../../../components/layout';
 import {List} from '../../../components/List';
+import {type Signal, useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
 import {DraftCard} from '../onboarding/DraftCard';
 import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
@@ -14,17 +15,19 @@ import {type Filters, useClientList} from './useClientList';
 /** More would push the clients off the screen. */
 const DRAFTS_ABOVE_CLIENTS = 3;
 
+const cardOf = (client: Client) => <ClientCard client={client} />;
+
 type Props = {
-  query: string;
+  typed: Signal<string>;
   filters: Filters;
   onFilter(filters: Filters): void;
   onShowAll(): void;
   onAdd(): void;
 };
 
-/** Memoized, so that a typed letter shows before the list is drawn again. */
-export const ClientResults = memo(({query, filters, onFilter, onShowAll, onAdd}: Props) => {
+export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Props) {
   const {t} = useTranslation();
+  const query = useSignal(typed);
   const {syncer} = useWorkspace();
   const {clients, drafts} = useClientList(query, filters);
   const hasClients = useRecords('client').length > 0;
@@ -72,7 +75,7 @@ export const ClientResults = memo(({query, filters, onFilter, onShowAll, onAdd}:
       subject={[query, centerId, groupId, status].join()}
       items={clients}
       keyOf={client => client.id}
-      renderItem={client => <ClientCard client={client} />}
+      renderItem={cardOf}
       rowHeight={CLIENT_CARD_HEIGHT}
       header={drafts.length > 0 ? draftCards : undefined}
       footer={clients.length > 0 ? count : undefined}
@@ -80,4 +83,4 @@ export const ClientResults = memo(({query, filters, onFilter, onShowAll, onAdd}:
       onRefresh={syncer.syncNow}
     />
   );
-});
+}

@@ -1,31 +1,44 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
+import {createSignal, type Signal, useSignal} from '../../../components/signal';
 import type {ScreenProps} from '../../../navigation/params';
 import {ClientResults} from './ClientResults';
 import {FilterBar} from './FilterBar';
 import type {Filters} from './useClientList';
 
+type QueryProps = {typed: Signal<string>; autoFocus?: boolean};
+
+function QueryField({typed, autoFocus}: QueryProps) {
+  const {t} = useTranslation();
+  return (
+    <SearchField
+      label={t('clients.search')}
+      value={useSignal(typed)}
+      onChange={typed.set}
+      autoFocus={autoFocus}
+    />
+  );
+}
+
 export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Clients'>) {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
+  // A signal, so that a keystroke redraws only the field and the results.
+  const [typed] = useState(() => createSignal(''));
   const [filters, setFilters] = useState<Filters>({
     centerId: params?.centerId,
     groupId: params?.groupId,
     status: params?.status,
   });
-  const query = useDeferredValue(typed);
   const {centerId, groupId} = filters;
-  const add = useCallback(
-    () => navigation.push('Onboarding', {centerId, groupId}),
-    [navigation, centerId, groupId],
-  );
-  const showAll = useCallback(() => {
-    setTyped('');
+  const add = () => navigation.push('Onboarding', {centerId, groupId});
+
+  function showAll() {
+    typed.set('');
     setFilters({});
-  }, []);
+  }
 
   return (
     <Screen
@@ -34,16 +47,11 @@ export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Client
       actions={<IconButton icon="account-plus" label={t('home.newClient')} onPress={add} />}
       toolbar={
         <>
-          <SearchField
-            label={t('clients.search')}
-            value={typed}
-            onChange={setTyped}
-            autoFocus={params?.focusSearch}
-          />
+          <QueryField typed={typed} autoFocus={params?.focusSearch} />
           <FilterBar filters={filters} onChange={setFilters} />
         </>
       }>
-      <ClientResults {...{query, filters}} onFilter={setFilters} onShowAll={showAll} onAdd={add} />
+      <ClientResults {...{typed, filters}} onFilter={setFilters} onShowAll={showAll} onAdd={add} />
     </Screen>
   );
 }

@@ -11,8 +11,7 @@ export type Filters = {centerId?: string; groupId?: string; status?: Client['sta
 // The index outlives the screen, and goes with the store at sign-out.
 const searches = new WeakMap<Store, ClientSearch>();
 
-export function useClientSearch(): ClientSearch {
-  const store = useStore();
+export function clientSearchOf(store: Store): ClientSearch {
   const search = searches.get(store) ?? createClientSearch();
   searches.set(store, search);
   return search;
@@ -28,7 +27,7 @@ function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filt
 }
 
 export function useClientList(query: string, filters: Filters) {
-  const [search, allDrafts] = [useClientSearch(), useDrafts()];
+  const [search, allDrafts] = [clientSearchOf(useStore()), useDrafts()];
   const {status} = filters;
   const clients = useBook(
     book => (status === 'draft' ? [] : search(book, query, {...filters, status})),

@@ -1,4 +1,4 @@
-import {memo, useSyncExternalStore} from 'react';
+import {memo, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/lending/sheetDraft';
@@ -19,6 +19,7 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
   const {t} = useTranslation();
   const branch = useBranch();
   const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
+  const [focused, setFocused] = useState<AmountColumn>();
   if (!row) return null;
   const figures = editor.check(row);
 
@@ -39,7 +40,15 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
         placeholderTextColor={colors.secondaryText}
         value={row[column]}
         onChangeText={text => editor.change(index, each => ({...each, [column]: text}))}
-        style={[boxStyles.box, styles.input, columnStyles[column], isInvalid && boxStyles.invalid]}
+        onFocus={() => setFocused(column)}
+        onBlur={() => setFocused(current => (current === column ? undefined : current))}
+        style={[
+          boxStyles.box,
+          styles.input,
+          columnStyles[column],
+          focused === column && boxStyles.focused,
+          isInvalid && boxStyles.invalid,
+        ]}
       />
     );
   };
@@ -61,18 +70,29 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
         />
       }
       amounts={AMOUNT_COLUMNS.map(input)}
-      notes={figures.problems.map(problem => (
-        <Text key={problem.field} variant="detail" tone="danger" role="alert">
-          {t('common.labelled', {
-            label: t(`collections.${problem.field}`),
-            value: problemText(problem),
-          })}
-        </Text>
-      ))}
+      notes={
+        figures.problems.length > 0 &&
+        figures.problems.map(problem => (
+          <Text key={problem.field} variant="detail" tone="danger" role="alert">
+            {t('common.labelled', {
+              label: t(`collections.${problem.field}`),
+              value: problemText(problem),
+            })}
+          </Text>
+        ))
+      }
     />
   );
 });
 
 const styles = StyleSheet.create({
-  input: {paddingLeft: 0, paddingRight: space.sm, fontSize: fontSize.body, color: colors.text},
+  input: {
+    paddingLeft: 0,
+    paddingRight: space.sm,
+    fontSize: fontSize.body,
+    color: colors.text,
+    // The border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

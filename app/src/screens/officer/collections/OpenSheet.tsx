@@ -1,8 +1,10 @@
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import {groupRows} from '@field/core/lending/sheet';
 import {sheetDrafts} from '@field/offline/lending/sheets';
+import {useIsPastFirstFrame} from '../../../components/BelowFold';
 import {isSaved, useStore, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
@@ -17,6 +19,9 @@ import {createDraftEditor, type DraftEditor} from './draftEditor';
 import {EditableRow} from './EditableRow';
 import {ColumnHeads, GroupCard} from './sheetParts';
 import {SubmitBar} from './SubmitBar';
+
+/** At their lowest, so that the first frame has enough rows to fill the screen. */
+const [CHROME_HEIGHT, ROW_HEIGHT] = [200, 55];
 
 function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]}) {
   const {rows} = useSignal(editor.draft);
@@ -36,16 +41,23 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
       ),
     [store, editor],
   );
-  return groups.map(({id, name, rows}) => (
-    <GroupCard
-      key={id}
-      name={name}
-      total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
-      {rows.map(({row: {index}, name: client = t('collections.formerClient')}) => (
-        <EditableRow key={index} editor={editor} index={index} name={client} />
-      ))}
-    </GroupCard>
-  ));
+  const {height} = useWindowDimensions();
+  let room = useIsPastFirstFrame() ? Infinity : Math.ceil((height - CHROME_HEIGHT) / ROW_HEIGHT);
+  return groups.map(({id, name, rows}) => {
+    if (room <= 0) return null;
+    const shown = rows.slice(0, room);
+    room -= rows.length + 1;
+    return (
+      <GroupCard
+        key={id}
+        name={name}
+        total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
+        {shown.map(({row: {index}, name: client = t('collections.formerClient')}) => (
+          <EditableRow key={index} editor={editor} index={index} name={client} />
+        ))}
+      </GroupCard>
+    );
+  });
 });
 
 type Props = RouteParams['Sheet'] & {title: string; isArriving: boolean};

@@ -22,6 +22,7 @@ import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {HomeTile} from '../../../components/tiles';
 import {useStack} from '../../../navigation/useStack';
+import {optionsOf} from '../clientForms/optionsOf';
 import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';
 
 function SheetCard({sheet}: {sheet: ListedSheet}) {
@@ -47,6 +48,8 @@ function SheetCard({sheet}: {sheet: ListedSheet}) {
     </Card>
   );
 }
+
+const cardOf = (sheet: ListedSheet) => <SheetCard sheet={sheet} />;
 
 type NewSheetProps = {centers: Option[]; centerId?: string; onClose(): void};
 
@@ -85,14 +88,7 @@ export function SheetsScreen() {
   const [centerId, setCenterId] = useState<string>();
   const [isAdding, setAdding] = useState(false);
   const sheets = useBook(book => listSheets(book, drafts, today, branch), [drafts, today, branch]);
-  const centers = useBook(
-    book =>
-      book
-        .all('center')
-        .map(({id, name}) => ({value: id, label: name}))
-        .sort((a, b) => (a.label < b.label ? -1 : 1)),
-    [],
-  );
+  const centers = useBook(book => optionsOf(book.all('center')), []);
   return (
     <Screen
       title={t('collections.title')}
@@ -115,7 +111,7 @@ export function SheetsScreen() {
       <List
         items={centerId ? sheets.filter(sheet => sheet.centerId === centerId) : sheets}
         keyOf={keyOfListed}
-        renderItem={sheet => <SheetCard sheet={sheet} />}
+        renderItem={cardOf}
         empty={
           <EmptyState
             icon="clipboard-text-outline"

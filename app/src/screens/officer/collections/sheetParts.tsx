@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
 import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
@@ -87,33 +87,27 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
   });
   const short = isInvalid ? 0 : shortfallOf(figures);
   return (
-    <Column gap="xs" style={styles.row}>
-      <Row gap="sm">
-        <Row gap="none" grow>
-          <Column style={styles.attendance}>{attendance}</Column>
-          <Column grow gap="none">
-            <Text variant="strong">{name}</Text>
-            <Row wrap gap="none" style={styles.dues}>
-              <Text variant="detail" style={styles.loanDue}>
-                {loanAccountId ? loanDue : t('collections.row.noLoan')}
-              </Text>
-              {!!savingsDue && (
-                <Text variant="caption">
-                  {t('collections.row.savingsDue', {amount: bare(savingsDue)})}
-                </Text>
-              )}
-            </Row>
-            {short > 0 && (
-              <Text variant="detail" tone="warning">
-                {t('collections.row.short', {amount: bare(short)})}
-              </Text>
-            )}
-          </Column>
-        </Row>
-        {amounts}
-      </Row>
-      {notes}
-    </Column>
+    <View style={styles.row}>
+      <View style={styles.attendance}>{attendance}</View>
+      <View style={styles.client}>
+        <Text variant="strong" style={styles.line}>
+          {name}
+        </Text>
+        <Text variant="detail">{loanAccountId ? loanDue : t('collections.row.noLoan')}</Text>
+        {!!savingsDue && (
+          <Text variant="caption">
+            {t('collections.row.savingsDue', {amount: bare(savingsDue)})}
+          </Text>
+        )}
+        {short > 0 && (
+          <Text variant="detail" tone="warning" style={styles.line}>
+            {t('collections.row.short', {amount: bare(short)})}
+          </Text>
+        )}
+      </View>
+      {amounts}
+      {!!notes && <View style={styles.line}>{notes}</View>}
+    </View>
   );
 }
 
@@ -121,8 +115,29 @@ const styles = StyleSheet.create({
   heads: {paddingHorizontal: space.md, paddingBottom: space.xs},
   card: {paddingHorizontal: space.md},
   groupHead: {minHeight: 44},
-  row: {minHeight: TOUCH_TARGET, paddingVertical: 6},
-  dues: {alignItems: 'baseline'},
-  loanDue: {marginRight: space.sm},
-  attendance: {width: TOUCH_TARGET, marginLeft: -space.md, alignItems: 'center'},
+  // Lines wrap in place of nesting views, of which a sheet would have hundreds.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 6,
+  },
+  client: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  line: {width: '100%'},
+  attendance: {
+    width: TOUCH_TARGET,
+    marginLeft: -space.md,
+    marginRight: -space.sm,
+    alignItems: 'center',
+  },
 });

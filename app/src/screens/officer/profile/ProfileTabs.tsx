@@ -1,4 +1,5 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../../components/Icon';
@@ -28,30 +29,39 @@ export function ProfileTabs({clientId}: {clientId: string}) {
   );
 }
 
+type TabProps = Pick<Tab, 'name' | 'icon'> & {isShown: boolean; onOpen(name: string): void};
+
 /** Each tab is as wide as its label needs: six equal ones would cut "Documents" at 360 dp. */
-function TabBar({state, navigation, insets}: BottomTabBarProps) {
+const TabButton = memo(({name, icon, isShown, onOpen}: TabProps) => {
   const {t} = useTranslation();
+  const tone = isShown ? 'primary' : 'neutral';
+  const label = t(`profile.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isShown}
+      onPress={() => onOpen(name)}
+      style={styles.tab}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+function TabBar({state, navigation, insets}: BottomTabBarProps) {
   return (
     <Row gap="none" role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {TABS.map(({name, icon}, index) => {
-        const isShown = index === state.index;
-        const tone = isShown ? 'primary' : 'neutral';
-        const label = t(`profile.tabs.${name}`);
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isShown}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}>
-            <Icon name={icon} tone={tone} />
-            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map(({name, icon}, index) => (
+        <TabButton
+          key={name}
+          {...{name, icon}}
+          isShown={index === state.index}
+          onOpen={navigation.navigate}
+        />
+      ))}
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import './noEval';
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 
