@@ -1,28 +1,15 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {classicScript} from './web/plugins/classicScript.mts';
+import {reactAsModule} from './web/plugins/reactAsModule.mts';
+import {usedIcons} from './web/plugins/usedIcons.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 const ICONS = '@react-native-vector-icons/material-design-icons';
-
-/**
- * Chromium compiles a classic script whole when a service worker stores it, as a phone's build
- * does with Hermes. A module is compiled anew at each launch.
- */
-const classicScript: Plugin = {
-  name: 'classic-script',
-  apply: 'build',
-  config: () => ({
-    build: {
-      cssCodeSplit: false,
-      rolldownOptions: {output: {format: 'iife'}, transform: {define: {'import.meta': '{}'}}},
-    },
-  }),
-  transformIndexHtml: html => html.replace('type="module" crossorigin', 'defer'),
-};
 
 export default defineConfig(({mode}) => ({
   root: here('web'),
@@ -35,8 +22,7 @@ export default defineConfig(({mode}) => ({
     alias: [
       {find: /^react-native$/, replacement: 'react-native-web'},
       {find: 'react-native-web/dist/cjs', replacement: 'react-native-web/dist'},
-      // The page's style sheet loads the font.
-      {find: new RegExp(`^${ICONS}$`), replacement: `${ICONS}/static`},
+      {find: ICONS, replacement: here('web/icons.tsx')},
     ],
   },
   build: {
@@ -54,6 +40,8 @@ export default defineConfig(({mode}) => ({
   plugins: [
     react(),
     classicScript,
+    reactAsModule,
+    usedIcons(here('src')),
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {
@@ -64,7 +52,7 @@ export default defineConfig(({mode}) => ({
         icons: [{src: '/icon.svg', sizes: 'any', type: 'image/svg+xml'}],
       },
       workbox: {
-        globPatterns: ['**/*.{html,js,css,ttf,png}'],
+        globPatterns: ['**/*.{html,js,css,png}'],
         maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
         // The worker answers for the app's one page and its files, and for nothing of the API.
         navigateFallbackAllowlist: [/^\/(\?|$)/],

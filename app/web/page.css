@@ -1,9 +1,3 @@
-@font-face {
-  font-family: MaterialDesignIcons;
-  font-display: block;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 html,
 body,
 #root {
@@ -15,4 +9,46 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+}
+
+/* React Native's defaults. In a layer, they yield to every style that a component gives. */
+@layer defaults {
+  .box,
+  .text,
+  .icon {
+    box-sizing: border-box;
+    flex-shrink: 0;
+    min-width: 0;
+    min-height: 0;
+    border: 0 solid black;
+  }
+
+  .box {
+    display: flex;
+    flex-direction: column;
+    align-content: flex-start;
+  }
+
+  .text {
+    display: inline;
+    font-family:
+      -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    font-weight: normal;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+
+  .one-line {
+    max-width: 100%;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  .icon {
+    font-family: MaterialDesignIcons;
+    font-weight: normal;
+    text-align: start;
+    user-select: none;
+  }
 }

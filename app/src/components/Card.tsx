@@ -1,5 +1,6 @@
 import {Children, Fragment, isValidElement, type ReactNode} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
+import {Box} from '../device/plainViews';
 import {cardShadow, colors, radius, space} from './theme';
 
 type Props = ViewProps & {
@@ -11,13 +12,13 @@ type Props = ViewProps & {
 
 export function Card({divided, dense, style, children, ...rest}: Props) {
   return (
-    <View {...rest} style={[styles.card, (divided || dense) && styles.rows, style]}>
+    <Box {...rest} style={[styles.card, (divided || dense) && styles.rows, style]}>
       {divided ? withDividers(children) : children}
-    </View>
+    </Box>
   );
 }
 
-export const Divider = () => <View style={styles.divider} />;
+export const Divider = () => <Box style={styles.divider} />;
 
 function withDividers(children: ReactNode) {
   return Children.toArray(children).map((child, index) => (

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Box} from '../device/plainViews';
 import {Icon, type IconName} from './Icon';
 import {radius, tones, type Tone} from './theme';
 import {Touchable} from './Touchable';
@@ -18,9 +19,9 @@ type Props = {
 export function IconButton({icon, label, tone = 'plain', filled, ...rest}: Props) {
   return (
     <Touchable {...rest} aria-label={label} style={styles.button}>
-      <View style={filled && [styles.disc, {backgroundColor: tones[tone].color}]}>
+      <Box style={filled && [styles.disc, {backgroundColor: tones[tone].color}]}>
         <Icon name={icon} tone={filled ? 'inverse' : tone} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

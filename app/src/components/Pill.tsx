@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Box} from '../device/plainViews';
 import type {words} from '../locales/en/words';
 import {Text} from './Text';
 import {NARROW_TEXT_SCALE, radius, space, type Tone, tones} from './theme';
 
 export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
   return (
-    <View style={[styles.pill, {backgroundColor: tones[tone].color}]}>
+    <Box style={[styles.pill, {backgroundColor: tones[tone].color}]}>
       <Text
         variant="caption"
         maxFontSizeMultiplier={NARROW_TEXT_SCALE}
@@ -14,7 +15,7 @@ export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
         style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {StyleSheet, type TextProps} from 'react-native';
+import {PlainText} from '../device/plainViews';
 import {colors, fontSize, tones, type Tone} from './theme';
 
 type Props = TextProps & {variant?: keyof typeof variants; tone?: Tone; center?: boolean};
 
 export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
   return (
-    <NativeText
+    <PlainText
       {...rest}
       style={[styles.base, variants[variant], tone && inks[tone], center && styles.center, style]}
     />

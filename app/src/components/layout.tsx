@@ -1,4 +1,5 @@
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
+import {Box} from '../device/plainViews';
 import {space} from './theme';
 
 type Props = ViewProps & {
@@ -8,7 +9,7 @@ type Props = ViewProps & {
 };
 
 export function Column({gap = 'md', grow, style, ...rest}: Props) {
-  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
+  return <Box {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 type RowProps = Props & {wrap?: boolean; spread?: boolean};

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {nextMeetingOf} from '@field/core/centers/directory';
 import {centerRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
+import {BelowFold} from '../../../components/BelowFold';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {
@@ -79,10 +80,12 @@ function CenterDetail({center}: {center: Center}) {
       <NextMeeting center={center} />
       <CenterMoneyTiles centerId={centerId} />
       <CenterPlace center={center} />
-      <CenterGroups center={center} groups={roster.groups} />
-      <CenterMembers center={center} roster={roster} />
-      <CenterMeetings centerId={centerId} />
-      <VisitsSection target={{centerId}} />
+      <BelowFold>
+        <CenterGroups center={center} groups={roster.groups} />
+        <CenterMembers center={center} roster={roster} />
+        <CenterMeetings centerId={centerId} />
+        <VisitsSection target={{centerId}} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import {memo, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
 import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/lending/sheetDraft';
 import {useBranch} from '../../../components/context/workspace';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
 import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Checkbox} from '../../../components/toggles';
+import {Box} from '../../../device/plainViews';
 import {problemText} from '../../../locales/problemText';
 import type {DraftEditor} from './draftEditor';
 import {columnStyles, RowLayout} from './sheetParts';
@@ -24,7 +25,7 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
   const figures = editor.check(row);
 
   const input = (column: AmountColumn) => {
-    if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
+    if (!row[ACCOUNT_OF[column]]) return <Box key={column} style={columnStyles[column]} />;
     const isInvalid = figures.problems.some(({field}) => field === column);
     return (
       <TextInput

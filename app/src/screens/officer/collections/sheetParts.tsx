@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
 import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
@@ -9,6 +9,7 @@ import {useFormats} from '../../../components/context/workspace';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
+import {Box} from '../../../device/plainViews';
 
 export const columnStyles = StyleSheet.create({
   collected: {width: 80, textAlign: 'right', flexShrink: 0},
@@ -87,9 +88,9 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
   });
   const short = isInvalid ? 0 : shortfallOf(figures);
   return (
-    <View style={styles.row}>
-      <View style={styles.attendance}>{attendance}</View>
-      <View style={styles.client}>
+    <Box style={styles.row}>
+      <Box style={styles.attendance}>{attendance}</Box>
+      <Box style={styles.client}>
         <Text variant="strong" style={styles.line}>
           {name}
         </Text>
@@ -104,10 +105,10 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
             {t('collections.row.short', {amount: bare(short)})}
           </Text>
         )}
-      </View>
+      </Box>
       {amounts}
-      {!!notes && <View style={styles.line}>{notes}</View>}
-    </View>
+      {!!notes && <Box style={styles.line}>{notes}</Box>}
+    </Box>
   );
 }
 

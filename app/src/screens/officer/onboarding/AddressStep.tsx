@@ -1,14 +1,13 @@
 import {Card} from '../../../components/Card';
 import {AddressFields} from '../clientForms/AddressFields';
-import {StepFrame, type StepProps, useStepForm} from './StepFrame';
+import {StepForm, type StepProps} from './StepForm';
 
 export function AddressStep({wizard}: StepProps) {
-  const form = useStepForm(wizard);
   const {keeper} = wizard;
   const {village, line} = keeper.draft.answers.address;
   const firstBlank = village === '' ? 'village' : 'line';
   return (
-    <StepFrame wizard={wizard} form={form}>
+    <StepForm wizard={wizard}>
       <Card>
         <AddressFields
           path="address"
@@ -17,6 +16,6 @@ export function AddressStep({wizard}: StepProps) {
           onPinned={pin => keeper.answer({address: {...keeper.draft.answers.address, pin}})}
         />
       </Card>
-    </StepFrame>
+    </StepForm>
   );
 }

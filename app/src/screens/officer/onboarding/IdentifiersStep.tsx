@@ -1,28 +1,37 @@
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {BLANK_DRAFT_IDENTIFIER, MAX_IDENTIFIERS} from '@field/offline/onboarding/drafts';
+import {
+  type Answers,
+  BLANK_DRAFT_IDENTIFIER,
+  MAX_IDENTIFIERS,
+} from '@field/offline/onboarding/drafts';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useFiles} from '../../../components/files/FilesService';
 import {Section} from '../../../components/Section';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
 import {ScanField} from '../clientForms/ScanField';
-import {StepFrame, type StepProps, useStepForm} from './StepFrame';
+import {StepForm, type StepProps} from './StepForm';
 
-export function IdentifiersStep({wizard}: StepProps) {
+export const IdentifiersStep = ({wizard}: StepProps) => (
+  <StepForm wizard={wizard}>
+    <IdentifierCards wizard={wizard} />
+  </StepForm>
+);
+
+function IdentifierCards({wizard}: StepProps) {
   const {t} = useTranslation();
   const {folder} = useFiles();
-  const form = useStepForm(wizard);
-  const rows = useFieldArray({control: form.control, name: 'identifiers'});
+  const rows = useFieldArray<Answers, 'identifiers'>({name: 'identifiers'});
 
   async function remove(index: number) {
-    const scan = form.getValues(`identifiers.${index}.scan`);
+    const scan = wizard.keeper.draft.answers.identifiers[index]?.scan;
     rows.remove(index);
     if (scan) await folder.remove(scan.name);
   }
 
   return (
-    <StepFrame wizard={wizard} form={form}>
+    <>
       {rows.fields.map((row, index) => (
         <Card key={row.id}>
           {rows.fields.length > 1 && (
@@ -52,6 +61,6 @@ export function IdentifiersStep({wizard}: StepProps) {
           }
         />
       )}
-    </StepFrame>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import {IdentifiersStep} from './IdentifiersStep';
 import {PersonalStep} from './PersonalStep';
 import {PlacementStep} from './PlacementStep';
 import {useWizard} from './useWizard';
+import {WizardFrame} from './WizardFrame';
 
 const STEP_SCREENS = {
   personal: PersonalStep,
@@ -15,5 +16,9 @@ const STEP_SCREENS = {
 export function OnboardingScreen({route}: ScreenProps<'Onboarding'>) {
   const wizard = useWizard(route.params);
   const Step = STEP_SCREENS[wizard.step];
-  return <Step wizard={wizard} />;
+  return (
+    <WizardFrame wizard={wizard}>
+      <Step wizard={wizard} />
+    </WizardFrame>
+  );
 }

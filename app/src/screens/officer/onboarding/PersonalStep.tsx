@@ -1,19 +1,34 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {type Ref, useImperativeHandle, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import type {Answers} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {Text} from '../../../components/Text';
 import {LookAlikeNotices, useLookAlikes} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';
-import {StepFrame, type StepProps, useStepForm} from './StepFrame';
+import {StepForm, type StepProps} from './StepForm';
 
 export function PersonalStep({wizard}: StepProps) {
+  const checkAndGoOn = useRef<() => void>(null);
+  return (
+    <StepForm wizard={wizard} onNext={() => checkAndGoOn.current?.()}>
+      <Card>
+        <PersonalFields
+          path="personal"
+          autoFocus={wizard.keeper.draft.answers.personal.firstName === ''}
+        />
+      </Card>
+      <LookAlikeCheck ref={checkAndGoOn} wizard={wizard} />
+    </StepForm>
+  );
+}
+
+function LookAlikeCheck({wizard, ref}: StepProps & {ref: Ref<() => void>}) {
   const {t} = useTranslation();
-  const form = useStepForm(wizard);
-  const personal = useWatch({control: form.control, name: 'personal'});
+  const personal = useWatch<Answers, 'personal'>({name: 'personal'});
   const {alike} = useLookAlikes(personal);
   const [isAsking, setAsking] = useState(false);
   const isShown = useIsFocused();
@@ -25,16 +40,15 @@ export function PersonalStep({wizard}: StepProps) {
     setAsking(true);
   }
 
+  useImperativeHandle(ref, () => next);
+
   function goOn() {
     for (const {id} of alike) wizard.ruledOut.add(id);
     wizard.next();
   }
 
   return (
-    <StepFrame wizard={wizard} form={form} onNext={next}>
-      <Card>
-        <PersonalFields path="personal" autoFocus={personal.firstName === ''} />
-      </Card>
+    <>
       <LookAlikeNotices typed={personal} />
       {isAsking && isShown && (
         <Dialog
@@ -45,6 +59,6 @@ export function PersonalStep({wizard}: StepProps) {
           <LookAlikeNotices typed={personal} />
         </Dialog>
       )}
-    </StepFrame>
+    </>
   );
 }

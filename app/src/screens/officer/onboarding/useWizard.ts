@@ -17,6 +17,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {confirmDiscard} from '../../../components/dialog/confirm';
 import {toast} from '../../../components/toast/toast';
+import type {Action} from '../../../components/useAction';
 import {currentPosition} from '../../../device/location';
 import type {RouteParams} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
@@ -33,7 +34,10 @@ function openDraft({shelves, book, newIds, now}: Store, params: RouteParams['Onb
     const answers = firstAnswers(book, params ?? {});
     return {id: newIds()(), step: 'personal', savedAt: now(), answers};
   }
-  const placement = possiblePlacement(book, kept.answers.placement);
+  const chosen = kept.answers.placement;
+  const placement = possiblePlacement(book, chosen);
+  // A center that she has lost stays chosen, so that the step says so and no other slips in.
+  if (chosen.centerId && !placement.centerId) return kept;
   return {...kept, answers: {...kept.answers, placement}};
 }
 
@@ -61,6 +65,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
   );
   const [place, setPlace] = useState({step: keeper.draft.step, arrival: 'inOrder' as Arrival});
   const position = useEarlyPosition();
+  const submitStep = useRef<Action>(null);
   const isFinished = useRef(false);
   const index = STEPS.indexOf(place.step);
   const previous = STEPS[index - 1];
@@ -107,6 +112,8 @@ export function useWizard(params: RouteParams['Onboarding']) {
   return {
     ...place,
     keeper,
+    /** Checks the shown step's form, and goes on if it is sound. */
+    submitStep,
     /** Look-alikes whom she has said are other people. */
     ruledOut,
     saveState: saveState ?? (params?.draftId ? 'saved' : undefined),

@@ -22,7 +22,9 @@ export function* choresOf(store: Store) {
   const {confirmedBook: book} = store;
   const [someone] = clientSearchOf(store)(store.book, '');
   if (!someone) return;
-  yield formatsFor(store.owner.branch).phone(book.all('client').find(({phone}) => phone)?.phone ?? '');
+  yield formatsFor(store.owner.branch).phone(
+    book.all('client').find(({phone}) => phone)?.phone ?? '',
+  );
   for (const entity of OF_A_CLIENT) yield book.find(entity, 'clientId', '');
   yield book.find('client', 'groupId', '');
   yield book.find('collectionSheet', 'centerId', '');
