@@ -7,7 +7,7 @@ import {ConfirmHost} from './src/components/dialog/ConfirmHost';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {paperTheme} from './src/components/libraryThemes';
 import {reportError} from './src/components/reportError';
-import {COLUMN_WIDTH} from './src/components/theme';
+import {colors, COLUMN_WIDTH} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
 import {startCrashReports} from './src/device/crashReports';
 import {TranslationProvider} from './src/locales/useTranslation';
@@ -17,8 +17,8 @@ startCrashReports();
 
 export function App() {
   return (
-    <GestureHandlerRootView style={styles.column}>
-      <SafeAreaProvider>
+    <GestureHandlerRootView style={styles.desk}>
+      <SafeAreaProvider style={styles.column}>
         <TranslationProvider>
           <PaperProvider theme={paperTheme}>
             <StatusBar barStyle="dark-content" />
@@ -37,5 +37,13 @@ export function App() {
 }
 
 const styles = StyleSheet.create({
-  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', overflow: 'hidden'},
+  desk: {flex: 1, backgroundColor: colors.desk},
+  column: {
+    backgroundColor: colors.page,
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -32,9 +32,6 @@ import {CenterPlace} from './CenterPlace';
 import {nextMeetingText, scheduleText} from './meetingText';
 import {useClosing} from './useClosing';
 
-/** A small phone's header cuts a longer name short. */
-const HEADER_FITS = 16;
-
 export function CenterScreen({route}: ScreenProps<'Center'>) {
   const center = useRecord('center', route.params.centerId);
   return center ? <CenterDetail center={center} /> : <GoneScreen entity="center" />;
@@ -75,7 +72,6 @@ function CenterDetail({center}: {center: Center}) {
 
   return (
     <Screen title={center.name} actions={actions} onRefresh={syncer.syncNow}>
-      {center.name.length > HEADER_FITS && <Text variant="title">{center.name}</Text>}
       <CenterNotices center={center} />
       <NextMeeting center={center} />
       <CenterMoneyTiles centerId={centerId} />

@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import type {ListedCenter} from '@field/core/centers/directory';
 import {dueToday} from '@field/core/lending/dues';
 import {Card} from '../../../components/Card';
-import {useBook, useRecords, useStoreValue} from '../../../components/context/storeHooks';
+import {useBook, useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {useIsDownloading} from '../../../components/EmptyRecords';
 import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
@@ -32,11 +33,11 @@ export function MyCenters() {
   const {t} = useTranslation();
   const [today, stack, isAdmin] = [useToday(), useStack(), useIsAdmin()];
   const open = useListedCenters().filter(({nextOn}) => nextOn);
-  const hasDownloaded = useStoreValue(({pullState}) => pullState.lastSyncAt !== undefined);
+  const isDownloading = useIsDownloading();
   const title = t(isAdmin ? 'centers.ofBranch' : 'centers.mine');
 
   if (open.length === 0) {
-    if (!hasDownloaded) return null;
+    if (isDownloading) return null;
     return isAdmin ? (
       <BranchSetUp />
     ) : (

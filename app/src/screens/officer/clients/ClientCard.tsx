@@ -14,7 +14,7 @@ import {StatusPill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
-import {space} from '../../../components/theme';
+import {NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useStack} from '../../../navigation/useStack';
 
@@ -28,7 +28,7 @@ function Standing({clientId}: {clientId: string}) {
   const owed = useStoreValue(({book}) => owedBy(book, clientId));
   if (mark || owed === 0) return <SyncMark id={clientId} />;
   return (
-    <Text variant="detail" numberOfLines={1}>
+    <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
       {t('clients.owed', {amount: formats.money(owed)})}
     </Text>
   );

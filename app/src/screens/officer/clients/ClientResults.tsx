@@ -3,6 +3,7 @@ import type {Client} from '@field/core/entities/client';
 import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {EmptyState} from '../../../components/EmptyState';
 import {Column} from '../../../components/layout';
 import {List} from '../../../components/List';
@@ -42,7 +43,7 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
         action={{label: t('clients.noMatch.clear'), variant: 'outline', onPress: onShowAll}}
       />
     ) : (
-      <EmptyState
+      <EmptyRecords
         icon="account-group-outline"
         title={t('clients.empty.title')}
         detail={t('clients.empty.detail')}

@@ -10,7 +10,7 @@ import {ChipRow} from '../../../components/Chip';
 import {useBook, useRecord, useShelf, useStoreValue} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import type {Option} from '../../../components/dialog/Chooser';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRecords} from '../../../components/EmptyRecords';
 import {FilterChip} from '../../../components/FilterChip';
 import {SelectField} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -113,7 +113,7 @@ export function SheetsScreen() {
         keyOf={keyOfListed}
         renderItem={cardOf}
         empty={
-          <EmptyState
+          <EmptyRecords
             icon="clipboard-text-outline"
             title={t('collections.empty')}
             detail={t('collections.emptyDetail')}

@@ -28,7 +28,9 @@ export function ColumnHeads({date}: {date: IsoDate}) {
   return (
     <Row gap="sm" style={styles.heads}>
       <Column grow>
-        <Text variant="detail">{t('collections.presentOn', {date: shortDate(date)})}</Text>
+        <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+          {t('collections.presentOn', {date: shortDate(date)})}
+        </Text>
       </Column>
       <Text
         variant="detail"
@@ -91,17 +93,23 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
     <Box style={styles.row}>
       <Box style={styles.attendance}>{attendance}</Box>
       <Box style={styles.client}>
-        <Text variant="strong" style={styles.line}>
+        <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={styles.line}>
           {name}
         </Text>
-        <Text variant="detail">{loanAccountId ? loanDue : t('collections.row.noLoan')}</Text>
+        <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+          {loanAccountId ? loanDue : t('collections.row.noLoan')}
+        </Text>
         {!!savingsDue && (
-          <Text variant="caption">
+          <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {t('collections.row.savingsDue', {amount: bare(savingsDue)})}
           </Text>
         )}
         {short > 0 && (
-          <Text variant="detail" tone="warning" style={styles.line}>
+          <Text
+            variant="detail"
+            tone="warning"
+            maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+            style={styles.line}>
             {t('collections.row.short', {amount: bare(short)})}
           </Text>
         )}
