@@ -163,7 +163,7 @@ export const records = {
     detail: 'Saving keeps these changes, except in the fields that you edited.',
     before: 'When you began',
     now: 'Now',
-    clash: 'You edited this too. Saving makes it: {{value}}',
+    clash: 'You edited this too. Saving makes it:\n{{value}}',
     save: 'Save my edits',
   },
 } as const;
