@@ -90,7 +90,7 @@ export function List<Item>({items, keyOf, renderItem, rowHeight, onRefresh, ...r
       onRefresh={onRefresh && refresh.run}
       refreshing={refresh.busy}
       initialNumToRender={inSight}
-      windowSize={height ? 3 : 7}
+      windowSize={height ? 3 : 5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, {paddingBottom}]}
     />

@@ -1,4 +1,4 @@
-import {createContext, type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {createContext, type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
 import {type FieldValues, FormProvider} from 'react-hook-form';
 import {type Action, useAction} from '../useAction';
 import type {FocusOrder} from './focusOrder';
@@ -22,10 +22,12 @@ export function Form<Typed extends FieldValues, Clean>(props: Props<Typed, Clean
   useEffect(() => {
     latest.current = run;
   });
+  // Held fixed, or each change of state would redraw every field. Fields use `useFormState`.
+  const [methods] = useState(() => ({...form}));
   const {focusOrder} = form;
   const keyboard = useMemo(() => ({focusOrder, submit: () => void latest.current()}), [focusOrder]);
   return (
-    <FormProvider {...form}>
+    <FormProvider {...methods}>
       <FormKeyboard value={keyboard}>{children}</FormKeyboard>
     </FormProvider>
   );

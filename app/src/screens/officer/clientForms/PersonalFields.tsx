@@ -12,7 +12,7 @@ import {DateField, PhoneField} from '../../../components/form/typedFields';
 import {Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
-import {useSection} from './useSection';
+import {namesIn, useSection} from './useSection';
 
 function BirthField({path}: {path?: string}) {
   const {t} = useTranslation();
@@ -55,7 +55,7 @@ function BirthField({path}: {path?: string}) {
 /** Its schema is `personalForm`. `path` is where its values sit, if not at the top of the form. */
 export function PersonalFields({path, autoFocus}: {path?: string; autoFocus?: boolean}) {
   const {t} = useTranslation();
-  const {nameOf} = useSection<TypedPersonal>(path);
+  const nameOf = namesIn<TypedPersonal>(path);
   const name = {required: true, icon: 'account', autoCapitalize: 'words'} as const;
   return (
     <>

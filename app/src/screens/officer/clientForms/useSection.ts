@@ -1,11 +1,16 @@
 import {get, useFormContext, useFormState, useWatch} from 'react-hook-form';
 
+export const namesIn =
+  <Typed>(path?: string) =>
+  (field: keyof Typed & string) =>
+    path ? `${path}.${field}` : field;
+
 /** The values of a section of fields, which is the whole form or the part at `path`. */
 export function useSection<Typed extends object>(path?: string) {
   const form = useFormContext();
   useWatch();
   const {errors, isSubmitted} = useFormState();
-  const nameOf = (field: keyof Typed & string) => (path ? `${path}.${field}` : field);
+  const nameOf = namesIn<Typed>(path);
   return {
     typed: (path ? form.getValues(path) : form.getValues()) as Typed,
     nameOf,

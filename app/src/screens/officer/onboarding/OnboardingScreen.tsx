@@ -1,6 +1,7 @@
 import type {ScreenProps} from '../../../navigation/params';
 import {AddressStep} from './AddressStep';
 import {IdentifiersStep} from './IdentifiersStep';
+import {LeaveGuard} from './LeaveGuard';
 import {PersonalStep} from './PersonalStep';
 import {PlacementStep} from './PlacementStep';
 import {useWizard} from './useWizard';
@@ -18,6 +19,7 @@ export function OnboardingScreen({route}: ScreenProps<'Onboarding'>) {
   const Step = STEP_SCREENS[wizard.step];
   return (
     <WizardFrame wizard={wizard}>
+      <LeaveGuard wizard={wizard} />
       <Step wizard={wizard} />
     </WizardFrame>
   );

@@ -1,4 +1,4 @@
-import {StackActions, usePreventRemove} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Pin} from '@field/core/clients/addressForm';
@@ -15,7 +15,6 @@ import {firstFaultyStep, submissionOf} from '@field/offline/onboarding/submissio
 import type {Outcome, Store} from '@field/offline/store/store';
 import {useStore} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
-import {confirmDiscard} from '../../../components/dialog/confirm';
 import {toast} from '../../../components/toast/toast';
 import type {Action} from '../../../components/useAction';
 import {currentPosition} from '../../../device/location';
@@ -80,12 +79,6 @@ export function useWizard(params: RouteParams['Onboarding']) {
   }
 
   const back = previous && (() => goTo(previous));
-  // The phone's back button steps back; Close leaves, and asks only if the draft cannot be kept.
-  usePreventRemove(!!back || saveState === 'failed', async ({data: {action}}) => {
-    if (isFinished.current) return stack.dispatch(action);
-    if (back && action.type === 'GO_BACK') return back();
-    if ((await keeper.flush()) || (await confirmDiscard())) stack.dispatch(action);
-  });
 
   /** Resolves to nothing when an earlier step needs mending first. */
   async function submit(): Promise<Outcome | undefined> {
@@ -114,6 +107,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
     keeper,
     /** Checks the shown step's form, and goes on if it is sound. */
     submitStep,
+    isFinished,
     /** Look-alikes whom she has said are other people. */
     ruledOut,
     saveState: saveState ?? (params?.draftId ? 'saved' : undefined),
