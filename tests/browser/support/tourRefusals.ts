@@ -98,6 +98,9 @@ const movedOn: Leg = {
         phone => fillWizard(phone, newcomer(1)),
         phone => photograph(phone),
         submit,
+        'Add another',
+        phone => fillWizard(phone, newcomer(12)),
+        'Close and keep the draft',
         home,
         tap(/pending change/),
       ),
@@ -118,9 +121,15 @@ const movedOn: Leg = {
       steps(home, see('0 pending changes'), tap(/pending change/), see('In review')),
     ],
     [
+      'onboarding-lost-center',
+      'Onboarding',
+      steps(home, 'Foja Virkey', see('no longer open to you')),
+    ],
+    [
       'reviews-held-client',
       'Reviews',
       steps(
+        'Close and keep the draft',
         switchTo('priya'),
         drawer('Review list'),
         see('New client: Doja Tirkey'),

@@ -40,6 +40,7 @@ export const clientForms = {
   lostCenter: {
     title: 'The center you chose is no longer open to you',
     choose: 'Choose one of yours. Your administrator can move the client later.',
+    wait: 'You have no other. This draft is kept until your branch gives you one.',
   },
   noGroup: 'No group',
   groupSize: '{{name}} · {{size}}',

@@ -31,7 +31,9 @@ export function PlacementFields({path}: {path?: string}) {
       {!!centerId && !isOffered && (
         <Notice
           title={t('clientForms.lostCenter.title')}
-          detail={t(centers.length > 0 ? 'clientForms.lostCenter.choose' : 'clientForms.noCenters')}
+          detail={t(
+            centers.length > 0 ? 'clientForms.lostCenter.choose' : 'clientForms.lostCenter.wait',
+          )}
         />
       )}
       <SelectField
