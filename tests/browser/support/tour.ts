@@ -36,11 +36,12 @@ export const TOUR: Leg[] = [
 
 export const SMALL_PHONE = {width: 360, height: 640};
 
-/** Waits until fonts are in, and fades and slides are over. */
+/** Waits until fonts are in, what follows the first frame is drawn, and fades and slides are over. */
 export const settle = ({page}: Phone) =>
   page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+    await new Promise(done => requestIdleCallback(done, {timeout: 2000}));
     const ending = document
       .getAnimations()
       .filter(animation => animation.effect?.getTiming().iterations !== Infinity);
