@@ -44,7 +44,8 @@ module.exports = [
   forbidImports('core', ['@field/*', 'node:*', 'react', 'react-native*']),
   forbidImports('offline', ['@field/server', '@field/app', 'node:*', 'react', 'react-native*']),
   forbidImports('server', ['@field/offline', '@field/app']),
-  forbidImports('app/src', ['@field/server', 'node:*']),
+  forbidImports('app/src', ['@field/server', 'node:*', 'react-i18next']),
+  forbidImports('app/src/locales', ['@field/server', 'node:*']),
   {
     files: ['app/src/**', 'offline/**', 'core/**'],
     ignores: [...TESTS, '**/*.web.*'],

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {call} from '../device/dialer';
+import {useTranslation} from '../locales/useTranslation';
 import {Button} from './Button';
 import {toast} from './toast/toast';
 

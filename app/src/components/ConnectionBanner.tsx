@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTranslation} from '../locales/useTranslation';
 import {Button} from './Button';
 import {useSession, useSessionState} from './context/session';
 import {useIsOnline, useSyncStatus} from './context/storeHooks';

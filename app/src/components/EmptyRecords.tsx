@@ -1,5 +1,5 @@
 import type {ComponentProps} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../locales/useTranslation';
 import {useStoreValue} from './context/storeHooks';
 import {EmptyState} from './EmptyState';
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../locales/useTranslation';
 import {Chip} from './Chip';
 import {Chooser, type Option} from './dialog/Chooser';
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../locales/useTranslation';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
 

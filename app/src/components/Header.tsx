@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '../locales/useTranslation';
 import {IconButton} from './IconButton';
 import {Row} from './layout';
 import {Text} from './Text';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Menu} from 'react-native-paper';
+import {useTranslation} from '../locales/useTranslation';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';

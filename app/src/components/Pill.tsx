@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Box} from '../device/plainViews';
 import type {words} from '../locales/en/words';
+import {useTranslation} from '../locales/useTranslation';
 import {Text} from './Text';
 import {NARROW_TEXT_SCALE, radius, space, type Tone, tones} from './theme';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
+import {useTranslation} from '../locales/useTranslation';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Row} from './layout';

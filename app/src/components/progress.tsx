@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../locales/useTranslation';
 import {Card} from './Card';
 import {Column} from './layout';
 import {colors, radius, space} from './theme';

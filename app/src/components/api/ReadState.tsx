@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {errorText} from '../../locales/errorText';
+import {useTranslation} from '../../locales/useTranslation';
 import {EmptyState} from '../EmptyState';
 import {Notice} from '../Notice';
 import {Loading} from '../progress';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {foldForSearch} from '@field/core/values/text';
+import {useTranslation} from '../../locales/useTranslation';
 import {Divider} from '../Card';
 import {ListRow} from '../rows';
 import {SearchField} from '../SearchField';

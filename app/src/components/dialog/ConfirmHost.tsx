@@ -1,5 +1,5 @@
 import {useEffect, useId} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../locales/useTranslation';
 import {createSignal, useSignal} from '../signal';
 import {Text} from '../Text';
 import {openQuestion} from './confirm';

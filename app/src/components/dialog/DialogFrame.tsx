@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog} from 'react-native-paper';
+import {useTranslation} from '../../locales/useTranslation';
 import {Button, type ButtonProps, ButtonRow} from '../Button';
 import {Text} from '../Text';
 import {radius, space} from '../theme';

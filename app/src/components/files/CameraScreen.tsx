@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {requestCamera} from '../../device/camera';
 import type {CameraAccess, CameraHandle} from '../../device/camera.types';
@@ -7,6 +6,7 @@ import {CameraPreview} from '../../device/CameraPreview';
 import type {PickedFile} from '../../device/files.types';
 import {onForeground} from '../../device/foreground';
 import {openSettings} from '../../device/settings';
+import {useTranslation} from '../../locales/useTranslation';
 import {Button, ButtonRow} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Column} from '../layout';

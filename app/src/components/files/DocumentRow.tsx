@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {ClientDocument} from '@field/offline/uploads/uploads';
 import {problemText} from '../../locales/problemText';
+import {useTranslation} from '../../locales/useTranslation';
 import {Button} from '../Button';
 import {useFormats} from '../context/workspace';
 import {Column, Row} from '../layout';

@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, ScrollView, StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../locales/useTranslation';
 import {EmptyState} from '../EmptyState';
 import {IconButton} from '../IconButton';
 import {colors} from '../theme';

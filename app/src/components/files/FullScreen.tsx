@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '../../locales/useTranslation';
 import {ConfirmHost} from '../dialog/ConfirmHost';
 import {Header} from '../Header';
 import {IconButton} from '../IconButton';

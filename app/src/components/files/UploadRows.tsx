@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {Upload} from '@field/offline/uploads/uploads';
+import {useTranslation} from '../../locales/useTranslation';
 import {Card} from '../Card';
 import {useRecord} from '../context/storeHooks';
 import {Section} from '../Section';

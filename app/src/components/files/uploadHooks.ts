@@ -1,6 +1,6 @@
 import {useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 import {documentRemoval, isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
+import {useTranslation} from '../../locales/useTranslation';
 import {isSaved, useShelf, useStore} from '../context/storeHooks';
 import {confirm} from '../dialog/confirm';
 import {toast} from '../toast/toast';

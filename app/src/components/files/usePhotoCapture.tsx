@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {MAX_FILE_BYTES} from '@field/core/values/files';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import {pickDocument} from '../../device/documentPicker';
 import type {PickOutcome} from '../../device/files.types';
 import {pickPhoto, shrinkPhoto} from '../../device/photos';
 import type {PhotoShape} from '../../device/photos.types';
+import {useTranslation} from '../../locales/useTranslation';
 import {CameraScreen} from './CameraScreen';
 import {useFiles} from './FilesService';
 import {keepPicked} from './keepPicked';

@@ -1,6 +1,6 @@
 import {type ReactNode, type RefObject, useContext, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, View} from 'react-native';
+import {useTranslation} from '../../locales/useTranslation';
 import {Reveal} from '../Page';
 import {Text} from '../Text';
 import {colors, radius, space, TOUCH_TARGET} from '../theme';

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {lineField} from '@field/core/entities/fields';
 import type {Problem} from '@field/core/problems/problem';
+import {useTranslation} from '../../locales/useTranslation';
 import {confirmDiscard} from '../dialog/confirm';
 import {Dialog} from '../dialog/Dialog';
 import {Text} from '../Text';

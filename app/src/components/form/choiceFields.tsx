@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTranslation} from '../../locales/useTranslation';
 import {Chooser, type Option} from '../dialog/Chooser';
 import {Icon, type IconName} from '../Icon';
 import {RadioChips} from '../RadioChips';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   dateOrderOf,
   maskTypedDate,
@@ -8,6 +7,7 @@ import {
   toTypedDate,
 } from '@field/core/values/typedDates';
 import {Calendar} from '../../device/Calendar';
+import {useTranslation} from '../../locales/useTranslation';
 import {useBranch, useToday} from '../context/workspace';
 import {IconButton} from '../IconButton';
 import {TextField, type TextFieldProps} from './TextField';

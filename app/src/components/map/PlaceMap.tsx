@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isMapAvailable, NativeMap} from '../../device/map';
 import type {MapPin, MapPoint} from '../../device/map.types';
+import {useTranslation} from '../../locales/useTranslation';
 import {useIsOnline} from '../context/storeHooks';
 import {colors, radius} from '../theme';
 import {PlainCanvas} from './PlainCanvas';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Polyline} from 'react-native-svg';
 import type {NativeMapProps} from '../../device/map.types';
+import {useTranslation} from '../../locales/useTranslation';
 import {Icon} from '../Icon';
 import {Row} from '../layout';
 import {Text} from '../Text';

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../locales/useTranslation';
 import {Text} from '../Text';
 
 /** One field of a record on one line: its grey name, then its value. */

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../locales/useTranslation';
 import {useMark} from '../context/storeHooks';
 import {IconLine} from '../rows';
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {withFields} from '@field/core/changes/book';
 import type {AnyRecord} from '@field/core/entities/records';
 import type {Edit} from '@field/offline/store/edits';
 import type {Outcome, Saving} from '@field/offline/store/store';
+import {useTranslation} from '../../locales/useTranslation';
 import {useStore} from '../context/storeHooks';
 import {Dialog} from '../dialog/Dialog';
 import {Column} from '../layout';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {version} from '../../../package.json';
 import {Card} from '../../components/Card';
 import {useProfile} from '../../components/context/workspace';
 import {FactRow} from '../../components/rows';
 import {Screen} from '../../components/Screen';
+import {useTranslation} from '../../locales/useTranslation';
 
 export function AboutScreen() {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {parseServerAddress} from '@field/offline/session/serverAddress';
 import {Dialog} from '../../components/dialog/Dialog';
 import {Form} from '../../components/form/Form';
 import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
+import {useTranslation} from '../../locales/useTranslation';
 
 const schema = z.object({address: z.string()});
 

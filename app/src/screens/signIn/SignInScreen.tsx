@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StatusBar, StyleSheet} from 'react-native';
 import {useSession, useSessionState} from '../../components/context/session';
 import {Icon} from '../../components/Icon';
@@ -7,6 +6,7 @@ import {Text} from '../../components/Text';
 import {colors, radius, space} from '../../components/theme';
 import {Touchable} from '../../components/Touchable';
 import {openOtherServer} from '../../device/otherServer';
+import {useTranslation} from '../../locales/useTranslation';
 import {ServerDialog} from './ServerDialog';
 
 export function SignInScreen() {

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {Book} from '@field/core/changes/book';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';
 import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import {LoanRow} from '../../officer/accounts/LoanRow';
 
 /** Those to decide and then those to disburse, each with the longest wait first. */

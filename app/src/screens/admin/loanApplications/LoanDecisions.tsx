@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {LoanAccount} from '@field/core/entities/loanAccount';
 import {feeOf} from '@field/core/lending/terms';
@@ -11,6 +10,7 @@ import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
+import {useTranslation} from '../../../locales/useTranslation';
 import {PostingDialog} from '../../officer/accounts/postingDialogs';
 
 /** What the administrator can do next with an open loan. */

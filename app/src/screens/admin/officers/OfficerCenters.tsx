@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {centersOf, handoverClashes} from '@field/core/centers/assignment';
 import type {OfficerSummary} from '@field/core/signIn';
 import {revision} from '@field/offline/store/edits';
@@ -15,6 +14,7 @@ import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {toast} from '../../../components/toast/toast';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {scheduleText} from '../../officer/centers/meetingText';
 import {useOfficerOptions} from '../../officer/centers/useOfficerOptions';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {OfficerSummary} from '@field/core/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
@@ -12,6 +11,7 @@ import {FactRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {PasswordDialog} from './dialogs';
 import {OfficerCenters} from './OfficerCenters';

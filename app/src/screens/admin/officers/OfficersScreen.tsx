@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {openCentersOf} from '@field/core/centers/assignment';
 import {byName} from '@field/core/values/order';
 import type {OfficerSummary} from '@field/core/signIn';
@@ -13,6 +12,7 @@ import {StatusPill} from '../../../components/Pill';
 import {whenText} from '../../../components/records/whenText';
 import {IconLine, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';

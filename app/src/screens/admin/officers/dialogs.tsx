@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {ROLES} from '@field/core/branch';
 import {newOfficerSchema} from '@field/core/signIn';
@@ -9,6 +8,7 @@ import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {Column} from '../../../components/layout';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {type IssuedPassword, useOfficers} from './useOfficers';
 
 type Props = {onAdded(issued: IssuedPassword): void; onClose(): void};

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {type Book, withFields} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
@@ -9,6 +8,7 @@ import {FieldComparison} from '../../../components/records/FieldComparison';
 import {entityLabel} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** Where the other fields would only be noise. */
 const TELLING_FIELDS: Partial<Record<EntityName, string[]>> = {

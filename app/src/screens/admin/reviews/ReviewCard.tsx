@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
 import {revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -12,6 +11,7 @@ import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {bookBefore, describeHeld} from '../../officer/sync/describeHeld';
 import {DifferingRows} from '../../officer/sync/DifferingRows';
 import {HeldWork} from './HeldWork';

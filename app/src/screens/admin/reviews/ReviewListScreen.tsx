@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {isStuck} from '@field/offline/store/action';
 import {useActions, useBook} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
@@ -6,6 +5,7 @@ import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {ReviewCard} from './ReviewCard';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {type Period, periodSchema} from '@field/core/lending/reports';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
@@ -9,6 +8,7 @@ import {useBranch, useToday} from '../../../components/context/workspace';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
 import {RadioChips} from '../../../components/RadioChips';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const SPANS = [1, 7, 30];
 const OTHER = 0;

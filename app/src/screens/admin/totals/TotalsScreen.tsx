@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   addUp,
   type CollectionTotal,
@@ -20,6 +19,7 @@ import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {RadioChips} from '../../../components/RadioChips';
+import {useTranslation} from '../../../locales/useTranslation';
 import {lastDays, PeriodPicker} from './PeriodPicker';
 
 type Props = {

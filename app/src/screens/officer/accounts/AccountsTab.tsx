@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isLoanOpen} from '@field/core/entities/loanAccount';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
@@ -10,6 +9,7 @@ import {StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {LoanRow} from './LoanRow';
 import {SavingsDialog} from './SavingsDialog';

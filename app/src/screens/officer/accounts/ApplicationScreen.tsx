@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch';
 import {lineField} from '@field/core/entities/fields';
@@ -18,6 +17,7 @@ import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {productsInOrder, productText} from '../products/productText';
 import {LoanCost} from './LoanCost';

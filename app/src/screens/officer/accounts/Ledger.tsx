@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {HISTORY_DAYS} from '@field/core/changes/change';
 import type {LedgerLine} from '@field/core/entities/ledgerLine';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
@@ -12,6 +11,7 @@ import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {CorrectionDialog} from './postingDialogs';
 
 function LineRow({line, amount, isReversed}: StatementLine) {

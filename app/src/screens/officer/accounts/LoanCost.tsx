@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {feeOf, installmentOf, type LoanTerms, totalRepayable} from '@field/core/lending/terms';
 import {useFormats} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {terms: LoanTerms & {feePct: number}; stressInstallment?: boolean};
 

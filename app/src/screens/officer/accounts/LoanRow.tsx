@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {LoanAccount} from '@field/core/entities/loanAccount';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** With a `title`, such as the client's name, the product goes on a line under it. */

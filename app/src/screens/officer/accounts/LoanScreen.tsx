@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isLoanOpen, type LoanAccount} from '@field/core/entities/loanAccount';
 import {
   arrearsAfter,
@@ -19,6 +18,7 @@ import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {RadioChips} from '../../../components/RadioChips';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
 import {AccountHeading} from './AccountHeading';

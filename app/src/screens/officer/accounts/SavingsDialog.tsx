@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {SavingsAccount} from '@field/core/entities/savingsAccount';
 import {toTypedAmount} from '@field/core/values/money';
@@ -8,6 +7,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {AmountField} from '../../../components/form/typedFields';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {clientId: string; account?: SavingsAccount; onClose(): void};
 

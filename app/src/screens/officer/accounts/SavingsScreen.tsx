@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -12,6 +11,7 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {lineField} from '@field/core/entities/fields';
 import type {LedgerLine} from '@field/core/entities/ledgerLine';
@@ -13,6 +12,7 @@ import {useBranch, useToday, useWorkspace} from '../../../components/context/wor
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {AmountField, DateField} from '../../../components/form/typedFields';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type PostingProps = AccountSide & {title: string; kind: 'payment' | 'withdrawal'; onClose(): void};
 

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {ListedCenter} from '@field/core/centers/directory';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {IconLine, ListRow} from '../../../components/rows';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dotted, nextSlotText} from './meetingText';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {clashesWith} from '@field/core/centers/assignment';
 import {centerForm, type CleanCenter, toTypedCenter} from '@field/core/centers/forms';
 import type {Center} from '@field/core/entities/center';
@@ -16,6 +15,7 @@ import {useSaveEdit} from '../../../components/records/useSaveEdit';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {PlaceFields, ScheduleFields} from './centerFields';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {CenterRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
 import {Button} from '../../../components/Button';
@@ -7,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {Row} from '../../../components/layout';
 import {Section} from '../../../components/Section';
 import {StatTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {MemberRow} from '../groups/MemberRow';
 

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {clashesWith} from '@field/core/centers/assignment';
 import type {Center} from '@field/core/entities/center';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useIsAdmin} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {clashText} from './meetingText';
 import {useClosing} from './useClosing';

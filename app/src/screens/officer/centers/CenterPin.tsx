@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Center} from '@field/core/entities/center';
 import {
@@ -16,6 +15,7 @@ import {PlaceMap} from '../../../components/map/PlaceMap';
 import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
 import type {Fix} from '../../../device/location.types';
+import {useTranslation} from '../../../locales/useTranslation';
 import {PinDialog} from './PinDialog';
 import {useWhereabouts} from './useWhereabouts';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Center} from '@field/core/entities/center';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
@@ -6,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {FactRow} from '../../../components/rows';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {CenterPin} from './CenterPin';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {nextMeetingOf} from '@field/core/centers/directory';
 import {centerRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
@@ -19,6 +18,7 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {CenterMeetings} from '../collections/CenterMeetings';

@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type CenterFilter, filterCenters} from '@field/core/centers/directory';
 import {byName} from '@field/core/values/order';
 import {FloatingButton} from '../../../components/Button';
@@ -11,6 +10,7 @@ import {FilterChip} from '../../../components/FilterChip';
 import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {CenterCard} from './CenterCard';
 import {WEEKDAYS} from './meetingText';

@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {PIN_SOURCES, pinForm, type TypedPin} from '@field/core/centers/forms';
 import {pinOf} from '@field/core/clients/addressForm';
 import type {Center} from '@field/core/entities/center';
@@ -9,6 +8,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
+import {useTranslation} from '../../../locales/useTranslation';
 import {PinField} from '../clientForms/PinField';
 
 export function PinDialog({center, onClose}: {center: Center; onClose(): void}) {

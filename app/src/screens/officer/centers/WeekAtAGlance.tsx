@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {clashesWith} from '@field/core/centers/assignment';
 import {type ListedCenter, type MeetingDay, weekFrom} from '@field/core/centers/directory';
@@ -15,6 +14,7 @@ import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dayText} from './meetingText';
 

@@ -1,5 +1,4 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {TypedCenter} from '@field/core/centers/forms';
 import {comingMeetingDays} from '@field/core/centers/rescheduling';
 import {type Center, MEETING_INTERVALS} from '@field/core/entities/center';
@@ -10,6 +9,7 @@ import {useFormats} from '../../../components/context/workspace';
 import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
 import {PhoneField} from '../../../components/form/typedFields';
+import {useTranslation} from '../../../locales/useTranslation';
 import {dayText, WEEKDAYS} from './meetingText';
 import {useOfficerOptions} from './useOfficerOptions';
 

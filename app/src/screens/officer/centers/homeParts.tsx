@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {ListedCenter} from '@field/core/centers/directory';
 import {dueToday} from '@field/core/lending/dues';
 import {Card} from '../../../components/Card';
@@ -9,6 +8,7 @@ import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {HomeTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dotted, nextSlotText} from './meetingText';
 import {useListedCenters} from './useListedCenters';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {Center} from '@field/core/entities/center';
 import {revision} from '@field/offline/store/edits';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {confirm} from '../../../components/dialog/confirm';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 export function useClosing({id, name}: Center) {

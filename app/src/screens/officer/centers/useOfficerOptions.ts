@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {activeOfficers, openCentersOf} from '@field/core/centers/assignment';
 import {useBook} from '../../../components/context/storeHooks';
 import type {Option} from '../../../components/dialog/Chooser';
+import {useTranslation} from '../../../locales/useTranslation';
 import {dotted} from './meetingText';
 
 /** Those who can take a center, each with her present load. */

@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {toast} from '../../../components/toast/toast';
 import {requestLocation, watchPosition} from '../../../device/location';
 import type {Fix, LocationProblem} from '../../../device/location.types';
 import {openSettings} from '../../../device/settings';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** Follows the phone while the screen is on top. It prompts for permission only on `allow`. */
 export function useWhereabouts() {

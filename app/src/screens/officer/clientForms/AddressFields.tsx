@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Pin, TypedAddress} from '@field/core/clients/addressForm';
 import {suggestVillages} from '@field/core/clients/villages';
 import {ADDRESS_TYPES} from '@field/core/entities/address';
@@ -6,6 +5,7 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
+import {useTranslation} from '../../../locales/useTranslation';
 import {PinField} from './PinField';
 import {useSection} from './useSection';
 

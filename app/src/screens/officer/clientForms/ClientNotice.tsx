@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** `canOpen` is false in a dialog, which would stay on top of her profile. */

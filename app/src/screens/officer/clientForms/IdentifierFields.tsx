@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   doubtAbout,
   type IdentifierSetting,
@@ -23,6 +22,7 @@ import {ChoiceChips} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
 import {DateField} from '../../../components/form/typedFields';
 import {IconLine} from '../../../components/rows';
+import {useTranslation} from '../../../locales/useTranslation';
 import {ClientNotice} from './ClientNotice';
 import {useSection} from './useSection';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {lookAlikesOf, sharersOfPhone} from '@field/core/clients/lookAlikes';
 import {birthDateOf, type TypedPersonal} from '@field/core/clients/personalForm';
 import {displayNameOf} from '@field/core/entities/client';
@@ -6,6 +5,7 @@ import {parsePhone} from '@field/core/values/phones';
 import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {ClientNotice} from './ClientNotice';
 
 const MOST_NOTICES = 3;

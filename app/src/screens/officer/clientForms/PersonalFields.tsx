@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {birthDateOf, type TypedPersonal} from '@field/core/clients/personalForm';
 import {checkAge, GENDERS} from '@field/core/entities/client';
@@ -12,6 +11,7 @@ import {DateField, PhoneField} from '../../../components/form/typedFields';
 import {Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 import {namesIn, useSection} from './useSection';
 
 function BirthField({path}: {path?: string}) {

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {Pin} from '@field/core/clients/addressForm';
 import {toTypedCoordinates} from '@field/core/values/geo';
 import {Button} from '../../../components/Button';
@@ -12,6 +11,7 @@ import {useAction} from '../../../components/useAction';
 import {currentPosition} from '../../../device/location';
 import type {LocationProblem} from '../../../device/location.types';
 import {openSettings} from '../../../device/settings';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const ROUGH_M = 100;
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {openCenters, type TypedPlacement} from '@field/core/clients/placementForm';
 import {Chip} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
 import {Notice} from '../../../components/Notice';
+import {useTranslation} from '../../../locales/useTranslation';
 import {GroupNameDialog} from '../groups/GroupNameDialog';
 import {optionsOf} from './optionsOf';
 import {useSection} from './useSection';

@@ -1,5 +1,4 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import {Button} from '../../../components/Button';
 import {LocalImage} from '../../../components/files/LocalImage';
@@ -8,6 +7,7 @@ import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import type {Action} from '../../../components/useAction';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {
   name: string;

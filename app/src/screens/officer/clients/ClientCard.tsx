@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Client} from '@field/core/entities/client';
 import {owedBy} from '@field/core/lending/dues';
@@ -16,6 +15,7 @@ import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** For a `List`'s `rowHeight`. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
@@ -9,6 +8,7 @@ import {Column} from '../../../components/layout';
 import {List} from '../../../components/List';
 import {type Signal, useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {DraftCard} from '../onboarding/DraftCard';
 import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
 import {type Filters, useClientList} from './useClientList';

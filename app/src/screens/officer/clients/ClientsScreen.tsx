@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
 import {createSignal, type Signal, useSignal} from '../../../components/signal';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {ClientResults} from './ClientResults';
 import {FilterBar} from './FilterBar';

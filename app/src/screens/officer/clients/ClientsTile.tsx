@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {HomeTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 export function ClientsTile() {

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {CLIENT_STATUSES} from '@field/core/entities/client';
 import {ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {FilterChip} from '../../../components/FilterChip';
+import {useTranslation} from '../../../locales/useTranslation';
 import {optionsOf} from '../clientForms/optionsOf';
 import type {Filters} from './useClientList';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {recentMeetings} from '@field/core/lending/meetingHistory';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';
@@ -7,6 +6,7 @@ import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 const MEETINGS_SHOWN = 4;

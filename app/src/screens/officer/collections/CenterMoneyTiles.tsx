@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {centerFigures} from '@field/core/lending/dues';
 import {useBook} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {Row} from '../../../components/layout';
 import {StatTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export function CenterMoneyTiles({centerId}: {centerId: string}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import {meetsOn} from '@field/core/values/meetings';
 import {Button} from '../../../components/Button';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** On other days there is no button: `CenterMeetings` leads to earlier sheets. */

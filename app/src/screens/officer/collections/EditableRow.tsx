@@ -1,5 +1,4 @@
 import {memo, useState, useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/lending/sheetDraft';
 import {useBranch} from '../../../components/context/workspace';
@@ -9,6 +8,7 @@ import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/th
 import {Checkbox} from '../../../components/toggles';
 import {Box} from '../../../device/plainViews';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
 import {columnStyles, RowLayout} from './sheetParts';
 

@@ -1,5 +1,4 @@
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import {groupRows} from '@field/core/lending/sheet';
@@ -13,6 +12,7 @@ import {Notice} from '../../../components/Notice';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Screen} from '../../../components/Screen';
 import {useSignal} from '../../../components/signal';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteParams} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {createDraftEditor, type DraftEditor} from './draftEditor';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {cashInHand, type SheetTotals} from '@field/core/lending/sheet';
 import {Divider} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
 import {Column} from '../../../components/layout';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export function SheetRecap({totals}: {totals: SheetTotals}) {
   const {t} = useTranslation();

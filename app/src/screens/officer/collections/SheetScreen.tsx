@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {checkMeetingDate, sheetKey} from '@field/core/entities/collectionSheet';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import type {Problem} from '@field/core/problems/problem';
@@ -9,6 +8,7 @@ import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {OpenSheet} from './OpenSheet';

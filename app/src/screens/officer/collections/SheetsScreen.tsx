@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {checkMeetingDate} from '@field/core/entities/collectionSheet';
 import {typedDate} from '@field/core/values/typed';
@@ -21,6 +20,7 @@ import {StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {HomeTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {optionsOf} from '../clientForms/optionsOf';
 import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';

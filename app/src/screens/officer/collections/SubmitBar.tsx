@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {cashInHand} from '@field/core/lending/sheet';
 import {submitSheet} from '@field/offline/lending/sheets';
@@ -13,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {currentPosition} from '../../../device/location';
 import type {Fix} from '../../../device/location.types';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
 import {useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';

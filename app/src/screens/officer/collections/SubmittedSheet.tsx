@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {reversalKey} from '@field/core/entities/ledgerLine';
@@ -18,6 +17,7 @@ import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {ColumnHeads, columnStyles, GroupCard, RowLayout, useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';

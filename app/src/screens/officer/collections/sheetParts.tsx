@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
 import type {IsoDate} from '@field/core/values/dates';
@@ -10,6 +9,7 @@ import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 import {Box} from '../../../device/plainViews';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export const columnStyles = StyleSheet.create({
   collected: {width: 80, textAlign: 'right', flexShrink: 0},

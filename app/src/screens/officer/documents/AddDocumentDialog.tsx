@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DOCUMENT_KINDS} from '@field/core/entities/document';
 import {type DocumentKind, type KeptFile, queueUpload} from '@field/offline/uploads/uploads';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -7,6 +6,7 @@ import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {RadioChips} from '../../../components/RadioChips';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClose(): void}) {
   const {t} = useTranslation();

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {MAX_FILE_MB} from '@field/core/values/files';
 import {type ClientDocument, documentsOf, uploadShelf} from '@field/offline/uploads/uploads';
 import {Card} from '../../../components/Card';
@@ -11,6 +10,7 @@ import {useDocumentRemoval} from '../../../components/files/uploadHooks';
 import {IconButton} from '../../../components/IconButton';
 import {Page} from '../../../components/Page';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {AddDocumentDialog} from './AddDocumentDialog';
 
 export function DocumentsTab({clientId}: {clientId: string}) {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type FamilyMember, RELATIONS} from '@field/core/entities/familyMember';
 import {ageOn} from '@field/core/values/dates';
 import {byName} from '@field/core/values/order';
@@ -15,6 +14,7 @@ import {Page} from '../../../components/Page';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useRemoval} from '../profile/useRemoval';
 import {MemberDialog} from './MemberDialog';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch';
 import {type FamilyMember, familyMemberSchema, RELATIONS} from '@field/core/entities/familyMember';
@@ -13,6 +12,7 @@ import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {DateField} from '../../../components/form/typedFields';
 import {useSaveEdit} from '../../../components/records/useSaveEdit';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const {shape} = familyMemberSchema;
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {GroupRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
 import {Card} from '../../../components/Card';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {GroupNameDialog} from './GroupNameDialog';
 

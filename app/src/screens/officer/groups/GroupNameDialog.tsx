@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {groupNamed} from '@field/core/clients/placementForm';
 import {type Group, groupSchema} from '@field/core/entities/group';
 import {creation, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const schema = groupSchema.pick({name: true});
 

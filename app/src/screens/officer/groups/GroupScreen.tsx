@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type GroupRoster, groupRoster} from '@field/core/centers/members';
 import type {Client} from '@field/core/entities/client';
 import {deletion, revision} from '@field/offline/store/edits';
@@ -16,6 +15,7 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 import {LeaderChooser, MemberChooser} from './choosers';

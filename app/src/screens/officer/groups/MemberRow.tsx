@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Client} from '@field/core/entities/client';
 import {Avatar} from '../../../components/Avatar';
@@ -8,6 +7,7 @@ import {Pill, StatusPill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 type Props = {client: Client; isLeader?: boolean; action?: ReactNode};

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {candidatesFor} from '@field/core/centers/members';
 import type {Client} from '@field/core/entities/client';
 import type {Group} from '@field/core/entities/group';
 import {revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
 import {Chooser} from '../../../components/dialog/Chooser';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {group: Group; onClose(): void};
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {HistoryEntry} from '@field/core/changes/history';
 import {Button} from '../../../components/Button';
@@ -21,6 +20,7 @@ import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
 import {t as translate} from '../../../locales/i18n';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {UnsentEntry} from './unsentEntries';
 
 const LOOKS = {

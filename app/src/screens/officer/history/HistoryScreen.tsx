@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {HistoryPage} from '@field/core/changes/history';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
@@ -9,6 +8,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {recordName} from '../../../components/records/fieldText';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {HistoryCard} from './HistoryCard';
 import {unsentEntries} from './unsentEntries';

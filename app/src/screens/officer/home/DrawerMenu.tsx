@@ -1,5 +1,4 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
-import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
@@ -10,6 +9,7 @@ import {Column, Row} from '../../../components/layout';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {colors, space} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 import {partsFor} from '../../../navigation/features';
 import {useStack} from '../../../navigation/useStack';
 import {usePendingCount} from '../sync/usePendingCount';

@@ -1,5 +1,4 @@
 import {DrawerActions} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useSessionState} from '../../../components/context/session';
@@ -9,6 +8,7 @@ import {Column, Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {partsFor} from '../../../navigation/features';
 import {useStack} from '../../../navigation/useStack';
 import {FirstDownload} from '../sync/FirstDownload';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/Notice';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** For the profile of a client who was just onboarded. The wizard takes the profile's place. */

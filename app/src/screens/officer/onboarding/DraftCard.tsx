@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {displayNameOf} from '@field/core/entities/client';
 import {type Draft, draftShelf, filesOf} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
@@ -10,6 +9,7 @@ import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {stepCount} from './StepBar';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {DraftCard, useDrafts} from './DraftCard';
 

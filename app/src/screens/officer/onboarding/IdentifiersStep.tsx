@@ -1,5 +1,4 @@
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   type Answers,
   BLANK_DRAFT_IDENTIFIER,
@@ -9,6 +8,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useFiles} from '../../../components/files/FilesService';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
 import {ScanField} from '../clientForms/ScanField';
 import {StepForm, type StepProps} from './StepForm';

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type Ref, useImperativeHandle, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {Answers} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {LookAlikeNotices, useLookAlikes} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';
 import {StepForm, type StepProps} from './StepForm';

@@ -1,5 +1,4 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import {Avatar} from '../../../components/Avatar';
@@ -10,6 +9,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {space, TOUCH_TARGET} from '../../../components/theme';
 import type {Action} from '../../../components/useAction';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const PORTRAIT_SIZE = 96;
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {birthDateOf} from '@field/core/clients/personalForm';
 import {displayNameOf} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
@@ -10,6 +9,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {FactRow} from '../../../components/rows';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {answers: Answers; onEdit(step: StepName): void};
 

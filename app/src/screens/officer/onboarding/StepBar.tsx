@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {type StepName, STEPS} from '@field/offline/onboarding/drafts';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {colors, NARROW_TEXT_SCALE, radius, space} from '../../../components/theme';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export const stepCount = (step: StepName) => ({
   number: STEPS.indexOf(step) + 1,

@@ -1,5 +1,4 @@
 import {type ReactNode, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
@@ -7,6 +6,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
 import type {Action} from '../../../components/useAction';
+import {useTranslation} from '../../../locales/useTranslation';
 import {StepBar} from './StepBar';
 import type {Wizard} from './useWizard';
 

@@ -1,6 +1,5 @@
 import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Pin} from '@field/core/clients/addressForm';
 import {possiblePlacement} from '@field/core/clients/placementForm';
 import {DraftKeeper} from '@field/offline/onboarding/draftKeeper';
@@ -18,6 +17,7 @@ import {useBranch, useToday} from '../../../components/context/workspace';
 import {toast} from '../../../components/toast/toast';
 import type {Action} from '../../../components/useAction';
 import {currentPosition} from '../../../device/location';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteParams} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
 

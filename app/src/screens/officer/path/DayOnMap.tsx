@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Visit} from '@field/core/entities/visit';
 import type {IsoDate} from '@field/core/values/dates';
 import {chunkShelf, unsentCount} from '@field/offline/tracking/points';
@@ -13,6 +12,7 @@ import {useWording} from '../../../components/records/useWording';
 import {IconLine} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {StatTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {VisitRow} from '../visits/VisitRow';
 import {mergedByTime, useDayPath} from './useDayPath';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {checkNotFuture} from '@field/core/entities/entity';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
@@ -10,6 +9,7 @@ import {FormDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** Today or an earlier day, by steps or typed. */
 export function DayPicker({date, onChange}: {date: IsoDate; onChange(date: IsoDate): void}) {

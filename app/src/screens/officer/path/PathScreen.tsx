@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Officer} from '@field/core/entities/officer';
 import {byName} from '@field/core/values/order';
 import {Chip} from '../../../components/Chip';
@@ -7,6 +6,7 @@ import {useRecords} from '../../../components/context/storeHooks';
 import {useIsAdmin, useProfile, useToday} from '../../../components/context/workspace';
 import {Chooser} from '../../../components/dialog/Chooser';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import {DayOnMap} from './DayOnMap';
 import {DayPicker} from './DayPicker';
 

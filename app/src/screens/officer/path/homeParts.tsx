@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {workingDayIn} from '@field/offline/tracking/tracker';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Card';
@@ -12,6 +11,7 @@ import {HomeTile} from '../../../components/tiles';
 import {toast} from '../../../components/toast/toast';
 import {requestLocation} from '../../../device/location';
 import {openSettings} from '../../../device/settings';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import type {TrackingProblem} from './followPosition';
 import {useTracking} from './TrackingService';

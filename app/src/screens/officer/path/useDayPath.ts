@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {byTime, type DayPath} from '@field/core/tracks';
 import type {IsoDate} from '@field/core/values/dates';
 import {pathKm} from '@field/core/values/geo';
@@ -7,6 +6,7 @@ import {chunkShelf, pointsOn} from '@field/offline/tracking/points';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {useShelf} from '../../../components/context/storeHooks';
 import {useFormats, useProfile} from '../../../components/context/workspace';
+import {useTranslation} from '../../../locales/useTranslation';
 
 export const mergedByTime = <Item extends {id: string; at: number}>(items: Item[]) =>
   [...new Map(items.map(item => [item.id, item])).values()].sort(byTime);

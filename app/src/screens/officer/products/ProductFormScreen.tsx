@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch';
 import {type LoanProduct, loanProductSchema} from '@field/core/entities/loanProduct';
@@ -19,6 +18,7 @@ import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 
 const {shape} = loanProductSchema;

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {revision} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,6 +9,7 @@ import {IconButton} from '../../../components/IconButton';
 import {StatusPill} from '../../../components/Pill';
 import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {productText} from './productText';
 

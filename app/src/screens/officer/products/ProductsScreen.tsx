@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useRecords} from '../../../components/context/storeHooks';
@@ -10,6 +9,7 @@ import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {HomeTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {productsInOrder, productText} from './productText';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {pinOf} from '@field/core/clients/addressForm';
 import type {Address} from '@field/core/entities/address';
@@ -17,6 +16,7 @@ import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space, type Tone} from '../../../components/theme';
 import type {Action} from '../../../components/useAction';
+import {useTranslation} from '../../../locales/useTranslation';
 import {addressName} from './clientParts';
 
 type Props = {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Address} from '@field/core/entities/address';
 import {deletion, revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
 import {Page} from '../../../components/Page';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {AddressCard} from './AddressCard';
 import {addressesOf, addressName} from './clientParts';

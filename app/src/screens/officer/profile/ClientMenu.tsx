@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {checkCanClose, type Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
@@ -9,6 +8,7 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Text} from '../../../components/Text';
 import {toast} from '../../../components/toast/toast';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 export function ClientMenu({client}: {client: Client}) {

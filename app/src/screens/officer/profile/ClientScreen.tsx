@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../../components/context/storeHooks';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {Screen} from '../../../components/Screen';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {AddAnotherBar} from '../onboarding/AddAnotherBar';
 import {ClientMenu} from './ClientMenu';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
 import {Avatar} from '../../../components/Avatar';
@@ -14,6 +13,7 @@ import {SyncMark} from '../../../components/records/SyncMark';
 import {Text} from '../../../components/Text';
 import {toast} from '../../../components/toast/toast';
 import {Touchable} from '../../../components/Touchable';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useClientPhoto} from './useClientPhoto';
 
 export function ClientSummary({client}: {client: Client}) {

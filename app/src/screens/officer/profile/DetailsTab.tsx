@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {ageOn} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
@@ -14,6 +13,7 @@ import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {identifiersOf} from './clientParts';
 import {IdentifierRow} from './IdentifierRow';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {addressForm, BLANK_ADDRESS, toTypedAddress} from '@field/core/clients/addressForm';
 import {creation, revision} from '@field/offline/store/edits';
@@ -7,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
 import {SwitchField} from '../../../components/form/choiceFields';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {AddressFields} from '../clientForms/AddressFields';
 import {addressesOf} from './clientParts';

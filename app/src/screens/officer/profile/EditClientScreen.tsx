@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {personalForm, toTypedPersonal} from '@field/core/clients/personalForm';
 import type {Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
@@ -7,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {GoneScreen} from '../../../components/GoneScreen';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {LookAlikeNotices} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@field/offline/store/store';
 import {Button} from '../../../components/Button';
 import {Form} from '../../../components/form/Form';
@@ -9,6 +8,7 @@ import {type SaveEdit, useSaveEdit} from '../../../components/records/useSaveEdi
 import {Screen} from '../../../components/Screen';
 import {toast} from '../../../components/toast/toast';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props<Typed extends FieldValues, Clean> = {
   title: string;

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
   BLANK_IDENTIFIER,
@@ -17,6 +16,7 @@ import {useBranch} from '../../../components/context/workspace';
 import {useFiles} from '../../../components/files/FilesService';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import type {SaveEdit} from '../../../components/records/useSaveEdit';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
 import {ScanField, TakenScan} from '../clientForms/ScanField';

@@ -1,6 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Identifier} from '@field/core/entities/identifier';
 import {expiryState, groupIdentifier, maskIdentifier} from '@field/core/values/identifiers';
@@ -18,6 +17,7 @@ import {FactRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {identifierName} from './clientParts';
 import {useRemoval} from './useRemoval';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {Client} from '@field/core/entities/client';
 import {expiryState} from '@field/core/values/identifiers';
 import {Chip, ChipRow} from '../../../components/Chip';
@@ -6,6 +5,7 @@ import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {addressesOf, identifierName, identifiersOf} from './clientParts';
 import {useClientPhoto} from './useClientPhoto';

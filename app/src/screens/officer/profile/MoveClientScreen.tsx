@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {placementForm, toTypedPlacement} from '@field/core/clients/placementForm';
 import type {Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
@@ -9,6 +8,7 @@ import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {PlacementFields} from '../clientForms/PlacementFields';
 import {EditFrame} from './EditFrame';

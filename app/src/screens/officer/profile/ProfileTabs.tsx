@@ -1,6 +1,5 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -8,6 +7,7 @@ import {BottomClearance} from '../../../components/Page';
 import {Text} from '../../../components/Text';
 import {colors} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
+import {useTranslation} from '../../../locales/useTranslation';
 import {type Tab, TABS} from './tabs';
 
 const Tabs = createBottomTabNavigator<Record<Tab['name'], undefined>>();

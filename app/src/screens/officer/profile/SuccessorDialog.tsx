@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {Address} from '@field/core/entities/address';
 import {deletion, revision} from '@field/offline/store/edits';
@@ -6,6 +5,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {toast} from '../../../components/toast/toast';
+import {useTranslation} from '../../../locales/useTranslation';
 import {addressName} from './clientParts';
 
 const schema = z.object({successorId: z.string().min(1, 'notAChoice')});

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {revision} from '@field/offline/store/edits';
 import {queueUpload} from '@field/offline/uploads/uploads';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {toast} from '../../../components/toast/toast';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** Takes the client's photo. A former one stays among her documents. Render `cameraScreen`. */
 export function useClientPhoto(clientId: string) {

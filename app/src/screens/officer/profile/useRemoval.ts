@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {Edit} from '@field/offline/store/edits';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {confirm} from '../../../components/dialog/confirm';
 import {toast} from '../../../components/toast/toast';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Texts = {title: string; detail: string; done: string};
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {type Change, type Conflict, fromRow} from '@field/core/changes/change';
 import type {Fields} from '@field/core/entities/records';
 import {type Action, dependantsOf} from '@field/offline/store/action';
@@ -11,6 +10,7 @@ import {fieldText, recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {rowsIn} from './describe';
 import {DifferingRows} from './DifferingRows';

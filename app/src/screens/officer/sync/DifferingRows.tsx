@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
 import {useStore} from '../../../components/context/storeHooks';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
+import {useTranslation} from '../../../locales/useTranslation';
 
 type Props = {
   rows: CollectionEntry[];

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {useStoreValue} from '../../../components/context/storeHooks';
 import {useIsDownloading} from '../../../components/EmptyRecords';
@@ -7,6 +6,7 @@ import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/progress';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** Shows centers arriving, and then that the phone is ready for offline work. */
 export function FirstDownload() {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
@@ -15,6 +14,7 @@ import {fieldLabel} from '../../../components/records/fieldText';
 import {Text} from '../../../components/Text';
 import {t as translate} from '../../../locales/i18n';
 import {problemText} from '../../../locales/problemText';
+import {useTranslation} from '../../../locales/useTranslation';
 import {ConflictDetail} from './ConflictDetail';
 import {correctionOf} from './correction';
 import {describe} from './describe';

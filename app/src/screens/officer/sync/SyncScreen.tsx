@@ -1,5 +1,4 @@
 import {type ReactNode, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type Action, dependantsOf, isStuck} from '@field/offline/store/action';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -13,6 +12,7 @@ import {ProgressBar} from '../../../components/progress';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {QueuedRow, ReviewRow} from './actionRows';
 import {FirstDownload} from './FirstDownload';
 import {StuckCard} from './StuckCard';

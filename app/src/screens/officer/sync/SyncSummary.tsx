@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {isStuck} from '@field/offline/store/action';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
@@ -6,6 +5,7 @@ import {StatusPill} from '../../../components/Pill';
 import {whenText} from '../../../components/records/whenText';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {usePendingCount} from './usePendingCount';
 
 /** The connectivity badge, the pending count and the last sync. With `onPress`, it also calls her to what is stuck. */

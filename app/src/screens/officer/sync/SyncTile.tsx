@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {isStuck} from '@field/offline/store/action';
 import {useStore, useStoreValue} from '../../../components/context/storeHooks';
 import {HomeTile} from '../../../components/tiles';
+import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {usePendingCount} from './usePendingCount';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {type Action, failureOf} from '@field/offline/store/action';
 import {reviewItemsOf} from '@field/offline/store/settle';
 import {Button} from '../../../components/Button';
@@ -7,6 +6,7 @@ import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 import {describe, rowsIn} from './describe';
 import {DifferingRows} from './DifferingRows';
 

@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {noteField} from '@field/core/entities/fields';
 import {type Visit, VISIT_PURPOSES, visitSchema} from '@field/core/entities/visit';
@@ -14,6 +13,7 @@ import {toast} from '../../../components/toast/toast';
 import {currentPosition} from '../../../device/location';
 import type {PositionOutcome} from '../../../device/location.types';
 import {nullAfter} from '../../../device/nullAfter';
+import {useTranslation} from '../../../locales/useTranslation';
 
 /** How long Save waits for a position that has not come yet. */
 const LAST_CHANCE_MS = 3000;

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {Visit} from '@field/core/entities/visit';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {IconLine, ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
 
 const ICONS = {onboarding: 'account-plus', collection: 'cash-multiple', followUp: 'walk'} as const;
 

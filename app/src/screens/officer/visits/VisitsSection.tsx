@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {byTime} from '@field/core/tracks';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -7,6 +6,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Section} from '../../../components/Section';
+import {useTranslation} from '../../../locales/useTranslation';
 import {VisitDialog, type VisitTarget} from './VisitDialog';
 import {VisitRow} from './VisitRow';
 
