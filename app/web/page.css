@@ -29,6 +29,24 @@ body,
     align-content: flex-start;
   }
 
+  .button {
+    align-items: stretch;
+    margin: 0;
+    padding: 0;
+    background: none;
+    cursor: pointer;
+    touch-action: manipulation;
+  }
+
+  .button:active,
+  .button:disabled {
+    opacity: 0.6;
+  }
+
+  .button:disabled {
+    cursor: default;
+  }
+
   .text {
     display: inline;
     font-family:
@@ -43,6 +61,13 @@ body,
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
+  }
+
+  .few-lines {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    max-width: 100%;
+    overflow: clip;
   }
 
   .icon {

@@ -1,32 +1,25 @@
-import type {ReactNode, Ref} from 'react';
-import {Pressable, StyleSheet, type PressableProps, type View, type ViewProps} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {PlainButton} from '../device/plainViews';
+import type {PlainButtonProps} from '../device/plainViews.types';
 import {TOUCH_TARGET} from './theme';
 import {useAction, type Action} from './useAction';
 
-type Props = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
+type Props = Omit<PlainButtonProps, 'onPress' | 'children'> & {
   onPress: Action;
-  style?: ViewProps['style'];
-  ref?: Ref<View>;
   children: ReactNode | ((busy: boolean) => ReactNode);
 };
 
 /** The base of every control: thumb-sized, dimmed while pressed, and safe against a double tap. */
-export function Touchable({onPress, style, disabled, children, ...rest}: Props) {
+export function Touchable({onPress, style, children, ...rest}: Props) {
   const {run, busy} = useAction(onPress);
   return (
-    <Pressable
-      role="button"
-      aria-busy={busy}
-      {...rest}
-      disabled={disabled}
-      onPress={run}
-      style={({pressed}) => [styles.target, style, (pressed || disabled) && styles.dimmed]}>
+    <PlainButton aria-busy={busy} {...rest} onPress={run} style={[styles.target, style]}>
       {typeof children === 'function' ? children(busy) : children}
-    </Pressable>
+    </PlainButton>
   );
 }
 
 const styles = StyleSheet.create({
   target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
-  dimmed: {opacity: 0.6},
 });

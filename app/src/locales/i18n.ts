@@ -15,6 +15,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: {...english}}},
   initAsync: false,
+  // There is one namespace, so no key need be searched for another.
+  nsSeparator: false,
   // React never reads text as markup.
   interpolation: {escapeValue: false},
 });

@@ -20,8 +20,8 @@ import {EditableRow} from './EditableRow';
 import {ColumnHeads, GroupCard} from './sheetParts';
 import {SubmitBar} from './SubmitBar';
 
-/** At their lowest, so that the first frame has enough rows to fill the screen. */
-const [CHROME_HEIGHT, ROW_HEIGHT] = [200, 55];
+/** Usual heights, by which the first frame has about enough rows to fill the screen. */
+const [CHROME_HEIGHT, ROW_HEIGHT] = [230, 70];
 
 function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]}) {
   const {rows} = useSignal(editor.draft);
