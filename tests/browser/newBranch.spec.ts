@@ -30,6 +30,15 @@ async function addOfficer(admin: Phone, name: string, username: string) {
 test('a branch is set up from nothing, and its center is reassigned', async ({openPhone}) => {
   const admin = await openPhone('priya');
   await admin.see('Set up your branch');
+  await admin.checkAccessibility();
+  await admin.open('Products');
+  await admin.see('No products yet');
+  await admin.checkAccessibility();
+  await admin.backToHome();
+  await admin.fromDrawer('Loan applications');
+  await admin.see('No applications');
+  await admin.checkAccessibility();
+  await admin.backToHome();
   await admin.open('Add an officer');
   const ravisPassword = await addOfficer(admin, 'Ravi Kumar', 'Ravi');
   const meerasPassword = await addOfficer(admin, 'Meera Singh', 'meera');

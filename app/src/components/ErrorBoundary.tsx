@@ -4,12 +4,7 @@ import {t} from '../locales/i18n';
 import {EmptyState} from './EmptyState';
 import {colors} from './theme';
 
-type Props = {
-  children: ReactNode;
-  onError?: (error: Error) => void;
-  /** Called when she asks to go on, before the children are drawn again. */
-  onRecover?: () => void;
-};
+type Props = {children: ReactNode; onError(error: Error): void};
 
 export class ErrorBoundary extends Component<Props, {failed: boolean}> {
   override state = {failed: false};
@@ -17,13 +12,10 @@ export class ErrorBoundary extends Component<Props, {failed: boolean}> {
   static getDerivedStateFromError = () => ({failed: true});
 
   override componentDidCatch(error: Error) {
-    this.props.onError?.(error);
+    this.props.onError(error);
   }
 
-  private recover = () => {
-    this.props.onRecover?.();
-    this.setState({failed: false});
-  };
+  private recover = () => this.setState({failed: false});
 
   override render() {
     if (!this.state.failed) return this.props.children;

@@ -6,6 +6,7 @@ import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
 import {REFUSAL_LEGS} from './tourRefusals';
 import {SIGN_IN_LEGS} from './tourSignIn';
+import {STORAGE_LEGS} from './tourStorage';
 import {TROUBLE_LEGS} from './tourTrouble';
 
 type OpenPhone = (username?: string, options?: BrowserContextOptions) => Promise<Phone>;
@@ -32,6 +33,7 @@ export const TOUR: Leg[] = [
   ...REFUSAL_LEGS,
   ...OUTAGE_LEGS,
   ...SIGN_IN_LEGS,
+  ...STORAGE_LEGS,
 ];
 
 export const SMALL_PHONE = {width: 360, height: 640};

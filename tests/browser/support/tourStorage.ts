@@ -1,0 +1,53 @@
+import type {Phone} from './phone';
+import type {Leg} from './tour';
+import {see, steps} from './tourSteps';
+
+const reload = ({page}: Phone) => page.reload();
+
+/** Writes the version into the officer's store, as another release of the app would. */
+const storeFormat =
+  (format: string) =>
+  ({page}: Phone) =>
+    page.evaluate(async value => {
+      const names = (await indexedDB.databases()).map(({name}) => name!);
+      const opening = indexedDB.open(
+        names.find(name => !/^session$|^workbox|reads$|files/.test(name))!,
+      );
+      await new Promise(done => (opening.onsuccess = done));
+      const writing = opening.result.transaction('entries', 'readwrite');
+      writing.objectStore('entries').put(value, 'format');
+      await new Promise(done => (writing.oncomplete = done));
+    }, format);
+
+/** From the next launch on, the storage fails at this call. */
+const failing =
+  (call: 'getAllKeys' | 'get') =>
+  ({page}: Phone) =>
+    page.addInitScript(name => {
+      IDBObjectStore.prototype[name] = () => {
+        throw new Error('The disk failed.');
+      };
+    }, call);
+
+const unopenable: Leg = {
+  title: "the phone's storage cannot be opened",
+  begin: openPhone => openPhone('ravi'),
+  stops: [
+    ['store-too-new', 'Main', steps(storeFormat('99'), reload, see('Update the app'))],
+    [
+      'store-failed',
+      'Main',
+      steps(
+        storeFormat('1'),
+        'Try again',
+        see('0 pending changes'),
+        failing('getAllKeys'),
+        reload,
+        see('Your records could not be opened'),
+      ),
+    ],
+    ['crash', 'Main', steps(failing('get'), reload, see('Something went wrong'))],
+  ],
+};
+
+export const STORAGE_LEGS = [unopenable];
