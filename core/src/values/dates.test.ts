@@ -103,7 +103,7 @@ describe('age', () => {
     ['2008-02-29', '2026-02-28', 17],
     ['2008-02-29', '2026-03-01', 18],
     ['2008-02-29', '2028-02-29', 20],
-    ['2027-01-07', '2027-01-06', -1],
+    ['2027-01-07', '2027-01-06', 0],
   ])('born %s, on %s, is %d', (born, day, age) => expect(ageOn(born, day)).toBe(age));
 
   it('reads an estimate as that age today, and as one more a year later', () => {

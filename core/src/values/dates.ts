@@ -1,3 +1,7 @@
+import {UTCDateMini} from '@date-fns/utc/date/mini';
+import {addMonths} from 'date-fns/addMonths';
+import {differenceInYears} from 'date-fns/differenceInYears';
+import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {memoize} from './memoize';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare and sort as strings. */
@@ -13,6 +17,8 @@ const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 // Days are counted in UTC, because a local `Date` would depend on the phone's time zone.
 const utcMidnight = memoize((date: IsoDate) => Date.parse(date), 5000);
 
+const utcDate = (date: IsoDate) => new UTCDateMini(utcMidnight(date));
+
 const utcDay = (instant: number): IsoDate => new Date(instant).toISOString().slice(0, 10);
 
 export const partsOf = (date: IsoDate) => ({
@@ -22,7 +28,7 @@ export const partsOf = (date: IsoDate) => ({
 });
 
 export const daysInMonth = (year: number, month: number): number =>
-  (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY_MS;
+  getDaysInMonth(new UTCDateMini(year, month - 1));
 
 export function isIsoDate(text: unknown): boolean {
   if (typeof text !== 'string' || !ISO_DATE.test(text)) return false;
@@ -76,11 +82,8 @@ export const nextMidnight = (instant: number, timeZone: string): number =>
   startOfDay(addDaysTo(dayOf(instant, timeZone), 1), timeZone);
 
 /** A day that the month lacks becomes its last: 31 January and a month is 28 February. */
-export function addMonthsTo(date: IsoDate, months: number): IsoDate {
-  const {year, month, day} = partsOf(date);
-  const lastDay = daysInMonth(year, month + months);
-  return utcDay(Date.UTC(year, month + months - 1, Math.min(day, lastDay)));
-}
+export const addMonthsTo = (date: IsoDate, months: number): IsoDate =>
+  utcDay(addMonths(utcDate(date), months).getTime());
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
@@ -89,10 +92,8 @@ export const daysBetween = (from: IsoDate, to: IsoDate): number =>
 export const weekdayOf = (date: IsoDate): number => new Date(utcMidnight(date)).getUTCDay() || 7;
 
 /** Whole years. A 29 February birthday falls on 1 March in other years. */
-export function ageOn(birthDate: IsoDate, day: IsoDate): number {
-  const years = Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4));
-  return day.slice(5) < birthDate.slice(5) ? years - 1 : years;
-}
+export const ageOn = (birthDate: IsoDate, day: IsoDate): number =>
+  differenceInYears(utcDate(day), utcDate(birthDate));
 
 /** The middle of the year in which someone of this age was born, so at most six months out. */
 export const birthDateForAge = (age: number, day: IsoDate): IsoDate =>
