@@ -5,6 +5,7 @@ export const products = {
   edit: 'Edit product',
   empty: 'No products yet',
   emptyDetail: "Your branch's administrator adds loan products.",
+  emptyDetailForAdmin: 'Add one, so that officers can take loan applications.',
   summary: '{{rate}}% a year · {{frequency}}',
   range: '{{min}} to {{max}}',
   termRange: '{{min}} to {{max}} installments',

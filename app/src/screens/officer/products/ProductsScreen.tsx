@@ -37,7 +37,7 @@ export function ProductsScreen() {
           <EmptyRecords
             icon="tag-outline"
             title={t('products.empty')}
-            detail={t('products.emptyDetail')}
+            detail={t(isAdmin ? 'products.emptyDetailForAdmin' : 'products.emptyDetail')}
           />
         }
         renderItem={product => {
