@@ -30,7 +30,7 @@ export async function openBranch() {
   const passDays = (days: number) => void (clock.now += days * DAY_MS);
 
   async function phoneOf(user) {
-    const {store, syncer, api} = await openPhone(server, user);
+    const {store, syncer, api, storage} = await openPhone(server, user);
     await syncer.sync();
 
     /** The draft with these changes, by the client's name. A `null` takes her row off. */
@@ -46,6 +46,7 @@ export async function openBranch() {
     return {
       store,
       api,
+      storage,
       draft,
       sync: syncer.sync,
       save: (...edits) => saved(store.save(edits)),

@@ -23,6 +23,11 @@ async function storageWithHistory() {
   return phone.storage;
 }
 
+async function storageWithUnsentSheet() {
+  await branch.officer.submit();
+  return branch.officer.storage;
+}
+
 const keysWith = (storage, prefix: string) =>
   [...storage.values.keys()].filter(key => key.startsWith(prefix));
 
@@ -30,6 +35,23 @@ test('history that a launch has put off is there at its first reading', async ()
   const phone = await openPhone(server, server.officer, await storageWithHistory());
   expect(linesOf(phone)).toHaveLength(2);
   expect(phone.store.confirmedBook.workOnHistory()).toBe(false);
+});
+
+test('a launch counts an unsent sheet without reading the history', async () => {
+  const phone = await openPhone(server, server.officer, await storageWithUnsentSheet());
+  expect(owedOn(phone)).toBe(900);
+  expect(phone.store.confirmedBook.workOnHistory()).toBe(true);
+  expect(linesOf(phone)).toHaveLength(2);
+});
+
+test('a launch counts once a queued sheet that the unread history already holds', async () => {
+  const storage = await storageWithUnsentSheet();
+  const queued = keysWith(storage, 'action:').map(key => [key, storage.values.get(key)]);
+  await branch.officer.sync();
+  for (const [key, text] of queued) storage.values.set(key, text);
+  const phone = await openPhone(server, server.officer, storage);
+  expect([phone.store.actions.length, owedOn(phone)]).toEqual([1, 900]);
+  expect(linesOf(phone)).toHaveLength(2);
 });
 
 test('history stored among the other records opens whole', async () => {

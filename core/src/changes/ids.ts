@@ -4,6 +4,8 @@ const STEM_LENGTH = 16;
 export type RandomBytes = (count: number) => Uint8Array;
 export type NewId = () => string;
 
+export const stemOf = (id: string) => id.slice(0, STEM_LENGTH);
+
 /** Ids for one user action: a random stem (96 bits) plus a counter, which gzip shrinks well. */
 export function idSeries(randomBytes: RandomBytes): NewId {
   let stem = '';

@@ -1,11 +1,12 @@
 import {HISTORY_ENTITIES, type PullReply} from '@field/core/changes/change';
 import {z} from 'zod';
-import {ConfirmedBook} from './confirmedBook';
+import {ConfirmedBook, type HistoryWork} from './confirmedBook';
 import type {Disk, Writes} from './disk';
 import {
   applySegment,
   currentOf,
   historyOf,
+  mentionsIn,
   rowCountOf,
   type Segment,
   segmentOfPage,
@@ -81,8 +82,8 @@ export class Confirmed {
     if (staleBefore !== undefined) this.fresh = new ConfirmedBook();
     let readable = 0;
     await disk.readTexts(this.segmentKeys, (text, key) => {
-      if (key.startsWith(HISTORY)) this.takeHistory(() => JSON.parse(text), numberOf(key));
-      else this.take(JSON.parse(text), numberOf(key));
+      if (key.startsWith(CURRENT)) this.take(JSON.parse(text), numberOf(key));
+      else this.takeHistory(numberOf(key), () => JSON.parse(text), mentionsIn(text));
       readable++;
     });
     this.dropOldHistory();
@@ -100,12 +101,16 @@ export class Confirmed {
     const [current, history] = [currentOf(segment), historyOf(segment)];
     for (const book of this.booksFor(number)) applySegment(book, current);
     this.storedRows += rowCountOf(current);
-    if (history.length > 0) this.takeHistory(() => history, number);
+    if (history.length > 0) this.takeHistory(number, () => history);
   }
 
-  private takeHistory(read: () => Segment, number: number) {
+  private takeHistory(
+    number: number,
+    read: () => Segment,
+    mayAdd: HistoryWork['mayAdd'] = () => true,
+  ) {
     for (const book of this.booksFor(number)) {
-      book.putOffHistoryWork(() => applySegment(book, read()));
+      book.putOffHistoryWork({run: () => applySegment(book, read()), mayAdd});
     }
   }
 
@@ -208,11 +213,12 @@ export class Confirmed {
     const {book} = this;
     const {historyFrom = ''} = this.state;
     for (const entity of HISTORY_ENTITIES) {
-      book.putOffHistoryWork(() => {
+      const run = () => {
         for (const {id, postedOn} of book.all(entity)) {
           if (postedOn < historyFrom) book.forget(entity, id);
         }
-      });
+      };
+      book.putOffHistoryWork({run, mayAdd: () => false});
     }
   }
 }

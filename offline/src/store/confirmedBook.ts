@@ -1,23 +1,26 @@
 import {Book} from '@field/core/changes/book';
 import {HISTORY_ENTITIES} from '@field/core/changes/change';
-import type {EntityName} from '@field/core/entities/records';
+import type {EntityName, Records} from '@field/core/entities/records';
 import {ENTITY_NAMES} from '@field/core/entities/registry';
 
 const HISTORY = new Set<EntityName>(HISTORY_ENTITIES);
 
 export const isHistory = (entity: EntityName) => HISTORY.has(entity);
 
+/** `mayAdd` may err, but only by saying yes. */
+export type HistoryWork = {run(): void; mayAdd(id: string): boolean};
+
 /**
  * History is most of a phone's rows, and few screens read it. Work on it is therefore put off,
- * and done in order before any read, so that readers cannot tell.
+ * and done in order before any read that it could change, so that readers cannot tell.
  */
 export class ConfirmedBook extends Book {
   /** Whether some stored history has turned out to be unreadable. */
   isDamaged = false;
-  private readonly putOff: (() => void)[] = [];
+  private readonly putOff: HistoryWork[] = [];
   private isWorking = false;
 
-  putOffHistoryWork(work: () => void): void {
+  putOffHistoryWork(work: HistoryWork): void {
     this.putOff.push(work);
   }
 
@@ -27,7 +30,7 @@ export class ConfirmedBook extends Book {
     if (!work) return false;
     this.isWorking = true;
     try {
-      work();
+      work.run();
     } catch {
       this.isDamaged = true;
     }
@@ -41,6 +44,15 @@ export class ConfirmedBook extends Book {
       (count, entity) => count + (this.tableOf(entity)?.records.size ?? 0),
       0,
     );
+  }
+
+  /** Unsent cash asks whether it has been posted yet. Nearly always, no work is needed to say no. */
+  override peek<Name extends EntityName>(entity: Name, id: string): Records[Name] | undefined {
+    const isAbsent =
+      isHistory(entity) &&
+      !super.tableOf(entity)?.records.has(id) &&
+      !this.putOff.some(work => work.mayAdd(id));
+    return isAbsent ? undefined : super.peek(entity, id);
   }
 
   override ownRecords() {

@@ -1,6 +1,8 @@
 import type {Book} from '@field/core/changes/book';
 import {fromRow, type PullReply} from '@field/core/changes/change';
+import {stemOf} from '@field/core/changes/ids';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
+import {memoize} from '@field/core/values/memoize';
 import {isHistory} from './confirmedBook';
 import {inRuns} from './disk';
 
@@ -52,6 +54,12 @@ export function serialize(segment: Segment): string[] {
     return segment.map(([entity, records, removed]): Run => [entity, pick(records), pick(removed)]);
   };
   return [...serialize(half(0)), ...serialize(half(1))];
+}
+
+/** Whether a stored segment may hold an id. A sheet's ids share a stem, so one search serves them all. */
+export function mentionsIn(text: string): (id: string) => boolean {
+  const hasStem = memoize((stem: string) => text.includes(stem));
+  return id => hasStem(stemOf(id));
 }
 
 export function applySegment(book: Book, segment: Segment): void {
