@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {cashInHand} from '@field/core/lending/sheet';
 import {submitSheet} from '@field/offline/lending/sheets';
@@ -10,23 +10,11 @@ import {Column} from '../../../components/layout';
 import {useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
-import {currentPosition} from '../../../device/location';
-import type {Fix} from '../../../device/location.types';
+import {usePositionAtHand} from '../../../components/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
 import {useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';
-
-/** Looks for a position while she fills in the sheet, so that submitting never waits for one. */
-function usePositionAtHand() {
-  const fix = useRef<Fix>(undefined);
-  useEffect(() => {
-    void currentPosition({deadlineMs: 60_000}).then(outcome => {
-      if (outcome.kind === 'located') fix.current = outcome.fix;
-    });
-  }, []);
-  return () => fix.current;
-}
 
 export function SubmitBar({editor}: {editor: DraftEditor}) {
   const {t} = useTranslation();

@@ -1,6 +1,5 @@
 import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import type {Pin} from '@field/core/clients/addressForm';
 import {possiblePlacement} from '@field/core/clients/placementForm';
 import {DraftKeeper} from '@field/offline/onboarding/draftKeeper';
 import {
@@ -16,13 +15,10 @@ import {useStore} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {toast} from '../../../components/toast/toast';
 import type {Action} from '../../../components/useAction';
-import {currentPosition} from '../../../device/location';
+import {usePositionAtHand} from '../../../components/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteParams} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
-
-/** About as long as an onboarding takes. */
-const POSITION_DEADLINE_MS = 60_000;
 
 /** `edit` comes from the recap and returns to it; `fault` also shows the step's errors at once. */
 type Arrival = 'inOrder' | 'edit' | 'fault';
@@ -40,17 +36,6 @@ function openDraft({shelves, book, newIds, now}: Store, params: RouteParams['Onb
   return {...kept, answers: {...kept.answers, placement}};
 }
 
-/** Looks for the visit's position while she types, so that Submit never waits for it. */
-function useEarlyPosition() {
-  const position = useRef<Pin>(undefined);
-  useEffect(() => {
-    void currentPosition({deadlineMs: POSITION_DEADLINE_MS}).then(outcome => {
-      if (outcome.kind === 'located') position.current = outcome.fix;
-    });
-  }, []);
-  return position;
-}
-
 export function useWizard(params: RouteParams['Onboarding']) {
   const {t} = useTranslation();
   const [ruledOut] = useState(() => new Set<string>());
@@ -63,7 +48,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
       }),
   );
   const [place, setPlace] = useState({step: keeper.draft.step, arrival: 'inOrder' as Arrival});
-  const position = useEarlyPosition();
+  const positionAtHand = usePositionAtHand();
   const submitStep = useRef<Action>(null);
   const isFinished = useRef(false);
   const index = STEPS.indexOf(place.step);
@@ -91,7 +76,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
     if (!store.shelves.get(draftShelf, draft.id)) {
       return {ok: false, problems: [{code: 'saveFailed'}]};
     }
-    const visit = {at: store.now(), position: position.current};
+    const visit = {at: store.now(), position: positionAtHand()};
     const parts = submissionOf(draft, setting, visit, store.newIds());
     const outcome = await store.save(parts);
     const client = outcome.ok && store.book.get('client', outcome.recordIds[0]);
