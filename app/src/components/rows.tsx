@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
@@ -71,11 +71,21 @@ export function ListRow(props: ListRowProps) {
     </Row>
   );
   const row = onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
-  if (!action) return row;
+  return action ? <WithAction action={action}>{row}</WithAction> : row;
+}
+
+/** Room for an icon and a long word. */
+const LEAST_WIDTH = 140;
+
+/** The button moves under a row that it would squeeze. */
+function WithAction({action, children}: {action: ReactNode; children: ReactNode}) {
+  const {fontScale} = useWindowDimensions();
   return (
-    <Row>
-      <Column grow>{row}</Column>
-      {action}
+    <Row wrap gap="none" style={styles.withAction}>
+      <Column style={[styles.beforeAction, {flexBasis: LEAST_WIDTH * fontScale}]}>
+        {children}
+      </Column>
+      <Row style={styles.action}>{action}</Row>
     </Row>
   );
 }
@@ -98,4 +108,7 @@ const styles = StyleSheet.create({
   row: {minHeight: TOUCH_TARGET + space.sm},
   texts: {paddingVertical: 10},
   line: {flexShrink: 1},
+  withAction: {columnGap: space.md, justifyContent: 'flex-end'},
+  beforeAction: {flexGrow: 1, flexShrink: 1},
+  action: {paddingVertical: space.xs},
 });

@@ -1,15 +1,24 @@
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
-import {Column} from './layout';
+import {Column, Row} from './layout';
 import {Text} from './Text';
 import {NARROW_TEXT_SCALE, space, type Tone} from './theme';
 import {Touchable} from './Touchable';
 import type {Action} from './useAction';
+import {useIsLargeText} from './useIsLargeText';
 
 type Figure = {label: string; value: string | number; tone?: Tone};
 
-/** A figure over its name. Put two or three in a `Row`. */
+/** Holds three of `StatTile`, and takes a second line before it would break a figure. */
+export const StatRow = ({children}: {children: ReactNode}) => (
+  <Row wrap gap="none" style={styles.stats}>
+    {children}
+  </Row>
+);
+
+/** A figure over its name. */
 export function StatTile({label, value, tone = 'primary'}: Figure) {
   return (
     <Card accessible style={styles.stat}>
@@ -30,10 +39,11 @@ type HomeTileProps = Figure & {icon: IconName; onPress: Action};
 
 /** One of the two-column doors on Home. */
 export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTileProps) {
+  const iconSize = useIsLargeText() ? 24 : 34;
   return (
     <Touchable onPress={onPress} style={styles.door}>
       <Card style={styles.doorCard}>
-        <Icon name={icon} size={34} tone="primary" />
+        <Icon name={icon} size={iconSize} tone="primary" />
         <Column grow gap="none">
           <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {label}
@@ -51,8 +61,10 @@ export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTi
 }
 
 const styles = StyleSheet.create({
+  stats: {columnGap: '3%', rowGap: space.md},
   stat: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '31.2%',
     alignSelf: 'stretch',
     justifyContent: 'center',
     gap: 0,

@@ -1,6 +1,7 @@
 import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
 import {useWindowDimensions} from 'react-native';
 import {colors} from '../components/theme';
+import {useIsLargeText} from '../components/useIsLargeText';
 import {DrawerMenu} from '../screens/officer/home/DrawerMenu';
 import {Home} from '../screens/officer/home/Home';
 
@@ -12,6 +13,7 @@ const drawerContent = ({navigation}: DrawerContentComponentProps) => (
 
 export function MainDrawer() {
   const {width} = useWindowDimensions();
+  const share = useIsLargeText() ? 0.85 : 0.72;
   return (
     <Drawer.Navigator
       drawerContent={drawerContent}
@@ -21,7 +23,7 @@ export function MainDrawer() {
         overlayColor: colors.backdrop,
         drawerStyle: {
           // The drawer slides by this number, so a `maxWidth` would misplace it on a wide screen.
-          width: Math.min(0.72 * width, 340),
+          width: Math.min(share * width, 340),
           borderTopRightRadius: 0,
           borderBottomRightRadius: 0,
         },

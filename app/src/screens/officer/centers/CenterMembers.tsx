@@ -3,9 +3,8 @@ import type {CenterRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/entities/center';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Row} from '../../../components/layout';
 import {Section} from '../../../components/Section';
-import {StatTile} from '../../../components/tiles';
+import {StatRow, StatTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {MemberRow} from '../groups/MemberRow';
@@ -32,7 +31,7 @@ export function CenterMembers({center, roster}: {center: Center; roster: CenterR
           label: t('centers.members.all'),
           onPress: () => stack.navigate('Clients', {centerId}),
         }}>
-        <Row gap="sm">
+        <StatRow>
           {STATUS_TONES.map(([status, tone]) => (
             <StatTile
               key={status}
@@ -41,7 +40,7 @@ export function CenterMembers({center, roster}: {center: Center; roster: CenterR
               tone={tone}
             />
           ))}
-        </Row>
+        </StatRow>
         {!center.closed && (
           <Button
             tone="success"

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {clashesWith} from '@field/core/centers/assignment';
 import {type ListedCenter, type MeetingDay, weekFrom} from '@field/core/centers/directory';
 import {addDaysTo} from '@field/core/values/dates';
@@ -12,8 +12,9 @@ import {Column, Row} from '../../../components/layout';
 import {Page} from '../../../components/Page';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
-import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
+import {space, TOUCH_TARGET} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dayText} from './meetingText';
@@ -55,7 +56,7 @@ function Day({date, meetings}: MeetingDay) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
   // Large text leaves no room for the day beside its meetings.
-  const isStacked = useWindowDimensions().fontScale > NARROW_TEXT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <Column gap="none" style={!isStacked && styles.day}>
       <Row style={isStacked ? styles.dateAbove : styles.date}>

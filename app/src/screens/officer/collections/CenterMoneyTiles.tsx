@@ -1,8 +1,7 @@
 import {centerFigures} from '@field/core/lending/dues';
 import {useBook} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
-import {Row} from '../../../components/layout';
-import {StatTile} from '../../../components/tiles';
+import {StatRow, StatTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 
 export function CenterMoneyTiles({centerId}: {centerId: string}) {
@@ -13,7 +12,7 @@ export function CenterMoneyTiles({centerId}: {centerId: string}) {
     [centerId, today],
   );
   return (
-    <Row>
+    <StatRow>
       <StatTile label={t('collections.outstanding')} value={shortMoney(outstanding)} />
       <StatTile
         label={t('collections.arrears')}
@@ -21,6 +20,6 @@ export function CenterMoneyTiles({centerId}: {centerId: string}) {
         tone={arrears > 0 ? 'danger' : 'success'}
       />
       <StatTile label={t('collections.savings')} value={shortMoney(savings)} />
-    </Row>
+    </StatRow>
   );
 }

@@ -14,9 +14,16 @@ import {columnStyles, RowLayout} from './sheetParts';
 
 const ACCOUNT_OF = {collected: 'loanAccountId', savings: 'savingsAccountId'} as const;
 
-type Props = {editor: DraftEditor; index: number; name: string};
+type Props = {editor: DraftEditor; index: number; name: string; fontScale: number};
 
-export const EditableRow = memo(({editor, index, name}: Props) => {
+const [DIGIT_WIDTH, FRAME_WIDTH, MOST_DIGITS] = [0.6 * fontSize.body, 12, 10];
+
+/** An input does not grow with its text as a label does. */
+const widthFor = ({length}: string, fontScale: number) =>
+  FRAME_WIDTH +
+  Math.min(length, MOST_DIGITS) * DIGIT_WIDTH * Math.min(fontScale, NARROW_TEXT_SCALE);
+
+export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
   const {t} = useTranslation();
   const branch = useBranch();
   const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
@@ -47,6 +54,7 @@ export const EditableRow = memo(({editor, index, name}: Props) => {
           boxStyles.box,
           styles.input,
           columnStyles[column],
+          {width: widthFor(row[column], fontScale)},
           focused === column && boxStyles.focused,
           isInvalid && boxStyles.invalid,
         ]}

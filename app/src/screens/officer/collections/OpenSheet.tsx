@@ -41,7 +41,7 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
       ),
     [store, editor],
   );
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   let room = useIsPastFirstFrame() ? Infinity : Math.ceil((height - CHROME_HEIGHT) / ROW_HEIGHT);
   return groups.map(({id, name, rows}) => {
     if (room <= 0) return null;
@@ -53,7 +53,7 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
         name={name}
         total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
         {shown.map(({row: {index}, name: client = t('collections.formerClient')}) => (
-          <EditableRow key={index} editor={editor} index={index} name={client} />
+          <EditableRow key={index} {...{editor, index, fontScale}} name={client} />
         ))}
       </GroupCard>
     );

@@ -11,9 +11,10 @@ import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme'
 import {Box} from '../../../device/plainViews';
 import {useTranslation} from '../../../locales/useTranslation';
 
+/** A long amount takes room from the name beside it, and is never cut. */
 export const columnStyles = StyleSheet.create({
-  collected: {width: 80, textAlign: 'right', flexShrink: 0},
-  savings: {width: 60, textAlign: 'right', flexShrink: 0},
+  collected: {minWidth: 80, textAlign: 'right', flexShrink: 0},
+  savings: {minWidth: 60, textAlign: 'right', flexShrink: 0},
 });
 
 /** Columns are narrow, so an amount has no symbol, and decimals only where it has cents. */

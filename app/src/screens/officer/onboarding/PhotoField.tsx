@@ -7,7 +7,7 @@ import {useDocumentUri} from '../../../components/files/useDocumentUri';
 import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
-import {space, TOUCH_TARGET} from '../../../components/theme';
+import {TOUCH_TARGET} from '../../../components/theme';
 import type {Action} from '../../../components/useAction';
 import {useTranslation} from '../../../locales/useTranslation';
 
@@ -47,7 +47,7 @@ export function PhotoField({name, beforeCamera}: {name: string; beforeCamera: Ac
           </View>
         )}
       </View>
-      <Row>
+      <Row wrap style={styles.sources}>
         <Button
           variant="outline"
           icon="camera"
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   block: {alignItems: 'center'},
   portrait: {paddingHorizontal: TOUCH_TARGET},
   remove: {position: 'absolute', top: 0, right: 0},
-  source: {paddingHorizontal: space.xl},
+  sources: {alignSelf: 'stretch', justifyContent: 'center'},
+  source: {minWidth: 132},
 });

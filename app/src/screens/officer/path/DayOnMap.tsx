@@ -6,12 +6,11 @@ import {Card} from '../../../components/Card';
 import {useShelf} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
-import {Row} from '../../../components/layout';
 import {PlaceMap} from '../../../components/map/PlaceMap';
 import {useWording} from '../../../components/records/useWording';
 import {IconLine} from '../../../components/rows';
 import {Section} from '../../../components/Section';
-import {StatTile} from '../../../components/tiles';
+import {StatRow, StatTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {VisitRow} from '../visits/VisitRow';
 import {mergedByTime, useDayPath} from './useDayPath';
@@ -42,11 +41,11 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
 
   const day = (
     <>
-      <Row>
+      <StatRow>
         <StatTile label={t('path.distance')} value={distance} />
         <StatTile label={t('visits.title')} value={visits.length} />
         <StatTile label={t('path.points')} value={points.length} />
-      </Row>
+      </StatRow>
       {first || pins.length > 0 ? (
         <Card>
           <PlaceMap line={points} pins={pins} height={300} label={t('path.map', {km: distance})} />

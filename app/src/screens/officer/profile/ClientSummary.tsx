@@ -11,8 +11,10 @@ import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
 import {SyncMark} from '../../../components/records/SyncMark';
 import {Text} from '../../../components/Text';
+import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {toast} from '../../../components/toast/toast';
 import {Touchable} from '../../../components/Touchable';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useClientPhoto} from './useClientPhoto';
 
@@ -20,24 +22,32 @@ export function ClientSummary({client}: {client: Client}) {
   const {t} = useTranslation();
   const center = useRecord('center', client.centerId)?.name ?? '';
   const group = useRecord('group', client.groupId)?.name;
+  const isLargeText = useIsLargeText();
+  const activate = client.status !== 'active' && <ActivateButton client={client} />;
   return (
     <Row>
       <ClientPhoto client={client} />
       <Column grow gap="xs">
         <Row gap="sm">
           <Column grow gap="none">
-            <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              numberOfLines={2}
+              maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
               {client.displayName}
             </Text>
-            <Text variant="detail" numberOfLines={2}>
+            <Text variant="detail" numberOfLines={2} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
               {group ? t('profile.placement', {center, group}) : center}
             </Text>
           </Column>
-          {client.status !== 'active' && <ActivateButton client={client} />}
+          {!isLargeText && activate}
         </Row>
         <Row gap="sm" wrap>
           <StatusPill status={client.status} />
           <SyncMark id={client.id} />
+          {isLargeText && activate}
         </Row>
       </Column>
     </Row>
