@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Box} from '../device/plainViews';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
@@ -81,12 +82,12 @@ const LEAST_WIDTH = 140;
 function WithAction({action, children}: {action: ReactNode; children: ReactNode}) {
   const {fontScale} = useWindowDimensions();
   return (
-    <Row wrap gap="none" style={styles.withAction}>
+    <Box style={styles.withAction}>
       <Column style={[styles.beforeAction, {flexBasis: LEAST_WIDTH * fontScale}]}>
         {children}
       </Column>
       <Row style={styles.action}>{action}</Row>
-    </Row>
+    </Box>
   );
 }
 
@@ -108,7 +109,13 @@ const styles = StyleSheet.create({
   row: {minHeight: TOUCH_TARGET + space.sm},
   texts: {paddingVertical: 10},
   line: {flexShrink: 1},
-  withAction: {columnGap: space.md, justifyContent: 'flex-end'},
+  withAction: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    justifyContent: 'flex-end',
+  },
   beforeAction: {flexGrow: 1, flexShrink: 1},
   action: {paddingVertical: space.xs},
 });

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {Box} from '../device/plainViews';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
-import {Column, Row} from './layout';
+import {Column} from './layout';
 import {Text} from './Text';
 import {NARROW_TEXT_SCALE, space, type Tone} from './theme';
 import {Touchable} from './Touchable';
@@ -13,9 +14,7 @@ type Figure = {label: string; value: string | number; tone?: Tone};
 
 /** Holds three of `StatTile`, and takes a second line before it would break a figure. */
 export const StatRow = ({children}: {children: ReactNode}) => (
-  <Row wrap gap="none" style={styles.stats}>
-    {children}
-  </Row>
+  <Box style={styles.stats}>{children}</Box>
 );
 
 /** A figure over its name. */
@@ -61,11 +60,10 @@ export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTi
 }
 
 const styles = StyleSheet.create({
-  stats: {columnGap: '3%', rowGap: space.md},
+  stats: {flexDirection: 'row', flexWrap: 'wrap', columnGap: '3%', rowGap: space.md},
   stat: {
     flexGrow: 1,
     minWidth: '31.2%',
-    alignSelf: 'stretch',
     justifyContent: 'center',
     gap: 0,
     paddingHorizontal: space.xs,
