@@ -6,6 +6,8 @@ test('an operator goes from nothing to a serving branch', async () => {
   const {run, printed, start} = await newDeployment({embedded: true});
   const branch = await run(ADD_BRANCH);
   expect(branch.out).toMatch(/^[\w-]+\n$/);
+  expect(await run(ADD_BRANCH)).toEqual(failure(/already a branch named/));
+  expect(await printed('branch list')).toMatch(new RegExp(`^${branch.out.trim()}\t.+$`));
   const addUser = `user add --branch ${branch.out.trim()} --role admin --name Priya Priya`;
   expect(await run(addUser, {input: 'short\n'})).toEqual(failure(/8 to 200/));
   const id = await printed(addUser, {input: 'long enough\n'});

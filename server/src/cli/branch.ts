@@ -1,11 +1,12 @@
 import type {Branch} from '@field/core/branch';
 import {nameField} from '@field/core/entities/fields';
+import {foldForSearch} from '@field/core/values/text';
 import {Command, InvalidArgumentError} from 'commander';
 import {isSupportedCountry} from 'libphonenumber-js';
 import {z} from 'zod';
 import {parseOrRefuse} from '../http/errors';
-import {addBranch} from '../store/branches';
-import {withData} from './dataFolder';
+import {addBranch, listBranches} from '../store/branches';
+import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
 
 const code = (isKnown: (code: string) => boolean, advice: string) => (typed: string) => {
@@ -45,6 +46,26 @@ branchCommand
   .requiredOption('--time-zone <zone>', 'such as Asia/Kolkata', timeZone)
   .action(async ({data, ...details}: Omit<Branch, 'id'> & {data: string}) => {
     const {name} = parseOrRefuse(z.object({name: nameField}), details);
-    const {id} = await withData(data, ({db}) => addBranch(db, {...details, name}));
+    const {id} = await withData(data, async ({db}) => {
+      const twin = (await listBranches(db)).find(
+        other => foldForSearch(other.name) === foldForSearch(name),
+      );
+      if (twin)
+        throw new Error(`There is already a branch named ${twin.name}, with the id ${twin.id}.`);
+      return addBranch(db, {...details, name});
+    });
     console.log(id);
+  });
+
+branchCommand
+  .command('list')
+  .description("print each branch's id, country, currency, time zone and name")
+  .addOption(dataOption())
+  .action(async ({data}: {data: string}) => {
+    requireData(data);
+    for (const {id, country, currency, timeZone, name} of await withData(data, ({db}) =>
+      listBranches(db),
+    )) {
+      console.log([id, country, currency, timeZone, name].join('\t'));
+    }
   });

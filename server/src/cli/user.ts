@@ -6,6 +6,7 @@ import {accountNamed, addOfficer, resetPassword} from '../auth/accounts';
 import {pageText} from '../auth/pageTexts';
 import {isAcceptablePassword, PASSWORD_LENGTH} from '../auth/passwords';
 import {parseOrRefuse} from '../http/errors';
+import {listBranches} from '../store/branches';
 import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
 
@@ -35,7 +36,7 @@ userCommand
     const branchId = branch.trim();
     requireData(data);
     const id = await withData(data, async ({db}) => {
-      const branches = await db.selectFrom('branch').select(['id', 'name']).execute();
+      const branches = await listBranches(db);
       if (!branches.some(known => known.id === branchId)) {
         const list = branches.map(known => `\n  ${known.id}  ${known.name}`).join('');
         throw new Error(`No branch has the id ${branchId}. Use "branch add", or one of:${list}`);

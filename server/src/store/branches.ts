@@ -17,6 +17,9 @@ export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newBra
   return branch;
 }
 
+export const listBranches = (db: Db) =>
+  db.selectFrom('branch').selectAll().orderBy('name').execute();
+
 export const branchOf = ({seq, epoch, ...branch}: BranchRow): Branch => branch;
 
 /**
