@@ -28,6 +28,30 @@ test('an edit is checked, guarded, and sends only what changed', async ({server,
   await phone.see('081234 00002');
 });
 
+test("the browser's Back goes one step back, and asks before typed text is lost", async ({
+  server,
+  openPhone,
+}) => {
+  await addZoya(server);
+  const phone = await openPhone('ravi');
+  await openProfile(phone);
+  await phone.tap('Edit personal details');
+  await phone.field('Phone').fill('81234 00002');
+  await phone.page.goBack();
+  await phone.see('Discard your changes?');
+  await phone.page.goBack();
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expect(phone.field('Phone')).toHaveValue('81234 00002');
+
+  await phone.page.goBack();
+  await phone.tap('Discard');
+  await phone.see('081234 00001');
+  await phone.page.goBack();
+  await expect(phone.page.getByRole('searchbox')).toBeVisible();
+  await phone.page.goBack();
+  await expect(phone.button('Open menu')).toBeVisible();
+});
+
 test('a change that arrives while she edits is shown first', async ({server, openPhone}) => {
   const {clientId} = await addZoya(server);
   const phone = await openPhone('ravi');
