@@ -16,6 +16,7 @@ export const valueTexts = {
   noSuchMonth: 'There is no month {{month}}. Check the order of the day and month.',
   noSuchDay: 'There is no {{day}} {{month}} {{year}}. Use a day from 1 to {{days}}.',
   notATime: 'Type a time such as 9:30 or 2:30 pm.',
+  ambiguousTime: 'This could mean {{day}}, or {{night}} at night. Type the one you mean.',
   noSuchTime: 'There is no {{time}} on the clock. Use a time from 00:00 to 23:59.',
 
   notAPhone: 'Check for a missing or extra digit. Start a foreign number with + and its code.',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {outcome} from '../testing/outcome';
-import {formatPhone, parsePhone, phoneQueryKey, phoneSearchKey} from './phones';
+import {formatPhone, isUnusualPhone, parsePhone, phoneQueryKey, phoneSearchKey} from './phones';
 
 fc.configureGlobal({seed: 1, numRuns: 2000});
 
@@ -68,4 +68,10 @@ describe('searching for +9779841234567', () => {
   it.each(['', '000', '98', 'Ward 984'])('does not take %j for a phone number', query => {
     expect(phoneQueryKey(query)).toBeUndefined();
   });
+});
+
+it('doubts a mobile number whose length only a landline has', () => {
+  expect(outcome(parsePhone('071234567', 'KE'))).toBe('+25471234567');
+  expect(isUnusualPhone('+25471234567', 'KE')).toBe(true);
+  expect(isUnusualPhone('+254712345678', 'KE')).toBe(false);
 });

@@ -25,6 +25,10 @@ export function parsePhone(text: string, country: string): Parsed<string> {
   return number && isStable ? accept(number) : refuse('notAPhone');
 }
 
+/** Whether an accepted number is outside its country's known ranges, as with a digit missing. */
+export const isUnusualPhone = (e164: string, country: string) =>
+  !readPhone(e164, country)?.isValid();
+
 /** As it is dialed from the branch's country. */
 export function formatPhone(e164: string, country: string): string {
   const phone = readPhone(e164, country);

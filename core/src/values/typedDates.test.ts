@@ -69,6 +69,11 @@ describe('maskTypedDate', () => {
     ['', ''],
   ])('shows %j as %j', (text, masked) => expect(maskTypedDate(text, 'IN')).toBe(masked));
 
+  it.each(['1990-03-05', '2001-12-3'])('lets %s be typed key by key', typed => {
+    const shown = [...typed].reduce((text, key) => maskTypedDate(text + key, 'IN'), '');
+    expect(shown).toBe(typed.replaceAll('-', '/'));
+  });
+
   it('lets any date be typed digit by digit, read back and erased', () => {
     const anyDay = fc.integer({min: 0, max: 100_000}).map(days => addDaysTo('1900-01-01', days));
     fc.assert(
@@ -100,6 +105,8 @@ it.each([
   ['2 P.M.', '14:00'],
   ['12 am', '00:00'],
   ['12:15pm', '12:15'],
+  ['02:30', '02:30'],
+  ['2.30', 'ambiguousTime'],
   ['25:00', 'noSuchTime'],
   ['24:00', 'noSuchTime'],
   ['9:60', 'noSuchTime'],

@@ -8,6 +8,8 @@ export {dateOrderOf, type DateOrder};
 
 const WIDTHS: Record<DateOrder, number[]> = {dmy: [2, 2, 4], mdy: [2, 2, 4], ymd: [4, 2, 2]};
 const EXAMPLE_DATE = '1990-03-25';
+/** A year typed first is taken for a day and a month, until a fourth part shows what it is. */
+const SPLIT_YEAR = /^(19|20)\/(?=\d\d\/\d\d?\/)/;
 const TIME = /^(\d{1,2}?)(?: ?[:.,h -] ?(\d\d)(?::00)?|(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs)?$/;
 
 const twoDigits = (value: number | string) => String(value).padStart(2, '0');
@@ -84,7 +86,7 @@ export function maskTypedDate(text: string, country: string): string {
   if (hasLetter(text)) return text;
   const parts = plainText(text.replace(/(\d) $/, '$1/')).split(/ ?[^\d ] ?| /);
   const widths = WIDTHS[dateOrderOf(country)];
-  if (parts.length >= widths.length) return parts.join('/');
+  if (parts.length >= widths.length) return parts.join('/').replace(SPLIT_YEAR, '$1');
   const masked: string[] = [];
   for (const part of parts) masked.push(...splitDigits(part, widths.slice(masked.length)));
   return masked.join('/');
@@ -108,6 +110,9 @@ export function parseTime(text: string): Parsed<string> {
   const contradictsHalf = (half === 'a' && hour > 12) || (half === 'p' && hour === 0);
   if (hour > 23 || Number(minutes) > 59 || contradictsHalf) {
     return refuse('noSuchTime', {time: plain});
+  }
+  if (!half && /^[1-5]$/.test(hourDigits ?? '')) {
+    return refuse('ambiguousTime', {night: `0${hour}:${minutes}`, day: `${hour + 12}:${minutes}`});
   }
   const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
   return accept(`${twoDigits(hourOfDay)}:${minutes}`);

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {useFormContext} from 'react-hook-form';
+import {useFormContext, useWatch} from 'react-hook-form';
+import {isUnusualPhone, parsePhone} from '@field/core/values/phones';
 import {
   dateOrderOf,
   maskTypedDate,
@@ -10,6 +11,7 @@ import {Calendar} from '../../device/Calendar';
 import {useTranslation} from '../../locales/useTranslation';
 import {useBranch, useToday} from '../context/workspace';
 import {IconButton} from '../IconButton';
+import {Text} from '../Text';
 import {TextField, type TextFieldProps} from './TextField';
 
 /** A date typed as digits in the branch's order. Its schema is `typedDate`. */
@@ -59,6 +61,14 @@ export const AmountField = (props: TextFieldProps) => (
 );
 
 /** Its schema is `typedPhone`. */
-export const PhoneField = (props: TextFieldProps) => (
-  <TextField icon="phone" inputMode="tel" {...props} />
-);
+export function PhoneField(props: TextFieldProps) {
+  const {t} = useTranslation();
+  const {country} = useBranch();
+  const phone = parsePhone(useWatch({name: props.name}) ?? '', country);
+  const doubt = phone.ok && isUnusualPhone(phone.value, country) && (
+    <Text variant="detail" tone="warning">
+      {t('common.unusualPhone')}
+    </Text>
+  );
+  return <TextField icon="phone" inputMode="tel" below={doubt} {...props} />;
+}

@@ -30,6 +30,7 @@ export const common = {
   loading: 'Loading',
   choose: 'Choose',
   chooseOne: 'Choose one.',
+  unusualPhone: 'This number may have a digit missing or wrong.',
   openCalendar: 'Open calendar',
   clearSearch: 'Clear search',
   clearFilter: '{{label}}: {{choice}}. Clear filter',
