@@ -14,7 +14,7 @@ test('the day goes on after a kill, ends at Stop Day, and reaches the administra
   await phone.context.setGeolocation(placeAfter(300));
   await phone.see('0.3 km so far');
   await phone.tap('Stop Day');
-  await phone.see('Day not started');
+  await phone.see('Day stopped');
   await phone.context.setGeolocation(placeAfter(900));
   await phone.sync();
   const served = async () => (await server.call('ravi', `/tracks?date=${today}`)).distanceKm;

@@ -10,7 +10,7 @@ test('Acceptance 9: a walk of about 1 km shows as a line of 0.8 to 1.2 km', asyn
   await phone.goOffline();
   await startAndWalk(phone, 1000);
   await phone.tap('Stop Day');
-  await phone.see('Day not started');
+  await phone.see('Day stopped');
 
   await phone.open('Path');
   const map = phone.page.getByRole('img', {name: /^Path of/});

@@ -5,6 +5,7 @@ export const path = {
   start: 'Start Day',
   stop: 'Stop Day',
   notStarted: 'Day not started',
+  stopped: 'Day stopped',
   notTracked: 'Tracking is off',
   started: 'Day started {{time}}',
   soFar: '{{km}} so far',

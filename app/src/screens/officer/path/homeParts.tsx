@@ -18,12 +18,11 @@ import {useTracking} from './TrackingService';
 import {useDayPath} from './useDayPath';
 
 /** Home asks the server once a day: the phone has all that it has recorded since. */
-const useTodaysDistance = () =>
-  useDayPath(useProfile().id, useToday(), {staleTime: Infinity}).distance;
+const useTodaysPath = () => useDayPath(useProfile().id, useToday(), {staleTime: Infinity});
 
 export function PathTile() {
   const {t} = useTranslation();
-  const [stack, distance, isAdmin] = [useStack(), useTodaysDistance(), useIsAdmin()];
+  const [stack, {distance}, isAdmin] = [useStack(), useTodaysPath(), useIsAdmin()];
   return (
     <HomeTile
       icon="map-marker-path"
@@ -36,7 +35,8 @@ export function PathTile() {
 
 export function DayToggle() {
   const {t} = useTranslation();
-  const [formats, distance, day] = [useFormats(), useTodaysDistance(), useStoreValue(workingDayIn)];
+  const [formats, day] = [useFormats(), useStoreValue(workingDayIn)];
+  const {distance, points} = useTodaysPath();
   const {tracker, problem} = useTracking();
   const shownProblem = useSignal(problem);
 
@@ -55,7 +55,11 @@ export function DayToggle() {
       <ListRow
         icon="map-marker-path"
         iconTone={day ? 'success' : 'neutral'}
-        title={day ? t('path.started', {time: formats.time(day.startedAt)}) : t('path.notStarted')}
+        title={
+          day
+            ? t('path.started', {time: formats.time(day.startedAt)})
+            : t(points.length > 0 ? 'path.stopped' : 'path.notStarted')
+        }
         detail={day ? progress : t('path.notTracked')}
         action={
           day ? (
