@@ -115,6 +115,29 @@ test("a number taken in a colleague's center shows nothing of its holder, and ca
   ]);
 });
 
+test('a correction outlasts an edit of that field which waits behind it', async () => {
+  const {phone, colleague, admin} = rig;
+  await colleague.onboard(rig.otherCenterId, 'K1234567');
+  await colleague.sync();
+  const [, identifierId] = await phone.onboard(rig.centerId, 'K1234567');
+  await syncAll();
+  await phone.save([
+    revision('identifier', identifierId, {value: 'K7654322', expiry: '2031-05-01'}),
+  ]);
+
+  await phone.store.decide(phone.stuck()[0], {
+    kind: 'correct',
+    fields: {[identifierId]: {value: 'K7654333'}},
+  });
+  await syncAll();
+  for (const {store} of [phone, admin]) {
+    expect(store.book.get('identifier', identifierId)).toMatchObject({
+      value: 'K7654333',
+      expiry: '2031-05-01',
+    });
+  }
+});
+
 describe('a client moved to a colleague while her officer is offline', () => {
   beforeEach(async () => {
     await rig.phone.save([revision('client', clientId, {lastName: 'Kumari'})]);

@@ -64,3 +64,15 @@ export function dependantsOf(first: Action, actions: readonly Action[]): Action[
     return depends;
   });
 }
+
+/** A record's fields as an action and her later edits, which wait behind it, would leave them. */
+export function queuedFieldsOf(
+  {entity, recordId}: Change,
+  action: Action,
+  actions: readonly Action[],
+): Fields {
+  const edits = [action, ...dependantsOf(action, actions)]
+    .flatMap(each => each.changes)
+    .filter(edit => edit.entity === entity && edit.recordId === recordId);
+  return Object.assign({}, ...edits.map(edit => edit.payload));
+}

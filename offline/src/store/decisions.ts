@@ -58,6 +58,17 @@ function retry(action: Action, setting: Setting): Rewrite {
   return replaced(action, alone, setting);
 }
 
+/** A correction is her last word, so no edit that waits behind it may bring back an older value. */
+function overruled(later: Action, fields: Record<string, Fields>): Action {
+  const changes = later.changes.map(change => {
+    const {recordId, payload} = change;
+    if (!payload) return change;
+    const shared = Object.entries(fields[recordId] ?? {}).filter(([field]) => field in payload);
+    return {...change, payload: {...payload, ...Object.fromEntries(shared)}};
+  });
+  return {...later, changes};
+}
+
 function correct(action: Action, fields: Record<string, Fields>, setting: Setting): Rewrite {
   const problems: SaveProblem[] = [];
   const changes = action.changes.map(change => {
@@ -68,7 +79,9 @@ function correct(action: Action, fields: Record<string, Fields>, setting: Settin
     problems.push(...parsed.problems.map(problem => ({...problem, entity, recordId})));
     return {...change, payload: parsed.payload};
   });
-  return problems.length > 0 ? {problems} : replaced(action, changes, setting);
+  if (problems.length > 0) return {problems};
+  const actions = setting.actions.map(each => overruled(each, fields));
+  return replaced(action, changes, {...setting, actions});
 }
 
 /** The server has already merged the sheet, so neither choice sends anything or posts money. */
