@@ -21,13 +21,17 @@ test('a loan goes from application to closed', async ({openPhone}) => {
   await officer.sync();
 
   const admin = await openPhone('priya');
-  await admin.fromDrawer('Loan applications');
+  await admin.tap(/^\d applications are waiting/);
   await tapText(admin, 'Amina Zed');
   await admin.tap('Approve');
   await admin.tap('Disburse');
   await admin.field('Disbursed on').fill('01/01/2199');
   await admin.tap('Disburse');
   await admin.see('This date is in the future');
+  await admin.field('Disbursed on').fill('01/01/2020');
+  await admin.tap('Disburse');
+  await admin.see('With 1 Jan 2020 as the date, ₹1,488.00 is due at once.');
+  await admin.tap('Keep editing');
   await admin.tap('Cancel');
   await admin.tap('Disburse');
   await admin.tap('Disburse');

@@ -6,6 +6,7 @@ import {
   atLakeside,
   submitFromTwoPhones,
   openSheet,
+  payAtBranch,
   seeFigure,
   submitSheet,
   tapText,
@@ -84,6 +85,34 @@ test.describe('a small center', () => {
     await expect(field).toHaveValue('75');
     await submitSheet(phone);
     await seeFigure(phone, 'Present: 2 of 3');
+  });
+
+  test('a begun sheet marks what has been paid since', async ({openPhone, server}) => {
+    const phone = await atLakeside(openPhone);
+    await phone.field('Collected from Bela Zed').fill('60');
+    await payAtBranch(server, 40);
+
+    await phone.goOnline();
+    await phone.see('40 of this has been paid since.');
+    await expect(phone.field('Collected from Amina Zed')).toHaveValue('100');
+    await phone.tap('Submit sheet');
+    await expect(phone.page.getByRole('dialog')).toContainText('1 client has paid since');
+  });
+
+  test('a sheet for an earlier day says so, with its year', async ({openPhone, server}) => {
+    await server.push('priya', {
+      entity: 'savingsAccount',
+      payload: {clientId: 'client-Amina', meetingAmount: 20},
+    });
+    const phone = await openPhone('meera');
+    await tapText(phone, 'Collections');
+    await phone.tap('New sheet');
+    await phone.tap(/^Center/);
+    await phone.page.getByRole('dialog').getByText('Lakeside').click();
+    await phone.field('Meeting date').fill('7/1/2020');
+    await phone.tap('Open sheet');
+    await phone.tap('Submit sheet');
+    await expect(phone.page.getByRole('dialog')).toContainText(/for 7 Jan 2020, \d+ days ago/);
   });
 
   test('a second phone’s sheet is a conflict that keeps its figures on screen', async ({

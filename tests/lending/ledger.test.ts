@@ -53,7 +53,7 @@ test('a withdrawal is limited to the balance, and neither it nor its reversal is
   expect(admin.savings('asha')).toBe(15);
 });
 
-test('a payment outside a sheet needs an administrator, a reason, a debt and a past date', () => {
+test('a payment outside a sheet needs an administrator, a reason, a debt and a possible date', () => {
   const {admin, officer, post, today} = branch;
   const payment = fields => post('asha', {loanAmount: 100, ...fields});
   expect(admin.refusal(payment({}))).toBeUndefined();
@@ -61,6 +61,7 @@ test('a payment outside a sheet needs an administrator, a reason, a debt and a p
   expect(admin.refusal(payment({reason: undefined}))).toBe('required');
   expect(admin.refusal(payment({loanAmount: 1000.01}))).toBe('moreThanOwed');
   expect(admin.refusal(payment({date: addDaysTo(today(), 1)}))).toBe('inTheFuture');
+  expect(admin.refusal(payment({date: addDaysTo(today(), -365)}))).toBe('beforeDisbursement');
 });
 
 test('a client who owes or holds money cannot be closed, nor a closed one be made to owe', async () => {

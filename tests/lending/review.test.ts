@@ -83,6 +83,21 @@ describe('cash above what is owed', () => {
     expect(admin.store.actions[0].results).toMatchObject([{code: 'noAccountForCash'}]);
     expect(admin.store.confirmedBook.all('reviewItem')).toMatchObject([{status: 'open'}]);
   });
+
+  test('keeps its client from being closed', async () => {
+    const {admin, officer} = branch;
+    await overpay('bina');
+    await admin.sync();
+    const [{work}] = admin.store.book.all('reviewItem');
+    const closing = revision('client', work[0].payload.clientId, {
+      status: 'closed',
+      closeReason: 'Repaid',
+    });
+    expect(admin.refusal(closing)).toBe('cashInReview');
+    await officer.save(closing);
+    await officer.sync();
+    expect(officer.store.actions.at(-1).results).toMatchObject([{code: 'cashInReview'}]);
+  });
 });
 
 test("a client moved while her 100 is collected offline: it is in review, and the others' is posted", async () => {

@@ -66,7 +66,12 @@ export function checkAge(dateOfBirth: IsoDate, today: IsoDate): Problem | undefi
 export function checkCanClose(book: Book, clientId: string): Problem | undefined {
   if (book.find('loanAccount', 'clientId', clientId).some(isLoanOpen)) return {code: 'loanOpen'};
   const savings = book.find('savingsAccount', 'clientId', clientId);
-  return savings.some(account => account.balance > 0) ? {code: 'savingsRemain'} : undefined;
+  if (savings.some(account => account.balance > 0)) return {code: 'savingsRemain'};
+  const hasCashHeld = book
+    .find('reviewItem', 'status', 'open')
+    .flatMap(({work = []}) => work)
+    .some(({entity, payload}) => entity === 'collectionEntry' && payload?.clientId === clientId);
+  return hasCashHeld ? {code: 'cashInReview'} : undefined;
 }
 
 function checkStatus({change, before, record}: Step<Client>, book: Book): Problem | undefined {

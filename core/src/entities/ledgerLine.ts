@@ -61,6 +61,9 @@ function checkMovement(line: LedgerLine, {book, today}: Context): Problem | unde
   if ((loanAmount || loan) && (loan?.clientId !== clientId || !loan.disbursedOn)) {
     return {code: 'accountNotOpen', field: 'loanAccountId'};
   }
+  if (!line.correctsId && loan?.disbursedOn && line.date < loan.disbursedOn) {
+    return {code: 'beforeDisbursement', field: 'date'};
+  }
   const savings = book.get('savingsAccount', line.savingsAccountId);
   if (
     (savingsAmount || savings) &&

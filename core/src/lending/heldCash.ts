@@ -1,3 +1,4 @@
+import type {Book} from '../changes/book';
 import type {Change} from '../changes/change';
 import type {CollectionEntry} from '../entities/collectionEntry';
 import type {Context} from '../entities/entity';
@@ -14,7 +15,21 @@ type Decision = {held: Change; reason?: string; newId: () => string};
 const heldRow = ({recordId, payload}: Change, {today}: Context) =>
   ({...payload, id: recordId, version: 1, postedOn: today}) as CollectionEntry;
 
-/** Pays the loan as far as it is owed, and puts the rest into the client's savings. */
+/** Held cash pays the loan as far as it is owed, and the rest goes into the client's savings. */
+export function placeOfCash(book: Book, row: CollectionEntry) {
+  const {loanAmount} = postableAmounts(book, row);
+  const savingsAmount = sumAmounts([row.collectedAmount, -loanAmount, row.savingsAmount]);
+  const accounts = activeSavingsOf(book, row.clientId);
+  const savings = accounts.find(account => account.id === row.savingsAccountId) ?? accounts[0];
+  const isClosed = book.get('client', row.clientId)?.status === 'closed';
+  return {
+    loanAmount,
+    savingsAmount,
+    savings,
+    lacksAccount: isClosed || (savingsAmount > 0 && !savings),
+  };
+}
+
 function postCash(
   row: CollectionEntry,
   lineId: string,
@@ -25,14 +40,9 @@ function postCash(
   const sheet = book.get('collectionSheet', row.sheetId);
   const client = book.get('client', row.clientId);
   if (!sheet || !client) return {code: 'notFound'} as const;
-  const {loanAmount} = postableAmounts(book, row);
-  const savingsAmount = sumAmounts([row.collectedAmount, -loanAmount, row.savingsAmount]);
+  const {loanAmount, savingsAmount, savings, lacksAccount} = placeOfCash(book, row);
   if (loanAmount === 0 && savingsAmount === 0) return undefined;
-  const accounts = activeSavingsOf(book, row.clientId);
-  const savings = accounts.find(account => account.id === row.savingsAccountId) ?? accounts[0];
-  if (client.status === 'closed' || (savingsAmount > 0 && !savings)) {
-    return {code: 'noAccountForCash'} as const;
-  }
+  if (lacksAccount) return {code: 'noAccountForCash'} as const;
   postLine(context, {
     id: lineId,
     kind: 'collection',

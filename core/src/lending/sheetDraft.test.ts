@@ -41,5 +41,8 @@ test('absence empties prefilled amounts, and leaves typed ones', () => {
   const absent = withAttendance(ROW, false, INDIA);
   expect(absent).toMatchObject({collected: '0', savings: '0', attended: false});
   expect(withAttendance(absent, true, INDIA)).toEqual(ROW);
-  expect(withAttendance({...ROW, collected: '50'}, false, INDIA).collected).toBe('50');
+  expect(withAttendance({...ROW, collected: '50'}, false, INDIA)).toMatchObject({
+    collected: '50',
+    savings: '0',
+  });
 });

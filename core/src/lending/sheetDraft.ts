@@ -3,7 +3,9 @@ import type {Book} from '../changes/book';
 import {sheetKey} from '../entities/collectionSheet';
 import {accept, type Parsed, type Problem, refuse} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
-import {parseAmount, toTypedAmount} from '../values/money';
+import {parseAmount, sumAmounts, toTypedAmount} from '../values/money';
+import {wasDisbursed} from './dues';
+import {unpaidBy} from './schedule';
 import {generateRows, type RowFigures, type SheetRow} from './sheet';
 
 /** A row with its amounts as they are typed. */
@@ -57,8 +59,15 @@ export function resumedDraft(book: Book, draft: SheetDraft): SheetDraft {
 export function withAttendance(row: DraftRow, attended: boolean, branch: Branch): DraftRow {
   const full = paidInFull(row, branch);
   const [from, to] = attended ? [NOTHING_PAID, full] : [full, NOTHING_PAID];
-  const isUntouched = AMOUNT_COLUMNS.every(column => row[column] === from[column]);
-  return {...row, ...(isUntouched && to), attended};
+  const amountIn = (column: AmountColumn) => (row[column] === from[column] ? to : row)[column];
+  return {...row, collected: amountIn('collected'), savings: amountIn('savings'), attended};
+}
+
+/** How much of what a row asks has been paid in some other way since the draft began. */
+export function paidSince(book: Book, row: SheetRow, date: IsoDate): number {
+  const loan = book.get('loanAccount', row.loanAccountId);
+  if (!loan || !wasDisbursed(loan) || loan.outstanding === row.outstanding) return 0;
+  return Math.max(0, sumAmounts([row.dueAmount, -unpaidBy(loan, date)]));
 }
 
 const readAmount = (text: string, branch: Branch): Parsed<number> =>

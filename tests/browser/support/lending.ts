@@ -52,6 +52,17 @@ export async function addLakeside(server: SampleServer) {
   }
 }
 
+/** The administrator takes a repayment from Amina. */
+export async function payAtBranch(server: SampleServer, loanAmount: number) {
+  const clientId = 'client-Amina';
+  const [loan] = (await server.book()).find('loanAccount', 'clientId', clientId);
+  const payment = {kind: 'payment', date: loan.disbursedOn, reason: 'Paid at the branch'};
+  await server.push('priya', {
+    entity: 'ledgerLine',
+    payload: {...payment, clientId, loanAccountId: loan.id, loanAmount},
+  });
+}
+
 /** Taps the row or tile that holds this text. */
 export const tapText = (phone: Phone, text: string) => phone.tap(new RegExp(text));
 

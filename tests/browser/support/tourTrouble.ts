@@ -1,6 +1,6 @@
 import {handOver} from './centers';
 import {editZoya} from './edits';
-import {addLakeside, submitFromTwoPhones} from './lending';
+import {addLakeside, atLakeside, payAtBranch, submitFromTwoPhones} from './lending';
 import {addZoya, openProfile} from './profile';
 import type {Leg} from './tour';
 import {dismiss, drawer, home, offline, see, steps, switchTo, tap} from './tourSteps';
@@ -39,7 +39,11 @@ const twoSheets: Leg = {
   stops: [
     ['sheet-conflict', 'Sheet', see('Another phone submitted')],
     ['sync-sheet', 'Sync', steps(home, tap(/pending change/), see('These rows differ'))],
-    ['reviews', 'Reviews', steps(switchTo('priya'), drawer('Review list'), see('A second sheet'))],
+    [
+      'reviews',
+      'Reviews',
+      steps(switchTo('priya'), drawer('Review list'), see('Two sheets differ')),
+    ],
     ['review-decision', 'Reviews', tap('Apply')],
     [
       'totals-loading',
@@ -69,6 +73,28 @@ const twoSheets: Leg = {
   ],
 };
 
+const paidTwice: Leg = {
+  title: 'a client pays at the branch and at her meeting',
+  async begin(openPhone, server) {
+    await addLakeside(server);
+    const phone = await atLakeside(openPhone);
+    await payAtBranch(server, 970);
+    await phone.goOnline();
+    return phone;
+  },
+  stops: [
+    ['sheet-paid-since', 'Sheet', see('has been paid since')],
+    ['sheet-recap-warning', 'Sheet', tap('Submit sheet')],
+    ['sync-row-held', 'Sync', steps('Confirm', see('for review'), 'Open', see('decides 1 row'))],
+    ['admin-home-waiting', 'Main', steps(switchTo('priya'), see('1 item to review'))],
+    [
+      'reviews-no-account',
+      'Reviews',
+      steps('1 item to review', see('No open account can take'), see('Open client')),
+    ],
+  ],
+};
+
 const nothingYet: Leg = {
   title: 'an officer has no center yet',
   async begin(openPhone, server) {
@@ -83,4 +109,4 @@ const nothingYet: Leg = {
   ],
 };
 
-export const TROUBLE_LEGS = [conflict, twoSheets, nothingYet];
+export const TROUBLE_LEGS = [conflict, twoSheets, paidTwice, nothingYet];

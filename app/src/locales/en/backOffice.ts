@@ -3,6 +3,8 @@ export const backOffice = {
     title: 'Loan applications',
     empty: 'No applications are waiting',
     emptyDetail: "An officer's application appears here once her phone has synced.",
+    waiting_one: '{{count}} application is waiting',
+    waiting_other: '{{count}} applications are waiting',
     approve: 'Approve',
     reject: 'Reject',
     rejectTitle: 'Reject this application?',
@@ -10,6 +12,12 @@ export const backOffice = {
     disburseTitle: 'Record disbursement',
     disburseDetail:
       '{{principal}} is paid out, and a fee of {{fee}} is charged. This cannot be undone.',
+    backdated: {
+      title_one: 'Paid out {{count}} day before the application?',
+      title_other: 'Paid out {{count}} days before the application?',
+      detail: 'With {{date}} as the date, {{due}} is due at once. Check the day, month and year.',
+      confirm: 'The date is right',
+    },
   },
   totals: {
     title: 'Collection totals',

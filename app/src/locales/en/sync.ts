@@ -15,6 +15,8 @@ export const sync = {
   action: {
     newClient: 'New client: {{name}}',
     clientEdit: 'Details changed: {{name}}',
+    application: 'Loan application: {{name}}',
+    clientStatus: {active: 'Activated: {{name}}', closed: 'Closed: {{name}}'},
     sheet: 'Collection sheet: {{name}}',
     create: '{{entity}} added: {{name}}',
     update: '{{entity}} changed: {{name}}',
@@ -42,6 +44,7 @@ export const sync = {
     registered: '{{type}} {{number}} is already registered in this branch.',
     registeredTo: '{{type}} {{number}} is already registered to {{name}}.',
     mendNumber: 'Keep mine lets you correct the number.',
+    numberMended: 'You have corrected the number since. Tap Keep mine to send it.',
     sameNumber: {
       title: 'The number is unchanged',
       detail:
@@ -71,6 +74,8 @@ export const sync = {
   },
   review: {
     open: 'An administrator decides.',
+    rows_one: 'An administrator decides {{count}} row. The rest is posted.',
+    rows_other: 'An administrator decides {{count}} rows. The rest is posted.',
     dismissed: 'Dismissed: {{reason}}',
   },
 } as const;
@@ -79,6 +84,7 @@ export const reviews = {
   title: 'Review list',
   empty: {
     title: 'Nothing to review',
+    besidesRefused: 'Nothing else to review',
     detail: 'Work that cannot be applied unseen arrives here, so that none is lost.',
   },
   from: 'From {{name}}, {{when}}',
@@ -86,17 +92,21 @@ export const reviews = {
   held: 'If applied',
   posted: 'Posted',
   cash: '{{cash}} held for {{name}}',
+  differing: 'Two sheets differ for {{name}}',
+  meeting: 'Meeting of {{date}}',
+  waiting_one: '{{count}} item to review',
+  waiting_other: '{{count}} items to review',
   kind: {
     leftBehind: 'Done for a center or client that this officer no longer has.',
     deactivated: 'Sent after this officer was deactivated.',
     overpayment: "More than the loan owed. Applying puts it into the client's savings.",
     staleRow:
       "The client had moved, or the account was closed. Applying posts it to the client's accounts.",
-    differingRow:
-      'A second sheet for this meeting differs. Applying reverses the posted row and posts this one.',
+    differingRow: "Applying reverses the posted row, and posts the second sheet's.",
   },
   apply: 'Apply',
   dismiss: 'Dismiss',
+  openClient: 'Open client',
   applied: 'Apply this work?',
   dismissed: 'Dismiss this work?',
   refused: 'The server refused a decision',

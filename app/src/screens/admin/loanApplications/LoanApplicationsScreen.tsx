@@ -1,4 +1,3 @@
-import type {Book} from '@field/core/changes/book';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';
 import {EmptyRecords} from '../../../components/EmptyRecords';
@@ -6,16 +5,7 @@ import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
 import {LoanRow} from '../../officer/accounts/LoanRow';
-
-/** Those to decide and then those to disburse, each with the longest wait first. */
-const waitingLoans = (book: Book) =>
-  ['applied', 'approved']
-    .flatMap(status =>
-      book
-        .find('loanAccount', 'status', status)
-        .sort((a, b) => (a.appliedOn + a.id < b.appliedOn + b.id ? -1 : 1)),
-    )
-    .map(loan => ({loan, title: book.get('client', loan.clientId)?.displayName}));
+import {waitingLoans} from './waitingLoans';
 
 export function LoanApplicationsScreen() {
   const {t} = useTranslation();

@@ -1,13 +1,16 @@
 import {useState} from 'react';
 import {z} from 'zod';
 import type {LoanAccount} from '@field/core/entities/loanAccount';
-import {feeOf} from '@field/core/lending/terms';
+import {unpaidBy} from '@field/core/lending/schedule';
+import {feeOf, totalRepayable} from '@field/core/lending/terms';
+import {daysBetween, type IsoDate} from '@field/core/values/dates';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {type Input, revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -16,12 +19,31 @@ import {PostingDialog} from '../../officer/accounts/postingDialogs';
 /** What the administrator can do next with an open loan. */
 export function LoanDecisions({loan}: {loan: LoanAccount}) {
   const {t} = useTranslation();
-  const [store, branch, today, {money}] = [useStore(), useBranch(), useToday(), useFormats()];
+  const [store, branch, today, {money, date}] = [useStore(), useBranch(), useToday(), useFormats()];
   const [dialog, setDialog] = useState<'reject' | 'disburse' | 'payment'>();
   const onClose = () => setDialog(undefined);
   const update = (fields: Input<'loanAccount'>) =>
     store.save([revision('loanAccount', loan.id, fields)]);
   const paymentTitle = t('accounts.loan.recordPayment');
+
+  /** A date before the application suits a loan brought over from paper, but is more often a slip. */
+  async function disburse({disbursedOn}: {disbursedOn: IsoDate}) {
+    const count = daysBetween(disbursedOn, loan.appliedOn);
+    const due = unpaidBy({...loan, disbursedOn, outstanding: totalRepayable(loan)}, today);
+    const isMeant =
+      count <= 0 ||
+      (await confirm({
+        title: t('backOffice.applications.backdated.title', {count}),
+        detail: t('backOffice.applications.backdated.detail', {
+          date: date(disbursedOn),
+          due: money(due),
+        }),
+        confirmLabel: t('backOffice.applications.backdated.confirm'),
+        cancelLabel: t('common.unsaved.keep'),
+        tone: 'warning',
+      }));
+    return isMeant ? update({status: 'disbursed', disbursedOn}) : {ok: false, problems: []};
+  }
 
   return (
     <>
@@ -83,7 +105,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
           schema={z.object({disbursedOn: typedDate(branch)})}
           defaults={{disbursedOn: toTypedDate(today, branch.country)}}
           onClose={onClose}
-          onSave={fields => update({status: 'disbursed', ...fields})}>
+          onSave={disburse}>
           <DateField name="disbursedOn" label={t('accounts.loan.disbursedOn')} required />
         </FormDialog>
       )}

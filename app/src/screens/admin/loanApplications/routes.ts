@@ -1,5 +1,6 @@
 import type {Feature} from '../../../navigation/feature';
 import {LoanApplicationsScreen} from './LoanApplicationsScreen';
+import {LoansWaiting} from './LoansWaiting';
 
 declare module '../../../navigation/params' {
   interface RouteParams {
@@ -9,6 +10,7 @@ declare module '../../../navigation/params' {
 
 export const loanApplications: Feature = {
   adminScreens: {LoanApplications: LoanApplicationsScreen},
+  statusRows: [{order: 2, role: 'admin', Component: LoansWaiting}],
   drawerEntries: [
     {
       order: 20,

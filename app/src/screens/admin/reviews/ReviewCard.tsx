@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
+import {placeOfCash} from '@field/core/lending/heldCash';
 import {revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useStore} from '../../../components/context/storeHooks';
+import {useStore, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {ReasonDialog} from '../../../components/form/FormDialog';
 import {Column} from '../../../components/layout';
@@ -12,6 +13,7 @@ import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
+import {useStack} from '../../../navigation/useStack';
 import {bookBefore, describeHeld} from '../../officer/sync/describeHeld';
 import {DifferingRows} from '../../officer/sync/DifferingRows';
 import {HeldWork} from './HeldWork';
@@ -23,6 +25,9 @@ export function ReviewCard({item}: {item: ReviewItem}) {
   const {id, kind, officerId, at, work = []} = item;
   const {title, detail, row} = describeHeld(item, store, formats);
   const before = bookBefore(item, store);
+  const stack = useStack();
+  const cash = kind === 'differingRow' ? undefined : row;
+  const lacksAccount = useStoreValue(now => cash && placeOfCash(now.book, cash).lacksAccount);
 
   return (
     <Card>
@@ -38,6 +43,7 @@ export function ReviewCard({item}: {item: ReviewItem}) {
           </Text>
         </Column>
         <Text>{t(`reviews.kind.${kind}`)}</Text>
+        {lacksAccount && <Text tone="warning">{t('problems.noAccountForCash')}</Text>}
         {!row && work.map(change => <HeldWork key={change.id} change={change} book={before} />)}
         {row && kind === 'differingRow' && (
           <DifferingRows
@@ -55,12 +61,20 @@ export function ReviewCard({item}: {item: ReviewItem}) {
           label={t('reviews.dismiss')}
           onPress={() => setDeciding('dismissed')}
         />
-        <Button
-          grow
-          tone="success"
-          label={t('reviews.apply')}
-          onPress={() => setDeciding('applied')}
-        />
+        {cash && lacksAccount ? (
+          <Button
+            grow
+            label={t('reviews.openClient')}
+            onPress={() => stack.navigate('Client', {clientId: cash.clientId})}
+          />
+        ) : (
+          <Button
+            grow
+            tone="success"
+            label={t('reviews.apply')}
+            onPress={() => setDeciding('applied')}
+          />
+        )}
       </ButtonRow>
       {deciding && (
         <ReasonDialog

@@ -44,7 +44,7 @@ export function ReviewListScreen() {
         empty={
           <EmptyRecords
             icon="inbox-outline"
-            title={t('reviews.empty.title')}
+            title={t(isRefused ? 'reviews.empty.besidesRefused' : 'reviews.empty.title')}
             detail={t('reviews.empty.detail')}
           />
         }

@@ -1,5 +1,6 @@
 import type {Feature} from '../../../navigation/feature';
 import {ReviewListScreen} from './ReviewListScreen';
+import {ReviewsWaiting} from './ReviewsWaiting';
 
 declare module '../../../navigation/params' {
   interface RouteParams {
@@ -9,6 +10,7 @@ declare module '../../../navigation/params' {
 
 export const reviews: Feature = {
   adminScreens: {Reviews: ReviewListScreen},
+  statusRows: [{order: 1, role: 'admin', Component: ReviewsWaiting}],
   drawerEntries: [
     {order: 30, role: 'admin', label: 'reviews.title', icon: 'inbox-arrow-down', route: 'Reviews'},
   ],

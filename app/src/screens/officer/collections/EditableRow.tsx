@@ -1,6 +1,12 @@
 import {memo, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {AMOUNT_COLUMNS, type AmountColumn, withAttendance} from '@field/core/lending/sheetDraft';
+import {
+  AMOUNT_COLUMNS,
+  type AmountColumn,
+  paidSince,
+  withAttendance,
+} from '@field/core/lending/sheetDraft';
+import {useStoreValue} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
@@ -10,7 +16,7 @@ import {Box} from '../../../device/plainViews';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
-import {columnStyles, RowLayout} from './sheetParts';
+import {columnStyles, RowLayout, useBareAmount} from './sheetParts';
 
 const ACCOUNT_OF = {collected: 'loanAccountId', savings: 'savingsAccountId'} as const;
 
@@ -25,9 +31,10 @@ const widthFor = ({length}: string, fontScale: number) =>
 
 export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
   const {t} = useTranslation();
-  const branch = useBranch();
+  const [branch, bare] = [useBranch(), useBareAmount()];
   const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
   const [focused, setFocused] = useState<AmountColumn>();
+  const paid = useStoreValue(({book}) => (row ? paidSince(book, row, editor.draft.get().date) : 0));
   if (!row) return null;
   const figures = editor.check(row);
 
@@ -80,15 +87,23 @@ export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
       }
       amounts={AMOUNT_COLUMNS.map(input)}
       notes={
-        figures.problems.length > 0 &&
-        figures.problems.map(problem => (
-          <Text key={problem.field} variant="detail" tone="danger" role="alert">
-            {t('common.labelled', {
-              label: t(`collections.${problem.field}`),
-              value: problemText(problem),
-            })}
-          </Text>
-        ))
+        (paid > 0 || figures.problems.length > 0) && (
+          <>
+            {paid > 0 && (
+              <Text variant="detail" tone="warning">
+                {t('collections.row.paidSince', {amount: bare(paid)})}
+              </Text>
+            )}
+            {figures.problems.map(problem => (
+              <Text key={problem.field} variant="detail" tone="danger" role="alert">
+                {t('common.labelled', {
+                  label: t(`collections.${problem.field}`),
+                  value: problemText(problem),
+                })}
+              </Text>
+            ))}
+          </>
+        )
       }
     />
   );

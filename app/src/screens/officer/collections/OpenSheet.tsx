@@ -18,6 +18,7 @@ import {useStack} from '../../../navigation/useStack';
 import {createDraftEditor, type DraftEditor} from './draftEditor';
 import {EditableRow} from './EditableRow';
 import {ColumnHeads, GroupCard} from './sheetParts';
+import {SheetWarnings} from './SheetWarnings';
 import {SubmitBar} from './SubmitBar';
 
 /** Usual heights, by which the first frame has about enough rows to fill the screen. */
@@ -111,6 +112,7 @@ export function OpenSheet({title, isArriving, centerId, date}: Props) {
         <Notice title={t('collections.duplicate')} detail={t('collections.duplicateDetail')} />
       )}
       {isArriving && <Notice title={t('collections.arriving')} />}
+      <SheetWarnings draft={editor.draft.get()} />
       <Groups editor={editor} />
     </Screen>
   );

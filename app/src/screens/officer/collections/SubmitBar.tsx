@@ -15,6 +15,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
 import {useBareAmount} from './sheetParts';
 import {SheetRecap} from './SheetRecap';
+import {SheetWarnings} from './SheetWarnings';
 
 export function SubmitBar({editor}: {editor: DraftEditor}) {
   const {t} = useTranslation();
@@ -66,6 +67,7 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
             tone: 'success',
             onPress: () => submitSheet(store, draft, positionAtHand()).then(isSaved),
           }}>
+          <SheetWarnings draft={draft} />
           <SheetRecap totals={totals} />
           <Text variant="detail">{t('collections.recap.final')}</Text>
         </Dialog>

@@ -3,13 +3,13 @@ import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {reversalKey} from '@field/core/entities/ledgerLine';
 import {groupRows, totalsOf} from '@field/core/lending/sheet';
 import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
-import {dayOf} from '@field/core/values/dates';
+import {dayOf, partsOf} from '@field/core/values/dates';
 import {submissionOf} from '@field/offline/lending/sheets';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
 import {useActions, useBook} from '../../../components/context/storeHooks';
-import {useBranch, useFormats} from '../../../components/context/workspace';
+import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
@@ -103,6 +103,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
     [entries],
   );
   const {submittedAt = 0} = sheet;
+  const isThisYear = partsOf(sheet.meetingDate).year === partsOf(useToday()).year;
   return (
     <Screen title={title}>
       {trouble && (
@@ -114,7 +115,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
       )}
       <Card>
         <Row spread>
-          <Text variant="heading">{formats.longDate(sheet.meetingDate)}</Text>
+          <Text variant="heading">
+            {(isThisYear ? formats.longDate : formats.date)(sheet.meetingDate)}
+          </Text>
           <StatusPill status={trouble ?? sheet.status} />
         </Row>
         <Text variant="detail">

@@ -1,6 +1,6 @@
 import {type Change, type Conflict, fromRow} from '@field/core/changes/change';
 import type {Fields} from '@field/core/entities/records';
-import {type Action, dependantsOf} from '@field/offline/store/action';
+import {type Action, queuedFieldsOf} from '@field/offline/store/action';
 import {Button} from '../../../components/Button';
 import {useActions, useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
@@ -18,13 +18,7 @@ import {DifferingRows} from './DifferingRows';
 type Props = {action: Action; index: number; change: Change; result: Conflict};
 
 /** Keep mine resends all her queued edits of the record, so all of them are shown. */
-function useMyFields({action, change}: Props): Fields {
-  const edits = [action, ...dependantsOf(action, useActions())].flatMap(each => each.changes);
-  const ofRecord = edits.filter(
-    ({entity, recordId}) => entity === change.entity && recordId === change.recordId,
-  );
-  return Object.assign({}, ...ofRecord.map(edit => edit.payload));
-}
+const useMyFields = ({action, change}: Props) => queuedFieldsOf(change, action, useActions());
 
 function EditConflict(props: Props) {
   const {action, index, change, result} = props;
@@ -58,10 +52,12 @@ function EditConflict(props: Props) {
   );
 }
 
-function NumberConflict({change, result}: Props) {
+function NumberConflict(props: Props) {
+  const {change, result} = props;
   const {t} = useTranslation();
   const [wording, stack] = [useWording(), useStack()];
   const mine: Fields = {...useRecord('identifier', change.recordId), ...change.payload};
+  const {value = mine.value} = useMyFields(props);
   const holder = useRecord('client', result.record && String(result.record.data.clientId));
   const card = {
     type: fieldText('identifier', 'type', mine.type, wording),
@@ -74,7 +70,9 @@ function NumberConflict({change, result}: Props) {
           ? t('sync.conflict.registeredTo', {...card, name: holder.displayName})
           : t('sync.conflict.registered', card)}
       </Text>
-      <Text variant="detail">{t('sync.conflict.mendNumber')}</Text>
+      <Text variant="detail">
+        {t(value === mine.value ? 'sync.conflict.mendNumber' : 'sync.conflict.numberMended')}
+      </Text>
       {holder && (
         <Button
           variant="link"

@@ -1,3 +1,4 @@
+import {holdsUnit} from '@field/core/changes/reviewOrder';
 import {type Action, failureOf} from '@field/offline/store/action';
 import {reviewItemsOf} from '@field/offline/store/settle';
 import {Button} from '../../../components/Button';
@@ -29,6 +30,7 @@ export function ReviewRow({action}: {action: Action}) {
   const items = useBook(book => reviewItemsOf(action, book), [action]);
   const dismissed = items.filter(({status}) => status === 'dismissed');
   const isOver = dismissed.length > 0 && items.every(({status}) => status !== 'open');
+  const count = items.filter(item => item.status === 'open' && !holdsUnit(item)).length;
   const merged = failureOf(action)?.result;
   const acknowledge = async () => isSaved(await store.acknowledge(action));
   return (
@@ -36,7 +38,11 @@ export function ReviewRow({action}: {action: Action}) {
       {...describe(action.changes, action.subject.name, useFormats())}
       trailing={!isOver && <StatusPill status="review" />}
       action={isOver && <Button variant="link" label={t('common.done')} onPress={acknowledge} />}>
-      {!isOver && <Text variant="detail">{t('sync.review.open')}</Text>}
+      {!isOver && (
+        <Text variant="detail">
+          {count > 0 ? t('sync.review.rows', {count}) : t('sync.review.open')}
+        </Text>
+      )}
       {dismissed.map(({id, reason = ''}) => (
         <Text key={id} variant="detail" tone="danger">
           {t('sync.review.dismissed', {reason})}

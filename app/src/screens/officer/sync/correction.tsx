@@ -7,7 +7,7 @@ import {
 } from '@field/core/clients/identifierForm';
 import {type Identifier, identifierKey} from '@field/core/entities/identifier';
 import type {Fields} from '@field/core/entities/records';
-import {type Action, failureOf} from '@field/offline/store/action';
+import {type Action, failureOf, queuedFieldsOf} from '@field/offline/store/action';
 import type {Store} from '@field/offline/store/store';
 import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -37,7 +37,8 @@ export function correctionOf(
   const {entity, recordId} = change;
   const {book} = store;
   const {branch} = store.owner;
-  const record: Fields = {...book.get(entity, recordId), ...change.payload};
+  const refused: Fields = {...book.get(entity, recordId), ...change.payload};
+  const record = {...refused, ...queuedFieldsOf(change, action, store.actions)};
   const resend = (fields: Fields) =>
     store.decide(action, {kind: 'correct', fields: {[recordId]: fields}});
   const confirmLabel = t('sync.failure.resend');
@@ -49,7 +50,8 @@ export function correctionOf(
     // The other card may have been corrected since, so the same number is questioned and not barred.
     const resendCard = async (card: CleanIdentifier) => {
       const isSame =
-        identifierKey({...card, label: card.label ?? undefined}) === identifierKey(opened);
+        identifierKey({...card, label: card.label ?? undefined}) ===
+        identifierKey(refused as Identifier);
       if (result.code === 'duplicateIdentifier' && isSame && !(await confirmSameNumber()))
         return {ok: false, problems: []} as const;
       return resend(card);

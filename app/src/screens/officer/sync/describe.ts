@@ -58,6 +58,13 @@ export function describe(
     });
     return {icon: 'account-plus', title: t('sync.action.newClient', {name}), detail};
   }
+  if (entity === 'loanAccount' && op === 'create') {
+    return {icon, title: t('sync.action.application', {name})};
+  }
+  const status = entity === 'client' && payload?.status;
+  if (status === 'active' || status === 'closed') {
+    return {icon, title: t(`sync.action.clientStatus.${status}`, {name})};
+  }
   const fields = op === 'update' ? Object.keys(payload ?? {}) : [];
   return {
     icon,

@@ -28,7 +28,15 @@ export function describeHeld(item: ReviewItem, store: Store, formats: Formats) {
   const [row] = first?.entity === 'collectionEntry' ? rowsIn(work) : [];
   if (row) {
     const name = recordName('client', row.clientId, store.book);
-    return {row, title: t('reviews.cash', {cash: formats.money(cashIn(work)), name})};
+    const sheet = store.book.get('collectionSheet', row.sheetId);
+    return {
+      row,
+      title:
+        item.kind === 'differingRow'
+          ? t('reviews.differing', {name})
+          : t('reviews.cash', {cash: formats.money(cashIn(work)), name}),
+      detail: sheet && t('reviews.meeting', {date: formats.date(sheet.meetingDate)}),
+    };
   }
   // Its record may not exist yet, so the first change is tried out.
   const context = contextOn(bookBefore(item, store), store.owner, at);

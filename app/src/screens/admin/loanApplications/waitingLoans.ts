@@ -1,0 +1,11 @@
+import type {Book} from '@field/core/changes/book';
+
+/** Those to decide and then those to disburse, each with the longest wait first. */
+export const waitingLoans = (book: Book) =>
+  ['applied', 'approved']
+    .flatMap(status =>
+      book
+        .find('loanAccount', 'status', status)
+        .sort((a, b) => (a.appliedOn + a.id < b.appliedOn + b.id ? -1 : 1)),
+    )
+    .map(loan => ({loan, title: book.get('client', loan.clientId)?.displayName}));

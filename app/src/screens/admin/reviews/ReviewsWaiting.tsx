@@ -1,0 +1,13 @@
+import {useBook} from '../../../components/context/storeHooks';
+import {useTranslation} from '../../../locales/useTranslation';
+import {WaitingRow} from '../WaitingRow';
+
+export function ReviewsWaiting() {
+  const {t} = useTranslation();
+  const count = useBook(book => book.find('reviewItem', 'status', 'open').length, []);
+  return (
+    count > 0 && (
+      <WaitingRow icon="inbox-arrow-down" title={t('reviews.waiting', {count})} route="Reviews" />
+    )
+  );
+}

@@ -1,0 +1,32 @@
+import {paidSince, type SheetDraft} from '@field/core/lending/sheetDraft';
+import {daysBetween} from '@field/core/values/dates';
+import {useStoreValue} from '../../../components/context/storeHooks';
+import {useFormats, useToday} from '../../../components/context/workspace';
+import {Notice} from '../../../components/Notice';
+import {useTranslation} from '../../../locales/useTranslation';
+
+/** What could make an open sheet's prefilled amounts wrong. She sees it again before she confirms. */
+export function SheetWarnings({draft: {date, rows}}: {draft: SheetDraft}) {
+  const {t} = useTranslation();
+  const formats = useFormats();
+  const daysAgo = daysBetween(date, useToday());
+  const paidRows = useStoreValue(
+    ({book}) => rows.filter(row => paidSince(book, row, date) > 0).length,
+  );
+  return (
+    <>
+      {daysAgo > 0 && (
+        <Notice
+          icon="calendar-alert"
+          title={t('collections.earlier', {date: formats.date(date), count: daysAgo})}
+        />
+      )}
+      {paidRows > 0 && (
+        <Notice
+          title={t('collections.paidSince', {count: paidRows})}
+          detail={t('collections.paidSinceDetail')}
+        />
+      )}
+    </>
+  );
+}
