@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Box} from '../device/plainViews';
 import {useTranslation} from '../locales/useTranslation';
 import {IconButton} from './IconButton';
 import {Row} from './layout';
@@ -19,7 +20,7 @@ export type HeaderProps = {
 export function Header({title, leading, actions}: HeaderProps) {
   const {top} = useSafeAreaInsets();
   return (
-    <View style={[styles.header, {paddingTop: top}]}>
+    <Box style={[styles.header, {paddingTop: top}]}>
       <Row gap="none" style={styles.bar}>
         <Row style={styles.yielding}>{leading ?? <BackButton />}</Row>
         <Text
@@ -35,7 +36,7 @@ export function Header({title, leading, actions}: HeaderProps) {
           {actions}
         </Row>
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import {type ReactNode, useContext, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {Box} from '../../device/plainViews';
 import {Icon, type IconName} from '../Icon';
 import {colors, fontSize, space, TOUCH_TARGET} from '../theme';
 import {boxStyles, FieldFrame, type FieldProps} from './FieldFrame';
@@ -41,7 +42,7 @@ export function TextField(props: TextFieldProps) {
 
   return (
     <FieldFrame {...{name, label, required, hint, below, error, input}}>
-      <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
+      <Box style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
         {icon && <Icon name={icon} size={20} tone="primary" />}
         <TextInput
           ref={input}
@@ -63,7 +64,7 @@ export function TextField(props: TextFieldProps) {
           style={[styles.input, rest.multiline && styles.multiline]}
         />
         {trailing}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }
