@@ -157,7 +157,7 @@ export async function openBranch() {
   return {server, admin, officer, phoneOf, today, passDays, post, decide};
 }
 
-export type TestBranch = Awaited<ReturnType<typeof openBranch>>;
+type TestBranch = Awaited<ReturnType<typeof openBranch>>;
 
 /** A fresh branch for each test of a file. */
 export function branchForEachTest(): TestBranch {

@@ -9,7 +9,7 @@ import {space, type Tone} from './theme';
 import {Touchable} from './Touchable';
 import type {Action} from './useAction';
 
-export type MenuChoice = {label: string; onPress: Action; icon?: IconName; tone?: Tone};
+type MenuChoice = {label: string; onPress: Action; icon?: IconName; tone?: Tone};
 
 /** Entries may be false, so that a list can be written with conditions in place. */
 type Props = {choices: (MenuChoice | false | undefined)[]; label?: string};

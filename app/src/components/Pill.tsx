@@ -19,7 +19,7 @@ export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
   );
 }
 
-export type Status = keyof typeof words.status;
+type Status = keyof typeof words.status;
 
 const STATUS_TONES: Record<Status, Tone> = {
   draft: 'neutral',

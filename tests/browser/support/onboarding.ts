@@ -4,7 +4,7 @@ import {toTypedDate} from '@field/core/values/typedDates';
 import {madeUpAadhaar} from '@field/server/sample/people';
 import type {Phone} from './phone';
 
-export type Newcomer = {first: string; last: string; born: string; id: string; phone?: string};
+type Newcomer = {first: string; last: string; born: string; id: string; phone?: string};
 
 export const WITH_CAMERA_AND_GPS = {
   permissions: ['camera', 'geolocation'],

@@ -12,7 +12,7 @@ import {startFakeServer} from '@field/server/testing/fakeServer';
 
 export const PASSWORD = 'a test password';
 
-export const WEB_ROOT = resolve(__dirname, '../../../dist/web');
+const WEB_ROOT = resolve(__dirname, '../../../dist/web');
 
 export type Sample = {clients: number; weeks: number};
 

@@ -34,7 +34,7 @@ export function scratchFolder() {
   return folder;
 }
 
-export type Launch = {input?: string; env?: Record<string, string>; stderr?: number};
+type Launch = {input?: string; env?: Record<string, string>; stderr?: number};
 
 /**
  * Empty storage, and the real command on it. It is on PostgreSQL and S3 when the test settings

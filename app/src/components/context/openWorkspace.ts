@@ -17,7 +17,7 @@ import type {Workspace} from './workspace';
 
 const DATE_CHECK_MS = 20_000;
 
-export type OpenWorkspace = {workspace: Workspace; close(): Promise<void>};
+type OpenWorkspace = {workspace: Workspace; close(): Promise<void>};
 
 /** It becomes a file name, so anything but letters, digits and dashes is spelled out. */
 const safeName = (owner: string) =>

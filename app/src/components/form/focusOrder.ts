@@ -1,6 +1,6 @@
 import type {HostInstance} from 'react-native';
 
-export type Stop = {name: string; view: HostInstance; takesTyping: boolean; focus(): void};
+type Stop = {name: string; view: HostInstance; takesTyping: boolean; focus(): void};
 
 const placeOf = (stop: Stop) =>
   new Promise<{stop: Stop; left: number; top: number}>(resolve =>
