@@ -1,3 +1,4 @@
+import {LOGO} from '@field/core/logo';
 import {AUTH_PATHS} from '@field/core/signIn';
 import escapeHtml from 'escape-html';
 import {type PageText, pageText} from './pageTexts';
@@ -9,7 +10,7 @@ export const NEW_PASSWORD_PATH = '/auth/new-password';
 const STYLE = `
 *{box-sizing:border-box}
 body{margin:0;min-height:100vh;display:grid;place-items:center;background:#1F2937;color:#fff;
-font:1rem/1.4 system-ui,Roboto,sans-serif}
+font:1rem/1.4 -apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif}
 main{width:100%;max-width:400px;padding:24px 20px;text-align:center}
 h1{margin:0;font-size:1.5rem}
 p{margin:8px 0 16px;color:#D1D5DB}
@@ -23,10 +24,9 @@ button:active{opacity:.8}
 [role=alert]{margin:16px 0 0;padding:12px;border-radius:8px;background:#FDECEC;color:#C62828;
 text-align:start}`;
 
-const LOGO = `<svg width="88" height="88" viewBox="26 24 58 58" aria-hidden="true">
-<path fill="#10B981" d="M53,58C41,59 32,52 32,40C44,39 53,46 53,58ZM55,52C54,39 63,31 77,31C78,44 69,53 55,52Z"/>
-<path fill="none" stroke="#10B981" stroke-width="4" stroke-linecap="round"
-d="M54,76L54,58C54,52 57,47 63,43M54,62C52,57 49,53 44,50M43,76L65,76"/></svg>`;
+const LOGO_SVG = `<svg width="88" height="88" viewBox="${LOGO.viewBox}" aria-hidden="true">
+<path fill="#10B981" d="${LOGO.leaves}"/>
+<path fill="none" stroke="#10B981" stroke-width="4" stroke-linecap="round" d="${LOGO.stem}"/></svg>`;
 
 const text = (key: PageText) =>
   escapeHtml(pageText(key, {...PASSWORD_LENGTH, minutes: THROTTLE_MINUTES}));
@@ -35,7 +35,7 @@ const page = (heading: PageText, body: string) => `<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <link rel="icon" href="data:,"><title>${text(heading)}</title><style>${STYLE}</style></head>
-<body><main>${LOGO}<h1>${text(heading)}</h1>${body}</main></body></html>`;
+<body><main>${LOGO_SVG}<h1>${text(heading)}</h1>${body}</main></body></html>`;
 
 const alert = (problem?: PageText) => (problem ? `<p role="alert">${text(problem)}</p>` : '');
 

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {ActivityIndicator, ScrollView, StatusBar, StyleSheet} from 'react-native';
 import {useSession, useSessionState} from '../../components/context/session';
-import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {colors, radius, space} from '../../components/theme';
 import {Touchable} from '../../components/Touchable';
 import {openOtherServer} from '../../device/otherServer';
 import {useTranslation} from '../../locales/useTranslation';
+import {Logo} from './Logo';
 import {ServerDialog} from './ServerDialog';
 
 export function SignInScreen() {
@@ -28,7 +28,7 @@ export function SignInScreen() {
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <StatusBar barStyle="light-content" />
-      <Icon name="sprout" size={88} color={colors.signInButton} />
+      <Logo />
       <Text variant="display" tone="inverse" role="heading" center>
         {t('common.appName')}
       </Text>
