@@ -52,6 +52,26 @@ test("the browser's Back goes one step back, and asks before typed text is lost"
   await expect(phone.button('Open menu')).toBeVisible();
 });
 
+test('the browser asks before a reload loses typed text', async ({server, openPhone}) => {
+  await addZoya(server);
+  const phone = await openPhone('ravi');
+  const questions = [];
+  phone.page.on('dialog', question =>
+    question.dismiss().then(() => questions.push(question.type())),
+  );
+  await openProfile(phone);
+  await phone.tap('Edit personal details');
+  await phone.field('Phone').fill('81234 00002');
+  await phone.page.evaluate(() => location.reload());
+  await expect.poll(() => questions).toEqual(['beforeunload']);
+
+  await phone.tap('Save');
+  await phone.see('081234 00002');
+  await expect(phone.page.locator('input[aria-label^="Phone"]')).toHaveCount(0);
+  await phone.page.reload();
+  expect(questions).toHaveLength(1);
+});
+
 test('a change that arrives while she edits is shown first', async ({server, openPhone}) => {
   const {clientId} = await addZoya(server);
   const phone = await openPhone('ravi');

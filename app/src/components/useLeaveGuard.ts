@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
+import {useUnloadGuard} from '../device/unloadGuard';
 import {confirmDiscard} from './dialog/confirm';
 
 /**
@@ -10,6 +11,7 @@ export function useLeaveGuard(dirty: boolean) {
   const navigation = useNavigation();
   const saved = useRef(false);
 
+  useUnloadGuard(dirty);
   usePreventRemove(dirty, async ({data}) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

@@ -3,6 +3,7 @@ import type {FieldValues} from 'react-hook-form';
 import {z} from 'zod';
 import {lineField} from '@field/core/entities/fields';
 import type {Problem} from '@field/core/problems/problem';
+import {useUnloadGuard} from '../../device/unloadGuard';
 import {useTranslation} from '../../locales/useTranslation';
 import {confirmDiscard} from '../dialog/confirm';
 import {Dialog} from '../dialog/Dialog';
@@ -30,6 +31,7 @@ export function FormDialog<Typed extends FieldValues, Clean>(props: Props<Typed,
   const {title, detail, confirmLabel = t('common.save'), tone, onClose} = props;
   const form = useSchemaForm(props.schema, props.defaults);
   const {isDirty} = form.formState;
+  useUnloadGuard(isDirty);
   const save = form.submit(async values => {
     const outcome = await props.onSave(values);
     if (outcome.ok) onClose();
