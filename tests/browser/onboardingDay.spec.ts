@@ -54,6 +54,9 @@ test('ten clients with photos, offline and across a reload; one repeats an unsee
   await phone.backToHome();
   await phone.tap(/pending change/);
   await phone.see('is already registered in this branch');
+  await phone.tap('Keep server');
+  await phone.see("The client's photo or document");
+  await phone.tap('Cancel');
   await phone.tap('Keep mine');
   await phone.tap('Resend');
   await phone.see('The number is unchanged');

@@ -71,6 +71,8 @@ export const sync = {
     title: 'Discard your work?',
     detail: 'This is removed from your phone, and is not sent:\n{{list}}',
     more: 'and {{count}} more',
+    files_one: "The client's photo or document",
+    files_other: "The client's {{count}} photos and documents",
   },
   review: {
     open: 'An administrator decides.',

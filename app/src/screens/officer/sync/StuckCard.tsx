@@ -3,11 +3,13 @@ import type {Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
 import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
+import {onboardingsIn} from '@field/offline/uploads/upkeep';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
+import {usePendingUploads} from '../../../components/files/uploadHooks';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
 import {fieldLabel} from '../../../components/records/fieldText';
@@ -39,6 +41,7 @@ export function StuckCard({action}: {action: Action}) {
   const {t} = useTranslation();
   const store = useStore();
   const formats = useFormats();
+  const uploads = usePendingUploads();
   const [isCorrecting, setCorrecting] = useState(false);
   const wordsFor = ({changes, subject}: Action) => describe(changes, subject.name, formats);
   const {title} = wordsFor(action);
@@ -62,6 +65,9 @@ export function StuckCard({action}: {action: Action}) {
       .map(each => `• ${each.title}${each.detail ? ` (${each.detail})` : ''}`);
     if (dropped.length > MOST_NAMED)
       lines.push(t('sync.discard.more', {count: dropped.length - MOST_NAMED}));
+    const newClients = onboardingsIn(dropped);
+    const files = uploads.filter(({clientId}) => newClients.has(clientId)).length;
+    if (files > 0) lines.push(`• ${t('sync.discard.files', {count: files})}`);
     const isSure =
       isPlain ||
       (await confirm({
