@@ -21,9 +21,11 @@ export function FullScreen({title, onClose, actions, children}: Props) {
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <View style={[styles.page, {paddingBottom: bottom}]}>
-        <Header title={title} leading={close} actions={actions} />
-        {children}
+      <View style={styles.desk}>
+        <View style={[styles.page, {paddingBottom: bottom}]}>
+          <Header title={title} leading={close} actions={actions} />
+          {children}
+        </View>
       </View>
       <ToastHost />
       <ConfirmHost />
@@ -32,6 +34,7 @@ export function FullScreen({title, onClose, actions, children}: Props) {
 }
 
 const styles = StyleSheet.create({
+  desk: {flex: 1, backgroundColor: colors.desk},
   page: {
     flex: 1,
     alignSelf: 'center',

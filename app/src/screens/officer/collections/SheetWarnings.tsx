@@ -5,8 +5,14 @@ import {useFormats, useToday} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
 
+type Props = {
+  draft: SheetDraft;
+  /** Leaves room for the total, where she counts her cash. */
+  isBrief?: boolean;
+};
+
 /** What could make an open sheet's prefilled amounts wrong. She sees it again before she confirms. */
-export function SheetWarnings({draft: {date, rows}}: {draft: SheetDraft}) {
+export function SheetWarnings({draft: {date, rows}, isBrief}: Props) {
   const {t} = useTranslation();
   const formats = useFormats();
   const daysAgo = daysBetween(date, useToday());
@@ -24,7 +30,7 @@ export function SheetWarnings({draft: {date, rows}}: {draft: SheetDraft}) {
       {paidRows > 0 && (
         <Notice
           title={t('collections.paidSince', {count: paidRows})}
-          detail={t('collections.paidSinceDetail')}
+          detail={isBrief ? undefined : t('collections.paidSinceDetail')}
         />
       )}
     </>

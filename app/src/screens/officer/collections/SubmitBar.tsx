@@ -67,7 +67,7 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
             tone: 'success',
             onPress: () => submitSheet(store, draft, positionAtHand()).then(isSaved),
           }}>
-          <SheetWarnings draft={draft} />
+          <SheetWarnings isBrief draft={draft} />
           <SheetRecap totals={totals} />
           <Text variant="detail">{t('collections.recap.final')}</Text>
         </Dialog>
