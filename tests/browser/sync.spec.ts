@@ -1,13 +1,8 @@
 import {handOver, inDialog, noDialog} from './support/centers';
-import {editZoya} from './support/edits';
+import {editZoya, updateOf} from './support/edits';
 import {expect, test} from './support/fixtures';
 import {newcomer, onboard} from './support/onboarding';
 import {addZoya, fromMenu, openProfile} from './support/profile';
-
-const updateOf = (entity: string, recordId: string, payload: object) => ({
-  ...{entity, recordId, payload},
-  ...{op: 'update', baseVersion: 1},
-});
 
 test('Keep mine resends my field, and keeps the other edit', async ({openPhone, server}) => {
   const {clientId} = await addZoya(server);

@@ -95,6 +95,29 @@ test('every row comes back as it was, those of a table added later too', async (
   expect(statSync(path).mode & 0o077).toBe(0);
 });
 
+test('a backup of an earlier database version is restored, and then migrated', async () => {
+  const from = await startFakeServer();
+  const {db} = from.database;
+  await addSampleBranch(from.database, {clients: 10, weeks: 2, seed: 1, now: Date.now()});
+  const {length} = (await everyRow(from.database)).collectionEntry;
+  for (const [table, column] of [
+    ['collectionEntry', 'clientName'],
+    ['reviewItem', 'entryId'],
+    ['reviewItem', 'heldAmount'],
+  ]) {
+    await db.schema.alterTable(table).dropColumn(column).execute();
+  }
+  await sql`delete from kysely_migration where name > '003-tracks'`.execute(db);
+  const path = join(scratchFolder(), 'earlier.backup');
+  await backUp({...from, now: Date.now}, path);
+  await from.close();
+
+  const copy = await newDeployment();
+  await copy.printed(`restore ${path}`);
+  expect(length).toBeGreaterThan(0);
+  expect(await copy.rows('collectionEntry')).toMatchObject(Array(length).fill({clientName: null}));
+});
+
 test('a backup taken under pushes holds whole units only, and restores to SQLite', async () => {
   const {server, officer, printed} = await servingBranch();
   const path = join(scratchFolder(), 'busy.backup');

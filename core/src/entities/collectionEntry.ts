@@ -1,11 +1,13 @@
 import {z} from 'zod';
 import {postEntry, receiveEntry, sharesAccount} from '../lending/sheetPosting';
 import {type Entity, forBothRoles} from './entity';
-import {amountField, dateField, idField, type Stored} from './fields';
+import {amountField, dateField, idField, noteField, type Stored} from './fields';
 
 export const collectionEntrySchema = z.object({
   sheetId: idField,
   clientId: idField,
+  /** Sent for a client whom the server may not know, so that her cash has a name in review. */
+  clientName: noteField.optional(),
   loanAccountId: idField.optional(),
   savingsAccountId: idField.optional(),
   /** All that the loan asks for by the meeting, arrears included. */

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Change} from '../changes/change';
 import {awaitsEarlierReview} from '../changes/reviewOrder';
 import type {Context, Entity} from './entity';
-import {fieldKinds, idField, instantField, lineField, type Stored} from './fields';
+import {amountField, fieldKinds, idField, instantField, lineField, type Stored} from './fields';
 
 const REVIEW_KINDS = [
   /** A unit for a center or client that its officer no longer has. */
@@ -28,6 +28,9 @@ const derived = z.object({
   at: instantField,
   /** What is held. Only administrators receive it: its officer may have lost access since. */
   work: z.custom<Change[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  /** For a row of a sheet: which one, and how much of its cash is held. */
+  entryId: idField.optional(),
+  heldAmount: amountField.optional(),
   decidedBy: idField.optional(),
 });
 
@@ -38,10 +41,20 @@ export function holdForReview(
   kind: ReviewItem['kind'],
   work: [Change, ...Change[]],
   {book, actor, at}: Context,
+  row?: Pick<ReviewItem, 'entryId' | 'heldAmount'>,
 ) {
   const {id} = work[0];
   if (book.get('reviewItem', id)) return;
-  book.put('reviewItem', {id, version: 1, status: 'open', kind, officerId: actor.id, at, work});
+  book.put('reviewItem', {
+    id,
+    version: 1,
+    status: 'open',
+    kind,
+    officerId: actor.id,
+    at,
+    work,
+    ...row,
+  });
 }
 
 export const reviewItem: Entity<ReviewItem> = {

@@ -61,7 +61,8 @@ function servesClient({book, actor}: Context, clientId: string) {
 
 function holdRow(kind: ReviewItem['kind'], change: Change, row: CollectionEntry, context: Context) {
   const {id, version, deleted, postedOn, ...payload} = row;
-  holdForReview(kind, [{...change, payload}], context);
+  const heldAmount = sumAmounts([row.collectedAmount, row.savingsAmount]);
+  holdForReview(kind, [{...change, payload}], context, {entryId: id, heldAmount});
 }
 
 /** Posts what the row's accounts can take and holds the rest for review. Safe to repeat. */

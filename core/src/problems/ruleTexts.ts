@@ -53,7 +53,7 @@ export const ruleTexts = {
   beforeDisbursement: 'The loan was paid out after this date. Check the day, month and year.',
   nothingToPost: 'Enter an amount above zero.',
   moreThanOwed: 'This is more than is owed.',
-  aboveOutstanding: 'This is more than the {{max, number}} that is owed.',
+  aboveOutstanding: 'This is more than the {{max, number(minimumFractionDigits: 2)}} that is owed.',
   periodOutOfRange: 'The last day must be on or after the first, and within {{max}} days of it.',
   moreThanSaved: 'This would take more than the savings hold.',
   notReversible: 'A disbursement or a reversal cannot be reversed.',

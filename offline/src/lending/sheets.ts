@@ -2,9 +2,9 @@ import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {checkRow, type DraftRow, type SheetDraft} from '@field/core/lending/sheetDraft';
 import type {Visit} from '@field/core/entities/visit';
-import type {Action} from '../store/action';
 import {creation} from '../store/edits';
 import {marksOf} from '../store/marks';
+import {wasDismissed} from '../store/settle';
 import {defineShelf} from '../store/shelves';
 import type {Outcome, Store} from '../store/store';
 
@@ -32,6 +32,7 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
       return creation('collectionEntry', newId(), {
         sheetId,
         ...accounts,
+        clientName: store.confirmedBook.get('client', clientId) ? undefined : row.clientName,
         ...figures,
         arrearsAmount,
       });
@@ -54,7 +55,7 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
 
 /** This phone's own sheet for a meeting, for as long as it is in the queue. */
 export function submissionOf(
-  actions: readonly Action[],
+  {actions, book}: Store,
   {centerId, meetingDate}: Pick<CollectionSheet, 'centerId' | 'meetingDate'>,
 ) {
   const action = actions.find(
@@ -62,10 +63,11 @@ export function submissionOf(
       first?.payload?.meetingDate === meetingDate && first.payload.centerId === centerId,
   );
   const [sheet, ...others] = action?.changes ?? [];
-  if (!sheet) return undefined;
+  if (!action || !sheet) return undefined;
   const mark = marksOf(actions).get(sheet.recordId);
+  const isDecided = mark === 'review' && wasDismissed(action, book);
   return {
-    trouble: mark === 'unsynced' ? undefined : mark,
+    trouble: mark === 'unsynced' || isDecided ? undefined : mark,
     rows: others
       .filter(({entity}) => entity === 'collectionEntry')
       .map(({payload}) => payload as Partial<CollectionEntry>),

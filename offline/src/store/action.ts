@@ -22,6 +22,8 @@ export type Action = {
   refusal?: {status?: number; message: string};
   /** The confirmed records already show its outcome, so it is no longer replayed. */
   isPulled?: true;
+  /** It was queued again for a restored server. */
+  isRevived?: true;
 };
 
 export const isPending = ({state}: Action) => state !== 'accepted' && state !== 'review';
@@ -43,12 +45,13 @@ export function failureOf({changes, results = []}: Action) {
 export const isMergedSheet = (action: Action) =>
   failureOf(action)?.result.code === 'duplicateSheet';
 
-export const asQueued = ({seq, changes, former, subject, builtOn}: Action): Action => ({
+export const asQueued = ({seq, changes, former, subject, builtOn, isRevived}: Action): Action => ({
   seq,
   changes,
   former,
   subject,
   builtOn,
+  isRevived,
   state: 'queued',
 });
 

@@ -52,6 +52,6 @@ export function requeueAfterRestore(actions: readonly Action[]): Action[] {
         ),
       );
     });
-    return asQueued({...action, changes, builtOn: undefined});
+    return asQueued({...action, changes, builtOn: undefined, isRevived: true});
   });
 }

@@ -33,6 +33,12 @@ export const reviewItemsOf = ({results = []}: Action, book: Book): ReviewItem[] 
     result.status === 'ok' && result.review ? (book.get('reviewItem', result.id) ?? []) : [],
   );
 
+/** Whether the branch has decided all of an action's held work, and dismissed some. */
+export function wasDismissed(action: Action, book: Book): boolean {
+  const statuses = reviewItemsOf(action, book).map(({status}) => status);
+  return statuses.includes('dismissed') && !statuses.includes('open');
+}
+
 /**
  * What a finished pull does to the queue. Work that the server has is retired, unless it is in
  * review, or was dismissed there and the officer has yet to see that.

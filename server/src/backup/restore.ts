@@ -34,7 +34,7 @@ export const restore = (
     }
     if (schema !== (await schemaOf(db))) {
       throw new Error(
-        `Another release made ${path} (database version ${schema}). Restore it with that release.`,
+        `Another release made ${path} (database version ${schema}). Restore it with that release or a later one, into a folder or database that has never been used.`,
       );
     }
     const restored = {rows: 0, files: 0};

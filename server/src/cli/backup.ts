@@ -69,7 +69,12 @@ export const restoreCommand = new Command('restore')
     // Before any row, so that sample passwords cannot go live by way of a backup.
     if (header.demo) markAsDemo(data, header.demo);
     const files = await openFileStore(data);
-    const restored = await withData(data, database => restore({database, files}, path, header));
+    // The rows go into tables of the backup's own version, which the next start migrates.
+    const restored = await withData(
+      data,
+      database => restore({database, files}, path, header),
+      header.schema,
+    );
     console.log(`Restored ${restored.rows} rows and ${restored.files} files of ${header.madeAt}.`);
     console.log(
       header.demo

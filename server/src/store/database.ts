@@ -53,13 +53,13 @@ function postgresDialect(url: string) {
   return new PostgresDialect({pool});
 }
 
-/** Opens the database and brings it to the current version. */
-export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+/** Opens the database and brings it to the current version, or only as far as `upTo`. */
+export async function openDatabase(location: DatabaseLocation, upTo?: string): Promise<Database> {
   const engine = 'url' in location ? 'postgres' : 'sqlite';
   const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file);
   const db = new Kysely<Tables>({dialect});
   try {
-    await migrate(db, engine);
+    await migrate(db, engine, upTo);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -10,3 +10,8 @@ export async function editZoya(phone: Phone, label: string, text: string) {
   await phone.see('Not synced');
   await phone.backToHome();
 }
+
+export const updateOf = (entity: string, recordId: string, payload: object) => ({
+  ...{entity, recordId, payload},
+  ...{op: 'update', baseVersion: 1},
+});

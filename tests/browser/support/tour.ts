@@ -2,6 +2,7 @@ import type {BrowserContextOptions} from '@playwright/test';
 import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
+import {HELD_WORK_LEGS} from './tourHeldWork';
 import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
 import {REFUSAL_LEGS} from './tourRefusals';
@@ -31,6 +32,7 @@ export const TOUR: Leg[] = [
   ...ADMIN_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,
+  ...HELD_WORK_LEGS,
   ...OUTAGE_LEGS,
   ...SIGN_IN_LEGS,
   ...STORAGE_LEGS,

@@ -30,6 +30,7 @@ const NAMED_BY: Record<string, EntityName> = {
   createdBy: 'officer',
   decidedBy: 'officer',
   groupId: 'group',
+  entryId: 'collectionEntry',
   heldFromId: 'collectionEntry',
   leaderClientId: 'client',
   loanAccountId: 'loanAccount',

@@ -35,6 +35,7 @@ export const collections = {
     noLoan: 'No loan',
     short: '{{amount}} short',
     paidSince: '{{amount}} of this has been paid since.',
+    unposted: '{{amount}} was not posted: {{reason}}',
     mine: 'Your figures: {{collected}} and savings {{savings}}',
   },
   running: 'Collected {{collected}} of {{due}} · savings\u00a0{{savings}}',
@@ -70,6 +71,7 @@ export const collections = {
       'This sheet shows what was submitted. Accounts and collection totals show the correction.',
   },
   readOnly: 'Submitted {{date}}, {{time}}. Read-only.',
+  unposted: 'Your branch did not post {{cash}} of this cash',
   attention: {
     conflict: 'Another phone submitted this sheet first',
     review: 'Some of this cash is with the administrator for review',

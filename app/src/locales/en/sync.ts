@@ -37,6 +37,9 @@ export const sync = {
     keepMine: 'Keep mine',
     keepServer: 'Keep server',
     changedBy: 'Also changed by {{name}}, {{when}}',
+    lastChangedBy: 'Last changed by {{name}}, {{when}}',
+    restored:
+      'The server was restored from a backup that lacks this change. Keep mine sends it again.',
     deletedBy: 'Deleted by {{name}}, {{when}}. Keep mine brings it back.',
     deletedByMe: 'You deleted this, but it has changed since.',
     sameValues: 'Their change was to other details. Keep mine keeps both.',
@@ -65,6 +68,8 @@ export const sync = {
     gone: 'It has been deleted, or is no longer in your centers.',
     reviewOrphan:
       'The record that this work builds on was dismissed or deleted. Discard this decision, then dismiss the work in the review list.',
+    notBackYet:
+      'The server was restored from a backup that lacks a record which this needs. Retry once the other phones have synced.',
     lostParent: 'An earlier change that this builds on is missing. Retry sends it by itself.',
   },
   discard: {
@@ -73,12 +78,18 @@ export const sync = {
     more: 'and {{count}} more',
     files_one: "The client's photo or document",
     files_other: "The client's {{count}} photos and documents",
+    cash: 'The {{cash}} that this client paid goes to your branch for review. Tell them whose it is.',
   },
   review: {
     open: 'An administrator decides.',
-    rows_one: 'An administrator decides {{count}} row. The rest is posted.',
-    rows_other: 'An administrator decides {{count}} rows. The rest is posted.',
+    rows_one: 'An administrator decides {{count}} row.',
+    rows_other: 'An administrator decides {{count}} rows.',
+    restPosted: 'The rest is posted.',
+    restMerged: 'Another sheet of this meeting came first. Equal rows count once, on that sheet.',
     dismissed: 'Dismissed: {{reason}}',
+    cashDismissed: '{{cash}} from {{name}} was not posted: {{reason}}',
+    firstRowStands: "The first sheet's row for {{name}} stands: {{reason}}",
+    someDismissed: 'Your branch dismissed some work',
   },
 } as const;
 
@@ -104,7 +115,16 @@ export const reviews = {
     overpayment: "More than the loan owed. Applying puts it into the client's savings.",
     staleRow:
       "The client had moved, or the account was closed. Applying posts it to the client's accounts.",
+    unknownClient: 'Paid by a new client whose onboarding the server has not accepted.',
     differingRow: "Applying reverses the posted row, and posts the second sheet's.",
+  },
+  advice: {
+    unknownClient:
+      "You can apply this once the onboarding is settled: ask the officer. If the client was already registered, record the cash on that client's account and dismiss this.",
+    secondSheet:
+      '{{name}} has already submitted this meeting. If you apply this, equal rows count once, and rows that differ come back here.',
+    numberTaken:
+      'This number is already registered to {{name}}. If it is wrong there, correct it and then apply this. Otherwise dismiss this.',
   },
   apply: 'Apply',
   dismiss: 'Dismiss',

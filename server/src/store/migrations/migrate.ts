@@ -4,15 +4,18 @@ import type {Db} from '../tables';
 import {createRecords} from './001-records';
 import {createAccounts} from './002-accounts';
 import {createTracks} from './003-tracks';
+import {describeHeldCash} from './004-held-cash';
 
 /** Once released, a migration never changes: add the next one. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-records': createRecords,
   '002-accounts': createAccounts,
   '003-tracks': createTracks,
+  '004-held-cash': describeHeldCash,
 };
 
-export async function migrate(db: Db, engine: Engine): Promise<void> {
+/** Goes to the latest version, or stops at `upTo` if this release knows it. */
+export async function migrate(db: Db, engine: Engine, upTo = ''): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [
       name,
@@ -20,6 +23,9 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
     ]),
   );
   const provider = {getMigrations: async () => migrations};
-  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  const migrator = new Migrator({db, provider});
+  const {error} = await (Object.hasOwn(MIGRATIONS, upTo)
+    ? migrator.migrateTo(upTo)
+    : migrator.migrateToLatest());
   if (error) throw error;
 }

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {placeOfCash} from '@field/core/lending/heldCash';
 import {revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useStore, useStoreValue} from '../../../components/context/storeHooks';
+import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {ReasonDialog} from '../../../components/form/FormDialog';
 import {Column} from '../../../components/layout';
@@ -16,6 +15,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {bookBefore, describeHeld} from '../../officer/sync/describeHeld';
 import {DifferingRows} from '../../officer/sync/DifferingRows';
+import {adviceOn} from './adviceOn';
 import {HeldWork} from './HeldWork';
 
 export function ReviewCard({item}: {item: ReviewItem}) {
@@ -26,8 +26,9 @@ export function ReviewCard({item}: {item: ReviewItem}) {
   const {title, detail, row} = describeHeld(item, store, formats);
   const before = bookBefore(item, store);
   const stack = useStack();
-  const cash = kind === 'differingRow' ? undefined : row;
-  const lacksAccount = useStoreValue(now => cash && placeOfCash(now.book, cash).lacksAccount);
+  const advice = useBook(now => adviceOn(item, now), [item]);
+  const clientId = advice?.clientId;
+  const isUnknown = kind === 'staleRow' && !book.get('client', row?.clientId);
 
   return (
     <Card>
@@ -42,8 +43,8 @@ export function ReviewCard({item}: {item: ReviewItem}) {
             })}
           </Text>
         </Column>
-        <Text>{t(`reviews.kind.${kind}`)}</Text>
-        {lacksAccount && <Text tone="warning">{t('problems.noAccountForCash')}</Text>}
+        <Text>{t(`reviews.kind.${isUnknown ? 'unknownClient' : kind}`)}</Text>
+        {advice && <Text tone="warning">{advice.text}</Text>}
         {!row && work.map(change => <HeldWork key={change.id} change={change} book={before} />)}
         {row && kind === 'differingRow' && (
           <DifferingRows
@@ -61,13 +62,14 @@ export function ReviewCard({item}: {item: ReviewItem}) {
           label={t('reviews.dismiss')}
           onPress={() => setDeciding('dismissed')}
         />
-        {cash && lacksAccount ? (
+        {clientId !== undefined && (
           <Button
             grow
             label={t('reviews.openClient')}
-            onPress={() => stack.navigate('Client', {clientId: cash.clientId})}
+            onPress={() => stack.navigate('Client', {clientId})}
           />
-        ) : (
+        )}
+        {(!advice || advice.canApply) && (
           <Button
             grow
             tone="success"

@@ -1,7 +1,7 @@
 import {memo, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {sheetOn} from '@field/core/lending/meetingHistory';
-import {groupRows} from '@field/core/lending/sheet';
+import {cashInHand, groupRows} from '@field/core/lending/sheet';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {useIsPastFirstFrame} from '../../../components/BelowFold';
 import {isSaved, useStore, useStoreValue} from '../../../components/context/storeHooks';
@@ -26,8 +26,8 @@ const [CHROME_HEIGHT, ROW_HEIGHT] = [230, 70];
 
 function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]}) {
   const {rows} = useSignal(editor.draft);
-  const {collectedTotal} = editor.totals(indexes.flatMap(index => rows[index] ?? []));
-  return useFormats().money(collectedTotal);
+  const totals = editor.totals(indexes.flatMap(index => rows[index] ?? []));
+  return useFormats().money(cashInHand(totals));
 }
 
 const Groups = memo(({editor}: {editor: DraftEditor}) => {

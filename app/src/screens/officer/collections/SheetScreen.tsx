@@ -44,9 +44,7 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
     ({pullState: {progress}}) =>
       !!progress && progress.done < progress.total && !(progress.todayReady && date === today),
   );
-  const isQueued = useStoreValue(
-    ({actions}) => !!submissionOf(actions, {centerId, meetingDate: date}),
-  );
+  const isQueued = useStoreValue(store => !!submissionOf(store, {centerId, meetingDate: date}));
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
   if (isQueued && !center && !hasDraft) return <LeftBehindSheet title={title} />;
 

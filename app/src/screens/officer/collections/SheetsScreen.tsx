@@ -30,7 +30,7 @@ function SheetCard({sheet}: {sheet: ListedSheet}) {
   const [{money, date}, stack, today] = [useFormats(), useStack(), useToday()];
   const {centerId, meetingDate, centerName = t('collections.formerCenter')} = sheet;
   const center = useRecord('center', centerId)?.name ?? centerName;
-  const trouble = useStoreValue(({actions}) => submissionOf(actions, sheet)?.trouble);
+  const trouble = useStoreValue(store => submissionOf(store, sheet)?.trouble);
   return (
     <Card dense>
       <ListRow

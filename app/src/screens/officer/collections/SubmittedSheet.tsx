@@ -1,14 +1,15 @@
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {reversalKey} from '@field/core/entities/ledgerLine';
-import {groupRows, totalsOf} from '@field/core/lending/sheet';
+import {cashInHand, groupRows, totalsOf} from '@field/core/lending/sheet';
 import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
 import {dayOf, partsOf} from '@field/core/values/dates';
+import {sumAmounts} from '@field/core/values/money';
 import {submissionOf} from '@field/offline/lending/sheets';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {useActions, useBook} from '../../../components/context/storeHooks';
+import {useBook, useStore, useStoreValue} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -25,13 +26,36 @@ import {SheetRecap} from './SheetRecap';
 /** `ownRows` are this phone's, which a duplicate sheet keeps on screen where they differ. */
 type RowsProps = {entries: CollectionEntry[]; ownRows?: Partial<CollectionEntry>[]};
 
+const useDismissals = (entries: CollectionEntry[]) =>
+  useBook(
+    book =>
+      book
+        .find('reviewItem', 'status', 'dismissed')
+        .filter(item => entries.some(({id}) => id === item.entryId)),
+    [entries],
+  );
+
 function PostedRows({entries, ownRows}: RowsProps) {
   const {t} = useTranslation();
   const [{money}, bare] = [useFormats(), useBareAmount()];
   const groups = useBook(book => groupRows(book, entries), [entries]);
+  const dismissals = useDismissals(entries);
 
   function postedRow(row: CollectionEntry, name: string = t('collections.formerClient')) {
     const own = ownRows?.find(each => sharesAccount(each, row) && !rowsAgree(each, row));
+    const dismissal = dismissals.find(({entryId}) => entryId === row.id);
+    const notes = [
+      own &&
+        t('collections.row.mine', {
+          collected: bare(own.collectedAmount ?? 0),
+          savings: bare(own.savingsAmount ?? 0),
+        }),
+      dismissal &&
+        t('collections.row.unposted', {
+          amount: bare(dismissal.heldAmount ?? 0),
+          reason: dismissal.reason ?? '',
+        }),
+    ].filter(Boolean);
     return (
       <RowLayout
         key={row.id}
@@ -60,12 +84,9 @@ function PostedRows({entries, ownRows}: RowsProps) {
           </>
         }
         notes={
-          own && (
+          notes.length > 0 && (
             <Text variant="detail" tone="warning">
-              {t('collections.row.mine', {
-                collected: bare(own.collectedAmount ?? 0),
-                savings: bare(own.savingsAmount ?? 0),
-              })}
+              {notes.join('\n')}
             </Text>
           )
         }
@@ -79,7 +100,7 @@ function PostedRows({entries, ownRows}: RowsProps) {
         <GroupCard
           key={id}
           name={name}
-          total={money(totalsOf(rows.map(({row}) => row)).collectedTotal)}>
+          total={money(cashInHand(totalsOf(rows.map(({row}) => row))))}>
           {rows.map(each => postedRow(each.row, each.name))}
         </GroupCard>
       ))}
@@ -96,7 +117,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const {t} = useTranslation();
   const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
   const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
-  const {trouble, rows} = submissionOf(useActions(), sheet) ?? {};
+  const trouble = useStoreValue(store => submissionOf(store, sheet)?.trouble);
+  const rows = submissionOf(useStore(), sheet)?.rows;
+  const unposted = sumAmounts(useDismissals(entries).map(item => item.heldAmount ?? 0));
   const isCorrected = useBook(
     book =>
       entries.some(({id}) => book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0),
@@ -128,6 +151,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
         </Text>
         <SheetRecap totals={sheet} />
       </Card>
+      {unposted > 0 && (
+        <Notice title={t('collections.unposted', {cash: formats.money(unposted)})} />
+      )}
       {isCorrected && (
         <Notice
           tone="primary"

@@ -31,16 +31,23 @@ function EditConflict(props: Props) {
     ? differencesBetween(change.entity, [action.former[index] ?? {}, theirs], wording)
     : differencesBetween(change.entity, [{...theirs, ...mine}, theirs], wording, Object.keys(mine));
   const isDeleted = result.code === 'deleted';
+  const isRepeat = action.isRevived && change.baseVersion === 0;
+  const former = action.former[index] ?? {};
+  const isApart = Object.keys(mine).every(field => former[field] === (theirs[field] ?? null));
+  const author = isRepeat ? 'lastChangedBy' : 'changedBy';
   return (
     <>
+      {isRepeat && <Text>{t('sync.conflict.restored')}</Text>}
       <Text variant="detail">
-        {t(isDeleted ? 'sync.conflict.deletedBy' : 'sync.conflict.changedBy', {
+        {t(`sync.conflict.${isDeleted ? 'deletedBy' : author}`, {
           name: recordName('officer', result.by ?? '', wording.book),
           when: whenText(result.at ?? 0, today, wording.formats),
         })}
       </Text>
       {isDelete && <Text>{t('sync.conflict.deletedByMe')}</Text>}
-      {!isDelete && differences.length === 0 && <Text>{t('sync.conflict.sameValues')}</Text>}
+      {!isDelete && !isDeleted && !isRepeat && (isApart || differences.length === 0) && (
+        <Text>{t('sync.conflict.sameValues')}</Text>
+      )}
       <FieldComparison
         differences={differences}
         titles={[

@@ -2,9 +2,9 @@ import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
 import {useStore} from '../../../components/context/storeHooks';
 import {FieldComparison} from '../../../components/records/FieldComparison';
-import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {useTranslation} from '../../../locales/useTranslation';
+import {payerOf} from './describe';
 
 type Props = {
   rows: CollectionEntry[];
@@ -25,7 +25,7 @@ export function DifferingRows({rows, postedSheetId, titles}: Props) {
   const differences = rows.flatMap((row, index) => {
     const posted = postedRows.find(each => sharesAccount(each, row));
     if (!posted || rowsAgree(posted, row)) return [];
-    const label = recordName('client', row.clientId, book);
+    const label = payerOf(row, book);
     return {field: String(index), label, left: textOf(row), right: textOf(posted)};
   });
   return <FieldComparison differences={differences} titles={titles} />;

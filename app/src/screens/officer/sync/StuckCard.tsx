@@ -19,13 +19,18 @@ import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {ConflictDetail} from './ConflictDetail';
 import {correctionOf} from './correction';
-import {describe} from './describe';
+import {cashIn, describe} from './describe';
 import {describeHeld} from './describeHeld';
 
 const MOST_NAMED = 8;
 
-function rejectionText(entity: EntityName, {code, field, params, error}: Rejected): string {
+function rejectionText(
+  entity: EntityName,
+  {code, field, params, error}: Rejected,
+  {isRevived}: Action,
+): string {
   if (code === 'waiting') return translate('sync.failure.lostParent');
+  if (isRevived && code === 'notFound') return translate('sync.failure.notBackYet');
   if (entity === 'reviewItem' && code === 'notFound') return translate('sync.failure.reviewOrphan');
   // A newer server may know a rule that this app does not.
   if (!isProblemCode(code)) return error;
@@ -68,6 +73,12 @@ export function StuckCard({action}: {action: Action}) {
     const newClients = onboardingsIn(dropped);
     const files = uploads.filter(({clientId}) => newClients.has(clientId)).length;
     if (files > 0) lines.push(`• ${t('sync.discard.files', {count: files})}`);
+    const paid = cashIn(
+      store.actions
+        .flatMap(({changes}) => changes)
+        .filter(({payload}) => newClients.has(String(payload?.clientId))),
+    );
+    if (paid > 0) lines.push('', t('sync.discard.cash', {cash: formats.money(paid)}));
     const isSure =
       isPlain ||
       (await confirm({
@@ -94,7 +105,7 @@ export function StuckCard({action}: {action: Action}) {
           <ConflictDetail {...failure} {...{action, result}} />
         )}
         {change && result?.status === 'rejected' && (
-          <Text>{rejectionText(change.entity, result)}</Text>
+          <Text>{rejectionText(change.entity, result, action)}</Text>
         )}
         {action.refusal && <Text>{action.refusal.message}</Text>}
       </Column>

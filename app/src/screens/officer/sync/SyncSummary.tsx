@@ -1,4 +1,5 @@
 import {isStuck} from '@field/offline/store/action';
+import {wasDismissed} from '@field/offline/store/settle';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
@@ -8,7 +9,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {usePendingCount} from './usePendingCount';
 
-/** The connectivity badge, the pending count and the last sync. With `onPress`, it also calls her to what is stuck. */
+/** The connectivity badge, the pending count and the last sync. With `onPress`, it also calls her to what is stuck or dismissed. */
 export function SyncSummary({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
@@ -16,6 +17,9 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
   const isOnline = useIsOnline();
   const lastSyncAt = useStoreValue(({pullState}) => pullState.lastSyncAt);
   const needsHer = useStoreValue(({actions}) => actions.some(isStuck));
+  const hasDismissal = useStoreValue(({actions, book}) =>
+    actions.some(action => action.state === 'review' && wasDismissed(action, book)),
+  );
   return (
     <ListRow
       leading={<StatusPill status={isOnline ? 'online' : 'offline'} />}
@@ -26,9 +30,9 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
           : t('home.neverSynced')
       }
       onPress={onPress}>
-      {onPress && needsHer && (
+      {onPress && (needsHer || hasDismissal) && (
         <Text variant="label" tone="danger">
-          {t('sync.sections.stuck')}
+          {t(needsHer ? 'sync.sections.stuck' : 'sync.review.someDismissed')}
         </Text>
       )}
     </ListRow>

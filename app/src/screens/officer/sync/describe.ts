@@ -1,3 +1,4 @@
+import type {Book} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {EntityName} from '@field/core/entities/records';
@@ -25,6 +26,9 @@ export const rowsIn = (changes: readonly Change[]) =>
   changes.flatMap(({entity, payload}) =>
     entity === 'collectionEntry' ? (payload as CollectionEntry) : [],
   );
+
+export const payerOf = ({clientId, clientName}: CollectionEntry, book: Book) =>
+  book.get('client', clientId)?.displayName ?? clientName ?? t('collections.formerClient');
 
 export const cashIn = (changes: readonly Change[]) =>
   sumAmounts(rowsIn(changes).flatMap(row => [row.collectedAmount, row.savingsAmount]));

@@ -5,15 +5,17 @@ import type {Formats} from '@field/core/values/formats';
 import {subjectOf} from '@field/offline/store/prepare';
 import {contextOn} from '@field/offline/store/replay';
 import type {Store} from '@field/offline/store/store';
-import {recordName} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
-import {cashIn, describe, rowsIn} from './describe';
+import {cashIn, describe, payerOf, rowsIn} from './describe';
 
 /** The book, on a layer that is thrown away, with the held records that this item builds on. */
-export function bookBefore({id, at, work = []}: ReviewItem, {book, owner}: Store): Book {
+export function bookBefore(
+  {id, at, work = []}: ReviewItem,
+  {book, confirmedBook, owner}: Store,
+): Book {
   const context = contextOn(new Book(book), owner, at);
   const wanted = work.flatMap(({recordId, payload}) => [recordId, payload?.clientId]);
-  const earlier = book
+  const earlier = confirmedBook
     .find('reviewItem', 'status', 'open')
     .flatMap(other => (other.id === id ? [] : (other.work ?? [])));
   for (const change of earlier)
@@ -27,7 +29,7 @@ export function describeHeld(item: ReviewItem, store: Store, formats: Formats) {
   const [first] = work;
   const [row] = first?.entity === 'collectionEntry' ? rowsIn(work) : [];
   if (row) {
-    const name = recordName('client', row.clientId, store.book);
+    const name = payerOf(row, store.book);
     const sheet = store.book.get('collectionSheet', row.sheetId);
     return {
       row,

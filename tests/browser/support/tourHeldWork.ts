@@ -1,0 +1,132 @@
+import {handOver} from './centers';
+import {editZoya, updateOf} from './edits';
+import {openSheet, submitSheet} from './lending';
+import {newcomer, onboard} from './onboarding';
+import type {Phone} from './phone';
+import {addZoya} from './profile';
+import type {SampleServer} from './server';
+import type {Leg} from './tour';
+import {drawer, home, offline, online, see, steps, tap, type} from './tourSteps';
+
+const todaysSheet = (phone: Phone) => openSheet(phone, 'Rampur East');
+const sync = steps(home, tap(/pending change/));
+
+/** Offline, Ravi onboards Doja with the number of Meera's client, and collects 90 from her. */
+const collectFromDuplicate = steps(
+  offline,
+  async (phone, server) => {
+    const [taken] = (await server.book('meera')).find('identifier', 'type', 'nationalId');
+    await onboard(phone, newcomer(1, {id: taken.value}));
+  },
+  'Activate',
+  phone => phone.choose(/Accounts/, 'tab'),
+  'Open a savings account',
+  type('To save at each meeting', '90'),
+  'Open account',
+  see(/Balance/),
+  home,
+  todaysSheet,
+  submitSheet,
+);
+
+async function dismissHeldCash(_: Phone, server: SampleServer) {
+  const [item] = (await server.book()).all('reviewItem');
+  const decision = {status: 'dismissed', reason: 'Return it'};
+  await server.push('priya', updateOf('reviewItem', item.id, decision));
+}
+
+async function sendDuplicate(...[openPhone, server]: Parameters<Leg['begin']>) {
+  const phone = await openPhone('ravi');
+  await steps(collectFromDuplicate, online, sync, see('decides 1 row'))(phone, server);
+  return phone;
+}
+
+const asOfficer: Leg = {
+  title: 'cash from a client who was already registered is dismissed',
+  begin: sendDuplicate,
+  stops: [
+    ['sync-discard-cash', 'Sync', steps('Keep server', see('₹90.00 that this client paid'))],
+    [
+      'sync-row-dismissed',
+      'Sync',
+      steps(
+        'Discard',
+        dismissHeldCash,
+        'Sync now',
+        see('₹90.00 from Doja Tirkey was not posted: Return it'),
+        see('The rest is posted'),
+      ),
+    ],
+    ['home-dismissed', 'Main', steps(home, see('Your branch dismissed some work'))],
+    [
+      'sheet-unposted',
+      'Sheet',
+      steps(
+        sync,
+        'Done',
+        home,
+        todaysSheet,
+        see('did not post ₹90.00'),
+        see('90 was not posted: Return it'),
+        see('Doja Tirkey'),
+      ),
+    ],
+  ],
+};
+
+const asAdministrator: Leg = {
+  title: 'cash arrives before its client',
+  async begin(openPhone, server) {
+    await sendDuplicate(openPhone, server);
+    return openPhone('priya');
+  },
+  stops: [
+    [
+      'reviews-unknown-client',
+      'Reviews',
+      steps('1 item to review', see('₹90.00 held for Doja Tirkey'), see('has not accepted')),
+    ],
+  ],
+};
+
+const afterHandOver: Leg = {
+  title: 'held work meets what a colleague has done',
+  async begin(openPhone, server) {
+    const ravi = await openPhone('ravi');
+    await collectFromDuplicate(ravi, server);
+    await handOver(server, 'ravi', 'meera');
+    await steps(todaysSheet, submitSheet, see(/^Synced$/))(await openPhone('meera'), server);
+    await steps(online, home, see('0 pending changes'))(ravi, server);
+    return openPhone('priya');
+  },
+  stops: [
+    [
+      'reviews-number-taken',
+      'Reviews',
+      steps(
+        drawer('Review list'),
+        see('This number is already registered to'),
+        see('Open client'),
+        see('Meera Joshi has already submitted this meeting'),
+      ),
+    ],
+  ],
+};
+
+const afterRestore: Leg = {
+  title: 'the server is restored from a backup',
+  async begin(openPhone, server) {
+    await addZoya(server);
+    const phone = await openPhone('ravi');
+    await phone.goOffline();
+    await editZoya(phone, 'Phone', '81234 22222');
+    await server.database.db.updateTable('branch').set({epoch: 'restored'}).execute();
+    await phone.goOnline();
+    return phone;
+  },
+  stops: [
+    ['sync-restored', 'Sync', steps(sync, see('restored from a backup'), see('Last changed by'))],
+  ],
+};
+
+export const HELD_WORK_LEGS = [asOfficer, asAdministrator, afterHandOver, afterRestore];
