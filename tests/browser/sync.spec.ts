@@ -17,10 +17,22 @@ test('Keep mine resends my field, and keeps the other edit', async ({openPhone, 
   await phone.backToHome();
   await phone.tap(/pending change/);
   await phone.see('Also changed by Priya Nair');
+  await expect(phone.text(/other details/)).toHaveCount(0);
   await phone.tap('Keep mine');
   await phone.see('Everything is synced');
   const client = (await server.book()).get('client', clientId);
   expect(client).toMatchObject({gender: 'other', phone: '+918123422222'});
+});
+
+test('a conflict says when the other edit was to other details', async ({openPhone, server}) => {
+  const {clientId} = await addZoya(server);
+  const phone = await openPhone('ravi');
+  await phone.goOffline();
+  await editZoya(phone, 'Phone', '81234 22222');
+  await server.push('priya', updateOf('client', clientId, {gender: 'other'}));
+  await phone.goOnline();
+  await phone.tap(/pending change/);
+  await phone.see('Their change was to other details');
 });
 
 test('a refused change says why, and is corrected', async ({openPhone, server}) => {
