@@ -70,7 +70,7 @@ test.describe('a small center', () => {
     for (const [text, message] of [
       ['-5', 'cannot be negative'],
       ['10.125', 'at most two decimals'],
-      ['1,200', 'more than the 1,000 that is owed'],
+      ['1,200', 'more than the 1,000.00 that is owed'],
     ]) {
       await field.fill(text);
       await phone.see(message);
