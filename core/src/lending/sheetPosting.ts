@@ -28,6 +28,9 @@ const COMPARED_FIELDS = [
 export const rowsAgree = (a: Partial<CollectionEntry>, b: Partial<CollectionEntry>) =>
   COMPARED_FIELDS.every(field => a[field] === b[field]);
 
+export const cashOf = (row: CollectionEntry) =>
+  sumAmounts([row.collectedAmount, row.savingsAmount]);
+
 /** Counts a row into its sheet's totals, or with `sign` -1 out of them. */
 export function countRow(book: Book, row: CollectionEntry, sign: 1 | -1) {
   const sheet = book.get('collectionSheet', row.sheetId);
@@ -61,8 +64,7 @@ function servesClient({book, actor}: Context, clientId: string) {
 
 function holdRow(kind: ReviewItem['kind'], change: Change, row: CollectionEntry, context: Context) {
   const {id, version, deleted, postedOn, ...payload} = row;
-  const heldAmount = sumAmounts([row.collectedAmount, row.savingsAmount]);
-  holdForReview(kind, [{...change, payload}], context, {entryId: id, heldAmount});
+  holdForReview(kind, [{...change, payload}], context, {entryId: id, heldAmount: cashOf(row)});
 }
 
 /** Posts what the row's accounts can take and holds the rest for review. Safe to repeat. */

@@ -55,7 +55,7 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
 
 /** This phone's own sheet for a meeting, for as long as it is in the queue. */
 export function submissionOf(
-  {actions, book}: Store,
+  {actions, book}: Pick<Store, 'actions' | 'book'>,
   {centerId, meetingDate}: Pick<CollectionSheet, 'centerId' | 'meetingDate'>,
 ) {
   const action = actions.find(

@@ -9,7 +9,7 @@ import {submissionOf} from '@field/offline/lending/sheets';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {useBook, useStore, useStoreValue} from '../../../components/context/storeHooks';
+import {useActions, useBook} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -117,8 +117,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const {t} = useTranslation();
   const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
   const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
-  const trouble = useStoreValue(store => submissionOf(store, sheet)?.trouble);
-  const rows = submissionOf(useStore(), sheet)?.rows;
+  const actions = useActions();
+  const {trouble, rows} =
+    useBook(book => submissionOf({actions, book}, sheet), [actions, sheet]) ?? {};
   const unposted = sumAmounts(useDismissals(entries).map(item => item.heldAmount ?? 0));
   const isCorrected = useBook(
     book =>

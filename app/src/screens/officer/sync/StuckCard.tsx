@@ -3,13 +3,11 @@ import type {Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
 import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
-import {onboardingsIn} from '@field/offline/uploads/upkeep';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
-import {usePendingUploads} from '../../../components/files/uploadHooks';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
 import {fieldLabel} from '../../../components/records/fieldText';
@@ -19,10 +17,9 @@ import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {ConflictDetail} from './ConflictDetail';
 import {correctionOf} from './correction';
-import {cashIn, describe} from './describe';
+import {describe} from './describe';
+import {describeDiscard} from './describeDiscard';
 import {describeHeld} from './describeHeld';
-
-const MOST_NAMED = 8;
 
 function rejectionText(
   entity: EntityName,
@@ -46,10 +43,8 @@ export function StuckCard({action}: {action: Action}) {
   const {t} = useTranslation();
   const store = useStore();
   const formats = useFormats();
-  const uploads = usePendingUploads();
   const [isCorrecting, setCorrecting] = useState(false);
-  const wordsFor = ({changes, subject}: Action) => describe(changes, subject.name, formats);
-  const {title} = wordsFor(action);
+  const {title} = describe(action.changes, action.subject.name, formats);
   const failure = action.refusal ? undefined : failureOf(action);
   const {change, result} = failure ?? {};
   const decided = change?.entity === 'reviewItem' && store.book.get('reviewItem', change.recordId);
@@ -64,26 +59,11 @@ export function StuckCard({action}: {action: Action}) {
     const dropped = [action, ...dependantsOf(action, store.actions)];
     // The card itself names a lone edit, and shows what takes its place.
     const isPlain = isConflict && result.code !== 'duplicateIdentifier' && dropped.length === 1;
-    const lines = dropped
-      .slice(0, MOST_NAMED)
-      .map(wordsFor)
-      .map(each => `• ${each.title}${each.detail ? ` (${each.detail})` : ''}`);
-    if (dropped.length > MOST_NAMED)
-      lines.push(t('sync.discard.more', {count: dropped.length - MOST_NAMED}));
-    const newClients = onboardingsIn(dropped);
-    const files = uploads.filter(({clientId}) => newClients.has(clientId)).length;
-    if (files > 0) lines.push(`• ${t('sync.discard.files', {count: files})}`);
-    const paid = cashIn(
-      store.actions
-        .flatMap(({changes}) => changes)
-        .filter(({payload}) => newClients.has(String(payload?.clientId))),
-    );
-    if (paid > 0) lines.push('', t('sync.discard.cash', {cash: formats.money(paid)}));
     const isSure =
       isPlain ||
       (await confirm({
         title: t('sync.discard.title'),
-        detail: t('sync.discard.detail', {list: lines.join('\n')}),
+        detail: describeDiscard(dropped, store, formats),
         confirmLabel: t('common.discard'),
         tone: 'danger',
       }));

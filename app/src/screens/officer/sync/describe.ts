@@ -2,6 +2,7 @@ import type {Book} from '@field/core/changes/book';
 import type {Change} from '@field/core/changes/change';
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {EntityName} from '@field/core/entities/records';
+import {cashOf} from '@field/core/lending/sheetPosting';
 import type {Formats} from '@field/core/values/formats';
 import {sumAmounts} from '@field/core/values/money';
 import type {IconName} from '../../../components/Icon';
@@ -30,8 +31,7 @@ export const rowsIn = (changes: readonly Change[]) =>
 export const payerOf = ({clientId, clientName}: CollectionEntry, book: Book) =>
   book.get('client', clientId)?.displayName ?? clientName ?? t('collections.formerClient');
 
-export const cashIn = (changes: readonly Change[]) =>
-  sumAmounts(rowsIn(changes).flatMap(row => [row.collectedAmount, row.savingsAmount]));
+export const cashIn = (changes: readonly Change[]) => sumAmounts(rowsIn(changes).map(cashOf));
 
 /** A unit of changes in an officer's words. `name` is whom or what it is about. */
 export function describe(
