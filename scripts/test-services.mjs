@@ -7,7 +7,7 @@ import {main, npm} from './lib/commands.mjs';
 import {startPostgres, startSeaweedFs} from './lib/services.mjs';
 
 const SERVICES = {TEST_DATABASE_URL: startPostgres, TEST_S3_URL: startSeaweedFs};
-const SERVER_TESTS = ['/server/', 'tests/lending/'];
+const SERVER_TESTS = ['/server/', 'tests/lending/', 'tests/released/'];
 
 const folder = mkdtempSync(join(tmpdir(), 'services-'));
 // PostgreSQL may run as another user.
