@@ -13,6 +13,8 @@ export type Context = {
   actor: {id: string; role: Role};
   at: number;
   today: IsoDate;
+  /** When the change reached the server, which no caller chooses. On a phone it is `at`. */
+  receivedAt: number;
   onServer: boolean;
 };
 

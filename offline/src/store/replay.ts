@@ -20,6 +20,7 @@ export const contextOn = (book: Book, owner: Owner, at: number): Context => ({
   actor: owner,
   at,
   today: dayOf(at, owner.branch.timeZone),
+  receivedAt: at,
   onServer: false,
 });
 

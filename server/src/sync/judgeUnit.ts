@@ -20,6 +20,7 @@ export type Unit = [TimedChange, ...TimedChange[]];
 export type Court = {
   caller: Caller;
   branch: Branch;
+  receivedAt: number;
   reachOf: ReachOf;
   authorOf(entity: EntityName, id: string): Author | undefined;
   /** The server made these changes itself, so a role's rights do not limit them. */
@@ -122,7 +123,7 @@ function hold(unit: Unit, context: Context, {caller}: Court): Verdict {
 
 /** Decides one unit, writing only to a layer of its own. */
 export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court: Court): Verdict {
-  const {caller, branch} = court;
+  const {caller, branch, receivedAt} = court;
   let mustHold = followsHeld || !caller.active;
   for (const change of unit) {
     const reach = reachOfChange(change, before, court);
@@ -141,6 +142,7 @@ export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court:
   if (taken) return {failure: rejected(taken.id, {code: 'idTaken'})};
   const {at} = unit[0];
   const today = dayOf(at, branch.timeZone);
-  const context = {book: new Book(before), branch, actor: caller, at, today, onServer: true};
+  const book = new Book(before);
+  const context = {book, branch, actor: caller, at, today, receivedAt, onServer: true};
   return (mustHold ? hold : apply)(unit, context, court);
 }

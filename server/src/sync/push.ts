@@ -52,6 +52,7 @@ export const pushChanges = (
     const court: Court = {
       caller,
       branch,
+      receivedAt: now,
       isTrusted,
       reachOf: await loadReach(db, caller, loaded, recordsNamed(items, stored)),
       authorOf: (entity, id) => loaded.authorOf(entity, id),
