@@ -1,11 +1,12 @@
-import {centerFigures} from '@field/core/lending/dues';
+import {centerFigures, dueToday} from '@field/core/lending/dues';
 import {recentMeetings} from '@field/core/lending/meetingHistory';
 import {cashInHand} from '@field/core/lending/sheet';
 import {resumedDraft} from '@field/core/lending/sheetDraft';
+import {unsubmittedSheets} from '@field/core/lending/unpostedCash';
 import {addDaysTo} from '@field/core/values/dates';
-import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
+import {openDraft, sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {creation, revision} from '@field/offline/store/edits';
-import {branchForEachTest, CENTER, idsOf} from './branch';
+import {branchForEachTest, CENTER, idsOf, saved} from './branch';
 
 const branch = branchForEachTest();
 const SHORT = {bina: {collected: '50'}, gita: {collected: '0', attended: false}};
@@ -85,7 +86,10 @@ test('moving the meeting leaves past sheets alone, and asks for no installment t
 
 test("a center's figures count arrears only once a meeting has passed, held or missed", async () => {
   const {officer, passDays, today} = branch;
-  const figures = () => centerFigures(officer.store.book, CENTER, today());
+  const figures = () => ({
+    ...centerFigures(officer.store.book, CENTER, today()),
+    dueToday: dueToday(officer.store.book, CENTER, today()),
+  });
   expect(figures()).toEqual({outstanding: 3000, arrears: 0, savings: 0, dueToday: 300});
   await officer.submit(SHORT);
   expect(figures()).toEqual({outstanding: 2850, arrears: 150, savings: 40, dueToday: 0});
@@ -108,6 +112,51 @@ test('a sheet written late does not ask for what a later sheet took', async () =
   passDays(7);
   await officer.submit({gita: {collected: '0'}});
   expect(BORROWERS.map(name => officer.row(name, missed).dueAmount)).toEqual([0, 0, 100]);
+});
+
+test("last week's sheet, entered after this week's, asks for what is still owed from it", async () => {
+  const {officer, passDays, today} = branch;
+  const missed = today();
+  passDays(7);
+  await officer.submit({asha: {collected: '100'}, bina: {collected: '150'}});
+  const dues = () => BORROWERS.map(name => officer.row(name, missed).dueAmount);
+  expect(dues()).toEqual([100, 50, 0]);
+  await officer.sync();
+  expect(dues()).toEqual([100, 50, 0]);
+});
+
+test('the cash on an unsubmitted sheet is pointed to, and not asked for again', async () => {
+  const {officer, admin, passDays, today, server} = branch;
+  const {store} = officer;
+  const forgotten = officer.draft(SHORT);
+  await officer.save(sheetDrafts.put(forgotten));
+  passDays(7);
+  await officer.sync();
+  expect(unsubmittedSheets(store.shelves.all(sheetDrafts), server.branch)).toMatchObject([
+    {centerName: 'Rampur', date: forgotten.date, cash: 190},
+  ]);
+
+  const next = openDraft(store, CENTER, today());
+  await officer.save(sheetDrafts.put(next));
+  await saved(submitSheet(store, next));
+  expect(BORROWERS.map(officer.owed)).toEqual([900, 850, 800]);
+  await saved(submitSheet(store, openDraft(store, CENTER, forgotten.date)));
+  await officer.sync();
+  await admin.sync();
+  expect([...BORROWERS.map(admin.owed), admin.savings('devi')]).toEqual([800, 800, 800, 40]);
+});
+
+test('neither a client nor her savings can be closed while she has cash on an open sheet', async () => {
+  const {officer} = branch;
+  const {clientId, savingsAccountId} = idsOf('devi');
+  const refusals = () => [
+    officer.refusal(revision('client', clientId, {status: 'closed', closeReason: 'Moved away'})),
+    officer.refusal(revision('savingsAccount', savingsAccountId, {status: 'closed'})),
+  ];
+  await officer.save(sheetDrafts.put(officer.draft()));
+  expect(refusals()).toEqual(['cashOnOpenSheet', 'cashOnOpenSheet']);
+  await officer.save(sheetDrafts.put(officer.draft({devi: {savings: '0'}})));
+  expect(refusals()).toEqual([undefined, undefined]);
 });
 
 test('a draft keeps what she saw, and an account opened meanwhile joins it at 0', async () => {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Book} from '../changes/book';
+import {checkNoCashOnOpenSheet} from '../lending/unpostedCash';
 import type {Problem} from '../problems/problem';
 import {ageOn, type IsoDate} from '../values/dates';
 import {checkPrimaryAddress} from './address';
@@ -63,7 +64,8 @@ export function checkAge(dateOfBirth: IsoDate, today: IsoDate): Problem | undefi
 }
 
 /** What stands in the way of closing a client, if anything. */
-export function checkCanClose(book: Book, clientId: string): Problem | undefined {
+function checkCanClose(clientId: string, context: Context): Problem | undefined {
+  const {book} = context;
   if (book.find('loanAccount', 'clientId', clientId).some(isLoanOpen)) return {code: 'loanOpen'};
   const savings = book.find('savingsAccount', 'clientId', clientId);
   if (savings.some(account => account.balance > 0)) return {code: 'savingsRemain'};
@@ -71,16 +73,21 @@ export function checkCanClose(book: Book, clientId: string): Problem | undefined
     .find('reviewItem', 'status', 'open')
     .flatMap(({work = []}) => work)
     .some(({entity, payload}) => entity === 'collectionEntry' && payload?.clientId === clientId);
-  return hasCashHeld ? {code: 'cashInReview'} : undefined;
+  return hasCashHeld
+    ? {code: 'cashInReview'}
+    : checkNoCashOnOpenSheet('clientId', clientId, context);
 }
 
-function checkStatus({change, before, record}: Step<Client>, book: Book): Problem | undefined {
+function checkStatus(
+  {change, before, record}: Step<Client>,
+  context: Context,
+): Problem | undefined {
   const status = change.payload?.status;
   if (!before) return status === 'pending' ? undefined : {code: 'startsPending', field: 'status'};
   if (status === 'pending' && before.status === 'active') return {code: 'statusOrder'};
   if (record.status !== 'closed') return undefined;
   if (!record.closeReason) return {code: 'closeNeedsReason', field: 'closeReason'};
-  return checkCanClose(book, record.id);
+  return checkCanClose(record.id, context);
 }
 
 function checkPlacement(record: Client, book: Book): Problem | undefined {
@@ -92,11 +99,12 @@ function checkPlacement(record: Client, book: Book): Problem | undefined {
   return isInOwnCenter ? undefined : {code: 'groupOfOtherCenter', field: 'groupId'};
 }
 
-function check(step: Step<Client>, {book, today}: Context): Problem | undefined {
+function check(step: Step<Client>, context: Context): Problem | undefined {
+  const {book, today} = context;
   const {before, record, sets} = step;
   return (
     (sets('dateOfBirth') ? checkAge(record.dateOfBirth, today) : undefined) ??
-    (sets('status', 'closeReason') ? checkStatus(step, book) : undefined) ??
+    (sets('status', 'closeReason') ? checkStatus(step, context) : undefined) ??
     (sets('centerId', 'groupId', 'status') ? checkPlacement(record, book) : undefined) ??
     (before
       ? undefined

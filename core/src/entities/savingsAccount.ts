@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {checkNoCashOnOpenSheet} from '../lending/unpostedCash';
 import {type Entity, forBothRoles, ofClient} from './entity';
 import {amountField, idField, type Stored} from './fields';
 
@@ -19,10 +20,13 @@ export const savingsAccount: Entity<SavingsAccount> = {
   parent: ofClient,
   rights: forBothRoles<SavingsAccount>({create: true, update: ['status', 'meetingAmount']}),
   references: {clientId: 'client'},
-  check({record, sets}, {book}) {
+  check({record, sets}, context) {
     if (!sets('status')) return undefined;
-    if (record.status === 'closed') return record.balance > 0 ? {code: 'savingsRemain'} : undefined;
-    const isActive = book.get('client', record.clientId)?.status === 'active';
+    if (record.status === 'closed') {
+      if (record.balance > 0) return {code: 'savingsRemain'};
+      return checkNoCashOnOpenSheet('savingsAccountId', record.id, context);
+    }
+    const isActive = context.book.get('client', record.clientId)?.status === 'active';
     return isActive ? undefined : {code: 'clientNotActive'};
   },
   effects({before, record}, {book}) {

@@ -5,6 +5,7 @@ import {meetsOn} from '../values/meetings';
 import {sumAmounts} from '../values/money';
 import {lastPassedMeeting, sheetOn} from './meetingHistory';
 import {type RunningLoan, unpaidBy} from './schedule';
+import {loanDueAt, type UnpostedCash} from './sheetDues';
 
 export type DisbursedLoan = LoanAccount & RunningLoan;
 
@@ -37,10 +38,16 @@ const loansAt = (book: Book, centerId: string) =>
   membersOf(book, centerId).flatMap(({id}) => runningLoansOf(book, id));
 
 /** What today's sheet asks for in loans: nothing on another day, or once it is submitted. */
-export function dueToday(book: Book, centerId: string, today: IsoDate): number {
+export function dueToday(
+  book: Book,
+  centerId: string,
+  today: IsoDate,
+  unsubmitted?: readonly UnpostedCash[],
+): number {
   const center = book.get('center', centerId);
   if (!center || !meetsOn(center, today) || sheetOn(book, centerId, today)) return 0;
-  return sumAmounts(loansAt(book, centerId).map(loan => unpaidBy(loan, today)));
+  const setting = {book, date: today, today, unsubmitted};
+  return sumAmounts(loansAt(book, centerId).map(loan => loanDueAt(loan, setting).dueAmount));
 }
 
 export function centerFigures(book: Book, centerId: string, today: IsoDate) {
@@ -52,6 +59,5 @@ export function centerFigures(book: Book, centerId: string, today: IsoDate) {
     outstanding: sumAmounts(loans.map(loan => loan.outstanding)),
     arrears: sumAmounts(loans.map(loan => arrearsAfter(loan, passedMeeting))),
     savings: sumAmounts(savings.map(account => account.balance)),
-    dueToday: dueToday(book, centerId, today),
   };
 }

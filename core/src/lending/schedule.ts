@@ -39,12 +39,14 @@ function centsThrough(loan: LoanTerms, count: number): number {
 }
 
 /** Payments settle the oldest installment first, so the outstanding amount says which are paid. */
-const unpaidCentsThrough = (loan: RunningLoan, count: number) =>
-  Math.max(0, centsThrough(loan, count) - centsOf(loan).total + toCents(loan.outstanding));
+const unpaidCentsThrough = (loan: RunningLoan, count: number, outstanding = loan.outstanding) =>
+  Math.max(0, centsThrough(loan, count) - centsOf(loan).total + toCents(outstanding));
 
-/** What has fallen due by this day and is still unpaid. */
-export const unpaidBy = (loan: RunningLoan, date: IsoDate): number =>
-  fromCents(unpaidCentsThrough(loan, periodsBetween(loan.disbursedOn, loan.frequency, date)));
+/** What has fallen due by this day and is unpaid: now, or when the loan owed `outstanding`. */
+export function unpaidBy(loan: RunningLoan, date: IsoDate, outstanding?: number): number {
+  const count = periodsBetween(loan.disbursedOn, loan.frequency, date);
+  return fromCents(unpaidCentsThrough(loan, count, outstanding));
+}
 
 export const scheduleOf = (loan: RunningLoan): Installment[] =>
   Array.from({length: loan.termCount}, (_, index) => ({

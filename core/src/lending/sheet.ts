@@ -1,17 +1,26 @@
+import {z} from 'zod';
 import type {Book} from '../changes/book';
 import type {CollectionEntry} from '../entities/collectionEntry';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {compareNames} from '../values/order';
-import {activeSavingsOf, arrearsAfter, runningLoansOf} from './dues';
+import {activeSavingsOf, runningLoansOf} from './dues';
 import {lastMeetingBefore} from './meetingHistory';
-import {unpaidBy} from './schedule';
+import {loanDueAt, type PhoneFacts, savingsDueAt} from './sheetDues';
 
 /** What a sheet asks of one client, for a loan, a savings account or one of each. */
-export type SheetRow = Pick<
-  CollectionEntry,
-  'clientId' | 'loanAccountId' | 'savingsAccountId' | 'dueAmount'
-> & {clientName: string; arrearsAmount: number; outstanding: number; savingsDue: number};
+export const sheetRowSchema = z.object({
+  clientId: z.string(),
+  clientName: z.string(),
+  loanAccountId: z.string().optional(),
+  savingsAccountId: z.string().optional(),
+  dueAmount: z.number(),
+  arrearsAmount: z.number(),
+  outstanding: z.number(),
+  savingsDue: z.number(),
+});
+
+export type SheetRow = z.output<typeof sheetRowSchema>;
 
 const byId = (a: {id: string}, b: {id: string}) => (a.id < b.id ? -1 : 1);
 
@@ -23,8 +32,10 @@ export function generateRows(
   book: Book,
   centerId: string,
   date: IsoDate,
+  facts?: PhoneFacts,
   skip?: ReadonlySet<string | undefined>,
 ): SheetRow[] {
+  const setting = {...facts, book, date};
   const center = book.get('center', centerId);
   const previous = center && lastMeetingBefore(book, center, date);
   const wanted = <Account extends {id: string}>(accounts: Account[]) =>
@@ -45,10 +56,9 @@ export function generateRows(
         clientName,
         loanAccountId: loan?.id,
         savingsAccountId: savings?.id,
-        dueAmount: loan ? unpaidBy(loan, date) : 0,
-        arrearsAmount: loan ? arrearsAfter(loan, previous) : 0,
+        ...(loan ? loanDueAt(loan, setting, previous) : {dueAmount: 0, arrearsAmount: 0}),
         outstanding: loan?.outstanding ?? 0,
-        savingsDue: savings?.meetingAmount ?? 0,
+        savingsDue: savings ? savingsDueAt(savings, setting) : 0,
       });
     }
   }
@@ -57,7 +67,7 @@ export function generateRows(
 
 export type RowFigures = Pick<
   CollectionEntry,
-  'dueAmount' | 'collectedAmount' | 'savingsAmount' | 'attended'
+  'clientId' | 'dueAmount' | 'collectedAmount' | 'savingsAmount' | 'attended'
 >;
 
 export const cashInHand = (totals: {collectedTotal: number; savingsTotal: number}) =>
@@ -66,18 +76,35 @@ export const cashInHand = (totals: {collectedTotal: number; savingsTotal: number
 export const shortfallOf = ({dueAmount, collectedAmount}: RowFigures) =>
   Math.max(0, sumAmounts([dueAmount, -collectedAmount]));
 
-export const totalsOf = (rows: readonly RowFigures[]) => ({
-  dueTotal: sumAmounts(rows.map(row => row.dueAmount)),
-  collectedTotal: sumAmounts(rows.map(row => row.collectedAmount)),
-  savingsTotal: sumAmounts(rows.map(row => row.savingsAmount)),
-  rowCount: rows.length,
-  presentCount: rows.filter(row => row.attended).length,
-});
+type Attendance = Pick<RowFigures, 'clientId' | 'attended'>;
+
+/** Rows start as present, so one that says absent speaks for the client's others. */
+export const absentClients = (rows: readonly Attendance[]) =>
+  new Set(rows.filter(row => !row.attended).map(row => row.clientId));
+
+export function attendanceOf(rows: readonly Attendance[]) {
+  const clientCount = new Set(rows.map(row => row.clientId)).size;
+  return {clientCount, presentCount: clientCount - absentClients(rows).size};
+}
+
+export function totalsOf(rows: readonly RowFigures[]) {
+  const {clientCount, presentCount} = attendanceOf(rows);
+  return {
+    dueTotal: sumAmounts(rows.map(row => row.dueAmount)),
+    collectedTotal: sumAmounts(rows.map(row => row.collectedAmount)),
+    savingsTotal: sumAmounts(rows.map(row => row.savingsAmount)),
+    rowCount: clientCount,
+    presentCount,
+  };
+}
 
 export type SheetTotals = ReturnType<typeof totalsOf>;
 
+/** `position` counts a client's rows from 1. */
+type NamedRow<Row> = {row: Row; name?: string; position: number};
+
 /** A group or client that this phone no longer has comes without its name. */
-export type RowGroup<Row> = {id: string; name?: string; rows: {row: Row; name?: string}[]};
+export type RowGroup<Row> = {id: string; name?: string; rows: NamedRow<Row>[]};
 
 /** Names in order, and the nameless last. */
 function byName(a: {name?: string}, b: {name?: string}): number {
@@ -85,6 +112,7 @@ function byName(a: {name?: string}, b: {name?: string}): number {
   return compareNames(a.name, b.name);
 }
 
+/** A client's rows stay together, also beside a namesake's. */
 export function groupRows<Row extends {clientId: string; clientName?: string}>(
   book: Book,
   rows: readonly Row[],
@@ -95,7 +123,10 @@ export function groupRows<Row extends {clientId: string; clientName?: string}>(
     const {id = '', name} = book.get('group', client?.groupId) ?? {};
     const group = groups.get(id) ?? {id, name, rows: []};
     groups.set(id, group);
-    group.rows.push({row, name: client?.displayName ?? row.clientName});
+    const earlier = group.rows.filter(each => each.row.clientId === row.clientId);
+    const last = earlier[earlier.length - 1];
+    const named = {row, name: client?.displayName ?? row.clientName, position: earlier.length + 1};
+    group.rows.splice(last ? group.rows.indexOf(last) + 1 : group.rows.length, 0, named);
   }
   for (const group of groups.values()) group.rows.sort(byName);
   return [...groups.values()].sort(byName);

@@ -24,6 +24,8 @@ export const ruleTexts = {
   loanOpen: 'A loan or loan application is still open. It must be repaid or rejected first.',
   savingsRemain: 'Savings remain. An administrator must record their withdrawal first.',
   cashInReview: "Some of this client's cash is in review. An administrator must decide it first.",
+  cashOnOpenSheet:
+    'This client has cash on an open sheet of {{center}}. Submit that sheet, or set the amount to 0.',
   clientNotActive: 'Only an active client can do this. Activate the client first.',
   needsIdentifier: 'A client must keep at least one identifier. Add another first.',
   needsLabel: 'Say what kind of card this is, such as "Ration card".',

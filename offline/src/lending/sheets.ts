@@ -1,7 +1,15 @@
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import type {CollectionSheet} from '@field/core/entities/collectionSheet';
-import {checkRow, type DraftRow, type SheetDraft} from '@field/core/lending/sheetDraft';
+import {type CollectionSheet, sheetKey} from '@field/core/entities/collectionSheet';
 import type {Visit} from '@field/core/entities/visit';
+import {
+  checkRow,
+  type DraftRow,
+  newDraft,
+  resumedDraft,
+  type SheetDraft,
+} from '@field/core/lending/sheetDraft';
+import {unsubmittedCash} from '@field/core/lending/unpostedCash';
+import {dayOf, type IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
 import {marksOf} from '../store/marks';
 import {wasDismissed} from '../store/settle';
@@ -9,6 +17,26 @@ import {defineShelf} from '../store/shelves';
 import type {Outcome, Store} from '../store/store';
 
 export const sheetDrafts = defineShelf<SheetDraft>('sheetDrafts');
+
+/** What the sheet of this meeting must take into account beside the records. */
+export function factsFor(
+  {book, shelves, owner: {branch}, now}: Store,
+  centerId: string,
+  date: IsoDate,
+) {
+  const others = shelves.all(sheetDrafts).filter(({id}) => id !== sheetKey(centerId, date));
+  return {today: dayOf(now(), branch.timeZone), unsubmitted: unsubmittedCash(book, others, branch)};
+}
+
+/** The sheet of this meeting as the officer left it, or a new one. */
+export function openDraft(store: Store, centerId: string, date: IsoDate): SheetDraft {
+  const {book, shelves, owner} = store;
+  const shelved = shelves.get(sheetDrafts, sheetKey(centerId, date));
+  const facts = factsFor(store, centerId, date);
+  return shelved
+    ? resumedDraft(book, shelved, facts)
+    : newDraft(book, owner.branch, centerId, date, facts);
+}
 
 type Pin = Pick<Visit, 'lat' | 'lng' | 'accuracyM'>;
 

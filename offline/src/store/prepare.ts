@@ -7,6 +7,7 @@ import {changedFields, checkRights, formerValues, parsePayload} from '@field/cor
 import type {Context, Refusal} from '@field/core/entities/entity';
 import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
 import {entityOf} from '@field/core/entities/registry';
+import type {SheetDraft} from '@field/core/lending/sheetDraft';
 import type {Action, Subject} from './action';
 import type {Edit} from './edits';
 import {withAfter} from './lineage';
@@ -22,7 +23,14 @@ export type SaveProblem = Refusal & {
 export type Prepared =
   {problems: SaveProblem[]} | {problems?: undefined; writes: Book; action?: Omit<Action, 'seq'>};
 
-type Setting = {view: View; owner: Owner; at: number; newId: NewId; hasOldVersions: boolean};
+type Setting = {
+  view: View;
+  owner: Owner;
+  at: number;
+  newId: NewId;
+  hasOldVersions: boolean;
+  openSheets?: readonly SheetDraft[];
+};
 
 const differ = (entity: EntityName, a: AnyRecord, b: AnyRecord) =>
   Object.keys(entityOf(entity).schema.shape).some(field => a[field] !== b[field]);
@@ -59,10 +67,10 @@ function changeFor(edit: Edit, payload: Fields | null, context: Context, setting
 
 /** Turns edits into a unit and judges it by the server's rules, on a layer of its own. */
 export function prepare(edits: readonly Edit[], setting: Setting): Prepared {
-  const {view, owner, at} = setting;
+  const {view, owner, at, openSheets} = setting;
   const {changesPerPush: max} = SYNC_LIMITS;
   if (edits.length > max) return {problems: [{code: 'unitTooLarge', params: {max}}]};
-  const context = contextOn(new Book(view.book), owner, at);
+  const context = {...contextOn(new Book(view.book), owner, at), openSheets};
   const problems: SaveProblem[] = [];
   const steps: AppliedStep[] = [];
 

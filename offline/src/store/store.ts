@@ -1,6 +1,7 @@
 import type {Book} from '@field/core/changes/book';
 import type {PullReply, Result} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
+import {sheetDrafts} from '../lending/sheets';
 import {type Action, isStuck} from './action';
 import {Confirmed, type PullState} from './confirmed';
 import type {ConfirmedBook} from './confirmedBook';
@@ -216,7 +217,8 @@ export class Store {
   private prepare(edits: readonly Edit[], newId: NewId) {
     const {view, owner} = this;
     const hasOldVersions = this.pullState.hasOldVersions ?? false;
-    return prepare(edits, {view, owner, at: this.now(), newId, hasOldVersions});
+    const openSheets = this.shelves.all(sheetDrafts);
+    return prepare(edits, {view, owner, at: this.now(), newId, hasOldVersions, openSheets});
   }
 
   private refreshView() {

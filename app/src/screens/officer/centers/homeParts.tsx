@@ -1,8 +1,10 @@
 import type {ListedCenter} from '@field/core/centers/directory';
 import {dueToday} from '@field/core/lending/dues';
+import {unsubmittedCash} from '@field/core/lending/unpostedCash';
+import {sheetDrafts} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
-import {useBook, useRecords} from '../../../components/context/storeHooks';
-import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {useBook, useRecords, useShelf} from '../../../components/context/storeHooks';
+import {useBranch, useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {useIsDownloading} from '../../../components/EmptyRecords';
 import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
@@ -71,7 +73,11 @@ function CenterRow({listed}: {listed: ListedCenter}) {
   const {t} = useTranslation();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const {center, openClients: count} = listed;
-  const due = useBook(book => dueToday(book, center.id, today), [center.id, today]);
+  const [branch, drafts] = [useBranch(), useShelf(sheetDrafts)];
+  const due = useBook(
+    book => dueToday(book, center.id, today, unsubmittedCash(book, drafts, branch)),
+    [center.id, today, drafts, branch],
+  );
   return (
     <ListRow
       title={center.name}

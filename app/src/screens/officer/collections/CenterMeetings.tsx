@@ -1,6 +1,8 @@
-import {recentMeetings} from '@field/core/lending/meetingHistory';
+import {sheetKey} from '@field/core/entities/collectionSheet';
+import {type PastMeeting, recentMeetings} from '@field/core/lending/meetingHistory';
+import {sheetDrafts} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
-import {useBook} from '../../../components/context/storeHooks';
+import {useBook, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
@@ -11,9 +13,34 @@ import {useStack} from '../../../navigation/useStack';
 
 const MEETINGS_SHOWN = 4;
 
+function MeetingRow({centerId, date, sheet}: PastMeeting & {centerId: string}) {
+  const {t} = useTranslation();
+  const [{money, longDate}, stack] = [useFormats(), useStack()];
+  const lapse = useStoreValue(({shelves}) =>
+    shelves.get(sheetDrafts, sheetKey(centerId, date)) ? 'unsubmitted' : 'missed',
+  );
+  return (
+    <ListRow
+      title={longDate(date)}
+      detail={
+        sheet
+          ? t('collections.meetings.held', {
+              collected: money(sheet.collectedTotal),
+              due: money(sheet.dueTotal),
+              present: sheet.presentCount,
+              count: sheet.rowCount,
+            })
+          : t(`collections.meetings.${lapse}Detail`)
+      }
+      trailing={!sheet && <Pill tone="warning" label={t(`collections.meetings.${lapse}`)} />}
+      onPress={() => stack.navigate('Sheet', {centerId, date})}
+    />
+  );
+}
+
 export function CenterMeetings({centerId}: {centerId: string}) {
   const {t} = useTranslation();
-  const [{money, longDate}, today, stack] = [useFormats(), useToday(), useStack()];
+  const today = useToday();
   const meetings = useBook(
     book => {
       const center = book.get('center', centerId);
@@ -27,23 +54,8 @@ export function CenterMeetings({centerId}: {centerId: string}) {
         <Text tone="neutral">{t('collections.meetings.none')}</Text>
       ) : (
         <Card divided>
-          {meetings.map(({date, sheet}) => (
-            <ListRow
-              key={date}
-              title={longDate(date)}
-              detail={
-                sheet
-                  ? t('collections.meetings.held', {
-                      collected: money(sheet.collectedTotal),
-                      due: money(sheet.dueTotal),
-                      present: sheet.presentCount,
-                      count: sheet.rowCount,
-                    })
-                  : t('collections.meetings.noSheet')
-              }
-              trailing={!sheet && <Pill tone="warning" label={t('collections.meetings.missed')} />}
-              onPress={() => stack.navigate('Sheet', {centerId, date})}
-            />
+          {meetings.map(meeting => (
+            <MeetingRow key={meeting.date} centerId={centerId} {...meeting} />
           ))}
         </Card>
       )}

@@ -1,13 +1,6 @@
 import {memo, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {
-  AMOUNT_COLUMNS,
-  type AmountColumn,
-  paidSince,
-  withAttendance,
-} from '@field/core/lending/sheetDraft';
-import {useStoreValue} from '../../../components/context/storeHooks';
-import {useBranch} from '../../../components/context/workspace';
+import {AMOUNT_COLUMNS, type AmountColumn} from '@field/core/lending/sheetDraft';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
 import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';
@@ -16,11 +9,18 @@ import {Box} from '../../../device/plainViews';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
-import {columnStyles, RowLayout, useBareAmount} from './sheetParts';
+import {columnStyles, RowLayout} from './sheetParts';
+import {useRowNote} from './useRowNote';
 
 const ACCOUNT_OF = {collected: 'loanAccountId', savings: 'savingsAccountId'} as const;
 
-type Props = {editor: DraftEditor; index: number; name: string; fontScale: number};
+type Props = {
+  editor: DraftEditor;
+  index: number;
+  name: string;
+  position: number;
+  fontScale: number;
+};
 
 const [DIGIT_WIDTH, FRAME_WIDTH, MOST_DIGITS] = [0.6 * fontSize.body, 12, 10];
 
@@ -29,14 +29,14 @@ const widthFor = ({length}: string, fontScale: number) =>
   FRAME_WIDTH +
   Math.min(length, MOST_DIGITS) * DIGIT_WIDTH * Math.min(fontScale, NARROW_TEXT_SCALE);
 
-export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
+export const EditableRow = memo(({editor, index, name, position, fontScale}: Props) => {
   const {t} = useTranslation();
-  const [branch, bare] = [useBranch(), useBareAmount()];
   const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
   const [focused, setFocused] = useState<AmountColumn>();
-  const paid = useStoreValue(({book}) => (row ? paidSince(book, row, editor.draft.get().date) : 0));
+  const note = useRowNote(editor, row);
   if (!row) return null;
   const figures = editor.check(row);
+  const rowName = position > 1 ? t('collections.row.further', {name, position}) : name;
 
   const input = (column: AmountColumn) => {
     if (!row[ACCOUNT_OF[column]]) return <Box key={column} style={columnStyles[column]} />;
@@ -44,7 +44,7 @@ export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
     return (
       <TextInput
         key={column}
-        aria-label={t(`collections.row.${column}`, {name})}
+        aria-label={t(`collections.row.${column}`, {name: rowName})}
         aria-invalid={isInvalid}
         inputMode="decimal"
         enterKeyHint="done"
@@ -54,7 +54,7 @@ export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
         placeholder="0"
         placeholderTextColor={colors.secondaryText}
         value={row[column]}
-        onChangeText={text => editor.change(index, each => ({...each, [column]: text}))}
+        onChangeText={text => editor.setAmount(index, column, text)}
         onFocus={() => setFocused(column)}
         onBlur={() => setFocused(current => (current === column ? undefined : current))}
         style={[
@@ -71,27 +71,27 @@ export const EditableRow = memo(({editor, index, name, fontScale}: Props) => {
 
   return (
     <RowLayout
-      name={name}
+      name={rowName}
       asked={row}
       figures={figures}
       isInvalid={figures.problems.length > 0}
       attendance={
-        <Checkbox
-          bare
-          label={t('collections.row.present', {name})}
-          value={row.attended}
-          onChange={attended =>
-            editor.change(index, each => withAttendance(each, attended, branch))
-          }
-        />
+        position === 1 && (
+          <Checkbox
+            bare
+            label={t('collections.row.present', {name})}
+            value={row.attended}
+            onChange={attended => editor.setAttendance(row.clientId, attended)}
+          />
+        )
       }
       amounts={AMOUNT_COLUMNS.map(input)}
       notes={
-        (paid > 0 || figures.problems.length > 0) && (
+        (!!note || figures.problems.length > 0) && (
           <>
-            {paid > 0 && (
+            {!!note && (
               <Text variant="detail" tone="warning">
-                {t('collections.row.paidSince', {amount: bare(paid)})}
+                {note}
               </Text>
             )}
             {figures.problems.map(problem => (

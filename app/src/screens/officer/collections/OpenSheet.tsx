@@ -20,6 +20,7 @@ import {EditableRow} from './EditableRow';
 import {ColumnHeads, GroupCard} from './sheetParts';
 import {SheetWarnings} from './SheetWarnings';
 import {SubmitBar} from './SubmitBar';
+import {UnsubmittedSheets} from './UnsubmittedSheets';
 
 /** Usual heights, by which the first frame has about enough rows to fill the screen. */
 const [CHROME_HEIGHT, ROW_HEIGHT] = [230, 70];
@@ -33,7 +34,7 @@ function GroupTotal({editor, indexes}: {editor: DraftEditor; indexes: number[]})
 const Groups = memo(({editor}: {editor: DraftEditor}) => {
   const {t} = useTranslation();
   const store = useStore();
-  // Worked out once, so that a sync never moves a row from under her thumb.
+  // Worked out once, so that a sync never moves a row from under the officer's thumb.
   const groups = useMemo(
     () =>
       groupRows(
@@ -53,8 +54,8 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
         key={id}
         name={name}
         total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
-        {shown.map(({row: {index}, name: client = t('collections.formerClient')}) => (
-          <EditableRow key={index} {...{editor, index, fontScale}} name={client} />
+        {shown.map(({row: {index}, position, name: client = t('collections.formerClient')}) => (
+          <EditableRow key={index} {...{editor, index, position, fontScale}} name={client} />
         ))}
       </GroupCard>
     );
@@ -112,7 +113,8 @@ export function OpenSheet({title, isArriving, centerId, date}: Props) {
         <Notice title={t('collections.duplicate')} detail={t('collections.duplicateDetail')} />
       )}
       {isArriving && <Notice title={t('collections.arriving')} />}
-      <SheetWarnings draft={editor.draft.get()} />
+      <UnsubmittedSheets beside={{centerId, date}} />
+      <SheetWarnings editor={editor} />
       <Groups editor={editor} />
     </Screen>
   );

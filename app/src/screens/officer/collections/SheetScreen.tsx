@@ -1,7 +1,7 @@
 import {checkMeetingDate, sheetKey} from '@field/core/entities/collectionSheet';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import type {Problem} from '@field/core/problems/problem';
-import {sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
+import {factsFor, sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
@@ -45,6 +45,9 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
       !!progress && progress.done < progress.total && !(progress.todayReady && date === today),
   );
   const isQueued = useStoreValue(store => !!submissionOf(store, {centerId, meetingDate: date}));
+  const otherCash = useStoreValue(store =>
+    JSON.stringify(factsFor(store, centerId, date).unsubmitted),
+  );
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
   if (isQueued && !center && !hasDraft) return <LeftBehindSheet title={title} />;
 
@@ -53,9 +56,11 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
     return center || hasDraft ? checkMeetingDate(date, today) : {code: 'notFound'};
   }
   const problem = obstacle();
-  // The key makes it look for rows again once the download has finished.
+  // The key makes it look for rows again after the download, or a change to another open sheet.
   if (!problem)
-    return <OpenSheet key={`${key} ${isArriving}`} {...{title, isArriving}} {...params} />;
+    return (
+      <OpenSheet key={`${key} ${isArriving} ${otherCash}`} {...{title, isArriving}} {...params} />
+    );
   return (
     <Screen title={title}>
       <EmptyState

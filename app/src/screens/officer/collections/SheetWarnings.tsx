@@ -1,23 +1,24 @@
-import {paidSince, type SheetDraft} from '@field/core/lending/sheetDraft';
 import {daysBetween} from '@field/core/values/dates';
 import {useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
+import type {DraftEditor} from './draftEditor';
 
 type Props = {
-  draft: SheetDraft;
-  /** Leaves room for the total, where she counts her cash. */
+  editor: DraftEditor;
+  /** Leaves room for the total, where the officer counts her cash. */
   isBrief?: boolean;
 };
 
-/** What could make an open sheet's prefilled amounts wrong. She sees it again before she confirms. */
-export function SheetWarnings({draft: {date, rows}, isBrief}: Props) {
+/** What could make an open sheet's prefilled amounts wrong. The recap shows it again. */
+export function SheetWarnings({editor, isBrief}: Props) {
   const {t} = useTranslation();
   const formats = useFormats();
+  const {date, rows} = editor.draft.get();
   const daysAgo = daysBetween(date, useToday());
-  const paidRows = useStoreValue(
-    ({book}) => rows.filter(row => paidSince(book, row, date) > 0).length,
+  const paidClients = useStoreValue(
+    () => new Set(rows.filter(row => editor.paidSince(row) > 0).map(row => row.clientId)).size,
   );
   return (
     <>
@@ -27,9 +28,9 @@ export function SheetWarnings({draft: {date, rows}, isBrief}: Props) {
           title={t('collections.earlier', {date: formats.date(date), count: daysAgo})}
         />
       )}
-      {paidRows > 0 && (
+      {paidClients > 0 && (
         <Notice
-          title={t('collections.paidSince', {count: paidRows})}
+          title={t('collections.paidSince', {count: paidClients})}
           detail={isBrief ? undefined : t('collections.paidSinceDetail')}
         />
       )}

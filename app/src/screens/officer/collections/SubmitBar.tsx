@@ -5,7 +5,6 @@ import {submitSheet} from '@field/offline/lending/sheets';
 import {Button} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
-import {Dialog} from '../../../components/dialog/Dialog';
 import {Column} from '../../../components/layout';
 import {useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
@@ -13,9 +12,8 @@ import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {usePositionAtHand} from '../../../components/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
+import {RecapDialog} from './RecapDialog';
 import {useBareAmount} from './sheetParts';
-import {SheetRecap} from './SheetRecap';
-import {SheetWarnings} from './SheetWarnings';
 
 export function SubmitBar({editor}: {editor: DraftEditor}) {
   const {t} = useTranslation();
@@ -58,19 +56,11 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
         onPress={showRecap}
       />
       {isRecapShown && (
-        <Dialog
-          title={t('collections.recap.title')}
+        <RecapDialog
+          editor={editor}
+          onConfirm={() => submitSheet(store, draft, positionAtHand()).then(isSaved)}
           onClose={() => setRecapShown(false)}
-          cancel={{label: t('common.back')}}
-          action={{
-            label: t('collections.recap.confirm'),
-            tone: 'success',
-            onPress: () => submitSheet(store, draft, positionAtHand()).then(isSaved),
-          }}>
-          <SheetWarnings isBrief draft={draft} />
-          <SheetRecap totals={totals} />
-          <Text variant="detail">{t('collections.recap.final')}</Text>
-        </Dialog>
+        />
       )}
     </>
   );

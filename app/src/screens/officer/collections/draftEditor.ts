@@ -1,29 +1,24 @@
 import {totalsOf} from '@field/core/lending/sheet';
 import {
+  type AmountColumn,
   type CheckedRow,
   checkRow,
   type DraftRow,
-  newDraft,
-  resumedDraft,
+  paidSince,
+  withAmount,
+  withAttendance,
 } from '@field/core/lending/sheetDraft';
-import {sheetKey} from '@field/core/entities/collectionSheet';
 import type {IsoDate} from '@field/core/values/dates';
-import {sheetDrafts} from '@field/offline/lending/sheets';
+import {factsFor, openDraft, sheetDrafts} from '@field/offline/lending/sheets';
 import type {Store} from '@field/offline/store/store';
 import {isSaved} from '../../../components/context/storeHooks';
 import {createSignal} from '../../../components/signal';
 
 /** An open sheet outside React, so that a keystroke reaches only its own row and the totals. */
 export function createDraftEditor(store: Store, centerId: string, date: IsoDate) {
-  const {
-    book,
-    shelves,
-    owner: {branch},
-  } = store;
-  const shelved = shelves.get(sheetDrafts, sheetKey(centerId, date));
-  const draft = createSignal(
-    shelved ? resumedDraft(book, shelved) : newDraft(book, branch, centerId, date),
-  );
+  const {branch} = store.owner;
+  const draft = createSignal(openDraft(store, centerId, date));
+  const facts = factsFor(store, centerId, date);
   const checked = new WeakMap<DraftRow, CheckedRow>();
   let waitingSave: Promise<boolean> | undefined;
 
@@ -42,19 +37,26 @@ export function createDraftEditor(store: Store, centerId: string, date: IsoDate)
     return (waitingSave ??= store.save(plan).then(isSaved));
   }
 
+  function setRows(rows: DraftRow[]) {
+    draft.set({...draft.get(), rows});
+    void save();
+  }
+
   return {
     draft,
     check,
     save,
+    unsubmitted: facts.unsubmitted,
     totals: (rows: readonly DraftRow[]) => totalsOf(rows.map(check)),
-    change(index: number, change: (row: DraftRow) => DraftRow) {
-      const current = draft.get();
-      draft.set({
-        ...current,
-        rows: current.rows.map((row, at) => (at === index ? change(row) : row)),
-      });
-      void save();
-    },
+    paidSince: (row: DraftRow) => paidSince(row, {...facts, book: store.book, date}),
+    setAmount: (index: number, column: AmountColumn, text: string) =>
+      setRows(
+        draft
+          .get()
+          .rows.map((row, at) => (at === index ? withAmount(row, column, text, branch) : row)),
+      ),
+    setAttendance: (clientId: string, attended: boolean) =>
+      setRows(withAttendance(draft.get().rows, clientId, attended, branch)),
   };
 }
 

@@ -5,6 +5,7 @@ import {dueToday} from '@field/core/lending/dues';
 import {sheetOn} from '@field/core/lending/meetingHistory';
 import {totalsOf} from '@field/core/lending/sheet';
 import {checkRow, type SheetDraft} from '@field/core/lending/sheetDraft';
+import {unsubmittedCash} from '@field/core/lending/unpostedCash';
 import type {IsoDate} from '@field/core/values/dates';
 import {meetsOn} from '@field/core/values/meetings';
 
@@ -36,6 +37,7 @@ export function listSheets(
   today: IsoDate,
   branch: Branch,
 ): ListedSheet[] {
+  const unsubmitted = unsubmittedCash(book, drafts, branch);
   const open = [
     ...drafts.map(({centerId, centerName, date, rows}) => ({
       centerId,
@@ -46,7 +48,7 @@ export function listSheets(
     ...unstartedMeetings(book, drafts, today).map(({id}) => ({
       centerId: id,
       meetingDate: today,
-      dueTotal: dueToday(book, id, today),
+      dueTotal: dueToday(book, id, today, unsubmitted),
       collectedTotal: 0,
     })),
   ].map((sheet): ListedSheet => ({...sheet, status: 'open'}));

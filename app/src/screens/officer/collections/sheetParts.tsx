@@ -56,7 +56,7 @@ export function GroupCard({name, total, children}: GroupProps) {
         <Text variant="heading" role="heading" aria-level={2}>
           {name ?? t('collections.noGroup')}
         </Text>
-        <Text variant="label" tone="neutral">
+        <Text variant="label" tone="neutral" style={styles.groupTotal}>
           {total}
         </Text>
       </Row>
@@ -124,7 +124,8 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
 const styles = StyleSheet.create({
   heads: {paddingHorizontal: space.md, paddingBottom: space.xs},
   card: {paddingHorizontal: space.md},
-  groupHead: {minHeight: 44},
+  groupHead: {minHeight: 44, paddingVertical: space.xs},
+  groupTotal: {flexShrink: 0},
   // Lines wrap in place of nesting views, of which a sheet would have hundreds.
   row: {
     flexDirection: 'row',

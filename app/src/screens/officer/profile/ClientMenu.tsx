@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {checkCanClose, type Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/entities/client';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
@@ -48,16 +48,17 @@ export function ClientMenu({client}: {client: Client}) {
   );
 }
 
-/** Says what stands in the way before she has typed a reason for nothing. */
+/** Says what stands in the way before the officer has typed a reason for nothing. */
 function ClosingDialog({client, onClose}: {client: Client; onClose(): void}) {
   const {t} = useTranslation();
   const store = useStore();
-  const [obstacle] = useState(() => checkCanClose(store.book, client.id));
+  const closing = (closeReason: string) => [
+    revision('client', client.id, {status: 'closed', closeReason}),
+  ];
+  const [[obstacle]] = useState(() => store.problemsWith(closing('any reason')));
 
   async function close(closeReason: string) {
-    const outcome = await store.save([
-      revision('client', client.id, {status: 'closed', closeReason}),
-    ]);
+    const outcome = await store.save(closing(closeReason));
     if (outcome.ok) toast.success(t('profile.status.closed'));
     return outcome;
   }

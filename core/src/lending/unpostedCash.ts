@@ -1,0 +1,56 @@
+import type {Branch} from '../branch';
+import type {Book} from '../changes/book';
+import type {Problem} from '../problems/problem';
+import {daysBetween} from '../values/dates';
+import {sumAmounts} from '../values/money';
+import {sheetOn} from './meetingHistory';
+import {checkRow, type SheetDraft} from './sheetDraft';
+import type {UnpostedCash} from './sheetDues';
+
+type RowCash = UnpostedCash & {clientId: string};
+
+// Drafts are immutable, and a keystroke on one sheet must not read the others again.
+const knownCash = new WeakMap<SheetDraft, RowCash[]>();
+
+function cashOn(draft: SheetDraft, branch: Branch): RowCash[] {
+  const cash =
+    knownCash.get(draft) ??
+    draft.rows
+      .map(row => ({...row, ...checkRow(row, branch), date: draft.date}))
+      .filter(row => row.collectedAmount > 0 || row.savingsAmount > 0);
+  knownCash.set(draft, cash);
+  return cash;
+}
+
+/** The sheets that were begun on this phone and not submitted, oldest first. */
+export const unsubmittedSheets = (drafts: readonly SheetDraft[], branch: Branch) =>
+  drafts
+    .map(draft => {
+      const {id, centerId, centerName, date} = draft;
+      const amounts = cashOn(draft, branch).flatMap(row => [
+        row.collectedAmount,
+        row.savingsAmount,
+      ]);
+      return {id, centerId, centerName, date, cash: sumAmounts(amounts)};
+    })
+    .sort((a, b) => daysBetween(b.date, a.date));
+
+/** A draft of a meeting that another phone has entered is left out: that cash is posted. */
+export const unsubmittedCash = (
+  book: Book,
+  drafts: readonly SheetDraft[],
+  branch: Branch,
+): UnpostedCash[] =>
+  drafts
+    .filter(({centerId, date}) => !sheetOn(book, centerId, date))
+    .flatMap(draft => cashOn(draft, branch));
+
+/** Closing a client or an account would leave her cash on an open sheet with nowhere to go. */
+export function checkNoCashOnOpenSheet(
+  owner: 'clientId' | 'savingsAccountId',
+  id: string,
+  {branch, openSheets}: {branch: Branch; openSheets?: readonly SheetDraft[]},
+): Problem | undefined {
+  const sheet = openSheets?.find(draft => cashOn(draft, branch).some(row => row[owner] === id));
+  return sheet && {code: 'cashOnOpenSheet', params: {center: sheet.centerName}};
+}
