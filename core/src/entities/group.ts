@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Book} from '../changes/book';
+import type {Problem} from '../problems/problem';
 import {foldForSearch} from '../values/text';
 import {type Entity, forBothRoles, ofCenter} from './entity';
 import {idField, labelField, type Stored, TEXT_LIMITS} from './fields';
@@ -17,10 +18,19 @@ const nameKey = (name: string) => foldForSearch(name) || name;
 export const groupsNamed = (book: Book, centerId: string, name: string) =>
   book.find('group', 'centerId', centerId).filter(each => nameKey(each.name) === nameKey(name));
 
+/** For the form, which can still ask for another name. */
+export const checkGroupName = (
+  book: Book,
+  {id, centerId, name}: Pick<Group, 'centerId' | 'name'> & {id?: string},
+): Problem | undefined =>
+  groupsNamed(book, centerId, name).some(each => each.id !== id)
+    ? {code: 'groupNameTaken', field: 'name'}
+    : undefined;
+
 /** Refusing a name that another phone has used would hold up every member, so it is numbered. */
 function distinctName({id, centerId, name}: Group, book: Book): string {
   let free = name;
-  for (let count = 2; groupsNamed(book, centerId, free).some(each => each.id !== id); count++) {
+  for (let count = 2; checkGroupName(book, {id, centerId, name: free}); count++) {
     const suffix = ` (${count})`;
     free = name.slice(0, TEXT_LIMITS.name - suffix.length) + suffix;
   }

@@ -1,5 +1,5 @@
 import {groupNamed} from '@field/core/clients/placementForm';
-import {type Group, groupSchema} from '@field/core/entities/group';
+import {checkGroupName, type Group, groupSchema} from '@field/core/entities/group';
 import {creation, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -23,12 +23,12 @@ export function GroupNameDialog({centerId, group, onReady, onClose}: Props) {
 
   async function save({name}: {name: string}) {
     const namesake = groupNamed(store.book, centerId, name);
-    if (namesake && namesake.id !== group?.id) {
-      if (!onReady)
-        return {ok: false, problems: [{code: 'groupNameTaken', field: 'name'}]} as const;
+    if (namesake && onReady) {
       onReady(namesake.id);
       return {ok: true} as const;
     }
+    const problem = checkGroupName(store.book, {id: group?.id, centerId, name});
+    if (problem) return {ok: false, problems: [problem]} as const;
     const id = group?.id ?? store.newIds()();
     const outcome = await store.save([
       group ? revision('group', id, {name}) : creation('group', id, {centerId, name}),

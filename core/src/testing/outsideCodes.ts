@@ -1,0 +1,16 @@
+import type {ProblemCode} from '../problems/texts';
+
+/** Codes that only the server or the phone's store raises. Their tests must provoke each one. */
+export const OUTSIDE_CODES: ProblemCode[] = [
+  'notAChange',
+  'waiting',
+  'staleEpoch',
+  'idTaken',
+  'usernameTaken',
+  'documentIdTaken',
+  'changedMeanwhile',
+  'alreadySaved',
+  'saveFailed',
+  'unitTooLarge',
+  'fileLost',
+];
