@@ -108,7 +108,16 @@ export class MemoryBranch {
   context(setting?: Partial<Context>): Context {
     const today = setting?.today ?? TODAY;
     const at = Date.parse(`${today}T04:30Z`);
-    return {book: this.book, branch: BRANCH, actor: ADMIN, at, today, onServer: true, ...setting};
+    return {
+      book: this.book,
+      branch: BRANCH,
+      actor: ADMIN,
+      at,
+      receivedAt: at,
+      today,
+      onServer: true,
+      ...setting,
+    };
   }
 
   /** Judges one unit. It is saved unless it is refused. */
