@@ -15,9 +15,7 @@ const knownCash = new WeakMap<SheetDraft, RowCash[]>();
 function cashOn(draft: SheetDraft, branch: Branch): RowCash[] {
   const cash =
     knownCash.get(draft) ??
-    draft.rows
-      .map(row => ({...row, ...checkRow(row, branch), date: draft.date}))
-      .filter(row => row.collectedAmount > 0 || row.savingsAmount > 0);
+    draft.rows.map(row => ({...row, ...checkRow(row, branch), date: draft.date}));
   knownCash.set(draft, cash);
   return cash;
 }
@@ -51,6 +49,9 @@ export function checkNoCashOnOpenSheet(
   id: string,
   {branch, openSheets}: {branch: Branch; openSheets?: readonly SheetDraft[]},
 ): Problem | undefined {
-  const sheet = openSheets?.find(draft => cashOn(draft, branch).some(row => row[owner] === id));
+  const isAtStake = (row: RowCash) =>
+    row[owner] === id &&
+    (row.savingsAmount > 0 || (owner === 'clientId' && row.collectedAmount > 0));
+  const sheet = openSheets?.find(draft => cashOn(draft, branch).some(isAtStake));
   return sheet && {code: 'cashOnOpenSheet', params: {center: sheet.centerName}};
 }
