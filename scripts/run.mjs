@@ -57,6 +57,21 @@ const TASKS = {
     script('test:browser', ['--config', 'tests/screenshots']);
   },
 
+  mutation(args) {
+    installPackages(join(ROOT, 'tests/mutation'));
+    npm([
+      '--prefix',
+      'tests/mutation',
+      'exec',
+      '--no',
+      '--',
+      'stryker',
+      'run',
+      'tests/mutation/stryker.config.mjs',
+      ...args,
+    ]);
+  },
+
   bench(args) {
     prepareBrowserTests();
     installPackages(join(ROOT, 'bench'));
