@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type {Book} from '@field/core/changes/book';
 import {homeOf} from '@field/core/changes/home';
+import {isLoanOpen} from '@field/core/entities/loanAccount';
 import {ENTITY_NAMES} from '@field/core/entities/registry';
 import {sharesAccount} from '@field/core/lending/sheetPosting';
 import {sumAmounts} from '@field/core/values/money';
@@ -16,7 +17,22 @@ function isHers(book: Book, person: Person, entity: any, record: any) {
   return (centerId ? book.get('center', centerId)!.officerId : officerId) === person.id;
 }
 
+/** Notes the edits whose every value the server is seen to hold. */
+function noteAgreed(world: World, rows: any[]) {
+  const byId = new Map(rows.map(({id, data}) => [id, data]));
+  for (const [at, {changes}] of world.saved) {
+    for (const {op, recordId, payload} of changes) {
+      const data = op === 'update' && byId.get(recordId);
+      const isHeld = ([field, value]) => !isTraced(field) && data[field] === (value ?? undefined);
+      if (data && Object.entries(payload!).every(isHeld)) world.agreed.add(`${at}/${recordId}`);
+    }
+  }
+}
+
+const isTraced = (field: string) => Object.values(TRACED).includes(field);
+
 export async function checkPullReply(world: World, person: Person, {records, removed}: any) {
+  noteAgreed(world, records);
   const {book} = await world.server.inspect();
   for (const {entity, id, data} of records) {
     assert(
@@ -36,6 +52,10 @@ export async function checkPullReply(world: World, person: Person, {records, rem
 
 export async function checkPushReply(world: World, person: Person, changes: any[], results: any[]) {
   if (!results.some(({status}) => status === 'conflict')) return;
+  noteAgreed(
+    world,
+    results.flatMap(({record}) => record ?? []),
+  );
   const {book, history} = await world.server.inspect();
   results.forEach(({status, code, record: shown}, index) => {
     if (status !== 'conflict') return;
@@ -63,40 +83,63 @@ function checkBalances(book: Book, where: string) {
   }
 }
 
-function checkRules(book: Book) {
-  for (const {id, centerId, groupId} of book.all('client')) {
-    const primaries = book.find('address', 'clientId', id).filter(each => each.isPrimary);
-    assert.equal(primaries.length, 1, 'Whole: a client has exactly one primary address');
-    assert(book.find('identifier', 'clientId', id).length > 0, 'Whole: a client has an identifier');
-    assert(
-      !groupId || book.get('group', groupId)?.centerId === centerId,
-      'Her group is of her center',
-    );
+/** Every rule of `core` that the records break, each with the record that breaks it. */
+function breachesIn(book: Book): string[] {
+  const breaches: string[] = [];
+  function demand(entity: any, rule: string, holds: (record: any) => unknown) {
+    for (const record of book.all(entity))
+      if (!holds(record)) breaches.push(`${rule} ${record.id}`);
   }
-  for (const {id, leaderClientId} of book.all('group')) {
-    assert(
-      !leaderClientId || book.get('client', leaderClientId)!.groupId === id,
-      'A leader is a member',
-    );
+  const of = (entity: any, clientId: string): any[] => book.find(entity, 'clientId', clientId);
+  demand(
+    'client',
+    'Whole: a client has exactly one primary address',
+    ({id}) => of('address', id).filter(each => each.isPrimary).length === 1,
+  );
+  demand('client', 'Whole: a client has an identifier', ({id}) => of('identifier', id).length > 0);
+  demand(
+    'client',
+    "A client's group is of the same center",
+    ({groupId, centerId}) => !groupId || book.get('group', groupId)?.centerId === centerId,
+  );
+  demand(
+    'client',
+    'A closed client owes nothing and has no savings',
+    ({id, status}) =>
+      status !== 'closed' ||
+      !(of('loanAccount', id).some(isLoanOpen) || of('savingsAccount', id).some(s => s.balance)),
+  );
+  demand(
+    'client',
+    'A closed center has no open client',
+    ({status, centerId}) => status === 'closed' || !book.get('center', centerId)?.closed,
+  );
+  for (const part of ['identifier', 'address', 'familyMember', 'loanAccount', 'savingsAccount']) {
+    demand(part, `Whole: a ${part} has its client`, ({clientId}) => book.get('client', clientId));
   }
-  const numbers = book.all('identifier').map(({value}) => value);
-  assert.equal(new Set(numbers).size, numbers.length, 'Identifiers are unique');
-  assert(
-    book.all('loanAccount').every(loan => loan.outstanding >= 0),
-    'No loan is overpaid',
+  demand(
+    'group',
+    'A leader is a member',
+    ({id, leaderClientId}) => !leaderClientId || book.get('client', leaderClientId)?.groupId === id,
   );
-  assert(
-    book.all('savingsAccount').every(each => each.balance >= 0),
-    'No savings are overdrawn',
-  );
-  for (const {id, collectedTotal} of book.all('collectionSheet')) {
+  for (const entity of ['identifier', 'collectionSheet', 'ledgerLine'] as const) {
+    demand(entity, `Each ${entity} is unique`, record => !book.rivalOf(entity, record));
+  }
+  demand('loanAccount', 'No loan is overpaid', loan => !(loan.outstanding < 0));
+  demand('savingsAccount', 'No savings are overdrawn', account => account.balance >= 0);
+  demand('collectionSheet', 'A sheet sums its rows', ({id, collectedTotal}) => {
     const rows = book.find('collectionEntry', 'sheetId', id);
-    assert.equal(
-      collectedTotal,
-      sumAmounts(rows.map(row => row.collectedAmount)),
-      'A sheet sums its rows',
-    );
-  }
+    return collectedTotal === sumAmounts(rows.map(row => row.collectedAmount));
+  });
+  return breaches;
+}
+
+/** Pulled records may be at odds between two pages of a download. The queue never adds to that. */
+function checkView({store}: Phone) {
+  const shown = breachesIn(store.book);
+  const pulled = shown.length > 0 ? breachesIn(store.confirmedBook) : [];
+  const added = shown.filter(breach => !pulled.includes(breach));
+  assert(added.length === 0, `Screens tell the truth: ${added}`);
 }
 
 /** A row's cash is posted once, or in review, or is a duplicate sheet's copy of a posted row. */
@@ -136,13 +179,17 @@ function checkSavedWork(world: World, book: Book, history: any[]) {
     assert.equal(new Set(applied).size, applied.length, 'Exactly once: a change was applied twice');
     // Deleting what is already deleted leaves no trace.
     const lasting = changes.filter(({op}) => op !== 'delete');
-    const isWhole = lasting.every(({entity, recordId}) =>
-      applied.includes(`${entity}/${recordId}`),
+    const isAgreed = ({recordId}) => world.agreed.has(`${at}/${recordId}`);
+    const isWhole = lasting.every(
+      change => isAgreed(change) || applied.includes(`${change.entity}/${change.recordId}`),
     );
     assert(rows.length === 0 || isWhole, 'Whole: half a unit was applied');
 
     const isOnServer =
-      rows.length > 0 || held.has(at) || (lasting.length === 0 && world.server.accepted.has(at));
+      rows.length > 0 ||
+      held.has(at) ||
+      changes.every(isAgreed) ||
+      (lasting.every(isAgreed) && world.server.accepted.has(at));
     const isOnPhone = phone.store.actions.some(action => action.changes[0].at === at);
     const awaitsRecovery = phone.store.pullState.epoch !== world.server.epoch;
     assert(
@@ -163,7 +210,9 @@ function checkSavedWork(world: World, book: Book, history: any[]) {
 
 export async function checkAfterStep(world: World) {
   const {book, history} = await world.server.inspect();
-  checkRules(book);
+  const breaches = breachesIn(book);
+  assert(breaches.length === 0, breaches.join());
+  world.phones.forEach(checkView);
   checkBalances(book, 'on the server');
   checkSavedWork(world, book, history);
   for (const {store} of world.phones) {

@@ -10,6 +10,7 @@ test('the promises hold through every kind of trouble', async () => {
       'edit during a sync',
       'keepMine on version',
       'keepServer on version',
+      'choose on version',
       'keepMine on duplicateSheet',
       'keepServer on duplicateSheet',
       'correct on duplicateIdentifier',

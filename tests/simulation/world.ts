@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import type {Change} from '@field/core/changes/change';
 import {createRandom, type Random} from '@field/core/testing/random';
-import {dependantsOf, failureOf, isPending, isStuck} from '@field/offline/store/action';
+import {isPending, isStuck} from '@field/offline/store/action';
+import {decideStuck} from './deciding';
 import {Phone, type Sabotage} from './phone';
 import {checkAfterStep, checkConverged, checkNothingHeldUp} from './promises';
 import {SimulatedServer, STAFF} from './server';
@@ -19,6 +20,8 @@ export class World {
   readonly phones = [STAFF.admin, STAFF.ravi, STAFF.ravi, STAFF.meera].map(p => new Phone(this, p));
   readonly saved = new Map<number, Saved>();
   readonly discarded = new Set<number>();
+  /** Edits that another had already made, as `at/recordId`. A phone may drop these unasked. */
+  readonly agreed = new Set<string>();
   readonly late: (() => Promise<unknown>)[] = [];
   readonly pageRows: number;
   isStormy = false;
@@ -133,30 +136,9 @@ export class World {
     this.saved.set(changes[0].at!, {phone, changes, seen});
   }
 
-  private async decide({store}: Phone, mustEnd = false) {
-    const action = store.actions.find(isStuck);
-    if (!action) return;
-    const {change, result} = failureOf(action) ?? {};
-    const isConflict = result?.status === 'conflict';
-    const affected = [action, ...dependantsOf(action, store.actions)].map(
-      each => each.changes[0].at!,
-    );
-    const givesUp = !action.refusal && (mustEnd || this.random.chance(isConflict ? 0.4 : 0.6));
-    const fields = {[change?.recordId ?? '']: {value: work.cardNumber(this.random)}};
-    const decision = givesUp
-      ? ({kind: 'keepServer'} as const)
-      : result?.code === 'duplicateIdentifier'
-        ? ({kind: 'correct', fields} as const)
-        : ({kind: isConflict ? 'keepMine' : 'retry'} as const);
-    if (!(await store.decide(action, decision)).ok) return;
-    this.note(`${decision.kind} on ${isConflict ? result.code : 'a failure'}`);
-    for (const at of affected) {
-      if (givesUp && result?.code !== 'duplicateSheet') this.discarded.add(at);
-      // The screen shows the server's record beside all her queued edits of it.
-      if (isConflict && result.record) {
-        this.saved.get(at)!.seen.add(result.record.data[work.TRACED[change!.entity]] ?? null);
-      }
-    }
+  private async decide(phone: Phone, mustEnd = false) {
+    const event = await decideStuck(this, phone, mustEnd);
+    if (event) this.note(event);
   }
 
   private async comeToRest() {

@@ -50,10 +50,11 @@ describe('two edits of one record', () => {
     });
   });
 
-  test('Keep server drops my queued edits of it', async () => {
+  test('Keep server drops the field in dispute, and keeps the later edit', async () => {
     await rig.phone.store.decide(rig.phone.stuck()[0], {kind: 'keepServer'});
-    expect(rig.phone.store.actions).toEqual([]);
-    expect(rig.phone.store.book.get('client', clientId)).toEqual(onServer());
+    expect(rig.phone.store.book.get('client', clientId)!.displayName).toBe('Second Theirs');
+    await syncAll();
+    expect(onServer()).toMatchObject({displayName: 'Second Theirs', version: 3});
   });
 });
 
@@ -120,10 +121,10 @@ test('a correction outlasts an edit of that field which waits behind it', async 
   await colleague.onboard(rig.otherCenterId, 'K1234567');
   await colleague.sync();
   const [, identifierId] = await phone.onboard(rig.centerId, 'K1234567');
-  await syncAll();
   await phone.save([
     revision('identifier', identifierId, {value: 'K7654322', expiry: '2031-05-01'}),
   ]);
+  await syncAll();
 
   await phone.store.decide(phone.stuck()[0], {
     kind: 'correct',

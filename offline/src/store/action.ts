@@ -6,13 +6,13 @@ export type Subject = {name?: string; clientId?: string; centerId?: string};
 
 /** One save by the officer: a unit of changes that are sent, and applied, together. */
 export type Action = {
-  /** Its place in the queue. A replacement keeps it. */
+  /** Its place in the queue. */
   seq: number;
   changes: Change[];
   /** For each change, the values that an update replaced or the record that a delete removed. */
   former: (Fields | null)[];
   subject: Subject;
-  /** The server's records that Keep mine built on, which a pull may not have brought yet. */
+  /** The server's records that a decision built on, which a pull may not have brought yet. */
   builtOn?: Row[];
   /** `accepted` lasts until a pull has finished; `review` until an administrator has decided. */
   state: 'queued' | 'failed' | 'conflict' | 'accepted' | 'review';
@@ -55,27 +55,56 @@ export const asQueued = ({seq, changes, former, subject, builtOn, isRevived}: Ac
   state: 'queued',
 });
 
+/** The server judged it and applied none of it. A request that was refused whole was not judged. */
+export const isRefused = (action: Action) =>
+  isStuck(action) && !action.refusal && !isMergedSheet(action);
+
+export const follows = ({changes}: Action, ids: ReadonlySet<string>) =>
+  changes.some(({after}) => after?.some(id => ids.has(id)));
+
 /** The actions that build on `first`, directly or through others, in order. */
 export function dependantsOf(first: Action, actions: readonly Action[]): Action[] {
   const ids = new Set(first.changes.map(change => change.id));
   return actions.filter(action => {
-    const depends =
-      action.seq > first.seq &&
-      isPending(action) &&
-      action.changes.some(change => change.after?.some(id => ids.has(id)));
+    const depends = action.seq > first.seq && isPending(action) && follows(action, ids);
     if (depends) for (const {id} of action.changes) ids.add(id);
     return depends;
   });
 }
 
-/** A record's fields as an action and her later edits, which wait behind it, would leave them. */
-export function queuedFieldsOf(
-  {entity, recordId}: Change,
-  action: Action,
-  actions: readonly Action[],
-): Fields {
+const blockerCache = new WeakMap<readonly Action[], Map<Action, Action>>();
+
+/** For each action that needs a decision before it can go, the one to decide: itself if stuck. */
+export function blockersOf(actions: readonly Action[]): ReadonlyMap<Action, Action> {
+  let blockers = blockerCache.get(actions);
+  if (blockers) return blockers;
+  blockerCache.set(actions, (blockers = new Map()));
+  const byChangeId = new Map<string, Action>();
+  for (const action of actions.filter(isPending)) {
+    const earlier = action.changes.flatMap(({after = []}) => after);
+    const [blocker] = isStuck(action) ? [action] : earlier.flatMap(id => byChangeId.get(id) ?? []);
+    if (!blocker) continue;
+    blockers.set(action, blocker);
+    for (const {id} of action.changes) byChangeId.set(id, blocker);
+  }
+  return blockers;
+}
+
+export const isSameRecord = (a: Change, b: Change) =>
+  a.entity === b.entity && a.recordId === b.recordId;
+
+/** A record's fields as an action and the later edits that wait behind it would leave them. */
+export function queuedFieldsOf(change: Change, action: Action, actions: readonly Action[]): Fields {
   const edits = [action, ...dependantsOf(action, actions)]
     .flatMap(each => each.changes)
-    .filter(edit => edit.entity === entity && edit.recordId === recordId);
+    .filter(edit => isSameRecord(edit, change));
   return Object.assign({}, ...edits.map(edit => edit.payload));
+}
+
+/** The values that a record's edited fields had before the first of these actions changed them. */
+export function originalFieldsOf(change: Change, actions: readonly Action[]): Fields {
+  const replaced = actions.flatMap(({changes, former}) =>
+    changes.map((edit, index) => (isSameRecord(edit, change) ? former[index] : null)),
+  );
+  return Object.assign({}, ...replaced.reverse());
 }

@@ -1,87 +1,139 @@
-import type {Change} from '@field/core/changes/change';
-import type {NewId} from '@field/core/changes/ids';
+import {type Change, recordKey} from '@field/core/changes/change';
 import {parsePayload, updatableFields} from '@field/core/changes/payload';
 import type {Fields} from '@field/core/entities/records';
-import {type Action, asQueued, dependantsOf, failureOf, isMergedSheet, isWaiting} from './action';
-import {withAfter} from './lineage';
+import {referencesIn} from '@field/core/entities/registry';
+import {type Action, asQueued, dependantsOf, isMergedSheet, isSameRecord} from './action';
+import {
+  choiceOf,
+  choicesOf,
+  type Dispute,
+  disputeOf,
+  isOverFields,
+  type Knowledge,
+} from './dispute';
 import type {SaveProblem} from './prepare';
-import {reissue} from './reissue';
-import type {Owner} from './replay';
+import {resave, type Resaving, type Setting} from './resave';
 
 /** What the officer decides about an action that is failed or in conflict. */
-export type Decision =
+export type Decision = (
   | {kind: 'keepMine'}
-  /** Also "discard": it drops the action and all that builds on it. */
+  /** Also "discard". `lossOf` says what it gives up. */
   | {kind: 'keepServer'}
+  /** Takes the server's values of these fields, and the officer's of the rest. */
+  | {kind: 'choose'; fromServer: readonly string[]}
   | {kind: 'retry'}
   /** New values for some fields, by record id. */
-  | {kind: 'correct'; fields: Record<string, Fields>};
+  | {kind: 'correct'; fields: Record<string, Fields>}
+) & {
+  /** The version of the server's record that was on screen. */
+  shownVersion?: number;
+};
 
-export type Rewrite = {put?: Action[]; drop?: Action[]; problems?: SaveProblem[]};
+export type Rewrite = {put?: Action[]; drop?: readonly Action[]; problems?: SaveProblem[]};
 
-type Setting = {actions: readonly Action[]; owner: Owner; newId: NewId};
+/** What Keep server or Discard gives up: whole saves, and choices within the disputed record. */
+export type Loss = {discarded: Action[]; fromServer: string[]};
 
-const replaced = (action: Action, changes: Change[], {actions, newId}: Setting): Rewrite => ({
-  put: reissue([{...action, changes}, ...dependantsOf(action, actions)], newId),
-});
+const setOf = (action: Action, {actions}: Knowledge) => [action, ...dependantsOf(action, actions)];
 
-const dropped = (action: Action, {actions}: Setting): Rewrite => ({
-  drop: [action, ...dependantsOf(action, actions)],
-});
+function replaced(action: Action, how: Omit<Resaving, 'set'>, setting: Setting): Rewrite {
+  const set = setOf(action, setting);
+  return {put: resave({set, ...how}, setting), drop: set};
+}
 
-function keepMine(action: Action, setting: Setting): Rewrite {
-  const failure = failureOf(action);
-  if (failure?.result.status !== 'conflict') return retry(action, setting);
-  const {change, result} = failure;
-  if (result.code === 'duplicateIdentifier') return retry(action, setting);
-  // With no record shown she has lost access to it, and the server will hold the edit for review.
-  let mine = {...change, baseVersion: result.record?.version ?? 0};
-  if (change.op === 'create') {
-    const fields = updatableFields(change.entity, setting.owner.role);
-    if (fields.length === 0) return dropped(action, setting);
-    const kept = Object.entries(change.payload ?? {}).filter(([field]) => fields.includes(field));
-    mine = {...mine, op: 'update', payload: Object.fromEntries(kept)};
+function withOnly(change: Change, isKept: (field: string) => boolean): Change {
+  if (!change.payload) return change;
+  const fields = Object.entries(change.payload).filter(([field]) => isKept(field));
+  return {...change, payload: Object.fromEntries(fields)};
+}
+
+function without(fields: readonly string[], change: Change, dispute?: Dispute): Change {
+  if (!dispute || !isSameRecord(change, dispute.change)) return change;
+  const dropped = choicesOf(change.entity, fields);
+  return withOnly(change, field => !dropped.includes(choiceOf(change.entity, field)));
+}
+
+/** An action, and the later ones that need a record which will not exist without it. */
+function withOrphans(action: Action, known: Knowledge, dispute?: Dispute): Action[] {
+  const absent = new Set<string>();
+  for (const change of action.changes) {
+    const {entity, recordId} = change;
+    const isDeleted = change === dispute?.change && dispute.theirs.deleted;
+    if (isDeleted || !known.book.get(entity, recordId)) absent.add(recordKey(entity, recordId));
   }
-  const builtOn = [...(action.builtOn ?? []), ...(result.record ? [result.record] : [])];
-  return replaced(
-    {...action, builtOn},
-    action.changes.map(each => (each === change ? mine : each)),
-    setting,
-  );
-}
-
-function retry(action: Action, setting: Setting): Rewrite {
-  if (action.refusal) return {put: [asQueued(action)]};
-  if (!action.results?.every(isWaiting)) return replaced(action, action.changes, setting);
-  // What it built on is lost, so it stands alone, and any record that it edits is a conflict.
-  const alone = action.changes.map(change => withAfter({...change, baseVersion: 0}, []));
-  return replaced(action, alone, setting);
-}
-
-/** A correction is her last word, so no edit that waits behind it may bring back an older value. */
-function overruled(later: Action, fields: Record<string, Fields>): Action {
-  const changes = later.changes.map(change => {
-    const {recordId, payload} = change;
-    if (!payload) return change;
-    const shared = Object.entries(fields[recordId] ?? {}).filter(([field]) => field in payload);
-    return {...change, payload: {...payload, ...Object.fromEntries(shared)}};
+  const needsAbsent = ({entity, recordId: id, payload}: Change) =>
+    [{entity, id, isLoose: false}, ...referencesIn(entity, payload)].some(
+      to => !to.isLoose && absent.has(recordKey(to.entity, to.id)),
+    );
+  return setOf(action, known).filter(each => {
+    if (each !== action && !each.changes.some(needsAbsent)) return false;
+    for (const {op, entity, recordId} of each.changes) {
+      if (op === 'create') absent.add(recordKey(entity, recordId));
+    }
+    return true;
   });
-  return {...later, changes};
+}
+
+export function lossOf(action: Action, known: Knowledge): Loss {
+  // An earlier attempt may have been applied, so none of these can be sent under a new id.
+  if (action.refusal) return {discarded: setOf(action, known), fromServer: []};
+  const dispute = disputeOf(action, known);
+  if (!dispute || !isOverFields(dispute)) {
+    return {discarded: withOrphans(action, known, dispute), fromServer: []};
+  }
+  if (dispute.clashing.length > 0) return {discarded: [], fromServer: dispute.clashing};
+  const {entity, payload} = dispute.change;
+  const fromServer = choicesOf(entity, Object.keys(payload ?? {}));
+  return {discarded: withOrphans(action, known, dispute), fromServer};
+}
+
+function keepServer(action: Action, dispute: Dispute | undefined, setting: Setting): Rewrite {
+  const {discarded, fromServer} = lossOf(action, setting);
+  const keep = (change: Change, owner: Action) =>
+    discarded.includes(owner) ? undefined : without(fromServer, change, dispute);
+  return replaced(action, {keep, dispute}, setting);
+}
+
+function keepMine(
+  action: Action,
+  fromServer: readonly string[],
+  dispute: Dispute,
+  setting: Setting,
+): Rewrite {
+  let mine = dispute.change;
+  if (mine.op === 'create') {
+    const fields = updatableFields(mine.entity, setting.owner.role);
+    if (fields.length === 0) return keepServer(action, dispute, setting);
+    mine = withOnly({...mine, op: 'update'}, field => fields.includes(field));
+  }
+  const keep = (change: Change) =>
+    without(fromServer, change === dispute.change ? mine : change, dispute);
+  return replaced(action, {keep, dispute, overrules: true}, setting);
 }
 
 function correct(action: Action, fields: Record<string, Fields>, setting: Setting): Rewrite {
   const problems: SaveProblem[] = [];
-  const changes = action.changes.map(change => {
-    const {entity, recordId} = change;
-    if (!fields[recordId]) return change;
-    const given = {...change, payload: {...change.payload, ...fields[recordId]}};
+  function keep(change: Change, owner: Action): Change {
+    const {entity, recordId, payload} = change;
+    if (!payload || !fields[recordId]) return change;
+    // A correction is the last word, so no edit that waits behind it may bring back an older value.
+    const given = withOnly(
+      {...change, payload: {...payload, ...fields[recordId]}},
+      field => owner === action || field in payload,
+    );
     const parsed = parsePayload(given, setting.owner.branch);
     problems.push(...parsed.problems.map(problem => ({...problem, entity, recordId})));
     return {...change, payload: parsed.payload};
-  });
-  if (problems.length > 0) return {problems};
-  const actions = setting.actions.map(each => overruled(each, fields));
-  return replaced(action, changes, {...setting, actions});
+  }
+  const rewrite = replaced(action, {keep}, setting);
+  return problems.length > 0 ? {problems} : rewrite;
+}
+
+/** Where both sides made the same change there is nothing to ask: the rest is sent without it. */
+export function withoutAgreed(action: Action, setting: Setting): Rewrite {
+  const dispute = disputeOf(action, setting);
+  const keep = (change: Change) => (change === dispute?.change ? undefined : change);
+  return replaced(action, {keep, dispute}, setting);
 }
 
 /** The server has already merged the sheet, so neither choice sends anything or posts money. */
@@ -92,9 +144,15 @@ function settleMergedSheet(action: Action, decision: Decision): Rewrite {
 
 export function rewriteFor(action: Action, decision: Decision, setting: Setting): Rewrite {
   if (isMergedSheet(action)) return settleMergedSheet(action, decision);
-  if (decision.kind === 'keepServer') return dropped(action, setting);
-  if (decision.kind === 'keepMine') return keepMine(action, setting);
+  const dispute = disputeOf(action, setting);
+  const {shownVersion = dispute?.theirs.version} = decision;
+  if (shownVersion !== dispute?.theirs.version) return {problems: [{code: 'changedMeanwhile'}]};
+  if (decision.kind === 'keepServer') return keepServer(action, dispute, setting);
   // After a refused request an earlier attempt may yet have been applied, so its ids must stay.
-  if (decision.kind === 'retry' || action.refusal) return retry(action, setting);
-  return correct(action, decision.fields, setting);
+  if (action.refusal) return {put: [asQueued(action)]};
+  if (decision.kind === 'correct') return correct(action, decision.fields, setting);
+  if (decision.kind === 'retry' || !dispute) {
+    return replaced(action, {keep: change => change, dispute}, setting);
+  }
+  return keepMine(action, decision.kind === 'choose' ? decision.fromServer : [], dispute, setting);
 }

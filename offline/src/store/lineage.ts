@@ -4,8 +4,14 @@ import {referencesIn} from '@field/core/entities/registry';
 
 /** Which earlier changes a new one builds on. */
 export class Lineage {
-  private readonly latest = new Map<string, Change>();
-  private readonly creates = new Map<string, string>();
+  private readonly latest: Map<string, Change>;
+  private readonly creates: Map<string, string>;
+
+  /** Starts as a copy of `earlier`. */
+  constructor(earlier?: Lineage) {
+    this.latest = new Map(earlier?.latest);
+    this.creates = new Map(earlier?.creates);
+  }
 
   add(change: Change): void {
     const key = recordKey(change.entity, change.recordId);

@@ -1,4 +1,4 @@
-import type {Action} from './action';
+import {type Action, blockersOf} from './action';
 
 /** How a record's own changes stand, from least to most in need of attention. */
 const MARKS = ['unsynced', 'review', 'failed', 'conflict'] as const;
@@ -13,13 +13,16 @@ function markOf({state, results}: Action): Mark | undefined {
 
 const cache = new WeakMap<readonly Action[], ReadonlyMap<string, Mark>>();
 
-/** Marks by record id. A client also carries the marks of her identifiers, addresses and so on. */
+/**
+ * Marks by record id. A client also carries the marks of identifiers, addresses and so on, and a
+ * save that waits behind a stuck one carries that one's mark.
+ */
 export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
   const cached = cache.get(actions);
   if (cached) return cached;
   const marks = new Map<string, Mark>();
   for (const action of actions) {
-    const mark = markOf(action);
+    const mark = markOf(blockersOf(actions).get(action) ?? action);
     for (const id of [action.subject.clientId, ...action.changes.map(change => change.recordId)]) {
       if (!id || !mark) continue;
       const present = marks.get(id);

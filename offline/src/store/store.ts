@@ -2,11 +2,12 @@ import type {Book} from '@field/core/changes/book';
 import type {PullReply, Result} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {sheetDrafts} from '../lending/sheets';
-import {type Action, isStuck} from './action';
+import {type Action, isRefused, isStuck} from './action';
 import {Confirmed, type PullState} from './confirmed';
 import type {ConfirmedBook} from './confirmedBook';
-import {type Decision, rewriteFor} from './decisions';
+import {type Decision, type Rewrite, rewriteFor, withoutAgreed} from './decisions';
 import {Disk, inRuns, type KeyValueStorage, WriteFailed} from './disk';
+import {isAgreed} from './dispute';
 import type {Edit} from './edits';
 import {ensureFormat} from './format';
 import {prepare, type SaveProblem} from './prepare';
@@ -62,9 +63,14 @@ export class Store {
     return new Store(options, disk, ...parts);
   }
 
-  /** The confirmed records with the queue replayed on top. Read it anew after each `revision`. */
+  /** The confirmed records with the saves that can hold. Read it anew after each `revision`. */
   get book(): Book {
     return this.view.book;
+  }
+
+  /** The unsent saves that `book` does not count. */
+  get leftOut(): View['leftOut'] {
+    return this.view.leftOut;
   }
 
   get confirmedBook(): ConfirmedBook {
@@ -135,13 +141,9 @@ export class Store {
       const action = this.queue.get(shown.seq);
       const isAsShown = action && isStuck(action) && action.changes[0]?.id === shown.changes[0]?.id;
       if (!isAsShown) return refused({code: 'alreadyDecided'});
-      const setting = {actions: this.actions, owner: this.owner, newId: this.newIds()};
-      const {put = [], drop, problems} = rewriteFor(action, decision, setting);
-      if (problems) return refused(...problems);
-      await this.queue.write(put, drop, this.shelves.encode(alongside));
-      this.shelves.take(alongside);
-      this.refreshView();
-      this.queuedCount++;
+      const rewrite = rewriteFor(action, decision, this.settingForDecision());
+      if (rewrite.problems) return refused(...rewrite.problems);
+      await this.rewriteQueue(rewrite, alongside);
       return {ok: true, recordIds: action.changes.map(change => change.recordId)};
     });
   }
@@ -159,7 +161,10 @@ export class Store {
   takeResults(sent: readonly Action[], results: readonly Result[], epoch: string): Promise<void> {
     return this.inTurn(async () => {
       await this.confirmed.learnEpoch(epoch);
-      await this.queue.write(answered(sent, results, this.actions));
+      const changed = answered(sent, results, this.actions);
+      await this.queue.write(changed);
+      if (changed.some(each => isRefused(each) || this.leftOut.has(each.seq))) this.refreshView();
+      await this.settleAgreed();
     });
   }
 
@@ -181,6 +186,7 @@ export class Store {
       } finally {
         if (isViewStale) this.refreshView();
       }
+      await this.settleAgreed();
     });
   }
 
@@ -219,6 +225,26 @@ export class Store {
     const hasOldVersions = this.pullState.hasOldVersions ?? false;
     const openSheets = this.shelves.all(sheetDrafts);
     return prepare(edits, {view, owner, at: this.now(), newId, hasOldVersions, openSheets});
+  }
+
+  private settingForDecision() {
+    const {actions, confirmedBook, pullState, owner, view, queue} = this;
+    const known = {actions, confirmedBook, pullState, ...view};
+    return {...known, owner, newId: this.newIds(), nextSeq: queue.nextSeq};
+  }
+
+  private async rewriteQueue({put = [], drop}: Rewrite, alongside: ShelfWrite[] = []) {
+    await this.queue.write(put, drop, this.shelves.encode(alongside));
+    this.shelves.take(alongside);
+    this.refreshView();
+    this.queuedCount++;
+  }
+
+  private async settleAgreed(): Promise<void> {
+    const action = this.actions.find(each => isAgreed(each, this));
+    if (!action) return;
+    await this.rewriteQueue(withoutAgreed(action, this.settingForDecision()));
+    return this.settleAgreed();
   }
 
   private refreshView() {

@@ -1,0 +1,100 @@
+import type {Book} from '@field/core/changes/book';
+import {type Change, fromRow, type Row} from '@field/core/changes/change';
+import {homeOf} from '@field/core/changes/home';
+import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
+import {entityOf} from '@field/core/entities/registry';
+import {type Action, dependantsOf, failureOf, originalFieldsOf, queuedFieldsOf} from './action';
+import {alteredFields, clashingFields, isAlreadyMade} from './clashes';
+
+/** What a phone knows. A `Store` is one. */
+export type Knowledge = {
+  actions: readonly Action[];
+  book: Book;
+  confirmedBook: Book;
+  pullState: {hasOldVersions?: boolean};
+};
+
+/** A conflict over one record, as it stands now. Its lists name each choice by its leading field. */
+export type Dispute = {
+  change: Change;
+  /** The record without the officer's stuck edits. It is a tombstone if it was deleted. */
+  theirs: AnyRecord;
+  /** The fields of the stuck edit and of the later ones that wait behind it. */
+  mine: Fields;
+  /** Where `mine` differs from `theirs`. */
+  differing: string[];
+  /** Those of them that both sides changed. */
+  clashing: string[];
+};
+
+/** Fields that make sense only together, so that one choice settles them all. The first leads. */
+const CHOSEN_TOGETHER: Partial<Record<EntityName, string[][]>> = {
+  client: [
+    ['dateOfBirth', 'birthDateEstimated'],
+    ['status', 'closeReason'],
+    ['groupId', 'centerId'],
+  ],
+  identifier: [['value', 'type', 'label']],
+  address: [['lat', 'lng', 'accuracyM']],
+  center: [
+    ['lat', 'lng', 'accuracyM'],
+    ['meetingWeekday', 'meetingEveryWeeks', 'firstMeetingOn'],
+  ],
+  loanAccount: [['status', 'disbursedOn', 'rejectReason']],
+  reviewItem: [['status', 'reason']],
+};
+
+export const choiceOf = (entity: EntityName, field: string): string =>
+  CHOSEN_TOGETHER[entity]?.find(fields => fields.includes(field))?.[0] ?? field;
+
+export const choicesOf = (entity: EntityName, fields: readonly string[]) => [
+  ...new Set(fields.map(field => choiceOf(entity, field))),
+];
+
+/** A pull says only that a record is gone. It was deleted if its client or center is still here. */
+function wasDeletedSince(entity: EntityName, record: AnyRecord, book: Book): boolean {
+  const isDeletable = Object.values(entityOf(entity).rights).some(rights => rights.delete);
+  return isDeletable && !!book.get('center', homeOf(book, entity, record)?.centerId);
+}
+
+/** The record in the server's answer, unless the phone has since learned of a later one. */
+function presentRecord(row: Row, isDeleted: boolean, known: Knowledge): AnyRecord {
+  const {entity, id, version} = row;
+  const answered: AnyRecord = {...fromRow(row), ...(isDeleted && {deleted: true})};
+  if (known.pullState.hasOldVersions) return answered;
+  const shown = known.book.peek(entity, id);
+  if (shown)
+    return (known.confirmedBook.get(entity, id)?.version ?? 0) < version ? answered : shown;
+  return !isDeleted && wasDeletedSince(entity, answered, known.confirmedBook)
+    ? {...answered, version: version + 1, deleted: true}
+    : answered;
+}
+
+export function disputeOf(action: Action, known: Knowledge): Dispute | undefined {
+  const {change, result} = failureOf(action) ?? {};
+  if (!change || result?.status !== 'conflict' || !result.record) return undefined;
+  if (result.code !== 'version' && result.code !== 'deleted') return undefined;
+  const theirs = presentRecord(result.record, result.code === 'deleted', known);
+  const mine = queuedFieldsOf(change, action, known.actions);
+  const original = originalFieldsOf(change, [action, ...dependantsOf(action, known.actions)]);
+  const edit = {entity: change.entity, op: 'update', payload: mine} as const;
+  return {
+    change,
+    theirs,
+    mine,
+    differing: choicesOf(change.entity, alteredFields(edit, theirs)),
+    clashing: choicesOf(change.entity, clashingFields(edit, original, theirs)),
+  };
+}
+
+/** Whether both sides edited a record that still exists, so that it can be settled by field. */
+export const isOverFields = ({change, theirs}: Dispute) =>
+  change.op === 'update' && !theirs.deleted;
+
+/** Whether the server already holds what the conflicting change would write. */
+export function isAgreed(action: Action, known: Knowledge): boolean {
+  if (action.state !== 'conflict') return false;
+  const {actions, confirmedBook, pullState} = known;
+  const dispute = disputeOf(action, {actions, confirmedBook, pullState, book: confirmedBook});
+  return !!dispute && isOverFields(dispute) && isAlreadyMade(dispute.change, dispute.theirs);
+}

@@ -1,0 +1,114 @@
+import {applyChange} from '@field/core/changes/apply';
+import {Book} from '@field/core/changes/book';
+import {type Change, toRow} from '@field/core/changes/change';
+import type {NewId} from '@field/core/changes/ids';
+import {changedFields, formerValues} from '@field/core/changes/payload';
+import type {AnyRecord, Fields} from '@field/core/entities/records';
+import {type Action, isSameRecord, originalFieldsOf} from './action';
+import {clashingFields, isAlreadyMade} from './clashes';
+import type {Dispute, Knowledge} from './dispute';
+import {Lineage, withAfter} from './lineage';
+import {contextOn, type Owner, type View} from './replay';
+
+export type Setting = Knowledge & View & {owner: Owner; newId: NewId; nextSeq: number};
+
+export type Resaving = {
+  /** A refused action and those that build on it. The server has applied none of them. */
+  set: readonly Action[];
+  /** What is left of a change, if anything. */
+  keep(change: Change, action: Action): Change | undefined;
+  dispute?: Dispute;
+  /** The officer has seen the disputed record, and means to replace what it holds. */
+  overrules?: boolean;
+};
+
+/** No record has this version, so the server answers with a conflict and the officer is asked. */
+const UNSEEN_VERSION = 0;
+
+type Based = Pick<Change, 'payload' | 'baseVersion'> & {former: Fields | null};
+
+/** Bases a change on the present record, unless that would replace a value that nobody has seen. */
+function rebase(change: Change, former: Fields | null, book: Book, resaving: Resaving): Based {
+  const {entity, recordId, op, payload} = change;
+  const {set, dispute, overrules} = resaving;
+  if (op === 'create') return {payload, baseVersion: 0, former: null};
+  const present: AnyRecord | undefined = book.peek(entity, recordId);
+  const original = {
+    ...formerValues(payload ?? {}, present ?? {}),
+    ...originalFieldsOf(change, set),
+  };
+  // A card about an edit shows only the edited fields, which is too little to delete the record on.
+  const isShown =
+    !!dispute &&
+    isSameRecord(change, dispute.change) &&
+    (op === 'update' || change.id === dispute.change.id);
+  const isUntouched = (record: AnyRecord) => {
+    const sinceFirstEdit = clashingFields(change, original, record);
+    return !clashingFields(change, former, record).some(field => sinceFirstEdit.includes(field));
+  };
+  if (!present || !((overrules && isShown) || (!present.deleted && isUntouched(present)))) {
+    const replaced = payload ? formerValues(payload, original) : former;
+    return {payload, baseVersion: UNSEEN_VERSION, former: replaced};
+  }
+  const fields = payload && !present.deleted ? changedFields(payload, present) : payload;
+  const replaced = fields ? formerValues(fields, present) : present;
+  return {payload: fields, baseVersion: present.version, former: replaced};
+}
+
+/**
+ * Saves what is kept of a stuck set again, on top of what screens now show. It goes to the end of
+ * the queue, since newer saves were made without it, and under new ids, since the old ones'
+ * answers are stored.
+ */
+export function resave(resaving: Resaving, setting: Setting): Action[] {
+  const {set, keep, dispute} = resaving;
+  const {actions, leftOut, owner, newId} = setting;
+  // After a restore, the records on this phone may hold what the server has lost.
+  const book = new Book(setting.pullState.hasOldVersions ? undefined : setting.book);
+  if (dispute) book.put(dispute.change.entity, dispute.theirs);
+  const lineage = new Lineage(setting.lineage);
+  const others = actions.filter(action => !set.includes(action));
+  const otherIds = new Set(others.flatMap(({changes}) => changes.map(({id}) => id)));
+  const unsettled = others.filter(({seq}) => leftOut.has(seq)).flatMap(({changes}) => changes);
+  const saved: Action[] = [];
+
+  for (const action of set) {
+    const changes: Change[] = [];
+    const formers: Action['former'] = [];
+    action.changes.forEach((old, index) => {
+      const kept = keep(old, action);
+      if (!kept) return;
+      const {entity, recordId, op, at, after = []} = kept;
+      const oldFormer = action.former[index] ?? null;
+      // It is based anew when the other stuck edit of its record is settled.
+      const mustWait = unsettled.some(each => after.includes(each.id) && isSameRecord(each, kept));
+      const present = op === 'update' && !mustWait && book.get(entity, recordId);
+      if (present && isAlreadyMade(kept, present)) return;
+      const {payload, baseVersion, former} = mustWait
+        ? {...kept, former: oldFormer}
+        : rebase(kept, oldFormer, book, resaving);
+      const change = withAfter({id: newId(), entity, recordId, op, payload, baseVersion, at}, [
+        ...after.filter(id => otherIds.has(id)),
+        lineage.latestOf(entity, recordId)?.id,
+        ...lineage.parentsOf(kept),
+      ]);
+      applyChange(change, contextOn(book, owner, at ?? 0));
+      changes.push(change);
+      formers.push(former);
+    });
+    if (changes.length === 0) continue;
+    const unit = changes.length > 1 ? changes[0]?.id : undefined;
+    const isDisputed = dispute && changes.some(change => isSameRecord(change, dispute.change));
+    for (const change of changes) lineage.add(change);
+    const {clientId, name} = action.subject;
+    saved.push({
+      seq: setting.nextSeq + saved.length,
+      changes: changes.map(change => ({...change, unit})),
+      former: formers,
+      subject: {...action.subject, name: book.get('client', clientId)?.displayName ?? name},
+      builtOn: isDisputed ? [toRow(dispute.change.entity, dispute.theirs)] : undefined,
+      state: 'queued',
+    });
+  }
+  return saved;
+}

@@ -1,0 +1,174 @@
+import {isStuck} from '@field/offline/store/action';
+import {creation, deletion, revision} from '@field/offline/store/edits';
+import {concerns, savesLeftOut} from '@field/offline/store/leftOut';
+import {marksOf} from '@field/offline/store/marks';
+import {branchForEachTest, CENTER, idsOf, OTHER_CENTER} from '../lending/branch';
+import {openPhone} from './rig';
+
+const branch = branchForEachTest();
+const {clientId, loanAccountId} = idsOf('asha');
+const [HOME, STALL, CARD, PASSPORT] = ['home-of-asha', 'stall-01', 'card-of-asha', 'passport-01'];
+
+const newAddress = (id: string, owner = clientId) =>
+  creation('address', id, {clientId: owner, type: 'business', village: 'Bela', district: 'Gaya'});
+
+const newClient = (id: string, centerId: string, value = 'Z7654321') => [
+  creation('client', id, {
+    ...{firstName: 'Zoya', lastName: 'Rao', dateOfBirth: '1990-01-01'},
+    ...{gender: 'female', centerId},
+  }),
+  creation('identifier', `${id}-card`, {clientId: id, type: 'passport', value}),
+  newAddress(`${id}-home`, id),
+];
+
+async function syncAll() {
+  for (const phone of [branch.admin, branch.officer, branch.admin]) await phone.sync();
+}
+
+const primariesOn = ({store}) =>
+  store.book
+    .find('address', 'clientId', clientId)
+    .flatMap(({id, isPrimary}) => (isPrimary ? id : []));
+
+const markedBeside = ({store}, id: string) =>
+  savesLeftOut(store).filter(({action}) => concerns(action, id));
+
+/** A pull that ends just after a save, before that is pushed. */
+async function pullOnly({store, api}) {
+  await store.takePage(await api.get(`/sync/pull?since=${store.pullState.cursor}`));
+}
+
+describe('crossed changes to a client with two addresses and two identifiers', () => {
+  beforeEach(async () => {
+    const passport = creation('identifier', PASSPORT, {
+      clientId,
+      type: 'passport',
+      value: 'K12345',
+    });
+    await branch.admin.save(newAddress(STALL), passport);
+    await syncAll();
+  });
+
+  test('leave one primary address, after a restart too', async () => {
+    const {admin, officer, server} = branch;
+    await admin.save(deletion('address', STALL));
+    await officer.save(deletion('address', HOME), revision('address', STALL, {isPrimary: true}));
+    await syncAll();
+    for (const phone of [officer, await openPhone(server, server.officer, officer.storage)]) {
+      expect(primariesOn(phone)).toEqual([HOME]);
+      expect(markedBeside(phone, HOME)).toMatchObject([{blocker: {state: 'conflict'}}]);
+    }
+  });
+
+  test('leave an identifier, even before the server has refused', async () => {
+    const {admin, officer} = branch;
+    const cards = () => officer.store.book.find('identifier', 'clientId', clientId);
+    await admin.save(deletion('identifier', CARD));
+    await admin.sync();
+    await officer.save(deletion('identifier', PASSPORT));
+    await pullOnly(officer);
+    expect(cards()).toMatchObject([{id: PASSPORT}]);
+    expect(markedBeside(officer, clientId)).toMatchObject([{blocker: undefined}]);
+
+    await officer.sync();
+    expect(cards()).toMatchObject([{id: PASSPORT}]);
+    expect(marksOf(officer.store.actions).get(PASSPORT)).toBe('failed');
+  });
+
+  test('can be retried once a later save has made room', async () => {
+    const {admin, officer} = branch;
+    await admin.save(deletion('identifier', CARD));
+    await officer.save(deletion('identifier', PASSPORT));
+    await syncAll();
+    await officer.save(
+      creation('identifier', 'voter-01', {clientId, type: 'voterId', value: 'V123'}),
+    );
+    await officer.store.decide(officer.store.actions[0], {kind: 'retry'});
+    await syncAll();
+    expect(admin.store.book.find('identifier', 'clientId', clientId)).toMatchObject([
+      {id: 'voter-01'},
+    ]);
+  });
+});
+
+test('a refused closing leaves the client on the sheet, without what waits behind it', async () => {
+  const {admin, officer, post} = branch;
+  const devi = idsOf('devi').clientId;
+  await admin.save(post('devi', {savingsAmount: 50}));
+  await officer.save(revision('client', devi, {status: 'closed', closeReason: 'Left'}));
+  await officer.save(revision('client', devi, {lastName: 'Later'}));
+  expect(officer.row('devi')).toBeUndefined();
+  await syncAll();
+  expect(officer.row('devi')).toMatchObject({clientName: 'devi Rao'});
+  const [closing] = officer.store.actions;
+  expect(markedBeside(officer, devi).map(({blocker}) => blocker)).toEqual([closing, closing]);
+
+  await officer.store.decide(closing, {kind: 'keepServer'});
+  await syncAll();
+  expect(admin.store.book.get('client', devi)).toMatchObject({status: 'active', lastName: 'Later'});
+});
+
+test('a refused payment leaves the loan as the server has it, from the answer on', async () => {
+  const {admin, officer, post, server} = branch;
+  await admin.save(post('asha', {loanAmount: 1000}));
+  await officer.submit();
+  await officer.sync();
+  const stop = admin.store.subscribe(() => (server.switches.offline = true));
+  await admin.sync();
+  stop();
+  expect(admin.owed('asha')).toBe(1000);
+
+  server.switches.offline = false;
+  await admin.sync();
+  const loan = admin.store.book.get('loanAccount', loanAccountId);
+  expect(loan).toMatchObject({status: 'disbursed', outstanding: 900});
+  expect(markedBeside(admin, loanAccountId)).toHaveLength(1);
+});
+
+test('a refused closing leaves the center open', async () => {
+  const {admin, server, phoneOf} = branch;
+  const colleague = await phoneOf(server.colleague);
+  await colleague.save(...newClient('client-zoya', OTHER_CENTER));
+  await colleague.sync();
+  await admin.save(revision('center', OTHER_CENTER, {closed: true}));
+  await admin.sync();
+  expect(admin.store.book.get('center', OTHER_CENTER).closed).toBeUndefined();
+  expect(markedBeside(admin, OTHER_CENTER)).toHaveLength(1);
+});
+
+test('a refused handover leaves the centers where they were, marked on both officers', async () => {
+  const {admin, server} = branch;
+  await admin.save(revision('center', CENTER, {officerId: server.colleague.id}));
+  await server.call(server.admin, 'POST', `/officers/${server.colleague.id}/deactivate`);
+  await admin.sync();
+  expect(admin.store.book.get('center', CENTER).officerId).toBe(server.officer.id);
+  for (const {id} of [server.officer, server.colleague]) {
+    expect(markedBeside(admin, id)).toHaveLength(1);
+  }
+});
+
+test('a client with a taken number is listed as left out, and is back once corrected', async () => {
+  const {admin, officer} = branch;
+  const {store} = officer;
+  await admin.save(...newClient('client-first', CENTER));
+  await officer.save(...newClient('client-second', CENTER));
+  await officer.save(revision('client', 'client-second', {status: 'active'}));
+  await syncAll();
+  expect(store.book.get('client', 'client-second')).toBeUndefined();
+  expect(markedBeside(officer, 'client-second')).toHaveLength(2);
+
+  const fields = {'client-second-card': {value: 'Z1111112'}};
+  await store.decide(store.actions[0], {kind: 'correct', fields});
+  expect(store.book.get('client', 'client-second')).toMatchObject({status: 'active'});
+  expect(savesLeftOut(store)).toEqual([]);
+});
+
+test('a save whose whole request was refused has not been judged, and still counts', async () => {
+  const {officer, server} = branch;
+  await officer.submit();
+  await officer.store.takeRefusal(officer.store.actions, {status: 400, message: 'Bad request'});
+  const {store} = await openPhone(server, server.officer, officer.storage);
+  expect(store.actions.map(isStuck)).toEqual([true]);
+  expect(store.book.get('loanAccount', loanAccountId).outstanding).toBe(900);
+  expect(savesLeftOut(store)).toEqual([]);
+});
