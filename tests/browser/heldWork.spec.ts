@@ -1,6 +1,13 @@
-import {inDialog, noDialog, signInAfresh} from './support/centers';
+import {handOver, inDialog, noDialog, signInAfresh} from './support/centers';
 import {expect, test} from './support/fixtures';
-import {newcomer, onboard} from './support/onboarding';
+import {
+  fillWizard,
+  newcomer,
+  onboard,
+  photograph,
+  submit,
+  WITH_CAMERA_AND_GPS,
+} from './support/onboarding';
 
 test('work saved before a password reset syncs after the next sign-in', async ({
   openPhone,
@@ -21,37 +28,44 @@ test('work saved before a password reset syncs after the next sign-in', async ({
   expect((await server.book()).find('client', 'firstName', newcomer(1).first)).toHaveLength(1);
 });
 
-test("the review list asks for an officer's earlier work first", async ({openPhone, server}) => {
-  const ravi = await openPhone('ravi');
+test('a held client is one card, whose photo can be dismissed alone', async ({
+  openPhone,
+  server,
+}) => {
+  const ravi = await openPhone('ravi', WITH_CAMERA_AND_GPS);
   await ravi.goOffline();
-  await onboard(ravi, newcomer(1));
+  await ravi.tap('New client');
+  await fillWizard(ravi, newcomer(1));
+  await photograph(ravi);
+  await submit(ravi);
   await ravi.tap('Activate');
   await ravi.backToHome();
-  await ravi.see('2 pending changes');
-  const [center] = (await server.book('ravi')).all('center');
-  await server.push('priya', {
-    ...{op: 'update', entity: 'center', recordId: center.id, baseVersion: center.version},
-    payload: {officerId: server.users.meera.id},
-  });
+  await handOver(server, 'ravi', 'meera');
   await ravi.goOnline();
   await ravi.see('0 pending changes');
 
   const admin = await openPhone('priya');
-  await admin.fromDrawer('Review list');
-  async function apply(position: number) {
-    await admin.page.getByRole('button', {name: 'Apply', exact: true}).nth(position).click();
-    await admin.field('Reason').fill('Checked');
-    await inDialog(admin, 'Apply');
-  }
-  await apply(1);
-  await admin.see('Apply or dismiss that first');
-  await inDialog(admin, 'Cancel');
-  for (let count = 0; count < 2; count++) {
+  await admin.tap('1 item to review');
+  await expect(admin.page.locator('img[src^="blob:"]')).toHaveCount(1);
+  async function confirm(button: string, reason: string) {
+    await admin.field('Reason').fill(reason);
+    await inDialog(admin, button);
     await noDialog(admin);
-    await apply(0);
   }
+  await admin.tap('Decide these 3 one by one');
+  await admin.tap('Dismiss this: Document added: Doja Tirkey');
+  await confirm('Dismiss', 'Blurred');
+  await admin.page.getByRole('button', {name: 'Apply', exact: true}).click();
+  await confirm('Apply', 'Checked');
   await admin.see('Nothing to review');
   await admin.sync();
-  const clients = (await server.book()).find('client', 'firstName', newcomer(1).first);
-  expect(clients).toMatchObject([{status: 'active'}]);
+  const [client] = (await server.book()).find('client', 'firstName', newcomer(1).first);
+  expect([client.status, client.photoDocId]).toEqual(['active', undefined]);
+
+  await ravi.tap(/pending change/);
+  await ravi.tap('Sync now');
+  await ravi.see('Dismissed: Blurred');
+  await ravi.tap('Done');
+  await ravi.tap('Decided items');
+  await ravi.see('Document added: Doja Tirkey');
 });

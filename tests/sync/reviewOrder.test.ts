@@ -1,4 +1,6 @@
-import {creation, revision} from '@field/offline/store/edits';
+import {decidedTogether, reviewGroups, unappliedCreatorsOf} from '@field/core/review/groups';
+import {previewApplying} from '@field/offline/review/preview';
+import {creation, deletion, revision} from '@field/offline/store/edits';
 import {outcomesOf, push, unitOf} from '../server/support/calls';
 import {type Rig, startBranch} from './rig';
 
@@ -29,6 +31,16 @@ async function decide(id: string, status: 'applied' | 'dismissed' = 'applied') {
 }
 
 const onServer = (entity, id: string) => rig.admin.store.confirmedBook.get(entity, id);
+const groupIds = () => reviewGroups(rig.admin.store.book).map(group => group.map(({id}) => id));
+
+async function saveInTurn(...edits) {
+  for (const edit of edits) {
+    rig.server.clock.now += 1000;
+    await rig.phone.save([edit]);
+  }
+}
+
+const son = () => ({clientId, name: 'Mohan', relation: 'child', isDependent: true}) as const;
 
 test("an officer's held edits are applied only in her order, so her last one stands", async () => {
   const {phone, server} = rig;
@@ -60,6 +72,91 @@ test("the order spans one client's records, and binds no other client or dismiss
   expect([await decide(otherClient), await decide(toHome)]).toEqual(['ok', 'earlierReviewOpen']);
   expect([await decide(toShop, 'dismissed'), await decide(toHome)]).toEqual(['ok', 'ok']);
   expect(onServer('address', homeId).isPrimary).toBe(true);
+});
+
+test('edits of different facts are decided in any order, and all of them stand', async () => {
+  await rig.phone.sync();
+  await saveInTurn(
+    revision('client', clientId, {phone: '9000000001'}),
+    revision('client', clientId, {lastName: 'Kumari'}),
+    creation('familyMember', 'the-son-1', son()),
+  );
+  const ids = await leaveBehind();
+  expect(groupIds()).toEqual(ids.map(id => [id]));
+  for (const id of ids.reverse()) expect(await decide(id)).toBe('ok');
+  expect(onServer('client', clientId)).toMatchObject({phone: '+919000000001', lastName: 'Kumari'});
+});
+
+test('an account follows the activation, and a deleted identifier its successor', async () => {
+  await rig.phone.sync();
+  const [card] = rig.phone.store.book.all('identifier');
+  await saveInTurn(
+    revision('client', clientId, {status: 'active'}),
+    creation('identifier', 'the-card', {clientId, type: 'voterId', value: 'ABC4821937'}),
+    creation('savingsAccount', 'the-savings', {clientId}),
+    deletion('identifier', card.id),
+  );
+  const [activation, newCard, account, oldCard] = await leaveBehind();
+  expect(groupIds()).toEqual([
+    [activation, account],
+    [newCard, oldCard],
+  ]);
+});
+
+describe('a held new client', () => {
+  let ids: string[];
+  beforeEach(async () => {
+    await saveInTurn(
+      revision('client', clientId, {status: 'active'}),
+      creation('familyMember', 'the-son-1', son()),
+      revision('familyMember', 'the-son-1', {name: 'Sohan'}),
+    );
+    ids = await leaveBehind();
+  });
+
+  test('is one group with what builds on it, and one unit applies it in the right order', async () => {
+    expect(groupIds()).toEqual([ids]);
+    const decision = {status: 'applied', reason: 'Checked'} as const;
+    await rig.admin.save(ids.reverse().map(id => revision('reviewItem', id, decision)));
+    await rig.admin.sync();
+    expect(onServer('familyMember', 'the-son-1').name).toBe('Sohan');
+  });
+
+  test('takes what builds on it along when dismissed', async () => {
+    expect(await decide(ids[0], 'dismissed')).toBe('ok');
+    const {admin, clock} = rig.server;
+    const dismissal = {status: 'dismissed', reason: 'Checked', decidedBy: admin.id};
+    for (const id of ids) {
+      expect(onServer('reviewItem', id)).toMatchObject({...dismissal, decidedAt: clock.now});
+    }
+    expect(await decide(ids[1])).toBe('alreadyDecided');
+  });
+
+  test('lets a part be decided with only what that part needs', () => {
+    const {book} = rig.admin.store;
+    const withSon = verdict =>
+      decidedTogether([book.get('reviewItem', ids[2])], verdict, book).map(({id}) => id);
+    expect(withSon('applied')).toEqual([ids[0], ids[2]]);
+    expect(withSon('dismissed')).toEqual([ids[2], ids[3]]);
+  });
+
+  test('counts in a preview once applied, even before that decision is sent', async () => {
+    const {store, save} = rig.admin;
+    const refusal = () => previewApplying([store.book.get('reviewItem', ids[1])], store).refused;
+    expect(refusal().problem.code).toBe('notFound');
+    await save([revision('reviewItem', ids[0], {status: 'applied', reason: 'Checked'})]);
+    expect(refusal()).toBeUndefined();
+  });
+
+  test('is named by work that arrives after its dismissal', async () => {
+    const {server, admin} = rig;
+    await decide(ids[0], 'dismissed');
+    const late = {entity: 'familyMember', recordId: 'the-son-2', payload: son(), after: [ids[0]]};
+    await push(server.url, server.officer, unitOf('late-son', late));
+    await admin.sync();
+    const [group] = reviewGroups(admin.store.book);
+    expect(unappliedCreatorsOf(group, admin.store.book)).toMatchObject([{id: ids[0]}]);
+  });
 });
 
 test('work saved while the clock went back can still be applied', async () => {

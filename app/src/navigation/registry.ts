@@ -16,3 +16,4 @@ export {totals} from '../screens/admin/totals/routes';
 export {centers} from '../screens/officer/centers/routes';
 export {officers} from '../screens/admin/officers/routes';
 export {warmUp} from '../screens/officer/warmUp/routes';
+export {decisions} from '../screens/officer/decisions/routes';

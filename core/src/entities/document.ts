@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Book} from '../changes/book';
 import {type Entity, forBothRoles, ofClient} from './entity';
 import {idField, type Stored} from './fields';
 
@@ -15,19 +16,25 @@ export const documentSchema = z.object({
 
 export type Document = Stored<typeof documentSchema>;
 
+/** The fields of other records that name a document. */
+export const DOCUMENT_FIELDS = ['photoDocId', 'scanDocId'];
+
+export function detachDocument({id, clientId}: Document, book: Book) {
+  if (book.get('client', clientId)?.photoDocId === id) {
+    book.patch('client', clientId, {photoDocId: undefined});
+  }
+  for (const scanned of book.find('identifier', 'clientId', clientId)) {
+    if (scanned.scanDocId === id) book.patch('identifier', scanned.id, {scanDocId: undefined});
+  }
+}
+
 /** An upload creates the record, so that it never names a file that the server lacks. */
 export const clientDocument: Entity<Document> = {
   schema: documentSchema,
   parent: ofClient,
   rights: forBothRoles<Document>({delete: true}),
   references: {clientId: 'client'},
-  effects({record: {id, clientId, deleted}}, {book}) {
-    if (!deleted) return;
-    if (book.get('client', clientId)?.photoDocId === id) {
-      book.patch('client', clientId, {photoDocId: undefined});
-    }
-    for (const scanned of book.find('identifier', 'clientId', clientId)) {
-      if (scanned.scanDocId === id) book.patch('identifier', scanned.id, {scanDocId: undefined});
-    }
+  effects({record}, {book}) {
+    if (record.deleted) detachDocument(record, book);
   },
 };

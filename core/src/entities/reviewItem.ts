@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Change} from '../changes/change';
-import {awaitsEarlierReview} from '../changes/reviewOrder';
+import {checkDecision, recordDecision} from '../review/decision';
+import {type HeldChange, type Outline, outlineOf} from '../review/heldWork';
 import type {Context, Entity} from './entity';
 import {amountField, fieldKinds, idField, instantField, lineField, type Stored} from './fields';
 
@@ -27,11 +28,13 @@ const derived = z.object({
   officerId: idField,
   at: instantField,
   /** What is held. Only administrators receive it: its officer may have lost access since. */
-  work: z.custom<Change[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  work: z.custom<HeldChange[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  outline: z.custom<Outline>().register(fieldKinds, {kind: 'json'}).optional(),
   /** For a row of a sheet: which one, and how much of its cash is held. */
   entryId: idField.optional(),
   heldAmount: amountField.optional(),
   decidedBy: idField.optional(),
+  decidedAt: instantField.optional(),
 });
 
 /** Its id is that of the first change that it holds. */
@@ -53,6 +56,7 @@ export function holdForReview(
     officerId: actor.id,
     at,
     work,
+    outline: outlineOf(work),
     ...row,
   });
 }
@@ -62,13 +66,6 @@ export const reviewItem: Entity<ReviewItem> = {
   derived,
   parent: ({officerId}) => ({entity: 'officer', id: officerId}),
   rights: {admin: {update: ['status', 'reason']}},
-  check({before, record}, {book}) {
-    if (before?.status !== 'open') return {code: 'alreadyDecided'};
-    if (record.status === 'open') return {code: 'required', field: 'status'};
-    if (record.status === 'applied' && awaitsEarlierReview(record, book)) {
-      return {code: 'earlierReviewOpen'};
-    }
-    return record.reason ? undefined : {code: 'required', field: 'reason'};
-  },
-  effects: ({record}, {book, actor}) => book.patch('reviewItem', record.id, {decidedBy: actor.id}),
+  check: (step, {book}) => checkDecision(step, book),
+  effects: ({record}, context) => recordDecision(record, context),
 };

@@ -2,6 +2,7 @@ import type {Book} from '@field/core/changes/book';
 import type {PullReply, Result} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {sheetDrafts} from '../lending/sheets';
+import {notesForPage, reviewNotes} from '../review/notes';
 import {type Action, isRefused, isStuck} from './action';
 import {Confirmed, type PullState} from './confirmed';
 import type {ConfirmedBook} from './confirmedBook';
@@ -176,6 +177,7 @@ export class Store {
   takePage(page: PullReply): Promise<void> {
     return this.inTurn(async () => {
       const {confirmed, queue} = this;
+      await this.shelve(notesForPage(page, this));
       let isViewStale = await confirmed.append(page, this.now());
       try {
         if (page.more) return;
@@ -206,12 +208,13 @@ export class Store {
     });
   }
 
-  /** For a phone whose access was revoked. Unsent work and shelves stay. */
+  /** For a phone whose access was revoked. Unsent work and drafts stay. */
   dropConfirmed(): Promise<void> {
     return this.inTurn(async () => {
       await this.confirmed.dropAll();
       this.refreshView();
       await this.queue.dropKept();
+      await this.shelve(this.shelves.all(reviewNotes).map(({id}) => reviewNotes.remove(id)));
     });
   }
 
@@ -245,6 +248,12 @@ export class Store {
     if (!action) return;
     await this.rewriteQueue(withoutAgreed(action, this.settingForDecision()));
     return this.settleAgreed();
+  }
+
+  private async shelve(writes: ShelfWrite[]) {
+    if (writes.length === 0) return;
+    await this.disk.write(this.shelves.encode(writes));
+    this.shelves.take(writes);
   }
 
   private refreshView() {

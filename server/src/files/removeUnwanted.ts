@@ -1,3 +1,4 @@
+import {heldFileOf} from '@field/core/review/heldWork';
 import {z} from 'zod';
 import type {Services} from '../routes/routes';
 import {selectRecords} from '../store/records';
@@ -22,11 +23,14 @@ async function removeDeleted({database: {db}, files}: Services, branchId: string
   }
 }
 
+/** A dismissal takes along the same officer's uploads that build on it. */
 async function removeDismissed({database: {db}, files}: Services, branchId: string, ids: string[]) {
-  const keys = (await selectRecords(db, branchId, 'reviewItem', 'id', ids))
-    .flatMap(({status, work = []}) => (status === 'dismissed' ? work : []))
-    .filter(({entity, op}) => entity === 'document' && op === 'create')
-    .map(({payload}) => String(payload?.fileKey));
+  const decided = await selectRecords(db, branchId, 'reviewItem', 'id', ids);
+  const officerIds = new Set(decided.map(({officerId}) => officerId));
+  const keys = (await selectRecords(db, branchId, 'reviewItem', 'officerId', officerIds))
+    .filter(({status}) => status === 'dismissed')
+    .filter(item => decided.some(({decidedAt}) => decidedAt === item.decidedAt))
+    .flatMap(item => heldFileOf(item)?.fileKey ?? []);
   const inUse = await selectRecords(db, branchId, 'document', 'fileKey', keys);
   for (const key of keys) if (!inUse.some(({fileKey}) => fileKey === key)) await files.remove(key);
 }

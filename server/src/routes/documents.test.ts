@@ -138,3 +138,61 @@ test.each([
   expect(await pulled('document', server.colleague)).toHaveLength(kept);
   expect(await server.files.list()).toHaveLength(kept);
 });
+
+describe('a held file', () => {
+  async function decide(entity: string, status: string) {
+    for (const {id: recordId, data} of await pulled('reviewItem', server.admin)) {
+      if (data.outline.entity !== entity) continue;
+      const decision = {entity: 'reviewItem', op: 'update', payload: {status, reason: 'Blurred'}};
+      const results = await pushUnit(server, server.admin, {...decision, recordId, baseVersion: 1});
+      expect(results).toMatchObject([{status: 'ok'}]);
+    }
+  }
+
+  async function holdOnboardingWithFiles() {
+    await handCenterOver(server);
+    const [client, card, home] = onboardingOf('client-2', 'center-1', 'K7654321');
+    const [held] = await pushUnit(
+      server,
+      server.officer,
+      {...client, payload: {...client.payload, photoDocId: 'the-photo'}},
+      {...card, payload: {...card.payload, scanDocId: 'the-scan'}},
+      home,
+    );
+    for (const id of ['the-photo', 'the-scan']) {
+      await upload({id, clientId: 'client-2', after: held!.id});
+    }
+  }
+
+  test('is read by an administrator alone, until it is dismissed', async () => {
+    await handCenterOver(server);
+    const {fileKey} = await upload();
+    const statusFor = async (user: TestUser) => (await download(fileKey, user)).status;
+    const users = [server.admin, server.officer, server.colleague];
+    expect(await Promise.all(users.map(statusFor))).toEqual([200, 404, 404]);
+    await decide('document', 'dismissed');
+    expect(await statusFor(server.admin)).toBe(404);
+    expect(await pulled('reviewItem')).toMatchObject([
+      {data: {status: 'dismissed', reason: 'Blurred', outline: {payload: {kind: 'idScan'}}}},
+    ]);
+  });
+
+  test.each(['before', 'after'])(
+    'dismissed %s its client is applied is named nowhere',
+    async when => {
+      await holdOnboardingWithFiles();
+      if (when === 'before') await decide('document', 'dismissed');
+      await decide('client', 'applied');
+      if (when === 'after') await decide('document', 'dismissed');
+      const {body} = await server.call(server.colleague, 'GET', '/sync/pull');
+      expect(JSON.stringify(body.records)).toContain('K7654321');
+      expect(JSON.stringify(body.records)).not.toContain('DocId');
+    },
+  );
+
+  test('is removed when its client is dismissed', async () => {
+    await holdOnboardingWithFiles();
+    await decide('client', 'dismissed');
+    expect(await server.files.list()).toEqual([]);
+  });
+});

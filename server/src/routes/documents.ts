@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import multipart from '@fastify/multipart';
 import {DOCUMENT_KINDS} from '@field/core/entities/document';
 import {idField} from '@field/core/entities/fields';
+import {heldFileOf} from '@field/core/review/heldWork';
 import {checkFile, fileTooLarge, MAX_FILE_BYTES} from '@field/core/values/files';
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
@@ -58,14 +59,19 @@ export const documentRoutes: Routes = (api, services) => {
   const {database, files, now} = services;
   void api.register(multipart, {limits: LIMITS, throwFileSizeLimit: false});
 
-  /** One that is not hers is answered like one that does not exist. */
+  /** One that is not the caller's is as good as one that does not exist. */
   async function documentFor(caller: Caller, fileKey: string) {
     const keys = FILE_KEY.test(fileKey) ? [fileKey] : [];
     const [found] = await selectRecords(database.db, caller.branchId, 'document', 'fileKey', keys);
     const seen =
       found && (await reachRecord(database.db, caller, {entity: 'document', id: found.id}));
-    if (!found || seen?.reach !== 'now') throw refusal(404, {code: 'notFound'});
-    return found;
+    return seen?.reach === 'now' ? found : undefined;
+  }
+
+  async function heldFileFor({role, branchId}: Caller, fileKey: string) {
+    if (role !== 'admin') return undefined;
+    const open = await selectRecords(database.db, branchId, 'reviewItem', 'status', ['open']);
+    return open.map(heldFileOf).find(file => file?.fileKey === fileKey);
   }
 
   api.post(
@@ -89,9 +95,10 @@ export const documentRoutes: Routes = (api, services) => {
     '/documents/:fileKey',
     {schema: {summary: "Download a document's file", params}, compress: false},
     async ({caller, params: {fileKey}}, reply) => {
-      const {id, mime} = await documentFor(caller, fileKey);
-      const bytes = await files.get(fileKey);
+      const found = (await documentFor(caller, fileKey)) ?? (await heldFileFor(caller, fileKey));
+      const bytes = found && (await files.get(fileKey));
       if (!bytes) throw refusal(404, {code: 'notFound'});
+      const {id, mime} = found;
       // Whatever it holds, a browser saves it and runs none of it.
       return reply
         .type(mime)
@@ -105,7 +112,9 @@ export const documentRoutes: Routes = (api, services) => {
     '/documents/:fileKey',
     {schema: {summary: 'Delete a document and its file', params}},
     async ({caller, params: {fileKey}}, reply) => {
-      const {id: recordId, version: baseVersion} = await documentFor(caller, fileKey);
+      const found = await documentFor(caller, fileKey);
+      if (!found) throw refusal(404, {code: 'notFound'});
+      const {id: recordId, version: baseVersion} = found;
       const changes = [{id: randomUUID(), entity: 'document', recordId, op: 'delete', baseVersion}];
       const {results} = await pushChanges(database, caller, {changes}, now());
       if (results[0]?.status !== 'ok') throw refusal(404, {code: 'notFound'});

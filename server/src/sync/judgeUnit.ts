@@ -6,14 +6,15 @@ import {checkRights} from '@field/core/changes/payload';
 import type {Context, Refusal} from '@field/core/entities/entity';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
 import {referencesIn} from '@field/core/entities/registry';
-import {holdForReview} from '@field/core/entities/reviewItem';
+import {checkCanHold, holdUnit, leftCashInReview} from '@field/core/review/hold';
+import {releaseApplied} from '@field/core/review/release';
 import {dayOf} from '@field/core/values/dates';
 import type {Author} from '../store/columns';
-import {applyReview} from './applyReview';
 import type {Caller} from './caller';
 import type {Reach, ReachOf} from './reach';
 import type {TimedChange} from './readChanges';
 import {rejected} from './results';
+import {seededIds} from './seededIds';
 
 export type Unit = [TimedChange, ...TimedChange[]];
 
@@ -80,8 +81,7 @@ function resultOf(change: TimedChange, version: number, book: Book, court: Court
   const firstSheetId = entity === 'collectionSheet' && book.peek(entity, recordId)?.mergedInto;
   if (firstSheetId)
     return conflict(change, 'duplicateSheet', book.get(entity, firstSheetId), court);
-  const isInReview = entity === 'collectionEntry' && book.get('reviewItem', id);
-  return {id, status: 'ok', version, ...(isInReview && {review: true})};
+  return {id, status: 'ok', version, ...(leftCashInReview(change, book) && {review: true})};
 }
 
 function apply(unit: Unit, context: Context, court: Court): Verdict {
@@ -101,20 +101,15 @@ function apply(unit: Unit, context: Context, court: Court): Verdict {
     return {failure: failureOf(change, refused.refusal, book, court)};
   }
   const credited = steps.map(step => ({step, officerId: court.caller.id}));
-  for (const {change} of steps) {
-    const item =
-      change.entity === 'reviewItem' ? book.get('reviewItem', change.recordId) : undefined;
-    if (item?.status !== 'applied') continue;
-    const {problem, steps: released} = applyReview(item, change, context);
-    if (problem) return {failure: rejected(change.id, problem)};
-    credited.push(...released.map(step => ({step, officerId: item.officerId})));
-  }
+  const {released, refused: stopped} = releaseApplied(unit, context, seededIds);
+  if (stopped) return {failure: rejected(stopped.change.id, stopped.problem)};
+  credited.push(...released);
   const results = unit.map((change, index) => resultOf(change, versions[index] ?? 0, book, court));
   return {results, writes: book, credited, isHeld: false};
 }
 
 function hold(unit: Unit, context: Context, {caller}: Court): Verdict {
-  holdForReview(caller.active ? 'leftBehind' : 'deactivated', unit, context);
+  holdUnit(caller.active ? 'leftBehind' : 'deactivated', unit, context);
   const results = unit.map(({id, baseVersion}): Result => {
     return {id, status: 'ok', version: baseVersion + 1, review: true};
   });
@@ -133,13 +128,8 @@ export function judgeUnit(unit: Unit, followsHeld: boolean, before: Book, court:
     if (problem) return {failure: rejected(change.id, problem)};
     mustHold ||= reach === 'former';
   }
-  // Held and then released, a decision would close its item without carrying out the work in it.
-  const decision = mustHold && unit.find(({entity}) => entity === 'reviewItem');
-  if (decision) return {failure: rejected(decision.id, {code: 'forbidden'})};
-  // A review item takes its change's id, which is unique only for one officer.
-  const mayBeHeld = unit.filter(({entity}) => mustHold || entity === 'collectionEntry');
-  const taken = mayBeHeld.filter(({id}) => before.get('reviewItem', id))[0];
-  if (taken) return {failure: rejected(taken.id, {code: 'idTaken'})};
+  const unfit = checkCanHold(unit, mustHold, before);
+  if (unfit) return {failure: rejected(unfit.change.id, unfit.problem)};
   const {at} = unit[0];
   const today = dayOf(at, branch.timeZone);
   const book = new Book(before);

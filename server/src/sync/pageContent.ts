@@ -1,6 +1,7 @@
 import {type PullReply, recordKey, type Row, toRow} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {withoutHeldWork} from '@field/core/review/hold';
 import {selectInChunks} from '../store/chunks';
 import {fromColumns} from '../store/columns';
 import {selectRows} from '../store/records';
@@ -48,8 +49,7 @@ async function rowsOf({db, caller}: Reader, entries: Map<string, Entry>): Promis
   for (const [entity, ids] of idsByEntity) {
     for (const columns of await selectRows(db, caller.branchId, entity, 'id', ids)) {
       const row = toRow(entity, fromColumns(entity, columns));
-      if (entity === 'reviewItem' && caller.role !== 'admin') delete row.data.work;
-      rows.set(recordKey(entity, row.id), row);
+      rows.set(recordKey(entity, row.id), caller.role === 'admin' ? row : withoutHeldWork(row));
     }
   }
   return [...entries.keys()].flatMap(key => rows.get(key) ?? []);

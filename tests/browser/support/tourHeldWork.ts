@@ -1,4 +1,4 @@
-import {handOver} from './centers';
+import {handOver, inDialog, noDialog} from './centers';
 import {editZoya, updateOf} from './edits';
 import {openSheet, submitSheet} from './lending';
 import {newcomer, onboard} from './onboarding';
@@ -53,11 +53,11 @@ const asOfficer: Leg = {
         'Discard',
         dismissHeldCash,
         'Sync now',
-        see('₹90.00 from Doja Tirkey was not posted: Return it'),
-        see('The rest is posted'),
+        see('₹90.00 held for Doja Tirkey'),
+        see('Not posted: Return it'),
       ),
     ],
-    ['home-dismissed', 'Main', steps(home, see('Your branch dismissed some work'))],
+    ['home-dismissed', 'Main', steps(home, see('Your branch decided 1 item'))],
     [
       'sheet-unposted',
       'Sheet',
@@ -71,6 +71,7 @@ const asOfficer: Leg = {
         see('Doja Tirkey'),
       ),
     ],
+    ['decided-own', 'Decisions', steps(sync, 'Decided items', see('Not posted: Return it'))],
   ],
 };
 
@@ -108,8 +109,21 @@ const afterHandOver: Leg = {
         see('This number is already registered to'),
         see('Open client'),
         see('Meera Joshi has already submitted this meeting'),
+        see('Stays in review'),
       ),
     ],
+    ['reviews-one-by-one', 'Reviews', steps('Decide these 3 one by one', tap(/Show its/))],
+    [
+      'reviews-dismissing',
+      'Reviews',
+      steps('Dismiss this: New client: Doja Tirkey', type('Reason', 'Already a client')),
+    ],
+    [
+      'reviews-sheet-left',
+      'Reviews',
+      steps(phone => inDialog(phone, 'Dismiss'), noDialog, see('but cash was collected for it')),
+    ],
+    ['decided-branch', 'Decisions', steps('Decided items', see('Activated: Doja Tirkey'))],
   ],
 };
 

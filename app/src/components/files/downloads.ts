@@ -1,4 +1,5 @@
 import type {Document} from '@field/core/entities/document';
+import {documentOrHeldFile, filesInReview} from '@field/core/review/heldWork';
 import type {Store} from '@field/offline/store/store';
 import {fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
 import {uploadShelf} from '@field/offline/uploads/uploads';
@@ -16,7 +17,7 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
   let lastDownload: Promise<unknown> = Promise.resolve();
 
   async function findLocal(id: string): Promise<string | undefined> {
-    const record = store.book.get('document', id);
+    const record = documentOrHeldFile(store.book, id);
     const names = [store.shelves.get(uploadShelf, id)?.file.name, record && downloadName(record)];
     for (const name of names) if (name && (await folder.size(name))) return name;
     return undefined;
@@ -28,7 +29,7 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
    */
   async function obtain(id: string, isWanted: () => boolean): Promise<string | undefined> {
     async function download() {
-      const record = store.book.get('document', id);
+      const record = documentOrHeldFile(store.book, id);
       if (!record || !isWanted()) return undefined;
       const name = downloadName(record);
       if (!(await folder.size(name))) await fetchDocument(api, folder, record.fileKey, name);
@@ -44,17 +45,20 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
   async function removeStrays() {
     const names = (await folder.list()).filter(name => name.startsWith(PREFIX));
     if (names.length === 0) return;
-    const wanted = new Set(store.book.all('document').map(downloadName));
+    const wanted = new Set(
+      [...store.book.all('document'), ...filesInReview(store.book)].map(downloadName),
+    );
     for (const name of names) if (!wanted.has(name)) await folder.remove(name);
   }
 
   /** A download leaves the phone with its record. Returns the way to stop. */
   function keepTidy(onError: (error: unknown) => void) {
-    let count = store.book.all('document').length;
+    const countFiles = () => store.book.all('document').length + filesInReview(store.book).length;
+    let count = countFiles();
     removeStrays().catch(onError);
     return store.subscribe(() => {
       const before = count;
-      count = store.book.all('document').length;
+      count = countFiles();
       if (count < before) removeStrays().catch(onError);
     });
   }

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {documentOrHeldFile} from '@field/core/review/heldWork';
 import {type KeptFile, uploadShelf} from '@field/offline/uploads/uploads';
 import {useIsOnline, useStoreValue} from '../context/storeHooks';
 import {useFiles} from './FilesService';
@@ -18,7 +19,7 @@ export function useLocalFile(source: FileSource) {
   const isOnline = useIsOnline();
   const mime = useStoreValue(
     ({book, shelves}) =>
-      id && (book.get('document', id) ?? shelves.get(uploadShelf, id)?.file)?.mime,
+      id && (documentOrHeldFile(book, id) ?? shelves.get(uploadShelf, id)?.file)?.mime,
   );
 
   useEffect(() => {

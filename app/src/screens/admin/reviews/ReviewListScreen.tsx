@@ -1,3 +1,5 @@
+import {type ReviewGroup, reviewGroups} from '@field/core/review/groups';
+import {holdsUnit} from '@field/core/review/heldWork';
 import {isStuck} from '@field/offline/store/action';
 import {useActions, useBook} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
@@ -7,17 +9,18 @@ import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {ReviewCard} from './ReviewCard';
+import {DecisionsLink} from '../../officer/decisions/DecisionsLink';
+import {HeldRowCard} from './HeldRowCard';
+import {HeldUnitsCard} from './HeldUnitsCard';
+
+const renderGroup = (group: ReviewGroup) =>
+  holdsUnit(group[0]) ? <HeldUnitsCard group={group} /> : <HeldRowCard item={group[0]} />;
 
 export function ReviewListScreen() {
   const {t} = useTranslation();
   const {syncer} = useWorkspace();
   const stack = useStack();
-  // Oldest first, since later work may build on earlier work.
-  const items = useBook(
-    book => book.find('reviewItem', 'status', 'open').sort((a, b) => a.at - b.at),
-    [],
-  );
+  const groups = useBook(reviewGroups, []);
   const isRefused = useActions().some(
     action => isStuck(action) && action.changes[0]?.entity === 'reviewItem',
   );
@@ -37,9 +40,10 @@ export function ReviewListScreen() {
         )
       }>
       <List
-        items={items}
-        keyOf={item => item.id}
-        renderItem={item => <ReviewCard item={item} />}
+        items={groups}
+        keyOf={([first]) => first.id}
+        renderItem={renderGroup}
+        footer={<DecisionsLink />}
         onRefresh={syncer.sync}
         empty={
           <EmptyRecords

@@ -1,5 +1,5 @@
-import {type ReactNode, useMemo, useState} from 'react';
-import {type Action, dependantsOf, isStuck} from '@field/offline/store/action';
+import {useMemo} from 'react';
+import {dependantsOf, isStuck} from '@field/offline/store/action';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useActions, useSyncStatus} from '../../../components/context/storeHooks';
@@ -10,38 +10,16 @@ import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/progress';
 import {Screen} from '../../../components/Screen';
-import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {QueuedRow, ReviewRow} from './actionRows';
+import {BranchReviews} from '../decisions/BranchReviews';
+import {useOwnReviews} from '../decisions/useOwnReviews';
+import {QueuedRow} from './actionRows';
 import {FirstDownload} from './FirstDownload';
+import {LongSection} from './LongSection';
 import {StuckCard} from './StuckCard';
 import {SyncSummary} from './SyncSummary';
 import {usePendingCount} from './usePendingCount';
-
-const SHOWN_AT_ONCE = 50;
-
-type SectionProps = {title: string; actions: Action[]; children(shown: Action[]): ReactNode};
-
-/** After weeks offline the queue can hold thousands, so it is drawn a part at a time. */
-function ActionSection({title, actions, children}: SectionProps) {
-  const {t} = useTranslation();
-  const [limit, setLimit] = useState(SHOWN_AT_ONCE);
-  if (actions.length === 0) return null;
-  const count = Math.min(SHOWN_AT_ONCE, actions.length - limit);
-  return (
-    <Section title={title}>
-      {children(actions.slice(0, limit))}
-      {count > 0 && (
-        <Button
-          variant="link"
-          label={t('sync.showMore', {count})}
-          onPress={() => setLimit(limit + count)}
-        />
-      )}
-    </Section>
-  );
-}
 
 function PushProgress({queued}: {queued: number}) {
   const {t} = useTranslation();
@@ -60,16 +38,16 @@ export function SyncScreen() {
   const {t} = useTranslation();
   const {store, syncer} = useWorkspace();
   const actions = useActions();
-  const {stuck, heldUp, queued, inReview} = useMemo(() => {
+  const {stuck, heldUp, queued} = useMemo(() => {
     const needHer = actions.filter(isStuck);
     return {
       stuck: needHer,
       heldUp: new Set(needHer.flatMap(action => dependantsOf(action, actions))),
       queued: actions.filter(({state}) => state === 'queued'),
-      inReview: actions.filter(({state}) => state === 'review'),
     };
   }, [actions]);
-  const isSettled = usePendingCount() === 0 && inReview.length === 0;
+  const {open, unseen} = useOwnReviews();
+  const isSettled = usePendingCount() === 0 && open.length + unseen.length === 0;
   const {size: unreadable} = store.unreadable;
 
   return (
@@ -89,10 +67,10 @@ export function SyncScreen() {
           detail={t('sync.unreadable.detail')}
         />
       )}
-      <ActionSection title={t('sync.sections.stuck')} actions={stuck}>
+      <LongSection title={t('sync.sections.stuck')} items={stuck}>
         {shown => shown.map(action => <StuckCard key={action.seq} action={action} />)}
-      </ActionSection>
-      <ActionSection title={t('sync.sections.waiting')} actions={queued}>
+      </LongSection>
+      <LongSection title={t('sync.sections.waiting')} items={queued}>
         {shown => (
           <Card divided>
             {shown.map(action => (
@@ -100,17 +78,9 @@ export function SyncScreen() {
             ))}
           </Card>
         )}
-      </ActionSection>
+      </LongSection>
       <UploadRows />
-      <ActionSection title={t('sync.sections.review')} actions={inReview}>
-        {shown => (
-          <Card divided>
-            {shown.map(action => (
-              <ReviewRow key={action.seq} action={action} />
-            ))}
-          </Card>
-        )}
-      </ActionSection>
+      <BranchReviews />
       {isSettled && (
         <EmptyState
           icon="cloud-check-outline"

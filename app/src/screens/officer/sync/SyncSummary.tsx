@@ -1,5 +1,4 @@
 import {isStuck} from '@field/offline/store/action';
-import {wasDismissed} from '@field/offline/store/settle';
 import {useIsOnline, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
@@ -9,7 +8,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {usePendingCount} from './usePendingCount';
 
-/** The connectivity badge, the pending count and the last sync. With `onPress`, it also calls her to what is stuck or dismissed. */
+/** The connectivity badge, the pending count and the last sync. With `onPress`, it also points to what is stuck. */
 export function SyncSummary({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
@@ -17,9 +16,6 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
   const isOnline = useIsOnline();
   const lastSyncAt = useStoreValue(({pullState}) => pullState.lastSyncAt);
   const needsHer = useStoreValue(({actions}) => actions.some(isStuck));
-  const hasDismissal = useStoreValue(({actions, book}) =>
-    actions.some(action => action.state === 'review' && wasDismissed(action, book)),
-  );
   return (
     <ListRow
       leading={<StatusPill status={isOnline ? 'online' : 'offline'} />}
@@ -30,9 +26,9 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
           : t('home.neverSynced')
       }
       onPress={onPress}>
-      {onPress && (needsHer || hasDismissal) && (
+      {onPress && needsHer && (
         <Text variant="label" tone="danger">
-          {t(needsHer ? 'sync.sections.stuck' : 'sync.review.someDismissed')}
+          {t('sync.sections.stuck')}
         </Text>
       )}
     </ListRow>

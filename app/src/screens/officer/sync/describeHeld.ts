@@ -1,48 +1,60 @@
 import {applyChange} from '@field/core/changes/apply';
 import {Book} from '@field/core/changes/book';
+import type {Change} from '@field/core/changes/change';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
+import {type HeldChange, holdsUnit, outlineOf} from '@field/core/review/heldWork';
 import type {Formats} from '@field/core/values/formats';
+import {noteOn, type ReviewNote} from '@field/offline/review/notes';
+import {bookWithHeldRecords} from '@field/offline/review/preview';
 import {subjectOf} from '@field/offline/store/prepare';
 import {contextOn} from '@field/offline/store/replay';
 import type {Store} from '@field/offline/store/store';
+import type {IconName} from '../../../components/Icon';
 import {t} from '../../../locales/i18n';
-import {cashIn, describe, payerOf, rowsIn} from './describe';
+import {describe, payerOf, rowsIn} from './describe';
 
-/** The book, on a layer that is thrown away, with the held records that this item builds on. */
-export function bookBefore(
-  {id, at, work = []}: ReviewItem,
-  {book, confirmedBook, owner}: Store,
-): Book {
-  const context = contextOn(new Book(book), owner, at);
-  const wanted = work.flatMap(({recordId, payload}) => [recordId, payload?.clientId]);
-  const earlier = confirmedBook
-    .find('reviewItem', 'status', 'open')
-    .flatMap(other => (other.id === id ? [] : (other.work ?? [])));
-  for (const change of earlier)
-    if (change.op === 'create' && wanted.includes(change.recordId)) applyChange(change, context);
-  return context.book;
+/** `amount` is cash that the title does not state. */
+type Description = {title: string; icon: IconName; detail?: string; amount?: string};
+
+/** Its record may not exist yet, or any longer, so the change is tried out. */
+function nameIn(change: HeldChange, store: Store): string | undefined {
+  const book = new Book(bookWithHeldRecords(store));
+  const op = book.peek(change.entity, change.recordId) ? 'update' : change.op;
+  const step = applyChange({...change, op}, contextOn(book, store.owner, store.now()));
+  return step ? subjectOf(step, book).name : book.get('client', change.clientId)?.displayName;
 }
 
-/** A review item in an administrator's words. `row` is its row of a sheet, if it holds just that. */
-export function describeHeld(item: ReviewItem, store: Store, formats: Formats) {
-  const {at, work = []} = item;
-  const [first] = work;
-  const [row] = first?.entity === 'collectionEntry' ? rowsIn(work) : [];
-  if (row) {
-    const name = payerOf(row, store.book);
-    const sheet = store.book.get('collectionSheet', row.sheetId);
-    return {
-      row,
-      title:
-        item.kind === 'differingRow'
-          ? t('reviews.differing', {name})
-          : t('reviews.cash', {cash: formats.money(cashIn(work)), name}),
-      detail: sheet && t('reviews.meeting', {date: formats.date(sheet.meetingDate)}),
-    };
+/** An administrator has the work itself, and its officer only a note. */
+function factsOf(item: ReviewItem, store: Store): Omit<ReviewNote, 'id'> {
+  const [first] = item.work ?? [];
+  if (!first) return noteOn(item, store);
+  const [row] = rowsIn([first]);
+  if (!row) return {name: nameIn(first, store), outline: outlineOf(item.work)};
+  const book = bookWithHeldRecords(store);
+  const sheet = book.get('collectionSheet', row.sheetId);
+  return {
+    name: payerOf(row, book),
+    meetingDate: sheet?.meetingDate,
+    outline: outlineOf(item.work),
+  };
+}
+
+/** A review item, open or decided, in the words of either side. */
+export function describeHeld(item: ReviewItem, store: Store, formats: Formats): Description {
+  const {name, outline = item.outline, ...facts} = factsOf(item, store);
+  const meetingDate = facts.meetingDate ?? outline?.payload.meetingDate;
+  const detail = meetingDate
+    ? t('reviews.meeting', {date: formats.date(String(meetingDate))})
+    : undefined;
+  const held = item.heldAmount ?? outline?.cash;
+  const amount = held === undefined ? undefined : formats.money(held);
+  if (holdsUnit(item)) {
+    if (!outline) return {icon: 'inbox-arrow-down', title: t('reviews.work')};
+    const {icon, title} = describe([outline as Change], name, formats);
+    return {icon, title, detail, amount};
   }
-  // Its record may not exist yet, so the first change is tried out.
-  const context = contextOn(bookBefore(item, store), store.owner, at);
-  const step = first && applyChange(first, context);
-  const {title, detail} = describe(work, step && subjectOf(step, context.book).name, formats);
-  return {title, detail: first?.entity === 'collectionSheet' ? detail : undefined};
+  const payer = {name: name ?? t('reviews.aClient'), cash: amount ?? ''};
+  return item.kind === 'differingRow'
+    ? {icon: 'cash-multiple', title: t('reviews.differing', payer), detail, amount}
+    : {icon: 'cash-multiple', title: t('reviews.cash', payer), detail};
 }

@@ -1,0 +1,35 @@
+import type {ReviewGroup} from '@field/core/review/groups';
+import {outlineOf} from '@field/core/review/heldWork';
+import {previewApplying} from '@field/offline/review/preview';
+import {useBook, useStore} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
+import {adviceOn} from './adviceOn';
+import type {Choice} from './DecisionDialog';
+import {HeldParts} from './HeldParts';
+import {HeldSheet} from './HeldSheet';
+import {ReviewFrame} from './ReviewFrame';
+
+/** A held sheet, or held saves that belong together. */
+export function HeldUnitsCard({group}: {group: ReviewGroup}) {
+  const {t} = useTranslation();
+  const [store, formats] = [useStore(), useFormats()];
+  const [first] = group;
+  const {entity, cash} = outlineOf(first.work) ?? {};
+  const preview = useBook(() => previewApplying(group, store), [group]);
+  const {canApply, text, clientId} = adviceOn(group, preview, store, formats);
+  const outcome = cash ? t('reviews.notPosted', {cash: formats.money(cash)}) : undefined;
+  const choices: Choice[] = [{label: t('reviews.dismiss'), status: 'dismissed', outcome}];
+  if (canApply) choices.push({label: t('reviews.apply'), status: 'applied'});
+  return (
+    <ReviewFrame items={group} why={t(`reviews.kind.${first.kind}`)} {...{choices, clientId}}>
+      {!!text && <Text tone="warning">{text}</Text>}
+      {entity === 'collectionSheet' ? (
+        <HeldSheet item={first} preview={preview} />
+      ) : (
+        <HeldParts group={group} />
+      )}
+    </ReviewFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import type {ReviewItem} from '@field/core/entities/reviewItem';
+import {holdsUnit, isOpen} from '@field/core/review/heldWork';
+import {type Action, failureOf} from '@field/offline/store/action';
+import {reviewItemsOf} from '@field/offline/store/settle';
+import {useBook, useStore} from '../../../components/context/storeHooks';
+import {useFormats} from '../../../components/context/workspace';
+import {StatusPill} from '../../../components/Pill';
+import {ListRow} from '../../../components/rows';
+import {Text} from '../../../components/Text';
+import {useTranslation} from '../../../locales/useTranslation';
+import {describe, rowsIn} from '../sync/describe';
+import {describeHeld} from '../sync/describeHeld';
+import {DifferingRows} from '../sync/DifferingRows';
+
+/** A save that an administrator has yet to decide, wholly or in part. */
+export function HeldSaveRow({action}: {action: Action}) {
+  const {t} = useTranslation();
+  const items = useBook(book => reviewItemsOf(action, book), [action]);
+  const heldRows = items.filter(item => !holdsUnit(item));
+  const count = heldRows.filter(isOpen).length;
+  const isSecondSheet = heldRows.some(({kind}) => kind === 'differingRow');
+  const isRestPosted = count > 0 && heldRows.every(({status}) => status !== 'dismissed');
+  const merged = failureOf(action)?.result;
+  return (
+    <ListRow
+      {...describe(action.changes, action.subject.name, useFormats())}
+      trailing={<StatusPill status="review" />}>
+      <Text variant="detail">{count > 0 ? t('decisions.rows', {count}) : t('decisions.open')}</Text>
+      {isRestPosted && (
+        <Text variant="detail">
+          {t(isSecondSheet ? 'decisions.restMerged' : 'decisions.restPosted')}
+        </Text>
+      )}
+      {merged?.status === 'conflict' && (
+        <DifferingRows
+          rows={rowsIn(action.changes)}
+          postedSheetId={merged.record?.id ?? ''}
+          titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+/** An open item with no save in the queue: a file, a row of a merged sheet, or another phone's work. */
+export function HeldItemRow({item}: {item: ReviewItem}) {
+  const {t} = useTranslation();
+  const {title, icon, detail, amount} = describeHeld(item, useStore(), useFormats());
+  return (
+    <ListRow
+      {...{title, icon}}
+      detail={[amount, detail].filter(Boolean).join(' · ')}
+      trailing={<StatusPill status="review" />}>
+      <Text variant="detail">{t('decisions.open')}</Text>
+    </ListRow>
+  );
+}

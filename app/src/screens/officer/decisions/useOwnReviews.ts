@@ -1,0 +1,8 @@
+import {reviewNotes} from '@field/offline/review/notes';
+import {ownReviews} from '@field/offline/review/ownReviews';
+import {useActions, useBook, useShelf, useStore} from '../../../components/context/storeHooks';
+
+export function useOwnReviews() {
+  const store = useStore();
+  return useBook(() => ownReviews(store), [useActions(), useShelf(reviewNotes)]);
+}

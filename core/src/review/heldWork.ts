@@ -1,0 +1,63 @@
+import type {Book} from '../changes/book';
+import type {Change} from '../changes/change';
+import type {Document} from '../entities/document';
+import type {Fields} from '../entities/records';
+import type {ReviewItem} from '../entities/reviewItem';
+import {sumAmounts} from '../values/money';
+
+/** `clientId` says whose record it alters, since that record may be deleted before the decision. */
+export type HeldChange = Change & {clientId?: string};
+
+/** What an item's officer is told of its work. It names no client and no center. */
+export type Outline = Pick<Change, 'entity' | 'op'> & {
+  payload: Fields;
+  cash?: number;
+  documentId?: string;
+};
+
+const OUTLINED_FIELDS = ['kind', 'meetingDate', 'status'];
+
+export const isOpen = ({status}: ReviewItem) => status === 'open';
+
+/** Otherwise it holds the cash of a sheet's row. */
+export const holdsUnit = ({kind}: ReviewItem) => kind === 'leftBehind' || kind === 'deactivated';
+
+export const holdsCash = ({work = []}: ReviewItem) =>
+  work.some(({entity}) => entity === 'collectionEntry' || entity === 'ledgerLine');
+
+/** The record that a held upload would get. */
+export function heldFileOf({work = []}: Pick<ReviewItem, 'work'>): Document | undefined {
+  const upload = work.find(({entity, op}) => entity === 'document' && op === 'create');
+  return upload && ({...upload.payload, id: upload.recordId, version: 0} as Document);
+}
+
+export const filesInReview = (book: Book) =>
+  book.find('reviewItem', 'status', 'open').flatMap(item => heldFileOf(item) ?? []);
+
+export const documentOrHeldFile = (book: Book, id: string) =>
+  book.get('document', id) ?? filesInReview(book).find(file => file.id === id);
+
+export function clientIdOf({entity, recordId, payload, clientId}: HeldChange, book: Book) {
+  if (entity === 'client') return recordId;
+  const record: Fields | undefined = payload?.clientId ? payload : book.peek(entity, recordId);
+  return typeof record?.clientId === 'string' ? record.clientId : clientId;
+}
+
+export function outlineOf(work: Change[] = []): Outline | undefined {
+  const [first] = work;
+  if (!first) return undefined;
+  const fields = Object.entries(first.payload ?? {});
+  const amounts = work.flatMap(({entity, payload}) =>
+    entity === 'collectionEntry' || entity === 'ledgerLine'
+      ? [payload?.collectedAmount, payload?.loanAmount, payload?.savingsAmount]
+      : [],
+  );
+  const file = heldFileOf({work});
+  return {
+    entity: first.entity,
+    op: first.op,
+    payload: Object.fromEntries(fields.filter(([field]) => OUTLINED_FIELDS.includes(field))),
+    ...(amounts.length > 0 && {cash: sumAmounts(amounts.map(amount => Number(amount ?? 0)))}),
+    ...(file && {documentId: file.id}),
+  };
+}

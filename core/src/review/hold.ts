@@ -1,0 +1,45 @@
+import type {Book} from '../changes/book';
+import type {Change, Row} from '../changes/change';
+import type {Context} from '../entities/entity';
+import {holdForReview} from '../entities/reviewItem';
+import type {Problem} from '../problems/problem';
+import {clientIdOf, type HeldChange} from './heldWork';
+
+/** Why a unit is refused although it, or with `isHeld` false a row of it, might go to review. */
+export function checkCanHold(
+  unit: readonly Change[],
+  isHeld: boolean,
+  book: Book,
+): {change: Change; problem: Problem} | undefined {
+  // Held and then released, a decision would close its item without carrying out the work in it.
+  const decision = isHeld && unit.find(({entity}) => entity === 'reviewItem');
+  if (decision) return {change: decision, problem: {code: 'forbidden'}};
+  // A review item takes its change's id, which is unique only for one officer.
+  const [taken] = unit.filter(
+    ({id, entity}) => (isHeld || entity === 'collectionEntry') && book.get('reviewItem', id),
+  );
+  return taken && {change: taken, problem: {code: 'idTaken'}};
+}
+
+export function holdUnit(
+  kind: 'leftBehind' | 'deactivated',
+  [first, ...rest]: readonly [Change, ...Change[]],
+  context: Context,
+) {
+  const withClient = (change: Change): HeldChange => {
+    const clientId = change.op !== 'create' && clientIdOf(change, context.book);
+    return clientId ? {...change, clientId} : change;
+  };
+  holdForReview(kind, [withClient(first), ...rest.map(withClient)], context);
+}
+
+/** Whether an applied change left some of its cash in review. */
+export const leftCashInReview = ({id, entity}: Change, book: Book) =>
+  entity === 'collectionEntry' && book.get('reviewItem', id) !== undefined;
+
+/** A row as an officer may pull it: the officer may have lost access to held work since. */
+export function withoutHeldWork(row: Row): Row {
+  if (row.entity !== 'reviewItem') return row;
+  const {work, ...data} = row.data;
+  return {...row, data};
+}

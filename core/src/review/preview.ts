@@ -1,0 +1,39 @@
+import {Book} from '../changes/book';
+import type {NewId} from '../changes/ids';
+import type {Context} from '../entities/entity';
+import type {EntityName, Records} from '../entities/records';
+import type {ReviewItem} from '../entities/reviewItem';
+import type {Problem} from '../problems/problem';
+import {sumAmounts} from '../values/money';
+import {isOpen, outlineOf} from './heldWork';
+import {release} from './release';
+
+/** `book` is a layer with all that would be written. `refused` is the first item that a rule stops. */
+export type Preview = {book: Book; refused?: {item: ReviewItem; problem: Problem}};
+
+/** What applying these items, in this order, would do. */
+export function previewOf(items: readonly ReviewItem[], newId: NewId, context: Context): Preview {
+  const preview: Preview = {book: new Book(context.book)};
+  for (const item of items) {
+    const book = new Book(preview.book);
+    book.patch('reviewItem', item.id, {status: 'applied'});
+    const {problem} = release(item, newId, {...context, book});
+    if (problem) preview.refused ??= {item, problem};
+    else preview.book.absorb(book);
+  }
+  return preview;
+}
+
+const writtenIn = <Name extends EntityName>(layer: Book, entity: Name) =>
+  [...(new Map(layer.ownRecords()).get(entity)?.values() ?? [])] as Records[Name][];
+
+/** Where a held sheet's cash would go, by the preview of that sheet alone. */
+export function destinationsOf({work}: ReviewItem, {book}: Preview) {
+  const lines = writtenIn(book, 'ledgerLine');
+  const heldAgain = writtenIn(book, 'reviewItem').filter(isOpen);
+  const loans = sumAmounts(lines.map(line => line.loanAmount ?? 0));
+  const savings = sumAmounts(lines.map(line => line.savingsAmount ?? 0));
+  const review = sumAmounts(heldAgain.map(item => item.heldAmount ?? 0));
+  const alreadyPosted = sumAmounts([outlineOf(work)?.cash ?? 0, -loans, -savings, -review]);
+  return {loans, savings, alreadyPosted, review};
+}

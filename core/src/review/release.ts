@@ -1,0 +1,75 @@
+import {type AppliedStep, applyChange, checkUnit} from '../changes/apply';
+import type {Book} from '../changes/book';
+import type {Change} from '../changes/change';
+import type {NewId} from '../changes/ids';
+import {DOCUMENT_FIELDS} from '../entities/document';
+import type {Context} from '../entities/entity';
+import type {ReviewItem} from '../entities/reviewItem';
+import {applyDifferingRow, applyHeldCash} from '../lending/heldCash';
+import type {Problem} from '../problems/problem';
+import {dayOf} from '../values/dates';
+import {dependenciesOf} from './dependencies';
+import {heldFileOf, holdsUnit} from './heldWork';
+
+type Release = {steps: AppliedStep[]; problem?: Problem};
+
+/** A record must not name a file that will never exist. */
+function withoutDismissedFiles({payload}: Change, officerId: string, book: Book) {
+  const isDismissed = (fileId: unknown) =>
+    book
+      .find('reviewItem', 'officerId', officerId)
+      .some(item => item.status === 'dismissed' && heldFileOf(item)?.id === fileId);
+  const isKept = ([field, value]: [string, unknown]) =>
+    !DOCUMENT_FIELDS.includes(field) || !isDismissed(value);
+  return payload && Object.fromEntries(Object.entries(payload).filter(isKept));
+}
+
+/** The administrator has seen the records as they are now, so versions are not compared. */
+function releaseUnit({officerId, work = []}: ReviewItem, context: Context): Release {
+  const steps: AppliedStep[] = [];
+  for (const held of work) {
+    const current = context.book.peek(held.entity, held.recordId);
+    if (!current && held.op === 'update') return {steps, problem: {code: 'notFound'}};
+    const payload = withoutDismissedFiles(held, officerId, context.book);
+    const step = applyChange({...held, payload, baseVersion: current?.version ?? 0}, context);
+    if (step) steps.push(step);
+  }
+  const refused = checkUnit(steps, context);
+  return {steps, problem: refused && {code: refused.refusal.code, params: refused.refusal.params}};
+}
+
+/** Carries out the work that an item holds: in its officer's name, with an administrator's reach. */
+export function release(item: ReviewItem, newId: NewId, decided: Context): Release {
+  const context: Context = {...decided, actor: {id: item.officerId, role: 'admin'}};
+  const {kind, reason, at, work = []} = item;
+  const [held] = work;
+  if (!held || holdsUnit(item)) {
+    return releaseUnit(item, {...context, at, today: dayOf(at, context.branch.timeZone)});
+  }
+  const apply = kind === 'differingRow' ? applyDifferingRow : applyHeldCash;
+  return {steps: [], problem: apply({held, reason, newId}, context)};
+}
+
+/**
+ * Carries out the items that a checked unit has applied, in the order in which they were saved.
+ * `idsFrom` must give the same ids for the same seed, since a unit may be judged again.
+ */
+export function releaseApplied(
+  unit: readonly Change[],
+  context: Context,
+  idsFrom: (seed: string) => NewId,
+) {
+  const {book} = context;
+  const applied = unit.flatMap(change => {
+    const item = change.entity === 'reviewItem' && book.get('reviewItem', change.recordId);
+    if (!item || item.status !== 'applied') return [];
+    return {change, item, place: dependenciesOf(item.officerId, book).placeOf(item)};
+  });
+  const released: {step: AppliedStep; officerId: string}[] = [];
+  for (const {change, item} of applied.sort((a, b) => a.place - b.place)) {
+    const {steps, problem} = release(item, idsFrom(`${item.id}/${change.id}`), context);
+    if (problem) return {released, refused: {change, problem}};
+    released.push(...steps.map(step => ({step, officerId: item.officerId})));
+  }
+  return {released};
+}
