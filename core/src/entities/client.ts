@@ -134,6 +134,7 @@ export const client: Entity<Client> = {
   parent: ({id}) => ({entity: 'client', id}),
   rights: forBothRoles<Client>({create: true, update: fieldsExcept(clientSchema)}),
   references: {centerId: 'center', groupId: 'group'},
+  looseReferences: {photoDocId: 'document'},
   check,
   effects,
 };

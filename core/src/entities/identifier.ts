@@ -49,6 +49,7 @@ export const identifier: Entity<Identifier> = {
     delete: true,
   }),
   references: {clientId: 'client'},
+  looseReferences: {scanDocId: 'document'},
   uniqueKey: identifierKey,
   check({record, sets}, {book}) {
     if (record.deleted) return checkHasIdentifier(book, record.clientId);

@@ -99,6 +99,8 @@ test.each([
   ['center', 'officerId', 'officer'],
   ['group', 'leaderClientId', 'client'],
   ['client', 'groupId', 'group'],
+  ['client', 'photoDocId', 'document'],
+  ['identifier', 'scanDocId', 'document'],
 ])('%s: %s names a %s', (entity, field, named) => {
   expect(referencesIn(entity, {[field]: 'some-id'})).toMatchObject([{entity: named}]);
 });
