@@ -64,7 +64,7 @@ export class SimulatedServer {
   }
 
   async pull(person: Person, since: string | undefined, now: number, pageRows: number) {
-    return overTheWire(await pullChanges(this.database, callerOf(person), since, now, pageRows));
+    return overTheWire(await pullChanges(this.database, callerOf(person), since, now, {pageRows}));
   }
 
   /** Every record, and every applied change, read straight from the tables. */

@@ -23,6 +23,7 @@ export const changeSchema = z.object({
   at: instantField.optional().catch(undefined),
   unit: z.string().min(1).max(64).optional(),
   after: z.array(idField).max(SYNC_LIMITS.afterPerChange).optional(),
+  former: z.record(z.string(), z.unknown()).optional(),
 });
 
 export type Change = {
@@ -35,6 +36,8 @@ export type Change = {
   at?: number;
   unit?: string;
   after?: string[];
+  /** The values that it was seen to replace. Sent where a restore may have reused `baseVersion`. */
+  former?: Fields;
 };
 
 export type Row = {entity: EntityName; id: string; version: number; data: Fields};
@@ -70,10 +73,16 @@ export type Rejected = {
 
 export type Result = Accepted | Conflict | Rejected;
 
-export type PushRequest = {changes: Change[]; epoch?: string};
-export type PushReply = {results: Result[]; epoch: string};
+export type PushRequest = {changes: Change[]; epoch?: string; keepsProofs?: boolean};
 
-export type PullReply = {
+/** What a phone keeps, unread, to hand in after a restore. */
+export type Proofs = {checkpoint?: string; proofs?: string[]};
+
+export type PushReply = Proofs & {results: Result[]; epoch: string};
+
+export type PullReply = Proofs & {
+  /** The server was restored from a backup, and still awaits work that it once had. */
+  isRecovering?: true;
   records: Row[];
   removed: {entity: EntityName; id: string}[];
   cursor: string;

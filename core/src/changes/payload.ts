@@ -60,6 +60,13 @@ export const changedFields = (payload: Fields, record: Fields): Fields =>
 export const formerValues = (payload: Fields, record: Fields): Fields =>
   Object.fromEntries(Object.keys(payload).map(field => [field, record[field] ?? null]));
 
+/** After a restore one version can stand for two states, which a change's `former` tells apart. */
+export function replacesOnlyWhatWasSeen({entity, payload, former}: Change, current: Fields) {
+  if (!former) return true;
+  const replaced = payload ? changedFields(payload, current) : entityOf(entity).schema.shape;
+  return Object.keys(changedFields(formerValues(replaced, former), current)).length === 0;
+}
+
 export const updatableFields = (entity: EntityName, role: Role) =>
   entityOf(entity).rights[role]?.update ?? [];
 

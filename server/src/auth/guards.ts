@@ -28,12 +28,15 @@ function admit({bearer, routeOptions: {config}}: FastifyRequest): Caller {
   return bearer.caller;
 }
 
+export const bearerTokenOf = ({headers}: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
 /** Lets only signed-in callers reach the routes of `api`. */
 export function requireSession(api: Api, {database, now}: Services) {
   api.decorateRequest('bearer');
   api.decorateRequest('caller');
   api.addHook('onRequest', async request => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearerTokenOf(request);
     if (token) request.bearer = await findBearer(database.db, token, now());
   });
   // After the rate limiter has counted the request, and before its body is read.

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import type {Change} from '@field/core/changes/change';
 import type {Document} from '@field/core/entities/document';
 import {refusal} from '../http/errors';
+import {noteFileReturned} from '../recovery/recovery';
 import type {Services} from '../routes/routes';
 import {selectRows} from '../store/records';
 import type {Db} from '../store/tables';
@@ -9,11 +10,13 @@ import {loadAnswers} from '../sync/answers';
 import type {Caller} from '../sync/caller';
 import {pushChanges} from '../sync/push';
 import {reachRecord} from '../sync/reach';
+import {removeDismissed} from './removeUnwanted';
 
 export type NewDocument = Pick<Document, 'id' | 'clientId' | 'kind' | 'mime'> & {
   bytes: Buffer;
   /** The change that created the client, for when it is still in the review list. */
   after?: string;
+  keepsProofs?: boolean;
 };
 
 const digest = (name: string, bytes: Buffer | '' = '') =>
@@ -31,7 +34,7 @@ async function admit(db: Db, caller: Caller, {clientId, after}: NewDocument): Pr
 /** Stores the bytes, then the record that names them. Safe to repeat. Returns the file's key. */
 export async function addDocument(services: Services, caller: Caller, given: NewDocument) {
   const {database, files, now} = services;
-  const {id, clientId, kind, mime, bytes} = given;
+  const {id, clientId, kind, mime, bytes, keepsProofs} = given;
   const after = await admit(database.db, caller, given);
   // The key follows from the content too, so nothing can ever be written over another file.
   const fileKey = digest(`${caller.branchId}/${id}/${clientId}`, bytes);
@@ -42,6 +45,7 @@ export async function addDocument(services: Services, caller: Caller, given: New
   if (before?.deleted && before.clientId === clientId) return fileKey;
   if (before && before.fileKey !== fileKey) throw refusal(409, {code: 'documentIdTaken'});
   await files.put(fileKey, bytes);
+  await noteFileReturned(database.db, caller.branchId, id);
 
   const change: Change = {
     ...{id: digest(`document/${id}`), entity: 'document', recordId: id, op: 'create'},
@@ -50,13 +54,15 @@ export async function addDocument(services: Services, caller: Caller, given: New
   const {results} = await pushChanges(
     database,
     caller,
-    {changes: [change], isTrusted: true},
+    {changes: [change], isTrusted: true, keepsProofs},
     now(),
   );
   const record = await stored();
   const isKept = record
     ? record.fileKey === fileKey && !record.deleted
     : results[0]?.status === 'ok';
+  // After a restore, a file may come again that was dismissed in review.
+  if (!record) await removeDismissed(services, caller.branchId, [change.id]);
   if (isKept) return fileKey;
   await files.remove(fileKey);
   throw record ? refusal(409, {code: 'documentIdTaken'}) : refusal(404, {code: 'notFound'});

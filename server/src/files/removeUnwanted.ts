@@ -24,7 +24,11 @@ async function removeDeleted({database: {db}, files}: Services, branchId: string
 }
 
 /** A dismissal takes along the same officer's uploads that build on it. */
-async function removeDismissed({database: {db}, files}: Services, branchId: string, ids: string[]) {
+export async function removeDismissed(
+  {database: {db}, files}: Services,
+  branchId: string,
+  ids: string[],
+) {
   const decided = await selectRecords(db, branchId, 'reviewItem', 'id', ids);
   const officerIds = new Set(decided.map(({officerId}) => officerId));
   const keys = (await selectRecords(db, branchId, 'reviewItem', 'officerId', officerIds))

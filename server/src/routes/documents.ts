@@ -23,6 +23,7 @@ const fieldsSchema = z.object({
   clientId: idField,
   kind: z.enum(DOCUMENT_KINDS),
   after: idField.optional(),
+  keepsProofs: z.stringbool().optional(),
 });
 
 const params = z.object({fileKey: z.string()});

@@ -1,6 +1,7 @@
 import {documentRoutes} from './documents';
 import {historyRoutes} from './history';
 import {officerRoutes} from './officers';
+import {recoveryRoutes} from './recovery';
 import {reportRoutes} from './reports';
 import type {Routes} from './routes';
 import {syncRoutes} from './sync';
@@ -13,6 +14,7 @@ import {trackRoutes} from './tracks';
 // prettier-ignore
 export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
+  recoveryRoutes,
   officerRoutes,
   historyRoutes,
   documentRoutes,

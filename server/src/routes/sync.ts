@@ -1,6 +1,7 @@
 import {noteSync} from '../auth/accounts';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
+import {noteDelivered} from '../recovery/pushLog';
 import {BadCursor} from '../sync/cursor';
 import {pullChanges} from '../sync/pull';
 import {pushChanges} from '../sync/push';
@@ -19,9 +20,9 @@ export const syncRoutes: Routes = (api, services) => {
       config: {openToDeactivated: true},
       serializerCompiler,
     },
-    async ({caller, log, body: {changes, epoch}}) => {
-      const reply = await pushChanges(database, caller, {changes, epoch}, now());
-      await removeUnwantedFiles(services, caller.branchId, changes).catch(err =>
+    async ({caller, log, body}) => {
+      const reply = await pushChanges(database, caller, body, now());
+      await removeUnwantedFiles(services, caller.branchId, body.changes).catch(err =>
         log.error({err}, 'A deleted file could not be removed'),
       );
       return reply;
@@ -38,12 +39,14 @@ export const syncRoutes: Routes = (api, services) => {
       },
       serializerCompiler,
     },
-    async ({caller, query}) => {
-      const page = await pullChanges(database, caller, query.since || undefined, now()).catch(
-        error => {
-          throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
-        },
-      );
+    async ({caller, query: {since, kept}}) => {
+      if (kept) await noteDelivered(database.db, caller.branchId, kept.split('.'));
+      const keepsProofs = kept !== undefined;
+      const page = await pullChanges(database, caller, since || undefined, now(), {
+        keepsProofs,
+      }).catch(error => {
+        throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
+      });
       if (!page.more) await noteSync(database.db, caller.id, now());
       return page;
     },

@@ -42,11 +42,30 @@ const change = z.unknown().meta({
 export const pushRequest = z.object({
   changes: z.array(change).max(SYNC_LIMITS.changesPerPush),
   epoch: z.string().max(64).optional(),
+  keepsProofs: z
+    .boolean()
+    .optional()
+    .describe('For phones alone: a restored server waits for the sender to bring this work back.'),
 });
 
-export const pushReply = z.object({results: z.array(result), epoch: z.string()});
+const proofs = {
+  checkpoint: z.string().optional().describe('For a phone to keep: how far the branch has come.'),
+  proofs: z
+    .array(z.string())
+    .optional()
+    .describe('For a phone to keep, and hand in after a restore.'),
+};
 
-export const pullQuery = z.object({since: z.string().max(SYNC_LIMITS.cursorLength).optional()});
+export const pushReply = z.object({results: z.array(result), epoch: z.string(), ...proofs});
+
+export const pullQuery = z.object({
+  since: z.string().max(SYNC_LIMITS.cursorLength).optional(),
+  kept: z
+    .string()
+    .regex(/^[\w.-]{0,2000}$/)
+    .optional()
+    .describe('For phones: asks for proofs, and names those lately stored, separated by dots.'),
+});
 
 export const pullReply = z.object({
   records: z.array(row),
@@ -55,5 +74,7 @@ export const pullReply = z.object({
   more: z.boolean(),
   epoch: z.string(),
   historyFrom: z.string(),
+  isRecovering: z.literal(true).optional(),
+  ...proofs,
   progress: z.object({done: z.int(), total: z.int(), todayReady: z.boolean()}),
 });

@@ -10,9 +10,10 @@ const newBranchId = () => `b${idSeries(randomBytes)()}`;
 
 export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newBranchId()) {
   const branch: Branch = {id, ...details};
+  const secret = randomBytes(32).toString('base64url');
   await db
     .insertInto('branch')
-    .values({...branch, seq: 0, epoch: newEpoch()})
+    .values({...branch, seq: 0, epoch: newEpoch(), secret, heads: '{}', isRecovering: 0})
     .execute();
   return branch;
 }
@@ -20,7 +21,16 @@ export async function addBranch(db: Db, details: Omit<Branch, 'id'>, id = newBra
 export const listBranches = (db: Db) =>
   db.selectFrom('branch').selectAll().orderBy('name').execute();
 
-export const branchOf = ({seq, epoch, ...branch}: BranchRow): Branch => branch;
+export const findBranch = (db: Db, id: string) =>
+  db.selectFrom('branch').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const branchOf = ({id, name, country, currency, timeZone}: BranchRow): Branch => ({
+  id,
+  name,
+  country,
+  currency,
+  timeZone,
+});
 
 /**
  * Runs a writing transaction under the branch lock. The branch's `seq` is already counted up, so

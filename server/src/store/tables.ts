@@ -2,6 +2,7 @@ import type {EntityName} from '@field/core/entities/records';
 import type {TrackPoint} from '@field/core/tracks';
 import type {Kysely} from 'kysely';
 import type {AuthTables} from '../auth/tables';
+import type {RecoveryTables} from '../recovery/tables';
 
 /** Both databases store booleans as 0 and 1, so that one set of queries serves them. */
 export type Flag = 0 | 1;
@@ -27,6 +28,11 @@ export type BranchRow = {
   seq: number;
   /** Replaced by every restore from backup. */
   epoch: string;
+  /** The key of the proofs that phones keep. */
+  secret: string;
+  /** `Heads` as JSON. */
+  heads: string;
+  isRecovering: Flag;
 };
 
 /** A part of the feed: the branch's own records, one center's, or one officer's. */
@@ -79,7 +85,8 @@ export type ChangeRow = {
 };
 
 export type Tables = Record<EntityName, RecordRow> &
-  AuthTables & {
+  AuthTables &
+  RecoveryTables & {
     branch: BranchRow;
     scope: ScopeRow;
     feed: FeedRow;

@@ -12,7 +12,11 @@ import type {ReachOf} from './reach';
 /** What a change was answered, and whether its whole unit went to the review list. */
 export type Answer = {result: Result; isHeld: boolean};
 
-export async function loadAnswers(db: Db, caller: Caller, ids: Iterable<string>) {
+export async function loadAnswers(
+  db: Db,
+  caller: Pick<Caller, 'id' | 'branchId'>,
+  ids: Iterable<string>,
+) {
   const rows = await selectInChunks(ids, chunk =>
     db
       .selectFrom('change')
@@ -53,7 +57,7 @@ function historyOf({change, before, record}: Credited['step']) {
   };
 }
 
-export type Minutes = {answers: Map<string, Answer>; credited: Credited[]};
+export type Minutes = {answers: Map<string, Answer>; refusedIds: string[]; credited: Credited[]};
 
 /** Stores new answers, and enters what took effect in the history. */
 export async function saveAnswers(

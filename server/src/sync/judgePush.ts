@@ -8,12 +8,20 @@ import {rejected, waiting} from './results';
 
 type AnswerTo = (id: string) => Answer | undefined;
 
+/** Each is given a unit, and the book as it is before that unit. */
+export type UnitHooks<Note> = {
+  noteBefore?(unit: Item[], book: Book): Note;
+  /** For a unit taken before a restore. One that no longer fits is `void`, and gets no answer. */
+  earlierVerdictOn?(unit: Item[], book: Book): 'applied' | 'held' | 'void';
+};
+
 /** Gives nothing when the unit must wait: for a failed part of itself, or for an earlier change. */
 function judgeUnanswered(
   members: Item[],
   answerTo: AnswerTo,
   book: Book,
   court: Court,
+  wasHeld: boolean,
 ): Verdict | undefined {
   const hasFailed = members.some(({id}) => (answerTo(id)?.result.status ?? 'ok') !== 'ok');
   const open = new Map(members.filter(({id}) => !answerTo(id)).map(item => [item.id, item]));
@@ -28,14 +36,21 @@ function judgeUnanswered(
     changes.push(change);
   }
   const [first, ...rest] = changes;
-  const followsHeld = earlier.some(answer => answer?.isHeld);
+  const followsHeld = wasHeld || earlier.some(answer => answer?.isHeld);
   return first && judgeUnit([first, ...rest], followsHeld, book, court);
 }
 
 /** Decides a whole push in memory, with no outside effect. */
-export function judgePush(items: Item[], stored: Map<string, Answer>, before: Book, given: Court) {
+export function judgePush<Note>(
+  items: Item[],
+  stored: Map<string, Answer>,
+  before: Book,
+  given: Court,
+  {noteBefore, earlierVerdictOn}: UnitHooks<Note>,
+) {
   const written = new Book(before);
-  const minutes: Minutes = {answers: new Map(), credited: []};
+  const minutes: Minutes = {answers: new Map(), refusedIds: [], credited: []};
+  const taken: {unit: Item[]; isHeld: boolean; note?: Note}[] = [];
   const authors = new Map<string, Author>();
   const court: Court = {
     ...given,
@@ -45,10 +60,13 @@ export function judgePush(items: Item[], stored: Map<string, Answer>, before: Bo
 
   const units = unitsOf(items.filter(item => hasUsableId(item) || item.unit !== undefined));
   for (const members of units) {
-    const verdict = judgeUnanswered(members, answerTo, written, court);
+    const earlier = earlierVerdictOn?.(members, written);
+    if (earlier === 'void') continue;
+    const verdict = judgeUnanswered(members, answerTo, written, court, earlier === 'held');
     if (!verdict) continue;
     if (verdict.failure) {
       minutes.answers.set(verdict.failure.id, {result: verdict.failure, isHeld: false});
+      minutes.refusedIds.push(verdict.failure.id);
       continue;
     }
     const {results, isHeld, writes, credited} = verdict;
@@ -58,6 +76,7 @@ export function judgePush(items: Item[], stored: Map<string, Answer>, before: Bo
       authors.set(recordKey(entity, recordId), {changedBy: officerId, changedAt: at});
     }
     minutes.credited.push(...credited);
+    taken.push({unit: members, isHeld, note: noteBefore?.(members, written)});
     written.absorb(writes);
   }
 
@@ -70,5 +89,5 @@ export function judgePush(items: Item[], stored: Map<string, Answer>, before: Bo
     if (old) return repeated(old.result, written, court.reachOf, court.caller);
     return minutes.answers.get(item.id)?.result ?? waiting(item.id);
   });
-  return {results, written, minutes, authorOf: court.authorOf};
+  return {results, written, minutes, taken, authorOf: court.authorOf};
 }

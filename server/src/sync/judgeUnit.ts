@@ -2,7 +2,7 @@ import type {Branch} from '@field/core/branch';
 import {type AppliedStep, applyChange, checkUnit} from '@field/core/changes/apply';
 import {Book} from '@field/core/changes/book';
 import {type Conflict, type ConflictCode, type Result, toRow} from '@field/core/changes/change';
-import {checkRights} from '@field/core/changes/payload';
+import {checkRights, replacesOnlyWhatWasSeen} from '@field/core/changes/payload';
 import type {Context, Refusal} from '@field/core/entities/entity';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
 import {referencesIn} from '@field/core/entities/registry';
@@ -66,7 +66,8 @@ function checkVersion(change: TimedChange, book: Book, court: Court): Result | u
   const current: AnyRecord | undefined = book.peek(entity, recordId);
   if (!current) return op === 'update' ? rejected(id, {code: 'notFound'}) : undefined;
   if (op === 'delete' && current.deleted) return undefined;
-  if (op !== 'create' && baseVersion === current.version) return undefined;
+  const isCurrent = baseVersion === current.version && replacesOnlyWhatWasSeen(change, current);
+  if (op !== 'create' && isCurrent) return undefined;
   return conflict(change, current.deleted ? 'deleted' : 'version', current, court);
 }
 

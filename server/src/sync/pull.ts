@@ -1,6 +1,8 @@
-import {HISTORY_DAYS, type PullReply} from '@field/core/changes/change';
+import {HISTORY_DAYS, type PullReply, type Row} from '@field/core/changes/change';
 import {addDaysTo, dayOf, daysBetween, type IsoDate} from '@field/core/values/dates';
 import {nextMeeting} from '@field/core/values/meetings';
+import {proofOfOfficers} from '../recovery/officerProofs';
+import {proofsFor} from '../recovery/pushLog';
 import type {Database} from '../store/database';
 import {selectRecords} from '../store/records';
 import type {BranchRow, Db, ScopeRow} from '../store/tables';
@@ -81,13 +83,22 @@ async function readerFor(db: Db, caller: Caller, today: IsoDate): Promise<Reader
   return {db, caller, assignments, isHers, historyFrom: addDaysTo(today, -HISTORY_DAYS)};
 }
 
+async function proofsWith(db: Db, branch: BranchRow, caller: Caller, pulled: Row[], now: number) {
+  const {checkpoint, proofs = []} = await proofsFor(db, branch, caller);
+  return {
+    checkpoint,
+    proofs: [...proofs, ...(await proofOfOfficers(db, branch, pulled, now))],
+    ...(branch.isRecovering === 1 && ({isRecovering: true} as const)),
+  };
+}
+
 /** The next page of what has changed for the caller. A cursor of an old epoch starts afresh. */
 export const pullChanges = (
   database: Database,
   caller: Caller,
   since: string | undefined,
   now: number,
-  pageRows = PAGE_ROWS,
+  {pageRows = PAGE_ROWS, keepsProofs = false} = {},
 ): Promise<PullReply> =>
   database.snapshot(async db => {
     const {branchId} = caller;
@@ -134,8 +145,10 @@ export const pullChanges = (
     const page = await fillPage(reader, cursor, {behind, urgency, head: branch.seq, pageRows});
 
     const centers = hers.filter(({id}) => centerIdOf(id));
+    const content = await contentOf(reader, page);
     return {
-      ...(await contentOf(reader, page)),
+      ...content,
+      ...(keepsProofs && (await proofsWith(db, branch, caller, content.records, now))),
       cursor: encodeCursor(cursor),
       more: scopes.some(isBehind),
       epoch: branch.epoch,

@@ -13,7 +13,7 @@ const PLAUSIBLE_AGE = {min: -10 * 60_000, max: 90 * DAY_MS};
 export type TimedChange = Change & {at: number};
 
 /** One element of a push: a sound change, or what is wrong with it. */
-export type Item = {id: string; unit?: string; after?: string[]} & (
+export type Item = {id: string; unit?: string; after?: string[]; sent?: Change} & (
   {change: TimedChange; problem?: undefined} | {change?: undefined; problem: Problem}
 );
 
@@ -34,7 +34,8 @@ export function readItem(raw: unknown, branch: Branch, now: number): Item {
   const {payload, problems} = parsePayload(parsed.data, branch);
   if (problems[0]) return {id, unit, after, problem: problems[0]};
   const isPlausible = now - at >= PLAUSIBLE_AGE.min && now - at <= PLAUSIBLE_AGE.max;
-  return {id, unit, after, change: {...parsed.data, payload, at: isPlausible ? at : now}};
+  const sent = parsed.data;
+  return {id, unit, after, sent, change: {...sent, payload, at: isPlausible ? at : now}};
 }
 
 export const hasUsableId = ({id}: Item) => ID_PATTERN.test(id);

@@ -9,12 +9,12 @@ import {writeRecords} from './writeRecords';
 export async function saveOfficer(
   db: Db,
   branch: BranchRow,
-  officer: Omit<Officer, 'version'>,
+  {version = 0, ...officer}: Omit<Officer, 'version'> & {version?: number},
   author: Author,
 ): Promise<void> {
   const loaded = new LoadedBook(db, branch.id);
   const before = await loaded.settle(() => loaded.peek('officer', officer.id));
   const written = new Book(loaded);
-  written.put('officer', {...officer, version: (before?.version ?? 0) + 1});
+  written.put('officer', {...officer, version: Math.max(version, (before?.version ?? 0) + 1)});
   await writeRecords({db, branch, loaded, written, authorOf: () => author});
 }

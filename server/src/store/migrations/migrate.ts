@@ -5,6 +5,7 @@ import {createRecords} from './001-records';
 import {createAccounts} from './002-accounts';
 import {createTracks} from './003-tracks';
 import {describeHeldCash} from './004-held-cash';
+import {createRecovery} from './006-recovery';
 import {describeReviewDecisions} from './009-review-decisions';
 
 /** Once released, a migration never changes: add the next one. */
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '002-accounts': createAccounts,
   '003-tracks': createTracks,
   '004-held-cash': describeHeldCash,
+  '006-recovery': createRecovery,
   '009-review-decisions': describeReviewDecisions,
 };
 

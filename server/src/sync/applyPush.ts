@@ -1,0 +1,64 @@
+import {referencesIn} from '@field/core/entities/registry';
+import {branchOf} from '../store/branches';
+import type {BranchRow, Db} from '../store/tables';
+import {type Answer, loadAnswers, saveAnswers} from './answers';
+import type {Caller} from './caller';
+import {judgePush, type UnitHooks} from './judgePush';
+import type {Court} from './judgeUnit';
+import {LoadedBook} from './loadedBook';
+import {loadReach, type RecordName} from './reach';
+import {hasUsableId, type Item} from './readChanges';
+import {writeRecords} from './writeRecords';
+
+type Options<Note> = UnitHooks<Note> & {
+  /** The server made these changes, or has taken them before. Their refusals are not stored. */
+  isTrusted: boolean;
+  loaded?: LoadedBook;
+};
+
+function recordsNamed(items: Item[], stored: Map<string, Answer>): RecordName[] {
+  return items.flatMap(({id, change}) => {
+    const result = stored.get(id)?.result;
+    if (result) return result.status === 'conflict' && result.record ? [result.record] : [];
+    if (!change) return [];
+    const {entity, recordId, payload} = change;
+    return [{entity, id: recordId}, ...referencesIn(entity, payload)];
+  });
+}
+
+/** Inside `withBranchLock`: loads what the rules ask for, judges, and writes set-based. */
+export async function applyPush<Note>(
+  db: Db,
+  locked: BranchRow,
+  caller: Caller,
+  items: Item[],
+  now: number,
+  {isTrusted, loaded = new LoadedBook(db, locked.id), ...hooks}: Options<Note>,
+) {
+  const ids = items.filter(hasUsableId).flatMap(({id, after = []}) => [id, ...after]);
+  const stored = await loadAnswers(db, caller, new Set(ids));
+  const reachOf = await loadReach(db, caller, loaded, recordsNamed(items, stored));
+  const court: Court = {
+    caller,
+    branch: branchOf(locked),
+    receivedAt: now,
+    isTrusted,
+    reachOf: hooks.earlierVerdictOn ? () => 'now' : reachOf,
+    authorOf: (entity, id) => loaded.authorOf(entity, id),
+  };
+  const {results, written, minutes, authorOf, taken} = await loaded.settle(() =>
+    judgePush(items, stored, loaded, court, hooks),
+  );
+
+  if (isTrusted) for (const id of minutes.refusedIds) minutes.answers.delete(id);
+  const byCaller = {changedBy: caller.id, changedAt: now};
+  await writeRecords({
+    db,
+    branch: locked,
+    loaded,
+    written,
+    authorOf: (entity, id) => authorOf(entity, id) ?? byCaller,
+  });
+  await saveAnswers(db, locked, caller, minutes, now);
+  return {results, taken};
+}
