@@ -1,3 +1,5 @@
+import {execFileSync} from 'node:child_process';
+import {randomBytes} from 'node:crypto';
 import {existsSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -5,14 +7,24 @@ import {gunzipSync, gzipSync} from 'node:zlib';
 import {creation} from '@field/offline/store/edits';
 import {queueUpload} from '@field/offline/uploads/uploads';
 import {backUp} from '@field/server/backup/backUp';
-import {verifyBackupFile} from '@field/server/backup/backupFile';
+import {readBackupFile, readHeader, writeBackupFile} from '@field/server/backup/backupFile';
 import {restore} from '@field/server/backup/restore';
 import {addSampleBranch} from '@field/server/sample/sampleBranch';
+import {connectDatabase} from '@field/server/store/database';
 import {JPEG_BYTES, onboardingOf} from '@field/server/testing/oneClient';
 import {startFakeServer} from '@field/server/testing/fakeServer';
+import {openTestFiles} from '@field/server/testing/testFiles';
 import {sql} from 'kysely';
 import {call, documentForm, expectOk, onboarding, push} from './support/calls';
-import {failure, newDeployment, scratchFolder, servingBranch} from './support/deployment';
+import {
+  ADD_BRANCH,
+  COMMAND,
+  failure,
+  newDeployment,
+  RELEASED_BACKUP,
+  scratchFolder,
+  servingBranch,
+} from './support/deployment';
 import {everyRow} from './support/everyRow';
 import {signedInPhone} from './support/phone';
 
@@ -84,7 +96,7 @@ test('every row comes back as it was, those of a table added later too', async (
   );
   const path = join(scratchFolder(), 'all.backup');
   await backUp({...from, now: Date.now}, path);
-  await restore(to, path, await verifyBackupFile(path));
+  await restore(to, path);
 
   const [before, after] = [await everyRow(from.database), await everyRow(to.database)];
   await Promise.all([from.close(), to.close()]);
@@ -95,27 +107,78 @@ test('every row comes back as it was, those of a table added later too', async (
   expect(statSync(path).mode & 0o077).toBe(0);
 });
 
-test('a backup of an earlier database version is restored, and then migrated', async () => {
-  const from = await startFakeServer();
-  const {db} = from.database;
-  await addSampleBranch(from.database, {clients: 10, weeks: 2, seed: 1, now: Date.now()});
-  const {length} = (await everyRow(from.database)).collectionEntry;
-  for (const [table, column] of [
-    ['collectionEntry', 'clientName'],
-    ['reviewItem', 'entryId'],
-    ['reviewItem', 'heldAmount'],
-  ]) {
-    await db.schema.alterTable(table).dropColumn(column).execute();
-  }
-  await sql`delete from kysely_migration where name > '003-tracks'`.execute(db);
-  const path = join(scratchFolder(), 'earlier.backup');
-  await backUp({...from, now: Date.now}, path);
-  await from.close();
+test('a backup of an earlier release is restored, and then migrated', async () => {
+  const [copy, current] = [await newDeployment(), await newDeployment()];
+  expect(await copy.printed(`restore ${RELEASED_BACKUP}`)).toMatch(/606 rows and 1 files/);
+  await current.printed(ADD_BRANCH);
+  const migrationsOf = async ({rows}) =>
+    (await rows('kysely_migration')).map(row => row.name).sort();
+  expect(await migrationsOf(copy)).toEqual(await migrationsOf(current));
+  expect(await copy.rows('client')).toHaveLength(14);
+});
 
-  const copy = await newDeployment();
-  await copy.printed(`restore ${path}`);
-  expect(length).toBeGreaterThan(0);
-  expect(await copy.rows('collectionEntry')).toMatchObject(Array(length).fill({clientName: null}));
+test.each([
+  ['the storage under test', {embedded: false}],
+  ['a data folder', {embedded: true}],
+])('every file comes back byte for byte into %s', async (_name, storage) => {
+  const live = await servingBranch();
+  expectOk(await push(live.server.url, live.officer, onboarding(1)));
+  const stored = new Map<string, Buffer>();
+  for (const size of [0, 70_000, 9_000_000]) {
+    const bytes = Buffer.concat([JPEG_BYTES, randomBytes(size)]);
+    const form = documentForm({clientId: 'client-1'}, bytes);
+    const {body} = await call(live.server.url, live.officer, 'POST', '/documents', form);
+    stored.set(body.fileKey, bytes);
+  }
+  const backups = scratchFolder();
+  await live.printed(`backup ${backups}`);
+
+  const copy = await newDeployment(storage);
+  expect(await copy.printed(`restore ${backups}`)).toMatch(/and 3 files/);
+  const [{url}, token] = [await copy.start(), await copy.printed('token ravi')];
+  for (const [fileKey, bytes] of stored) {
+    const {body} = await call(url, {token}, 'GET', `/documents/${fileKey}`);
+    expect(bytes.equals(body)).toBe(true);
+  }
+  expect(existsSync(join(copy.data, 'files'))).toBe(!copy.bucket);
+});
+
+test('references are checked by a restore, and are still checked after it', async () => {
+  const path = join(scratchFolder(), 'no-loans.backup');
+  async function* withoutLoans() {
+    for await (const entry of readBackupFile(RELEASED_BACKUP)) {
+      if ('table' in entry && entry.table !== 'loanAccount') yield entry;
+    }
+  }
+  await writeBackupFile(path, await readHeader(RELEASED_BACKUP), withoutLoans());
+  const {postgres} = await newDeployment();
+  const database = await connectDatabase(postgres ?? {file: ':memory:'});
+  const target = {database, files: await openTestFiles()};
+  const brokenReference = {message: expect.stringMatching(/foreign key/i)};
+  try {
+    await expect(restore(target, path)).rejects.toMatchObject(brokenReference);
+    await restore(target, RELEASED_BACKUP);
+    await expect(database.db.deleteFrom('loanAccount').execute()).rejects.toMatchObject(
+      brokenReference,
+    );
+  } finally {
+    await database.db.destroy();
+  }
+});
+
+(process.platform === 'linux' ? test : test.skip)('progress shows only on a terminal', async () => {
+  const {data, run} = await newDeployment({embedded: true});
+  const onTerminal = (args: string) =>
+    execFileSync(
+      'script',
+      ['-qec', `"${process.execPath}" "${COMMAND}" ${args} --data ${data} >/dev/null`, '/dev/null'],
+      {env: {PATH: process.env.PATH}, encoding: 'utf8'},
+    );
+  expect(onTerminal(`restore "${RELEASED_BACKUP}"`)).toMatch(
+    /% Checking the backup.*% Restoring.* 100% /s,
+  );
+  expect(onTerminal(`backup ${scratchFolder()}`)).toMatch(/% Copying rows.* 100% Copying files/s);
+  expect(await run(`backup ${scratchFolder()}`)).toMatchObject({code: 0, err: ''});
 });
 
 test('a backup taken under pushes holds whole units only, and restores to SQLite', async () => {

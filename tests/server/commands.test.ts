@@ -6,6 +6,7 @@ test('an operator goes from nothing to a serving branch', async () => {
   const {run, printed, start} = await newDeployment({embedded: true});
   const branch = await run(ADD_BRANCH);
   expect(branch.out).toMatch(/^[\w-]+\n$/);
+  expect(branch.err).toMatch(/Run "backup" soon/);
   expect(await run(ADD_BRANCH)).toEqual(failure(/already a branch named/));
   expect(await printed('branch list')).toMatch(new RegExp(`^${branch.out.trim()}\t.+$`));
   const addUser = `user add --branch ${branch.out.trim()} --role admin --name Priya Priya`;

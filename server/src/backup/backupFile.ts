@@ -1,14 +1,13 @@
 // A backup is gzipped JSON, one value a line: a header, entries, and a SHA-256 of those lines.
-import {createHash, randomUUID} from 'node:crypto';
-import {createReadStream, createWriteStream} from 'node:fs';
-import {rename, rm} from 'node:fs/promises';
-import {dirname} from 'node:path';
+import {createHash} from 'node:crypto';
+import {createReadStream} from 'node:fs';
+import {stat} from 'node:fs/promises';
 import {pipeline as connect} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {constants, createGunzip, createGzip} from 'node:zlib';
 import {z} from 'zod';
-import {flushFolder} from '../files/diskFileStore';
 import {FILE_KEY} from '../files/fileStore';
+import {writeWhole} from './partialFile';
 
 const FORMAT = {format: 'loan-officer-field-backup', version: 1};
 
@@ -31,7 +30,9 @@ export type Header = z.output<typeof headerSchema>;
 export type Entry = z.output<typeof entrySchema>;
 export type TableRow = z.output<typeof rowSchema>;
 
-/** The file has its name only once it is whole and on the disk. Only its owner can read it. */
+/** Hears how many of the file's bytes have been read. */
+type OnRead = (done: number, total: number) => void;
+
 export async function writeBackupFile(path: string, header: Header, entries: AsyncIterable<Entry>) {
   const hash = createHash('sha256');
   function lineOf(value: object) {
@@ -45,23 +46,19 @@ export async function writeBackupFile(path: string, header: Header, entries: Asy
     yield lineOf({sha256: hash.copy().digest('hex')});
   }
 
-  const partial = `${path}.${randomUUID()}.partial`;
-  try {
-    const gzip = createGzip({level: constants.Z_BEST_SPEED});
-    await pipeline(lines, gzip, createWriteStream(partial, {mode: 0o600, flush: true}));
-    await rename(partial, path);
-    await flushFolder(dirname(path));
-  } finally {
-    await rm(partial, {force: true});
-  }
+  const gzip = createGzip({level: constants.Z_BEST_SPEED});
+  await writeWhole(path, file => pipeline(lines, gzip, file));
 }
 
 /** `readline` would also end a line at U+2028, which JSON leaves as it is. */
-async function* linesOf(path: string) {
+async function* linesOf(path: string, onRead?: OnRead) {
+  const {size} = await stat(path);
+  const gunzip = createGunzip();
   // A failure of either stream reaches the loop.
-  const text = connect(createReadStream(path), createGunzip(), () => {}).setEncoding('utf8');
+  const text = connect(createReadStream(path), gunzip, () => {}).setEncoding('utf8');
   let started = '';
   for await (const chunk of text as AsyncIterable<string>) {
+    onRead?.(gunzip.bytesWritten, size);
     for (const [index, part] of chunk.split('\n').entries()) {
       if (index > 0) yield `${started}\n`;
       started = index > 0 ? part : started + part;
@@ -70,12 +67,14 @@ async function* linesOf(path: string) {
   if (started) yield started;
 }
 
+export class UnreadableBackup extends Error {}
+
 class UnknownVersion extends Error {}
 
-async function* contentOf(path: string): AsyncGenerator<Header | Entry> {
+async function* contentOf(path: string, onRead?: OnRead): AsyncGenerator<Header | Entry> {
   const hash = createHash('sha256');
   let place: 'header' | 'entries' | 'end' = 'header';
-  for await (const line of linesOf(path)) {
+  for await (const line of linesOf(path, onRead)) {
     const value = JSON.parse(line);
     if (place === 'end') throw new Error();
     if (place === 'header') {
@@ -91,13 +90,13 @@ async function* contentOf(path: string): AsyncGenerator<Header | Entry> {
 }
 
 /** Gives the header and then each entry. Damage may show only at the end of the file. */
-export async function* readBackupFile(path: string) {
+export async function* readBackupFile(path: string, onRead?: OnRead) {
   try {
-    yield* contentOf(path);
+    yield* contentOf(path, onRead);
   } catch (error) {
     if ((error as NodeJS.ErrnoException).syscall) throw error;
     // A parser's own message would quote clients' data.
-    throw new Error(
+    throw new UnreadableBackup(
       error instanceof UnknownVersion
         ? `${path} is in a newer format. Restore it with the release that made it.`
         : `${path} is damaged, or is not a backup.`,
@@ -105,9 +104,17 @@ export async function* readBackupFile(path: string) {
   }
 }
 
+/** Reads only the first line. */
+export async function readHeader(path: string): Promise<Header> {
+  const content = readBackupFile(path);
+  const {value} = await content.next();
+  await content.return();
+  return headerSchema.parse(value);
+}
+
 /** Reads the whole file, and returns its header if it is sound. */
-export async function verifyBackupFile(path: string): Promise<Header> {
+export async function verifyBackupFile(path: string, onRead?: OnRead): Promise<Header> {
   let header: Header | undefined;
-  for await (const part of readBackupFile(path)) if ('madeAt' in part) header = part;
+  for await (const part of readBackupFile(path, onRead)) if ('madeAt' in part) header = part;
   return headerSchema.parse(header);
 }

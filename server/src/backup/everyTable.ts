@@ -11,16 +11,25 @@ const TABLE_QUERIES = {
     select tablename as name from pg_tables where schemaname = current_schema()`,
 };
 
-/**
- * Asks the database, so that no later table is missed. `branch` comes first: the references to it
- * are the only ones that are checked before a transaction ends.
- */
+/** Asks the database, so that no later table is missed. */
 export async function tableNames(db: Db, engine: Engine): Promise<string[]> {
   const {rows} = await TABLE_QUERIES[engine].execute(db);
-  const others = rows
+  return rows
     .map(({name}) => name)
-    .filter(name => !/^(sqlite_|kysely_|branch$)/.test(name));
-  return ['branch', ...others.sort()];
+    .filter(name => !/^(sqlite|kysely)_/.test(name))
+    .sort();
+}
+
+export const hasTable = async (db: Db, engine: Engine, table: string) =>
+  (await tableNames(db, engine)).includes(table);
+
+export async function countRows(db: Db, tables: string[]): Promise<number> {
+  let total = 0;
+  for (const table of tables) {
+    const counting = sql<{count: number}>`select count(*) as count from ${sql.id(table)}`;
+    total += (await counting.execute(db)).rows[0]?.count ?? 0;
+  }
+  return total;
 }
 
 export async function schemaOf(db: Db): Promise<string> {

@@ -1,9 +1,17 @@
 import type {Services} from '../routes/routes';
 import {newEpoch} from '../store/branches';
 import {chunksOf} from '../store/chunks';
+import type {Engine} from '../store/database';
+import {migrate} from '../store/migrations/migrate';
+import {allowIdling} from '../store/postgresTimeouts';
 import type {Db} from '../store/tables';
-import {type Header, readBackupFile} from './backupFile';
-import {schemaOf} from './everyTable';
+import {readBackupFile, verifyBackupFile} from './backupFile';
+import {bulkLoad} from './bulkLoad';
+import {hasTable, schemaOf} from './everyTable';
+import type {OnProgress} from './progress';
+import {isRestoreUnfinished, markRestore, unmarkRestore} from './unfinishedRestore';
+
+type Target = Pick<Services, 'database' | 'files'>;
 
 export const holdsData = async (db: Db) =>
   (await db.selectFrom('branch').select('id').limit(1).execute()).length > 0;
@@ -20,38 +28,73 @@ async function startAnew(db: Db) {
   await db.deleteFrom('signInTicket').execute();
 }
 
-/** Loads a file that `verifyBackupFile` has passed into an empty database, whole or not at all. */
-export const restore = (
-  {database, files}: Pick<Services, 'database' | 'files'>,
-  path: string,
-  {schema}: Header,
-) =>
-  database.db.transaction().execute(async db => {
-    if (await holdsData(db)) {
-      throw new Error(
-        'The target holds data, and a restore never overwrites any. Give it a new --data folder, or an empty database in DATABASE_URL.',
-      );
-    }
-    if (schema !== (await schemaOf(db))) {
-      throw new Error(
-        `Another release made ${path} (database version ${schema}). Restore it with that release or a later one, into a folder or database that has never been used.`,
-      );
-    }
-    const restored = {rows: 0, files: 0};
-    for await (const entry of readBackupFile(path)) {
-      if ('fileKey' in entry) {
-        await files.put(entry.fileKey, Buffer.from(entry.base64, 'base64'));
-        restored.files++;
-      } else if ('table' in entry) {
-        for (const rows of chunksOf(entry.rows, Object.keys(entry.rows[0] ?? {}).length || 1)) {
-          await db
-            .insertInto(entry.table as 'officer')
-            .values(rows as never)
-            .execute();
-        }
-        restored.rows += entry.rows.length;
+async function requireEmpty(db: Db, engine: Engine) {
+  if ((await hasTable(db, engine, 'branch')) && (await holdsData(db))) {
+    throw new Error(
+      'The target holds data, and a restore never overwrites any. Give it a new --data folder, or an empty database in DATABASE_URL.',
+    );
+  }
+}
+
+/** Checks the whole file, and makes the tables of its own version, which the next start migrates. */
+async function prepare({database: {db, engine}}: Target, path: string, onProgress?: OnProgress) {
+  const {schema} = await verifyBackupFile(path, (...read) =>
+    onProgress?.('Checking the backup', ...read),
+  );
+  await migrate(db, engine, schema);
+  if (schema !== (await schemaOf(db))) {
+    throw new Error(
+      `Another release made ${path} (database version ${schema}). Restore it with that release or a later one, into a folder or database that has never been used.`,
+    );
+  }
+}
+
+async function load(db: Db, files: Target['files'], path: string, onProgress?: OnProgress) {
+  const restored = {rows: 0, files: 0};
+  for await (const entry of readBackupFile(path, (...read) => onProgress?.('Restoring', ...read))) {
+    if ('fileKey' in entry) {
+      await files.put(entry.fileKey, Buffer.from(entry.base64, 'base64'));
+      restored.files++;
+    } else if ('table' in entry) {
+      for (const rows of chunksOf(entry.rows, Object.keys(entry.rows[0] ?? {}).length || 1)) {
+        await db
+          .insertInto(entry.table as 'officer')
+          .values(rows as never)
+          .execute();
       }
+      restored.rows += entry.rows.length;
     }
+  }
+  return restored;
+}
+
+/**
+ * Loads a backup into an empty database, whole or not at all. Until it has, the database is marked,
+ * and only another restore can use it. A file that is refused adds no mark.
+ */
+export async function restore(
+  target: Target,
+  path: string,
+  {onProgress}: {onProgress?: OnProgress} = {},
+) {
+  const {database, files} = target;
+  const {engine} = database;
+  await requireEmpty(database.db, engine);
+  const isFirstAttempt = !(await isRestoreUnfinished(database.db, engine));
+  if (isFirstAttempt) await markRestore(database.db);
+  await prepare(target, path, onProgress).catch(async (error: unknown) => {
+    if (isFirstAttempt) await unmarkRestore(database.db);
+    throw error;
+  });
+
+  async function fill(db: Db) {
+    await allowIdling(db, engine);
+    await unmarkRestore(db);
+    // Another restore may have finished meanwhile.
+    await requireEmpty(db, engine);
+    const restored = await load(db, files, path, onProgress);
     await startAnew(db);
     return restored;
-  });
+  }
+  return bulkLoad(database, fill, onProgress);
+}

@@ -6,6 +6,7 @@ import {isSupportedCountry} from 'libphonenumber-js';
 import {z} from 'zod';
 import {parseOrRefuse} from '../http/errors';
 import {addBranch, listBranches} from '../store/branches';
+import {adviseBackup} from './backup';
 import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
 
@@ -55,6 +56,7 @@ branchCommand
       return addBranch(db, {...details, name});
     });
     console.log(id);
+    adviseBackup('branch');
   });
 
 branchCommand

@@ -30,11 +30,11 @@ const blame = (setting: string) => (error: NodeJS.ErrnoException) => {
 };
 
 /** Opens the folder's SQLite file, or the PostgreSQL of `DATABASE_URL`. */
-export function openData(folder: string, upTo?: string): Promise<Database> {
+export function openData(folder: string, open = openDatabase): Promise<Database> {
   mkdirSync(folder, {recursive: true, mode: 0o700});
   const url = settingsFor(folder).DATABASE_URL;
-  if (url) return openDatabase({url}, upTo).catch(blame('DATABASE_URL'));
-  return openDatabase({file: databaseFileOf(folder)}, upTo).catch(blame(databaseFileOf(folder)));
+  if (url) return open({url}).catch(blame('DATABASE_URL'));
+  return open({file: databaseFileOf(folder)}).catch(blame(databaseFileOf(folder)));
 }
 
 /** The folder's `files`, or the bucket of `S3_URL`. */
@@ -58,9 +58,9 @@ export async function openFileStore(folder: string): Promise<FileStore> {
 export async function withData<T>(
   folder: string,
   use: (database: Database) => Promise<T>,
-  upTo?: string,
+  open = openDatabase,
 ) {
-  const database = await openData(folder, upTo);
+  const database = await openData(folder, open);
   return use(database).finally(() => database.db.destroy());
 }
 

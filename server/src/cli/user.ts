@@ -7,6 +7,7 @@ import {pageText} from '../auth/pageTexts';
 import {isAcceptablePassword, PASSWORD_LENGTH} from '../auth/passwords';
 import {parseOrRefuse} from '../http/errors';
 import {listBranches} from '../store/branches';
+import {adviseBackup} from './backup';
 import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
 
@@ -48,6 +49,7 @@ userCommand
       return addOfficer(db, {...officer, branchId, password}, Date.now());
     });
     console.log(id);
+    adviseBackup('account');
   });
 
 userCommand
@@ -60,4 +62,5 @@ userCommand
     console.log(
       await withData(data, async ({db}) => resetPassword(db, await accountNamed(db, username))),
     );
+    adviseBackup('password');
   });

@@ -85,7 +85,7 @@ export function onboard(author: Recorder, {serial, place, groupId, today, random
       clientId,
       name: random.pick(random.chance(0.5) ? WOMEN : MEN),
       relation: 'child',
-      dateOfBirth: sometimes(0.7, () => yearsAgo(2, 16)),
+      dateOfBirth: sometimes(0.7, () => yearsAgo(3, 17)),
       isDependent: true,
     });
   }

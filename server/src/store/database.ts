@@ -1,7 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteAdapter, SqliteDialect} from 'kysely';
 import pg from 'pg';
+import {isRestoreUnfinished} from '../backup/unfinishedRestore';
 import {migrate} from './migrations/migrate';
+import {setTimeouts, withoutLockTimeout} from './postgresTimeouts';
 import type {Db, Tables} from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
@@ -50,23 +52,38 @@ function postgresDialect(url: string) {
   // A lost connection fails its own query and is replaced; unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({pool});
+  return new PostgresDialect({pool, onCreateConnection: setTimeouts});
 }
 
-/** Opens the database and brings it to the current version, or only as far as `upTo`. */
-export async function openDatabase(location: DatabaseLocation, upTo?: string): Promise<Database> {
+/** Takes the database as it is, for a restore. All else uses `openDatabase`. */
+export async function connectDatabase(location: DatabaseLocation): Promise<Database> {
   const engine = 'url' in location ? 'postgres' : 'sqlite';
   const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file);
   const db = new Kysely<Tables>({dialect});
-  try {
-    await migrate(db, engine, upTo);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
   const reader =
     engine === 'postgres'
       ? db.transaction().setIsolationLevel('repeatable read')
       : db.transaction();
+  // A wrong address or password shows here, and not at some later query.
+  await db.connection().execute(async () => {});
   return {db, engine, snapshot: read => reader.execute(read)};
+}
+
+/** Opens the database and brings it to the current version, or only as far as `upTo`. */
+export async function openDatabase(location: DatabaseLocation, upTo?: string): Promise<Database> {
+  const database = await connectDatabase(location);
+  const {db, engine} = database;
+  try {
+    if (await isRestoreUnfinished(db, engine)) {
+      throw new Error(
+        'A restore into it has not finished. If it was stopped, run "restore" again.',
+      );
+    }
+    // Another process may be part way through a long migration.
+    await withoutLockTimeout(db, engine, connection => migrate(connection, engine, upTo));
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return database;
 }

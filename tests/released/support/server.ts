@@ -4,9 +4,9 @@ import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {AUTH_PATHS} from '@field/core/signIn';
 import {buildApp} from '@field/server/app';
-import {verifyBackupFile} from '@field/server/backup/backupFile';
 import {restore} from '@field/server/backup/restore';
 import {openData, openFileStore, withData} from '@field/server/cli/dataFolder';
+import {connectDatabase} from '@field/server/store/database';
 import {signInForm} from '@field/server/testing/signInForm';
 import {createTestPostgres} from '@field/server/testing/testDatabase';
 import {createTestBucket} from '@field/server/testing/testFiles';
@@ -115,7 +115,7 @@ export async function upgradedServer() {
 export async function restoredServer() {
   const {folder} = await emptyStorage();
   const path = fixture('field.backup');
-  const [header, files] = [await verifyBackupFile(path), await openFileStore(folder)];
-  await withData(folder, database => restore({database, files}, path, header), header.schema);
+  const files = await openFileStore(folder);
+  await withData(folder, database => restore({database, files}, path), connectDatabase);
   return serve(folder);
 }

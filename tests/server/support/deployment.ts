@@ -13,6 +13,11 @@ import {call, expectOk, push, unitOf} from './calls';
 
 const ROOT = join(__dirname, '../../..');
 
+export const COMMAND = join(ROOT, 'bin/loan-officer-field.js');
+
+/** A small branch with 14 clients and one file. */
+export const RELEASED_BACKUP = join(ROOT, 'tests/released/0.1.0/field.backup');
+
 export const ADD_BRANCH =
   'branch add --name Gaya --country in --currency inr --time-zone Asia/Kolkata';
 
@@ -53,7 +58,7 @@ export async function newDeployment({embedded = false} = {}) {
   };
 
   function launch(args: string, {input = '', env, stderr}: Launch = {}) {
-    const argv = [join(ROOT, 'bin/loan-officer-field.js'), ...args.split(' '), '--data', data];
+    const argv = [COMMAND, ...args.split(' '), '--data', data];
     const child: ChildProcess = spawn(process.execPath, argv, {
       env: {...process.env, ...settings, ...env},
       stdio: ['pipe', 'pipe', stderr ?? 'pipe'],
@@ -91,7 +96,7 @@ export async function newDeployment({embedded = false} = {}) {
     return query.execute().finally(() => db.destroy());
   }
 
-  return {data, postgres, bucket, run, printed, start, rows};
+  return {data, postgres, bucket, launch, run, printed, start, rows};
 }
 
 /** A serving branch, set up by an operator. Ravi has `center-1`, and Priya is the administrator. */
