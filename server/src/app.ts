@@ -2,6 +2,7 @@ import {resolve} from 'node:path';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import {PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
@@ -13,6 +14,7 @@ import {answerError, ApiError, validatorCompiler} from './http/errors';
 import {loggerOptions, logRequests, type LogStream} from './http/logging';
 import {limitNesting} from './http/nesting';
 import {protectPages, serveWebBuild} from './http/pages';
+import {requireKnownProtocol} from './http/protocol';
 import {SIGNED_IN_ROUTES} from './routes/registry';
 import type {Routes, Services} from './routes/routes';
 
@@ -44,7 +46,7 @@ const describeApi = (app: FastifyInstance) =>
     openapi: {
       info: {
         title: 'Loan Officer Field',
-        version: '1',
+        version: String(PROTOCOL),
         description: 'Every failure is answered as `{code, error}`, where `error` is a sentence.',
       },
       components: {securitySchemes: {sessionToken: {type: 'http', scheme: 'bearer'}}},
@@ -89,7 +91,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     throw new ApiError(404, 'noSuchRoute', 'There is no such route. /openapi.json lists them.');
   });
   app.addHook('onSend', async (_request, reply) => {
-    void reply.header(SERVER_TIME_HEADER, now()).header('x-content-type-options', 'nosniff');
+    void reply
+      .header(SERVER_TIME_HEADER, now())
+      .header(PROTOCOL_HEADER, PROTOCOL)
+      .header('x-content-type-options', 'nosniff');
     if (!reply.hasHeader('cache-control')) void reply.header('cache-control', 'no-store');
   });
   limitNesting(app);
@@ -116,6 +121,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await mount(app, tokenRoutes);
   await app.register(async api => {
     requireSession(api.withTypeProvider(), options);
+    requireKnownProtocol(api);
     for (const routes of SIGNED_IN_ROUTES) await mount(api, routes);
   });
   await app.register(async pages => {

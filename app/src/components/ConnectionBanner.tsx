@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {isVersionMismatch} from '@field/core/protocol';
 import {useTranslation} from '../locales/useTranslation';
 import {Button} from './Button';
 import {useSession, useSessionState} from './context/session';
@@ -15,7 +16,7 @@ function useTrouble() {
   const {status} = useSessionState();
   if (!isOnline) return 'offline';
   if (status === 'needsSignIn') return 'signIn';
-  if (trouble === 'timeout' || trouble === 'storage') return trouble;
+  if (trouble === 'timeout' || trouble === 'storage' || isVersionMismatch(trouble)) return trouble;
   return trouble === 'busy' || trouble === 'refused' || trouble === 'unexpected'
     ? 'busy'
     : undefined;

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {requestHeaders} from '@field/offline/http/headers';
 import type {WatchConnectivity} from './connectivity.types';
 import {onForeground} from './foreground';
 import {nullAfter} from './nullAfter';
@@ -16,7 +17,7 @@ async function isAnswering(serverUrl: string): Promise<boolean> {
   const url = `${serverUrl.replace(/\/+$/, '')}/health`;
   const reply = await nullAfter(
     PROBE_DEADLINE_MS,
-    fetch(url, {method: 'HEAD', signal: request.signal}),
+    fetch(url, {method: 'HEAD', headers: requestHeaders(), signal: request.signal}),
   );
   request.abort();
   // A captive portal answers too, but with a page.

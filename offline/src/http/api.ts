@@ -1,3 +1,4 @@
+import {isVersionMismatch} from '@field/core/protocol';
 import type {Call, Link} from './link';
 import {LinkError} from './linkError';
 
@@ -14,6 +15,8 @@ export type Api = {
    * `linkErrorOf(status, body)` on a refusal. After a 401 it runs once more with a new token.
    */
   withToken<Reply>(send: (token: string) => Promise<Reply>): Promise<Reply>;
+  /** Ends the calls under way that have gone silent, as timeouts. */
+  cutSilent(): void;
 };
 
 export type TokenSource = {
@@ -23,6 +26,21 @@ export type TokenSource = {
 };
 
 export function createApi(link: Link, serverUrl: string, source: TokenSource): Api {
+  let isUnderstood = false;
+
+  async function ask<Reply>(request: Call, token?: string) {
+    const reply = await link<Reply>(serverUrl, {...request, needsProtocol: true}, token);
+    isUnderstood = true;
+    return reply;
+  }
+
+  /** A 0.1.0 server takes any request and drops what it does not know, so it must be sent no work. */
+  const onceUnderstood = <Reply>(send: (token: string) => Promise<Reply>) =>
+    withToken(async token => {
+      if (!isUnderstood) await ask({method: 'GET', path: '/health'});
+      return send(token);
+    });
+
   async function withToken<Reply>(
     send: (token: string) => Promise<Reply>,
     refused?: string,
@@ -32,6 +50,7 @@ export function createApi(link: Link, serverUrl: string, source: TokenSource): A
       return await send(token);
     } catch (error) {
       if (!(error instanceof LinkError)) throw error;
+      if (isVersionMismatch(error.kind)) isUnderstood = false;
       if (error.kind === 'revoked') await source.onRevoked(error);
       if (error.kind !== 'refused' || error.status !== 401) throw error;
       // A token just issued and refused all the same is no fault of her changes.
@@ -40,13 +59,15 @@ export function createApi(link: Link, serverUrl: string, source: TokenSource): A
     }
   }
 
-  const call = <Reply>(request: Call) => withToken(token => link<Reply>(serverUrl, request, token));
+  const write = <Reply>(request: Call) => onceUnderstood(token => ask<Reply>(request, token));
 
   return {
     serverUrl,
-    get: (path, query, options) => call({method: 'GET', path, query, ...options}),
-    post: (path, body, options) => call({method: 'POST', path, body, ...options}),
-    delete: path => call({method: 'DELETE', path}),
-    withToken: send => withToken(send),
+    get: (path, query, options) =>
+      withToken(token => ask({method: 'GET', path, query, ...options}, token)),
+    post: (path, body, options) => write({method: 'POST', path, body, ...options}),
+    delete: path => write({method: 'DELETE', path}),
+    withToken: onceUnderstood,
+    cutSilent: link.cutSilent,
   };
 }

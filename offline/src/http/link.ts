@@ -1,7 +1,10 @@
+import {FIRST_PROTOCOL, isVersionMismatch, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
 import axios, {type AxiosResponse, isAxiosError} from 'axios';
 import {z} from 'zod';
+import {requestHeaders} from './headers';
 import {LinkError} from './linkError';
+import {SilenceWatch} from './silenceWatch';
 
 export type GzipBody = (
   json: string,
@@ -13,6 +16,8 @@ export type Call = {
   query?: Record<string, string | number | undefined>;
   body?: unknown;
   timeoutMs?: number;
+  /** Fails as `appTooNew` if the reply is from a server of an earlier protocol. */
+  needsProtocol?: boolean;
 };
 
 export type LinkOptions = {gzipBody: GzipBody; onServerTime(serverTime: number): void};
@@ -30,13 +35,15 @@ export function linkErrorOf(status: number, body: unknown): LinkError {
   const failure = (kind: LinkError['kind']) => new LinkError(kind, error, status, code);
   if (status >= 500 || status === 408 || status === 429) return failure('busy');
   if (code === 'deactivated' || code === 'signedOut') return failure('revoked');
+  if (isVersionMismatch(code)) return failure(code);
   // A captive portal's refusal says nothing about her or her work. A proxy's size limit does.
   return failure(code || status === PAYLOAD_TOO_LARGE ? 'refused' : 'unreachable');
 }
 
 function failedToConnect(error: unknown): never {
   if (!isAxiosError(error)) throw error;
-  throw new LinkError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  const isGivenUp = error.code === 'ETIMEDOUT' || error.code === 'ERR_CANCELED';
+  throw new LinkError(isGivenUp ? 'timeout' : 'unreachable');
 }
 
 /** Makes single calls, and knows nothing of sessions. Every failure is a `LinkError`. */
@@ -47,35 +54,53 @@ export function createLink({gzipBody, onServerTime}: LinkOptions) {
     transitional: {clarifyTimeoutError: true},
   });
 
+  const underWay = new Set<SilenceWatch>();
+
   async function encode(body: unknown) {
     const json = JSON.stringify(body);
     if (json.length >= GZIP_FROM_CHARACTERS) return gzipBody(json);
     return {body: json, headers: {'Content-Type': 'application/json'}};
   }
 
-  function read({status, headers, data}: AxiosResponse<unknown>) {
+  function read({status, headers, data}: AxiosResponse<unknown>, {needsProtocol}: Call) {
     const serverTime = Number(headers[SERVER_TIME_HEADER]);
     if (serverTime > 0) onServerTime(serverTime);
-    if (status >= 300) throw linkErrorOf(status, data);
+    const failure = status >= 300 ? linkErrorOf(status, data) : undefined;
+    if (failure?.kind === 'revoked') throw failure;
+    const isOlder = serverTime > 0 && Number(headers[PROTOCOL_HEADER] ?? FIRST_PROTOCOL) < PROTOCOL;
+    if (needsProtocol && isOlder) throw new LinkError('appTooNew');
+    if (failure) throw failure;
     if (serverTime > 0 && status === 204) return undefined;
     if (serverTime > 0 && typeof data === 'object' && data !== null) return data;
     throw new LinkError('unreachable', 'The reply is not from our server.', status);
   }
 
-  return async function send<Reply>(serverUrl: string, call: Call, token?: string): Promise<Reply> {
+  async function send<Reply>(serverUrl: string, call: Call, token?: string): Promise<Reply> {
     const content = call.method === 'POST' ? await encode(call.body ?? {}) : undefined;
+    const abort = new AbortController();
+    const watch = new SilenceWatch(() => abort.abort());
+    underWay.add(watch);
     const response = await http
       .request({
         url: serverUrl + call.path,
         method: call.method,
         params: call.query,
         data: content?.body,
-        headers: {...content?.headers, ...(token && {Authorization: `Bearer ${token}`})},
+        headers: {...content?.headers, ...requestHeaders(token)},
         timeout: call.timeoutMs ?? TIMEOUT_MS,
+        signal: abort.signal,
+        onDownloadProgress: () => underWay.has(watch) && watch.noteProgress(),
       })
-      .catch(failedToConnect);
-    return read(response) as Reply;
-  };
+      .catch(failedToConnect)
+      .finally(() => {
+        underWay.delete(watch);
+        watch.stop();
+      });
+    return read(response, call) as Reply;
+  }
+
+  const cutSilent = () => underWay.forEach(watch => watch.cutIfSilent());
+  return Object.assign(send, {cutSilent});
 }
 
 export type Link = ReturnType<typeof createLink>;

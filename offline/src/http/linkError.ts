@@ -1,9 +1,13 @@
+import type {VersionMismatch} from '@field/core/protocol';
+
 export type LinkErrorKind =
   /** No network, or a reply that is not ours, as from a captive portal. */
   | 'unreachable'
   | 'timeout'
   /** 5xx, 408 or 429: the same request may work later. */
   | 'busy'
+  /** Nothing is sent or taken until the app or the server has been updated. */
+  | VersionMismatch
   /** Any other 4xx. */
   | 'refused'
   /** The session could not be refreshed. */

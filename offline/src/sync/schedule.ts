@@ -1,3 +1,4 @@
+import {isVersionMismatch} from '@field/core/protocol';
 import type {Store} from '../store/store';
 import type {Syncer} from './syncer';
 
@@ -26,11 +27,12 @@ export function startSchedule(store: Store, syncer: Syncer): () => void {
       const {phase, trouble} = syncer.status;
       if (phase !== 'idle') return;
       failures = trouble ? failures + 1 : 0;
-      const needsHer = trouble === 'signIn' || trouble === 'revoked';
+      const needsPerson =
+        trouble === 'signIn' || trouble === 'revoked' || isVersionMismatch(trouble);
       clearTimeout(timer);
       timer = setTimeout(
         syncer.sync,
-        trouble && !needsHer ? retryDelay(failures, Math.random()) : IDLE_MS,
+        trouble && !needsPerson ? retryDelay(failures, Math.random()) : IDLE_MS,
       );
     }),
   ];

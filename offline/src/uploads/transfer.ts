@@ -1,4 +1,5 @@
 import type {Api} from '../http/api';
+import {requestHeaders} from '../http/headers';
 import {linkErrorOf} from '../http/link';
 import {LinkError} from '../http/linkError';
 import type {Upload} from './uploads';
@@ -37,8 +38,6 @@ function answerOf(outcome: Outcome) {
   return outcome;
 }
 
-const bearer = (token: string) => ({Authorization: `Bearer ${token}`});
-
 type Sending = {after?: string; signal: AbortSignal; onProgress(fraction: number): void};
 
 /** One attempt. Every failure is a `LinkError`. */
@@ -50,7 +49,12 @@ export const sendUpload = (
 ) =>
   api.withToken(async token => {
     const fields = {id, clientId, kind, ...(after && {after})};
-    const request = {url: `${api.serverUrl}/documents`, headers: bearer(token), fields, ...control};
+    const request = {
+      url: `${api.serverUrl}/documents`,
+      headers: requestHeaders(token),
+      fields,
+      ...control,
+    };
     const {status, body} = answerOf(await folder.upload(file.name, request));
     const reply = jsonOf(body);
     // A captive portal answers 200 too.
@@ -61,7 +65,7 @@ export const sendUpload = (
 export const fetchDocument = (api: TransferApi, folder: Folder, fileKey: string, name: string) =>
   api.withToken(async token => {
     const url = `${api.serverUrl}/documents/${encodeURIComponent(fileKey)}`;
-    const {status} = answerOf(await folder.download(name, {url, headers: bearer(token)}));
+    const {status} = answerOf(await folder.download(name, {url, headers: requestHeaders(token)}));
     // A download's failure has no body to read.
     if (status === 401) throw new LinkError('refused', '', status);
     if (status !== 200) throw linkErrorOf(status, undefined);

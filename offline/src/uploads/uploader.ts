@@ -1,3 +1,4 @@
+import {isVersionMismatch} from '@field/core/protocol';
 import {LinkError} from '../http/linkError';
 import {isPending, isStuck} from '../store/action';
 import type {Saving, Store} from '../store/store';
@@ -20,7 +21,10 @@ export type UploaderOptions = {
 class NotSaved extends Error {}
 
 const isCutOff = ({trouble}: SyncStatus) =>
-  trouble === 'unreachable' || trouble === 'timeout' || trouble === 'signIn';
+  trouble === 'unreachable' ||
+  trouble === 'timeout' ||
+  trouble === 'signIn' ||
+  isVersionMismatch(trouble);
 
 /** Sends files one at a time, each after its client. The syncer tells it when the link is back. */
 export class Uploader {

@@ -1,6 +1,9 @@
+import {APP_VERSION_HEADER} from '@field/core/protocol';
 import type {FastifyError, FastifyInstance, FastifyServerOptions} from 'fastify';
 
 export type LogStream = {write(line: string): void};
+
+const VERSION = /^\d{1,4}\.\d{1,4}\.\d{1,4}/;
 
 /** A database's message can quote a client's data, so only the error's kind and place are kept. */
 const describeError = ({name, code, stack = ''}: FastifyError) => ({
@@ -18,13 +21,14 @@ export const loggerOptions = (stream?: LogStream): FastifyServerOptions['logger'
 
 /** One line a request. It names the route's pattern, never its URL, which can hold ids and codes. */
 export function logRequests(app: FastifyInstance) {
-  app.addHook('onResponse', async ({log, method, routeOptions, bearer}, reply) => {
+  app.addHook('onResponse', async ({log, method, routeOptions, bearer, headers}, reply) => {
     log.info({
       method,
       route: routeOptions.url,
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
       officerId: bearer?.caller.id,
+      appVersion: VERSION.exec(String(headers[APP_VERSION_HEADER]))?.[0],
     });
   });
 }

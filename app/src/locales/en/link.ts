@@ -7,6 +7,8 @@ export const link = {
     busy: 'The server has a problem. Try again soon.',
     signIn: 'Sign in again to reach the server.',
     revoked: 'This phone no longer has access. Contact your branch.',
+    appTooOld: 'This app is too old for the server. Update the app.',
+    appTooNew: 'This app is newer than the server. Ask your branch to update the server.',
   },
   banner: {
     offline: 'Offline. Your work is saved on this phone.',
@@ -14,5 +16,8 @@ export const link = {
     busy: 'The server has a problem. Your work is saved on this phone.',
     storage: "The phone's storage is full. Free some space to sync.",
     signIn: 'Sign in again to sync. Your work is saved.',
+    appTooOld: 'This app is too old for the server. Update the app to sync. Your work is saved.',
+    appTooNew:
+      'This app is newer than the server. Ask your branch to update the server. Your work is saved.',
   },
 } as const;

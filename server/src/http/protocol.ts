@@ -1,0 +1,41 @@
+import {FIRST_PROTOCOL, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
+import type {FastifyInstance} from 'fastify';
+import {ApiError} from './errors';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The caller's protocol. Set on every route in `routes/registry.ts`. */
+    protocolVersion: number;
+  }
+}
+
+const UPGRADE_REQUIRED = 426;
+
+function protocolNamed(header: string): number {
+  if (!/^\d{1,9}$/.test(header)) {
+    throw new ApiError(400, 'badRequest', `${PROTOCOL_HEADER} must be a whole number.`);
+  }
+  const protocol = Number(header);
+  if (protocol < FIRST_PROTOCOL) {
+    const advice = 'This app is too old for the server. Update the app; your work is kept.';
+    throw new ApiError(UPGRADE_REQUIRED, 'appTooOld', advice);
+  }
+  if (protocol > PROTOCOL) {
+    const advice = 'This app is newer than the server. Ask your branch to update the server.';
+    throw new ApiError(UPGRADE_REQUIRED, 'appTooNew', advice);
+  }
+  return protocol;
+}
+
+/**
+ * Refuses an app that this server could misread. Sign-in stays open to every version, so that an
+ * officer can go on working offline until one side has been updated.
+ */
+export function requireKnownProtocol(api: FastifyInstance) {
+  api.decorateRequest('protocolVersion', FIRST_PROTOCOL);
+  api.addHook('preParsing', async request => {
+    request.protocolVersion = protocolNamed(
+      String(request.headers[PROTOCOL_HEADER] ?? FIRST_PROTOCOL),
+    );
+  });
+}
