@@ -16,6 +16,8 @@ export type Context = {
   /** When the change reached the server, which no caller chooses. On a phone it is `at`. */
   receivedAt: number;
   onServer: boolean;
+  /** Where a phone knows it: the day from which its book holds every ledger line. */
+  historyFrom?: IsoDate;
 };
 
 /** One change as the rules see it. `before` is absent for a create or a restore. */

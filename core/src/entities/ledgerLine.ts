@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {checkBalances, postLine, reversalOf} from '../lending/ledger';
+import {checkBalances, entryIdOf, type NewLine, reversalOf, writeLine} from '../lending/ledger';
 import type {Problem} from '../problems/problem';
+import {dayOf} from '../values/dates';
 import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
 
@@ -19,6 +20,7 @@ export const ledgerLineSchema = z.object({
   savingsAccountId: idField.optional(),
   savingsAmount: amountField.optional(),
   reversesId: idField.optional(),
+  reversesKind: z.enum(LEDGER_KINDS).optional(),
   /** The reversed line whose right amounts this one posts. */
   correctsId: idField.optional(),
   reason: lineField.optional(),
@@ -27,32 +29,35 @@ export const ledgerLineSchema = z.object({
 /** `centerId` and `officerId` say whose collection totals the line counts towards. */
 const derived = z.object({
   feeAmount: amountField.optional(),
-  /** The entry whose cash this is, where it was posted by a review or a correction. */
+  /** The entry whose cash this is, where the line does not have that entry's id. */
   heldFromId: idField.optional(),
   centerId: idField.optional(),
   officerId: idField,
+  /** The day on which the server took it. */
   postedOn: dateField,
+  /** Rises with each line of an account. Lines stored by 0.1.0 have none. */
+  sequence: z.int().optional(),
 });
 
-/** A collection has its entry's id and a disbursement its loan's, so neither can post twice. */
+/** A collection has its entry's id and a disbursement its loan's, unless that id was taken. */
 export type LedgerLine = Stored<typeof ledgerLineSchema, typeof derived>;
 
-function checkReversal(line: LedgerLine, {book}: Context): Problem | undefined {
-  const original = book.get('ledgerLine', line.reversesId);
+function checkReversal(line: LedgerLine, context: Context): Problem | undefined {
+  const original = originalOf(line, context);
   if (original?.clientId !== line.clientId) return {code: 'notFound', field: 'reversesId'};
   if (original.kind === 'reversal' || original.kind === 'disbursement') {
     return {code: 'notReversible'};
   }
-  return book.rivalOf('ledgerLine', line) ? {code: 'alreadyReversed'} : undefined;
+  return context.book.rivalOf('ledgerLine', line) ? {code: 'alreadyReversed'} : undefined;
 }
 
 function checkMovement(line: LedgerLine, {book, today}: Context): Problem | undefined {
-  const {kind, clientId, loanAmount, savingsAmount} = line;
-  if (line.reversesId) return {code: 'invalid', field: 'reversesId'};
-  if (line.correctsId) {
-    const [reversal] = book.find('ledgerLine', 'uniqueKey', reversalKey(line.correctsId));
-    if (reversal?.clientId !== clientId) return {code: 'notFound', field: 'correctsId'};
-  }
+  const {kind, clientId, correctsId, loanAmount, savingsAmount} = line;
+  if (line.reversesId ?? line.reversesKind) return {code: 'invalid', field: 'reversesId'};
+  const [reversal] = correctsId
+    ? book.find('ledgerLine', 'uniqueKey', reversalKey(correctsId))
+    : [];
+  if (correctsId && reversal?.clientId !== clientId) return {code: 'notFound', field: 'correctsId'};
   if (kind === 'withdrawal' && loanAmount) return {code: 'invalid', field: 'loanAmount'};
   if (!loanAmount && !savingsAmount) {
     return {code: 'nothingToPost', field: line.loanAccountId ? 'loanAmount' : 'savingsAmount'};
@@ -61,17 +66,29 @@ function checkMovement(line: LedgerLine, {book, today}: Context): Problem | unde
   if ((loanAmount || loan) && (loan?.clientId !== clientId || !loan.disbursedOn)) {
     return {code: 'accountNotOpen', field: 'loanAccountId'};
   }
-  if (!line.correctsId && loan?.disbursedOn && line.date < loan.disbursedOn) {
+  // A correction may leave cash where it was, although no new line could put it there.
+  const keeps = (field: keyof LedgerLine) => reversal?.[field] && reversal[field] === line[field];
+  const isEarly = loan?.disbursedOn && line.date < loan.disbursedOn;
+  if (isEarly && !(keeps('loanAccountId') && keeps('date'))) {
     return {code: 'beforeDisbursement', field: 'date'};
   }
   const savings = book.get('savingsAccount', line.savingsAccountId);
-  if (
-    (savingsAmount || savings) &&
-    (savings?.clientId !== clientId || savings.status !== 'active')
-  ) {
+  const canSave = savings?.status === 'active' || keeps('savingsAccountId');
+  if ((savingsAmount || savings) && (savings?.clientId !== clientId || !canSave)) {
     return {code: 'accountNotOpen', field: 'savingsAccountId'};
   }
   return checkNotFuture(line.date, today, 'date');
+}
+
+/** The first day whose savings balance a line lowers, of those that the book has the lines for. */
+function firstDayToCheck(
+  {date, savingsAccountId, savingsAmount = 0}: LedgerLine,
+  {book, branch, today, onServer, historyFrom = onServer ? '' : today}: Context,
+) {
+  if (savingsAmount >= 0) return undefined;
+  const openedAt = book.get('savingsAccount', savingsAccountId)?.openedAt ?? 0;
+  const lacksLines = date < historyFrom && dayOf(openedAt, branch.timeZone) < historyFrom;
+  return lacksLines ? historyFrom : date;
 }
 
 function check({record}: Step<LedgerLine>, context: Context): Problem | undefined {
@@ -82,31 +99,38 @@ function check({record}: Step<LedgerLine>, context: Context): Problem | undefine
     return {code: 'clientNotActive'};
   }
   const checkKind = kind === 'reversal' ? checkReversal : checkMovement;
-  return checkKind(record, context) ?? checkBalances(context.book, record);
+  const date = firstDayToCheck(record, context);
+  return checkKind(record, context) ?? checkBalances(context.book, {...record, date});
 }
 
 /** A correction stays the cash of the officer, center and sheet row that it mends. */
 function originOf(corrected: LedgerLine | undefined) {
   if (!corrected) return undefined;
-  const {
-    id,
-    kind,
-    centerId,
-    officerId,
-    heldFromId = kind === 'collection' ? id : undefined,
-  } = corrected;
+  const {centerId, officerId} = corrected;
+  const heldFromId = entryIdOf(corrected);
   return {centerId, officerId, ...(heldFromId && {heldFromId})};
+}
+
+const signed = (line: NewLine): NewLine =>
+  line.kind === 'withdrawal' && line.savingsAmount
+    ? {...line, savingsAmount: -line.savingsAmount}
+    : line;
+
+/** A reversal may describe its original, for a phone that replays it and does not hold that line. */
+function originalOf(reversal: LedgerLine, {book, onServer}: Context): NewLine | undefined {
+  const {reversesId: id, reversesKind: kind} = reversal;
+  const described = !onServer && id && kind ? signed({...reversal, id, kind}) : undefined;
+  return book.get('ledgerLine', id) ?? described;
 }
 
 function effects({record}: Step<LedgerLine>, context: Context) {
   if (record.kind === 'reversal') {
-    const original = context.book.get('ledgerLine', record.reversesId);
-    if (original) postLine(context, {...reversalOf(original, record), clientId: record.clientId});
+    const original = originalOf(record, context);
+    if (original) writeLine(context, {...reversalOf(original, record), clientId: record.clientId});
     return;
   }
-  const line = {...record, ...originOf(context.book.get('ledgerLine', record.correctsId))};
-  if (line.kind === 'withdrawal' && line.savingsAmount) line.savingsAmount = -line.savingsAmount;
-  postLine(context, line);
+  const corrected = context.book.get('ledgerLine', record.correctsId);
+  writeLine(context, signed({...record, ...originOf(corrected)}));
 }
 
 export const ledgerLine: Entity<LedgerLine> = {

@@ -1,12 +1,23 @@
 import {z} from 'zod';
-import {postLine} from '../lending/ledger';
-import {feeOf, FREQUENCIES, installmentOf, MAX_TERM, totalRepayable} from '../lending/terms';
+import {type NewLine, postLine, reversalOf} from '../lending/ledger';
+import {differingQuoteOf} from '../lending/quote';
+import {
+  feeOf,
+  FREQUENCIES,
+  installmentOf,
+  isUnpaid,
+  MAX_TERM,
+  type Pricing,
+  totalRepayable,
+} from '../lending/terms';
 import type {Problem} from '../problems/problem';
+import type {IsoDate} from '../values/dates';
 import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
-import type {LoanProduct} from './loanProduct';
+import {feeField, type LoanProduct, rateField} from './loanProduct';
 
 const LOAN_STATUSES = ['applied', 'approved', 'disbursed', 'closed', 'rejected'] as const;
+export const APPROVED_TERMS = ['quoted', 'changed'] as const;
 
 export const loanAccountSchema = z.object({
   clientId: idField,
@@ -17,9 +28,17 @@ export const loanAccountSchema = z.object({
   status: z.enum(LOAN_STATUSES).default('applied'),
   disbursedOn: dateField.optional(),
   rejectReason: lineField.optional(),
+  /** The product's terms as the officer's phone had them. They are kept only if they differ. */
+  quotedRatePct: rateField.optional(),
+  quotedFrequency: z.enum(FREQUENCIES).optional(),
+  quotedFeePct: feeField.optional(),
+  /** Where the quote differs, an approval must say which terms hold. */
+  approvedTerms: z.enum(APPROVED_TERMS).optional(),
+  /** Why the disbursement was undone. The next disbursement clears it. */
+  undoReason: lineField.optional(),
 });
 
-/** A loan keeps its product's terms as they were at application. */
+/** A loan keeps its product's terms as they were when its application arrived. */
 const derived = z.object({
   annualRatePct: z.number(),
   frequency: z.enum(FREQUENCIES),
@@ -27,6 +46,9 @@ const derived = z.object({
   appliedOn: dateField,
   installment: amountField,
   outstanding: amountField,
+  /** The line that paid the loan out, where that does not have the loan's id. */
+  disbursementId: idField.optional(),
+  lastSequence: z.int().optional(),
 });
 
 export type LoanAccount = Stored<typeof loanAccountSchema, typeof derived>;
@@ -35,6 +57,7 @@ export type LoanAccount = Stored<typeof loanAccountSchema, typeof derived>;
 const NEXT_STATUSES: Partial<Record<LoanAccount['status'], unknown[]>> = {
   applied: ['approved', 'rejected'],
   approved: ['disbursed', 'rejected'],
+  disbursed: ['approved'],
 };
 
 export const isLoanOpen = ({status}: LoanAccount) => status !== 'closed' && status !== 'rejected';
@@ -53,8 +76,8 @@ export function checkWithinProduct(
   return undefined;
 }
 
-function checkApplication({change, record}: Step<LoanAccount>, {book}: Context) {
-  if (change.payload?.status !== 'applied' || change.payload.disbursedOn) {
+function checkApplication({change, record, sets}: Step<LoanAccount>, {book}: Context) {
+  if (change.payload?.status !== 'applied' || sets('disbursedOn', 'approvedTerms', 'undoReason')) {
     return {code: 'startsApplied', field: 'status'} as const;
   }
   if (book.get('client', record.clientId)?.status !== 'active') {
@@ -64,38 +87,92 @@ function checkApplication({change, record}: Step<LoanAccount>, {book}: Context) 
   return product && checkWithinProduct(record, product);
 }
 
+function checkApproval(loan: LoanAccount, {change}: Step<LoanAccount>): Problem | undefined {
+  const quote = differingQuoteOf(loan);
+  if (!quote || change.payload?.approvedTerms) return undefined;
+  return {code: 'quoteDiffers', params: {quoted: installmentOf({...loan, ...quote})}};
+}
+
+function checkUndoing(loan: LoanAccount, {change}: Step<LoanAccount>): Problem | undefined {
+  if (!change.payload?.undoReason) return {code: 'required', field: 'undoReason'};
+  return isUnpaid(loan) ? undefined : {code: 'alreadyRepaid'};
+}
+
 function check(step: Step<LoanAccount>, context: Context): Problem | undefined {
   const {change, before, record, sets} = step;
   if (!before) return checkApplication(step, context);
   const status = change.payload?.status;
-  if (!NEXT_STATUSES[before.status]?.includes(status)) return {code: 'statusOrder'};
-  if (status !== 'disbursed') return sets('disbursedOn') ? {code: 'statusOrder'} : undefined;
+  const isApproval = before.status === 'applied' && status === 'approved';
+  const isUndoing = before.status === 'disbursed';
+  const isOutOfOrder =
+    !NEXT_STATUSES[before.status]?.includes(status) ||
+    (sets('approvedTerms') && !isApproval) ||
+    (sets('undoReason') && !isUndoing) ||
+    (sets('disbursedOn') && !isUndoing && status !== 'disbursed');
+  if (isOutOfOrder) return {code: 'statusOrder'};
+  if (isApproval) return checkApproval(before, step);
+  if (isUndoing) return checkUndoing(before, step);
+  if (status !== 'disbursed') return undefined;
   if (!record.disbursedOn) return {code: 'required', field: 'disbursedOn'};
   return checkNotFuture(record.disbursedOn, context.today, 'disbursedOn');
 }
 
-function effects({before, record, sets}: Step<LoanAccount>, context: Context) {
-  const {book, today} = context;
-  const product = before ? undefined : book.get('loanProduct', record.productId);
-  if (product) {
-    const {annualRatePct, frequency, feePct} = product;
-    const terms = {...record, annualRatePct, frequency, feePct};
-    const installment = installmentOf(terms);
-    book.put('loanAccount', {...terms, installment, appliedOn: today, outstanding: 0});
+function priced(loan: LoanAccount, {annualRatePct, frequency, feePct}: Pricing): LoanAccount {
+  const terms = {...loan, annualRatePct, frequency, feePct};
+  return {...terms, installment: installmentOf(terms)};
+}
+
+function takeApplication(record: LoanAccount, {book, today}: Context) {
+  const product = book.get('loanProduct', record.productId);
+  if (!product) return;
+  const loan = priced({...record, appliedOn: today, outstanding: 0}, product);
+  const {quotedRatePct, quotedFrequency, quotedFeePct, ...withoutQuote} = loan;
+  book.put('loanAccount', differingQuoteOf(loan) ? loan : withoutQuote);
+}
+
+const disbursementOf = (loan: LoanAccount, id: string, date: IsoDate): NewLine => ({
+  id,
+  kind: 'disbursement',
+  clientId: loan.clientId,
+  date,
+  loanAccountId: loan.id,
+  loanAmount: -totalRepayable(loan),
+  feeAmount: feeOf(loan),
+});
+
+function disburse({change, record}: Step<LoanAccount>, context: Context) {
+  const {id, undoReason, disbursedOn = context.today} = record;
+  const line = disbursementOf(record, undoReason ? change.id : id, disbursedOn);
+  const lineId = postLine(context, line);
+  const disbursementId = lineId === id ? undefined : lineId;
+  context.book.patch('loanAccount', id, {disbursementId, undoReason: undefined});
+}
+
+/** The reversal follows from the loan, since the disbursement's line may have left the phone. */
+function undoDisbursement({change, record}: Step<LoanAccount>, date: IsoDate, context: Context) {
+  const {id, status, undoReason: reason, disbursementId = id, outstanding} = record;
+  const disbursement = {...disbursementOf(record, disbursementId, date), loanAmount: -outstanding};
+  postLine(context, reversalOf(disbursement, {id: change.id, reason}));
+  context.book.patch('loanAccount', id, {
+    status,
+    disbursedOn: undefined,
+    disbursementId: undefined,
+  });
+}
+
+function effects(step: Step<LoanAccount>, context: Context) {
+  const {before, record} = step;
+  if (!before) return takeApplication(record, context);
+  if (!before.frequency) return;
+  // A phone may replay a change over records that already hold it, so the loan's state decides.
+  if (before.disbursedOn) {
+    if (record.undoReason) undoDisbursement(step, before.disbursedOn, context);
+    return;
   }
-  const isPaidOut = before?.frequency && sets('status') && record.status === 'disbursed';
-  // A phone may replay this over records that already hold it.
-  if (isPaidOut && !book.get('ledgerLine', record.id)) {
-    postLine(context, {
-      id: record.id,
-      kind: 'disbursement',
-      clientId: record.clientId,
-      date: record.disbursedOn ?? today,
-      loanAccountId: record.id,
-      loanAmount: -totalRepayable(record),
-      feeAmount: feeOf(record),
-    });
-  }
+  const quote = record.approvedTerms === 'quoted' && differingQuoteOf(record);
+  const loan = quote ? priced(record, quote) : record;
+  context.book.put('loanAccount', loan);
+  if (loan.status === 'disbursed') disburse({...step, record: loan}, context);
 }
 
 export const loanAccount: Entity<LoanAccount> = {
@@ -104,7 +181,10 @@ export const loanAccount: Entity<LoanAccount> = {
   parent: ofClient,
   rights: {
     officer: {create: true},
-    admin: {create: true, update: ['status', 'disbursedOn', 'rejectReason']},
+    admin: {
+      create: true,
+      update: ['status', 'disbursedOn', 'rejectReason', 'approvedTerms', 'undoReason'],
+    },
   },
   references: {clientId: 'client', productId: 'loanProduct'},
   check,

@@ -6,17 +6,19 @@ import {amountField, labelField, type Stored} from './fields';
 
 const percentField = (max: number) =>
   z.number().min(0).max(max).refine(hasWholeCents, 'tooManyDecimals');
+export const rateField = percentField(500);
+export const feeField = percentField(100);
 const termField = z.int().min(1).max(MAX_TERM);
 
 export const loanProductSchema = z.object({
   name: labelField,
-  annualRatePct: percentField(500),
+  annualRatePct: rateField,
   minAmount: amountField,
   maxAmount: amountField,
   minTerm: termField,
   maxTerm: termField,
   frequency: z.enum(FREQUENCIES),
-  feePct: percentField(100).default(0),
+  feePct: feeField.default(0),
   active: z.boolean().default(true),
 });
 

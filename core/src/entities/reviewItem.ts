@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Change} from '../changes/change';
+import {freeId} from '../changes/freeId';
 import {checkDecision, recordDecision} from '../review/decision';
 import {type HeldChange, type Outline, outlineOf} from '../review/heldWork';
 import type {Context, Entity} from './entity';
@@ -43,13 +44,13 @@ export type ReviewItem = Stored<typeof reviewItemSchema, typeof derived>;
 export function holdForReview(
   kind: ReviewItem['kind'],
   work: [Change, ...Change[]],
-  {book, actor, at}: Context,
+  {book, actor, at, onServer}: Context,
   row?: Pick<ReviewItem, 'entryId' | 'heldAmount'>,
 ) {
   const {id} = work[0];
-  if (book.get('reviewItem', id)) return;
+  if (!onServer && book.get('reviewItem', id)) return;
   book.put('reviewItem', {
-    id,
+    id: freeId(book, 'reviewItem', id),
     version: 1,
     status: 'open',
     kind,

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {checkNoCashOnOpenSheet} from '../lending/unpostedCash';
 import {type Entity, forBothRoles, ofClient} from './entity';
-import {amountField, idField, type Stored} from './fields';
+import {amountField, idField, instantField, type Stored} from './fields';
 
 export const savingsAccountSchema = z.object({
   clientId: idField,
@@ -10,7 +10,11 @@ export const savingsAccountSchema = z.object({
   meetingAmount: amountField.optional(),
 });
 
-const derived = z.object({balance: amountField});
+const derived = z.object({
+  balance: amountField,
+  openedAt: instantField.optional(),
+  lastSequence: z.int().optional(),
+});
 
 export type SavingsAccount = Stored<typeof savingsAccountSchema, typeof derived>;
 
@@ -29,7 +33,7 @@ export const savingsAccount: Entity<SavingsAccount> = {
     const isActive = context.book.get('client', record.clientId)?.status === 'active';
     return isActive ? undefined : {code: 'clientNotActive'};
   },
-  effects({before, record}, {book}) {
-    if (!before) book.patch('savingsAccount', record.id, {balance: 0});
+  effects({before, record}, {book, at}) {
+    if (!before) book.patch('savingsAccount', record.id, {balance: 0, openedAt: at});
   },
 };

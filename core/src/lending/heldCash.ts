@@ -6,14 +6,14 @@ import {reversalKey} from '../entities/ledgerLine';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
 import {activeSavingsOf} from './dues';
-import {checkBalances, postLine, reversalOf} from './ledger';
+import {checkBalances, linesOfEntry, postingDay, postLine, reversalOf} from './ledger';
 import {countRow, postableAmounts, sharesAccount} from './sheetPosting';
 
 /** `context.actor` is the officer who took the cash, so that it counts towards her totals. */
 type Decision = {held: Change; reason?: string; newId: () => string};
 
-const heldRow = ({recordId, payload}: Change, {today}: Context) =>
-  ({...payload, id: recordId, version: 1, postedOn: today}) as CollectionEntry;
+const heldRow = ({recordId, payload}: Change, context: Context) =>
+  ({...payload, id: recordId, version: 1, postedOn: postingDay(context)}) as CollectionEntry;
 
 /** Held cash pays the loan as far as it is owed, and the rest goes into the client's savings. */
 export function placeOfCash(book: Book, row: CollectionEntry) {
@@ -78,10 +78,7 @@ export function applyDifferingRow(
   const replaced = book
     .find('collectionEntry', 'sheetId', row.sheetId)
     .filter(each => sharesAccount(each, row));
-  const lines = replaced.flatMap(({id}) => [
-    ...[book.get('ledgerLine', id) ?? []].flat(),
-    ...book.find('ledgerLine', 'heldFromId', id),
-  ]);
+  const lines = replaced.flatMap(({id}) => linesOfEntry(book, id));
   for (const line of lines) {
     const stands = book.find('ledgerLine', 'uniqueKey', reversalKey(line.id)).length === 0;
     if (stands) postLine(context, reversalOf(line, {id: newId(), reason}));

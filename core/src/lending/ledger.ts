@@ -1,37 +1,75 @@
 import type {Book} from '../changes/book';
+import {freeId} from '../changes/freeId';
 import type {Context} from '../entities/entity';
 import type {LedgerLine} from '../entities/ledgerLine';
+import type {SavingsAccount} from '../entities/savingsAccount';
 import type {Problem} from '../problems/problem';
+import {dayOf, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
+import {compareText} from '../values/order';
 
 export type NewLine = Omit<LedgerLine, 'version' | 'postedOn' | 'officerId'> & {officerId?: string};
 
-/** The only way in which money moves: a line is appended, and its balances follow. */
-export function postLine({book, actor, today}: Context, line: NewLine): void {
+/** The day on which a line or a sheet's row reached the books, whatever day it is dated. */
+export const postingDay = ({receivedAt, branch}: Context): IsoDate =>
+  dayOf(receivedAt, branch.timeZone);
+
+/**
+ * The only way in which money moves: a line is written, and its balances follow. The id must be the
+ * line's own, as that of a change's new record is. Any other line goes through `postLine`.
+ */
+export function writeLine(context: Context, line: NewLine): void {
+  const {book, actor} = context;
+  const loan = book.get('loanAccount', line.loanAccountId);
+  const savings = book.get('savingsAccount', line.savingsAccountId);
+  const sequence = Math.max(loan?.lastSequence ?? 0, savings?.lastSequence ?? 0) + 1;
   book.put('ledgerLine', {
     centerId: book.get('client', line.clientId)?.centerId,
     officerId: actor.id,
     ...line,
     version: 1,
-    postedOn: today,
+    postedOn: postingDay(context),
+    sequence,
   });
-  const loan = book.get('loanAccount', line.loanAccountId);
   if (loan && line.loanAmount) {
     const outstanding = sumAmounts([loan.outstanding, -line.loanAmount]);
     const status = outstanding > 0 ? 'disbursed' : 'closed';
-    book.patch('loanAccount', loan.id, {outstanding, status});
+    book.patch('loanAccount', loan.id, {outstanding, status, lastSequence: sequence});
   }
-  const savings = book.get('savingsAccount', line.savingsAccountId);
   if (savings && line.savingsAmount) {
     const balance = sumAmounts([savings.balance, line.savingsAmount]);
-    // A reversed withdrawal must not leave money in a closed account.
-    book.patch('savingsAccount', savings.id, {balance, status: 'active'});
+    // A correction must not leave money in a closed account.
+    const status = balance > 0 && (line.reversesId ?? line.correctsId) ? 'active' : savings.status;
+    book.patch('savingsAccount', savings.id, {balance, status, lastSequence: sequence});
   }
 }
 
+/** Appends a line, and returns its id: the given one, or a free one if another line has that. */
+export function postLine(context: Context, line: NewLine): string {
+  const id = freeId(context.book, 'ledgerLine', line.id);
+  const heldFromId = id === line.id ? undefined : entryIdOf(line);
+  writeLine(context, {...line, id, ...(heldFromId && {heldFromId})});
+  return id;
+}
+
+/** The sheet row whose cash a line posts. */
+export const entryIdOf = ({id, kind, heldFromId}: NewLine) =>
+  heldFromId ?? (kind === 'collection' ? id : undefined);
+
+/** Every line that posted some of a row's cash. One that merely has the row's id is left out. */
+export function linesOfEntry(book: Book, entryId: string): LedgerLine[] {
+  const own = book.get('ledgerLine', entryId);
+  const others = book.find('ledgerLine', 'heldFromId', entryId);
+  return own?.kind === 'collection' && !own.heldFromId ? [own, ...others] : others;
+}
+
+/** Asks by id first, which a phone can answer without reading its history. */
+export const isRowPosted = (book: Book, entryId: string): boolean =>
+  book.get('ledgerLine', entryId) !== undefined && linesOfEntry(book, entryId).length > 0;
+
 /** It keeps the original's date, center and officer, so that the day's totals come out right. */
 export const reversalOf = (
-  original: LedgerLine,
+  original: NewLine,
   {id, reason}: Pick<LedgerLine, 'id' | 'reason'>,
 ): NewLine => ({
   ...original,
@@ -39,19 +77,38 @@ export const reversalOf = (
   reason,
   kind: 'reversal',
   reversesId: original.id,
+  reversesKind: original.kind,
   heldFromId: undefined,
   correctsId: undefined,
   loanAmount: original.loanAmount && -original.loanAmount,
   savingsAmount: original.savingsAmount && -original.savingsAmount,
+  feeAmount: original.feeAmount && -original.feeAmount,
 });
 
+/** Works back from the present balance, so it needs only the lines dated after `from`. */
+function wasOverdrawn(book: Book, account: SavingsAccount, from: IsoDate): boolean {
+  const later = book
+    .find('ledgerLine', 'clientId', account.clientId)
+    .filter(line => line.savingsAccountId === account.id && line.date > from)
+    .sort((a, b) => compareText(b.date, a.date));
+  let {balance} = account;
+  return later.some(({date, savingsAmount = 0}, index) => {
+    balance = sumAmounts([balance, -savingsAmount]);
+    return balance < 0 && later[index + 1]?.date !== date;
+  });
+}
+
+/** Neither account may be negative now, nor the savings at the end of any day from `date` on. */
 export function checkBalances(
   book: Book,
-  {loanAccountId, savingsAccountId}: Pick<LedgerLine, 'loanAccountId' | 'savingsAccountId'>,
+  {loanAccountId, savingsAccountId, date}: Partial<LedgerLine>,
 ): Problem | undefined {
   if ((book.get('loanAccount', loanAccountId)?.outstanding ?? 0) < 0) {
     return {code: 'moreThanOwed', field: 'loanAmount'};
   }
-  const isOverdrawn = (book.get('savingsAccount', savingsAccountId)?.balance ?? 0) < 0;
-  return isOverdrawn ? {code: 'moreThanSaved', field: 'savingsAmount'} : undefined;
+  const savings = book.get('savingsAccount', savingsAccountId);
+  if (!savings) return undefined;
+  if (savings.balance < 0) return {code: 'moreThanSaved', field: 'savingsAmount'};
+  const isOverdrawn = date && wasOverdrawn(book, savings, date);
+  return isOverdrawn ? {code: 'overdrawnOnDay', field: 'date'} : undefined;
 }

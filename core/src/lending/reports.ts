@@ -19,7 +19,7 @@ export const periodSchema = z
 export type Period = z.output<typeof periodSchema>;
 
 /** What one officer took at one center on one day, less what was reversed. */
-export const collectionTotalSchema = z.object({
+const collectionTotalSchema = z.object({
   date: z.string(),
   officerId: idField,
   centerId: idField,
@@ -28,6 +28,14 @@ export const collectionTotalSchema = z.object({
 });
 
 export type CollectionTotal = z.output<typeof collectionTotalSchema>;
+
+export const collectionReportSchema = z.object({
+  totals: z.array(collectionTotalSchema),
+  /** Cash that arrived after the day that it is dated, where either day is in the period. */
+  late: z.array(collectionTotalSchema.extend({postedOn: z.string()})),
+});
+
+export type CollectionReport = z.output<typeof collectionReportSchema>;
 
 export const GROUPINGS = ['date', 'officerId', 'centerId'] as const;
 export type Grouping = (typeof GROUPINGS)[number];

@@ -4,7 +4,7 @@ import type {CollectionEntry} from '../entities/collectionEntry';
 import type {Context} from '../entities/entity';
 import {holdForReview, type ReviewItem} from '../entities/reviewItem';
 import {sumAmounts} from '../values/money';
-import {postLine} from './ledger';
+import {isRowPosted, postingDay, postLine} from './ledger';
 
 type Accounts = {clientId?: unknown; loanAccountId?: unknown; savingsAccountId?: unknown};
 
@@ -67,11 +67,12 @@ function holdRow(kind: ReviewItem['kind'], change: Change, row: CollectionEntry,
   holdForReview(kind, [{...change, payload}], context, {entryId: id, heldAmount: cashOf(row)});
 }
 
-/** Posts what the row's accounts can take and holds the rest for review. Safe to repeat. */
+/** Posts what the row's accounts can take and holds the rest for review. A phone may repeat it. */
 export function postEntry(row: CollectionEntry, change: Change, context: Context) {
-  const {book} = context;
+  const {book, onServer} = context;
   const sheet = book.get('collectionSheet', row.sheetId);
-  if (!sheet || book.get('ledgerLine', row.id) || book.get('reviewItem', change.id)) return;
+  const isPulled = !onServer && (isRowPosted(book, row.id) || book.get('reviewItem', change.id));
+  if (!sheet || isPulled) return;
   const isServed = servesClient(context, row.clientId);
   const {loanAmount, savingsAmount} = isServed
     ? postableAmounts(book, row)
@@ -102,9 +103,10 @@ export function postEntry(row: CollectionEntry, change: Change, context: Context
  * equal row is dropped, and a differing one is held for review.
  */
 export function receiveEntry(submitted: CollectionEntry, change: Change, context: Context) {
-  const {book, today} = context;
+  const {book} = context;
   const firstSheetId = book.peek('collectionSheet', submitted.sheetId)?.mergedInto;
-  const row = {...submitted, sheetId: firstSheetId ?? submitted.sheetId, postedOn: today};
+  const postedOn = postingDay(context);
+  const row = {...submitted, sheetId: firstSheetId ?? submitted.sheetId, postedOn};
   const posted =
     firstSheetId &&
     book.find('collectionEntry', 'sheetId', firstSheetId).find(each => sharesAccount(each, row));

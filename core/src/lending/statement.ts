@@ -1,22 +1,45 @@
 import type {LedgerLine} from '../entities/ledgerLine';
+import type {LoanAccount} from '../entities/loanAccount';
+import type {SavingsAccount} from '../entities/savingsAccount';
+import {sumAmounts} from '../values/money';
+import {compareText} from '../values/order';
 
 /** A line can move a loan and a savings account at once. A statement shows one side. */
-export type AccountSide = {side: 'loan' | 'savings'; account: {id: string; clientId: string}};
+export type AccountSide =
+  {side: 'loan'; account: LoanAccount} | {side: 'savings'; account: SavingsAccount};
 
-export type StatementLine = {line: LedgerLine; amount: number; isReversed: boolean};
+export type StatementLine = {
+  line: LedgerLine;
+  amount: number;
+  /** What was owed or saved once this line was posted. */
+  balance: number;
+  isReversed: boolean;
+};
 
-// Within a day, an entry comes before its reversal, and that before its correction.
-const orderOf = ({date, postedOn, correctsId, reversesId, id}: LedgerLine) =>
-  `${date} ${postedOn} ${correctsId ? 2 : Number(Boolean(reversesId))} ${id}`;
+const KIND_RANKS = {disbursement: 0, collection: 1, payment: 1, withdrawal: 2, reversal: 3};
+const CORRECTION_RANK = 4;
 
-/** The account's payments and withdrawals, newest first. A line given twice shows once. */
-export function statementOf(
-  lines: readonly LedgerLine[],
-  {side, account}: AccountSide,
-): StatementLine[] {
+/** Lines stored by 0.1.0 have no `sequence`. Those of one day go in their likeliest order. */
+const likelyOrderOf = ({postedOn, date, correctsId, kind, id}: LedgerLine) =>
+  `${postedOn} ${date} ${correctsId ? CORRECTION_RANK : KIND_RANKS[kind]} ${id}`;
+
+const lastPostedFirst = (a: LedgerLine, b: LedgerLine) =>
+  (b.sequence ?? 0) - (a.sequence ?? 0) || compareText(likelyOrderOf(b), likelyOrderOf(a));
+
+/**
+ * The account's lines, the last posted first. Balances are worked back from the account's own, so
+ * the oldest lines may be left out.
+ */
+export function statementOf(lines: readonly LedgerLine[], of: AccountSide): StatementLine[] {
+  const {side, account} = of;
   const reversed = new Set(lines.map(line => line.reversesId));
-  return [...new Map(lines.map(line => [line.id, line])).values()]
-    .filter(line => line[`${side}AccountId`] === account.id && line.kind !== 'disbursement')
-    .sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1))
-    .map(line => ({line, amount: line[`${side}Amount`] ?? 0, isReversed: reversed.has(line.id)}));
+  let before = side === 'loan' ? account.outstanding : account.balance;
+  return lines
+    .filter(line => line[`${side}AccountId`] === account.id && line[`${side}Amount`])
+    .sort(lastPostedFirst)
+    .map(line => {
+      const [amount, balance] = [line[`${side}Amount`] ?? 0, before];
+      before = sumAmounts([balance, side === 'loan' ? amount : -amount]);
+      return {line, amount, balance, isReversed: reversed.has(line.id)};
+    });
 }

@@ -16,6 +16,9 @@ export type LoanTerms = {
   frequency: Frequency;
 };
 
+/** The terms that a loan takes from its product. */
+export type Pricing = {annualRatePct: number; frequency: Frequency; feePct: number};
+
 const exact = (amount: number) => BigInt(toCents(amount));
 
 /** Whole-number division, half up, so that no float decides a cent. */
@@ -30,6 +33,10 @@ function shareOfTotal({principal, termCount, annualRatePct, frequency}: LoanTerm
 
 /** Principal plus flat interest. */
 export const totalRepayable = (terms: LoanTerms) => shareOfTotal(terms, 1);
+
+/** Whether a disbursed loan still owes all that it began with. */
+export const isUnpaid = (loan: LoanTerms & {outstanding: number}) =>
+  loan.outstanding === totalRepayable(loan);
 
 export const installmentOf = (terms: LoanTerms) => shareOfTotal(terms, terms.termCount);
 

@@ -224,6 +224,24 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
   ['moreThanOwed', saving(payment({loanAmount: 1000.01}))],
   ['moreThanSaved', saving(payment({kind: 'withdrawal', savingsAmount: 0.01}))],
   [
+    'overdrawnOnDay',
+    saving(
+      payment({savingsAmount: 500}),
+      line('line-taken', {...ASHA, kind: 'withdrawal', savingsAmount: 400, date: '2027-03-09'}),
+    ),
+  ],
+  [
+    'quoteDiffers',
+    saving(application({quotedFeePct: 0}), update('loanAccount', 'loan-new', {status: 'approved'})),
+  ],
+  [
+    'alreadyRepaid',
+    saving(
+      payment({loanAmount: 1}),
+      update('loanAccount', ASHA.loanAccountId, {status: 'approved', undoReason: 'Wrong loan'}),
+    ),
+  ],
+  [
     'notReversible',
     saving(
       payment({loanAmount: 100}),

@@ -16,7 +16,7 @@ export const ruleTexts = {
   statusOrder: 'That status cannot follow the present one.',
   alreadyDecided: 'This has already been decided.',
   earlierReviewOpen: 'This follows earlier work by the same officer. Apply or dismiss that first.',
-  idTaken: "Another officer's change has this id. Send it again under a new one.",
+  idTaken: 'Another change or record has this id. The work must be entered again under a new one.',
 
   ageOutOfRange: 'This makes the age {{age}}. A client must be {{min}} to {{max}} years old.',
   startsPending: 'A new client starts as pending.',
@@ -51,6 +51,9 @@ export const ruleTexts = {
   amountOutOfRange: 'The amount must be between {{min, number}} and {{max, number}}.',
   termOutOfRange: 'The term must be between {{min}} and {{max}} installments.',
   startsApplied: 'A new loan starts as an application.',
+  quoteDiffers:
+    'The product has changed since the client was quoted {{quoted, number(minimumFractionDigits: 2)}} an installment. Open the loan in the latest app, and choose which terms to approve.',
+  alreadyRepaid: 'Some of this loan has been repaid. Reverse those payments first.',
   accountNotOpen: 'Choose an open account of this client.',
   beforeDisbursement: 'The loan was paid out after this date. Check the day, month and year.',
   nothingToPost: 'Enter an amount above zero.',
@@ -58,7 +61,9 @@ export const ruleTexts = {
   aboveOutstanding: 'This is more than the {{max, number(minimumFractionDigits: 2)}} that is owed.',
   periodOutOfRange: 'The last day must be on or after the first, and within {{max}} days of it.',
   moreThanSaved: 'This would take more than the savings hold.',
-  notReversible: 'A disbursement or a reversal cannot be reversed.',
+  overdrawnOnDay:
+    'The savings would be below zero on that day or a later one. Check the date and the amount.',
+  notReversible: 'A reversal cannot be reversed, and a disbursement is undone from its loan.',
   alreadyReversed: 'This has already been reversed.',
   sheetClosed: 'Rows are submitted together with their sheet, and cannot be added later.',
   repeatedRow: 'This account already has a row on the sheet.',

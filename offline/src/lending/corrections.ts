@@ -1,54 +1,88 @@
-import type {PushReply} from '@field/core/changes/change';
+import type {Book} from '@field/core/changes/book';
+import {toRow} from '@field/core/changes/change';
 import type {NewId} from '@field/core/changes/ids';
 import type {LedgerLine} from '@field/core/entities/ledgerLine';
-import {isProblemCode} from '@field/core/problems/texts';
-import type {Api} from '../http/api';
+import {activeSavingsOf, runningLoansOf} from '@field/core/lending/dues';
+import {compareText} from '@field/core/values/order';
 import {creation, type Edit} from '../store/edits';
 import type {Outcome, Store} from '../store/store';
 
-export type Correction = {loanAmount: number; savingsAmount: number; reason: string};
+/** The right amounts for the accounts that `accountsFor` gives. `otherLoans` goes by loan id. */
+export type Correction = {
+  loanAmount: number;
+  savingsAmount: number;
+  otherLoans?: Record<string, number>;
+  reason: string;
+};
 
-/** Reverses a line and, unless the right amounts are 0, posts them in its place. */
-function correctionOf(line: LedgerLine, right: Correction, newId: NewId): Edit[] {
-  const {id, clientId, date} = line;
-  const {loanAmount, savingsAmount, reason} = right;
+/** Where a line's cash can go: its own accounts, or the client's other open ones. */
+export function accountsFor(book: Book, line: LedgerLine) {
+  const loan = book.get('loanAccount', line.loanAccountId);
+  const otherLoans = runningLoansOf(book, line.clientId)
+    .filter(each => line.kind !== 'withdrawal' && each !== loan && each.disbursedOn <= line.date)
+    .sort((a, b) => compareText(a.disbursedOn + a.id, b.disbursedOn + b.id));
+  const savings =
+    book.get('savingsAccount', line.savingsAccountId) ?? activeSavingsOf(book, line.clientId)[0];
+  return {loan, otherLoans, savings};
+}
+
+/** Reverses a line and posts in its place the right amounts that are not 0. */
+function correctionOf(book: Book, line: LedgerLine, right: Correction, newId: NewId): Edit[] {
+  const {id, clientId, date, loanAccountId, savingsAccountId} = line;
+  const {loanAmount, savingsAmount, otherLoans = {}, reason} = right;
+  const {savings} = accountsFor(book, line);
+  const kind = line.kind === 'withdrawal' ? 'withdrawal' : 'payment';
+  const postings = [
+    {
+      ...(loanAmount > 0 && {loanAccountId, loanAmount}),
+      ...(savingsAmount > 0 && {savingsAccountId: savings?.id, savingsAmount}),
+    },
+    ...Object.entries(otherLoans).map(([to, amount]) => ({loanAccountId: to, loanAmount: amount})),
+  ].filter(posting => posting.loanAmount || 'savingsAmount' in posting);
   const common = {clientId, date, reason};
-  const reversal = creation('ledgerLine', newId(), {...common, kind: 'reversal', reversesId: id});
-  if (!loanAmount && !savingsAmount) return [reversal];
   return [
-    reversal,
     creation('ledgerLine', newId(), {
       ...common,
-      kind: line.kind === 'withdrawal' ? 'withdrawal' : 'payment',
-      correctsId: id,
-      ...(loanAmount > 0 && {loanAccountId: line.loanAccountId, loanAmount}),
-      ...(savingsAmount > 0 && {savingsAccountId: line.savingsAccountId, savingsAmount}),
+      kind: 'reversal',
+      reversesId: id,
+      loanAccountId,
+      loanAmount: line.loanAmount,
+      savingsAccountId,
+      savingsAmount: line.savingsAmount && Math.abs(line.savingsAmount),
+      reversesKind: line.kind,
     }),
+    ...postings.map(posting =>
+      creation('ledgerLine', newId(), {...common, kind, correctsId: id, ...posting}),
+    ),
   ];
 }
 
-/** A line too old to be on the phone cannot be judged there, so its correction goes online. */
+/**
+ * Of the lines read online, those that are too old for the phone. The phone's balances do not yet
+ * count a newer one that it lacks.
+ */
+export const olderLinesOf = ({book, pullState}: Store, lines: readonly LedgerLine[]) =>
+  lines.filter(
+    ({id, postedOn}) => postedOn < (pullState.historyFrom ?? '') && !book.get('ledgerLine', id),
+  );
+
+/**
+ * Queues a correction. It is judged with the client's lines that were read online, if any were.
+ * A problem with another loan's amount has the field `otherLoans.ID`.
+ */
 export async function correctLine(
-  {store, api}: {store: Store; api: Pick<Api, 'post'>},
+  {store}: {store: Store},
   line: LedgerLine,
   right: Correction,
+  readOnline: readonly LedgerLine[] = [line],
 ): Promise<Outcome> {
-  if (store.book.get('ledgerLine', line.id)) {
-    return store.save(newId => correctionOf(line, right, newId));
-  }
-  const newId = store.newIds();
-  const unit = newId();
-  const changes = correctionOf(line, right, newId).map(({fields: payload, ...edit}) => ({
-    ...edit,
-    id: newId(),
-    payload,
-    baseVersion: 0,
-    unit,
-  }));
-  const {results} = await api.post<PushReply>('/sync/push', {changes});
-  const [code] = results.flatMap(result =>
-    result.status === 'ok' || result.code === 'waiting' ? [] : result.code,
-  );
-  if (code) return {ok: false, problems: [{code: isProblemCode(code) ? code : 'invalid'}]};
-  return {ok: true, recordIds: changes.map(change => change.recordId)};
+  const edits = correctionOf(store.book, line, right, store.newIds());
+  const older = olderLinesOf(store, readOnline).map(each => toRow('ledgerLine', each));
+  const outcome = await store.save(edits, older);
+  if (outcome.ok) return outcome;
+  const problems = outcome.problems.map(problem => {
+    const to = edits.find(edit => edit.recordId === problem.recordId)?.fields?.loanAccountId;
+    return to && to !== line.loanAccountId ? {...problem, field: `otherLoans.${to}`} : problem;
+  });
+  return {ok: false, problems};
 }

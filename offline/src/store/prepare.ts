@@ -30,6 +30,7 @@ type Setting = {
   newId: NewId;
   hasOldVersions: boolean;
   openSheets?: readonly SheetDraft[];
+  historyFrom?: string;
 };
 
 const differ = (entity: EntityName, a: AnyRecord, b: AnyRecord) =>
@@ -67,10 +68,10 @@ function changeFor(edit: Edit, payload: Fields | null, context: Context, setting
 
 /** Turns edits into a unit and judges it by the server's rules, on a layer of its own. */
 export function prepare(edits: readonly Edit[], setting: Setting): Prepared {
-  const {view, owner, at, openSheets} = setting;
+  const {view, owner, at, openSheets, historyFrom} = setting;
   const {changesPerPush: max} = SYNC_LIMITS;
   if (edits.length > max) return {problems: [{code: 'unitTooLarge', params: {max}}]};
-  const context = {...contextOn(new Book(view.book), owner, at), openSheets};
+  const context = {...contextOn(new Book(view.book), owner, at), openSheets, historyFrom};
   const problems: SaveProblem[] = [];
   const steps: AppliedStep[] = [];
 

@@ -1,5 +1,5 @@
-import type {Book} from '@field/core/changes/book';
-import type {PullReply, Result} from '@field/core/changes/change';
+import {Book} from '@field/core/changes/book';
+import {fromRow, type PullReply, type Result, type Row} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {sheetDrafts} from '../lending/sheets';
 import {notesForPage, reviewNotes} from '../review/notes';
@@ -112,16 +112,20 @@ export class Store {
 
   /**
    * Saves one user action atomically: edits, which are queued as a unit, and shelf writes. Take the
-   * ids of new records from `newId`. A failed write is the problem `saveFailed`.
+   * ids of new records from `newId`. A failed write is the problem `saveFailed`. The edits are also
+   * judged with `olderHistory`, which was read online and is not kept.
    */
-  save(plan: readonly Saving[] | ((newId: NewId) => readonly Saving[])): Promise<Outcome> {
+  save(
+    plan: readonly Saving[] | ((newId: NewId) => readonly Saving[]),
+    olderHistory: readonly Row[] = [],
+  ): Promise<Outcome> {
     return this.attempt(async () => {
       const newId = this.newIds();
       const parts = typeof plan === 'function' ? plan(newId) : plan;
       const edits = parts.filter(part => 'op' in part);
       const shelved = parts.filter(part => 'shelf' in part);
       if (!this.shelves.canTake(shelved)) return refused({code: 'alreadySaved'});
-      const prepared = this.prepare(edits, newId);
+      const prepared = this.prepare(edits, newId, olderHistory);
       if (prepared.problems) return refused(...prepared.problems);
       const action = prepared.action && {...prepared.action, seq: this.queue.nextSeq};
       await this.queue.write(action ? [action] : [], [], this.shelves.encode(shelved));
@@ -223,11 +227,15 @@ export class Store {
     return this.inTurn(async () => void (this.isClosed = true)).catch(() => {});
   }
 
-  private prepare(edits: readonly Edit[], newId: NewId) {
-    const {view, owner} = this;
+  private prepare(edits: readonly Edit[], newId: NewId, olderHistory: readonly Row[] = []) {
+    const {owner} = this;
+    const view = {...this.view, book: new Book(this.book)};
+    for (const row of olderHistory) view.book.put(row.entity, fromRow(row));
+    const historyFrom = olderHistory.length > 0 ? '' : this.pullState.historyFrom;
     const hasOldVersions = this.pullState.hasOldVersions ?? false;
     const openSheets = this.shelves.all(sheetDrafts);
-    return prepare(edits, {view, owner, at: this.now(), newId, hasOldVersions, openSheets});
+    const at = this.now();
+    return prepare(edits, {view, owner, at, newId, hasOldVersions, openSheets, historyFrom});
   }
 
   private settingForDecision() {

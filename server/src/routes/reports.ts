@@ -1,8 +1,8 @@
 import {idField} from '@field/core/entities/fields';
-import {collectionTotalSchema, periodSchema} from '@field/core/lending/reports';
+import {collectionReportSchema, periodSchema} from '@field/core/lending/reports';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
-import {selectCollectionTotals} from '../store/collectionTotals';
+import {selectCollectionReport} from '../store/collectionTotals';
 import {selectRecords} from '../store/records';
 import type {Caller} from '../sync/caller';
 import {reachRecord, type RecordName} from '../sync/reach';
@@ -54,11 +54,11 @@ export const reportRoutes: Routes = (api, {database: {db}}) => {
     {
       config: {adminOnly: true},
       schema: {
-        summary: 'Repayments and deposits by day, officer and center, less reversals',
+        summary: 'Repayments and deposits by day, officer and center, and those entered late',
         querystring: periodSchema,
-        response: {200: z.object({totals: z.array(collectionTotalSchema)})},
+        response: {200: collectionReportSchema},
       },
     },
-    async ({caller, query}) => ({totals: await selectCollectionTotals(db, caller.branchId, query)}),
+    ({caller, query}) => selectCollectionReport(db, caller.branchId, query),
   );
 };

@@ -1,14 +1,11 @@
-import type {CollectionTotal, Period} from '@field/core/lending/reports';
+import type {CollectionReport, CollectionTotal, Period} from '@field/core/lending/reports';
+import {cashInHand} from '@field/core/lending/sheet';
 import {fromCents} from '@field/core/values/money';
 import type {Db} from './tables';
 
 /** A reversal counts as the kind of line that it reverses, so a withdrawal's stays out. */
-export async function selectCollectionTotals(
-  db: Db,
-  branchId: string,
-  {from, to}: Period,
-): Promise<CollectionTotal[]> {
-  const rows = await db
+const cashByDay = (db: Db, branchId: string) =>
+  db
     .selectFrom('ledgerLine as line')
     .leftJoin('ledgerLine as reversed', join =>
       join
@@ -16,8 +13,6 @@ export async function selectCollectionTotals(
         .onRef('reversed.id', '=', 'line.reversesId'),
     )
     .where('line.branchId', '=', branchId)
-    .where('line.date', '>=', from)
-    .where('line.date', '<=', to)
     .where(eb => eb(eb.fn.coalesce('reversed.kind', 'line.kind'), 'in', ['collection', 'payment']))
     .groupBy(['line.date', 'line.officerId', 'line.centerId'])
     .select(({fn}) => [
@@ -27,13 +22,34 @@ export async function selectCollectionTotals(
       fn.sum('line.loanAmount').as('loanCents'),
       fn.sum('line.savingsAmount').as('savingsCents'),
     ])
-    .orderBy('line.date')
+    .orderBy('line.date');
+
+const totalOf = (row: Record<string, unknown>): CollectionTotal => ({
+  date: String(row.date),
+  officerId: String(row.officerId),
+  centerId: String(row.centerId),
+  collectedTotal: fromCents(Number(row.loanCents)),
+  savingsTotal: fromCents(Number(row.savingsCents)),
+});
+
+export async function selectCollectionReport(
+  db: Db,
+  branchId: string,
+  {from, to}: Period,
+): Promise<CollectionReport> {
+  const cash = cashByDay(db, branchId);
+  const totals = await cash.where(eb => eb.between('line.date', from, to)).execute();
+  const late = await cash
+    .where(eb => eb.or([eb.between('line.date', from, to), eb.between('line.postedOn', from, to)]))
+    .whereRef('line.postedOn', '>', 'line.date')
+    .groupBy('line.postedOn')
+    .select('line.postedOn as postedOn')
+    .orderBy('line.postedOn')
     .execute();
-  return rows.map(row => ({
-    date: String(row.date),
-    officerId: String(row.officerId),
-    centerId: String(row.centerId),
-    collectedTotal: fromCents(Number(row.loanCents)),
-    savingsTotal: fromCents(Number(row.savingsCents)),
-  }));
+  return {
+    totals: totals.map(totalOf),
+    late: late
+      .map(row => ({...totalOf(row), postedOn: String(row.postedOn)}))
+      .filter(total => cashInHand(total) !== 0),
+  };
 }

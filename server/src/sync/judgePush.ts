@@ -35,6 +35,11 @@ function judgeUnanswered(
     if (problem) return {failure: rejected(id, problem)};
     changes.push(change);
   }
+  // Two records under one change id would both be answered, and only one of them applied.
+  const hidden = members.find(({id, change}) => {
+    return open.has(id) && open.get(id)?.change?.recordId !== change?.recordId;
+  });
+  if (hidden) return {failure: rejected(hidden.id, {code: 'idTaken'})};
   const [first, ...rest] = changes;
   const followsHeld = wasHeld || earlier.some(answer => answer?.isHeld);
   return first && judgeUnit([first, ...rest], followsHeld, book, court);

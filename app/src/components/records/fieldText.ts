@@ -29,6 +29,7 @@ const NAMED_BY: Record<string, EntityName> = {
   correctsId: 'ledgerLine',
   createdBy: 'officer',
   decidedBy: 'officer',
+  disbursementId: 'ledgerLine',
   groupId: 'group',
   entryId: 'collectionEntry',
   heldFromId: 'collectionEntry',
@@ -49,6 +50,7 @@ const WORD_LISTS: Record<string, keyof typeof words> = {
   'visit.purpose': 'visitPurpose',
   frequency: 'frequency',
   gender: 'gender',
+  quotedFrequency: 'frequency',
   relation: 'relation',
   role: 'role',
   status: 'status',
@@ -92,7 +94,7 @@ function numberText(field: string, value: number, formats: Formats): string {
 function wordFor(entity: EntityName, field: string, value: string): string | undefined {
   const list = WORD_LISTS[`${entity}.${field}`] ?? WORD_LISTS[field];
   if (list && value in words[list]) return t(`words.${list}.${value}`, {defaultValue: value});
-  const isKind = field === 'kind' || field === 'status';
+  const isKind = ['kind', 'reversesKind', 'status', 'approvedTerms'].includes(field);
   return isKind && isKeyOf(records.kind, value) ? t(`records.kind.${value}`) : undefined;
 }
 

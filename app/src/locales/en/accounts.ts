@@ -2,6 +2,7 @@ export const accounts = {
   needsActive: 'Activate this client to open a loan or savings account.',
   amount: 'Amount',
   date: 'Date',
+  dateIsRight: 'The date is right',
   loan: {
     title: 'Loan',
     section: 'Loans',
@@ -29,6 +30,7 @@ export const accounts = {
     appliedOn: 'Applied on',
     disbursedOn: 'Disbursed on',
     rejectReason: 'Rejected because',
+    undoReason: 'Disbursement undone',
     outstanding: 'Outstanding',
     arrears: 'Arrears',
     schedule: 'Schedule',
@@ -42,6 +44,13 @@ export const accounts = {
     noProducts: 'Your branch offers no loan product now.',
     pickFirst: 'Choose a product, an amount and a term to see the installment.',
     recordPayment: 'Record payment',
+  },
+  quote: {
+    title: 'Not the terms that were quoted',
+    detail: 'The product changed before this application arrived. {{name}} must be told.',
+    tell: "Tell {{name}} the loan's new terms",
+    quoted: 'Quoted',
+    changed: 'Changed to',
   },
   savings: {
     title: 'Savings',
@@ -60,25 +69,35 @@ export const accounts = {
     withdraw: 'Withdraw',
     recordDeposit: 'Record deposit',
     recordWithdrawal: 'Record withdrawal',
+    backdated: {
+      title: 'Deposited before the account was opened?',
+      detail:
+        'The deposit is dated {{date}}, and the account was opened on {{opened}}. Check the day, month and year.',
+    },
   },
   ledger: {
     none: 'Nothing in the last {{days}} days.',
     noneEver: 'Nothing yet.',
     older: 'Show older',
     kind: {
-      disbursement: 'Disbursement',
+      disbursement: 'Disbursed, with interest',
       collection: 'Collected at meeting',
       payment: 'Recorded by the branch',
       withdrawal: 'Withdrawal',
       reversal: 'Reversal',
     },
+    balance: {loan: 'Owed {{amount}}', savings: 'Balance {{amount}}'},
+    entered: 'Entered {{date}}',
     reversed: 'Reversed',
     notSynced: 'Not synced',
     correctTitle: 'Correct this entry',
     correctLine: 'Correct {{amount}} of {{date}}',
     correctDetail:
       'This reverses the entry and posts the right amounts. Enter 0 to only reverse it.',
+    sum: 'Was {{before}}, and will be {{after}} in all.',
     rightLoan: 'Right loan payment',
+    otherLoan: 'To {{loan}}',
+    loanName: '{{product}}, {{principal}} of {{date}}',
     rightSavings: 'Right savings amount',
   },
 } as const;

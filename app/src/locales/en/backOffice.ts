@@ -10,13 +10,22 @@ export const backOffice = {
     rejectTitle: 'Reject this application?',
     disburse: 'Disburse',
     disburseTitle: 'Record disbursement',
-    disburseDetail:
-      '{{principal}} is paid out, and a fee of {{fee}} is charged. This cannot be undone.',
+    disburseDetail: '{{principal}} is paid out, and a fee of {{fee}} is charged.',
     backdated: {
       title_one: 'Paid out {{count}} day before the application?',
       title_other: 'Paid out {{count}} days before the application?',
       detail: 'With {{date}} as the date, {{due}} is due at once. Check the day, month and year.',
-      confirm: 'The date is right',
+    },
+    terms: {
+      title: 'Approve on which terms?',
+      label: 'Terms',
+    },
+    undo: {
+      action: 'Undo disbursement',
+      title: 'Undo this disbursement?',
+      detail:
+        'Nothing will be owed, and the fee is reversed. You can then disburse the loan again, or reject it.',
+      confirm: 'Undo',
     },
   },
   totals: {
@@ -36,6 +45,14 @@ export const backOffice = {
     total: 'Total',
     parts: '{{collected}} repaid\n{{savings}} saved',
     note: 'Synced cash, less reversals. Cash in review counts once it is applied.',
+    late: {
+      title: 'Entered late',
+      within: 'Dated in this period',
+      earlier: 'Dated earlier, not in the total',
+      row_one: 'Entered {{date}}, {{count}} day later',
+      row_other: 'Entered {{date}}, {{count}} days later',
+      showAll: 'Show all {{count}}',
+    },
     empty: 'Nothing was collected',
     emptyDetail: 'Choose a longer period, or wait for the officers to sync.',
   },

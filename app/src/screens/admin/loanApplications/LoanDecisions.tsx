@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {z} from 'zod';
 import type {LoanAccount} from '@field/core/entities/loanAccount';
+import {differingQuoteOf} from '@field/core/lending/quote';
 import {unpaidBy} from '@field/core/lending/schedule';
 import {feeOf, totalRepayable} from '@field/core/lending/terms';
 import {daysBetween, type IsoDate} from '@field/core/values/dates';
@@ -15,16 +16,20 @@ import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
 import {useTranslation} from '../../../locales/useTranslation';
 import {PostingDialog} from '../../officer/accounts/postingDialogs';
+import {ApprovalDialog} from './ApprovalDialog';
 
 /** What the administrator can do next with an open loan. */
 export function LoanDecisions({loan}: {loan: LoanAccount}) {
   const {t} = useTranslation();
   const [store, branch, today, {money, date}] = [useStore(), useBranch(), useToday(), useFormats()];
-  const [dialog, setDialog] = useState<'reject' | 'disburse' | 'payment'>();
+  const [dialog, setDialog] = useState<'approve' | 'reject' | 'disburse' | 'payment'>();
   const onClose = () => setDialog(undefined);
   const update = (fields: Input<'loanAccount'>) =>
     store.save([revision('loanAccount', loan.id, fields)]);
   const paymentTitle = t('accounts.loan.recordPayment');
+
+  const approve = () =>
+    differingQuoteOf(loan) ? setDialog('approve') : update({status: 'approved'}).then(isSaved);
 
   /** A date before the application suits a loan brought over from paper, but is more often a slip. */
   async function disburse({disbursedOn}: {disbursedOn: IsoDate}) {
@@ -38,7 +43,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
           date: date(disbursedOn),
           due: money(due),
         }),
-        confirmLabel: t('backOffice.applications.backdated.confirm'),
+        confirmLabel: t('accounts.dateIsRight'),
         cancelLabel: t('common.unsaved.keep'),
         tone: 'warning',
       }));
@@ -63,7 +68,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
               grow
               tone="success"
               label={t('backOffice.applications.approve')}
-              onPress={() => update({status: 'approved'}).then(isSaved)}
+              onPress={approve}
             />
           ) : (
             <Button
@@ -84,6 +89,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
           onClose={onClose}
         />
       )}
+      {dialog === 'approve' && <ApprovalDialog loan={loan} onClose={onClose} />}
       {dialog === 'reject' && (
         <ReasonDialog
           title={t('backOffice.applications.rejectTitle')}

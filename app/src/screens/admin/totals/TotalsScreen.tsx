@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {
   addUp,
+  type CollectionReport,
   type CollectionTotal,
   type Grouping,
   GROUPINGS,
@@ -20,6 +21,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
+import {EnteredLate} from './EnteredLate';
 import {lastDays, PeriodPicker} from './PeriodPicker';
 
 type Props = {
@@ -90,15 +92,18 @@ export function TotalsScreen() {
   const {t} = useTranslation();
   const [period, setPeriod] = useState(lastDays(7, useToday()));
   const [grouping, setGrouping] = useState<Grouping>('date');
-  const read = useOnlineRead<{totals: CollectionTotal[]}>('/reports/collections', period);
+  const read = useOnlineRead<CollectionReport>('/reports/collections', period);
   return (
     <Screen
       title={t('backOffice.totals.title')}
       toolbar={<PeriodPicker period={period} onChange={setPeriod} />}
       onRefresh={() => read.refetch()}>
       <ReadState read={read}>
-        {({totals}) => (
-          <Totals totals={totals} period={period} grouping={grouping} onGroup={setGrouping} />
+        {({totals, late}) => (
+          <>
+            <Totals totals={totals} period={period} grouping={grouping} onGroup={setGrouping} />
+            <EnteredLate late={late} period={period} />
+          </>
         )}
       </ReadState>
     </Screen>

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Branch} from '@field/core/branch';
 import {lineField} from '@field/core/entities/fields';
 import {checkWithinProduct} from '@field/core/entities/loanAccount';
+import {quoteOf} from '@field/core/lending/quote';
 import {typedAmount, typedInteger} from '@field/core/values/typed';
 import {creation} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
@@ -42,7 +43,7 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
 
   const save = form.submit(async fields => {
     const outcome = await store.save(newId => [
-      creation('loanAccount', newId(), {...params, ...fields}),
+      creation('loanAccount', newId(), {...params, ...fields, ...(product && quoteOf(product))}),
     ]);
     if (!outcome.ok) return form.showProblems(outcome.problems);
     const [loanId = ''] = outcome.recordIds;
@@ -92,7 +93,6 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
           )}
         </Card>
         <Card>
-          {' '}
           <TextField name="purpose" label={t('accounts.loan.purpose')} icon="text" required />
         </Card>
       </Form>

@@ -2,31 +2,35 @@ import {useState} from 'react';
 import {HISTORY_DAYS} from '@field/core/changes/change';
 import type {LedgerLine} from '@field/core/entities/ledgerLine';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
+import {olderLinesOf} from '@field/offline/lending/corrections';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBook, useMark} from '../../../components/context/storeHooks';
+import {useBook, useMark, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {CorrectionDialog} from './postingDialogs';
+import {CorrectionDialog} from './CorrectionDialog';
 
-function LineRow({line, amount, isReversed}: StatementLine) {
+type Source = {side: AccountSide['side']; readOnline?: LedgerLine[]};
+
+function LineRow({line, amount, balance, isReversed, side, readOnline}: StatementLine & Source) {
   const {t} = useTranslation();
   const [formats, isAdmin] = [useFormats(), useIsAdmin()];
   const [isCorrecting, setCorrecting] = useState(false);
   const isUnsynced = useMark(line.id) === 'unsynced';
-  const shown = {amount: formats.money(amount), date: formats.date(line.date)};
+  const isPayout = (line.reversesKind ?? line.kind) === 'disbursement';
+  const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
   const notes = [
     t(`accounts.ledger.kind.${line.kind}`),
     line.reason,
     isReversed && t('accounts.ledger.reversed'),
     isUnsynced && t('accounts.ledger.notSynced'),
   ];
-  const canCorrect = isAdmin && !isReversed && line.kind !== 'reversal';
+  const canCorrect = isAdmin && !isReversed && !isPayout && line.kind !== 'reversal';
   const tone = amount < 0 ? 'danger' : 'success';
   return (
     <>
@@ -34,7 +38,7 @@ function LineRow({line, amount, isReversed}: StatementLine) {
         title={shown.date}
         detail={notes.filter(Boolean).join(' · ')}
         trailing={
-          <Text variant="strong" tone={isReversed ? 'neutral' : tone}>
+          <Text variant="strong" tone={isReversed || isPayout ? 'neutral' : tone}>
             {shown.amount}
           </Text>
         }
@@ -47,14 +51,28 @@ function LineRow({line, amount, isReversed}: StatementLine) {
               onPress={() => setCorrecting(true)}
             />
           )
-        }
-      />
-      {isCorrecting && <CorrectionDialog line={line} onClose={() => setCorrecting(false)} />}
+        }>
+        {line.postedOn > line.date && (
+          <Text variant="detail">
+            {t('accounts.ledger.entered', {date: formats.date(line.postedOn)})}
+          </Text>
+        )}
+        <Text variant="detail" tone="plain">
+          {t(`accounts.ledger.balance.${side}`, {amount: formats.money(balance)})}
+        </Text>
+      </ListRow>
+      {isCorrecting && (
+        <CorrectionDialog
+          line={line}
+          readOnline={readOnline}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
     </>
   );
 }
 
-function Lines({lines, empty}: {lines: StatementLine[]; empty: string}) {
+function Lines({lines, empty, ...source}: Source & {lines: StatementLine[]; empty: string}) {
   if (lines.length === 0)
     return (
       <Card>
@@ -64,22 +82,29 @@ function Lines({lines, empty}: {lines: StatementLine[]; empty: string}) {
   return (
     <Card divided>
       {lines.map(each => (
-        <LineRow key={each.line.id} {...each} />
+        <LineRow key={each.line.id} {...each} {...source} />
       ))}
     </Card>
   );
 }
 
-function WholeLedger({recent, ...of}: AccountSide & {recent: LedgerLine[]}) {
+function WholeLedger({of, recent}: {of: AccountSide; recent: LedgerLine[]}) {
   const {t} = useTranslation();
+  const store = useStore();
   const read = useOnlineRead<{lines: LedgerLine[]}>(
     `/reports/clients/${of.account.clientId}/ledger`,
   );
-  const lines = statementOf([...(read.data?.lines ?? []), ...recent], of);
+  const older = olderLinesOf(store, read.data?.lines ?? []);
+  const lines = statementOf([...older, ...recent], of);
   return (
     <>
       {(lines.length > 0 || read.data) && (
-        <Lines lines={lines} empty={t('accounts.ledger.noneEver')} />
+        <Lines
+          side={of.side}
+          readOnline={older}
+          lines={lines}
+          empty={t('accounts.ledger.noneEver')}
+        />
       )}
       <ReadState read={read}>{() => null}</ReadState>
     </>
@@ -92,15 +117,15 @@ export function Ledger(of: AccountSide) {
   const {id, clientId} = of.account;
   const [wantsOlder, setWantsOlder] = useState(false);
   const recent = useBook(book => book.find('ledgerLine', 'clientId', clientId), [clientId]);
-  if (wantsOlder) return <WholeLedger {...of} recent={recent} />;
+  if (wantsOlder) return <WholeLedger of={of} recent={recent} />;
   // A loan's first line, its disbursement, has the loan's id.
-  const isWhole = recent.some(line => line.id === id);
+  const isWhole = recent.some(line => line.id === id && line.kind === 'disbursement');
   const empty = isWhole
     ? t('accounts.ledger.noneEver')
     : t('accounts.ledger.none', {days: HISTORY_DAYS});
   return (
     <>
-      <Lines lines={statementOf(recent, of)} empty={empty} />
+      <Lines side={of.side} lines={statementOf(recent, of)} empty={empty} />
       {!isWhole && (
         <Button
           variant="link"

@@ -1,14 +1,13 @@
 import {z} from 'zod';
 import {lineField} from '@field/core/entities/fields';
-import type {LedgerLine} from '@field/core/entities/ledgerLine';
 import type {AccountSide} from '@field/core/lending/statement';
-import {toTypedAmount} from '@field/core/values/money';
+import type {IsoDate} from '@field/core/values/dates';
 import {blankOr, typedAmount, typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
-import {correctLine} from '@field/offline/lending/corrections';
 import {creation} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
-import {useBranch, useToday, useWorkspace} from '../../../components/context/workspace';
+import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
+import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {AmountField, DateField} from '../../../components/form/typedFields';
@@ -19,9 +18,26 @@ type PostingProps = AccountSide & {title: string; kind: 'payment' | 'withdrawal'
 /** The administrator posts money that moved outside a sheet. */
 export function PostingDialog({title, kind, side, account, onClose}: PostingProps) {
   const {t} = useTranslation();
-  const [store, branch, today] = [useStore(), useBranch(), useToday()];
+  const [store, branch, today, formats] = [useStore(), useBranch(), useToday(), useFormats()];
   const amount = blankOr(typedAmount(branch));
   const accounts = {clientId: account.clientId, [`${side}AccountId`]: account.id};
+  const openedAt = side === 'savings' && kind === 'payment' ? account.openedAt : undefined;
+
+  /** A deposit before its account suits savings brought over from paper, but is more often a slip. */
+  async function isMeant(date: IsoDate) {
+    if (!openedAt || date >= formats.day(openedAt)) return true;
+    return confirm({
+      title: t('accounts.savings.backdated.title'),
+      detail: t('accounts.savings.backdated.detail', {
+        date: formats.date(date),
+        opened: formats.date(formats.day(openedAt)),
+      }),
+      confirmLabel: t('accounts.dateIsRight'),
+      cancelLabel: t('common.unsaved.keep'),
+      tone: 'warning',
+    });
+  }
+
   return (
     <FormDialog
       title={title}
@@ -39,8 +55,10 @@ export function PostingDialog({title, kind, side, account, onClose}: PostingProp
         reason: '',
       }}
       onClose={onClose}
-      onSave={fields =>
-        store.save(newId => [creation('ledgerLine', newId(), {kind, ...accounts, ...fields})])
+      onSave={async fields =>
+        (await isMeant(fields.date))
+          ? store.save(newId => [creation('ledgerLine', newId(), {kind, ...accounts, ...fields})])
+          : {ok: false, problems: []}
       }>
       <AmountField name={`${side}Amount`} label={t('accounts.amount')} required autoFocus />
       <DateField name="date" label={t('accounts.date')} required />
@@ -50,42 +68,6 @@ export function PostingDialog({title, kind, side, account, onClose}: PostingProp
         icon="text"
         required={kind === 'payment'}
       />
-    </FormDialog>
-  );
-}
-
-export function CorrectionDialog({line, onClose}: {line: LedgerLine; onClose(): void}) {
-  const {t} = useTranslation();
-  const [workspace, branch] = [useWorkspace(), useBranch()];
-  const typed = (amount = 0) => toTypedAmount(Math.abs(amount), branch);
-  return (
-    <FormDialog
-      title={t('accounts.ledger.correctTitle')}
-      detail={t('accounts.ledger.correctDetail')}
-      tone="success"
-      schema={z.object({
-        loanAmount: typedAmount(branch),
-        savingsAmount: typedAmount(branch),
-        reason: lineField,
-      })}
-      defaults={{
-        loanAmount: typed(line.loanAmount),
-        savingsAmount: typed(line.savingsAmount),
-        reason: '',
-      }}
-      onClose={onClose}
-      onSave={async right => {
-        const outcome = await correctLine(workspace, line, right);
-        void workspace.syncer.sync();
-        return outcome;
-      }}>
-      {!!line.loanAccountId && (
-        <AmountField name="loanAmount" label={t('accounts.ledger.rightLoan')} required />
-      )}
-      {!!line.savingsAccountId && (
-        <AmountField name="savingsAmount" label={t('accounts.ledger.rightSavings')} required />
-      )}
-      <TextField name="reason" label={t('common.reason')} icon="text" required />
     </FormDialog>
   );
 }

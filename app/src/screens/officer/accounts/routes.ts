@@ -1,5 +1,6 @@
 import type {Feature} from '../../../navigation/feature';
 import {ApplicationScreen} from './ApplicationScreen';
+import {ChangedTermsRows} from './ChangedTerms';
 import {LoanScreen} from './LoanScreen';
 import {SavingsScreen} from './SavingsScreen';
 
@@ -13,4 +14,5 @@ declare module '../../../navigation/params' {
 
 export const accounts: Feature = {
   screens: {LoanApplication: ApplicationScreen, Loan: LoanScreen, Savings: SavingsScreen},
+  statusRows: [{order: 3, role: 'officer', Component: ChangedTermsRows}],
 };

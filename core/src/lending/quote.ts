@@ -1,0 +1,27 @@
+import type {LoanAccount} from '../entities/loanAccount';
+import {isUnpaid, type Pricing} from './terms';
+
+/** What an application carries, so that the server learns what the officer's phone showed. */
+export const quoteOf = ({annualRatePct, frequency, feePct}: Pricing) => ({
+  quotedRatePct: annualRatePct,
+  quotedFrequency: frequency,
+  quotedFeePct: feePct,
+});
+
+/** The pricing that the client was quoted, if the loan's is another. */
+export function differingQuoteOf(loan: LoanAccount): Pricing | undefined {
+  const {
+    quotedRatePct: annualRatePct = loan.annualRatePct,
+    quotedFrequency: frequency = loan.frequency,
+    quotedFeePct: feePct = loan.feePct,
+  } = loan;
+  const isSame =
+    annualRatePct === loan.annualRatePct && frequency === loan.frequency && feePct === loan.feePct;
+  return isSame ? undefined : {annualRatePct, frequency, feePct};
+}
+
+/** Until the first repayment, the client may still be counting on the quote. */
+export const mustTellClient = (loan: LoanAccount): boolean =>
+  differingQuoteOf(loan) !== undefined &&
+  loan.status !== 'rejected' &&
+  (!loan.disbursedOn || isUnpaid(loan));
