@@ -108,6 +108,19 @@ test.each(['applied', 'dismissed'])(
   },
 );
 
+test('a sheet that release 0.1.0 held, with no outline, is decided and reported', async () => {
+  const {admin, officer, server} = branch;
+  await submitAfterHandOver();
+  await server.database.db.updateTable('reviewItem').set({outline: null}).execute();
+  await admin.store.startAfresh();
+  await admin.sync();
+  expect(groups()[0][0].outline).toBeUndefined();
+  await decide(groups()[0], 'applied');
+  await officer.sync();
+  expect(admin.owed('asha')).toBe(900);
+  expect(ownReviews(officer.store).unseen).toMatchObject([{outline: {cash: 340}}]);
+});
+
 test("after Keep server, a duplicate sheet's cash and its decision stay on the phone", async () => {
   const {admin, officer, server} = branch;
   await admin.submit();

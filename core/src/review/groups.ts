@@ -14,13 +14,17 @@ const fileIdsNamedBy = ({work = []}: ReviewItem) =>
   work.flatMap(({payload}) => DOCUMENT_FIELDS.flatMap(field => payload?.[field] ?? []));
 
 /** Whether all that an item does is make an upload a client's photo or an identifier's scan. */
-export function onlyAttaches({work = []}: ReviewItem, upload: ReviewItem) {
+function onlyAttaches({work = []}: ReviewItem, upload: ReviewItem) {
   const fileId = heldFileOf(upload)?.id;
   const values = work.flatMap(({op, payload}) =>
     op === 'update' ? Object.values(payload ?? {}) : [op],
   );
   return values.length > 0 && values.every(value => value === fileId);
 }
+
+/** A group's items as people see them: a new photo is one part, although it is two items. */
+export const partsOf = (group: ReviewGroup) =>
+  group.filter(item => !group.some(upload => onlyAttaches(item, upload)));
 
 function groupsOfOfficer(officerId: string, book: Book): ReviewItem[][] {
   const {inOrder, placeOf, blockersOf} = dependenciesOf(officerId, book);

@@ -10,6 +10,7 @@ export type HeldChange = Change & {clientId?: string};
 
 /** What an item's officer is told of its work. It names no client and no center. */
 export type Outline = Pick<Change, 'entity' | 'op'> & {
+  /** An update lists all its fields, but only `OUTLINED_FIELDS` keep their values. */
   payload: Fields;
   cash?: number;
   documentId?: string;
@@ -46,7 +47,10 @@ export function clientIdOf({entity, recordId, payload, clientId}: HeldChange, bo
 export function outlineOf(work: Change[] = []): Outline | undefined {
   const [first] = work;
   if (!first) return undefined;
-  const fields = Object.entries(first.payload ?? {});
+  const fields = Object.entries(first.payload ?? {}).flatMap(([field, value]) => {
+    if (OUTLINED_FIELDS.includes(field)) return [[field, value]];
+    return first.op === 'update' ? [[field, null]] : [];
+  });
   const amounts = work.flatMap(({entity, payload}) =>
     entity === 'collectionEntry' || entity === 'ledgerLine'
       ? [payload?.collectedAmount, payload?.loanAmount, payload?.savingsAmount]
@@ -56,7 +60,7 @@ export function outlineOf(work: Change[] = []): Outline | undefined {
   return {
     entity: first.entity,
     op: first.op,
-    payload: Object.fromEntries(fields.filter(([field]) => OUTLINED_FIELDS.includes(field))),
+    payload: Object.fromEntries(fields),
     ...(amounts.length > 0 && {cash: sumAmounts(amounts.map(amount => Number(amount ?? 0)))}),
     ...(file && {documentId: file.id}),
   };

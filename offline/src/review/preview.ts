@@ -29,7 +29,7 @@ export const bookAfterDecisions = perRevision(store => {
     .filter(({recordId}) => confirmedBook.get('reviewItem', recordId)?.status === 'open')
     .flatMap(({recordId}) => book.get('reviewItem', recordId) ?? [])
     .filter(({status}) => status === 'applied');
-  return previewOn(book, applied, store).book;
+  return previewOn(book, [...new Set(applied)], store).book;
 });
 
 /** For names: it also has the records that exist only in open or dismissed work. */

@@ -7,6 +7,8 @@ import {
   pushUnit,
 } from '@field/server/testing/oneClient';
 import {startTestServer, type TestServer} from '@field/server/testing/testServer';
+import {noteOn} from '../review/notes';
+import {ownReviews} from '../review/ownReviews';
 import {creation} from '../store/edits';
 import {openFieldPhone} from '../testing/fieldPhone';
 import type {Folder} from './transfer';
@@ -166,6 +168,23 @@ test('the photo of an onboarding in review reaches the server too', async () => 
   await settle();
   expect(upload()?.state).toBe('uploaded');
   expect(await server.files.list()).toHaveLength(1);
+});
+
+test('a dismissed photo is reported by name, and is not listed as a document', async () => {
+  await handCenterOver(server);
+  await onboard('K7654321');
+  await settle();
+  const {store} = phone;
+  const {id: recordId} = store.book.all('reviewItem').find(({outline}) => outline?.documentId)!;
+  const decision = {entity: 'reviewItem', op: 'update', recordId, baseVersion: 1};
+  await pushUnit(server, server.admin, {
+    ...decision,
+    payload: {status: 'dismissed', reason: 'Dark'},
+  });
+  await settle();
+  const told = ownReviews(store).unseen.map(item => [noteOn(item, store).name, item.reason]);
+  expect(told).toEqual([['Asha Devi', 'Dark']]);
+  expect(documentsOf(store, 'client-2')).toEqual([]);
 });
 
 test('a restored server gets the file again', async () => {

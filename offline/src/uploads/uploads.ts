@@ -58,11 +58,13 @@ export type ClientDocument = UploadTarget & {
 
 /** A client's documents: those still on their way first, then the server's. */
 export function documentsOf({book, shelves}: Store, clientId: string): ClientDocument[] {
+  const isDismissed = (id: string) =>
+    book.find('reviewItem', 'status', 'dismissed').some(({outline}) => outline?.documentId === id);
   const isWithdrawn = (id: string) => shelves.get(uploadShelf, id)?.state === 'withdrawn';
   const onTheirWay = shelves
     .all(uploadShelf)
     .filter(({id, ...upload}) => upload.clientId === clientId && !book.peek('document', id))
-    .filter(upload => !upload.isPulled)
+    .filter(upload => !upload.isPulled && !isDismissed(upload.id))
     .map(upload => ({...upload.file, id: upload.id, clientId, kind: upload.kind, upload}));
   return [...onTheirWay, ...book.find('document', 'clientId', clientId)].filter(
     ({id}) => !isWithdrawn(id),

@@ -26,7 +26,7 @@ export const reviews = {
     differingRow: "Applying reverses the posted row, and posts the second sheet's.",
   },
   advice: {
-    cashWaitsFor: 'Apply "{{title}}" first. Until then, the cash that needs it stays in review.',
+    cashWaitsFor: 'Cash collected for "{{title}}" stays in review until that is applied.',
     cashOfDismissed: '"{{title}}" was dismissed, but cash was collected for it.',
     buildsOnDismissed: 'This builds on "{{title}}", which was dismissed. It cannot be applied.',
     decideFirst: 'Decide "{{title}}" first.',
@@ -56,7 +56,7 @@ export const reviews = {
   sheet: {
     loans: 'Repays loans',
     savings: 'Goes into savings',
-    alreadyPosted: 'Is posted already',
+    alreadyPosted: 'Already posted',
     review: 'Stays in review',
     show_one: 'Show its {{count}} client',
     show_other: 'Show its {{count}} clients',

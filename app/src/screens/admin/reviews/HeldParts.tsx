@@ -1,11 +1,7 @@
 import {useState} from 'react';
+import type {Change} from '@field/core/changes/change';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {
-  decidedTogether,
-  onlyAttaches,
-  type ReviewGroup,
-  type Verdict,
-} from '@field/core/review/groups';
+import {decidedTogether, partsOf, type ReviewGroup, type Verdict} from '@field/core/review/groups';
 import {previewApplying} from '@field/offline/review/preview';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Card';
@@ -17,6 +13,9 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {describeHeld} from '../../officer/sync/describeHeld';
 import {type Deciding, DecisionDialog} from './DecisionDialog';
 import {HeldWork} from './HeldWork';
+
+/** The visit that an onboarding records beside it is nothing to decide. */
+const isWorthShowing = ({entity}: Change, position: number) => position === 0 || entity !== 'visit';
 
 /** The buttons of one part, which also decide what that part cannot do without. */
 function PartChoices({item, title}: {item: ReviewItem; title: string}) {
@@ -50,7 +49,7 @@ export function HeldParts({group}: {group: ReviewGroup}) {
   const {t} = useTranslation();
   const [store, formats] = [useStore(), useFormats()];
   const [isOneByOne, setOneByOne] = useState(false);
-  const parts = group.filter(item => !group.some(upload => onlyAttaches(item, upload)));
+  const parts = partsOf(group);
   return (
     <Column gap="sm">
       {parts.map((item, index) => {
@@ -59,7 +58,7 @@ export function HeldParts({group}: {group: ReviewGroup}) {
           <Column key={item.id} gap="sm">
             <Divider />
             {index > 0 && <Text variant="strong">{title}</Text>}
-            {item.work?.map((change, position) => (
+            {item.work?.filter(isWorthShowing).map((change, position) => (
               <HeldWork key={change.id} change={change} isTitled={position > 0} />
             ))}
             {isOneByOne && parts.length > 1 && <PartChoices {...{item, title}} />}

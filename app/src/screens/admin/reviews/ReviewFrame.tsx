@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import type {ReviewGroup} from '@field/core/review/groups';
+import {partsOf, type ReviewGroup} from '@field/core/review/groups';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
@@ -30,8 +30,8 @@ export function ReviewFrame({items, why, choices, clientId, children}: Props) {
   const {t} = useTranslation();
   const [store, today, stack, {book, formats}] = [useStore(), useToday(), useStack(), useWording()];
   const [deciding, setDeciding] = useState<Deciding>();
-  const [first] = items;
-  const {title, detail, amount} = describeHeld(first, store, formats);
+  const [first = items[0]] = partsOf(items);
+  const {title, meeting, amount} = describeHeld(first, store, formats);
   const from = t('reviews.from', {
     name: recordName('officer', first.officerId, book),
     when: whenText(first.at, today, formats),
@@ -41,7 +41,7 @@ export function ReviewFrame({items, why, choices, clientId, children}: Props) {
       <Column gap="xs">
         <Text variant="heading">{title}</Text>
         {!!amount && <Text variant="display">{amount}</Text>}
-        {!!detail && <IconLine icon="calendar" text={detail} />}
+        {!!meeting && <IconLine icon="calendar" text={meeting} />}
         <IconLine icon="account" text={from} />
       </Column>
       <Text>{why}</Text>

@@ -9,13 +9,13 @@ import {whenText} from '../../../components/records/whenText';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {describeHeld} from '../sync/describeHeld';
+import {describeHeld, detailLineOf} from '../sync/describeHeld';
 
 /** Says just what became of cash, so that an officer never hands back what was posted. */
 function verdictOf({kind, status, heldAmount, outline}: ReviewItem) {
   if (kind === 'differingRow') return status === 'applied' ? 'secondStands' : 'firstStands';
-  if (heldAmount ?? outline?.cash) return status === 'applied' ? 'applied' : 'notPosted';
-  return status === 'applied' ? 'applied' : 'dismissed';
+  if (status === 'applied') return 'applied';
+  return (heldAmount ?? outline?.cash) ? 'notPosted' : 'dismissed';
 }
 
 /** A decided item: what, how much and whose it was, and who decided it, when and why. */
@@ -23,7 +23,7 @@ export function DecisionRow({item}: {item: ReviewItem}) {
   const {t} = useTranslation();
   const [store, today, {book, formats}] = [useStore(), useToday(), useWording()];
   const {officerId, at, decidedBy = '', decidedAt, reason = '', outline} = item;
-  const {title, detail, amount} = describeHeld(item, store, formats);
+  const description = describeHeld(item, store, formats);
   const isApplied = item.status === 'applied';
   const tone = isApplied ? 'success' : 'danger';
   const upload = store.shelves.get(uploadShelf, outline?.documentId ?? '');
@@ -32,8 +32,8 @@ export function DecisionRow({item}: {item: ReviewItem}) {
     <ListRow
       icon={isApplied ? 'check-circle' : 'close-circle'}
       iconTone={tone}
-      title={title}
-      detail={[amount, detail].filter(Boolean).join(' · ')}
+      title={description.title}
+      detail={detailLineOf(description)}
       trailing={upload && <LocalImage source={upload.file} />}>
       <Text variant="label" tone={tone}>
         {t(`decisions.verdict.${verdictOf(item)}`, {reason})}

@@ -9,7 +9,7 @@ import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {describe, rowsIn} from '../sync/describe';
-import {describeHeld} from '../sync/describeHeld';
+import {describeHeld, detailLineOf} from '../sync/describeHeld';
 import {DifferingRows} from '../sync/DifferingRows';
 
 /** A save that an administrator has yet to decide, wholly or in part. */
@@ -45,11 +45,12 @@ export function HeldSaveRow({action}: {action: Action}) {
 /** An open item with no save in the queue: a file, a row of a merged sheet, or another phone's work. */
 export function HeldItemRow({item}: {item: ReviewItem}) {
   const {t} = useTranslation();
-  const {title, icon, detail, amount} = describeHeld(item, useStore(), useFormats());
+  const description = describeHeld(item, useStore(), useFormats());
   return (
     <ListRow
-      {...{title, icon}}
-      detail={[amount, detail].filter(Boolean).join(' · ')}
+      icon={description.icon}
+      title={description.title}
+      detail={detailLineOf(description)}
       trailing={<StatusPill status="review" />}>
       <Text variant="detail">{t('decisions.open')}</Text>
     </ListRow>

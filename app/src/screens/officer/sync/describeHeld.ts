@@ -13,8 +13,18 @@ import type {IconName} from '../../../components/Icon';
 import {t} from '../../../locales/i18n';
 import {describe, payerOf, rowsIn} from './describe';
 
-/** `amount` is cash that the title does not state. */
-type Description = {title: string; icon: IconName; detail?: string; amount?: string};
+type Description = {
+  title: string;
+  icon: IconName;
+  /** Cash that the title does not state. */
+  amount?: string;
+  meeting?: string;
+  /** What an edit changes. */
+  fields?: string;
+};
+
+export const detailLineOf = ({amount, meeting, fields}: Description) =>
+  [amount, meeting, fields].filter(Boolean).join(' · ');
 
 /** Its record may not exist yet, or any longer, so the change is tried out. */
 function nameIn(change: HeldChange, store: Store): string | undefined {
@@ -43,18 +53,18 @@ function factsOf(item: ReviewItem, store: Store): Omit<ReviewNote, 'id'> {
 export function describeHeld(item: ReviewItem, store: Store, formats: Formats): Description {
   const {name, outline = item.outline, ...facts} = factsOf(item, store);
   const meetingDate = facts.meetingDate ?? outline?.payload.meetingDate;
-  const detail = meetingDate
+  const meeting = meetingDate
     ? t('reviews.meeting', {date: formats.date(String(meetingDate))})
     : undefined;
   const held = item.heldAmount ?? outline?.cash;
   const amount = held === undefined ? undefined : formats.money(held);
   if (holdsUnit(item)) {
     if (!outline) return {icon: 'inbox-arrow-down', title: t('reviews.work')};
-    const {icon, title} = describe([outline as Change], name, formats);
-    return {icon, title, detail, amount};
+    const {icon, title, detail} = describe([outline as Change], name, formats);
+    return {icon, title, meeting, amount, fields: outline.op === 'update' ? detail : undefined};
   }
   const payer = {name: name ?? t('reviews.aClient'), cash: amount ?? ''};
   return item.kind === 'differingRow'
-    ? {icon: 'cash-multiple', title: t('reviews.differing', payer), detail, amount}
-    : {icon: 'cash-multiple', title: t('reviews.cash', payer), detail};
+    ? {icon: 'cash-multiple', title: t('reviews.differing', payer), meeting, amount}
+    : {icon: 'cash-multiple', title: t('reviews.cash', payer), meeting};
 }
