@@ -8,6 +8,7 @@ import type {ReviewItem} from '../entities/reviewItem';
 import {applyDifferingRow, applyHeldCash} from '../lending/heldCash';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
+import {memoize} from '../values/memoize';
 import {dependenciesOf} from './dependencies';
 import {heldFileOf, holdsUnit} from './heldWork';
 
@@ -62,11 +63,12 @@ export function releaseApplied(
   const {book} = context;
   const applied = unit.flatMap(change => {
     const item = change.entity === 'reviewItem' && book.get('reviewItem', change.recordId);
-    if (!item || item.status !== 'applied') return [];
-    return {change, item, place: dependenciesOf(item.officerId, book).placeOf(item)};
+    return item && item.status === 'applied' ? {change, item} : [];
   });
+  const orderOf = memoize((officerId: string) => dependenciesOf(officerId, book).placeOf);
+  const placeOf = (item: ReviewItem) => orderOf(item.officerId)(item);
   const released: {step: AppliedStep; officerId: string}[] = [];
-  for (const {change, item} of applied.sort((a, b) => a.place - b.place)) {
+  for (const {change, item} of applied.sort((a, b) => placeOf(a.item) - placeOf(b.item))) {
     const {steps, problem} = release(item, idsFrom(`${item.id}/${change.id}`), context);
     if (problem) return {released, refused: {change, problem}};
     released.push(...steps.map(step => ({step, officerId: item.officerId})));

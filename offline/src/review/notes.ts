@@ -16,8 +16,8 @@ export type ReviewNote = {
   meetingDate?: string;
   /** For an item that has none of its own. */
   outline?: Outline;
-  /** The officer has seen the decision. */
-  isSeen?: boolean;
+  /** The decision that the officer has seen. If a restore loses it, the next one may differ. */
+  seenAs?: ReviewItem['status'];
 };
 
 export const reviewNotes = defineShelf<ReviewNote>('reviewNotes');

@@ -29,8 +29,8 @@ export function ownReviews(store: Store): OwnReviews {
   const loose = items.filter(item => isOpen(item) && !actionHolding(item, actions));
   function isUnseen(item: ReviewItem) {
     const note = shelves.get(reviewNotes, item.id);
-    if (isOpen(item) || note?.isSeen) return false;
     if (actionHolding(item, dismissed)) return true;
+    if (isOpen(item) || note?.seenAs === item.status) return false;
     // A new phone is not told again of what was decided long ago.
     const isRecent = (item.decidedAt ?? 0) > store.now() - KEEP_DAYS * DAY_MS;
     return item.decidedBy !== owner.id && (note !== undefined || isRecent);
@@ -43,7 +43,10 @@ export function ownReviews(store: Store): OwnReviews {
 
 /** Saves leave the queue first, so that a kill in between only shows their decisions again. */
 export async function markDecisionsSeen(store: Store): Promise<Outcome> {
-  const notes = ownReviews(store).unseen.map(item => ({...noteOn(item, store), isSeen: true}));
+  const notes = ownReviews(store).unseen.map(item => ({
+    ...noteOn(item, store),
+    seenAs: item.status,
+  }));
   for (const action of dismissedSaves(store)) {
     const outcome = await store.acknowledge(action);
     if (!outcome.ok) return outcome;
