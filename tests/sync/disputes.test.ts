@@ -119,6 +119,16 @@ describe('the same change on both sides', () => {
   });
 });
 
+test('an account waits for the activation that a conflict holds up, and is not refused', async () => {
+  await officerSets({phone: MINE});
+  await officerSets({status: 'active'});
+  await rig.phone.save([creation('savingsAccount', 'savings-01', {clientId})]);
+  await adminSets({phone: THEIRS});
+  await syncAll();
+  await settle({kind: 'keepServer'});
+  expect(rig.admin.store.book.all('savingsAccount')).toHaveLength(1);
+});
+
 test('fields that make one fact are chosen together', async () => {
   await officerSets({status: 'closed', closeReason: 'Left', phone: MINE});
   await adminSets({status: 'active'});

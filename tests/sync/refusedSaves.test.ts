@@ -1,3 +1,4 @@
+import {openDraft} from '@field/offline/lending/sheets';
 import {isStuck} from '@field/offline/store/action';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {concerns, savesLeftOut} from '@field/offline/store/leftOut';
@@ -161,6 +162,19 @@ test('a client with a taken number is listed as left out, and is back once corre
   await store.decide(store.actions[0], {kind: 'correct', fields});
   expect(store.book.get('client', 'client-second')).toMatchObject({status: 'active'});
   expect(savesLeftOut(store)).toEqual([]);
+});
+
+test('cash on a refused sheet is in no balance, and the next sheet does not ask for it', async () => {
+  const {officer, passDays} = branch;
+  await officer.submit();
+  passDays(-1);
+  await officer.sync();
+  passDays(8);
+  expect(markedBeside(officer, loanAccountId)).toMatchObject([{blocker: {state: 'failed'}}]);
+  const {rows} = openDraft(officer.store, CENTER, branch.today());
+  expect([officer.owed('asha'), rows.find(row => row.clientId === clientId).dueAmount]).toEqual([
+    1000, 100,
+  ]);
 });
 
 test('a save whose whole request was refused has not been judged, and still counts', async () => {

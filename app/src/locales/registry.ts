@@ -28,3 +28,4 @@ export {products} from './en/products';
 export {centers} from './en/centers';
 export {groups} from './en/groups';
 export {officers} from './en/officers';
+export {stuck} from './en/stuck';

@@ -21,6 +21,7 @@ export interface RouteParams {
   Products: undefined;
   Path: undefined;
   Sync: undefined;
+  StuckSave: {seq: number};
   History: {entity: 'client' | 'center'; id: string};
 }
 

@@ -11,21 +11,27 @@ import {
 import {unsubmittedCash} from '@field/core/lending/unpostedCash';
 import {dayOf, type IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
+import {savesLeftOut} from '../store/leftOut';
 import {marksOf} from '../store/marks';
 import {wasDismissed} from '../store/settle';
 import {defineShelf} from '../store/shelves';
 import type {Outcome, Store} from '../store/store';
+import {leftOutSheets} from './leftOutSheets';
 
 export const sheetDrafts = defineShelf<SheetDraft>('sheetDrafts');
 
 /** What the sheet of this meeting must take into account beside the records. */
 export function factsFor(
-  {book, shelves, owner: {branch}, now}: Store,
+  {actions, leftOut, book, shelves, owner: {branch}, now}: Store,
   centerId: string,
   date: IsoDate,
 ) {
   const others = shelves.all(sheetDrafts).filter(({id}) => id !== sheetKey(centerId, date));
-  return {today: dayOf(now(), branch.timeZone), unsubmitted: unsubmittedCash(book, others, branch)};
+  const unsubmitted = [
+    ...unsubmittedCash(book, others, branch),
+    ...leftOutSheets(savesLeftOut({actions, leftOut}), book).flatMap(({rows}) => rows),
+  ];
+  return {today: dayOf(now(), branch.timeZone), unsubmitted};
 }
 
 /** The sheet of this meeting as the officer left it, or a new one. */

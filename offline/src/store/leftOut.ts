@@ -17,12 +17,15 @@ export const savesLeftOut = ({actions, leftOut}: Source): LeftOut[] =>
     .filter(({seq}) => leftOut.has(seq))
     .map(action => ({action, blocker: blockersOf(actions).get(action)}));
 
-/** Whether a save changes this record, or one of `entities` that belongs to it or names it. */
-export function concerns(action: Action, id: string, entities?: readonly EntityName[]): boolean {
+/** Whether a save changes one of `entities` that is this record, belongs to it or names it. */
+export function concerns(action: Action, id?: string, entities?: readonly EntityName[]): boolean {
   const {clientId, centerId} = action.subject;
   return action.changes.some(({entity, recordId, payload}, index) => {
     if (entities && !entities.includes(entity)) return false;
     const named = [payload, action.former[index]].flatMap(fields => referencesIn(entity, fields));
-    return [recordId, clientId ?? centerId, ...named.map(to => to.id)].includes(id);
+    return !id || [recordId, clientId ?? centerId, ...named.map(to => to.id)].includes(id);
   });
 }
+
+export const isOnboarding = ({changes: [first]}: Action) =>
+  first?.entity === 'client' && first.op === 'create';

@@ -6,28 +6,35 @@ import {referencesIn} from '@field/core/entities/registry';
 export class Lineage {
   private readonly latest: Map<string, Change>;
   private readonly creates: Map<string, string>;
+  private readonly activations: Map<unknown, string>;
 
   /** Starts as a copy of `earlier`. */
   constructor(earlier?: Lineage) {
     this.latest = new Map(earlier?.latest);
     this.creates = new Map(earlier?.creates);
+    this.activations = new Map(earlier?.activations);
   }
 
   add(change: Change): void {
     const key = recordKey(change.entity, change.recordId);
     this.latest.set(key, change);
     if (change.op === 'create') this.creates.set(key, change.id);
+    const isActivation = change.entity === 'client' && change.payload?.status === 'active';
+    if (isActivation) this.activations.set(change.recordId, change.id);
   }
 
   latestOf(entity: EntityName, id: string): Change | undefined {
     return this.latest.get(recordKey(entity, id));
   }
 
-  /** The creates of the records that a change names. */
+  /** The creates of the records that a change names and, for an account, its client's activation. */
   parentsOf({entity, payload}: Pick<Change, 'entity' | 'payload'>): string[] {
-    return referencesIn(entity, payload).flatMap(to =>
+    const creates = referencesIn(entity, payload).flatMap(to =>
       to.isLoose ? [] : (this.creates.get(recordKey(to.entity, to.id)) ?? []),
     );
+    const isAccount = entity === 'loanAccount' || entity === 'savingsAccount';
+    const activation = isAccount && this.activations.get(payload?.clientId);
+    return activation ? [...creates, activation] : creates;
   }
 }
 

@@ -11,6 +11,11 @@ function markOf({state, results}: Action): Mark | undefined {
   return results?.some(result => result.status === 'ok' && result.review) ? 'review' : undefined;
 }
 
+const markedIds = ({subject, changes}: Action) => [
+  subject.clientId,
+  ...changes.map(change => change.recordId),
+];
+
 const cache = new WeakMap<readonly Action[], ReadonlyMap<string, Mark>>();
 
 /**
@@ -23,7 +28,7 @@ export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
   const marks = new Map<string, Mark>();
   for (const action of actions) {
     const mark = markOf(blockersOf(actions).get(action) ?? action);
-    for (const id of [action.subject.clientId, ...action.changes.map(change => change.recordId)]) {
+    for (const id of markedIds(action)) {
       if (!id || !mark) continue;
       const present = marks.get(id);
       if (!present || MARKS.indexOf(mark) > MARKS.indexOf(present)) marks.set(id, mark);
@@ -32,3 +37,7 @@ export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
   cache.set(actions, marks);
   return marks;
 }
+
+/** The stuck save behind a record's mark, if there is one. */
+export const blockerOfRecord = (actions: readonly Action[], id: string) =>
+  [...blockersOf(actions)].find(([action]) => markedIds(action).includes(id))?.[1];

@@ -21,7 +21,8 @@ const conflict: Leg = {
     ['home-conflict', 'Main', see('1 to decide')],
     ['sync', 'Sync', steps(tap(/pending change/), see('Also changed by'))],
     ['profile-conflict', 'Client', phone => openProfile(phone)],
-    ['history-offline', 'History', steps(offline, 'History')],
+    ['stuck-save', 'StuckSave', steps('Conflict', see('Also changed by'))],
+    ['history-offline', 'History', steps('Go back', offline, 'History')],
     [
       'location-denied',
       'Main',

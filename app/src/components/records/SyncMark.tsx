@@ -1,6 +1,11 @@
+import {blockerOfRecord} from '@field/offline/store/marks';
 import {useTranslation} from '../../locales/useTranslation';
-import {useMark} from '../context/storeHooks';
+import {useStack} from '../../navigation/useStack';
+import {useMark, useStoreValue} from '../context/storeHooks';
+import {Icon} from '../Icon';
+import {Row} from '../layout';
 import {IconLine} from '../rows';
+import {Touchable} from '../Touchable';
 
 const LOOKS = {
   unsynced: {icon: 'cloud-upload-outline', tone: 'neutral', label: 'records.unsynced'},
@@ -16,4 +21,19 @@ export function SyncMark({id}: {id: string}) {
   if (!mark) return null;
   const {icon, tone, label} = LOOKS[mark];
   return <IconLine icon={icon} tone={tone} text={t(label)} singleLine />;
+}
+
+/** A `SyncMark` that leads to the card of a stuck save. It cannot stand inside another button. */
+export function SyncLink({id}: {id: string}) {
+  const stack = useStack();
+  const seq = useStoreValue(({actions}) => blockerOfRecord(actions, id)?.seq);
+  if (seq === undefined) return <SyncMark id={id} />;
+  return (
+    <Touchable onPress={() => stack.push('StuckSave', {seq})}>
+      <Row gap="none">
+        <SyncMark id={id} />
+        <Icon name="chevron-right" size={20} tone="danger" />
+      </Row>
+    </Touchable>
+  );
 }

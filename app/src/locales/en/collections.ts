@@ -36,7 +36,7 @@ export const collections = {
     short: '{{amount}} short',
     paidSince: '{{amount}} of this has been paid since.',
     dueSince: '{{amount}} more is due than when you began this sheet.',
-    unsubmitted: '{{amount}} is on a sheet that is not submitted.',
+    unsubmitted: '{{amount}} is on a sheet that is not posted yet.',
     inReview: '{{amount}} is in review. Do not collect it again.',
     further: '{{name}} ({{position}})',
     unposted: '{{amount}} was not posted: {{reason}}',

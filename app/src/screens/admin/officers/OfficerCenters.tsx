@@ -10,6 +10,7 @@ import {Chooser} from '../../../components/dialog/Chooser';
 import {confirm} from '../../../components/dialog/confirm';
 import {Notice} from '../../../components/Notice';
 import {recordName} from '../../../components/records/fieldText';
+import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
@@ -18,6 +19,8 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {scheduleText} from '../../officer/centers/meetingText';
 import {useOfficerOptions} from '../../officer/centers/useOfficerOptions';
+import {LeftOutNotices} from '../../officer/sync/LeftOutNotices';
+import {useVerdictToast} from '../../officer/sync/useVerdictToast';
 
 export function OfficerCenters({id, name: from, active}: OfficerSummary) {
   const {t} = useTranslation();
@@ -25,6 +28,7 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
   const centers = useBook(book => centersOf(book, id), [id]);
   const colleagues = useOfficerOptions().filter(({value}) => value !== id);
   const [isChoosing, setChoosing] = useState(false);
+  const reportVerdict = useVerdictToast();
 
   async function handOver(officerId: string) {
     const to = recordName('officer', officerId, store.book);
@@ -39,11 +43,17 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
     });
     if (!agreed) return;
     const edits = centers.map(center => revision('center', center.id, {officerId}));
-    if (isSaved(await store.save(edits))) toast.success(t('officers.handOver.done', {to}));
+    if (!isSaved(await store.save(edits))) return;
+    reportVerdict({
+      done: t('officers.handOver.done', {to}),
+      unsent: t('stuck.handOver.unsent', {to}),
+      refused: t('stuck.handOver.refused'),
+    });
   }
 
   return (
     <Section title={t('centers.title')}>
+      <LeftOutNotices about={id} entities={['center']} />
       {!active && centers.some(center => !center.closed) && (
         <Notice title={t('officers.stranded')} />
       )}
@@ -59,8 +69,9 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
                 key={center.id}
                 title={center.name}
                 detail={center.closed ? t('words.status.closed') : scheduleText(center, formats)}
-                onPress={() => stack.navigate('Center', {centerId: center.id})}
-              />
+                onPress={() => stack.navigate('Center', {centerId: center.id})}>
+                <SyncMark id={center.id} />
+              </ListRow>
             ))}
           </Card>
           <Button

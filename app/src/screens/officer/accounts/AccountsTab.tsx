@@ -11,6 +11,7 @@ import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {LoanRow} from './LoanRow';
 import {SavingsDialog} from './SavingsDialog';
 
@@ -89,6 +90,10 @@ export function AccountsTab({clientId}: {clientId: string}) {
   const canOpen = useRecord('client', clientId)?.status === 'active';
   return (
     <Page>
+      <LeftOutNotices
+        about={clientId}
+        entities={['loanAccount', 'savingsAccount', 'ledgerLine', 'collectionEntry']}
+      />
       {!canOpen && <Notice tone="primary" title={t('accounts.needsActive')} />}
       <Loans clientId={clientId} canOpen={canOpen} />
       <Savings clientId={clientId} canOpen={canOpen} />

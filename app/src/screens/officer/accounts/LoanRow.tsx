@@ -2,6 +2,7 @@ import type {LoanAccount} from '@field/core/entities/loanAccount';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
+import {SyncMark} from '../../../components/records/SyncMark';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -29,6 +30,7 @@ export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
       trailing={<StatusPill status={loan.status} />}
       onPress={() => stack.navigate('Loan', {loanId: loan.id})}>
       {!!title && <Text variant="detail">{product}</Text>}
+      <SyncMark id={loan.id} />
     </ListRow>
   );
 }

@@ -21,6 +21,7 @@ import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
 import {LoanCost} from './LoanCost';
@@ -118,6 +119,7 @@ export function LoanScreen({route: {params}}: ScreenProps<'Loan'>) {
   if (!loan) return <GoneScreen entity="client" />;
   return (
     <Screen title={title} footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
+      <LeftOutNotices about={loan.id} />
       <Summary loan={loan} />
       {wasDisbursed(loan) && (
         <>

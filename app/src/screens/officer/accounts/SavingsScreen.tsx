@@ -13,6 +13,7 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
 import {PostingDialog} from './postingDialogs';
@@ -80,6 +81,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
           </ButtonRow>
         )
       }>
+      <LeftOutNotices about={account.id} />
       <Card>
         <AccountHeading
           clientId={clientId}

@@ -25,6 +25,7 @@ import {CenterMeetings} from '../collections/CenterMeetings';
 import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';
 import {CenterSheetButton} from '../collections/CenterSheetButton';
 import {CenterGroups} from '../groups/CenterGroups';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {VisitsSection} from '../visits/VisitsSection';
 import {CenterMembers} from './CenterMembers';
 import {CenterNotices} from './CenterNotices';
@@ -72,6 +73,7 @@ function CenterDetail({center}: {center: Center}) {
 
   return (
     <Screen title={center.name} actions={actions} onRefresh={syncer.syncNow}>
+      <LeftOutNotices about={centerId} entities={['center', 'group', 'collectionSheet']} />
       <CenterNotices center={center} />
       <NextMeeting center={center} />
       <CenterMoneyTiles centerId={centerId} />

@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {DraftCard} from '../onboarding/DraftCard';
 import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
+import {UnregisteredCard} from './UnregisteredCard';
 import {type Filters, useClientList} from './useClientList';
 
 /** More would push the clients off the screen. */
@@ -30,7 +31,8 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
   const {t} = useTranslation();
   const query = useSignal(typed);
   const {syncer} = useWorkspace();
-  const {clients, drafts} = useClientList(query, filters);
+  const {clients, drafts, unregistered} = useClientList(query, filters);
+  const hasUnfinished = drafts.length + unregistered.length > 0;
   const hasClients = useRecords('client').length > 0;
   const {centerId, groupId, status} = filters;
 
@@ -51,8 +53,11 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
       />
     );
   const shownDrafts = clients.length > 0 ? drafts.slice(0, DRAFTS_ABOVE_CLIENTS) : drafts;
-  const draftCards = (
+  const unfinished = (
     <Column>
+      {unregistered.map(save => (
+        <UnregisteredCard key={save.action.seq} {...save} />
+      ))}
       {shownDrafts.map(draft => (
         <DraftCard key={draft.id} draft={draft} />
       ))}
@@ -78,9 +83,9 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
       keyOf={client => client.id}
       renderItem={cardOf}
       rowHeight={CLIENT_CARD_HEIGHT}
-      header={drafts.length > 0 ? draftCards : undefined}
+      header={hasUnfinished ? unfinished : undefined}
       footer={clients.length > 0 ? count : undefined}
-      empty={drafts.length > 0 ? <Column /> : empty}
+      empty={hasUnfinished ? <Column /> : empty}
       onRefresh={syncer.syncNow}
     />
   );

@@ -2,9 +2,11 @@ import {useMemo} from 'react';
 import {type ClientSearch, createClientSearch, nameMatcher} from '@field/core/clients/search';
 import {type Client, displayNameOf} from '@field/core/entities/client';
 import type {Draft} from '@field/offline/onboarding/drafts';
+import {isOnboarding, type LeftOut} from '@field/offline/store/leftOut';
 import type {Store} from '@field/offline/store/store';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useDrafts} from '../onboarding/DraftCard';
+import {useLeftOut} from '../sync/useLeftOut';
 
 export type Filters = {centerId?: string; groupId?: string; status?: Client['status'] | 'draft'};
 
@@ -26,6 +28,21 @@ function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filt
     [displayNameOf(personal), personal.phone, ...identifiers.map(({value}) => value)].some(isNamed);
 }
 
+function unregisteredMatcher(query: string, {centerId, groupId, status = 'pending'}: Filters) {
+  const isNamed = nameMatcher(query);
+  return ({action}: LeftOut) => {
+    const [client, ...parts] = action.changes.map(({payload}) => payload);
+    const texts = [action.subject.name, client?.phone, ...parts.map(part => part?.value)];
+    return (
+      isOnboarding(action) &&
+      status === 'pending' &&
+      (!centerId || client?.centerId === centerId) &&
+      (!groupId || client?.groupId === groupId) &&
+      texts.some(text => typeof text === 'string' && isNamed(text))
+    );
+  };
+}
+
 export function useClientList(query: string, filters: Filters) {
   const [search, allDrafts] = [clientSearchOf(useStore()), useDrafts()];
   const {status} = filters;
@@ -37,5 +54,6 @@ export function useClientList(query: string, filters: Filters) {
     () => allDrafts.filter(draftMatcher(query, filters)),
     [allDrafts, query, filters],
   );
-  return {clients, drafts};
+  const unregistered = useLeftOut().filter(unregisteredMatcher(query, filters));
+  return {clients, drafts, unregistered};
 }

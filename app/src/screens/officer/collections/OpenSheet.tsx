@@ -15,6 +15,7 @@ import {useSignal} from '../../../components/signal';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteParams} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {createDraftEditor, type DraftEditor} from './draftEditor';
 import {EditableRow} from './EditableRow';
 import {ColumnHeads, GroupCard} from './sheetParts';
@@ -114,6 +115,7 @@ export function OpenSheet({title, isArriving, centerId, date}: Props) {
       )}
       {isArriving && <Notice title={t('collections.arriving')} />}
       <UnsubmittedSheets beside={{centerId, date}} />
+      <LeftOutNotices about={centerId} entities={['collectionSheet']} />
       <SheetWarnings editor={editor} />
       <Groups editor={editor} />
     </Screen>

@@ -11,6 +11,8 @@ import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutScreen} from '../sync/LeftOutScreen';
+import {useLeftOutSheets} from '../sync/useLeftOut';
 import {OpenSheet} from './OpenSheet';
 import {SubmittedSheet} from './SubmittedSheet';
 
@@ -48,8 +50,12 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const otherCash = useStoreValue(store =>
     JSON.stringify(factsFor(store, centerId, date).unsubmitted),
   );
+  const leftOut = useLeftOutSheets().find(
+    each => sheetKey(each.centerId, each.meetingDate) === key,
+  );
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
   if (isQueued && !center && !hasDraft) return <LeftBehindSheet title={title} />;
+  if (leftOut && !hasDraft) return <LeftOutScreen {...leftOut.save} kind="sheet" title={title} />;
 
   function obstacle(): Problem | undefined {
     if (isClockWrong) return {code: 'clockWrong'};

@@ -23,6 +23,7 @@ import {HomeTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {optionsOf} from '../clientForms/optionsOf';
+import {useLeftOutSheets} from '../sync/useLeftOut';
 import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';
 
 function SheetCard({sheet}: {sheet: ListedSheet}) {
@@ -87,7 +88,11 @@ export function SheetsScreen() {
   const [branch, today, drafts] = [useBranch(), useToday(), useShelf(sheetDrafts)];
   const [centerId, setCenterId] = useState<string>();
   const [isAdding, setAdding] = useState(false);
-  const sheets = useBook(book => listSheets(book, drafts, today, branch), [drafts, today, branch]);
+  const leftOut = useLeftOutSheets();
+  const sheets = useBook(
+    book => listSheets(book, drafts, leftOut, today, branch),
+    [drafts, leftOut, today, branch],
+  );
   const centers = useBook(book => optionsOf(book.all('center')), []);
   return (
     <Screen

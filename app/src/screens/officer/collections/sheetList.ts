@@ -8,6 +8,7 @@ import {checkRow, type SheetDraft} from '@field/core/lending/sheetDraft';
 import {unsubmittedCash} from '@field/core/lending/unpostedCash';
 import type {IsoDate} from '@field/core/values/dates';
 import {meetsOn} from '@field/core/values/meetings';
+import type {LeftOutSheet} from '@field/offline/lending/leftOutSheets';
 
 export type ListedSheet = Pick<
   CollectionSheet,
@@ -30,10 +31,11 @@ export function unstartedMeetings(book: Book, drafts: readonly SheetDraft[], tod
     .sort((a, b) => (a.meetingTime < b.meetingTime ? -1 : 1));
 }
 
-/** One for each center and date: open ones first, then the rest, newest first. */
+/** One for each center and date: refused and open ones first, then the rest, newest first. */
 export function listSheets(
   book: Book,
   drafts: readonly SheetDraft[],
+  leftOut: readonly LeftOutSheet[],
   today: IsoDate,
   branch: Branch,
 ): ListedSheet[] {
@@ -57,5 +59,14 @@ export function listSheets(
     .all('collectionSheet')
     .filter(sheet => !openKeys.has(keyOfListed(sheet)))
     .sort((a, b) => Number(a.meetingDate < b.meetingDate) - Number(a.meetingDate > b.meetingDate));
-  return [...open, ...submitted];
+  const unposted = leftOut.map(({centerId, meetingDate, rows, save}): ListedSheet => {
+    const centerName = save.action.subject.name;
+    return {centerId, centerName, meetingDate, ...totalsOf(rows), status: 'submitted'};
+  });
+  const unpostedKeys = new Set(unposted.map(keyOfListed));
+  return [
+    ...unposted,
+    ...open.filter(sheet => !unpostedKeys.has(keyOfListed(sheet))),
+    ...submitted,
+  ];
 }

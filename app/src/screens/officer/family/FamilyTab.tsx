@@ -16,6 +16,7 @@ import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useRemoval} from '../profile/useRemoval';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {MemberDialog} from './MemberDialog';
 
 const byRelation = (a: FamilyMember, b: FamilyMember) =>
@@ -30,6 +31,7 @@ export function FamilyTab({clientId}: {clientId: string}) {
   );
   return (
     <Page>
+      <LeftOutNotices about={clientId} entities={['familyMember']} />
       <Section title={t('family.title')} add={{label: t('family.add'), onPress: () => setForm({})}}>
         {members.length === 0 ? (
           <EmptyState

@@ -18,6 +18,7 @@ import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {LeaderChooser, MemberChooser} from './choosers';
 import {GroupNameDialog} from './GroupNameDialog';
 import {MemberRow} from './MemberRow';
@@ -92,6 +93,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
 
   return (
     <Screen title={group.name} actions={actions} footer={footer}>
+      <LeftOutNotices about={groupId} />
       <Card dense>
         {center && <FactRow icon="home-group" label={t('groups.center')} value={center.name} />}
         <FactRow

@@ -11,6 +11,7 @@ import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {productText} from './productText';
 
 export function ProductScreen({navigation, route: {params}}: ScreenProps<'Product'>) {
@@ -50,6 +51,7 @@ export function ProductScreen({navigation, route: {params}}: ScreenProps<'Produc
           />
         )
       }>
+      <LeftOutNotices about={id} entities={['loanProduct']} />
       <Card dense>
         <ListRow title={name} trailing={<StatusPill status={active ? 'active' : 'inactive'} />} />
         <FactRow

@@ -11,7 +11,7 @@ import {Column, Row} from '../../../components/layout';
 import {distanceText} from '../../../components/map/distanceText';
 import {PlaceMap} from '../../../components/map/PlaceMap';
 import {Pill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncLink} from '../../../components/records/SyncMark';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space, type Tone} from '../../../components/theme';
@@ -54,7 +54,7 @@ export function AddressCard({address, center, onMakePrimary, onEdit, onDelete}: 
         {!!landmark && <Text variant="detail">{t('profile.addresses.landmark', {landmark})}</Text>}
       </Column>
       <Pin address={address} center={center} />
-      <SyncMark id={address.id} />
+      <SyncLink id={address.id} />
       <Column gap="none">
         <Divider />
         <Row gap="lg" wrap>

@@ -4,9 +4,10 @@ import {deletion, revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
 import {Page} from '../../../components/Page';
 import {Section} from '../../../components/Section';
-import {toast} from '../../../components/toast/toast';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
+import {useVerdictToast} from '../sync/useVerdictToast';
 import {AddressCard} from './AddressCard';
 import {addressesOf, addressName} from './clientParts';
 import {SuccessorDialog} from './SuccessorDialog';
@@ -15,7 +16,7 @@ import {useRemoval} from './useRemoval';
 export function AddressesTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();
   const {navigate} = useStack();
-  const store = useStore();
+  const [store, reportVerdict] = [useStore(), useVerdictToast()];
   const remove = useRemoval();
   const center = useRecord('center', useRecord('client', clientId)?.centerId);
   const addresses = useBook(book => addressesOf(book, clientId), [clientId]);
@@ -23,7 +24,7 @@ export function AddressesTab({clientId}: {clientId: string}) {
 
   async function makePrimary({id}: Address) {
     if (isSaved(await store.save([revision('address', id, {isPrimary: true})])))
-      toast.success(t('profile.addresses.nowPrimary'));
+      reportVerdict({done: t('profile.addresses.nowPrimary')});
   }
 
   function askToDelete(address: Address) {
@@ -37,6 +38,7 @@ export function AddressesTab({clientId}: {clientId: string}) {
 
   return (
     <Page>
+      <LeftOutNotices about={clientId} entities={['address']} />
       <Section
         title={t('profile.addresses.title')}
         add={{

@@ -6,10 +6,10 @@ import {Dialog} from '../../../components/dialog/Dialog';
 import {ReasonDialog} from '../../../components/form/FormDialog';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Text} from '../../../components/Text';
-import {toast} from '../../../components/toast/toast';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {useVerdictToast} from '../sync/useVerdictToast';
 
 export function ClientMenu({client}: {client: Client}) {
   const {t} = useTranslation();
@@ -56,10 +56,11 @@ function ClosingDialog({client, onClose}: {client: Client; onClose(): void}) {
     revision('client', client.id, {status: 'closed', closeReason}),
   ];
   const [[obstacle]] = useState(() => store.problemsWith(closing('any reason')));
+  const reportVerdict = useVerdictToast();
 
   async function close(closeReason: string) {
     const outcome = await store.save(closing(closeReason));
-    if (outcome.ok) toast.success(t('profile.status.closed'));
+    if (outcome.ok) reportVerdict({done: t('profile.status.closed')});
     return outcome;
   }
 

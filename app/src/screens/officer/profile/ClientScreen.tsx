@@ -1,9 +1,12 @@
+import {isOnboarding} from '@field/offline/store/leftOut';
 import {useRecord} from '../../../components/context/storeHooks';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {AddAnotherBar} from '../onboarding/AddAnotherBar';
+import {LeftOutScreen} from '../sync/LeftOutScreen';
+import {useLeftOut} from '../sync/useLeftOut';
 import {ClientMenu} from './ClientMenu';
 import {ClientSummary} from './ClientSummary';
 import {ProfileTabs} from './ProfileTabs';
@@ -11,7 +14,7 @@ import {ProfileTabs} from './ProfileTabs';
 export function ClientScreen({route}: ScreenProps<'Client'>) {
   const {t} = useTranslation();
   const client = useRecord('client', route.params.clientId);
-  if (!client) return <GoneScreen entity="client" />;
+  if (!client) return <AbsentClient clientId={route.params.clientId} />;
   return (
     <Screen
       key={client.id}
@@ -23,4 +26,13 @@ export function ClientScreen({route}: ScreenProps<'Client'>) {
       <ProfileTabs clientId={client.id} />
     </Screen>
   );
+}
+
+function AbsentClient({clientId}: {clientId: string}) {
+  const {t} = useTranslation();
+  const onboarding = useLeftOut().find(
+    ({action}) => isOnboarding(action) && action.subject.clientId === clientId,
+  );
+  if (!onboarding) return <GoneScreen entity="client" />;
+  return <LeftOutScreen {...onboarding} kind="client" title={t('profile.title')} />;
 }

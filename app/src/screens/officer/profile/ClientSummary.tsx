@@ -9,13 +9,13 @@ import {useDocumentUri} from '../../../components/files/useDocumentUri';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncLink} from '../../../components/records/SyncMark';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
-import {toast} from '../../../components/toast/toast';
 import {Touchable} from '../../../components/Touchable';
 import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTranslation} from '../../../locales/useTranslation';
+import {useVerdictToast} from '../sync/useVerdictToast';
 import {useClientPhoto} from './useClientPhoto';
 
 export function ClientSummary({client}: {client: Client}) {
@@ -46,7 +46,7 @@ export function ClientSummary({client}: {client: Client}) {
         </Row>
         <Row gap="sm" wrap>
           <StatusPill status={client.status} />
-          <SyncMark id={client.id} />
+          <SyncLink id={client.id} />
           {isLargeText && activate}
         </Row>
       </Column>
@@ -56,12 +56,12 @@ export function ClientSummary({client}: {client: Client}) {
 
 function ActivateButton({client}: {client: Client}) {
   const {t} = useTranslation();
-  const store = useStore();
+  const [store, reportVerdict] = [useStore(), useVerdictToast()];
   const isClosed = client.status === 'closed';
 
   async function activate() {
     if (isSaved(await store.save([revision('client', client.id, {status: 'active'})]))) {
-      toast.success(t(isClosed ? 'profile.status.reopened' : 'profile.status.activated'));
+      reportVerdict({done: t(isClosed ? 'profile.status.reopened' : 'profile.status.activated')});
     }
   }
 

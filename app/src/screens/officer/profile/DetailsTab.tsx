@@ -15,6 +15,7 @@ import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {identifiersOf} from './clientParts';
 import {IdentifierRow} from './IdentifierRow';
 import {MissingPrompts} from './MissingPrompts';
@@ -33,6 +34,7 @@ export function DetailsTab({clientId}: {clientId: string}) {
   if (!client) return null;
   return (
     <Page>
+      <LeftOutNotices about={clientId} entities={['client', 'identifier']} />
       {client.status === 'closed' ? (
         <Notice
           tone="primary"

@@ -12,7 +12,7 @@ import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Pill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncLink} from '../../../components/records/SyncMark';
 import {FactRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
@@ -96,7 +96,7 @@ function Remarks({identifier, name}: {identifier: Identifier; name: string}) {
         </Text>
       )}
       {unverified && <Pill label={t('profile.identifiers.mark.unverified')} tone="warning" />}
-      <SyncMark id={id} />
+      <SyncLink id={id} />
       {!!scanDocId && (
         <Button
           variant="link"

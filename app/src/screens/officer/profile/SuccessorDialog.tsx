@@ -4,8 +4,8 @@ import {deletion, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
-import {toast} from '../../../components/toast/toast';
 import {useTranslation} from '../../../locales/useTranslation';
+import {useVerdictToast} from '../sync/useVerdictToast';
 import {addressName} from './clientParts';
 
 const schema = z.object({successorId: z.string().min(1, 'notAChoice')});
@@ -15,14 +15,14 @@ type Props = {primary: Address; others: Address[]; onClose(): void};
 /** Deletes the primary address and hands its mark on, in one save. */
 export function SuccessorDialog({primary, others, onClose}: Props) {
   const {t} = useTranslation();
-  const store = useStore();
+  const [store, reportVerdict] = [useStore(), useVerdictToast()];
 
   async function handOver({successorId}: z.output<typeof schema>) {
     const outcome = await store.save([
       revision('address', successorId, {isPrimary: true}),
       deletion('address', primary.id),
     ]);
-    if (outcome.ok) toast.success(t('profile.addresses.deleted'));
+    if (outcome.ok) reportVerdict({done: t('profile.addresses.deleted')});
     return outcome;
   }
 

@@ -1,10 +1,13 @@
-import {type Change, type Conflict, fromRow} from '@field/core/changes/change';
+import type {Change, Conflict} from '@field/core/changes/change';
 import type {Fields} from '@field/core/entities/records';
-import {type Action, queuedFieldsOf} from '@field/offline/store/action';
+import {type Action, originalFieldsOf, queuedFieldsOf} from '@field/offline/store/action';
+import {type Dispute, isOverFields} from '@field/offline/store/dispute';
 import {Button} from '../../../components/Button';
 import {useActions, useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
+import {Column} from '../../../components/layout';
 import {differencesBetween} from '../../../components/records/differences';
+import {FactLine} from '../../../components/records/FactLine';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {fieldText, recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
@@ -13,58 +16,90 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {rowsIn} from './describe';
+import {differencesIn} from './describeChoices';
 import {DifferingRows} from './DifferingRows';
 
-type Props = {action: Action; index: number; change: Change; result: Conflict};
+type Props = {action: Action; change: Change; result: Conflict; dispute?: Dispute};
 
-/** Keep mine resends all her queued edits of the record, so all of them are shown. */
-const useMyFields = ({action, change}: Props) => queuedFieldsOf(change, action, useActions());
-
-function EditConflict(props: Props) {
-  const {action, index, change, result} = props;
+/** Who changed or deleted the record. The answer names only the first who did. */
+function OtherSide({result, theirs}: {result: Conflict} & Pick<Dispute, 'theirs'>) {
   const {t} = useTranslation();
-  const [wording, today, mine] = [useWording(), useToday(), useMyFields(props)];
-  if (!result.record) return <Text>{t('sync.conflict.elsewhere')}</Text>;
-  const theirs = fromRow(result.record);
-  const isDelete = change.op === 'delete';
-  const differences = isDelete
-    ? differencesBetween(change.entity, [action.former[index] ?? {}, theirs], wording)
-    : differencesBetween(change.entity, [{...theirs, ...mine}, theirs], wording, Object.keys(mine));
-  const isDeleted = result.code === 'deleted';
-  const isRepeat = action.isRevived && change.baseVersion === 0;
-  const former = action.former[index] ?? {};
-  const isApart = Object.keys(mine).every(field => former[field] === (theirs[field] ?? null));
-  const author = isRepeat ? 'lastChangedBy' : 'changedBy';
+  const [{book, formats}, today] = [useWording(), useToday()];
+  const isAsAnswered = theirs.version === result.record?.version;
+  const author = {
+    name: recordName('officer', result.by ?? '', book),
+    when: whenText(result.at ?? 0, today, formats),
+  };
+  return theirs.deleted ? (
+    <Text tone="danger">{t(isAsAnswered ? 'stuck.deletedBy' : 'stuck.deletedSince', author)}</Text>
+  ) : (
+    <Text variant="detail">
+      {t(isAsAnswered ? 'stuck.changedBy' : 'stuck.changedAgain', author)}
+    </Text>
+  );
+}
+
+function DisputedFields({dispute}: {dispute: Dispute}) {
+  const {t} = useTranslation();
+  const wording = useWording();
+  const {theirs, differing, clashing} = dispute;
+  const compared = clashing.length > 0 && isOverFields(dispute) ? clashing : differing;
+  const undisputed = differing.filter(choice => !compared.includes(choice));
   return (
     <>
-      {isRepeat && <Text>{t('sync.conflict.restored')}</Text>}
-      <Text variant="detail">
-        {t(`sync.conflict.${isDeleted ? 'deletedBy' : author}`, {
-          name: recordName('officer', result.by ?? '', wording.book),
-          when: whenText(result.at ?? 0, today, wording.formats),
-        })}
-      </Text>
-      {isDelete && <Text>{t('sync.conflict.deletedByMe')}</Text>}
-      {!isDelete && !isDeleted && !isRepeat && (isApart || differences.length === 0) && (
-        <Text>{t('sync.conflict.sameValues')}</Text>
-      )}
+      {clashing.length === 0 && !theirs.deleted && <Text>{t('stuck.noClash')}</Text>}
       <FieldComparison
-        differences={differences}
+        differences={differencesIn(dispute, compared, wording)}
         titles={[
-          t(isDelete ? 'sync.conflict.before' : 'sync.conflict.mine'),
-          t(isDeleted ? 'sync.conflict.before' : 'sync.conflict.server'),
+          t('sync.conflict.mine'),
+          t(theirs.deleted ? 'sync.conflict.before' : 'sync.conflict.server'),
         ]}
       />
+      {undisputed.length > 0 && (
+        <Column gap="none">
+          <Text variant="detail">{t('stuck.undisputed')}</Text>
+          {differencesIn(dispute, undisputed, wording).map(({field, label, left}) => (
+            <FactLine key={field} label={label} value={left} />
+          ))}
+        </Column>
+      )}
     </>
   );
 }
 
-function NumberConflict(props: Props) {
-  const {change, result} = props;
+function EditConflict({action, change, result, dispute}: Props) {
+  const {t} = useTranslation();
+  const wording = useWording();
+  if (!dispute) return <Text>{t('sync.conflict.elsewhere')}</Text>;
+  const {theirs} = dispute;
+  return (
+    <>
+      {action.isRevived && change.baseVersion === 0 && <Text>{t('sync.conflict.restored')}</Text>}
+      <OtherSide {...{result, theirs}} />
+      {change.op === 'delete' ? (
+        <>
+          {!theirs.deleted && <Text>{t('stuck.deletedByMe')}</Text>}
+          <FieldComparison
+            differences={differencesBetween(
+              change.entity,
+              [originalFieldsOf(change, [action]), theirs],
+              wording,
+            )}
+            titles={[t('sync.conflict.before'), t('sync.conflict.server')]}
+          />
+        </>
+      ) : (
+        <DisputedFields dispute={dispute} />
+      )}
+    </>
+  );
+}
+
+function NumberConflict({action, change, result}: Props) {
   const {t} = useTranslation();
   const [wording, stack] = [useWording(), useStack()];
   const mine: Fields = {...useRecord('identifier', change.recordId), ...change.payload};
-  const {value = mine.value} = useMyFields(props);
+  const {value = mine.value} = queuedFieldsOf(change, action, useActions());
   const holder = useRecord('client', result.record && String(result.record.data.clientId));
   const card = {
     type: fieldText('identifier', 'type', mine.type, wording),
@@ -77,9 +112,7 @@ function NumberConflict(props: Props) {
           ? t('sync.conflict.registeredTo', {...card, name: holder.displayName})
           : t('sync.conflict.registered', card)}
       </Text>
-      <Text variant="detail">
-        {t(value === mine.value ? 'sync.conflict.mendNumber' : 'sync.conflict.numberMended')}
-      </Text>
+      {value !== mine.value && <Text variant="detail">{t('sync.conflict.numberMended')}</Text>}
       {holder && (
         <Button
           variant="link"

@@ -1,25 +1,26 @@
-import {useState} from 'react';
-import type {Rejected} from '@field/core/changes/change';
+import type {Change, Rejected} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
 import {isProblemCode} from '@field/core/problems/texts';
-import {type Action, dependantsOf, failureOf} from '@field/offline/store/action';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {isSaved, useStore} from '../../../components/context/storeHooks';
-import {useFormats} from '../../../components/context/workspace';
-import {confirm} from '../../../components/dialog/confirm';
+import {type Action, failureOf} from '@field/offline/store/action';
+import {disputeOf} from '@field/offline/store/dispute';
+import {Card, Divider} from '../../../components/Card';
+import {useActions, useBook, useStore} from '../../../components/context/storeHooks';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
-import {fieldLabel} from '../../../components/records/fieldText';
+import {FactLine} from '../../../components/records/FactLine';
+import {entityLabel, fieldLabel, recordName} from '../../../components/records/fieldText';
+import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {t as translate} from '../../../locales/i18n';
 import {problemText} from '../../../locales/problemText';
-import {useTranslation} from '../../../locales/useTranslation';
 import {ConflictDetail} from './ConflictDetail';
-import {correctionOf} from './correction';
 import {describe} from './describe';
-import {describeDiscard} from './describeDiscard';
 import {describeHeld} from './describeHeld';
+import {describeRecord, recordOf} from './describeRecord';
+import {StuckChoices} from './StuckChoices';
+
+/** The phone refuses these itself, so the server can do so only after somebody else's change. */
+const LAST_ONE_CODES = ['needsIdentifier', 'needsAddress', 'needsPrimaryAddress'];
 
 function rejectionText(
   entity: EntityName,
@@ -33,6 +34,7 @@ function rejectionText(
   if (!isProblemCode(code)) return error;
   const problem =
     code === 'notFound' ? translate('sync.failure.gone') : problemText({code, params});
+  if (LAST_ONE_CODES.includes(code)) return `${translate('stuck.lastOne')} ${problem}`;
   return field
     ? translate('sync.failure.field', {label: fieldLabel(entity, field), problem})
     : problem;
@@ -40,84 +42,47 @@ function rejectionText(
 
 /** An action that is failed or in conflict: why, and the ways on. */
 export function StuckCard({action}: {action: Action}) {
-  const {t} = useTranslation();
-  const store = useStore();
-  const formats = useFormats();
-  const [isCorrecting, setCorrecting] = useState(false);
-  const {title} = describe(action.changes, action.subject.name, formats);
-  const failure = action.refusal ? undefined : failureOf(action);
-  const {change, result} = failure ?? {};
-  const decided = change?.entity === 'reviewItem' && store.book.get('reviewItem', change.recordId);
-  const isConflict = result?.status === 'conflict';
-
-  const correction = correctionOf(action, store);
-
-  const decide = async (kind: 'keepMine' | 'keepServer' | 'retry') =>
-    isSaved(await store.decide(action, {kind}));
-
-  async function discard() {
-    const dropped = [action, ...dependantsOf(action, store.actions)];
-    // The card itself names a lone edit, and shows what takes its place.
-    const isPlain = isConflict && result.code !== 'duplicateIdentifier' && dropped.length === 1;
-    const isSure =
-      isPlain ||
-      (await confirm({
-        title: t('sync.discard.title'),
-        detail: describeDiscard(dropped, store, formats),
-        confirmLabel: t('common.discard'),
-        tone: 'danger',
-      }));
-    if (isSure) await decide('keepServer');
+  const [store, wording] = [useStore(), useWording()];
+  const dispute = useBook(() => disputeOf(action, store), [action, useActions()]);
+  const {title, detail} = describe(action.changes, action.subject.name, wording.formats);
+  const {change, result} = (action.refusal ? undefined : failureOf(action)) ?? {};
+  const [first] = action.changes;
+  const decided = first?.entity === 'reviewItem' && store.book.get('reviewItem', first.recordId);
+  function nameOf(each: Change) {
+    const record = each === dispute?.change ? dispute.theirs : recordOf(each, action, wording);
+    return describeRecord(each.entity, record, wording);
   }
-
-  const correct = () => setCorrecting(true);
+  const subtitle = decided
+    ? describeHeld(decided, store, wording.formats).title
+    : (first && nameOf(first)) || (!dispute && detail);
+  // Where a save changes several records, the trouble may lie in one that its title does not name.
+  const other = change !== first && result?.code !== 'duplicateIdentifier' && change;
   return (
     <Card>
       <Column gap="sm">
         <Row>
           <Column grow gap="none">
             <Text variant="strong">{title}</Text>
-            {decided && <Text variant="detail">{describeHeld(decided, store, formats).title}</Text>}
+            {!!subtitle && <Text variant="detail">{subtitle}</Text>}
           </Column>
-          <StatusPill status={isConflict ? 'conflict' : 'failed'} />
+          <StatusPill status={action.state === 'conflict' ? 'conflict' : 'failed'} />
         </Row>
-        {failure && result?.status === 'conflict' && (
-          <ConflictDetail {...failure} {...{action, result}} />
+        {other && (
+          <FactLine
+            label={entityLabel(other.entity)}
+            value={nameOf(other) || recordName(other.entity, other.recordId, store.book)}
+          />
+        )}
+        {change && result?.status === 'conflict' && (
+          <ConflictDetail {...{action, change, result, dispute}} />
         )}
         {change && result?.status === 'rejected' && (
           <Text>{rejectionText(change.entity, result, action)}</Text>
         )}
         {action.refusal && <Text>{action.refusal.message}</Text>}
       </Column>
-      {isConflict ? (
-        <ButtonRow>
-          <Button
-            grow
-            variant="outline"
-            label={t('sync.conflict.keepMine')}
-            onPress={correction ? correct : () => decide('keepMine')}
-          />
-          <Button grow variant="outline" label={t('sync.conflict.keepServer')} onPress={discard} />
-        </ButtonRow>
-      ) : (
-        <ButtonRow>
-          <Button
-            grow
-            variant="outline"
-            tone="danger"
-            label={t('common.discard')}
-            onPress={discard}
-          />
-          <Button
-            grow
-            variant="outline"
-            label={t('common.retry')}
-            onPress={() => decide('retry')}
-          />
-          {correction && <Button grow label={t('sync.failure.correct')} onPress={correct} />}
-        </ButtonRow>
-      )}
-      {isCorrecting && correction?.({title, onClose: () => setCorrecting(false)})}
+      <Divider />
+      <StuckChoices {...{action, dispute, title}} />
     </Card>
   );
 }

@@ -65,6 +65,9 @@ export function describe(
   if (entity === 'loanAccount' && op === 'create') {
     return {icon, title: t('sync.action.application', {name})};
   }
+  if (entity === 'center' && op === 'update' && Object.keys(payload ?? {}).join() === 'officerId') {
+    return {icon, title: t('sync.action.handOver', {name, count: count('center')})};
+  }
   const status = entity === 'client' && payload?.status;
   if (status === 'active' || status === 'closed') {
     return {icon, title: t(`sync.action.clientStatus.${status}`, {name})};

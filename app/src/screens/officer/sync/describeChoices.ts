@@ -1,0 +1,56 @@
+import {type Action, failureOf, isMergedSheet} from '@field/offline/store/action';
+import type {Loss} from '@field/offline/store/decisions';
+import {choiceOf, type Dispute} from '@field/offline/store/dispute';
+import {isOnboarding} from '@field/offline/store/leftOut';
+import {differencesBetween} from '../../../components/records/differences';
+import type {Wording} from '../../../components/records/fieldText';
+import {t} from '../../../locales/i18n';
+import {cashIn} from './describe';
+
+/** The officer's value and the server's, for each field of these choices. */
+export function differencesIn(dispute: Dispute, choices: readonly string[], wording: Wording) {
+  const {change, mine, theirs} = dispute;
+  const fields = Object.keys(mine).filter(field =>
+    choices.includes(choiceOf(change.entity, field)),
+  );
+  return differencesBetween(change.entity, [{...theirs, ...mine}, theirs], wording, fields);
+}
+
+const labelsOf = (dispute: Dispute, choices: readonly string[], wording: Wording) =>
+  differencesIn(dispute, choices, wording)
+    .map(({label}) => label)
+    .join(', ');
+
+export function describeKeepMine(action: Action, dispute: Dispute | undefined, wording: Wording) {
+  if (isMergedSheet(action)) return t('stuck.mine.sheet');
+  if (failureOf(action)?.result.code === 'duplicateIdentifier') return t('stuck.mine.number');
+  if (!dispute) return t('stuck.mine.review');
+  if (dispute.change.op === 'delete') return t('stuck.mine.deletes');
+  if (dispute.theirs.deleted) return t('stuck.mine.restores');
+  if (dispute.clashing.length === 0) return t('stuck.mine.both');
+  return t('stuck.mine.fields', {fields: labelsOf(dispute, dispute.clashing, wording)});
+}
+
+/** What Keep server or Discard will do. */
+export function describeLoss(
+  action: Action,
+  dispute: Dispute | undefined,
+  {discarded, fromServer}: Loss,
+  wording: Wording,
+) {
+  function firstLoss() {
+    if (isOnboarding(action)) {
+      return t('stuck.loss.client', {name: action.subject.name ?? ''});
+    }
+    const cash = cashIn(action.changes);
+    if (cash > 0) return t('stuck.loss.cash', {cash: wording.formats.money(cash)});
+    if (action.changes.length > 1 && discarded.length > 0) return t('stuck.loss.unit');
+    if (dispute?.theirs.deleted) return t('stuck.loss.staysDeleted');
+    if (dispute?.change.op === 'delete') return t('stuck.loss.notDeleted');
+    const fields = dispute && labelsOf(dispute, fromServer, wording);
+    return fields ? t('stuck.loss.fields', {fields}) : t('stuck.loss.change');
+  }
+  if (isMergedSheet(action)) return t('stuck.loss.sheet');
+  const count = discarded.length - 1;
+  return count > 0 ? `${firstLoss()} ${t('stuck.loss.later', {count})}` : firstLoss();
+}

@@ -1,0 +1,29 @@
+import type {Change} from '@field/core/changes/change';
+import type {EntityName, Fields} from '@field/core/entities/records';
+import type {Action} from '@field/offline/store/action';
+import {fieldText, type Wording} from '../../../components/records/fieldText';
+
+/** What tells a record from the others of its kind that a client or center has. */
+const TELLING_FIELDS: Partial<Record<EntityName, string[]>> = {
+  address: ['type', 'line', 'village'],
+  collectionEntry: ['clientId'],
+  document: ['kind'],
+  familyMember: ['name', 'relation'],
+  identifier: ['type', 'label', 'value'],
+  ledgerLine: ['kind', 'loanAmount', 'savingsAmount', 'date'],
+  loanAccount: ['productId', 'principal'],
+  visit: ['purpose', 'at'],
+};
+
+/** Such as "Home · House 4 · Rampur". It is empty for a record that a save's title names. */
+export const describeRecord = (entity: EntityName, record: Fields, wording: Wording) =>
+  (TELLING_FIELDS[entity] ?? [])
+    .filter(field => record[field])
+    .map(field => fieldText(entity, field, record[field], wording))
+    .join(' · ');
+
+/** The record that a change is about, as the officer knew it before the change. */
+export function recordOf(change: Change, {changes, former}: Action, {book}: Wording): Fields {
+  const shown = book.peek(change.entity, change.recordId);
+  return {...change.payload, ...shown, ...former[changes.indexOf(change)]};
+}

@@ -1,0 +1,24 @@
+import {blockersOf} from '@field/offline/store/action';
+import {useWorkspace} from '../../../components/context/workspace';
+import {toast} from '../../../components/toast/toast';
+import {t} from '../../../locales/i18n';
+
+type Texts = {done: string; unsent?: string; refused?: string};
+
+/** Reports on the save that was just made, and calls it done only if the server has applied it. */
+export function useVerdictToast() {
+  const {store, syncer} = useWorkspace();
+  return ({
+    done,
+    unsent = t('stuck.verdict.unsent', {done}),
+    refused = t('stuck.verdict.refused'),
+  }: Texts) => {
+    // A save keeps its time when it is sent again under new ids.
+    const savedAt = store.actions.at(-1)?.changes[0]?.at;
+    void syncer.sync().then(() => {
+      const action = store.actions.find(({changes}) => changes[0]?.at === savedAt);
+      if (action && blockersOf(store.actions).has(action)) toast.error(refused);
+      else toast.success(action ? unsent : done);
+    });
+  };
+}
