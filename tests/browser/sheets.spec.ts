@@ -99,6 +99,64 @@ test.describe('a small center', () => {
     await expect(phone.page.getByRole('dialog')).toContainText('1 client has paid since');
   });
 
+  test('a client has one tick, a typed 0 stays, and an unusual amount is questioned', async ({
+    openPhone,
+    server,
+  }) => {
+    const book = await server.book();
+    const {id: clientId, centerId, version} = book.get('client', 'client-Amina');
+    const [{productId, disbursedOn}] = book.find('loanAccount', 'clientId', clientId);
+    const edit = (entity, recordId, baseVersion, payload) =>
+      server.push('priya', {op: 'update', entity, recordId, baseVersion, payload});
+    const [loanId, groupId] = await server.push(
+      'priya',
+      {entity: 'loanAccount', payload: {clientId, productId, principal: 500, termCount: 10}},
+      {entity: 'group', payload: {centerId, name: 'Jai Maa Santoshi Mahila Swayam Sahayata Samuh'}},
+    );
+    await edit('loanAccount', loanId, 1, {status: 'approved'});
+    await edit('loanAccount', loanId, 2, {status: 'disbursed', disbursedOn});
+    await edit('client', clientId, version, {groupId});
+    const phone = await atLakeside(openPhone);
+    expect((await phone.text(/^₹150.00$/).boundingBox()).height).toBeLessThan(25);
+
+    await phone.field('Collected from Bela Zed').fill('0');
+    for (const name of ['Amina', 'Bela', 'Bela'])
+      await phone.choose(`${name} Zed is present`, 'checkbox');
+    await phone.field('Collected from Chanda Zed').fill('1000');
+    await phone.tap('Submit sheet');
+    await phone.see('Chanda Zed repays 1,000. The usual is 100.');
+    await expect(phone.button('Confirm')).toBeDisabled();
+    await phone.choose('Yes, I took this much', 'checkbox');
+    await phone.tap('Confirm');
+    await phone.see(/Read-only/);
+    await seeFigure(phone, 'Collected: ₹1,000.00');
+  });
+
+  test('a later sheet points to an unsubmitted one, and asks for its cash only if that is discarded', async ({
+    openPhone,
+  }) => {
+    const phone = await atLakeside(openPhone);
+    await phone.field('Collected from Bela Zed').fill('60');
+    await phone.tap('Go back');
+    await phone.see('Collected ₹260.00 of ₹300.00');
+    await phone.page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+    await phone.restart();
+    await tapText(phone, 'Collections');
+    await phone.tap('New sheet');
+    await phone.tap(/^Center/);
+    await phone.page.getByRole('dialog').getByText('Lakeside').click();
+    await phone.tap('Open sheet');
+    await phone.see('60 is on a sheet that is not submitted.');
+    await expect(phone.field('Collected from Bela Zed')).toHaveValue('40');
+
+    await phone.tap('Open');
+    await expect(phone.field('Collected from Bela Zed')).toHaveValue('60');
+    await phone.tap(/^More/);
+    await phone.choose('Discard sheet', 'menuitem');
+    await phone.tap('Discard');
+    await expect(phone.field('Collected from Bela Zed')).toHaveValue('100');
+  });
+
   test('a sheet for an earlier day says so, with its year', async ({openPhone, server}) => {
     await server.push('priya', {
       entity: 'savingsAccount',
