@@ -6,6 +6,7 @@ import {
   LAST_WEEK,
   MemoryBranch,
   NEXT_WEEK,
+  PRODUCT,
   TODAY,
   update,
 } from '../testing/memoryBranch';
@@ -48,6 +49,17 @@ test.each([
   expect([mustTellClient(loan()), advance(APPROVAL).code]).toEqual([true, 'quoteDiffers']);
   advance({...APPROVAL, approvedTerms: 'quoted'}, DISBURSEMENT);
   expect([loan(), mustTellClient(loan())]).toMatchObject([terms, false]);
+});
+
+test.each([
+  [LAST_WEEK, 0],
+  [TODAY, 24],
+  [NEXT_WEEK, undefined],
+])('an application of %s with no quote was quoted the rate of its time', (today, rate) => {
+  branch.save([update('loanProduct', PRODUCT, {annualRatePct: 24})]);
+  branch.save([update('loanProduct', PRODUCT, {annualRatePct: 36})], {today: NEXT_WEEK});
+  branch.save([create('loanAccount', LOAN, {...FIELDS.loanAccount, clientId})], {today});
+  expect([loan().annualRatePct, loan().quotedRatePct]).toEqual([36, rate]);
 });
 
 test('changed terms are pointed out until a repayment or a rejection', () => {

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {type NewLine, postLine, reversalOf} from '../lending/ledger';
-import {differingQuoteOf} from '../lending/quote';
+import {differingQuoteOf, quoteAt} from '../lending/quote';
 import {
   feeOf,
   FREQUENCIES,
@@ -122,10 +122,13 @@ function priced(loan: LoanAccount, {annualRatePct, frequency, feePct}: Pricing):
   return {...terms, installment: installmentOf(terms)};
 }
 
-function takeApplication(record: LoanAccount, {book, today}: Context) {
+function takeApplication(record: LoanAccount, {book, at, today}: Context) {
   const product = book.get('loanProduct', record.productId);
   if (!product) return;
-  const loan = priced({...record, appliedOn: today, outstanding: 0}, product);
+  const loan = priced(
+    {...quoteAt(product, at), ...record, appliedOn: today, outstanding: 0},
+    product,
+  );
   const {quotedRatePct, quotedFrequency, quotedFeePct, ...withoutQuote} = loan;
   book.put('loanAccount', differingQuoteOf(loan) ? loan : withoutQuote);
 }

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {FREQUENCIES, MAX_TERM} from '../lending/terms';
+import {FREQUENCIES, MAX_TERM, type Pricing} from '../lending/terms';
 import {hasWholeCents} from '../values/money';
 import {type Entity, fieldsExcept, ofBranch} from './entity';
-import {amountField, labelField, type Stored} from './fields';
+import {amountField, fieldKinds, labelField, type Stored} from './fields';
 
 const percentField = (max: number) =>
   z.number().min(0).max(max).refine(hasWholeCents, 'tooManyDecimals');
@@ -22,15 +22,32 @@ export const loanProductSchema = z.object({
   active: z.boolean().default(true),
 });
 
-export type LoanProduct = Stored<typeof loanProductSchema>;
+const KEPT_PRICINGS = 20;
+
+const derived = z.object({
+  /** Oldest first, each with the time at which the server replaced it. */
+  formerPricings: z
+    .custom<(Pricing & {until: number})[]>()
+    .register(fieldKinds, {kind: 'json'})
+    .optional(),
+});
+
+export type LoanProduct = Stored<typeof loanProductSchema, typeof derived>;
 
 export const loanProduct: Entity<LoanProduct> = {
   schema: loanProductSchema,
+  derived,
   parent: ofBranch,
   rights: {admin: {create: true, update: fieldsExcept(loanProductSchema)}},
   check({record}) {
     if (record.minAmount < 1) return {code: 'tooSmall', field: 'minAmount', params: {min: 1}};
     if (record.maxAmount < record.minAmount) return {code: 'maxBelowMin', field: 'maxAmount'};
     return record.maxTerm < record.minTerm ? {code: 'maxBelowMin', field: 'maxTerm'} : undefined;
+  },
+  effects({before, sets}, {book, receivedAt: until}) {
+    if (!before || !sets('annualRatePct', 'frequency', 'feePct')) return;
+    const {id, annualRatePct, frequency, feePct, formerPricings = []} = before;
+    const all = [...formerPricings, {annualRatePct, frequency, feePct, until}];
+    book.patch('loanProduct', id, {formerPricings: all.slice(-KEPT_PRICINGS)});
   },
 };

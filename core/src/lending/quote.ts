@@ -1,4 +1,5 @@
 import type {LoanAccount} from '../entities/loanAccount';
+import type {LoanProduct} from '../entities/loanProduct';
 import {isUnpaid, type Pricing} from './terms';
 
 /** What an application carries, so that the server learns what the officer's phone showed. */
@@ -7,6 +8,10 @@ export const quoteOf = ({annualRatePct, frequency, feePct}: Pricing) => ({
   quotedFrequency: frequency,
   quotedFeePct: feePct,
 });
+
+/** Stands in for the quote of an application that carries none. */
+export const quoteAt = (product: LoanProduct, at: number) =>
+  quoteOf(product.formerPricings?.find(({until}) => at < until) ?? product);
 
 /** The pricing that the client was quoted, if the loan's is another. */
 export function differingQuoteOf(loan: LoanAccount): Pricing | undefined {

@@ -58,6 +58,7 @@ export const records = {
     fileKey: 'File',
     firstMeetingOn: 'First meeting',
     firstName: 'First name',
+    formerPricings: 'Earlier terms',
     frequency: 'Repayment',
     gender: 'Gender',
     groupId: 'Group',

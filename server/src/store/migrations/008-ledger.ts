@@ -10,6 +10,7 @@ const COLUMNS = [
   ['loanAccount', 'undoReason', 'text'],
   ['loanAccount', 'disbursementId', 'text'],
   ['loanAccount', 'lastSequence', 'bigint'],
+  ['loanProduct', 'formerPricings', 'text'],
   ['savingsAccount', 'openedAt', 'bigint'],
   ['savingsAccount', 'lastSequence', 'bigint'],
 ] as const;
