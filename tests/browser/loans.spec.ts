@@ -38,6 +38,14 @@ test('a loan goes from application to closed', async ({openPhone}) => {
   await seeFigure(admin, 'Outstanding: ₹1,488.00');
   await admin.checkAccessibility();
 
+  await admin.tap('More actions');
+  await admin.choose('Undo disbursement', 'menuitem');
+  await admin.field('Reason').fill('Wrong day');
+  await admin.tap('Undo');
+  await seeFigure(admin, 'Disbursement undone: Wrong day');
+  await admin.tap('Disburse');
+  await admin.tap('Disburse');
+
   await admin.tap('Record payment');
   await admin.field('Amount').fill('1500');
   await admin.field('Reason').fill('Paid at the branch');
@@ -47,6 +55,37 @@ test('a loan goes from application to closed', async ({openPhone}) => {
   await admin.tap('Save');
   await admin.see(/^Closed$/);
   await expect(admin.text(/^Paid$/)).toHaveCount(12);
+});
+
+test('both sides see that a rate has changed since it was quoted', async ({openPhone, server}) => {
+  const officer = await openPhone('meera');
+  await officer.goOffline();
+  await openAccounts(officer, 'Amina Zed');
+  await fillApplication(officer, '1,200', '12');
+  await officer.tap('Submit application');
+  await officer.see('Applied on');
+  const [{id, version}] = (await server.book()).find('loanProduct', 'name', 'Starter loan');
+  await server.push('priya', {
+    op: 'update',
+    entity: 'loanProduct',
+    recordId: id,
+    baseVersion: version,
+    payload: {annualRatePct: 36},
+  });
+  await officer.goOnline();
+  await officer.sync();
+  await tapText(officer, 'Tell Amina Zed');
+  await officer.see('₹124.00');
+
+  const admin = await openPhone('priya');
+  await admin.tap(/^\d applications are waiting/);
+  await tapText(admin, 'Amina Zed');
+  await admin.tap('Approve');
+  await expect(admin.page.getByRole('dialog')).toContainText(/Quoted₹124.00.*₹136.00/);
+  await admin.choose('As quoted');
+  await admin.checkAccessibility();
+  await admin.tap('Approve');
+  await seeFigure(admin, 'Installment: ₹124.00');
 });
 
 test('a corrected repayment shows in the history and in the totals', async ({openPhone}) => {
@@ -91,12 +130,19 @@ test('a savings account takes deposits and withdrawals up to its balance', async
   await admin.tap('Deposit');
   await admin.field('Amount').fill('50');
   await admin.field('Reason').fill('Opening deposit');
+  await admin.field('Date').fill('01/06/2020');
   await admin.tap('Save');
+  await admin.see('Deposited before the account was opened?');
+  await admin.tap('The date is right');
   await admin.tap('Withdraw');
   await admin.field('Amount').fill('60');
   await admin.tap('Save');
   await admin.see('more than the savings hold');
   await admin.field('Amount').fill('15');
+  await admin.field('Date').fill('31/05/2020');
+  await admin.tap('Save');
+  await admin.see('The savings would be below zero');
+  await admin.field('Date').fill('01/06/2020');
   await admin.tap('Save');
   await seeFigure(admin, 'Balance: ₹35.00');
 

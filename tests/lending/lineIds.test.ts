@@ -94,6 +94,12 @@ test('two rows under one change id are refused, and not half posted', async () =
   expect([branch.admin.owed('bina'), branch.admin.owed('gita')]).toEqual([1000, 1000]);
 });
 
+test('a held row whose id has since been taken is refused, and not passed over', async () => {
+  await holdSheet(rowOf('sheet-01', 'entry-01', 100));
+  await push('admin', sheetOf('sheet-02', 1), rowOf('sheet-02', 'entry-01', 5, 'gita'));
+  expect(await release()).toEqual(['idTaken']);
+});
+
 test("a held row is posted, and its excess held, although a review item has taken its change's id", async () => {
   const {admin} = branch;
   await holdSheet({...rowOf('sheet-01', 'entry-01', 1030), id: 'change-01'});

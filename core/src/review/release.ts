@@ -31,6 +31,9 @@ function releaseUnit({officerId, work = []}: ReviewItem, context: Context): Rele
   for (const held of work) {
     const current = context.book.peek(held.entity, held.recordId);
     if (!current && held.op === 'update') return {steps, problem: {code: 'notFound'}};
+    // A create of what exists is passed over, and that must not happen to cash.
+    const isCash = held.entity === 'collectionEntry' || held.entity === 'ledgerLine';
+    if (current && isCash) return {steps, problem: {code: 'idTaken'}};
     const payload = withoutDismissedFiles(held, officerId, context.book);
     const step = applyChange({...held, payload, baseVersion: current?.version ?? 0}, context);
     if (step) steps.push(step);

@@ -15,7 +15,7 @@ import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {DateField} from '../../../components/form/typedFields';
 import {useTranslation} from '../../../locales/useTranslation';
-import {PostingDialog} from '../../officer/accounts/postingDialogs';
+import {PostingDialog} from '../../officer/accounts/PostingDialog';
 import {ApprovalDialog} from './ApprovalDialog';
 
 /** What the administrator can do next with an open loan. */

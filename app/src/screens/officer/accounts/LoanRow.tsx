@@ -1,4 +1,5 @@
 import type {LoanAccount} from '@field/core/entities/loanAccount';
+import {mustTellClient} from '@field/core/lending/quote';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
@@ -31,6 +32,11 @@ export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
       onPress={() => stack.navigate('Loan', {loanId: loan.id})}>
       {!!title && <Text variant="detail">{product}</Text>}
       <SyncMark id={loan.id} />
+      {mustTellClient(loan) && (
+        <Text variant="detail" tone="warning">
+          {t('accounts.quote.title')}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -21,8 +21,10 @@ import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/params';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
+import {UndoDisbursement} from '../../admin/loanApplications/UndoDisbursement';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
+import {ChangedTerms} from './ChangedTerms';
 import {Ledger} from './Ledger';
 import {LoanCost} from './LoanCost';
 
@@ -53,7 +55,7 @@ function Summary({loan}: {loan: LoanAccount}) {
   const {t} = useTranslation();
   const {money, date} = useFormats();
   const product = useRecord('loanProduct', loan.productId);
-  const {disbursedOn, purpose, rejectReason} = loan;
+  const {disbursedOn, purpose, rejectReason, undoReason} = loan;
   return (
     <Card>
       <AccountHeading
@@ -70,6 +72,7 @@ function Summary({loan}: {loan: LoanAccount}) {
           value={date(disbursedOn ?? loan.appliedOn)}
         />
         {!!purpose && <FigureLine label={t('accounts.loan.purpose')} value={purpose} />}
+        {!!undoReason && <FigureLine label={t('accounts.loan.undoReason')} value={undoReason} />}
         {!!rejectReason && (
           <FigureLine tone="danger" label={t('accounts.loan.rejectReason')} value={rejectReason} />
         )}
@@ -118,8 +121,12 @@ export function LoanScreen({route: {params}}: ScreenProps<'Loan'>) {
   const title = t('accounts.loan.title');
   if (!loan) return <GoneScreen entity="client" />;
   return (
-    <Screen title={title} footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
+    <Screen
+      title={title}
+      actions={isAdmin && loan.status === 'disbursed' && <UndoDisbursement loan={loan} />}
+      footer={isAdmin && isLoanOpen(loan) && <LoanDecisions loan={loan} />}>
       <LeftOutNotices about={loan.id} />
+      <ChangedTerms loan={loan} />
       <Summary loan={loan} />
       {wasDisbursed(loan) && (
         <>

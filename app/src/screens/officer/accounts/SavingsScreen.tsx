@@ -16,7 +16,7 @@ import type {ScreenProps} from '../../../navigation/params';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
-import {PostingDialog} from './postingDialogs';
+import {PostingDialog} from './PostingDialog';
 import {SavingsDialog} from './SavingsDialog';
 
 export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
