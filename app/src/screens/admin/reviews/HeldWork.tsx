@@ -11,6 +11,7 @@ import {entityLabel} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
+import {describeRecord} from '../../officer/sync/describeRecord';
 import {HeldFile} from './HeldFile';
 
 /** What applying a held change would do to its record. */
@@ -24,11 +25,15 @@ export function HeldWork({change, isTitled}: {change: Change; isTitled: boolean}
   const current = book.get(entity, recordId) ?? {id: recordId, version: 0};
   const changed = withFields(current, payload ?? {});
   if (op === 'update') {
+    const which = describeRecord(entity, current, wording);
     return (
-      <FieldComparison
-        differences={differencesBetween(entity, [current, changed], wording)}
-        titles={[t('reviews.now'), t('reviews.held')]}
-      />
+      <>
+        {!!which && <Text variant="detail">{which}</Text>}
+        <FieldComparison
+          differences={differencesBetween(entity, [current, changed], wording)}
+          titles={[t('reviews.now'), t('reviews.held')]}
+        />
+      </>
     );
   }
   return (
