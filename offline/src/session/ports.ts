@@ -1,19 +1,22 @@
 import type {Authorization} from '@field/core/signIn';
+import {z} from 'zod';
 import type {GzipBody} from '../http/link';
 import type {KeyValueStorage} from '../store/disk';
 
-export type Tokens = {
+export const tokensSchema = z.object({
   /** The server and officer that they belong to. */
-  owner: string;
-  sessionToken: string;
-  sessionTokenExpiresAt: number;
-  refreshToken?: string;
-};
+  owner: z.string(),
+  sessionToken: z.string(),
+  sessionTokenExpiresAt: z.number(),
+  refreshToken: z.string().optional(),
+});
+
+export type Tokens = z.output<typeof tokensSchema>;
 
 export type TokenVault = {
   /** In a browser, where the refresh token is out of the app's reach. */
   usesCookie: boolean;
-  load(): Promise<Tokens | undefined>;
+  load(): Promise<unknown>;
   save(tokens: Tokens): Promise<void>;
   clear(): Promise<void>;
 };

@@ -111,6 +111,40 @@ test.each([false, true])(
   },
 );
 
+async function goOfflineWithClockOffBy(days: number) {
+  phone.skew = days * DAY_MS;
+  await session.signIn();
+  server.switches.offline = true;
+}
+
+test('a clock that was ten days slow at sign-in is put right offline, and locks only after seven', async () => {
+  await goOfflineWithClockOffBy(-10);
+  phone.skew = 0;
+  expect(await afterDays(0.5)).toMatchObject({status: 'active', isClockWrong: false});
+  expect(session.now()).toBe(server.clock.now);
+  expect((await afterDays(6.6)).status).toBe('locked');
+});
+
+test('the officer says which of two possible times is right, and gains no day by it', async () => {
+  await goOfflineWithClockOffBy(-3);
+  phone.skew = 0;
+  expect(await afterDays(2.5)).toMatchObject({otherTimeMs: -3 * DAY_MS, daysLeft: 2});
+  await session.chooseTime('other');
+  expect(await afterDays(0)).toMatchObject({otherTimeMs: undefined, daysLeft: 2});
+  expect(session.now()).toBe(server.clock.now);
+});
+
+test.each(['{"version":1', '{"version":1,"serverUrl":"x","signedIn":{}}', 'null'])(
+  'the damaged record %s costs only a sign-in',
+  async stored => {
+    phone.storage.values.set('session', stored);
+    await launch();
+    expect(session.state.status).toBe('signedOut');
+    await session.signIn();
+    expect(session.state.status).toBe('active');
+  },
+);
+
 test('a clock that jumped ahead is healed by the next contact', async () => {
   server.switches.offline = true;
   phone.skew = 30 * DAY_MS;

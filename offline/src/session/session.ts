@@ -2,8 +2,9 @@ import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
 import {LinkError} from '../http/linkError';
-import {advance, setByServer, timeBy, UNSET_CLOCK} from './clock';
-import type {SessionPorts, Tokens} from './ports';
+import {advance, setByServer, settleDoubt, timeBy} from './clock';
+import {type SessionPorts, type Tokens, tokensSchema} from './ports';
+import {readSessionRecord} from './record';
 import {
   ownerOf,
   SessionNotSaved,
@@ -39,10 +40,9 @@ export class Session {
   /** Needs no network. In a browser just back from the sign-in page, `isSigningIn` is then set. */
   static async open(ports: SessionPorts): Promise<Session> {
     const saved = (await ports.storage.getMany([KEY]))[KEY];
-    const fresh = {version: 1, serverUrl: ports.defaultServerUrl, clock: UNSET_CLOCK};
-    const session = new Session(ports, saved ? JSON.parse(saved) : fresh);
+    const session = new Session(ports, readSessionRecord(saved ?? '', ports.defaultServerUrl));
     // A keychain that has lost its key costs an online sign-in, and nothing else.
-    const tokens = await ports.tokens.load().catch(ignore);
+    const tokens = tokensSchema.safeParse(await ports.tokens.load().catch(ignore)).data;
     if (tokens && tokens.owner === session.owner) session.tokens = tokens;
     const returned = ports.signInPage.takeReturned();
     if (returned) void session.attempt(() => session.exchange(session.record.serverUrl, returned));
@@ -114,6 +114,12 @@ export class Session {
     if (this.record.owesSignOut) await this.tellSignedOut();
     // Only the server can tell seven days from a clock that jumped ahead.
     if (this.state.status === 'locked') await this.refresh().catch(ignore);
+  };
+
+  /** Takes the officer's word on which time is right: see `state.otherTimeMs`. */
+  chooseTime = async (choice: 'shown' | 'other'): Promise<void> => {
+    this.update({clock: settleDoubt(advance(this.record.clock, this.phoneTime()), choice)});
+    await this.save().catch(ignore);
   };
 
   private async attempt(signIn: () => Promise<void>) {

@@ -2,7 +2,7 @@ import type {Profile} from '@field/core/branch';
 import {SESSION_MS} from '@field/core/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import {LinkError} from '../http/linkError';
-import {type ClockRecord, isBehind, sessionTimeBy} from './clock';
+import {type ClockRecord, isBehind, otherTimeMsBy, sessionTimeBy} from './clock';
 
 const WARN_AFTER_MS = 5 * DAY_MS;
 
@@ -45,11 +45,18 @@ export type SessionState = SignInProgress & {
   daysLeft?: number;
   /** The phone's clock has gone back since it was last read, so "today" cannot be trusted. */
   isClockWrong: boolean;
+  /** Set when a wrong clock may or may not have been put right: the other possible time, less now. */
+  otherTimeMs?: number;
 };
 
 export function stateOf(record: SessionRecord, progress: SignInProgress): SessionState {
   const {serverUrl, clock, signedIn} = record;
-  const common = {...progress, serverUrl, isClockWrong: isBehind(clock)};
+  const common = {
+    ...progress,
+    serverUrl,
+    isClockWrong: isBehind(clock),
+    otherTimeMs: otherTimeMsBy(clock),
+  };
   if (!signedIn) return {...common, status: 'signedOut'};
   const {profile, issuedAt, ended} = signedIn;
   if (ended && ended !== 'refused')
