@@ -5,7 +5,7 @@ import BlobUtil from 'react-native-blob-util';
 import {fileName} from './fileNames';
 import {openFiles} from './files';
 import {pickedFileAt} from './pickedFiles';
-import {STALL_MS} from './superviseTransfer';
+import {STALL_MS, uploadStallMs} from './superviseTransfer';
 
 let mockOnRequest: (request: any) => void;
 jest.mock('react-native-blob-util', () => ({
@@ -77,8 +77,8 @@ test('an empty file is not uploaded', async () => {
 });
 
 describe('an upload', () => {
-  async function start(extra = {}) {
-    const {files, name} = await folderWith('photo');
+  async function start(extra = {}, content = 'photo') {
+    const {files, name} = await folderWith(content);
     const sent = nextRequest();
     const outcome = files.upload(name, {...UPLOAD, ...extra});
     return {name, outcome, request: await sent};
@@ -108,10 +108,19 @@ describe('an upload', () => {
       request.report(sent, 4);
     }
     expect(request.cancel).not.toHaveBeenCalled();
-    jest.advanceTimersByTime(STALL_MS);
+    jest.advanceTimersByTime(uploadStallMs('photo'.length));
     expect(await outcome).toEqual({kind: 'stalled'});
     expect(request.cancel).toHaveBeenCalled();
     expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75]);
+  });
+
+  test('outlasts a proxy that takes 250 kB at once, and passes it on at 20 kbit/s', async () => {
+    const {outcome, request} = await start({}, 'x'.repeat(250_000));
+    request.report(250_000, 250_000);
+    jest.advanceTimersByTime(100_000);
+    request.answer(200);
+    expect(await outcome).toMatchObject({kind: 'answered'});
+    expect(request.timeout).toBeGreaterThan(100_000);
   });
 
   test('stops when its signal aborts', async () => {

@@ -14,14 +14,16 @@ import BlobUtil from 'react-native-blob-util';
 import {checkedFileName, mimeOfName, pathSegment, randomFileName} from './fileNames';
 import type {FileFolder, TransferRequest, UploadRequest} from './files.types';
 import {pathOfUri, removePath} from './pickedFiles';
-import {superviseTransfer} from './superviseTransfer';
+import {type ReportProgress, superviseTransfer, uploadStallMs} from './superviseTransfer';
 
 /** Following a redirect could carry the session token to another host. */
 const NO_REDIRECTS = {followRedirect: false};
 
-function uploadFrom(path: string, name: string, request: UploadRequest) {
-  return superviseTransfer(request, report => {
-    const task = BlobUtil.config(NO_REDIRECTS).fetch(
+function uploadFrom(path: string, name: string, sizeBytes: number, request: UploadRequest) {
+  const stallMs = uploadStallMs(sizeBytes);
+  function start(report: ReportProgress) {
+    // Left to itself, the native side gives up after 60 s of silence.
+    const task = BlobUtil.config({...NO_REDIRECTS, timeout: stallMs}).fetch(
       'POST',
       request.url,
       {...request.headers, 'Content-Type': 'multipart/form-data'},
@@ -35,7 +37,8 @@ function uploadFrom(path: string, name: string, request: UploadRequest) {
       answer: task.then(async reply => ({status: reply.info().status, body: await reply.text()})),
       cancel: () => task.cancel(),
     };
-  });
+  }
+  return superviseTransfer(request, start, stallMs);
 }
 
 function downloadTo(path: string, request: TransferRequest) {
@@ -89,8 +92,9 @@ export function openFiles(owner: string): FileFolder {
     },
 
     async upload(name, request) {
+      const sizeBytes = await size(name);
       // Android would send a missing file as an empty part.
-      return (await size(name)) ? uploadFrom(pathOf(name), name, request) : {kind: 'missing'};
+      return sizeBytes ? uploadFrom(pathOf(name), name, sizeBytes, request) : {kind: 'missing'};
     },
 
     async download(name, request) {

@@ -2,7 +2,12 @@ import {openDB, type DBSchema} from 'idb';
 import {checkedFileName, mimeOfName, randomFileName} from './fileNames';
 import type {FileFolder, TransferRequest} from './files.types';
 import {blobOfPicked, discardPicked} from './pickedFiles.web';
-import {superviseTransfer, type ReportProgress, type RunningTransfer} from './superviseTransfer';
+import {
+  superviseTransfer,
+  type ReportProgress,
+  type RunningTransfer,
+  uploadStallMs,
+} from './superviseTransfer';
 
 interface FileDatabase extends DBSchema {
   files: {key: string; value: Blob};
@@ -88,8 +93,10 @@ export function openFiles(owner: string): FileFolder {
       const form = new FormData();
       Object.entries(request.fields).forEach(([field, value]) => form.append(field, value));
       form.append('file', blob, name);
-      return superviseTransfer(request, report =>
-        send(new XMLHttpRequest(), request, report, form),
+      return superviseTransfer(
+        request,
+        report => send(new XMLHttpRequest(), request, report, form),
+        uploadStallMs(blob.size),
       );
     },
 

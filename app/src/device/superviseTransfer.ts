@@ -3,6 +3,15 @@ import type {TransferOutcome, TransferRequest} from './files.types';
 /** A slow link may take minutes over one file, so only silence counts as failure. */
 export const STALL_MS = 60_000;
 
+/** 10 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 1.25;
+/** The server gives a request no longer. */
+const LONGEST_UPLOAD_MS = 60 * 60_000;
+
+/** A buffering proxy takes a whole file at once, and is silent for as long as it passes it on. */
+export const uploadStallMs = (sizeBytes: number) =>
+  STALL_MS + Math.min(Math.ceil(sizeBytes / SLOWEST_BYTES_PER_MS), LONGEST_UPLOAD_MS);
+
 export interface RunningTransfer {
   answer: Promise<{status: number; body: string}>;
   cancel(): void;
@@ -14,6 +23,7 @@ export type ReportProgress = (done: number, total: number) => void;
 export function superviseTransfer(
   {signal, onProgress}: TransferRequest,
   start: (report: ReportProgress) => RunningTransfer,
+  stallMs = STALL_MS,
 ): Promise<TransferOutcome> {
   if (signal?.aborted) {
     return Promise.resolve({kind: 'cancelled'});
@@ -37,7 +47,7 @@ export function superviseTransfer(
     }
     function expectProgress() {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(() => stop('stalled'), STALL_MS);
+      stallTimer = setTimeout(() => stop('stalled'), stallMs);
     }
 
     const transfer = start((done, total) => {
