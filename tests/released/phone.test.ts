@@ -80,7 +80,7 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
   expect(waiting.map(({file}) => device.files.get(file.name))).toEqual([photoOf('Tara')]);
   expect(workingDayIn(store)).toMatchObject({date: TODAY});
   expect(pointsOn(shelves.all(chunkShelf), TODAY)).toHaveLength(5);
-  expect(unsentCount(shelves.all(chunkShelf))).toBe(2);
+  expect(unsentCount(shelves.all(chunkShelf), store.pullState.epoch)).toBe(2);
   expect([...store.unreadable]).toEqual([]);
 });
 

@@ -8,6 +8,7 @@ import {sumAmounts} from '@field/core/values/money';
 import {dependantsOf, isStuck} from '@field/offline/store/action';
 import type {Phone} from './phone';
 import type {Person} from './server';
+import {claimsIn} from './syncedClaims';
 import {TRACED} from './work';
 import type {World} from './world';
 
@@ -31,9 +32,14 @@ function noteAgreed(world: World, rows: any[]) {
 
 const isTraced = (field: string) => Object.values(TRACED).includes(field);
 
-export async function checkPullReply(world: World, person: Person, {records, removed}: any) {
+export async function checkPullReply(
+  world: World,
+  person: Person,
+  {records, removed, more, cursor}: any,
+) {
   noteAgreed(world, records);
   const {book} = await world.server.inspect();
+  if (!more) claimsIn(world).notePull(person.id, cursor, book);
   for (const {entity, id, data} of records) {
     assert(
       isHers(book, person, entity, book.get(entity, id)),
@@ -213,6 +219,10 @@ export async function checkAfterStep(world: World) {
   const breaches = breachesIn(book);
   assert(breaches.length === 0, breaches.join());
   world.phones.forEach(checkView);
+  for (const phone of world.phones) {
+    const claimed = claimsIn(world).newClaimOf(phone);
+    if (claimed) checkShows(phone, claimed, 'Screens tell the truth: "synced" with another');
+  }
   checkBalances(book, 'on the server');
   checkSavedWork(world, book, history);
   for (const {store} of world.phones) {
@@ -228,12 +238,15 @@ export function checkNothingHeldUp({store: {actions}}: Phone) {
   assert.deepEqual(idle, [], 'One stuck change holds up only what depends on it');
 }
 
-export async function checkConverged(world: World, {store, person}: Phone) {
-  const {book} = await world.server.inspect();
+export async function checkConverged(world: World, phone: Phone) {
+  checkShows(phone, (await world.server.inspect()).book, 'Convergence:');
+}
+
+function checkShows({store, person}: Phone, book: Book, promise: string) {
   const byId = (records: readonly any[]) =>
     Object.fromEntries(records.map(({work, ...r}) => [r.id, r]));
   for (const entity of ENTITY_NAMES) {
     const hers = book.all(entity).filter(record => isHers(book, person, entity, record));
-    assert.deepEqual(byId(store.book.all(entity)), byId(hers), `Convergence: ${entity}`);
+    assert.deepEqual(byId(store.book.all(entity)), byId(hers), `${promise} ${entity}`);
   }
 }

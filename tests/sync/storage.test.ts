@@ -2,6 +2,7 @@ import {DAY_MS} from '@field/core/values/dates';
 import {revision} from '@field/offline/store/edits';
 import {StoreTooNew} from '@field/offline/store/format';
 import {defineShelf} from '@field/offline/store/shelves';
+import {z} from 'zod';
 import {openPhone, type Rig, startBranch} from './rig';
 
 let rig: Rig;
@@ -20,7 +21,7 @@ const keysWith = (prefix: string) =>
 
 test('a failed write is reported, and changes nothing', async () => {
   const {store, storage} = rig.phone;
-  const drafts = defineShelf('draft');
+  const drafts = defineShelf('draft', z.object({id: z.string()}));
   await rig.phone.save([drafts.put({id: 'first'})]);
   storage.beforeWrite = () => {
     throw new Error('No space left on device');

@@ -1,24 +1,24 @@
 import type {ComponentProps} from 'react';
 import {useTranslation} from '../locales/useTranslation';
-import {useStoreValue} from './context/storeHooks';
+import {useSyncOverview} from './context/useSyncOverview';
 import {EmptyState} from './EmptyState';
 
-/** Whether the first download has yet to bring all her centers. */
-export const useIsDownloading = () =>
-  useStoreValue(
-    ({pullState: {lastSyncAt, progress}}) =>
-      lastSyncAt === undefined || progress?.done !== progress?.total,
-  );
+export const useIsDownloading = () => useSyncOverview().download !== undefined;
+
+type Props = ComponentProps<typeof EmptyState> & {isSearch?: boolean};
 
 /** The `EmptyState` of a list of records. It does not say "none" while they may be on their way. */
-export function EmptyRecords(props: ComponentProps<typeof EmptyState>) {
+export function EmptyRecords({isSearch, ...props}: Props) {
   const {t} = useTranslation();
-  if (!useIsDownloading()) return <EmptyState {...props} />;
+  const {download, centersDone: done, centersTotal: total} = useSyncOverview();
+  if (!download) return <EmptyState {...props} />;
+  const advice = t(isSearch ? 'home.download.mayMatchLater' : 'home.download.waitingDetail');
   return (
     <EmptyState
       icon="cloud-download-outline"
       title={t('home.download.waiting')}
-      detail={t('home.download.waitingDetail')}
+      detail={done < total ? t('home.download.withProgress', {done, total, advice}) : advice}
+      action={isSearch ? props.action : undefined}
     />
   );
 }

@@ -1,9 +1,11 @@
 import {AUTH_PATHS, OAUTH_CLIENT_ID} from '@field/core/signIn';
 import type {SignInPage} from '@field/offline/session/ports';
 import {fromByteArray} from 'base64-js';
+import {z} from 'zod';
 import {randomBytes} from './random';
 
 const PENDING = 'pendingSignIn';
+const pendingSchema = z.object({codeVerifier: z.string(), state: z.string()});
 
 const base64url = (bytes: Uint8Array) =>
   fromByteArray(bytes).replace(/\+/g, '-').replace(/\//g, '_').replace(/[=]/g, '');
@@ -34,10 +36,12 @@ export const signInPage: SignInPage = {
     const code = query.get('code');
     if (!code) return undefined;
     window.history.replaceState(null, '', window.location.pathname);
-    const {codeVerifier, state} = JSON.parse(sessionStorage.getItem(PENDING) ?? '{}');
+    const pending = pendingSchema.safeParse(
+      JSON.parse(sessionStorage.getItem(PENDING) ?? '{}'),
+    ).data;
     sessionStorage.removeItem(PENDING);
-    return state === query.get('state')
-      ? {code, codeVerifier, redirectUri: redirectUri()}
+    return pending?.state === query.get('state')
+      ? {code, codeVerifier: pending.codeVerifier, redirectUri: redirectUri()}
       : undefined;
   },
 };

@@ -7,6 +7,7 @@ import {
   newDraft,
   resumedDraft,
   type SheetDraft,
+  sheetDraftSchema,
 } from '@field/core/lending/sheetDraft';
 import {unsubmittedCash} from '@field/core/lending/unpostedCash';
 import {dayOf, type IsoDate} from '@field/core/values/dates';
@@ -18,7 +19,7 @@ import {defineShelf} from '../store/shelves';
 import type {Outcome, Store} from '../store/store';
 import {leftOutSheets} from './leftOutSheets';
 
-export const sheetDrafts = defineShelf<SheetDraft>('sheetDrafts');
+export const sheetDrafts = defineShelf<SheetDraft>('sheetDrafts', sheetDraftSchema);
 
 /** What the sheet of this meeting must take into account beside the records. */
 export function factsFor(

@@ -3,8 +3,12 @@ import {BLANK_ADDRESS, type TypedAddress} from '@field/core/clients/addressForm'
 import {BLANK_IDENTIFIER, type TypedIdentifier} from '@field/core/clients/identifierForm';
 import {BLANK_PERSONAL, type TypedPersonal} from '@field/core/clients/personalForm';
 import {possiblePlacement, type TypedPlacement} from '@field/core/clients/placementForm';
+import {addressSchema} from '@field/core/entities/address';
+import {GENDERS} from '@field/core/entities/client';
+import {identifierSchema} from '@field/core/entities/identifier';
+import {z} from 'zod';
 import {defineShelf} from '../store/shelves';
-import type {KeptFile} from '../uploads/uploads';
+import {type KeptFile, keptFileSchema} from '../uploads/uploads';
 
 export const STEPS = ['personal', 'identifiers', 'address', 'placement'] as const;
 export type StepName = (typeof STEPS)[number];
@@ -24,7 +28,56 @@ export type Answers = {
 
 export type Draft = {id: string; step: StepName; savedAt: number; answers: Answers};
 
-export const draftShelf = defineShelf<Draft>('clientDrafts');
+/** An answer that is missing or damaged is read as blank, so that it does not cost the others. */
+const typed = z.string().catch('');
+const picture = keptFileSchema.nullable().catch(null);
+const pin = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number().optional().catch(undefined),
+});
+
+const answersSchema = z.object({
+  personal: z.object({
+    firstName: typed,
+    lastName: typed,
+    birthDateEstimated: z.boolean().catch(false),
+    dateOfBirth: typed,
+    age: typed,
+    gender: z.enum([...GENDERS, '']).catch(''),
+    phone: typed,
+  }),
+  identifiers: z.array(
+    z.object({
+      type: identifierSchema.shape.type.catch(BLANK_IDENTIFIER.type),
+      label: typed,
+      value: typed,
+      retyped: typed,
+      expiry: typed,
+      scan: picture,
+    }),
+  ),
+  address: z.object({
+    type: addressSchema.shape.type.catch('home'),
+    village: typed,
+    district: typed,
+    line: typed,
+    landmark: typed,
+    pin: pin.nullable().catch(null),
+  }),
+  placement: z.object({centerId: typed, groupId: typed}),
+  photo: picture,
+});
+
+export const draftShelf = defineShelf<Draft>(
+  'clientDrafts',
+  z.object({
+    id: z.string(),
+    step: z.enum(STEPS).catch('personal'),
+    savedAt: z.number(),
+    answers: answersSchema,
+  }),
+);
 
 export const BLANK_DRAFT_IDENTIFIER: DraftIdentifier = {...BLANK_IDENTIFIER, scan: null};
 

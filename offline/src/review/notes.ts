@@ -1,26 +1,35 @@
 import type {Book} from '@field/core/changes/book';
-import {fromRow, type PullReply} from '@field/core/changes/change';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
+import {changeSchema, fromRow, type PullReply} from '@field/core/changes/change';
+import {type ReviewItem, reviewItemSchema} from '@field/core/entities/reviewItem';
 import {holdsUnit, type Outline, outlineOf} from '@field/core/review/heldWork';
+import {z} from 'zod';
 import type {Action} from '../store/action';
 import {defineShelf, type Shelves, type ShelfWrite} from '../store/shelves';
 import {uploadShelf} from '../uploads/uploads';
+
+const outlineSchema: z.ZodType<Outline> = changeSchema.pick({entity: true, op: true}).extend({
+  payload: z.record(z.string(), z.unknown()),
+  cash: z.number().optional(),
+  documentId: z.string().optional(),
+});
+
+const noteSchema = z.object({
+  id: z.string(),
+  name: z.string().optional(),
+  meetingDate: z.string().optional(),
+  /** For an item that has none of its own. */
+  outline: outlineSchema.optional(),
+  /** The decision that the officer has seen. If a restore loses it, the next one may differ. */
+  seenAs: reviewItemSchema.shape.status.optional(),
+});
 
 /**
  * What this phone knows of its officer's review item. The server sends no names with an item, and
  * the save that had them leaves the queue.
  */
-export type ReviewNote = {
-  id: string;
-  name?: string;
-  meetingDate?: string;
-  /** For an item that has none of its own. */
-  outline?: Outline;
-  /** The decision that the officer has seen. If a restore loses it, the next one may differ. */
-  seenAs?: ReviewItem['status'];
-};
+export type ReviewNote = z.output<typeof noteSchema>;
 
-export const reviewNotes = defineShelf<ReviewNote>('reviewNotes');
+export const reviewNotes = defineShelf('reviewNotes', noteSchema);
 
 type Phone = {actions: readonly Action[]; book: Book; shelves: Shelves};
 

@@ -1,4 +1,5 @@
 import {HISTORY_ENTITIES, type PullReply} from '@field/core/changes/change';
+import {FIRST_PROTOCOL, PROTOCOL} from '@field/core/protocol';
 import {z} from 'zod';
 import {ConfirmedBook, type HistoryWork} from './confirmedBook';
 import type {Disk, Writes} from './disk';
@@ -25,6 +26,10 @@ const stateSchema = z.object({
   cursor: z.string().optional(),
   historyFrom: z.string().optional(),
   progress: z.object({done: z.number(), total: z.number(), todayReady: z.boolean()}).optional(),
+  /** The protocol under which the records were pulled. */
+  protocol: z.number().optional(),
+  /** The last page was not the end of its pull. */
+  hasMore: z.boolean().optional(),
   /** When a pull last reached its end. */
   lastSyncAt: z.number().optional(),
   /** Segments before this one no longer count. */
@@ -39,6 +44,10 @@ export type PullState = z.output<typeof stateSchema>;
 
 /** No server has this epoch, so a phone that has lost track of its own resends what it keeps. */
 const UNKNOWN_EPOCH = 'unknown';
+
+/** An older app's cursor has moved past whatever that app was not sent, or could not read. */
+const isFromOlderApp = ({cursor, protocol = FIRST_PROTOCOL}: PullState) =>
+  cursor !== undefined && protocol < PROTOCOL;
 
 const numberOf = (key: string) => Number(key.slice(key.indexOf(':') + 1));
 
@@ -88,7 +97,7 @@ export class Confirmed {
     });
     this.dropOldHistory();
     if (!state && disk.unreadable.has(STATE_KEY)) this.adopt(this.afresh(UNKNOWN_EPOCH));
-    else if (readable < this.segmentKeys.length)
+    else if (readable < this.segmentKeys.length || isFromOlderApp(this.state))
       await this.startAfresh().catch(() => this.adopt(this.afresh()));
   }
 
@@ -116,7 +125,17 @@ export class Confirmed {
 
   private afresh(epoch = this.state.epoch): PullState {
     const hasOldVersions = this.state.hasOldVersions || epoch !== this.state.epoch;
-    return {...this.state, epoch, hasOldVersions, cursor: undefined, staleBefore: this.nextSegment};
+    const {done = 0, total = 0} = this.state.progress ?? {};
+    // The count starts again, but centers that had not arrived are still known to be missing.
+    const progress = done < total ? {done: 0, total, todayReady: false} : undefined;
+    return {
+      ...this.state,
+      epoch,
+      hasOldVersions,
+      progress,
+      cursor: undefined,
+      staleBefore: this.nextSegment,
+    };
   }
 
   private adopt(state: PullState) {
@@ -154,7 +173,15 @@ export class Confirmed {
   async append(page: PullReply, now: number): Promise<boolean> {
     const {epoch, cursor, historyFrom, progress, more} = page;
     const before = this.state;
-    const state: PullState = {...before, epoch, cursor, historyFrom, progress};
+    const state: PullState = {
+      ...before,
+      epoch,
+      cursor,
+      historyFrom,
+      progress,
+      hasMore: more,
+      protocol: PROTOCOL,
+    };
     if (!more) {
       const firstSegment = before.staleBefore ?? before.firstSegment;
       Object.assign(state, {

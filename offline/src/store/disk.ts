@@ -13,7 +13,7 @@ export type Writes = Record<string, string | undefined>;
 export const KEYS_PER_CALL = 400;
 
 const TOMBSTONE = '';
-const SET_ASIDE = 'unreadable:';
+export const SET_ASIDE = 'unreadable:';
 
 export class WriteFailed extends Error {}
 

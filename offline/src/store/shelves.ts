@@ -1,4 +1,5 @@
-import type {Disk, Writes} from './disk';
+import type {z} from 'zod';
+import {type Disk, SET_ASIDE, type Writes} from './disk';
 
 const PREFIX = 'shelf:';
 
@@ -8,6 +9,8 @@ export type ShelfWrite = {shelf: string; id: string; value?: object; mustExist?:
 /** A named set of values that stay on the phone, such as drafts and uploads. */
 export type Shelf<Value extends {id: string}> = {
   name: string;
+  /** Reads a stored value. It must take all that any release has written. */
+  schema: z.ZodType<Value>;
   put(value: Value): ShelfWrite;
   /** Refuses the whole save if the value is gone, so a late autosave cannot bring a draft back. */
   replace(value: Value): ShelfWrite;
@@ -16,62 +19,93 @@ export type Shelf<Value extends {id: string}> = {
   consume(id: string): ShelfWrite;
 };
 
-export const defineShelf = <Value extends {id: string}>(shelf: string): Shelf<Value> => ({
+export const defineShelf = <Value extends {id: string}>(
+  shelf: string,
+  schema: z.ZodType<Value>,
+): Shelf<Value> => ({
   name: shelf,
+  schema,
   put: value => ({shelf, id: value.id, value}),
   replace: value => ({shelf, id: value.id, value, mustExist: true}),
   remove: id => ({shelf, id}),
   consume: id => ({shelf, id, mustExist: true}),
 });
 
-type Contents = {values: Map<string, object>; list?: readonly object[]};
+type Contents = {
+  values: Map<string, object>;
+  /** As found at launch. What is left once the shelf has been parsed is unreadable. */
+  unparsed: Map<string, unknown>;
+  isParsed?: true;
+  list?: readonly object[];
+};
+
+const keyOf = (shelf: string, id: string) => `${PREFIX}${shelf}:${id}`;
 
 export class Shelves {
   private readonly contents = new Map<string, Contents>();
 
+  private constructor(private readonly disk: Disk) {}
+
   static async open(disk: Disk): Promise<Shelves> {
-    const shelves = new Shelves();
+    const shelves = new Shelves(disk);
     await disk.read(disk.keysWith(PREFIX), (value, key) => {
-      const {id} = value as {id: string};
-      if (!key.endsWith(`:${id}`)) throw new Error('Not a shelved value.');
-      shelves.take([{shelf: key.slice(PREFIX.length, -id.length - 1), id, value: value as object}]);
+      const [, shelf = '', ...id] = key.split(':');
+      shelves.of(shelf).unparsed.set(id.join(':'), value);
     });
     return shelves;
   }
 
   private of(shelf: string): Contents {
-    const contents = this.contents.get(shelf) ?? {values: new Map()};
+    const contents = this.contents.get(shelf) ?? {values: new Map(), unparsed: new Map()};
     this.contents.set(shelf, contents);
     return contents;
   }
 
-  get<Value extends {id: string}>({name}: Shelf<Value>, id: string) {
-    return this.of(name).values.get(id) as Value | undefined;
+  /** A value that does not parse is reported, and stays stored for a release that can read it. */
+  private parsed<Value extends {id: string}>({name, schema}: Shelf<Value>): Contents {
+    const contents = this.of(name);
+    if (contents.isParsed) return contents;
+    contents.isParsed = true;
+    for (const [id, stored] of contents.unparsed) {
+      const {data} = schema.safeParse(stored);
+      if (data?.id === id) this.take([{shelf: name, id, value: data}]);
+      else this.disk.unreadable.add(keyOf(name, id));
+    }
+    return contents;
+  }
+
+  get<Value extends {id: string}>(shelf: Shelf<Value>, id: string) {
+    return this.parsed(shelf).values.get(id) as Value | undefined;
   }
 
   /** The same array until the shelf changes, in no set order. */
-  all<Value extends {id: string}>({name}: Shelf<Value>) {
-    const contents = this.of(name);
+  all<Value extends {id: string}>(shelf: Shelf<Value>) {
+    const contents = this.parsed(shelf);
     return (contents.list ??= [...contents.values.values()]) as readonly Value[];
   }
 
   canTake(writes: ShelfWrite[]): boolean {
-    return writes.every(({shelf, id, mustExist}) => !mustExist || this.of(shelf).values.has(id));
+    return writes.every(({shelf, id, mustExist}) => {
+      const {values, unparsed} = this.of(shelf);
+      return !mustExist || values.has(id) || unparsed.has(id);
+    });
   }
 
   encode(writes: ShelfWrite[]): Writes {
-    return Object.fromEntries(
-      writes.map(({shelf, id, value}) => [
-        `${PREFIX}${shelf}:${id}`,
-        value && JSON.stringify(value),
-      ]),
-    );
+    const encoded: Writes = {};
+    for (const {shelf, id, value} of writes) {
+      const [key, {isParsed, unparsed}] = [keyOf(shelf, id), this.of(shelf)];
+      if (isParsed && unparsed.has(id)) encoded[SET_ASIDE + key] = JSON.stringify(unparsed.get(id));
+      encoded[key] = value && JSON.stringify(value);
+    }
+    return encoded;
   }
 
   take(writes: ShelfWrite[]): void {
     for (const {shelf, id, value} of writes) {
       const contents = this.of(shelf);
       contents.list = undefined;
+      contents.unparsed.delete(id);
       if (value) contents.values.set(id, value);
       else contents.values.delete(id);
     }

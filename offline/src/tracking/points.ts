@@ -1,5 +1,7 @@
-import {byTime, TRACKING, type TrackPoint} from '@field/core/tracks';
+import {dateField} from '@field/core/entities/fields';
+import {byTime, TRACKING, type TrackPoint, trackPointSchema} from '@field/core/tracks';
 import {DAY_MS, dayOf, type IsoDate} from '@field/core/values/dates';
+import {z} from 'zod';
 import type {Api} from '../http/api';
 import {inRuns} from '../store/disk';
 import {defineShelf, type ShelfWrite} from '../store/shelves';
@@ -12,16 +14,18 @@ const CHUNKS_PER_BATCH = TRACKING.perBatch / POINTS_PER_CHUNK;
 /** Long enough for a nightly backup to hold them, and short because shelves are in memory. */
 export const KEEP_SENT_DAYS = 3;
 
-export type Chunk = {
-  id: string;
-  dayDate: IsoDate;
-  points: TrackPoint[];
+const chunkSchema = z.object({
+  id: z.string(),
+  dayDate: dateField,
+  points: z.array(trackPointSchema),
   /** The server has this many of its points, unless it has been restored since `lastSent`. */
-  sent: number;
-  lastSent?: {at: number; epoch?: string};
-};
+  sent: z.int(),
+  lastSent: z.object({at: z.number(), epoch: z.string().optional()}).optional(),
+});
 
-export const chunkShelf = defineShelf<Chunk>('track');
+export type Chunk = z.output<typeof chunkSchema>;
+
+export const chunkShelf = defineShelf('track', chunkSchema);
 
 export const todayIn = ({now, owner}: Store) => dayOf(now(), owner.branch.timeZone);
 
@@ -35,15 +39,17 @@ export function withPoint(open: Chunk | undefined, point: TrackPoint): Chunk {
     : {id: point.id, dayDate: point.dayDate, points: [point], sent: 0};
 }
 
-export const unsentCount = (chunks: readonly Chunk[]) =>
-  chunks.reduce((count, {points, sent}) => count + points.length - sent, 0);
+const unsentIn = ({points, sent, lastSent}: Chunk, epoch: string | undefined) =>
+  points.slice(lastSent?.epoch === epoch ? sent : 0);
+
+export const unsentCount = (chunks: readonly Chunk[], epoch: string | undefined) =>
+  chunks.reduce((count, chunk) => count + unsentIn(chunk, epoch).length, 0);
 
 /** Sends what the server lacks. Sent points stay a few days, in case it is restored from a backup. */
 export async function sendPoints(store: Store, api: Pick<Api, 'post'>): Promise<void> {
   const chunks = () => store.shelves.all(chunkShelf);
   const {epoch} = store.pullState;
-  const unsentOf = ({points, sent, lastSent}: Chunk) =>
-    points.slice(lastSent?.epoch === epoch ? sent : 0);
+  const unsentOf = (chunk: Chunk) => unsentIn(chunk, epoch);
   const unsent = chunks().filter(chunk => unsentOf(chunk).length > 0);
   const lastSent = {at: store.now(), epoch};
   for (const batch of inRuns(unsent, CHUNKS_PER_BATCH)) {

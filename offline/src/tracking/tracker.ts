@@ -1,6 +1,8 @@
+import {dateField} from '@field/core/entities/fields';
 import {isWorthKeeping, trackPointSchema} from '@field/core/tracks';
 import {type IsoDate, nextMidnight} from '@field/core/values/dates';
 import type {Point} from '@field/core/values/geo';
+import {z} from 'zod';
 import type {Api} from '../http/api';
 import {LinkError} from '../http/linkError';
 import {defineShelf} from '../store/shelves';
@@ -12,7 +14,10 @@ import {chunkShelf, sendPoints, todayIn, withPoint} from './points';
 export type WorkingDay = {id: string; date: IsoDate; startedAt: number};
 
 const CURRENT = 'current';
-const dayShelf = defineShelf<WorkingDay>('workingDay');
+const dayShelf = defineShelf<WorkingDay>(
+  'workingDay',
+  z.object({id: z.string(), date: dateField, startedAt: z.number()}),
+);
 
 export const workingDayIn = (store: Store) => store.shelves.get(dayShelf, CURRENT);
 

@@ -1,32 +1,43 @@
-import type {DOCUMENT_KINDS} from '@field/core/entities/document';
+import {DOCUMENT_KINDS} from '@field/core/entities/document';
+import {z} from 'zod';
 import {deletion, revision} from '../store/edits';
 import {defineShelf, type ShelfWrite} from '../store/shelves';
 import type {Saving, Store} from '../store/store';
 
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
+export const keptFileSchema = z.object({name: z.string(), mime: z.string(), sizeBytes: z.number()});
+
 /** A checked file in the officer's private folder. It is plain data, so a draft can hold it. */
-export type KeptFile = {name: string; mime: string; sizeBytes: number};
+export type KeptFile = z.output<typeof keptFileSchema>;
 
 /** `id` becomes the document's, so `photoDocId` and `scanDocId` can name it at once. */
 export type UploadTarget = {id: string; clientId: string; kind: DocumentKind};
 
-export type Upload = UploadTarget & {
-  file: KeptFile;
-  /** `withdrawn`: she deleted it, but the server may have it already. */
-  state: 'local' | 'uploaded' | 'failed' | 'withdrawn';
+const uploadSchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  kind: z.enum(DOCUMENT_KINDS),
+  file: keptFileSchema,
+  /** `withdrawn`: the officer deleted it, but the server may have it already. */
+  state: z.enum(['local', 'uploaded', 'failed', 'withdrawn']),
   /** With `failed`: the server's reason, if it gave one. */
-  refusal?: {code?: string; message: string};
+  refusal: z.object({code: z.string().optional(), message: z.string()}).optional(),
   /** When it left the state `local`, and the server's epoch then. */
-  settledAt?: number;
-  epoch?: string;
+  settledAt: z.number().optional(),
+  epoch: z.string().optional(),
   /** Its record has reached the phone, and now speaks for it. */
-  isPulled?: boolean;
-};
+  isPulled: z.boolean().optional(),
+});
 
-export const uploadShelf = defineShelf<Upload>('uploads');
+export type Upload = z.output<typeof uploadSchema>;
+
+export const uploadShelf = defineShelf('uploads', uploadSchema);
 
 export const isUnsent = ({state}: Upload) => state === 'local' || state === 'failed';
+
+export const canRetry = ({state, refusal}: Upload) =>
+  state === 'failed' && refusal?.code !== 'fileLost';
 
 /** Put this in the `store.save` that refers to the file, so that both are saved or neither. */
 export const queueUpload = (file: KeptFile, {id, clientId, kind}: UploadTarget): ShelfWrite =>

@@ -2,6 +2,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import {onlineManager, QueryClient, useQuery} from '@tanstack/react-query';
 import {PersistQueryClientProvider, removeOldestQuery} from '@tanstack/react-query-persist-client';
 import {type ReactNode, useEffect, useMemo} from 'react';
+import {PROTOCOL} from '@field/core/protocol';
 import {DAY_MS} from '@field/core/values/dates';
 import {openStorage} from '../../device/storage';
 import {useSessionState} from '../context/session';
@@ -53,6 +54,8 @@ export function OnlineReads({children}: {children: ReactNode}) {
       persistOptions={{
         persister,
         maxAge: KEPT_MS,
+        // Answers of another protocol may have another shape, so they are read again.
+        buster: String(PROTOCOL),
         // A read that has just failed offline must keep its last answer.
         dehydrateOptions: {shouldDehydrateQuery: query => query.state.data !== undefined},
       }}>

@@ -53,6 +53,7 @@ export async function openWorkspace(
     () => setCrashOfficer(undefined),
     startSchedule(store, syncer),
     syncer.subscribe(updateDate),
+    session.subscribe(updateDate),
     onForeground(() => {
       updateDate();
       void syncer.sync();

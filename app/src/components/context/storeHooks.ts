@@ -14,7 +14,7 @@ import {useWorkspace} from './workspace';
 type Subscribe = (listener: () => void) => () => void;
 
 /** Follows a value outside React. A covered screen skips changes, and catches up when it is shown. */
-function useWhileShown<Value>(subscribe: Subscribe, read: () => Value): Value {
+export function useWhileShown<Value>(subscribe: Subscribe, read: () => Value): Value {
   const navigation = useContext(NavigationContext);
   const subscribeWhileShown = useCallback<Subscribe>(
     listener => {

@@ -9,8 +9,6 @@ import {useFiles} from './FilesService';
 /** Files that the server does not have yet, failed ones included. */
 export const usePendingUploads = () => useShelf(uploadShelf).filter(isUnsent);
 
-export const usePendingUploadCount = () => usePendingUploads().length;
-
 /** From 0 to 1 while this file is being sent. */
 export function useUploadProgress(id: string): number | undefined {
   const {uploader} = useFiles();

@@ -13,8 +13,24 @@ export const home = {
   pending_other: '{{count}} pending changes',
   lastSync: 'Last sync {{when}}',
   neverSynced: 'Not synced yet',
+  unsentPoints_one: '{{count}} path point to send',
+  unsentPoints_other: '{{count}} path points to send',
+  failedFiles_one: '{{count}} upload failed',
+  failedFiles_other: '{{count}} uploads failed',
+  draftsStay_one: 'A draft of a new client stays on this phone until you submit it.',
+  draftsStay_other: '{{count}} drafts of new clients stay on this phone until you submit them.',
+  checking: {title: 'Checking with the server', detail: 'Nothing on this phone is waiting.'},
+  unconfirmed: {
+    title: 'Could not check with the server',
+    detail:
+      'Nothing on this phone is waiting, but the server may have changed since the last sync.',
+  },
   download: {
-    starting: "Downloading today's centers first",
+    centers: "Downloading your centers, today's first",
+    afresh: 'Downloading your records again',
+    changes: 'Downloading the latest changes',
+    withProgress: '{{done}} of {{total}} centers downloaded. {{advice}}',
+    mayMatchLater: 'Nothing matches so far. Search again once the download has finished.',
     todayReady: "Today's centers are ready for offline work",
     progress: '{{done}} of {{total}} centers downloaded',
     waiting: 'Still downloading',
@@ -24,6 +40,11 @@ export const home = {
   locksIn_one: 'The app locks within a day',
   locksIn_other: 'The app locks within {{count}} days',
   locksDetail: 'Find a signal and sync before then.',
+  whichDay: {
+    title: 'Which day is it?',
+    detail: "The phone's clock was wrong at the last sync, and may have been changed since.",
+    choice: 'It is {{date}}, {{time}}',
+  },
   clockWrong: "The phone's clock is wrong",
   clockWrongDetail: 'Set the right date and time, or connect. Sheets cannot be opened until then.',
 } as const;

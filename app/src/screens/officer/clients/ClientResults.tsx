@@ -3,7 +3,6 @@ import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {EmptyRecords} from '../../../components/EmptyRecords';
-import {EmptyState} from '../../../components/EmptyState';
 import {Column} from '../../../components/layout';
 import {List} from '../../../components/List';
 import {type Signal, useSignal} from '../../../components/signal';
@@ -38,7 +37,8 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
 
   const empty =
     hasClients && (query.trim() || status) ? (
-      <EmptyState
+      <EmptyRecords
+        isSearch
         icon="account-search-outline"
         title={t('clients.noMatch.title')}
         detail={t('clients.noMatch.detail')}

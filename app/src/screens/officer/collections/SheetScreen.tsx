@@ -4,6 +4,7 @@ import type {Problem} from '@field/core/problems/problem';
 import {factsFor, sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
+import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
@@ -42,10 +43,8 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const draftCenter = useStoreValue(({shelves}) => shelves.get(sheetDrafts, key)?.centerName);
   const hasDraft = draftCenter !== undefined;
   const title = center?.name ?? draftCenter ?? t('collections.formerCenter');
-  const isArriving = useStoreValue(
-    ({pullState: {progress}}) =>
-      !!progress && progress.done < progress.total && !(progress.todayReady && date === today),
-  );
+  const {centersDone, centersTotal, readyCenters} = useSyncOverview();
+  const isArriving = centersDone < centersTotal && !(readyCenters === 'today' && date === today);
   const isQueued = useStoreValue(store => !!submissionOf(store, {centerId, meetingDate: date}));
   const otherCash = useStoreValue(store =>
     JSON.stringify(factsFor(store, centerId, date).unsubmitted),

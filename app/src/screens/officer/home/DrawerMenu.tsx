@@ -3,6 +3,7 @@ import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
 import {useSession} from '../../../components/context/session';
+import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {useProfile} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {Column, Row} from '../../../components/layout';
@@ -12,7 +13,6 @@ import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import {partsFor} from '../../../navigation/features';
 import {useStack} from '../../../navigation/useStack';
-import {usePendingCount} from '../sync/usePendingCount';
 
 export function DrawerMenu({onLeave}: {onLeave(): void}) {
   const {t} = useTranslation();
@@ -20,7 +20,7 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
   const {top, bottom} = useSafeAreaInsets();
   const session = useSession();
   const stack = useStack();
-  const count = usePendingCount();
+  const count = useSyncOverview().pendingChanges;
   const isOpen = useDrawerStatus() === 'open';
 
   async function signOut() {

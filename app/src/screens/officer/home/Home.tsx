@@ -11,8 +11,10 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {partsFor} from '../../../navigation/features';
 import {useStack} from '../../../navigation/useStack';
-import {FirstDownload} from '../sync/FirstDownload';
+import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
+import {DownloadProgress} from '../sync/DownloadProgress';
 import {SyncSummary} from '../sync/SyncSummary';
+import {ClockQuestion} from './ClockQuestion';
 
 function partOfDay(time: string) {
   if (time < '12:00') return 'morning';
@@ -92,7 +94,9 @@ export function Home() {
         <Text variant="detail">{formats.longDate(today)}</Text>
       </Column>
       <SessionWarnings />
-      <FirstDownload />
+      <ClockQuestion />
+      <DownloadProgress />
+      <UnsubmittedSheets />
       <Card dense>
         <SyncSummary onPress={() => stack.navigate('Sync')} />
         {parts('statusRows')}

@@ -3,7 +3,7 @@ import type {IsoDate} from '@field/core/values/dates';
 import {chunkShelf, unsentCount} from '@field/offline/tracking/points';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {useShelf} from '../../../components/context/storeHooks';
+import {useShelf, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {PlaceMap} from '../../../components/map/PlaceMap';
@@ -22,6 +22,7 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
   const isHerToday = useToday() === date && isHers;
   const unsent = unsentCount(
     useShelf(chunkShelf).filter(chunk => isHers && chunk.dayDate === date),
+    useStoreValue(({pullState}) => pullState.epoch),
   );
   const onPhone = book
     .find('visit', 'officerId', officerId)

@@ -4,22 +4,26 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useActions, useSyncStatus} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
-import {EmptyState} from '../../../components/EmptyState';
 import {UploadRows} from '../../../components/files/UploadRows';
 import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/progress';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {nullAfter} from '../../../device/nullAfter';
 import {useTranslation} from '../../../locales/useTranslation';
+import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
 import {BranchReviews} from '../decisions/BranchReviews';
 import {useOwnReviews} from '../decisions/useOwnReviews';
 import {QueuedRow} from './actionRows';
-import {FirstDownload} from './FirstDownload';
+import {DownloadProgress} from './DownloadProgress';
 import {LongSection} from './LongSection';
+import {NothingWaiting} from './NothingWaiting';
 import {StuckCard} from './StuckCard';
 import {SyncSummary} from './SyncSummary';
-import {usePendingCount} from './usePendingCount';
+
+/** After this the button takes another tap, which cuts short a request that hangs. */
+const BUSY_MS = 10_000;
 
 function PushProgress({queued}: {queued: number}) {
   const {t} = useTranslation();
@@ -47,19 +51,20 @@ export function SyncScreen() {
     };
   }, [actions]);
   const {open, unseen} = useOwnReviews();
-  const isSettled = usePendingCount() === 0 && open.length + unseen.length === 0;
   const {size: unreadable} = store.unreadable;
+  const syncNow = () => nullAfter(BUSY_MS, syncer.syncNow());
 
   return (
     <Screen
       title={t('sync.title')}
       onRefresh={syncer.syncNow}
-      footer={<Button icon="sync" label={t('sync.now')} onPress={syncer.syncNow} />}>
+      footer={<Button icon="sync" label={t('sync.now')} onPress={syncNow} />}>
       <Card dense>
         <SyncSummary />
       </Card>
       <PushProgress queued={queued.length} />
-      <FirstDownload />
+      <DownloadProgress />
+      <UnsubmittedSheets />
       {unreadable > 0 && (
         <Notice
           tone="danger"
@@ -81,13 +86,7 @@ export function SyncScreen() {
       </LongSection>
       <UploadRows />
       <BranchReviews />
-      {isSettled && (
-        <EmptyState
-          icon="cloud-check-outline"
-          title={t('sync.empty.title')}
-          detail={t('sync.empty.detail')}
-        />
-      )}
+      {open.length + unseen.length === 0 && <NothingWaiting />}
     </Screen>
   );
 }

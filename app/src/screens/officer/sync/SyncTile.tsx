@@ -1,22 +1,20 @@
-import {isStuck} from '@field/offline/store/action';
-import {useStore, useStoreValue} from '../../../components/context/storeHooks';
+import {useStore} from '../../../components/context/storeHooks';
+import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {HomeTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {usePendingCount} from './usePendingCount';
 
 export function SyncTile() {
   const {t} = useTranslation();
   const stack = useStack();
-  const pending = usePendingCount();
-  const count = useStoreValue(({actions}) => actions.filter(isStuck).length);
-  const needsHer = useStore().unreadable.size + count > 0;
+  const {pendingChanges, stuckSaves: count, failedFiles} = useSyncOverview();
+  const needsOfficer = useStore().unreadable.size + count + failedFiles > 0;
   return (
     <HomeTile
-      icon={needsHer ? 'sync-alert' : 'sync'}
+      icon={needsOfficer ? 'sync-alert' : 'sync'}
       label={t('sync.title')}
-      value={count > 0 ? t('sync.toDecide', {count}) : pending}
-      tone={needsHer ? 'danger' : 'primary'}
+      value={count > 0 ? t('sync.toDecide', {count}) : pendingChanges}
+      tone={needsOfficer ? 'danger' : 'primary'}
       onPress={() => stack.navigate('Sync')}
     />
   );

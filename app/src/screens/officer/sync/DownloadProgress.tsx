@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {Card} from '../../../components/Card';
-import {useStoreValue} from '../../../components/context/storeHooks';
-import {useIsDownloading} from '../../../components/EmptyRecords';
+import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/progress';
@@ -9,27 +8,34 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 
 /** Shows centers arriving, and then that the phone is ready for offline work. */
-export function FirstDownload() {
+export function DownloadProgress() {
   const {t} = useTranslation();
-  const {progress, lastSyncAt} = useStoreValue(store => store.pullState);
+  const {
+    download,
+    readyCenters,
+    centersDone: done,
+    centersTotal: total,
+    lastSyncAt,
+  } = useSyncOverview();
   const [wasAwaited, setAwaited] = useState(lastSyncAt === undefined);
-  const {done = 0, total = 0, todayReady = false} = progress ?? {};
 
-  if (!useIsDownloading()) {
+  if (!download) {
+    if (!wasAwaited || readyCenters !== 'all') return null;
     const dismiss = {label: t('common.done'), onPress: () => setAwaited(false)};
-    return (
-      wasAwaited && <Notice tone="success" title={t('home.download.ready')} action={dismiss} />
-    );
+    return <Notice tone="success" title={t('home.download.ready')} action={dismiss} />;
   }
+  const hasTodays = download === 'centers' && readyCenters === 'today';
   const detail = t('home.download.progress', {done, total});
   return (
     <Card role="status">
       <Column gap="sm">
-        <Text variant="strong">
-          {t(todayReady ? 'home.download.todayReady' : 'home.download.starting')}
-        </Text>
-        <ProgressBar share={total > 0 ? done / total : 0} label={detail} />
-        {total > 0 && <Text variant="detail">{detail}</Text>}
+        <Text variant="strong">{t(`home.download.${hasTodays ? 'todayReady' : download}`)}</Text>
+        {done < total && (
+          <>
+            <ProgressBar share={done / total} label={detail} />
+            <Text variant="detail">{detail}</Text>
+          </>
+        )}
       </Column>
     </Card>
   );

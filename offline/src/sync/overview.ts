@@ -1,0 +1,117 @@
+import {HISTORY_DAYS} from '@field/core/changes/change';
+import {unsubmittedSheets} from '@field/core/lending/unpostedCash';
+import {addDaysTo, type IsoDate} from '@field/core/values/dates';
+import {meetsOn} from '@field/core/values/meetings';
+import {sheetDrafts} from '../lending/sheets';
+import {isPending, isStuck} from '../store/action';
+import type {PullState} from '../store/confirmed';
+import type {Store} from '../store/store';
+import {chunkShelf, unsentCount} from '../tracking/points';
+import {isUnsent, type Upload, uploadShelf} from '../uploads/uploads';
+import type {SyncStatus} from './syncer';
+
+type ServerLacks = {
+  /** Stuck ones included. */
+  saves: number;
+  stuckSaves: number;
+  /** Failed ones included. */
+  files: number;
+  failedFiles: number;
+  trackPoints: number;
+  unsubmittedSheets: number;
+};
+
+type PhoneLacks = {
+  /**
+   * The download that has not finished.
+   * - `centers`: some of the officer's centers have yet to arrive.
+   * - `afresh`: everything comes again, and the former records are shown meanwhile.
+   * - `changes`: every center is here, but not all that has changed in them.
+   */
+  download?: 'centers' | 'afresh' | 'changes';
+  centersDone: number;
+  centersTotal: number;
+  /** The centers at which the officer can work offline. `none` too when there are no centers. */
+  readyCenters: 'all' | 'today' | 'none';
+};
+
+/** All that a screen may say about sync. Its values are plain, so two are compared key by key. */
+export type SyncOverview = ServerLacks &
+  PhoneLacks & {
+    /**
+     * - `behind`: the server or the phone is known to lack something.
+     * - `checking`: nothing is known to be lacking, and a sync is finding out.
+     * - `unconfirmed`: nothing is known to be lacking, but the last sync did not get through.
+     */
+    verdict: 'synced' | 'behind' | 'checking' | 'unconfirmed';
+    pendingChanges: number;
+    lastSyncAt?: number;
+  };
+
+function serverLacks({actions, shelves, pullState: {epoch}, owner}: Store): ServerLacks {
+  // After a restore, a file counts until its record has been pulled again.
+  const isLacking = (upload: Upload) =>
+    isUnsent(upload) || (upload.state === 'uploaded' && upload.epoch !== epoch);
+  const files = shelves.all(uploadShelf).filter(isLacking);
+  return {
+    saves: actions.filter(isPending).length,
+    stuckSaves: actions.filter(isStuck).length,
+    files: files.length,
+    failedFiles: files.filter(({state}) => state === 'failed').length,
+    trackPoints: unsentCount(shelves.all(chunkShelf), epoch),
+    unsubmittedSheets: unsubmittedSheets(shelves.all(sheetDrafts), owner.branch).length,
+  };
+}
+
+function downloadOf({
+  lastSyncAt,
+  staleBefore,
+  progress,
+  hasMore,
+}: PullState): PhoneLacks['download'] {
+  if (lastSyncAt === undefined) return 'centers';
+  if (staleBefore !== undefined) return 'afresh';
+  if (progress && progress.done < progress.total) return 'centers';
+  return hasMore ? 'changes' : undefined;
+}
+
+function readyCentersOf({pullState, book}: Store, today: IsoDate): PhoneLacks['readyCenters'] {
+  const {progress, lastSyncAt, historyFrom} = pullState;
+  const centers = book.all('center').filter(({closed}) => !closed);
+  const hasAll = progress ? progress.done === progress.total : lastSyncAt !== undefined;
+  if (hasAll && centers.length > 0) return 'all';
+  // `todayReady` speaks of the server's date when it sent the page.
+  const pulledOn = historyFrom && addDaysTo(historyFrom, HISTORY_DAYS);
+  const hasTodays = progress?.todayReady && pulledOn === today;
+  return hasTodays && centers.some(center => meetsOn(center, today)) ? 'today' : 'none';
+}
+
+export function overviewOf(
+  store: Store,
+  {phase, trouble}: SyncStatus,
+  today: IsoDate,
+): SyncOverview {
+  const {pullState, actions} = store;
+  const unsent = serverLacks(store);
+  const pendingChanges = unsent.saves + unsent.files;
+  const download = downloadOf(pullState);
+
+  function verdict(): SyncOverview['verdict'] {
+    if (download || pendingChanges + unsent.trackPoints + unsent.unsubmittedSheets > 0)
+      return 'behind';
+    if (trouble) return 'unconfirmed';
+    const awaitsPull = actions.some(({state}) => state === 'accepted');
+    return awaitsPull || phase !== 'idle' ? 'checking' : 'synced';
+  }
+
+  return {
+    ...unsent,
+    pendingChanges,
+    download,
+    centersDone: pullState.progress?.done ?? 0,
+    centersTotal: pullState.progress?.total ?? 0,
+    readyCenters: readyCentersOf(store, today),
+    lastSyncAt: pullState.lastSyncAt,
+    verdict: verdict(),
+  };
+}
