@@ -15,6 +15,7 @@ import {loggerOptions, logRequests, type LogStream} from './http/logging';
 import {limitNesting} from './http/nesting';
 import {protectPages, serveWebBuild} from './http/pages';
 import {requireKnownProtocol} from './http/protocol';
+import {handInRoutes} from './routes/recovery';
 import {SIGNED_IN_ROUTES} from './routes/registry';
 import type {Routes, Services} from './routes/routes';
 
@@ -119,6 +120,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   );
   app.get('/openapi.json', {schema: {hide: true}}, async () => app.swagger());
   await mount(app, tokenRoutes);
+  await mount(app, handInRoutes);
   await app.register(async api => {
     requireSession(api.withTypeProvider(), options);
     requireKnownProtocol(api);

@@ -42,6 +42,9 @@ async function holdings() {
 
 const PUBLIC = ['GET /health', 'POST /auth/token', 'POST /auth/refresh', 'POST /auth/sign-out'];
 
+/** It takes a checkpoint for its token, and tests/sync/restore.test.ts covers it. */
+const HAND_IN = 'POST /sync/recovery';
+
 const OWN = {deactivated: 403};
 const OF_A_CENTER = {deactivated: 403, otherCenter: 404, otherBranch: 404};
 const ADMIN = {deactivated: 403, officer: 403};
@@ -58,6 +61,8 @@ const manage = (action: string): [object, Request] => [
 const ROUTES: Record<string, [refused: object, request: Request]> = {
   'POST /sync/push': [{}, () => ['/sync/push', {changes: []}]],
   'GET /sync/pull': [OWN, () => ['/sync/pull']],
+  'GET /recovery': [ADMIN, () => ['/recovery']],
+  'POST /recovery/proceed': [ADMIN, () => ['/recovery/proceed']],
   'POST /tracks': [
     {officer: 403, otherBranch: 403},
     ({server, today}) => {
@@ -118,7 +123,7 @@ test('the tables cover every route and entity', async () => {
   const served = Object.entries<object>(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
   );
-  expect(served.sort()).toEqual([...PUBLIC, ...Object.keys(ROUTES)].sort());
+  expect(served.sort()).toEqual([...PUBLIC, HAND_IN, ...Object.keys(ROUTES)].sort());
   expect(Object.keys(OFFICER_MAY)).toEqual(ENTITY_NAMES);
 });
 

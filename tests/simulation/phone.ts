@@ -34,7 +34,10 @@ export class Phone {
     });
     const transport = {
       push: (request: any) => this.overLink(() => this.push(request), true),
-      pull: (since?: string) => this.overLink(() => this.pull(since), false),
+      pull: (since: string | undefined, kept: string[]) =>
+        this.overLink(() => this.pull(since, kept), false),
+      handIn: (checkpoint: string, request: any) =>
+        this.overLink(() => world.server.handIn(checkpoint, request), false),
     };
     this.syncer = new Syncer(this.store, transport, error => (this.broken ??= error));
   }
@@ -57,7 +60,8 @@ export class Phone {
 
   private async overLink<T>(deliver: () => Promise<T>, canComeLate: boolean): Promise<T> {
     const {world} = this;
-    const happens = (chance: number) => world.isStormy && world.random.chance(chance);
+    const happens = (chance: number) =>
+      (world.isStormy || world.hasLinkFaults) && world.random.chance(chance);
     if (happens(0.06)) throw new LinkError('unreachable');
     if (canComeLate && happens(0.02)) throw new LinkError('refused', 'A proxy refused it.', 400);
     if (canComeLate && happens(0.08)) {
@@ -67,7 +71,7 @@ export class Phone {
     if (canComeLate && happens(0.08)) await deliver();
     const reply = await deliver();
     if (canComeLate && happens(0.08)) world.late.push(deliver);
-    if (happens(0.15)) await world.meanwhile(this);
+    if (world.isStormy && happens(0.15)) await world.meanwhile(this);
     if (happens(canComeLate ? 0.15 : 0.05)) throw new LinkError('timeout');
     return reply;
   }
@@ -84,9 +88,9 @@ export class Phone {
     return reply;
   }
 
-  private async pull(since?: string) {
+  private async pull(since: string | undefined, kept: string[]) {
     const {world} = this;
-    const page = await world.server.pull(this.person, since, world.tick(), world.pageRows);
+    const page = await world.server.pull(this.person, since, kept, world.tick(), world.pageRows);
     await checkPullReply(world, this.person, page);
     return page;
   }

@@ -1,11 +1,16 @@
 import {Book} from '@field/core/changes/book';
 import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {tableNames} from '@field/server/backup/everyTable';
+import {noteDelivered} from '@field/server/recovery/pushLog';
+import {handIn, holderOf, stillLacking} from '@field/server/recovery/recovery';
+import {retakePushes} from '@field/server/recovery/retakePushes';
 import {addBranch, withBranchLock} from '@field/server/store/branches';
 import {fromColumns} from '@field/server/store/columns';
 import {type Database, openDatabase} from '@field/server/store/database';
 import {pullChanges} from '@field/server/sync/pull';
 import {pushChanges} from '@field/server/sync/push';
 import {saveOfficer} from '@field/server/sync/saveOfficer';
+import {sql} from 'kysely';
 
 export const BRANCH = {
   id: 'branch-1',
@@ -22,8 +27,6 @@ export const STAFF = {
 } as const;
 
 export type Person = (typeof STAFF)[keyof typeof STAFF];
-
-const TABLES = ['branch', ...ENTITY_NAMES, 'scope', 'feed', 'assignment', 'change'] as const;
 
 const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 const callerOf = (person: Person) => ({...person, branchId: BRANCH.id, active: true});
@@ -63,8 +66,33 @@ export class SimulatedServer {
     return overTheWire(reply);
   }
 
-  async pull(person: Person, since: string | undefined, now: number, pageRows: number) {
-    return overTheWire(await pullChanges(this.database, callerOf(person), since, now, {pageRows}));
+  async pull(
+    person: Person,
+    since: string | undefined,
+    kept: string[],
+    now: number,
+    pageRows: number,
+  ) {
+    if (kept.length > 0) await noteDelivered(this.database.db, BRANCH.id, kept);
+    const options = {pageRows, keepsProofs: true};
+    return overTheWire(await pullChanges(this.database, callerOf(person), since, now, options));
+  }
+
+  async handIn(checkpoint: string, request: any) {
+    const {db} = this.database;
+    const holder = (await holderOf(db, checkpoint))!;
+    this.noteRetaken(await handIn(db, holder, overTheWire(request)));
+    return stillLacking(db, holder, request);
+  }
+
+  /** The administrator's "Go on without them". */
+  async proceed() {
+    this.noteRetaken(await retakePushes(this.database.db, BRANCH.id, {skipsGaps: true}));
+  }
+
+  private noteRetaken(changes: any[]) {
+    for (const {at} of changes) this.accepted.add(at);
+    if (changes.length > 0) this.seen = undefined;
   }
 
   /** Every record, and every applied change, read straight from the tables. */
@@ -83,7 +111,7 @@ export class SimulatedServer {
 
   async backUp() {
     const tables = [];
-    for (const table of TABLES) {
+    for (const table of (await tableNames(this.database.db, 'sqlite')) as 'branch'[]) {
       tables.push({table, rows: await this.database.db.selectFrom(table).selectAll().execute()});
     }
     return {tables, accepted: new Set(this.accepted)};
@@ -93,6 +121,7 @@ export class SimulatedServer {
     await this.stop();
     this.database = await openDatabase({file: ':memory:'});
     await this.database.db.transaction().execute(async db => {
+      await sql`pragma defer_foreign_keys = on`.execute(db);
       for (const {table, rows} of tables) {
         if (rows.length > 0) await db.insertInto(table).values(rows).execute();
       }

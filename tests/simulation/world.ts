@@ -5,6 +5,7 @@ import {isPending, isStuck} from '@field/offline/store/action';
 import {decideStuck} from './deciding';
 import {Phone, type Sabotage} from './phone';
 import {checkAfterStep, checkConverged, checkNothingHeldUp} from './promises';
+import {checkRestoreGivesSameBooks} from './sameBooks';
 import {SimulatedServer, STAFF} from './server';
 import * as work from './work';
 
@@ -25,8 +26,10 @@ export class World {
   readonly late: (() => Promise<unknown>)[] = [];
   readonly pageRows: number;
   isStormy = false;
+  hasLinkFaults = false;
+  private restores = 0;
   private time = Date.parse(`${TODAY}T04:00:00Z`);
-  private backup?: Awaited<ReturnType<SimulatedServer['backUp']>>;
+  private backup!: Awaited<ReturnType<SimulatedServer['backUp']>>;
 
   constructor(
     seed: number,
@@ -44,16 +47,34 @@ export class World {
     await this.server.start();
     try {
       await this.setUp();
-      this.isStormy = true;
-      for (let step = 0; step < STEPS; step++) {
-        await this.step(this.random.pick(this.phones));
-        await checkAfterStep(this);
+      this.backup = await this.server.backUp();
+      await this.workUntilRest(STEPS, {mayRestore: true});
+      // Work that got ahead of a recovery makes a new history, which the next backup starts from.
+      if (this.restores > 0) {
+        [this.backup, this.restores] = [await this.server.backUp(), 0];
+        await this.workUntilRest(STEPS / 3, {mayRestore: false});
       }
-      this.isStormy = false;
-      await this.comeToRest();
+      await checkRestoreGivesSameBooks(this);
+      for (const phone of this.phones) await checkConverged(this, phone);
     } finally {
       await this.server.stop();
     }
+  }
+
+  async restore() {
+    this.note('restore');
+    this.restores++;
+    await this.server.restore(this.backup);
+  }
+
+  private async workUntilRest(steps: number, {mayRestore}: {mayRestore: boolean}) {
+    this.isStormy = true;
+    for (let step = 0; step < steps; step++) {
+      await this.step(this.random.pick(this.phones), mayRestore);
+      await checkAfterStep(this);
+    }
+    this.isStormy = false;
+    await this.comeToRest();
   }
 
   /** Something that happens while a phone waits for a reply. */
@@ -82,20 +103,17 @@ export class World {
     for (const phone of this.phones) await phone.sync();
   }
 
-  private async step(phone: Phone) {
+  private async step(phone: Phone, mayRestore: boolean) {
     const {random} = this;
-    const roll = random.int(1, 100);
+    const roll = random.int(1, mayRestore ? 100 : 96);
     if (roll <= 42) await this.doSomeWork(phone);
     else if (roll <= 68) await phone.sync();
     else if (roll <= 80)
       await this.decide(this.phones.find(p => p.store.actions.some(isStuck)) ?? phone);
     else if (roll <= 86) await this.late.splice(random.int(0, this.late.length - 1), 1)[0]?.();
     else if (roll <= 96) await this.failWrites(phone, roll <= 92);
-    else if (!this.backup || roll <= 97) this.backup = await this.server.backUp();
-    else {
-      this.note('restore');
-      await this.server.restore(this.backup);
-    }
+    else if (roll <= 98) this.backup = await this.server.backUp();
+    else await this.restore();
   }
 
   private async failWrites(phone: Phone, isKilled: boolean) {
@@ -141,8 +159,24 @@ export class World {
     if (event) this.note(event);
   }
 
+  private async finishRecovery() {
+    for (let round = 1; ; round++) {
+      for (const phone of this.phones) await phone.sync();
+      if (!this.phones.some(({store}) => store.recovery.isRecovering)) return;
+      if (round % 6 > 0) continue;
+      // What no longer fitted at the first restore may have been discarded before the second.
+      assert(
+        this.restores > 1 || this.sabotage,
+        'A restore needs no button once every phone is back',
+      );
+      this.note('went on without a push');
+      await this.server.proceed();
+    }
+  }
+
   private async comeToRest() {
-    for (const deliver of this.late) await deliver();
+    for (const deliver of this.late.splice(0)) await deliver();
+    await this.finishRecovery();
     for (
       let round = 0;
       round < 2 || this.phones.some(p => p.store.actions.some(isPending));

@@ -103,7 +103,7 @@ test.each(['applied', 'dismissed'])(
     const again = (await openPhone(branch.server, branch.server.officer, storage)).store;
     expect([again.actions, ownReviews(again).unseen]).toEqual([[], []]);
     expect(noteOn(unseen[0], again).name).toBe('Rampur');
-    await again.dropConfirmed();
+    await again.dropConfirmed({isLost: true});
     expect(again.shelves.all(reviewNotes)).toEqual([]);
   },
 );

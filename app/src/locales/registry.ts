@@ -29,3 +29,4 @@ export {centers} from './en/centers';
 export {groups} from './en/groups';
 export {officers} from './en/officers';
 export {stuck} from './en/stuck';
+export {recovery} from './en/recovery';

@@ -17,3 +17,4 @@ export {centers} from '../screens/officer/centers/routes';
 export {officers} from '../screens/admin/officers/routes';
 export {warmUp} from '../screens/officer/warmUp/routes';
 export {decisions} from '../screens/officer/decisions/routes';
+export {recovery} from '../screens/admin/recovery/routes';

@@ -9,6 +9,8 @@ export type Api = {
   serverUrl: string;
   get<Reply>(path: string, query?: Call['query'], options?: Options): Promise<Reply>;
   post<Reply>(path: string, body?: unknown, options?: Options): Promise<Reply>;
+  /** With a bearer token that is not the session's. */
+  postWith<Reply>(token: string, path: string, body: unknown, options?: Options): Promise<Reply>;
   delete(path: string): Promise<void>;
   /**
    * For native uploads and downloads. `send` gets a fresh bearer token, and throws
@@ -66,6 +68,7 @@ export function createApi(link: Link, serverUrl: string, source: TokenSource): A
     get: (path, query, options) =>
       withToken(token => ask({method: 'GET', path, query, ...options}, token)),
     post: (path, body, options) => write({method: 'POST', path, body, ...options}),
+    postWith: (token, path, body, options) => ask({method: 'POST', path, body, ...options}, token),
     delete: path => write({method: 'DELETE', path}),
     withToken: onceUnderstood,
     cutSilent: link.cutSilent,

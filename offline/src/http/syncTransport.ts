@@ -1,3 +1,4 @@
+import {RECOVERY_PATHS} from '@field/core/changes/recovery';
 import type {Transport} from '../sync/syncer';
 import type {Api} from './api';
 
@@ -6,5 +7,7 @@ const OPTIONS = {timeoutMs: 90_000};
 
 export const syncTransport = (api: Api): Transport => ({
   push: request => api.post('/sync/push', request, OPTIONS),
-  pull: since => api.get('/sync/pull', {since}, OPTIONS),
+  pull: (since, keptIds = []) => api.get('/sync/pull', {since, kept: keptIds.join('.')}, OPTIONS),
+  handIn: (checkpoint, request) =>
+    api.postWith(checkpoint, RECOVERY_PATHS.handIn, request, OPTIONS),
 });

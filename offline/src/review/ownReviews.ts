@@ -1,8 +1,8 @@
 import type {ReviewItem} from '@field/core/entities/reviewItem';
 import {isOpen} from '@field/core/review/heldWork';
+import {KEEP_DAYS} from '@field/core/changes/recovery';
 import {DAY_MS} from '@field/core/values/dates';
 import type {Action} from '../store/action';
-import {KEEP_DAYS} from '../store/queue';
 import {wasDismissed} from '../store/settle';
 import type {Outcome, Store} from '../store/store';
 import {actionHolding, noteOn, reviewNotes} from './notes';

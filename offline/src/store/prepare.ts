@@ -12,6 +12,7 @@ import type {Action, Subject} from './action';
 import type {Edit} from './edits';
 import {withAfter} from './lineage';
 import {contextOn, type Owner, type View} from './replay';
+import {withFormerValues} from './requeue';
 
 export type SaveProblem = Refusal & {
   entity?: EntityName;
@@ -58,10 +59,7 @@ function changeFor(edit: Edit, payload: Fields | null, context: Context, setting
   const {entity, recordId, op} = edit;
   const {lineage} = setting.view;
   const previous = lineage.latestOf(entity, recordId);
-  const shownVersion = context.book.get(entity, recordId)?.version ?? 0;
-  // After a restore, a version on this phone may stand for something else on the server.
-  const trustedVersion = previous ? previous.baseVersion + 1 : 0;
-  const baseVersion = setting.hasOldVersions && op !== 'create' ? trustedVersion : shownVersion;
+  const baseVersion = context.book.get(entity, recordId)?.version ?? 0;
   const change = {id: setting.newId(), entity, recordId, op, payload, baseVersion, at: context.at};
   return withAfter(change, [previous?.id, ...lineage.parentsOf(change)]);
 }
@@ -112,5 +110,6 @@ export function prepare(edits: readonly Edit[], setting: Setting): Prepared {
   );
   const changes = steps.map(({change}) => ({...change, unit}));
   const subject = subjectOf(first, context.book);
-  return {writes: context.book, action: {changes, former, subject, state: 'queued'}};
+  const action = {changes, former, subject, state: 'queued' as const};
+  return {writes: context.book, action: setting.hasOldVersions ? withFormerValues(action) : action};
 }

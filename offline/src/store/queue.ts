@@ -1,4 +1,5 @@
 import {changeSchema} from '@field/core/changes/change';
+import {KEEP_DAYS} from '@field/core/changes/recovery';
 import {DAY_MS} from '@field/core/values/dates';
 import {z} from 'zod';
 import type {Action} from './action';
@@ -7,9 +8,7 @@ import {type Disk, inRuns, KEYS_PER_CALL, type Writes} from './disk';
 const ACTION = 'action:';
 /** `kept:<time>:<last seq>` holds actions that the server has, in case it is restored. */
 const KEPT = 'kept:';
-const CHANGES_PER_KEPT_VALUE = 500;
-
-export const KEEP_DAYS = 30;
+const CHANGES_PER_RUN = 500;
 
 const actionSchema = z.object({
   seq: z.int(),
@@ -24,13 +23,16 @@ function toAction(value: unknown): Action {
   return value as Action;
 }
 
+const bySeq = (a: Action, b: Action) => a.seq - b.seq;
+
 const lastNumberIn = (key: string) => Number(key.slice(key.lastIndexOf(':') + 1));
 
-function keptRuns(actions: Action[]): Action[][] {
+/** Runs that fit one stored value, one write and one request. */
+export function inSmallRuns(actions: Action[]): Action[][] {
   const runs: Action[][] = [];
   let size = Infinity;
   for (const action of actions) {
-    const isFull = size >= CHANGES_PER_KEPT_VALUE || runs.at(-1)?.length === KEYS_PER_CALL;
+    const isFull = size >= CHANGES_PER_RUN || runs.at(-1)?.length === KEYS_PER_CALL;
     if (isFull) runs.push([]);
     size = (isFull ? 0 : size) + action.changes.length;
     runs.at(-1)?.push(action);
@@ -62,7 +64,7 @@ export class Queue {
   }
 
   get actions(): readonly Action[] {
-    return (this.sorted ??= [...this.bySeq.values()].sort((a, b) => a.seq - b.seq));
+    return (this.sorted ??= [...this.bySeq.values()].sort(bySeq));
   }
 
   get(seq: number): Action | undefined {
@@ -85,7 +87,7 @@ export class Queue {
 
   /** Takes actions that the server has out of the queue, and keeps them out of memory. */
   async retire(actions: Action[], now: number): Promise<void> {
-    for (const run of keptRuns(actions)) {
+    for (const run of inSmallRuns(actions)) {
       const key = `${KEPT}${now}:${run.at(-1)?.seq}`;
       const kept = run.map(({results, ...action}) => action);
       await this.write([], run, {[key]: JSON.stringify(kept)});
@@ -96,17 +98,32 @@ export class Queue {
     this.keptKeys = this.keptKeys.filter(key => !isExpired(key));
   }
 
-  /** Puts every kept action back, and the whole queue through `rewrite`. Safe to repeat. */
-  async revive(rewrite: (actions: Action[]) => Action[]): Promise<void> {
-    const all = new Map<number, Action>();
-    await this.disk.read(this.keptKeys, value => {
-      for (const action of z.array(z.unknown()).parse(value).map(toAction))
-        all.set(action.seq, action);
-    });
-    for (const action of this.actions) all.set(action.seq, action);
-    const revived = rewrite([...all.values()].sort((a, b) => a.seq - b.seq));
-    for (const run of inRuns(revived)) await this.write(run);
-    await this.dropKept();
+  private async readKept(): Promise<Map<string, Action[]>> {
+    const kept = new Map<string, Action[]>();
+    await this.disk.read(this.keptKeys, (value, key) =>
+      kept.set(key, z.array(z.unknown()).parse(value).map(toAction)),
+    );
+    return kept;
+  }
+
+  /** The kept actions and those in the queue, in order. */
+  async withKept(): Promise<Action[]> {
+    const kept = [...(await this.readKept()).values()].flat();
+    const all = [...kept.map((action): Action => ({...action, isPulled: true})), ...this.actions];
+    return [...new Map(all.map(action => [action.seq, action])).values()].sort(bySeq);
+  }
+
+  /** Puts actions into the queue, and in the same write takes them from among the kept. */
+  async revive(actions: Action[]): Promise<void> {
+    const unwritten = new Map(actions.map(action => [action.seq, action]));
+    for (const [key, kept] of await this.readKept()) {
+      const revived = kept.flatMap(({seq}) => unwritten.get(seq) ?? []);
+      if (revived.length === 0) continue;
+      const rest = kept.filter(({seq}) => !unwritten.has(seq));
+      await this.write(revived, [], {[key]: JSON.stringify(rest)});
+      for (const {seq} of revived) unwritten.delete(seq);
+    }
+    for (const run of inRuns([...unwritten.values()])) await this.write(run);
   }
 
   async dropKept(): Promise<void> {

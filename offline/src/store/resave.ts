@@ -9,6 +9,7 @@ import {clashingFields, isAlreadyMade} from './clashes';
 import type {Dispute, Knowledge} from './dispute';
 import {Lineage, withAfter} from './lineage';
 import {contextOn, type Owner, type View} from './replay';
+import {withFormerValues} from './requeue';
 
 export type Setting = Knowledge & View & {owner: Owner; newId: NewId; nextSeq: number};
 
@@ -110,5 +111,6 @@ export function resave(resaving: Resaving, setting: Setting): Action[] {
       state: 'queued',
     });
   }
-  return saved;
+  // The answer that was shown may be from before a restore.
+  return saved.map(withFormerValues);
 }

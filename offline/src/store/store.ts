@@ -1,5 +1,5 @@
 import {Book} from '@field/core/changes/book';
-import {fromRow, type PullReply, type Result, type Row} from '@field/core/changes/change';
+import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {sheetDrafts} from '../lending/sheets';
 import {notesForPage, reviewNotes} from '../review/notes';
@@ -11,9 +11,10 @@ import {Disk, inRuns, type KeyValueStorage, WriteFailed} from './disk';
 import {isAgreed} from './dispute';
 import type {Edit} from './edits';
 import {ensureFormat} from './format';
+import {KeptProofs} from './keptProofs';
 import {prepare, type SaveProblem} from './prepare';
 import {Queue} from './queue';
-import {requeueAfterRestore} from './reissue';
+import {requeueAfterRestore} from './requeue';
 import {type Owner, replay, type View} from './replay';
 import {afterPull, answered} from './settle';
 import {Shelves, type ShelfWrite} from './shelves';
@@ -53,6 +54,7 @@ export class Store {
     private readonly confirmed: Confirmed,
     private readonly queue: Queue,
     readonly shelves: Shelves,
+    private readonly proofs: KeptProofs,
   ) {
     this.view = replay(confirmed.book, queue.actions, options.owner);
   }
@@ -60,7 +62,12 @@ export class Store {
   static async open(options: StoreOptions): Promise<Store> {
     const disk = await Disk.open(options.storage);
     await ensureFormat(disk);
-    const parts = await Promise.all([Confirmed.open(disk), Queue.open(disk), Shelves.open(disk)]);
+    const parts = await Promise.all([
+      Confirmed.open(disk),
+      Queue.open(disk),
+      Shelves.open(disk),
+      KeptProofs.open(disk),
+    ]);
     return new Store(options, disk, ...parts);
   }
 
@@ -85,6 +92,10 @@ export class Store {
 
   get pullState(): Readonly<PullState> {
     return this.confirmed.state;
+  }
+
+  get recovery(): Readonly<KeptProofs['state']> {
+    return this.proofs.state;
   }
 
   get owner(): Owner {
@@ -163,10 +174,11 @@ export class Store {
     });
   }
 
-  takeResults(sent: readonly Action[], results: readonly Result[], epoch: string): Promise<void> {
+  takeResults(sent: readonly Action[], reply: PushReply): Promise<void> {
     return this.inTurn(async () => {
-      await this.confirmed.learnEpoch(epoch);
-      const changed = answered(sent, results, this.actions);
+      await this.confirmed.learnEpoch(reply.epoch);
+      await this.proofs.add(reply, this.now());
+      const changed = answered(sent, reply.results, this.actions);
       await this.queue.write(changed);
       if (changed.some(each => isRefused(each) || this.leftOut.has(each.seq))) this.refreshView();
       await this.settleAgreed();
@@ -181,6 +193,7 @@ export class Store {
   takePage(page: PullReply): Promise<void> {
     return this.inTurn(async () => {
       const {confirmed, queue} = this;
+      await this.proofs.add(page, this.now());
       await this.shelve(notesForPage(page, this));
       let isViewStale = await confirmed.append(page, this.now());
       try {
@@ -200,24 +213,40 @@ export class Store {
     return this.inTurn(() => this.confirmed.compact());
   }
 
-  /** Pulls everything again. With a new epoch, it first queues all that the server may have lost. */
-  startAfresh(newEpoch?: string): Promise<void> {
+  /** Pulls everything again. */
+  startAfresh(): Promise<void> {
+    return this.inTurn(() => this.confirmed.startAfresh());
+  }
+
+  /** With those that the server has taken in the last days. */
+  allActions = () => this.inTurn(() => this.queue.withKept());
+
+  allProofs = () => this.inTurn(() => this.proofs.all());
+
+  beginRecovery = () => this.inTurn(() => this.proofs.update({isRecovering: true}));
+
+  /** On entering a new epoch, it queues what the server lacks and pulls everything again. */
+  endRecovery(lackingFiles: string[], entered?: {epoch: string; lackingIds: Set<string>}) {
     return this.inTurn(async () => {
+      const {queue, confirmed, proofs} = this;
       try {
-        if (newEpoch) await this.queue.revive(requeueAfterRestore);
-        await this.confirmed.startAfresh(newEpoch);
+        if (entered) {
+          await queue.revive(requeueAfterRestore(await queue.withKept(), entered.lackingIds));
+          await confirmed.startAfresh(entered.epoch);
+        }
+        await proofs.update({isRecovering: undefined, lackingFiles});
       } finally {
         this.refreshView();
       }
     });
   }
 
-  /** For a phone whose access was revoked. Unsent work and drafts stay. */
-  dropConfirmed(): Promise<void> {
+  /** For a phone whose access was revoked. Unsent work stays and, unless it is lost, what a restore needs. */
+  dropConfirmed({isLost}: {isLost: boolean}): Promise<void> {
     return this.inTurn(async () => {
       await this.confirmed.dropAll();
       this.refreshView();
-      await this.queue.dropKept();
+      if (isLost) await this.queue.dropKept();
       await this.shelve(this.shelves.all(reviewNotes).map(({id}) => reviewNotes.remove(id)));
     });
   }

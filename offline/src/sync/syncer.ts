@@ -1,14 +1,17 @@
-import type {PullReply, PushReply, PushRequest} from '@field/core/changes/change';
+import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/changes/change';
+import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/changes/recovery';
 import {LinkError} from '../http/linkError';
 import type {Action} from '../store/action';
 import {WriteFailed} from '../store/disk';
 import type {Store} from '../store/store';
 import {BATCH_CHANGES, nextBatch} from './batch';
+import {Recovery, StillRecovering} from './recovery';
 
 /** Every failure is a `LinkError`. */
 export type Transport = {
   push(request: PushRequest): Promise<PushReply>;
-  pull(since?: string): Promise<PullReply>;
+  pull(since?: string, keptProofIds?: string[]): Promise<PullReply>;
+  handIn(checkpoint: string, request: RecoveryRequest): Promise<RecoveryReply>;
 };
 
 export type SyncStatus = {
@@ -17,12 +20,15 @@ export type SyncStatus = {
   sending: ReadonlySet<number>;
   /** How many actions this sync has had answered so far. */
   sent: number;
-  /** Why the last sync stopped short. */
-  trouble?: LinkError['kind'] | 'storage' | 'unexpected';
+  /** Why the last sync stopped short. `restoring`: a restored server awaits other phones. */
+  trouble?: LinkError['kind'] | 'restoring' | 'storage' | 'unexpected';
 };
 
 const MIN_BATCH_CHANGES = 25;
+const MAX_PROOF_IDS = 40;
 const NOTHING: ReadonlySet<number> = new Set();
+
+const ignore = () => {};
 
 /** Runs one sync at a time: push, then pull. `startSchedule` decides when. */
 export class Syncer {
@@ -30,6 +36,9 @@ export class Syncer {
   private running?: Promise<void>;
   private isWantedAgain = false;
   private batchChanges = BATCH_CHANGES;
+  /** Stored since the last pull, which tells the server so. */
+  private keptProofIds: string[] = [];
+  private readonly recovery: Recovery;
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -37,7 +46,9 @@ export class Syncer {
     private readonly transport: Transport,
     /** Hears of errors that are neither the link's nor the storage's. */
     private readonly onUnexpected: (error: unknown) => void,
-  ) {}
+  ) {
+    this.recovery = new Recovery(store, transport);
+  }
 
   subscribe = (listener: () => void) => {
     this.listeners.add(listener);
@@ -75,11 +86,14 @@ export class Syncer {
   private async run() {
     const sentIds = new Set<string>();
     for (let isDone = false; !isDone;) {
+      if (this.store.recovery.isRecovering) {
+        this.report({phase: 'pushing', sending: NOTHING});
+        await this.recovery.finish();
+        sentIds.clear();
+      }
       const batch = nextBatch(this.store.actions, sentIds, this.batchChanges);
-      const epoch = this.store.pullState.epoch;
       if (batch.length > 0) await this.push(batch, sentIds);
       else isDone = await this.pull();
-      if (epoch !== this.store.pullState.epoch) sentIds.clear();
     }
     await this.store.compact();
   }
@@ -91,7 +105,7 @@ export class Syncer {
     this.report({phase: 'pushing', sending: new Set(batch.map(({seq}) => seq))});
     let reply: PushReply;
     try {
-      reply = await this.transport.push({changes, epoch});
+      reply = await this.transport.push({changes, epoch, keepsProofs: true});
     } catch (error) {
       if (!(error instanceof LinkError)) throw error;
       const isTooMuch = error.kind === 'timeout' || error.status === 413;
@@ -102,8 +116,10 @@ export class Syncer {
     }
     const isWhole = changes.every(({id}, index) => reply.results[index]?.id === id);
     if (!isWhole) throw new LinkError('unreachable', 'The reply does not answer the request.');
-    if (epoch !== undefined && reply.epoch !== epoch) return store.startAfresh(reply.epoch);
-    await store.takeResults(batch, reply.results, reply.epoch);
+    const [first] = reply.results;
+    if (first?.status === 'rejected' && first.code === 'staleEpoch') return store.beginRecovery();
+    await store.takeResults(batch, reply);
+    this.noteKept(reply);
     for (const {id} of changes) sentIds.add(id);
     this.batchChanges = Math.min(BATCH_CHANGES, Math.ceil(this.batchChanges * 1.25));
     this.report({sending: NOTHING, sent: this.status.sent + batch.length, trouble: undefined});
@@ -114,27 +130,40 @@ export class Syncer {
     const {store} = this;
     const {epoch, cursor} = store.pullState;
     this.report({phase: 'pulling', sending: NOTHING});
-    const page = await this.transport.pull(cursor).catch((error: unknown) => {
+    const page = await this.transport.pull(cursor, this.keptProofIds).catch((error: unknown) => {
       if (cursor && error instanceof LinkError && error.code === 'badCursor') return undefined;
       throw error;
     });
     if (!page || (epoch !== undefined && page.epoch !== epoch)) {
-      await store.startAfresh(page?.epoch);
+      await (page ? store.beginRecovery() : store.startAfresh());
       return false;
     }
+    const mustRecover = page.isRecovering && !page.more;
+    if (mustRecover) await store.beginRecovery();
     await store.takePage(page);
+    this.keptProofIds = [];
+    this.noteKept(page);
     this.report({trouble: undefined});
-    return !page.more;
+    return !page.more && !mustRecover;
+  }
+
+  private noteKept({proofs = []}: Proofs) {
+    this.keptProofIds = [...this.keptProofIds, ...proofs.map(proofIdOf)].slice(-MAX_PROOF_IDS);
   }
 
   private async troubleOf(error: unknown): Promise<SyncStatus['trouble']> {
+    if (error instanceof StillRecovering) return 'restoring';
     if (error instanceof WriteFailed) return 'storage';
     if (!(error instanceof LinkError)) {
       this.onUnexpected(error);
       return 'unexpected';
     }
-    if (error.kind === 'revoked') await this.store.dropConfirmed().catch(() => {});
-    return error.kind;
+    const {kind, code} = error;
+    if (kind === 'revoked' || kind === 'signIn')
+      await this.recovery.handInWithoutSession().catch(ignore);
+    if (kind === 'revoked')
+      await this.store.dropConfirmed({isLost: code === 'signedOut'}).catch(ignore);
+    return kind;
   }
 
   private report(change: Partial<SyncStatus>) {

@@ -48,7 +48,7 @@ export const sendUpload = (
   {after, ...control}: Sending,
 ) =>
   api.withToken(async token => {
-    const fields = {id, clientId, kind, ...(after && {after})};
+    const fields = {id, clientId, kind, keepsProofs: 'true', ...(after && {after})};
     const request = {
       url: `${api.serverUrl}/documents`,
       headers: requestHeaders(token),

@@ -1,7 +1,7 @@
+import {KEEP_DAYS} from '@field/core/changes/recovery';
 import {DAY_MS} from '@field/core/values/dates';
 import type {Action} from '../store/action';
 import {deletion} from '../store/edits';
-import {KEEP_DAYS} from '../store/queue';
 import type {Saving, Store} from '../store/store';
 import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
 
@@ -30,7 +30,8 @@ export function upkeepOf(upload: Upload, store: Store): Saving[] | 'forget' | un
   // Until a pull has finished, a missing record means nothing.
   if (lastSyncAt === undefined || staleBefore !== undefined) return undefined;
 
-  if (store.confirmedBook.get('document', id)) {
+  const isFileLacking = upload.epoch !== epoch && store.recovery.lackingFiles?.includes(id);
+  if (store.confirmedBook.get('document', id) && !isFileLacking) {
     if (upload.isPulled && upload.epoch === epoch) return isExpired ? 'forget' : undefined;
     const pulled = {state: 'uploaded', isPulled: true, epoch, settledAt: store.now()} as const;
     return [uploadShelf.replace({...upload, refusal: undefined, ...pulled})];

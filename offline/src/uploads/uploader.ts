@@ -24,6 +24,7 @@ const isCutOff = ({trouble}: SyncStatus) =>
   trouble === 'unreachable' ||
   trouble === 'timeout' ||
   trouble === 'signIn' ||
+  trouble === 'restoring' ||
   isVersionMismatch(trouble);
 
 /** Sends files one at a time, each after its client. The syncer tells it when the link is back. */

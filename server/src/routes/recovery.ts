@@ -7,6 +7,7 @@ import {
 import {bearerTokenOf} from '../auth/guards';
 import {notSignedIn} from '../auth/refusals';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
+import {requireKnownProtocol} from '../http/protocol';
 import {handIn, type Holder, holderOf, recoveryStanding, stillLacking} from '../recovery/recovery';
 import {retakePushes} from '../recovery/retakePushes';
 import type {Routes} from './routes';
@@ -20,6 +21,7 @@ declare module 'fastify' {
 /** It needs no session, since it takes only what this server has vouched for, and shows no record. */
 export const handInRoutes: Routes = (api, services) => {
   const {db} = services.database;
+  requireKnownProtocol(api);
   api.decorateRequest('holder');
   api.addHook('preParsing', async request => {
     const holder = await holderOf(db, bearerTokenOf(request) ?? '');
