@@ -154,6 +154,10 @@ export const OFFICER_TASKS: Task[] = [
   on('center', ({id}, {newId}) => [creation('group', newId(), {centerId: id, name: 'Lotus'})]),
   on('group', ({id}) => [deletion('group', id)]),
   on('client', ({id, groupId}) => groupId && [revision('group', groupId, {leaderClientId: id})]),
+  on('client', ({id}) => [revision('client', id, {status: 'closed', closeReason: 'Left'})]),
+  on('client', ({id}, {word, random}) => [
+    revision('client', id, {lastName: word(), phone: `812340000${random.int(1, 2)}`}),
+  ]),
 ];
 
 const decideReview = on(
@@ -196,6 +200,17 @@ export const ADMIN_TASKS: Task[] = [
       date: today,
     }),
   ]),
+  on('loanAccount', ({id, clientId, outstanding}, {newId, today}) => [
+    creation('ledgerLine', newId(), {
+      clientId,
+      kind: 'payment',
+      loanAccountId: id,
+      loanAmount: outstanding,
+      date: today,
+      reason: 'Paid off',
+    }),
+  ]),
+  on('center', ({id, closed}) => [revision('center', id, {closed: closed ? null : true})]),
 ];
 
 export const foundBranch: Task = ({newId}) => [

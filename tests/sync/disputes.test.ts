@@ -129,6 +129,17 @@ test('an account waits for the activation that a conflict holds up, and is not r
   expect(rig.admin.store.book.all('savingsAccount')).toHaveLength(1);
 });
 
+test('before any pull, a newer edit of the same field is not replaced unseen', async () => {
+  await adminSets({lastName: 'Bai'});
+  await rig.admin.sync();
+  await officerSets({phone: MINE});
+  const stop = rig.phone.store.subscribe(() => (rig.server.switches.offline = true));
+  await rig.phone.sync();
+  stop();
+  await officerSets({phone: LATEST});
+  expect(dispute()).toMatchObject({theirs: {lastName: 'Bai', phone: LATEST}, clashing: ['phone']});
+});
+
 test('fields that make one fact are chosen together', async () => {
   await officerSets({status: 'closed', closeReason: 'Left', phone: MINE});
   await adminSets({status: 'active'});

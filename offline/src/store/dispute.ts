@@ -1,9 +1,17 @@
-import type {Book} from '@field/core/changes/book';
+import {type Book, withFields} from '@field/core/changes/book';
 import {type Change, fromRow, type Row} from '@field/core/changes/change';
 import {homeOf} from '@field/core/changes/home';
 import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
 import {entityOf} from '@field/core/entities/registry';
-import {type Action, dependantsOf, failureOf, originalFieldsOf, queuedFieldsOf} from './action';
+import {
+  type Action,
+  blockersOf,
+  dependantsOf,
+  failureOf,
+  isPending,
+  originalFieldsOf,
+  queuedFieldsOf,
+} from './action';
 import {alteredFields, clashingFields, isAlreadyMade} from './clashes';
 
 /** What a phone knows. A `Store` is one. */
@@ -57,15 +65,22 @@ function wasDeletedSince(entity: EntityName, record: AnyRecord, book: Book): boo
   return isDeletable && !!book.get('center', homeOf(book, entity, record)?.centerId);
 }
 
-/** The record in the server's answer, unless the phone has since learned of a later one. */
-function presentRecord(row: Row, isDeleted: boolean, known: Knowledge): AnyRecord {
+/** The record as it will be without the stuck edits: as answered, unless a pull has brought more. */
+function presentRecord(row: Row, isDeleted: boolean, action: Action, known: Knowledge): AnyRecord {
   const {entity, id, version} = row;
-  const answered: AnyRecord = {...fromRow(row), ...(isDeleted && {deleted: true})};
-  if (known.pullState.hasOldVersions) return answered;
-  const shown = known.book.peek(entity, id);
-  if (shown)
-    return (known.confirmedBook.get(entity, id)?.version ?? 0) < version ? answered : shown;
-  return !isDeleted && wasDeletedSince(entity, answered, known.confirmedBook)
+  const {actions, book, confirmedBook, pullState} = known;
+  const newerEdits = actions
+    .filter(each => each.seq > action.seq && isPending(each) && !blockersOf(actions).has(each))
+    .flatMap(({changes}) => changes)
+    .filter(change => change.entity === entity && change.recordId === id);
+  const answered = newerEdits.reduce<AnyRecord>(
+    (record, {payload}) => withFields(record, payload ?? {}),
+    {...fromRow(row), ...(isDeleted && {deleted: true})},
+  );
+  if (pullState.hasOldVersions) return answered;
+  const shown = book.peek(entity, id);
+  if (shown) return (confirmedBook.get(entity, id)?.version ?? 0) < version ? answered : shown;
+  return !isDeleted && wasDeletedSince(entity, answered, confirmedBook)
     ? {...answered, version: version + 1, deleted: true}
     : answered;
 }
@@ -74,7 +89,7 @@ export function disputeOf(action: Action, known: Knowledge): Dispute | undefined
   const {change, result} = failureOf(action) ?? {};
   if (!change || result?.status !== 'conflict' || !result.record) return undefined;
   if (result.code !== 'version' && result.code !== 'deleted') return undefined;
-  const theirs = presentRecord(result.record, result.code === 'deleted', known);
+  const theirs = presentRecord(result.record, result.code === 'deleted', action, known);
   const mine = queuedFieldsOf(change, action, known.actions);
   const original = originalFieldsOf(change, [action, ...dependantsOf(action, known.actions)]);
   const edit = {entity: change.entity, op: 'update', payload: mine} as const;
@@ -94,7 +109,8 @@ export const isOverFields = ({change, theirs}: Dispute) =>
 /** Whether the server already holds what the conflicting change would write. */
 export function isAgreed(action: Action, known: Knowledge): boolean {
   if (action.state !== 'conflict') return false;
-  const {actions, confirmedBook, pullState} = known;
-  const dispute = disputeOf(action, {actions, confirmedBook, pullState, book: confirmedBook});
+  const {confirmedBook, pullState} = known;
+  const fromServerAlone = {actions: [action], book: confirmedBook, confirmedBook, pullState};
+  const dispute = disputeOf(action, fromServerAlone);
   return !!dispute && isOverFields(dispute) && isAlreadyMade(dispute.change, dispute.theirs);
 }

@@ -54,10 +54,12 @@ function isOvertaken(change: Change, index: number, action: Action, confirmed: B
   return result?.status === 'ok' && pulledVersion >= result.version;
 }
 
-/** What an action writes on top of the view, unless that breaks a rule or hides another's edit. */
-function writesOf(action: Action, view: Book, confirmed: Book, owner: Owner): Book | undefined {
+/** Adds an action to the view, unless that breaks a rule or hides another's edit. Says which. */
+function tryToShow(action: Action, view: Book, confirmed: Book, owner: Owner): boolean {
   const {changes, former, builtOn = []} = action;
-  const context = contextOn(new Book(view), owner, changes[0]?.at ?? 0);
+  // No pull can make a sheet impossible: the server holds for review whatever it cannot post.
+  const alwaysHolds = changes.some(({entity}) => entityOf(entity).outlivesAccess);
+  const context = contextOn(alwaysHolds ? view : new Book(view), owner, changes[0]?.at ?? 0);
   const steps = builtOn.flatMap(row => showServerRecord(row, context) ?? []);
   for (const [index, change] of changes.entries()) {
     if (isOvertaken(change, index, action, confirmed)) continue;
@@ -65,12 +67,15 @@ function writesOf(action: Action, view: Book, confirmed: Book, owner: Owner): Bo
       change.op === 'create' ? undefined : context.book.get(change.entity, change.recordId);
     if (present && present.version !== change.baseVersion && isPending(action)) {
       if (isAlreadyMade(change, present)) continue;
-      if (clashingFields(change, former[index], present).length > 0) return undefined;
+      if (clashingFields(change, former[index], present).length > 0) return false;
     }
     const step = applyChange(change, context);
     if (step) steps.push(step);
   }
-  return checkUnit(steps, context) ? undefined : context.book;
+  if (alwaysHolds) return true;
+  if (checkUnit(steps, context)) return false;
+  view.absorb(context.book);
+  return true;
 }
 
 export function replay(confirmed: Book, actions: readonly Action[], owner: Owner): View {
@@ -79,13 +84,10 @@ export function replay(confirmed: Book, actions: readonly Action[], owner: Owner
   for (const action of actions) {
     if (action.isPulled) continue;
     const isBlocked = isRefused(action) || (isPending(action) && follows(action, blocking));
-    const writes = isBlocked ? undefined : writesOf(action, view.book, confirmed, owner);
-    if (writes) {
-      view.book.absorb(writes);
-      for (const change of action.changes) view.lineage.add(change);
-    }
+    const isShown = !isBlocked && tryToShow(action, view.book, confirmed, owner);
+    if (isShown) for (const change of action.changes) view.lineage.add(change);
     // Work that is sent again after a restore may fail here only because the records are past it.
-    const isInDoubt = !writes && isPending(action) && !action.isRevived;
+    const isInDoubt = !isShown && isPending(action) && !action.isRevived;
     if (isBlocked || isInDoubt) {
       view.leftOut.add(action.seq);
       for (const {id} of action.changes) blocking.add(id);
