@@ -10,4 +10,5 @@ export const syncTransport = (api: Api): Transport => ({
   pull: (since, keptIds = []) => api.get('/sync/pull', {since, kept: keptIds.join('.')}, OPTIONS),
   handIn: (checkpoint, request) =>
     api.postWith(checkpoint, RECOVERY_PATHS.handIn, request, OPTIONS),
+  cutSilent: api.cutSilent,
 });

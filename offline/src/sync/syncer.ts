@@ -12,6 +12,8 @@ export type Transport = {
   push(request: PushRequest): Promise<PushReply>;
   pull(since?: string, keptProofIds?: string[]): Promise<PullReply>;
   handIn(checkpoint: string, request: RecoveryRequest): Promise<RecoveryReply>;
+  /** Ends a request that hangs, as a timeout. */
+  cutSilent?(): void;
 };
 
 export type SyncStatus = {
@@ -40,6 +42,7 @@ export class Syncer {
   private keptProofIds: string[] = [];
   private readonly recovery: Recovery;
   private readonly listeners = new Set<() => void>();
+  private readonly syncNowListeners = new Set<() => void>();
 
   constructor(
     private readonly store: Store,
@@ -55,6 +58,11 @@ export class Syncer {
     return () => void this.listeners.delete(listener);
   };
 
+  onSyncNow(listener: () => void) {
+    this.syncNowListeners.add(listener);
+    return () => void this.syncNowListeners.delete(listener);
+  }
+
   /** Resolves once a sync that started after this call has ended. See `status` for how it went. */
   sync = (): Promise<void> => {
     this.isWantedAgain = true;
@@ -63,6 +71,8 @@ export class Syncer {
 
   /** "Sync now": it also sends again, under the same ids, what a refused request left failed. */
   syncNow = async (): Promise<void> => {
+    this.transport.cutSilent?.();
+    this.syncNowListeners.forEach(listener => listener());
     for (const action of this.store.actions) {
       if (action.refusal) await this.store.decide(action, {kind: 'retry'});
     }

@@ -119,6 +119,35 @@ test('after three retries it has failed, until she retries it', async () => {
   expect(upload()?.state).toBe('uploaded');
 });
 
+test('Sync now retries every failed file, but not one that is gone from the phone', async () => {
+  const target = {clientId: 'client-1', kind: 'photo'} as const;
+  const states = () => phone.store.shelves.all(uploadShelf).map(({state}) => state);
+  server.switches.failing = true;
+  await phone.store.save([
+    queued(),
+    queueUpload(FILE, {...target, id: 'document-2'}),
+    queueUpload({...FILE, name: 'gone.jpg'}, {...target, id: 'document-3'}),
+  ]);
+  await until(() => states().every(state => state === 'failed'));
+  [server.switches.failing, attempts] = [false, 0];
+  await phone.syncer.syncNow();
+  await settle();
+  expect([attempts, ...states()]).toEqual([2, 'uploaded', 'uploaded', 'failed']);
+});
+
+test('Sync now starts a hung upload again', async () => {
+  const hasHung = new Promise(onHung =>
+    jest.spyOn(folder, 'upload').mockImplementationOnce((_name, {signal}) => {
+      onHung(undefined);
+      return new Promise(end => signal!.addEventListener('abort', () => end({kind: 'cancelled'})));
+    }),
+  );
+  await phone.store.save([queued()]);
+  await hasHung;
+  await Promise.all([phone.syncer.syncNow(), until(() => upload()?.state === 'uploaded')]);
+  expect(await server.files.list()).toHaveLength(1);
+});
+
 test('a lost reply stores one file', async () => {
   server.switches.repliesToLose = 1;
   await phone.store.save([queued()]);

@@ -1,17 +1,20 @@
 import {isVersionMismatch} from '@field/core/protocol';
 import {LinkError} from '../http/linkError';
+import {SILENT_MS, SilenceWatch} from '../http/silenceWatch';
 import {isPending, isStuck} from '../store/action';
 import type {Saving, Store} from '../store/store';
 import type {Syncer, SyncStatus} from '../sync/syncer';
 import {type Folder, sendUpload, type TransferApi} from './transfer';
 import {onboardingsIn, upkeepOf} from './upkeep';
-import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
+import {canRetry, isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
 
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+/** Behind a buffering proxy a live upload is silent too, so repeated taps must not starve it. */
+const SILENT_AFTER_CUT_MS = 180_000;
 
 export type UploaderOptions = {
   store: Store;
-  syncer: Pick<Syncer, 'status' | 'sync' | 'subscribe'>;
+  syncer: Pick<Syncer, 'status' | 'sync' | 'subscribe' | 'onSyncNow'>;
   api: TransferApi;
   folder: Folder;
   onUnexpected(error: unknown): void;
@@ -34,7 +37,8 @@ export class Uploader {
   private running?: Promise<void>;
   private isWantedAgain = false;
   private isStopped = true;
-  private transfer?: {id: string; abort: AbortController};
+  private transfer?: {id: string; abort: AbortController; watch: SilenceWatch};
+  private lastCutId?: string;
   private stuckClients = new Set<string>();
   private readonly failures = new Map<string, number>();
   private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
@@ -51,13 +55,16 @@ export class Uploader {
   start(): () => void {
     const {store, syncer} = this.options;
     this.isStopped = false;
-    const stops = [store.subscribe(this.wake), syncer.subscribe(this.wake)];
+    const stops = [
+      store.subscribe(this.wake),
+      syncer.subscribe(this.wake),
+      syncer.onSyncNow(() => void this.retryAll().catch(this.options.onUnexpected)),
+    ];
     void this.wake();
     return () => {
       this.isStopped = true;
       stops.forEach(stop => stop());
-      this.resting.forEach(timer => clearTimeout(timer));
-      this.resting.clear();
+      this.endRests();
       this.transfer?.abort.abort();
     };
   }
@@ -77,6 +84,24 @@ export class Uploader {
     if (upload?.state !== 'failed') return;
     await this.options.store.save([queueUpload(upload.file, upload)]);
     void this.options.syncer.sync();
+  }
+
+  /** Sends at once all that has failed, waits for a retry, or hangs. */
+  private async retryAll() {
+    const {store} = this.options;
+    this.transfer?.watch.cutIfSilent();
+    this.endRests();
+    this.failures.clear();
+    for (const upload of store.shelves.all(uploadShelf).filter(canRetry)) {
+      await store.save(() =>
+        this.find(upload.id) === upload ? [queueUpload(upload.file, upload)] : [],
+      );
+    }
+  }
+
+  private endRests() {
+    this.resting.forEach(timer => clearTimeout(timer));
+    this.resting.clear();
   }
 
   private find = (id: string) => this.options.store.shelves.get(uploadShelf, id);
@@ -138,14 +163,22 @@ export class Uploader {
 
     const {id, clientId} = upload;
     const abort = new AbortController();
-    this.transfer = {id, abort};
+    const cut = () => {
+      this.lastCutId = id;
+      abort.abort();
+    };
+    const watch = new SilenceWatch(cut, this.lastCutId === id ? SILENT_AFTER_CUT_MS : SILENT_MS);
+    this.transfer = {id, abort, watch};
     this.isWantedAgain = true;
     try {
       await sendUpload(api, folder, upload, {
         after: onboardings.get(clientId)?.changeId,
         signal: abort.signal,
-        // Without a link no byte leaves, so it never shows as uploading.
-        onProgress: fraction => fraction > 0 && this.report({id, fraction}),
+        onProgress: fraction => {
+          watch.noteProgress();
+          // Without a link no byte leaves, so it never shows as uploading.
+          if (fraction > 0) this.report({id, fraction});
+        },
       });
       await this.settle(upload, {state: 'uploaded'});
       void syncer.sync();
@@ -154,6 +187,7 @@ export class Uploader {
       this.report(undefined);
       if (!abort.signal.aborted) await this.takeFailure(upload, error);
     } finally {
+      watch.stop();
       this.transfer = undefined;
       this.report(undefined);
     }
