@@ -26,6 +26,11 @@ const newGroup = name => unitOf(name, ...creations(name).group);
 /** The rest of the table in core/src/problems/refusals.test.ts. */
 const PROVOKE = {
   notAChange: () => pushing(['a text']),
+  async unknownField() {
+    const [change] = newGroup('later');
+    const changes = [{...change, payload: {...change.payload, motto: 'Together'}}];
+    return (await phone.api.post('/sync/push', {changes})).results[0].code;
+  },
   waiting: () => pushing([{...newGroup('late')[0], after: ['change-never-sent']}]),
   staleEpoch: () => posting('/sync/push', {changes: newGroup('stale'), epoch: 'earlier'}),
   idTaken() {

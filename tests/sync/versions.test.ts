@@ -74,3 +74,31 @@ test('a protocol that is no number is refused by name', async () => {
   relay.switches.requestHeaders = {'x-protocol': 'two'};
   await expect(phone.api.get('/sync/pull')).rejects.toThrow('x-protocol must be a whole number');
 });
+
+const groupWith = (name: string, fields: object) => ({
+  id: `change-${name}`,
+  entity: 'group',
+  recordId: `group-${name}`,
+  op: 'create',
+  baseVersion: 0,
+  payload: {centerId: rig.centerId, name, ...fields},
+});
+
+test('an unknown field refuses its own unit, by name', async () => {
+  const changes = [groupWith('Lotus', {motto: 'Together'}), groupWith('Jasmine', {version: 1})];
+  const {results} = await phone.api.post<any>('/sync/push', {changes});
+  expect(results).toMatchObject([
+    {status: 'rejected', code: 'unknownField', field: 'motto'},
+    {status: 'ok'},
+  ]);
+  await phone.sync();
+  expect(phone.store.book.all('group')).toMatchObject([{name: 'Jasmine'}]);
+});
+
+test('a request with no version is taken, and told which fields were ignored', async () => {
+  const changes = [groupWith('Lotus', {motto: 'Together'})];
+  const {body} = await rig.server.call(rig.server.officer, 'POST', '/sync/push', {changes});
+  expect(body.results).toEqual([
+    {id: 'change-Lotus', status: 'ok', version: 1, ignored: ['motto']},
+  ]);
+});

@@ -50,7 +50,14 @@ export const CONFLICT_CODES = [
 ] as const;
 export type ConflictCode = (typeof CONFLICT_CODES)[number];
 
-export type Accepted = {id: string; status: 'ok'; version: number; review?: true};
+export type Accepted = {
+  id: string;
+  status: 'ok';
+  version: number;
+  review?: true;
+  /** Under protocol 1: the payload's fields that the server does not know. */
+  ignored?: string[];
+};
 
 export type Conflict = {
   id: string;

@@ -1,5 +1,6 @@
 /** What is wrong with one value, and how to mend it. */
 export const valueTexts = {
+  unknownField: 'The server does not know this detail. Ask your branch to update it, then retry.',
   required: 'Fill this in.',
   invalid: 'This value cannot be read.',
   tooLong: 'Use at most {{max}} characters.',

@@ -20,8 +20,8 @@ export const syncRoutes: Routes = (api, services) => {
       config: {openToDeactivated: true},
       serializerCompiler,
     },
-    async ({caller, log, body}) => {
-      const reply = await pushChanges(database, caller, body, now());
+    async ({caller, log, body, protocolVersion: protocol}) => {
+      const reply = await pushChanges(database, caller, {...body, protocol}, now());
       await removeUnwantedFiles(services, caller.branchId, body.changes).catch(err =>
         log.error({err}, 'A deleted file could not be removed'),
       );

@@ -14,6 +14,7 @@ const result = z
       status: z.literal('ok'),
       version: z.int(),
       review: z.literal(true).optional(),
+      ignored: z.array(z.string()).optional(),
     }),
     z.object({
       id: z.string(),

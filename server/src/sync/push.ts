@@ -1,4 +1,5 @@
 import type {PushReply} from '@field/core/changes/change';
+import {FIRST_PROTOCOL} from '@field/core/protocol';
 import {logPush, proofsFor} from '../recovery/pushLog';
 import {replacedDigest, unitDigest} from '../recovery/unitDigests';
 import {branchOf, withBranchLock} from '../store/branches';
@@ -7,10 +8,12 @@ import {applyPush} from './applyPush';
 import type {Caller} from './caller';
 import {readItem} from './readChanges';
 import {rejected} from './results';
+import {namingIgnoredFields, refusingUnknownFields} from './unknownFields';
 
 export type Push = {
   changes: readonly unknown[];
   epoch?: string;
+  protocol?: number;
   /** For changes that the server makes on the caller's behalf. */
   isTrusted?: boolean;
   /** The sender is a phone that can bring its work back after a restore, so it is waited for. */
@@ -21,13 +24,19 @@ export type Push = {
 export const pushChanges = (
   database: Database,
   caller: Caller,
-  {changes, epoch, isTrusted = false, keepsProofs = false}: Push,
+  {changes, epoch, protocol = FIRST_PROTOCOL, isTrusted = false, keepsProofs = false}: Push,
   now: number,
 ): Promise<PushReply> =>
   withBranchLock(database.db, caller.branchId, async (db, locked) => {
-    const items = changes.map(raw => readItem(raw, branchOf(locked), now));
+    const isStrict = protocol > FIRST_PROTOCOL;
+    const items = changes.map(raw => {
+      const item = readItem(raw, branchOf(locked), now);
+      return isStrict ? refusingUnknownFields(item, raw) : item;
+    });
     const replyWith = async (results: PushReply['results'], branch = locked) => ({
-      results,
+      results: isStrict
+        ? results
+        : results.map((result, index) => namingIgnoredFields(result, changes[index])),
       epoch: locked.epoch,
       ...(keepsProofs && (await proofsFor(db, branch, caller))),
     });
