@@ -16,7 +16,13 @@ function useTrouble() {
   const {status} = useSessionState();
   if (!isOnline) return 'offline';
   if (status === 'needsSignIn') return 'signIn';
-  if (trouble === 'timeout' || trouble === 'storage' || isVersionMismatch(trouble)) return trouble;
+  if (
+    trouble === 'timeout' ||
+    trouble === 'storage' ||
+    trouble === 'restoring' ||
+    isVersionMismatch(trouble)
+  )
+    return trouble;
   return trouble === 'busy' || trouble === 'refused' || trouble === 'unexpected'
     ? 'busy'
     : undefined;

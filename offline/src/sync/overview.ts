@@ -41,7 +41,8 @@ export type SyncOverview = ServerLacks &
     /**
      * - `behind`: the server or the phone is known to lack something.
      * - `checking`: nothing is known to be lacking, and a sync is finding out.
-     * - `unconfirmed`: nothing is known to be lacking, but the last sync did not get through.
+     * - `unconfirmed`: nothing is known to be lacking, but the last sync did not get through, or
+     *   a restored server still awaits other phones.
      */
     verdict: 'synced' | 'behind' | 'checking' | 'unconfirmed';
     pendingChanges: number;
@@ -99,7 +100,7 @@ export function overviewOf(
   function verdict(): SyncOverview['verdict'] {
     if (download || pendingChanges + unsent.trackPoints + unsent.unsubmittedSheets > 0)
       return 'behind';
-    if (trouble) return 'unconfirmed';
+    if (trouble || store.recovery.isRecovering) return 'unconfirmed';
     const awaitsPull = actions.some(({state}) => state === 'accepted');
     return awaitsPull || phase !== 'idle' ? 'checking' : 'synced';
   }

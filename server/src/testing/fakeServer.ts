@@ -15,7 +15,11 @@ export type Switches = {
   repliesToLose: number;
 };
 
-export type FakeOptions = Partial<Omit<AppOptions, 'database' | 'prepare'>>;
+export type FakeOptions = Partial<Omit<AppOptions, 'database' | 'prepare'>> & {
+  port?: number;
+  /** Runs before it listens. */
+  fill?(empty: Pick<AppOptions, 'database' | 'files'>): Promise<unknown>;
+};
 
 const cut = (reply: FastifyReply) => void reply.raw.destroy();
 
@@ -33,10 +37,11 @@ function obey(app: FastifyInstance, switches: Switches) {
 }
 
 /** The real server on an empty test database and a loopback port, behind switches for faults. */
-export async function startFakeServer(options: FakeOptions = {}) {
+export async function startFakeServer({port = 0, fill, ...options}: FakeOptions = {}) {
   const {database, drop} = await openTestDatabase();
   const switches: Switches = {latencyMs: 0, offline: false, failing: false, repliesToLose: 0};
   const files = options.files ?? (await openTestFiles());
+  await fill?.({database, files});
   const app = await buildApp({
     now: Date.now,
     ...options,
@@ -44,7 +49,7 @@ export async function startFakeServer(options: FakeOptions = {}) {
     files,
     prepare: instance => obey(instance, switches),
   });
-  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const url = await app.listen({host: '127.0.0.1', port});
   async function close() {
     app.server.closeAllConnections();
     await app.close();

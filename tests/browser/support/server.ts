@@ -9,6 +9,7 @@ import {hashPassword} from '@field/server/auth/passwords';
 import {startSession} from '@field/server/auth/sessions';
 import {addSampleBranch} from '@field/server/sample/sampleBranch';
 import {startFakeServer} from '@field/server/testing/fakeServer';
+import {takeBackup} from '@field/server/testing/restorable';
 
 export const PASSWORD = 'a test password';
 
@@ -69,5 +70,7 @@ export async function startSampleServer(sample: Sample) {
     return sent.map(change => change.recordId as string);
   }
 
-  return {...fake, clock, branch, users, call, book, push};
+  const backUp = () => takeBackup(server, {webRoot: WEB_ROOT, now});
+  const server = {...fake, clock, branch, users, call, book, push, backUp};
+  return server;
 }

@@ -131,15 +131,33 @@ const afterRestore: Leg = {
   title: 'the server is restored from a backup',
   async begin(openPhone, server) {
     await addZoya(server);
-    const phone = await openPhone('ravi');
-    await phone.goOffline();
-    await editZoya(phone, 'Phone', '81234 22222');
-    await server.database.db.updateTable('branch').set({epoch: 'restored'}).execute();
-    await phone.goOnline();
-    return phone;
+    const restore = await server.backUp();
+    const [officer, admin] = [await openPhone('ravi'), await openPhone('priya')];
+    for (const [phone, number] of [
+      [officer, '81234 11111'],
+      [admin, '81234 22222'],
+    ] as const) {
+      await phone.restart();
+      await see('Last sync')(phone, server);
+      await editZoya(phone, 'Phone', number);
+      await steps(home, see('0 pending changes'))(phone, server);
+    }
+    await officer.goOffline();
+    await restore();
+    await admin.restart();
+    await admin.enterPassword('priya');
+    return admin;
   },
   stops: [
-    ['sync-restored', 'Sync', steps(sync, see('restored from a backup'), see('Last changed by'))],
+    ['home-restored', 'Main', see('restored server is waiting')],
+    ['recovery', 'Recovery', steps(tap(/restored server/), see('Ravi'), see('1 save'))],
+    ['recovery-proceed', 'Recovery', steps('Go on without them')],
+    [
+      'recovery-done',
+      'Recovery',
+      steps(phone => inDialog(phone, 'Go on'), see('Nothing is awaited')),
+    ],
+    ['sync-restored', 'Sync', steps(sync, see('Keep mine'))],
   ],
 };
 

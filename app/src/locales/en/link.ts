@@ -14,6 +14,7 @@ export const link = {
     offline: 'Offline. Your work is saved on this phone.',
     timeout: 'The connection is slow. Your work is saved on this phone.',
     busy: 'The server has a problem. Your work is saved on this phone.',
+    restoring: 'The server was restored, and waits for other phones. Your work is saved.',
     storage: "The phone's storage is full. Free some space to sync.",
     signIn: 'Sign in again to sync. Your work is saved.',
     appTooOld: 'This app is too old for the server. Update the app to sync. Your work is saved.',

@@ -13,6 +13,7 @@ export const officers = {
     detail:
       'Give these to {{name}}, who chooses a new password at sign-in. This one is not shown again.',
     label: 'Password',
+    backUp: 'Ask for a backup soon: after a restore, no phone can bring back a password.',
   },
   account: 'Account',
   reset: {

@@ -75,6 +75,7 @@ export function PasswordDialog({
       <Text>{t('officers.password.detail', {name: officer.name})}</Text>
       <Credential label={t('officers.username')} value={officer.username} />
       <Credential label={t('officers.password.label')} value={oneTimePassword} />
+      <Text variant="detail">{t('officers.password.backUp')}</Text>
     </Dialog>
   );
 }

@@ -74,7 +74,7 @@ function EditConflict({action, change, result, dispute}: Props) {
   const {theirs} = dispute;
   return (
     <>
-      {action.isRevived && change.baseVersion === 0 && <Text>{t('sync.conflict.restored')}</Text>}
+      {action.isRevived && <Text>{t('sync.conflict.restored')}</Text>}
       <OtherSide {...{result, theirs}} />
       {change.op === 'delete' ? (
         <>
