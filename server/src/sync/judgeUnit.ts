@@ -110,7 +110,8 @@ function apply(unit: Unit, context: Context, court: Court): Verdict {
 }
 
 function hold(unit: Unit, context: Context, {caller}: Court): Verdict {
-  holdUnit(caller.active ? 'leftBehind' : 'deactivated', unit, context);
+  const work = unit.map(({former, ...change}) => change) as Unit;
+  holdUnit(caller.active ? 'leftBehind' : 'deactivated', work, context);
   const results = unit.map(({id, baseVersion}): Result => {
     return {id, status: 'ok', version: baseVersion + 1, review: true};
   });
