@@ -160,6 +160,11 @@ describe('the leader of a group', () => {
     expect([change(fields), gita().groupId, leaderId()]).toEqual([undefined, groupId, leader]);
   });
 
+  test('stays when a new client joins', () => {
+    branch.save(onboarding('uma', {groupId: 'group-near'}));
+    expect(leaderId()).toBe(GITA.clientId);
+  });
+
   test('stays when another member leaves', () => {
     expect([change({groupId: null}, ASHA), leaderId()]).toEqual([undefined, GITA.clientId]);
   });

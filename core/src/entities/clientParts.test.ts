@@ -136,6 +136,11 @@ test.each([
   ]).toEqual(left);
 });
 
+test('a document is deleted although its client has left the phone', () => {
+  branch.book.put('document', {id: 'the-photo', version: 1, clientId: 'client-gone'});
+  expect(branch.attempt([remove('document', 'the-photo')])).toBeUndefined();
+});
+
 test('a visit has a whole pin or none, and is credited to whoever saves it', () => {
   const visit = fields =>
     create('visit', 'visit-one', {purpose: 'followUp', at: Date.parse(TODAY), ...fields});

@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import type {Branch, Role} from '../branch';
 import type {Book} from '../changes/book';
 import type {Change} from '../changes/change';
+import type {SheetDraft} from '../lending/sheetDraft';
 import type {Problem} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
 import type {AnyRecord, EntityName} from './records';
@@ -13,6 +14,8 @@ export type Context = {
   actor: {id: string; role: Role};
   at: number;
   today: IsoDate;
+  /** The sheets that are open on the phone that saves the change. */
+  openSheets?: readonly SheetDraft[];
   /** When the change reached the server, which no caller chooses. On a phone it is `at`. */
   receivedAt: number;
   onServer: boolean;

@@ -101,10 +101,11 @@ describe('an unusual amount', () => {
     expect(among({...ASHA, ...row})).toEqual([{name: 'Asha', column, amount, usual}]);
   });
 
-  test.each([{savingsAmount: 100}, {collectedAmount: 500}, {collectedAmount: 900, dueAmount: 900}])(
-    'is not found in %j',
-    row => expect(among({...ASHA, ...row})).toEqual([]),
-  );
+  test.each([
+    {savingsAmount: 100},
+    {collectedAmount: 500, savingsAccountId: undefined},
+    {collectedAmount: 900, dueAmount: 900},
+  ])('is not found in %j', row => expect(among({...ASHA, ...row})).toEqual([]));
 
   test('of a client with no usual deposit is judged by the sheet, or else by her balance', () => {
     branch.save([

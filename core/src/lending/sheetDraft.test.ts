@@ -130,7 +130,9 @@ test('a row follows a savings account that was merged into another', () => {
     'savings-first',
     'savings-bina',
   ]);
+  const withBoth = resumedDraft(branch.book, draft);
   branch.book.forget('savingsAccount', own.id);
+  expect(resumedDraft(branch.book, withBoth)).toEqual(withBoth);
   expect(accountsOf()).toEqual(['savings-first', undefined, 'savings-devi', 'savings-bina']);
   branch.book.forget('savingsAccount', 'savings-first');
   expect(accountsOf()[0]).toBe(own.id);

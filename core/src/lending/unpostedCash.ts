@@ -1,5 +1,6 @@
 import type {Branch} from '../branch';
 import type {Book} from '../changes/book';
+import type {Context} from '../entities/entity';
 import type {Problem} from '../problems/problem';
 import {daysBetween} from '../values/dates';
 import {sumAmounts} from '../values/money';
@@ -47,7 +48,7 @@ export const unsubmittedCash = (
 export function checkNoCashOnOpenSheet(
   owner: 'clientId' | 'savingsAccountId',
   id: string,
-  {branch, openSheets}: {branch: Branch; openSheets?: readonly SheetDraft[]},
+  {branch, openSheets}: Context,
 ): Problem | undefined {
   const isAtStake = (row: RowCash) =>
     row[owner] === id &&
