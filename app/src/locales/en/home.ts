@@ -26,7 +26,8 @@ export const home = {
       'Nothing on this phone is waiting, but the server may have changed since the last sync.',
   },
   download: {
-    centers: "Downloading your centers, today's first",
+    centers: 'Downloading your centers',
+    paused: 'Paused. It goes on when you have a signal.',
     afresh: 'Downloading your records again',
     changes: 'Downloading the latest changes',
     withProgress: '{{done}} of {{total}} centers downloaded. {{advice}}',

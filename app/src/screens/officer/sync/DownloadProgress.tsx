@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Card} from '../../../components/Card';
+import {useIsOnline} from '../../../components/context/storeHooks';
 import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
@@ -17,6 +18,7 @@ export function DownloadProgress() {
     centersTotal: total,
     lastSyncAt,
   } = useSyncOverview();
+  const isOnline = useIsOnline();
   const [wasAwaited, setAwaited] = useState(lastSyncAt === undefined);
 
   if (!download) {
@@ -36,6 +38,7 @@ export function DownloadProgress() {
             <Text variant="detail">{detail}</Text>
           </>
         )}
+        {!isOnline && <Text variant="detail">{t('home.download.paused')}</Text>}
       </Column>
     </Card>
   );
