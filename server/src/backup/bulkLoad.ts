@@ -11,7 +11,11 @@ type Load<T> = (transaction: Db) => Promise<T>;
 
 const STAGE = 'Checking references';
 
+/** Rows reach the indexes in no order. This holds the pages in use for thousands of clients. */
+const SQLITE_CACHE_KIB = 128_000;
+
 async function loadSqlite<T>(connection: Db, load: Load<T>, onProgress?: OnProgress) {
+  await sql`pragma cache_size = ${sql.lit(-SQLITE_CACHE_KIB)}`.execute(connection);
   // Inside a transaction, this has no effect.
   await sql`pragma foreign_keys = off`.execute(connection);
   try {
@@ -45,6 +49,9 @@ const loadPostgres = <T>(connection: Db, load: Load<T>, onProgress?: OnProgress)
     for (const {table, name} of keys)
       await db.schema.alterTable(table).dropConstraint(name).execute();
     const loaded = await load(db);
+    // With no statistics, the checks below and the first syncs could take slow plans.
+    const tables = (await tableNames(db, 'postgres')).map(table => sql.id(table));
+    await sql`analyze ${sql.join(tables)}`.execute(db);
     for (const [index, {table, name, definition}] of keys.entries()) {
       const constraint = sql`constraint ${sql.id(name)} ${sql.raw(definition)}`;
       await sql`alter table ${sql.id(table)} add ${constraint}`.execute(db);
