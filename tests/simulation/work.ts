@@ -2,9 +2,18 @@ import type {Book} from '@field/core/changes/book';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo} from '@field/core/values/dates';
 import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';
+import type {CashTally} from './cashTally';
+import {decideItem, enterMeeting} from './meetingWork';
 import {STAFF} from './server';
 
-export type Desk = {book: Book; random: Random; today: string; newId(): string; word(): string};
+export type Desk = {
+  book: Book;
+  random: Random;
+  cash: CashTally;
+  today: string;
+  newId(): string;
+  word(): string;
+};
 
 /** One thing that a person might do, from what her phone shows. It gives nothing if she cannot. */
 export type Task = (desk: Desk) => Edit[] | undefined;
@@ -87,7 +96,9 @@ export const advanceLoan = on(
     revision(
       'loanAccount',
       id,
-      status === 'applied' ? {status: 'approved'} : {status: 'disbursed', disbursedOn: today},
+      status === 'applied'
+        ? {status: 'approved'}
+        : {status: 'disbursed', disbursedOn: addDaysTo(today, -1)},
     ),
   ],
   ({status}) => status === 'applied' || status === 'approved',
@@ -96,30 +107,7 @@ export const advanceLoan = on(
 const retype = (entity: any) =>
   on(entity, ({id}, {word}) => [revision(entity, id, {[TRACED[entity]]: word()})]);
 
-const submitSheet = on('center', (center, {book, newId, random, today}) => {
-  const sheetId = newId();
-  const rows = book.find('client', 'centerId', center.id).flatMap(({id: clientId}) => {
-    const loan = book.find('loanAccount', 'clientId', clientId).find(each => each.outstanding > 0);
-    const [savings] = book.find('savingsAccount', 'clientId', clientId);
-    if (!loan && !savings) return [];
-    return creation('collectionEntry', newId(), {
-      sheetId,
-      clientId,
-      loanAccountId: loan?.id,
-      savingsAccountId: savings?.id,
-      dueAmount: loan?.installment ?? 0,
-      collectedAmount: Math.min(loan?.outstanding ?? 0, random.pick([0, 100, 100, 150.5])),
-      savingsAmount: savings ? 20 : 0,
-      attended: true,
-    });
-  });
-  const meetingDate = addDaysTo(today, -random.int(0, 2));
-  const isHeld = book
-    .find('collectionSheet', 'centerId', center.id)
-    .some(s => s.meetingDate === meetingDate);
-  if (isHeld || rows.length === 0) return undefined;
-  return [creation('collectionSheet', sheetId, {centerId: center.id, meetingDate}), ...rows];
-});
+const submitSheet = on('center', enterMeeting);
 
 const deleteAddress = on('address', (address, {book}) => {
   const heir = book.find('address', 'clientId', address.clientId).find(({id}) => id !== address.id);
@@ -160,22 +148,22 @@ export const OFFICER_TASKS: Task[] = [
   ]),
 ];
 
-const decideReview = on(
+const decideReview = on('reviewItem', decideItem, ({status}) => status === 'open');
+
+const decideTwoSheets = on(
   'reviewItem',
-  ({id}, {random}) => [
-    revision('reviewItem', id, {
-      status: random.chance(0.75) ? 'applied' : 'dismissed',
-      reason: 'Checked',
-    }),
-  ],
-  ({status}) => status === 'open',
+  decideItem,
+  ({status, kind}) => status === 'open' && kind === 'differingRow',
 );
 
 export const ADMIN_TASKS: Task[] = [
   advanceLoan,
   moveClient,
+  submitSheet,
   decideReview,
   decideReview,
+  decideTwoSheets,
+  decideTwoSheets,
   retype('client'),
   on('center', ({id, officerId}) => [
     revision('center', id, {

@@ -3,6 +3,7 @@ import type {Change} from '@field/core/changes/change';
 import {createRandom, type Random} from '@field/core/testing/random';
 import {isPending, isStuck} from '@field/offline/store/action';
 import {decideStuck} from './deciding';
+import {CashTally} from './cashTally';
 import {Phone, type Sabotage} from './phone';
 import {checkAfterStep, checkConverged, checkNothingHeldUp} from './promises';
 import {checkRestoreGivesSameBooks} from './sameBooks';
@@ -19,6 +20,7 @@ export class World {
   readonly random: Random;
   readonly server = new SimulatedServer();
   readonly phones = [STAFF.admin, STAFF.ravi, STAFF.ravi, STAFF.meera].map(p => new Phone(this, p));
+  readonly cash = new CashTally();
   readonly saved = new Map<number, Saved>();
   readonly discarded = new Set<number>();
   /** Edits that another had already made, as `at/recordId`. A phone may drop these unasked. */
@@ -142,7 +144,14 @@ export class World {
       own.flatMap(({changes}) => changes.map(each => each.payload?.[work.TRACED[each.entity]])),
     );
     await store.save(newId => {
-      const desk = {book, newId, random: this.random, today: TODAY, word: () => `W${this.tick()}`};
+      const desk = {
+        book,
+        newId,
+        random: this.random,
+        cash: this.cash,
+        today: TODAY,
+        word: () => `W${this.tick()}`,
+      };
       const edits = task(desk) ?? [];
       for (const {entity, recordId} of edits) {
         seen.add((book.get(entity, recordId) as any)?.[work.TRACED[entity]] ?? null);

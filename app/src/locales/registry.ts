@@ -24,6 +24,7 @@ export {clients} from './en/clients';
 export {accounts} from './en/accounts';
 export {backOffice} from './en/backOffice';
 export {collections} from './en/collections';
+export {cash} from './en/cash';
 export {products} from './en/products';
 export {centers} from './en/centers';
 export {groups} from './en/groups';

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Book} from '../changes/book';
 import {checkNoCashOnOpenSheet} from '../lending/unpostedCash';
+import type {UnpostedCash} from '../lending/sheetDues';
 import type {Problem} from '../problems/problem';
 import {ageOn, type IsoDate} from '../values/dates';
 import {checkPrimaryAddress} from './address';
@@ -14,6 +15,7 @@ import {
 } from './entity';
 import {
   dateField,
+  fieldKinds,
   idField,
   instantField,
   lineField,
@@ -43,7 +45,12 @@ export const clientSchema = z.object({
   photoDocId: idField.optional(),
 });
 
-const derived = z.object({displayName: z.string(), createdBy: idField, updatedAt: instantField});
+const derived = z.object({
+  displayName: z.string(),
+  createdBy: idField,
+  updatedAt: instantField,
+  cashInReview: z.custom<UnpostedCash[]>().register(fieldKinds, {kind: 'json'}).optional(),
+});
 
 export type Client = Stored<typeof clientSchema, typeof derived>;
 

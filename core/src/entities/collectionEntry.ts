@@ -33,7 +33,7 @@ export const collectionEntry: Entity<CollectionEntry> = {
     loanAccountId: 'loanAccount',
     savingsAccountId: 'savingsAccount',
   },
-  check({change, record}, _context, unit) {
+  check({change}, _context, unit) {
     const position = unit.indexOf(change);
     const earlier = unit.slice(0, position);
     const sheetId = change.payload?.sheetId;
@@ -44,7 +44,7 @@ export const collectionEntry: Entity<CollectionEntry> = {
       ({entity, payload}) =>
         entity === 'collectionEntry' &&
         payload?.sheetId === sheetId &&
-        sharesAccount(payload ?? {}, record),
+        sharesAccount(payload ?? {}, change.payload ?? {}),
     );
     return isRepeated ? {code: 'repeatedRow'} : undefined;
   },

@@ -1,7 +1,9 @@
 import {z} from 'zod';
+import type {Change} from '../changes/change';
+import type {Amendment} from '../lending/sheetAmendments';
 import type {IsoDate} from '../values/dates';
 import {checkNotFuture, type Entity, forBothRoles} from './entity';
-import {amountField, dateField, idField, instantField, type Stored} from './fields';
+import {amountField, dateField, fieldKinds, idField, instantField, type Stored} from './fields';
 
 /** An earlier date can only come from a clock that has lost its battery. */
 const EARLIEST_MEETING = '2000-01-01';
@@ -19,10 +21,14 @@ const derived = z.object({
   dueTotal: amountField,
   collectedTotal: amountField,
   savingsTotal: amountField,
+  /** Both count clients, however many rows each has. */
   rowCount: z.int(),
   presentCount: z.int(),
+  amendments: z.custom<Amendment[]>().register(fieldKinds, {kind: 'json'}).optional(),
   /** A duplicate is kept only as a tombstone that points its rows to the first sheet. */
   mergedInto: idField.optional(),
+  /** A duplicate's rows as they arrived, so that those of one client are compared together. */
+  duplicateRows: z.custom<Change[]>().register(fieldKinds, {kind: 'json'}).optional(),
 });
 
 export type CollectionSheet = Stored<typeof collectionSheetSchema, typeof derived>;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {checkBalances, entryIdOf, type NewLine, reversalOf, writeLine} from '../lending/ledger';
+import {noteCorrection} from '../lending/sheetAmendments';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
 import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
@@ -123,7 +124,7 @@ function originalOf(reversal: LedgerLine, {book, onServer}: Context): NewLine | 
   return book.get('ledgerLine', id) ?? described;
 }
 
-function effects({record}: Step<LedgerLine>, context: Context) {
+function post({record}: Step<LedgerLine>, context: Context) {
   if (record.kind === 'reversal') {
     const original = originalOf(record, context);
     if (original) writeLine(context, {...reversalOf(original, record), clientId: record.clientId});
@@ -145,7 +146,10 @@ export const ledgerLine: Entity<LedgerLine> = {
   },
   uniqueKey: ({id, reversesId}) => (reversesId ? reversalKey(reversesId) : id),
   check,
-  effects,
+  effects(step, context) {
+    post(step, context);
+    noteCorrection(step.record, context);
+  },
 };
 
 export const reversalKey = (lineId: string) => `reverses:${lineId}`;

@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import type {Change} from '../changes/change';
 import {freeId} from '../changes/freeId';
+import {checkCashDecision, noteCashDecision} from '../lending/cashDecision';
+import {markCashInReview} from '../lending/cashInReview';
 import {checkDecision, recordDecision} from '../review/decision';
 import {type HeldChange, type Outline, outlineOf} from '../review/heldWork';
-import type {Context, Entity} from './entity';
+import {type Context, type Entity, fieldsExcept} from './entity';
 import {amountField, fieldKinds, idField, instantField, lineField, type Stored} from './fields';
 
 const REVIEW_KINDS = [
@@ -15,13 +17,23 @@ const REVIEW_KINDS = [
   'overpayment',
   /** Cash for a client who has moved away, or for an account that is closed or unknown. */
   'staleRow',
-  /** A row of a duplicate sheet that differs from the posted one. */
+  /** A client's rows on a duplicate sheet, whose cash differs from the first sheet's. */
   'differingRow',
+  /** An officer's cash that is dated before its loan was paid out. */
+  'beforeLoan',
+  /** An officer's cash that reached the server long after its meeting. */
+  'lateCash',
 ] as const;
 
 export const reviewItemSchema = z.object({
   status: z.enum(['open', 'applied', 'dismissed']),
   reason: lineField.optional(),
+  /** Applies differing rows beside the first sheet's, and not in their place. */
+  countBoth: z.boolean().optional(),
+  /** What the decision on differing rows was based on: the client's posted cash and balances. */
+  seenPosted: amountField.optional(),
+  seenOwed: amountField.optional(),
+  seenSaved: amountField.optional(),
 });
 
 const derived = z.object({
@@ -44,9 +56,10 @@ export type ReviewItem = Stored<typeof reviewItemSchema, typeof derived>;
 export function holdForReview(
   kind: ReviewItem['kind'],
   work: [Change, ...Change[]],
-  {book, actor, at, onServer}: Context,
+  context: Context,
   row?: Pick<ReviewItem, 'entryId' | 'heldAmount'>,
 ) {
+  const {book, actor, at, onServer} = context;
   const {id} = work[0];
   if (!onServer && book.get('reviewItem', id)) return;
   book.put('reviewItem', {
@@ -60,13 +73,18 @@ export function holdForReview(
     outline: outlineOf(work),
     ...row,
   });
+  markCashInReview(work, context);
 }
 
 export const reviewItem: Entity<ReviewItem> = {
   schema: reviewItemSchema,
   derived,
   parent: ({officerId}) => ({entity: 'officer', id: officerId}),
-  rights: {admin: {update: ['status', 'reason']}},
-  check: (step, {book}) => checkDecision(step, book),
-  effects: ({record}, context) => recordDecision(record, context),
+  rights: {admin: {update: fieldsExcept(reviewItemSchema)}},
+  check: (step, context) =>
+    checkDecision(step, context.book) ?? checkCashDecision(step.record, context),
+  effects({record}, context) {
+    recordDecision(record, context);
+    noteCashDecision(record, context);
+  },
 };

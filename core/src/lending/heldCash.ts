@@ -1,96 +1,152 @@
-import type {Book} from '../changes/book';
-import type {Change} from '../changes/change';
+import {Book} from '../changes/book';
+import type {NewId} from '../changes/ids';
 import type {CollectionEntry} from '../entities/collectionEntry';
 import type {Context} from '../entities/entity';
-import {reversalKey} from '../entities/ledgerLine';
+import type {ReviewItem} from '../entities/reviewItem';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
-import {activeSavingsOf} from './dues';
-import {checkBalances, linesOfEntry, postingDay, postLine, reversalOf} from './ledger';
-import {countRow, postableAmounts, sharesAccount} from './sheetPosting';
+import {figuresOf, postedCashOf, standingLinesOf} from './cashDecision';
+import {markCashInReview} from './cashInReview';
+import {checkBalances, postingDay, postLine, reversalOf} from './ledger';
+import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from './rowCash';
+import {openSavingsOf} from './savings';
+import {amendmentsOf, amendSheet, cashOfLines, rowAmendmentId} from './sheetAmendments';
+import {postableAmounts, setRowsOfPayer, sharesAccount} from './sheetPosting';
 
-/** `context.actor` is the officer who took the cash, so that it counts towards her totals. */
-type Decision = {held: Change; reason?: string; newId: () => string};
-
-const heldRow = ({recordId, payload}: Change, context: Context) =>
-  ({...payload, id: recordId, version: 1, postedOn: postingDay(context)}) as CollectionEntry;
+/** `rows` are those that the item holds, all of one payer. */
+type Decision = {item: ReviewItem; payer: Payer; rows: CollectionEntry[]; newId: NewId};
 
 /** Held cash pays the loan as far as it is owed, and the rest goes into the client's savings. */
-export function placeOfCash(book: Book, row: CollectionEntry) {
-  const {loanAmount} = postableAmounts(book, row);
-  const savingsAmount = sumAmounts([row.collectedAmount, -loanAmount, row.savingsAmount]);
-  const accounts = activeSavingsOf(book, row.clientId);
-  const savings = accounts.find(account => account.id === row.savingsAccountId) ?? accounts[0];
-  const isClosed = book.get('client', row.clientId)?.status === 'closed';
-  return {
-    loanAmount,
-    savingsAmount,
-    savings,
-    lacksAccount: isClosed || (savingsAmount > 0 && !savings),
-  };
-}
-
 function postCash(
   row: CollectionEntry,
   lineId: string,
-  reason: string | undefined,
+  {officerId, reason}: ReviewItem,
   context: Context,
-) {
+): Problem | undefined {
   const {book} = context;
   const sheet = book.get('collectionSheet', row.sheetId);
   const client = book.get('client', row.clientId);
-  if (!sheet || !client) return {code: 'notFound'} as const;
-  const {loanAmount, savingsAmount, savings, lacksAccount} = placeOfCash(book, row);
-  if (loanAmount === 0 && savingsAmount === 0) return undefined;
-  if (lacksAccount) return {code: 'noAccountForCash'} as const;
+  if (!sheet || !client) return {code: 'notFound'};
+  if (cashOf(row) === 0) return undefined;
+  const {loanAmount, savingsAccountId = openSavingsOf(book, client.id)?.id} = postableAmounts(
+    book,
+    row,
+  );
+  const savingsAmount = sumAmounts([cashOf(row), -loanAmount]);
+  if (client.status === 'closed' || (savingsAmount > 0 && !savingsAccountId)) {
+    return {code: 'noAccountForCash'};
+  }
+  const {meetingDate} = sheet;
+  const {disbursedOn = meetingDate} = book.get('loanAccount', row.loanAccountId) ?? {};
   postLine(context, {
     id: lineId,
     kind: 'collection',
-    clientId: row.clientId,
+    clientId: client.id,
     centerId: sheet.centerId,
-    date: sheet.meetingDate,
+    officerId,
+    date: loanAmount > 0 && meetingDate < disbursedOn ? disbursedOn : meetingDate,
     reason,
     ...(lineId !== row.id && {heldFromId: row.id}),
     ...(loanAmount > 0 && {loanAccountId: row.loanAccountId, loanAmount}),
-    ...(savingsAmount > 0 && {savingsAccountId: savings?.id, savingsAmount}),
+    ...(savingsAmount > 0 && {savingsAccountId, savingsAmount}),
   });
   return undefined;
 }
 
-/** Applies cash that was held because it was more than owed, or its row had gone stale. */
-export function applyHeldCash(
-  {held, reason, newId}: Decision,
-  context: Context,
-): Problem | undefined {
-  const row = heldRow(held, context);
-  // A differing row has since replaced this one, and brought its own cash.
-  if (!context.book.get('collectionEntry', row.id)) return {code: 'rowReplaced'};
-  return postCash(row, newId(), reason, context);
+const postRows = (rows: CollectionEntry[], item: ReviewItem, context: Context) =>
+  rows.map(row => postCash(row, row.id, item, context)).find(Boolean);
+
+/** The second sheet's rows join the first's. What was due is counted once. */
+function countBoth({item, payer, rows}: Decision, context: Context) {
+  const counted = rowsOfPayer(context.book, payer);
+  const added = rows
+    .filter(row => cashOf(row) > 0)
+    .map(row =>
+      counted.some(each => each.loanAccountId === row.loanAccountId)
+        ? {...row, dueAmount: 0, arrearsAmount: undefined}
+        : row,
+    );
+  setRowsOfPayer(context.book, payer, counted, [...counted, ...added]);
+  return postRows(added, item, context);
 }
 
-/** Puts a duplicate sheet's differing row in place of the posted one, which it reverses. */
-export function applyDifferingRow(
-  {held, reason, newId}: Decision,
+/** What is posted to the account of a row that `held` does not name, as a row of its own. */
+function remainderOf(
+  row: CollectionEntry,
+  held: CollectionEntry,
+  newId: NewId,
+  book: Book,
+): CollectionEntry[] {
+  const kept = {...row, ...cashOfLines(standingLinesOf(book, row)), postedOn: held.postedOn};
+  if (row.loanAccountId && row.loanAccountId !== held.loanAccountId) {
+    return [{...kept, id: newId(), savingsAccountId: undefined, savingsAmount: 0}];
+  }
+  if (row.savingsAccountId && !held.savingsAccountId) {
+    const noLoan = {loanAccountId: undefined, dueAmount: 0, arrearsAmount: undefined};
+    return [{...kept, ...noLoan, id: newId(), collectedAmount: 0}];
+  }
+  return [];
+}
+
+/** The second sheet's rows take the place of the first's, whose lines are reversed. */
+function replace({item, payer, rows, newId}: Decision, context: Context) {
+  const {book} = context;
+  const counted = rowsOfPayer(book, payer);
+  // An item stored by 0.1.0 has no amendment, and holds just one of the client's rows.
+  const holdsAll = amendmentsOf(book, payer).some(
+    ({id}) => id === rowAmendmentId(item.entryId ?? ''),
+  );
+  const [only] = holdsAll ? [] : rows;
+  const replaced = counted.filter(row => !only || sharesAccount(row, only));
+  const added = [
+    ...rows,
+    ...replaced.flatMap(row => (only ? remainderOf(row, only, newId, book) : [])),
+  ];
+  const lines = replaced
+    .flatMap(row => standingLinesOf(book, row))
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  for (const line of lines) postLine(context, reversalOf(line, {id: newId(), reason: item.reason}));
+  setRowsOfPayer(book, payer, counted, [
+    ...counted.filter(row => !replaced.includes(row)),
+    ...added,
+  ]);
+  return (
+    postRows(added, item, context) ?? lines.map(line => checkBalances(book, line)).find(Boolean)
+  );
+}
+
+/** Posts the rows that an item holds, as the cash of the officer who took it. */
+export function applyHeldCash(
+  item: ReviewItem,
+  newId: NewId,
   context: Context,
 ): Problem | undefined {
   const {book} = context;
-  const row = heldRow(held, context);
-  const replaced = book
-    .find('collectionEntry', 'sheetId', row.sheetId)
-    .filter(each => sharesAccount(each, row));
-  const lines = replaced.flatMap(({id}) => linesOfEntry(book, id));
-  for (const line of lines) {
-    const stands = book.find('ledgerLine', 'uniqueKey', reversalKey(line.id)).length === 0;
-    if (stands) postLine(context, reversalOf(line, {id: newId(), reason}));
+  const {kind, reason, work} = item;
+  const rows = rowsCreatedBy(work).map(row => ({...row, postedOn: postingDay(context)}));
+  const [payer] = rows;
+  if (!payer) return undefined;
+  if (kind !== 'differingRow') {
+    // A second sheet's row has since replaced this one, and brought its own cash.
+    if (!book.get('collectionEntry', payer.id)) return {code: 'rowReplaced'};
+    return postCash(payer, newId(), item, context);
   }
-  for (const each of replaced) {
-    countRow(book, each, -1);
-    book.patch('collectionEntry', each.id, {deleted: true});
-  }
-  book.put('collectionEntry', row);
-  countRow(book, row, 1);
-  return (
-    postCash(row, row.id, reason, context) ??
-    lines.map(line => checkBalances(book, line)).find(Boolean)
+  const before = postedCashOf(book, payer);
+  const problem = (item.countBoth ? countBoth : replace)({item, payer, rows, newId}, context);
+  const outcome = item.countBoth ? 'countedBoth' : 'replaced';
+  amendSheet(
+    payer,
+    {id: rowAmendmentId(payer.id), kind: outcome, before, given: sumCash(rows), reason},
+    context,
   );
+  markCashInReview(work, context);
+  return problem;
+}
+
+/** The figures that applying an item would leave, and why it would be refused. It writes nothing. */
+export function tryHeldCash(item: ReviewItem, payer: Payer, context: Context) {
+  const book = new Book(context.book);
+  let count = 0;
+  const problem = applyHeldCash(item, () => `trial:${count++}`, {...context, book});
+  return {...figuresOf(book, payer), problem};
 }

@@ -7,6 +7,7 @@ import type {Problem} from '../problems/problem';
 import {dayOf, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
+import {savingsAccountFor} from './savings';
 
 export type NewLine = Omit<LedgerLine, 'version' | 'postedOn' | 'officerId'> & {officerId?: string};
 
@@ -21,12 +22,13 @@ export const postingDay = ({receivedAt, branch}: Context): IsoDate =>
 export function writeLine(context: Context, line: NewLine): void {
   const {book, actor} = context;
   const loan = book.get('loanAccount', line.loanAccountId);
-  const savings = book.get('savingsAccount', line.savingsAccountId);
+  const savings = savingsAccountFor(book, line.savingsAccountId);
   const sequence = Math.max(loan?.lastSequence ?? 0, savings?.lastSequence ?? 0) + 1;
   book.put('ledgerLine', {
     centerId: book.get('client', line.clientId)?.centerId,
     officerId: actor.id,
     ...line,
+    ...(savings && {savingsAccountId: savings.id}),
     version: 1,
     postedOn: postingDay(context),
     sequence,

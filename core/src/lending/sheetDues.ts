@@ -3,6 +3,7 @@ import type {CollectionEntry} from '../entities/collectionEntry';
 import type {SavingsAccount} from '../entities/savingsAccount';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
+import {cashInReviewOf} from './cashInReview';
 import type {DisbursedLoan} from './dues';
 import {unpaidBy} from './schedule';
 
@@ -22,7 +23,10 @@ export type PhoneFacts = {
 
 export type SheetSetting = PhoneFacts & {book: Book; date: IsoDate};
 
-const unpostedCashOf = (_clientId: string, {unsubmitted = []}: SheetSetting) => unsubmitted;
+const unpostedCashOf = (clientId: string, {book, unsubmitted = []}: SheetSetting) => [
+  ...unsubmitted,
+  ...cashInReviewOf(book, clientId),
+];
 
 /**
  * What a loan asks at a meeting: all that was unpaid on that day, but no more than has stayed unpaid

@@ -77,8 +77,24 @@ function overpay(branch: MemoryBranch) {
   return branch.book.all('reviewItem')[0];
 }
 
-const applying = (branch: MemoryBranch, {work: [held]}) =>
-  applyHeldCash({held, newId: () => 'line-held'}, branch.context())?.code;
+const applying = (branch: MemoryBranch, item) =>
+  applyHeldCash(item, () => 'line-held', branch.context())?.code;
+
+/** Two sheets differ for Asha, and the first one's line is reversed before this decision. */
+const decidingAfterReversal = fields => (branch: MemoryBranch) => {
+  const [sheet, row] = sheetOf(TODAY, {...ASHA, collectedAmount: 100});
+  const second = {...row.payload, sheetId: 'sheet-second', collectedAmount: 240};
+  branch.save([sheet, row]);
+  branch.save([
+    {...sheet, recordId: second.sheetId},
+    create('collectionEntry', 'row-second', second),
+  ]);
+  branch.save([reversal('line-back', row.recordId)]);
+  const [{id}] = branch.book.all('reviewItem');
+  return saving(update('reviewItem', id, {status: 'applied', reason: 'Checked', ...fields}))(
+    branch,
+  );
+};
 
 /** A code, a way to provoke it, and a name where the code has several rows. */
 const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: string][] = [
@@ -268,6 +284,15 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
   ],
   ['sheetClosed', saving(...sheetOf(TODAY, ASHA))],
   ['repeatedRow', saving(sheetOf(TODAY, ASHA, ASHA))],
+  [
+    'savingsAlreadyOpen',
+    saving(
+      create('savingsAccount', 'savings-old', {clientId: ASHA.clientId, status: 'closed'}),
+      update('savingsAccount', 'savings-old', {status: 'active'}),
+    ),
+  ],
+  ['staleFigures', decidingAfterReversal({seenPosted: 100})],
+  ['correctedSince', decidingAfterReversal({})],
   [
     'rowReplaced',
     branch => {

@@ -67,6 +67,11 @@ export const ruleTexts = {
   alreadyReversed: 'This has already been reversed.',
   sheetClosed: 'Rows are submitted together with their sheet, and cannot be added later.',
   repeatedRow: 'This account already has a row on the sheet.',
+  savingsAlreadyOpen: 'This client already has an open savings account. Use that one.',
+  staleFigures:
+    "The client's figures have changed since you saw them. Discard this, and decide again.",
+  correctedSince:
+    'The posted cash has been corrected, and this would undo that. Update the app to see the correction, or dismiss this.',
   rowReplaced: 'Another row has replaced this one. Dismiss it.',
   noAccountForCash:
     'No open account can take this cash. Open a savings account for the client, or return the cash and dismiss this.',

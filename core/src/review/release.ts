@@ -5,7 +5,7 @@ import type {NewId} from '../changes/ids';
 import {DOCUMENT_FIELDS} from '../entities/document';
 import type {Context} from '../entities/entity';
 import type {ReviewItem} from '../entities/reviewItem';
-import {applyDifferingRow, applyHeldCash} from '../lending/heldCash';
+import {applyHeldCash} from '../lending/heldCash';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
 import {memoize} from '../values/memoize';
@@ -44,14 +44,10 @@ function releaseUnit({officerId, work = []}: ReviewItem, context: Context): Rele
 
 /** Carries out the work that an item holds: in its officer's name, with an administrator's reach. */
 export function release(item: ReviewItem, newId: NewId, decided: Context): Release {
-  const context: Context = {...decided, actor: {id: item.officerId, role: 'admin'}};
-  const {kind, reason, at, work = []} = item;
-  const [held] = work;
-  if (!held || holdsUnit(item)) {
-    return releaseUnit(item, {...context, at, today: dayOf(at, context.branch.timeZone)});
-  }
-  const apply = kind === 'differingRow' ? applyDifferingRow : applyHeldCash;
-  return {steps: [], problem: apply({held, reason, newId}, context)};
+  if (!holdsUnit(item)) return {steps: [], problem: applyHeldCash(item, newId, decided)};
+  const {officerId: id, at} = item;
+  const today = dayOf(at, decided.branch.timeZone);
+  return releaseUnit(item, {...decided, actor: {id, role: 'admin'}, at, today});
 }
 
 /**

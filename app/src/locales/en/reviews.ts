@@ -8,7 +8,6 @@ export const reviews = {
   from: 'From {{name}}, {{when}}',
   now: 'Now',
   held: 'If applied',
-  posted: 'Posted',
   cash: '{{cash}} held for {{name}}',
   differing: 'Two sheets differ for {{name}}',
   aClient: 'a client',
@@ -23,7 +22,11 @@ export const reviews = {
     staleRow:
       "The client had moved, or the account was closed. Applying posts it to the client's accounts.",
     unknownClient: 'Paid by a new client whose onboarding the server has not accepted.',
-    differingRow: "Applying reverses the posted row, and posts the second sheet's.",
+    differingRow: 'Ask the officers or the client how much was paid.',
+    beforeLoan:
+      'Dated before its loan was paid out. Check the date with the officer. Applying posts it on the day of the disbursement.',
+    lateCash:
+      'It reached the server over {{days}} days after its meeting. Check the date with the officer.',
   },
   advice: {
     cashWaitsFor: 'Cash collected for "{{title}}" stays in review until that is applied.',

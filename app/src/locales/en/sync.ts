@@ -54,8 +54,6 @@ export const sync = {
     sheet:
       'This meeting was already submitted, and the two sheets were merged. No money is posted twice.',
     sheetDiffers: 'These rows differ. Your branch will decide them, whichever you choose.',
-    row: '{{collected}} repaid\n{{savings}} saved',
-    absentRow: '{{collected}} repaid\n{{savings}} saved\nAbsent',
   },
   failure: {
     correct: 'Correct',

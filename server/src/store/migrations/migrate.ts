@@ -6,6 +6,7 @@ import {createAccounts} from './002-accounts';
 import {createTracks} from './003-tracks';
 import {describeHeldCash} from './004-held-cash';
 import {createRecovery} from './006-recovery';
+import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
 import {describeReviewDecisions} from './009-review-decisions';
 
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '003-tracks': createTracks,
   '004-held-cash': describeHeldCash,
   '006-recovery': createRecovery,
+  '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
   '009-review-decisions': describeReviewDecisions,
 };

@@ -1,38 +1,116 @@
+import {Book} from '@field/core/changes/book';
+import type {CollectionEntry} from '@field/core/entities/collectionEntry';
+import type {LedgerLine} from '@field/core/entities/ledgerLine';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {placeOfCash} from '@field/core/lending/heldCash';
+import {postedCashOf} from '@field/core/lending/cashDecision';
+import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from '@field/core/lending/rowCash';
+import {LATE_CASH_DAYS} from '@field/core/lending/sheetPosting';
+import {bookAfterDecisions} from '@field/offline/review/preview';
+import {contextOn} from '@field/offline/store/replay';
+import {useOnlineRead} from '../../../components/api/OnlineReads';
+import {ReadState} from '../../../components/api/ReadState';
+import {useBook, useStore} from '../../../components/context/storeHooks';
+import {Column} from '../../../components/layout';
+import {FieldComparison} from '../../../components/records/FieldComparison';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {rowsIn} from '../../officer/sync/describe';
-import {DifferingRows} from '../../officer/sync/DifferingRows';
-import type {Choice} from './DecisionDialog';
+import {cashLines, cashPhrase} from '../../officer/collections/cashText';
+import {cashOptionsOf} from './cashOptions';
 import {ReviewFrame} from './ReviewFrame';
 
-/** The cash of a sheet's row. */
-export function HeldRowCard({item}: {item: ReviewItem}) {
+type Props = {item: ReviewItem; payer: Payer; book: Book};
+
+function TwoSheets({item, payer, book}: Props) {
   const {t} = useTranslation();
-  const {book} = useWording();
-  const [row] = rowsIn(item.work ?? []);
-  const differs = item.kind === 'differingRow';
-  const isUnknown = !differs && !book.get('client', row?.clientId);
-  const lacksAccount = !differs && !isUnknown && row && placeOfCash(book, row).lacksAccount;
-  const choices: Choice[] = [{label: t('reviews.dismiss'), status: 'dismissed'}];
-  if (!isUnknown && !lacksAccount) choices.push({label: t('reviews.apply'), status: 'applied'});
+  const {formats} = useWording();
+  const [first, posted] = [sumCash(rowsOfPayer(book, payer)), postedCashOf(book, payer)];
+  const [left, right] = [
+    cashLines(posted, formats),
+    cashLines(sumCash(rowsCreatedBy(item.work)), formats),
+  ];
+  return (
+    <Column gap="xs">
+      <FieldComparison
+        differences={[{field: 'cash', label: t('cash.atMeeting'), left, right}]}
+        titles={[t('cash.postedNow'), t('cash.secondSheet')]}
+      />
+      {cashOf(first) !== cashOf(posted) && (
+        <Text variant="detail" tone="warning">
+          {t('cash.firstSheetHad', {cash: cashPhrase(first, formats)})}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function CashCard({item, payer, book}: Props) {
+  const {t} = useTranslation();
+  const [store, {formats}] = [useStore(), useWording()];
+  const options = cashOptionsOf(item, payer, contextOn(book, store.owner, store.now()), formats);
+  const lacksAccount = options.some(({problem}) => problem?.code === 'noAccountForCash');
   return (
     <ReviewFrame
       items={[item]}
-      why={t(`reviews.kind.${isUnknown ? 'unknownClient' : item.kind}`)}
-      choices={choices}
-      clientId={lacksAccount ? row.clientId : undefined}>
-      {isUnknown && <Text tone="warning">{t('reviews.advice.unknownClient')}</Text>}
-      {lacksAccount && <Text tone="warning">{t('problems.noAccountForCash')}</Text>}
-      {differs && row && (
-        <DifferingRows
-          rows={[row]}
-          postedSheetId={row.sheetId}
-          titles={[t('reviews.held'), t('reviews.posted')]}
-        />
-      )}
+      why={t(`reviews.kind.${item.kind}`, {days: LATE_CASH_DAYS})}
+      choices={options.filter(({problem}) => !problem).map(({choice}) => choice)}
+      clientId={lacksAccount ? payer.clientId : undefined}>
+      {item.kind === 'differingRow' && <TwoSheets item={item} payer={payer} book={book} />}
+      {options.map(({title, detail, problem}) => (
+        <Column key={title} gap="none" accessible>
+          <Text variant="label">{title}</Text>
+          <Text variant="detail" tone={problem && 'warning'}>
+            {detail}
+          </Text>
+        </Column>
+      ))}
     </ReviewFrame>
   );
+}
+
+/** The phone no longer keeps the meeting's rows and lines, so they are read online. */
+function OlderCashCard({item, payer, book}: Props) {
+  const {t} = useTranslation();
+  const rows = useOnlineRead<{entries: CollectionEntry[]}>(
+    `/reports/sheets/${payer.sheetId}/entries`,
+  );
+  const ledger = useOnlineRead<{lines: LedgerLine[]}>(`/reports/clients/${payer.clientId}/ledger`);
+  if (!rows.data || !ledger.data) {
+    return (
+      <ReviewFrame
+        items={[item]}
+        why={t(`reviews.kind.${item.kind}`, {days: LATE_CASH_DAYS})}
+        choices={[]}>
+        <ReadState<unknown> read={rows.data ? ledger : rows}>{() => null}</ReadState>
+      </ReviewFrame>
+    );
+  }
+  const whole = new Book(book);
+  for (const row of rows.data.entries) whole.put('collectionEntry', row);
+  for (const line of ledger.data.lines) whole.put('ledgerLine', line);
+  return <CashCard item={item} payer={payer} book={whole} />;
+}
+
+/** One client's cash from a sheet, with the balances that each choice leaves. */
+export function HeldRowCard({item}: {item: ReviewItem}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const {historyFrom = ''} = store.pullState;
+  const book = useBook(() => bookAfterDecisions(store), []);
+  const [payer] = rowsCreatedBy(item.work);
+  const sheet = book.get('collectionSheet', payer?.sheetId);
+  if (!payer || !book.get('client', payer.clientId)) {
+    return (
+      <ReviewFrame
+        items={[item]}
+        why={t('reviews.kind.unknownClient')}
+        choices={[{label: t('reviews.dismiss'), status: 'dismissed'}]}>
+        <Text tone="warning">{t('reviews.advice.unknownClient')}</Text>
+      </ReviewFrame>
+    );
+  }
+  const needsHistory = item.kind === 'differingRow' || !book.get('collectionEntry', payer.id);
+  const isOlder = needsHistory && sheet && sheet.meetingDate < historyFrom;
+  const Shown = isOlder ? OlderCashCard : CashCard;
+  return <Shown item={item} payer={payer} book={book} />;
 }

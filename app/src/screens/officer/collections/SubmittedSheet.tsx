@@ -1,8 +1,8 @@
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {reversalKey} from '@field/core/entities/ledgerLine';
+import {sumCash, totalCashOf} from '@field/core/lending/rowCash';
 import {cashInHand, groupRows, totalsOf} from '@field/core/lending/sheet';
-import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
 import {dayOf, partsOf} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {submissionOf} from '@field/offline/lending/sheets';
@@ -15,12 +15,15 @@ import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {StatusPill} from '../../../components/Pill';
+import {recordName} from '../../../components/records/fieldText';
+import {IconLine} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {ColumnHeads, columnStyles, GroupCard, RowLayout, useBareAmount} from './sheetParts';
+import {SheetAmendments} from './SheetAmendments';
 import {SheetRecap} from './SheetRecap';
 
 /** `ownRows` are this phone's, which a duplicate sheet keeps on screen where they differ. */
@@ -35,20 +38,31 @@ const useDismissals = (entries: CollectionEntry[]) =>
     [entries],
   );
 
-function PostedRows({entries, ownRows}: RowsProps) {
+function PostedRows({entries, ownRows = []}: RowsProps) {
   const {t} = useTranslation();
   const [{money}, bare] = [useFormats(), useBareAmount()];
   const groups = useBook(book => groupRows(book, entries), [entries]);
   const dismissals = useDismissals(entries);
 
+  /** This phone's cash for a client, where it differs. It goes under the client's last row. */
+  function ownCashUnder(row: CollectionEntry) {
+    const isOfClient = ({clientId}: Partial<CollectionEntry>) => clientId === row.clientId;
+    const [own, posted] = [
+      ownRows.filter(isOfClient) as CollectionEntry[],
+      entries.filter(isOfClient),
+    ];
+    const differs = own.length > 0 && totalCashOf(own) !== totalCashOf(posted);
+    return differs && row === posted.at(-1) ? sumCash(own) : undefined;
+  }
+
   function postedRow(row: CollectionEntry, name: string = t('collections.formerClient')) {
-    const own = ownRows?.find(each => sharesAccount(each, row) && !rowsAgree(each, row));
+    const own = ownCashUnder(row);
     const dismissal = dismissals.find(({entryId}) => entryId === row.id);
     const notes = [
       own &&
         t('collections.row.mine', {
-          collected: bare(own.collectedAmount ?? 0),
-          savings: bare(own.savingsAmount ?? 0),
+          collected: bare(own.collectedAmount),
+          savings: bare(own.savingsAmount),
         }),
       dismissal &&
         t('collections.row.unposted', {
@@ -126,6 +140,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
       entries.some(({id}) => book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0),
     [entries],
   );
+  const submitter = useBook(book => recordName('officer', sheet.officerId, book), [sheet]);
   const {submittedAt = 0} = sheet;
   const isThisYear = partsOf(sheet.meetingDate).year === partsOf(useToday()).year;
   return (
@@ -150,6 +165,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
             time: formats.time(submittedAt),
           })}
         </Text>
+        <IconLine icon="account" text={t('cash.submittedBy', {name: submitter})} />
         <SheetRecap totals={sheet} />
       </Card>
       {unposted > 0 && (
@@ -162,8 +178,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
           detail={t('collections.corrected.detail')}
         />
       )}
+      {sheet.amendments && <SheetAmendments amendments={sheet.amendments} />}
       <ColumnHeads date={sheet.meetingDate} />
-      {entries.length < sheet.rowCount ? (
+      {new Set(entries.map(row => row.clientId)).size < sheet.rowCount ? (
         <OlderRows sheetId={sheet.id} />
       ) : (
         <PostedRows entries={entries} ownRows={rows} />

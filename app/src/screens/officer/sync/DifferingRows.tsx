@@ -1,9 +1,9 @@
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import {rowsAgree, sharesAccount} from '@field/core/lending/sheetPosting';
+import {cashOf, rowsOfPayer, sumCash} from '@field/core/lending/rowCash';
 import {useStore} from '../../../components/context/storeHooks';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {useWording} from '../../../components/records/useWording';
-import {useTranslation} from '../../../locales/useTranslation';
+import {cashLines} from '../collections/cashText';
 import {payerOf} from './describe';
 
 type Props = {
@@ -12,21 +12,23 @@ type Props = {
   titles: [mine: string, posted: string];
 };
 
-/** Those of the rows that differ from the posted sheet's, each beside the posted one. */
-export function DifferingRows({rows, postedSheetId, titles}: Props) {
-  const {t} = useTranslation();
-  const {book, formats} = useWording();
-  const postedRows = useStore().confirmedBook.find('collectionEntry', 'sheetId', postedSheetId);
-  const textOf = ({attended, collectedAmount, savingsAmount}: CollectionEntry) =>
-    t(attended ? 'sync.conflict.row' : 'sync.conflict.absentRow', {
-      collected: formats.money(collectedAmount),
-      savings: formats.money(savingsAmount),
-    });
-  const differences = rows.flatMap((row, index) => {
-    const posted = postedRows.find(each => sharesAccount(each, row));
-    if (!posted || rowsAgree(posted, row)) return [];
-    const label = payerOf(row, book);
-    return {field: String(index), label, left: textOf(row), right: textOf(posted)};
+/** The clients whose cash on these rows differs from the posted sheet's, with both side by side. */
+export function DifferingRows({rows, postedSheetId: sheetId, titles}: Props) {
+  const [{confirmedBook}, {book, formats}] = [useStore(), useWording()];
+  const payers = new Map(rows.map(row => [row.clientId, payerOf(row, book)]));
+  const differences = [...payers].flatMap(([clientId, label]) => {
+    const postedRows = rowsOfPayer(confirmedBook, {sheetId, clientId});
+    const [own, posted] = [
+      sumCash(rows.filter(row => row.clientId === clientId)),
+      sumCash(postedRows),
+    ];
+    if (postedRows.length === 0 || cashOf(own) === cashOf(posted)) return [];
+    return {
+      field: clientId,
+      label,
+      left: cashLines(own, formats),
+      right: cashLines(posted, formats),
+    };
   });
   return <FieldComparison differences={differences} titles={titles} />;
 }

@@ -1,5 +1,5 @@
 import type {EntityName} from '@field/core/entities/records';
-import {cashOf} from '@field/core/lending/sheetPosting';
+import {cashOf} from '@field/core/lending/rowCash';
 import {sumAmounts} from '@field/core/values/money';
 import {concerns, type LeftOut} from '@field/offline/store/leftOut';
 import {useFormats} from '../../../components/context/workspace';

@@ -1,4 +1,4 @@
-import {cashOf} from '@field/core/lending/sheetPosting';
+import {cashOf} from '@field/core/lending/rowCash';
 import type {LeftOut} from '@field/offline/store/leftOut';
 import {Card} from '../../../components/Card';
 import {useWorkspace} from '../../../components/context/workspace';
