@@ -26,7 +26,8 @@ export function holdUnit(
   [first, ...rest]: readonly [Change, ...Change[]],
   context: Context,
 ) {
-  const withClient = (change: Change): HeldChange => {
+  // Only a resent change has `former`, and its item must be the same as the first time.
+  const withClient = ({former, ...change}: Change): HeldChange => {
     const clientId = change.op !== 'create' && clientIdOf(change, context.book);
     return clientId ? {...change, clientId} : change;
   };
