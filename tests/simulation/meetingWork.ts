@@ -4,19 +4,11 @@ import {addDaysTo} from '@field/core/values/dates';
 import {creation, type Edit, revision} from '@field/offline/store/edits';
 import type {Desk} from './work';
 
-/** A client's payment, split at random over the accounts that this device knows or now opens. */
-function entryOf(
-  {id: clientId, status}: any,
-  sheetId: string,
-  meeting: string,
-  desk: Desk,
-): Edit[] {
+/** A client's payment, split at random over the accounts that this device knows. */
+function entryOf(clientId: string, sheetId: string, meeting: string, desk: Desk): Edit[] {
   const {book, newId, random, cash} = desk;
   const loans = book.find('loanAccount', 'clientId', clientId).filter(each => each.outstanding > 0);
-  const [known] = book.find('savingsAccount', 'clientId', clientId);
-  const opening =
-    !known && status === 'active' ? [creation('savingsAccount', newId(), {clientId})] : [];
-  const savingsAccountId = known?.id ?? opening[0]?.recordId;
+  const savingsAccountId = book.find('savingsAccount', 'clientId', clientId)[0]?.id;
   if (loans.length === 0 && !savingsAccountId) return [];
 
   const payment = cash.paymentAt(meeting, clientId, random);
@@ -35,8 +27,14 @@ function entryOf(
     }),
   );
   for (const {recordId} of rows) cash.enter(recordId, payment);
-  return [...opening, ...rows];
+  return rows;
 }
+
+export const openMissingSavings = ({book, newId}: Desk) =>
+  book
+    .find('client', 'status', 'active')
+    .filter(({id}) => book.find('savingsAccount', 'clientId', id).length === 0)
+    .map(({id: clientId}) => creation('savingsAccount', newId(), {clientId}));
 
 export function enterMeeting({id: centerId}: any, desk: Desk) {
   const {book, newId, random, today} = desk;
@@ -45,7 +43,7 @@ export function enterMeeting({id: centerId}: any, desk: Desk) {
   if (sheets.some(sheet => sheet.meetingDate === meetingDate)) return undefined;
   const entries = book
     .find('client', 'centerId', centerId)
-    .flatMap(client => entryOf(client, sheetId, `${centerId}/${meetingDate}`, desk));
+    .flatMap(({id}) => entryOf(id, sheetId, `${centerId}/${meetingDate}`, desk));
   if (entries.length === 0) return undefined;
   return [creation('collectionSheet', sheetId, {centerId, meetingDate}), ...entries];
 }

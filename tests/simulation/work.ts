@@ -107,7 +107,7 @@ export const advanceLoan = on(
 const retype = (entity: any) =>
   on(entity, ({id}, {word}) => [revision(entity, id, {[TRACED[entity]]: word()})]);
 
-const submitSheet = on('center', enterMeeting);
+export const submitSheet = on('center', enterMeeting);
 
 const deleteAddress = on('address', (address, {book}) => {
   const heir = book.find('address', 'clientId', address.clientId).find(({id}) => id !== address.id);
@@ -150,10 +150,10 @@ export const OFFICER_TASKS: Task[] = [
 
 const decideReview = on('reviewItem', decideItem, ({status}) => status === 'open');
 
-const decideTwoSheets = on(
+export const decideCash = on(
   'reviewItem',
   decideItem,
-  ({status, kind}) => status === 'open' && kind === 'differingRow',
+  ({status, work}) => status === 'open' && work.some(({entity}) => entity === 'collectionEntry'),
 );
 
 export const ADMIN_TASKS: Task[] = [
@@ -162,8 +162,7 @@ export const ADMIN_TASKS: Task[] = [
   submitSheet,
   decideReview,
   decideReview,
-  decideTwoSheets,
-  decideTwoSheets,
+  decideCash,
   retype('client'),
   on('center', ({id, officerId}) => [
     revision('center', id, {

@@ -4,6 +4,7 @@ import {createRandom, type Random} from '@field/core/testing/random';
 import {isPending, isStuck} from '@field/offline/store/action';
 import {decideStuck} from './deciding';
 import {CashTally} from './cashTally';
+import {openMissingSavings} from './meetingWork';
 import {Phone, type Sabotage} from './phone';
 import {checkAfterStep, checkConverged, checkNothingHeldUp} from './promises';
 import {checkRestoreGivesSameBooks} from './sameBooks';
@@ -103,6 +104,19 @@ export class World {
       for (let times = 0; times < 3; times++) await this.perform(admin, task);
     }
     for (const phone of this.phones) await phone.sync();
+    // Before any hears of the others, the phones open the same accounts and enter the same meetings.
+    for (const phone of this.phones) {
+      for (const task of [openMissingSavings, work.submitSheet, work.submitSheet])
+        await this.perform(phone, task);
+    }
+  }
+
+  private async decideHeldCash() {
+    const [admin] = this.phones;
+    for (let round = 0; round < 3; round++) {
+      for (let times = 0; times < 2; times++) await this.perform(admin, work.decideCash);
+      await admin.sync();
+    }
   }
 
   private async step(phone: Phone, mayRestore: boolean) {
@@ -186,6 +200,7 @@ export class World {
   private async comeToRest() {
     for (const deliver of this.late.splice(0)) await deliver();
     await this.finishRecovery();
+    await this.decideHeldCash();
     for (
       let round = 0;
       round < 2 || this.phones.some(p => p.store.actions.some(isPending));
@@ -206,8 +221,8 @@ export class World {
       await checkConverged(this, phone);
     }
     await checkAfterStep(this);
-    for (const {kind, status} of (await this.server.inspect()).book.all('reviewItem')) {
-      this.note(`${kind} ${status}`);
+    for (const {kind, status, countBoth} of (await this.server.inspect()).book.all('reviewItem')) {
+      this.note(`${kind} ${countBoth ? 'counted too' : status}`);
     }
   }
 }
