@@ -16,6 +16,9 @@ test('the promises hold through every kind of trouble', async () => {
       'correct on duplicateIdentifier',
       'retry on a failure',
       'leftBehind applied',
+      'differingRow applied',
+      'differingRow counted too',
+      'differingRow dismissed',
     ]),
   );
 });
