@@ -84,6 +84,7 @@ export const decisions = {
     dismissed: 'Dismissed: {{reason}}',
     notPosted: 'Not posted: {{reason}}',
     firstStands: 'The first sheet stands: {{reason}}',
+    bothCounted: 'Both sheets are counted: {{reason}}',
     secondStands: 'Posted in place of the first sheet: {{reason}}',
   },
   by: 'Decided by {{name}}',

@@ -12,7 +12,8 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {describeHeld, detailLineOf} from '../sync/describeHeld';
 
 /** Says just what became of cash, so that an officer never hands back what was posted. */
-function verdictOf({kind, status, heldAmount, outline}: ReviewItem) {
+function verdictOf({kind, status, countBoth, heldAmount, outline}: ReviewItem) {
+  if (countBoth) return 'bothCounted';
   if (kind === 'differingRow') return status === 'applied' ? 'secondStands' : 'firstStands';
   if (status === 'applied') return 'applied';
   return (heldAmount ?? outline?.cash) ? 'notPosted' : 'dismissed';
