@@ -141,6 +141,7 @@ test.describe('a small center', () => {
     await phone.see('Collected ₹260.00 of ₹300.00');
     await phone.page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
     await phone.restart();
+    await phone.see('Sheet not submitted');
     await tapText(phone, 'Collections');
     await phone.tap('New sheet');
     await phone.tap(/^Center/);
@@ -195,6 +196,11 @@ test.describe('a small center', () => {
     await phone.tap('Follow it in Sync');
     await phone.see('In review');
     await phone.see(/₹300.00/);
+
+    const successor = await openPhone('ravi');
+    await openSheet(successor, 'Lakeside');
+    await successor.see('100 is in review.');
+    await expect(successor.field('Collected from Amina Zed')).toHaveValue('0');
   });
 
   test('a phone whose clock has gone back opens no sheet', async ({openPhone}) => {

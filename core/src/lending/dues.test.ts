@@ -114,6 +114,16 @@ describe('cash on an unsubmitted sheet', () => {
   });
 });
 
+test("cash in review is not asked for again, but another meeting's deposit is", () => {
+  const cashInReview = [
+    {...ASHA, date: TODAY, collectedAmount: 60, savingsAmount: 15},
+    {...DEVI, date: TODAY, collectedAmount: 1, savingsAmount: 1},
+  ];
+  branch.book.patch('client', ASHA.clientId, {cashInReview});
+  expect(asked(TODAY)).toEqual([40, 0, 5]);
+  expect(asked(NEXT_WEEK)).toEqual([140, 40, 20]);
+});
+
 test('an amount is due today only at a meeting that has no sheet yet', () => {
   const dueOn = (date, centerId = CENTER) => dueToday(branch.book, centerId, date);
   expect([dueOn(TODAY), dueOn('2027-03-11'), dueOn(TODAY, 'center-gone')]).toEqual([200, 0, 0]);

@@ -1,3 +1,4 @@
+import {cashInReviewOf} from '@field/core/lending/cashInReview';
 import type {DraftRow} from '@field/core/lending/sheetDraft';
 import {cashCountedBy} from '@field/core/lending/sheetDues';
 import {useStoreValue} from '../../../components/context/storeHooks';
@@ -10,11 +11,12 @@ export function useRowNote(editor: DraftEditor, row: DraftRow | undefined): stri
   const {t} = useTranslation();
   const bare = useBareAmount();
   const {date} = editor.draft.get();
-  return useStoreValue(() => {
+  return useStoreValue(({book}) => {
     if (!row) return '';
     const paid = editor.paidSince(row);
     const notes = [
       ['unsubmitted', cashCountedBy(row, date, editor.unsubmitted)],
+      ['inReview', cashCountedBy(row, date, cashInReviewOf(book, row.clientId))],
       ['paidSince', paid],
       ['dueSince', -paid],
     ] as const;
