@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {type Profile, ROLES} from './branch';
+import {profileSchema, ROLES} from './branch';
 import {nameField} from './entities/fields';
 import {DAY_MS} from './values/dates';
 import {plainText} from './values/text';
@@ -18,17 +18,25 @@ export const AUTH_PATHS = {
   signOut: '/auth/sign-out',
 } as const;
 
-/** What the sign-in page hands back, to be exchanged for a session. */
-export type Authorization = {code: string; codeVerifier: string; redirectUri: string};
+export const tokenField = z.string().max(500);
 
-export type Grant = {
-  sessionToken: string;
-  sessionTokenExpiresAt: number;
-  /** A browser gets it in a cookie instead. */
-  refreshToken?: string;
-  profile: Profile;
-  serverTime: number;
-};
+export const authorizationSchema = z.object({
+  code: tokenField,
+  codeVerifier: tokenField,
+  redirectUri: tokenField,
+});
+
+export const grantSchema = z.object({
+  sessionToken: z.string(),
+  sessionTokenExpiresAt: z.number(),
+  refreshToken: z.string().optional().describe('A browser gets it in an HttpOnly cookie instead.'),
+  profile: profileSchema,
+  serverTime: z.number(),
+});
+
+/** What the sign-in page hands back, to be exchanged for a session. */
+export type Authorization = z.output<typeof authorizationSchema>;
+export type Grant = z.output<typeof grantSchema>;
 
 export const foldUsername = (typed: string) => plainText(typed).normalize('NFKC').toLowerCase();
 
@@ -50,5 +58,11 @@ export const officerSummarySchema = z.object({
   lastSyncAt: z.number().optional(),
 });
 
-/** An officer as her administrator sees her. */
+export const officerListSchema = z.object({officers: z.array(officerSummarySchema)});
+export const officerReplySchema = z.object({officer: officerSummarySchema});
+export const passwordReplySchema = officerReplySchema.extend({oneTimePassword: z.string()});
+
+/** What the administrator sees of an officer. */
 export type OfficerSummary = z.output<typeof officerSummarySchema>;
+export type OfficerList = z.output<typeof officerListSchema>;
+export type PasswordReply = z.output<typeof passwordReplySchema>;

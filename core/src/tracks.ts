@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {recordSchemaOf} from './changes/change';
 import {dateField, idField, instantField, pinFields} from './entities/fields';
-import type {Visit} from './entities/visit';
 import {metersBetween, type Point} from './values/geo';
 
 export const TRACKING = {everyMs: 60_000, everyMeters: 50, worstAccuracyM: 100, perBatch: 1000};
@@ -18,8 +18,14 @@ export const trackPointSchema = z.object({
 
 export type TrackPoint = z.output<typeof trackPointSchema>;
 
+export const dayPathSchema = z.object({
+  points: z.array(trackPointSchema),
+  visits: z.array(recordSchemaOf('visit')),
+  distanceKm: z.number(),
+});
+
 /** One officer's day, in order of time. */
-export type DayPath = {points: TrackPoint[]; visits: Visit[]; distanceKm: number};
+export type DayPath = z.output<typeof dayPathSchema>;
 
 type Position = Point & {accuracyM: number; at: number};
 

@@ -99,6 +99,9 @@ test('the OpenAPI description covers the wire contract', async () => {
     expect.arrayContaining(['/sync/pull', '/auth/token', '/officers']),
   );
   expect(JSON.stringify(paths['/sync/push'])).toMatch(/baseVersion.*duplicateIdentifier/);
+  expect(JSON.stringify(paths['/sync/push'])).toMatch(/rejected.*"params"/);
+  expect(JSON.stringify(paths['/auth/token'])).toMatch(/"sessionToken".*"timeZone"/);
+  expect(JSON.stringify(paths['/tracks'])).toMatch(/"purpose".*"distanceKm"/);
 });
 
 test('the web build has a strict policy, and only its hashed files are cached', async () => {

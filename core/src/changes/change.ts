@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {idField, instantField} from '../entities/fields';
-import type {AnyRecord, EntityName, Fields} from '../entities/records';
-import {ENTITY_NAMES} from '../entities/registry';
-import type {ProblemParams} from '../problems/problem';
+import type {AnyRecord, EntityName, Records} from '../entities/records';
+import {ENTITY_NAMES, entityOf} from '../entities/registry';
+import {problemParamsSchema} from '../problems/problem';
 
 export const SYNC_LIMITS = {changesPerPush: 2000, afterPerChange: 50, cursorLength: 12_000};
 
@@ -11,95 +11,119 @@ export const HISTORY_DAYS = 60;
 export const HISTORY_ENTITIES = ['collectionEntry', 'ledgerLine'] as const;
 
 const entityField = z.enum(ENTITY_NAMES);
+const fields = z.record(z.string(), z.unknown());
 
 export const changeSchema = z.object({
   id: idField,
   entity: entityField,
   recordId: idField,
   op: z.enum(['create', 'update', 'delete']),
-  payload: z.record(z.string(), z.unknown()).nullish(),
+  payload: fields.nullish(),
   baseVersion: z.int().min(0),
   // A clock that has gone wrong must not cost the change: the server then uses its own.
   at: instantField.optional().catch(undefined),
   unit: z.string().min(1).max(64).optional(),
   after: z.array(idField).max(SYNC_LIMITS.afterPerChange).optional(),
-  former: z.record(z.string(), z.unknown()).optional(),
+  former: fields
+    .optional()
+    .describe('The values that it replaces. Sent where a restore may have reused `baseVersion`.'),
 });
 
-export type Change = {
-  id: string;
-  entity: EntityName;
-  recordId: string;
-  op: 'create' | 'update' | 'delete';
-  payload?: Fields | null;
-  baseVersion: number;
-  at?: number;
-  unit?: string;
-  after?: string[];
-  /** The values that it was seen to replace. Sent where a restore may have reused `baseVersion`. */
-  former?: Fields;
-};
+const rowSchema = z
+  .object({entity: entityField, id: z.string(), version: z.int(), data: fields})
+  .describe('Row: a record as the server holds it.');
 
-export type Row = {entity: EntityName; id: string; version: number; data: Fields};
+const acceptedSchema = z.object({
+  id: z.string(),
+  status: z.literal('ok'),
+  version: z.int(),
+  review: z.literal(true).optional(),
+  ignored: z.array(z.string()).optional().describe('Under protocol 1: unknown payload fields.'),
+});
 
-export const CONFLICT_CODES = [
-  'version',
-  'deleted',
-  'duplicateIdentifier',
-  'duplicateSheet',
-] as const;
-export type ConflictCode = (typeof CONFLICT_CODES)[number];
+const conflictSchema = z.object({
+  id: z.string(),
+  status: z.literal('conflict'),
+  code: z.enum(['version', 'deleted', 'duplicateIdentifier', 'duplicateSheet']),
+  record: rowSchema.optional(),
+  by: z.string().optional().describe('The officer who last changed `record`.'),
+  at: z.int().optional().describe('When `record` was last changed.'),
+});
 
-export type Accepted = {
-  id: string;
-  status: 'ok';
-  version: number;
-  review?: true;
-  /** Under protocol 1: the payload's fields that the server does not know. */
-  ignored?: string[];
-};
+const rejectedSchema = z.object({
+  id: z.string(),
+  status: z.literal('rejected'),
+  code: z.string(),
+  error: z.string(),
+  field: z.string().optional(),
+  params: problemParamsSchema.optional().describe('The values that `error` is worded from.'),
+});
 
-export type Conflict = {
-  id: string;
-  status: 'conflict';
-  code: ConflictCode;
-  record?: Row;
-  /** The officer who last changed `record`, and when. */
-  by?: string;
-  at?: number;
-};
+const resultSchema = z
+  .union([acceptedSchema, conflictSchema, rejectedSchema])
+  .describe('Result: the answer to one change.');
 
-export type Rejected = {
-  id: string;
-  status: 'rejected';
-  code: string;
-  error: string;
-  field?: string;
-  params?: ProblemParams;
-};
+const proofsSchema = z.object({
+  checkpoint: z.string().optional().describe('For a phone to keep: how far the branch has come.'),
+  proofs: z.array(z.string()).optional().describe('For a phone to hand in after a restore.'),
+});
 
-export type Result = Accepted | Conflict | Rejected;
+export const pushRequestSchema = z.object({
+  changes: z.array(changeSchema),
+  epoch: z.string().max(64).optional(),
+  keepsProofs: z
+    .boolean()
+    .optional()
+    .describe('For phones alone: a restored server waits for the sender to bring this work back.'),
+});
 
-export type PushRequest = {changes: Change[]; epoch?: string; keepsProofs?: boolean};
+export const pushReplySchema = proofsSchema.extend({
+  results: z.array(resultSchema),
+  epoch: z.string(),
+});
 
-/** What a phone keeps, unread, to hand in after a restore. */
-export type Proofs = {checkpoint?: string; proofs?: string[]};
+export const pullRequestSchema = z.object({
+  since: z.string().max(SYNC_LIMITS.cursorLength).optional(),
+  kept: z
+    .string()
+    .regex(/^[\w.-]{0,2000}$/)
+    .optional()
+    .describe('For phones: asks for proofs, and names those lately stored, separated by dots.'),
+});
 
-export type PushReply = Proofs & {results: Result[]; epoch: string};
+export const pullReplySchema = proofsSchema.extend({
+  records: z.array(rowSchema),
+  removed: z.array(rowSchema.pick({entity: true, id: true})),
+  cursor: z.string(),
+  more: z.boolean(),
+  epoch: z.string(),
+  historyFrom: z
+    .string()
+    .describe('A phone drops entries and ledger lines posted before this day.'),
+  isRecovering: z.literal(true).optional().describe('A restored server still awaits earlier work.'),
+  progress: z
+    .object({done: z.int(), total: z.int(), todayReady: z.boolean()})
+    .describe("How many centers are downloaded, and whether today's are all among them."),
+});
 
-export type PullReply = Proofs & {
-  /** The server was restored from a backup, and still awaits work that it once had. */
-  isRecovering?: true;
-  records: Row[];
-  removed: {entity: EntityName; id: string}[];
-  cursor: string;
-  more: boolean;
-  epoch: string;
-  /** Entries and ledger lines posted before this day are not sent, and the phone drops its own. */
-  historyFrom: string;
-  /** How many of the officer's centers are downloaded, and whether today's are all among them. */
-  progress: {done: number; total: number; todayReady: boolean};
-};
+export type Change = z.output<typeof changeSchema>;
+export type Row = z.output<typeof rowSchema>;
+export type Accepted = z.output<typeof acceptedSchema>;
+export type Conflict = z.output<typeof conflictSchema>;
+export type ConflictCode = Conflict['code'];
+export type Rejected = z.output<typeof rejectedSchema>;
+export type Result = z.output<typeof resultSchema>;
+export type Proofs = z.output<typeof proofsSchema>;
+export type PushRequest = z.output<typeof pushRequestSchema>;
+export type PushReply = z.output<typeof pushReplySchema>;
+export type PullReply = z.output<typeof pullReplySchema>;
+
+/** A whole record, as replies outside sync carry it. */
+export function recordSchemaOf<Name extends EntityName>(entity: Name) {
+  const {schema, derived} = entityOf(entity);
+  const whole: z.ZodType = schema.extend({id: idField, version: z.int(), ...derived?.shape});
+  return whole as z.ZodType<Records[Name]>;
+}
 
 export const toRow = (entity: EntityName, {id, version, deleted, ...data}: AnyRecord): Row => ({
   entity,

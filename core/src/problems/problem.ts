@@ -1,7 +1,8 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {ProblemCode} from './texts';
 
-export type ProblemParams = Record<string, string | number>;
+export const problemParamsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type ProblemParams = z.output<typeof problemParamsSchema>;
 
 /** Why input is refused. Screens and the server both word it from `problemTexts`. */
 export type Problem = {code: ProblemCode; field?: string; params?: ProblemParams};

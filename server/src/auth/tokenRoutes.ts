@@ -1,5 +1,12 @@
 import cookie from '@fastify/cookie';
-import {AUTH_PATHS, type Grant, PHONE_REDIRECT} from '@field/core/signIn';
+import {
+  AUTH_PATHS,
+  authorizationSchema,
+  type Grant,
+  grantSchema,
+  PHONE_REDIRECT,
+  tokenField,
+} from '@field/core/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
@@ -19,23 +26,19 @@ const COOKIE_OPTIONS = {
   maxAge: (90 * DAY_MS) / 1000,
 } as const;
 
-const token = z.string().max(500);
-const authorization = z.object({code: token, codeVerifier: token, redirectUri: token});
 const refreshBody = z.object({
-  refreshToken: token.optional().describe('A browser leaves it out and sends its cookie.'),
+  refreshToken: tokenField.optional().describe('A browser leaves it out and sends its cookie.'),
 });
 
-const GRANT =
-  'Answers `{sessionToken, sessionTokenExpiresAt, refreshToken, profile, serverTime}`. ' +
-  'A browser gets the refresh token in an HttpOnly cookie instead.';
+const GRANT = {response: {200: grantSchema}};
 
 function toBrowser(reply: FastifyReply, {refreshToken, ...grant}: FullGrant): Grant {
   void reply.setCookie(COOKIE, refreshToken, COOKIE_OPTIONS);
   return grant;
 }
 
-const options = <Body>(summary: string, body: Body, description?: string) => ({
-  schema: {summary, description, body, security: []},
+const options = <Body>(summary: string, body: Body, replies?: object) => ({
+  schema: {summary, body, security: [], ...replies},
   bodyLimit: 4096,
 });
 
@@ -44,7 +47,7 @@ export const tokenRoutes: Routes = (api, {database: {db}, now}) => {
 
   api.post(
     AUTH_PATHS.token,
-    options("Exchange the sign-in page's code for a session", authorization, GRANT),
+    options("Exchange the sign-in page's code for a session", authorizationSchema, GRANT),
     async ({body: {code, codeVerifier, redirectUri}}, reply) => {
       const ticket = await takeTicket(db, 'code', code, now());
       if (ticket?.challenge !== sha256(codeVerifier) || ticket.redirectUri !== redirectUri) {

@@ -1,5 +1,10 @@
 import {idField} from '@field/core/entities/fields';
-import {newOfficerSchema, officerSummarySchema} from '@field/core/signIn';
+import {
+  newOfficerSchema,
+  officerListSchema,
+  officerReplySchema,
+  passwordReplySchema,
+} from '@field/core/signIn';
 import {z} from 'zod';
 import {addOfficer, resetPassword} from '../auth/accounts';
 import {newOneTimePassword} from '../auth/passwords';
@@ -15,8 +20,6 @@ import type {Routes} from './routes';
 
 const config = {adminOnly: true};
 const params = z.object({id: idField});
-const officerReply = z.object({officer: officerSummarySchema});
-const passwordReply = officerReply.extend({oneTimePassword: z.string()});
 
 async function colleague(db: Db, caller: Caller, id: string) {
   const [officer] = await listOfficers(db, caller.branchId, id);
@@ -46,13 +49,7 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
 
   api.get(
     '/officers',
-    {
-      config,
-      schema: {
-        summary: "List the branch's officers",
-        response: {200: z.object({officers: z.array(officerSummarySchema)})},
-      },
-    },
+    {config, schema: {summary: "List the branch's officers", response: {200: officerListSchema}}},
     async ({caller}) => ({officers: await listOfficers(db, caller.branchId)}),
   );
 
@@ -60,7 +57,11 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
     '/officers',
     {
       config,
-      schema: {summary: 'Add an officer', body: newOfficerSchema, response: {200: passwordReply}},
+      schema: {
+        summary: 'Add an officer',
+        body: newOfficerSchema,
+        response: {200: passwordReplySchema},
+      },
     },
     async ({caller, body}) => {
       const password = newOneTimePassword();
@@ -70,17 +71,21 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
     },
   );
 
-  api.post('/officers/:id/deactivate', action('Deactivate an officer', officerReply), request =>
-    setActive(request.caller, request.params.id, false),
+  api.post(
+    '/officers/:id/deactivate',
+    action('Deactivate an officer', officerReplySchema),
+    request => setActive(request.caller, request.params.id, false),
   );
 
-  api.post('/officers/:id/reactivate', action('Reactivate an officer', officerReply), request =>
-    setActive(request.caller, request.params.id, true),
+  api.post(
+    '/officers/:id/reactivate',
+    action('Reactivate an officer', officerReplySchema),
+    request => setActive(request.caller, request.params.id, true),
   );
 
   api.post(
     '/officers/:id/reset-password',
-    action('Replace her password with a one-time password', passwordReply),
+    action('Replace her password with a one-time password', passwordReplySchema),
     async request => {
       const officer = await colleague(db, request.caller, request.params.id);
       return {officer, oneTimePassword: await resetPassword(db, officer)};
@@ -89,7 +94,7 @@ export const officerRoutes: Routes = (api, {database: {db}, now}) => {
 
   api.post(
     '/officers/:id/sign-out',
-    action('Sign out her phones as lost', officerReply),
+    action('Sign out her phones as lost', officerReplySchema),
     async request => {
       const officer = await colleague(db, request.caller, request.params.id);
       await signOutAsLost(db, officer.id);

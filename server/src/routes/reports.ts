@@ -1,15 +1,19 @@
 import {idField} from '@field/core/entities/fields';
-import {collectionReportSchema, periodSchema} from '@field/core/lending/reports';
+import {
+  clientLedgerSchema,
+  collectionReportSchema,
+  periodSchema,
+  sheetEntriesSchema,
+} from '@field/core/lending/reports';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {selectCollectionReport} from '../store/collectionTotals';
 import {selectRecords} from '../store/records';
 import type {Caller} from '../sync/caller';
 import {reachRecord, type RecordName} from '../sync/reach';
-import type {Routes} from './routes';
+import {type Routes, serializerCompiler} from './routes';
 
 const params = z.object({id: idField});
-const records = z.array(z.looseObject({id: idField}));
 
 export const reportRoutes: Routes = (api, {database: {db}}) => {
   async function requireReach(caller: Caller, name: RecordName) {
@@ -23,8 +27,9 @@ export const reportRoutes: Routes = (api, {database: {db}}) => {
       schema: {
         summary: "Every ledger line of a client's accounts, however old",
         params,
-        response: {200: z.object({lines: records})},
+        response: {200: clientLedgerSchema},
       },
+      serializerCompiler,
     },
     async ({caller, params: {id}}) => {
       await requireReach(caller, {entity: 'client', id});
@@ -38,8 +43,9 @@ export const reportRoutes: Routes = (api, {database: {db}}) => {
       schema: {
         summary: 'The rows of a collection sheet, however old',
         params,
-        response: {200: z.object({entries: records})},
+        response: {200: sheetEntriesSchema},
       },
+      serializerCompiler,
     },
     async ({caller, params: {id}}) => {
       await requireReach(caller, {entity: 'collectionSheet', id});

@@ -21,3 +21,6 @@ export type Api = FastifyInstance<
 export type Services = {database: Database; files: FileStore; now: () => number};
 
 export type Routes = (api: Api, services: Services) => void;
+
+/** For replies that are large and already typed: their schemas only describe them. */
+export const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);

@@ -1,3 +1,12 @@
+import {
+  changeSchema,
+  pullReplySchema,
+  pullRequestSchema,
+  pushReplySchema,
+  pushRequestSchema,
+  SYNC_LIMITS,
+} from '@field/core/changes/change';
+import {z} from 'zod';
 import {noteSync} from '../auth/accounts';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
@@ -5,18 +14,24 @@ import {noteDelivered} from '../recovery/pushLog';
 import {BadCursor} from '../sync/cursor';
 import {pullChanges} from '../sync/pull';
 import {pushChanges} from '../sync/push';
-import type {Routes} from './routes';
-import {pullQuery, pullReply, pushReply, pushRequest} from './syncSchemas';
+import {type Routes, serializerCompiler} from './routes';
 
-/** These replies are large and already typed, so their schemas only describe them. */
-const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);
+/** Described but not checked here: a bad change rejects its own unit, never the request. */
+const uncheckedChange = z.unknown().meta({
+  ...(z.toJSONSchema(changeSchema, {io: 'input', target: 'openapi-3.0'}) as object),
+  description: 'Change: one create, update or delete. Its `id` makes a repeat harmless.',
+});
+
+const pushBody = pushRequestSchema.extend({
+  changes: z.array(uncheckedChange).max(SYNC_LIMITS.changesPerPush),
+});
 
 export const syncRoutes: Routes = (api, services) => {
   const {database, now} = services;
   api.post(
     '/sync/push',
     {
-      schema: {summary: 'Apply changes in order', body: pushRequest, response: {200: pushReply}},
+      schema: {summary: 'Apply changes in order', body: pushBody, response: {200: pushReplySchema}},
       config: {openToDeactivated: true},
       serializerCompiler,
     },
@@ -34,8 +49,8 @@ export const syncRoutes: Routes = (api, services) => {
     {
       schema: {
         summary: "Read what has changed in the caller's centers",
-        querystring: pullQuery,
-        response: {200: pullReply},
+        querystring: pullRequestSchema,
+        response: {200: pullReplySchema},
       },
       serializerCompiler,
     },

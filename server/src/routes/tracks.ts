@@ -1,10 +1,10 @@
 import {dateField, idField} from '@field/core/entities/fields';
-import {TRACKING, trackPointSchema} from '@field/core/tracks';
+import {dayPathSchema, TRACKING, trackPointSchema} from '@field/core/tracks';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {selectRecords} from '../store/records';
 import {dayPathOf, savePoints} from '../tracks/dayPaths';
-import type {Routes} from './routes';
+import {type Routes, serializerCompiler} from './routes';
 
 const notHers = (message: string) => new ApiError(403, 'forbidden', message);
 
@@ -31,9 +31,11 @@ export const trackRoutes: Routes = (api, {database}) => {
     '/tracks',
     {
       schema: {
-        summary: "Read an officer's day as `{points, visits, distanceKm}`",
+        summary: "Read an officer's day, in order of time",
         querystring: z.object({officerId: idField.optional(), date: dateField}),
+        response: {200: dayPathSchema},
       },
+      serializerCompiler,
     },
     async ({caller, query: {officerId = caller.id, date}}) => {
       if (officerId !== caller.id && caller.role !== 'admin') {

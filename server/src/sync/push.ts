@@ -1,4 +1,4 @@
-import type {PushReply} from '@field/core/changes/change';
+import type {PushReply, PushRequest} from '@field/core/changes/change';
 import {FIRST_PROTOCOL} from '@field/core/protocol';
 import {logPush, proofsFor} from '../recovery/pushLog';
 import {replacedDigest, unitDigest} from '../recovery/unitDigests';
@@ -10,14 +10,11 @@ import {readItem} from './readChanges';
 import {rejected} from './results';
 import {namingIgnoredFields, refusingUnknownFields} from './unknownFields';
 
-export type Push = {
+export type Push = Omit<PushRequest, 'changes'> & {
   changes: readonly unknown[];
-  epoch?: string;
   protocol?: number;
   /** For changes that the server makes on the caller's behalf. */
   isTrusted?: boolean;
-  /** The sender is a phone that can bring its work back after a restore, so it is waited for. */
-  keepsProofs?: boolean;
 };
 
 /** Answers each change, in one transaction. */

@@ -1,13 +1,13 @@
-import type {OfficerSummary} from '@field/core/signIn';
+import type {OfficerList, PasswordReply} from '@field/core/signIn';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {useWorkspace} from '../../../components/context/workspace';
 
-export type IssuedPassword = {officer: OfficerSummary; oneTimePassword: string};
+export type IssuedPassword = PasswordReply;
 
 /** Accounts are managed online. Centers come from the phone's records, with unsent changes in. */
 export function useOfficers() {
   const {api, syncer} = useWorkspace();
-  const read = useOnlineRead<{officers: OfficerSummary[]}>('/officers');
+  const read = useOnlineRead<OfficerList>('/officers');
 
   async function post<Reply>(path: string, body: object = {}) {
     const reply = await api.post<Reply>(`/officers${path}`, body);

@@ -1,8 +1,7 @@
 import {Book} from '@field/core/changes/book';
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import type {LedgerLine} from '@field/core/entities/ledgerLine';
 import type {ReviewItem} from '@field/core/entities/reviewItem';
 import {postedCashOf} from '@field/core/lending/cashDecision';
+import type {ClientLedger, SheetEntries} from '@field/core/lending/reports';
 import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from '@field/core/lending/rowCash';
 import {LATE_CASH_DAYS} from '@field/core/lending/sheetPosting';
 import {bookAfterDecisions} from '@field/offline/review/preview';
@@ -71,10 +70,8 @@ function CashCard({item, payer, book}: Props) {
 /** The phone no longer keeps the meeting's rows and lines, so they are read online. */
 function OlderCashCard({item, payer, book}: Props) {
   const {t} = useTranslation();
-  const rows = useOnlineRead<{entries: CollectionEntry[]}>(
-    `/reports/sheets/${payer.sheetId}/entries`,
-  );
-  const ledger = useOnlineRead<{lines: LedgerLine[]}>(`/reports/clients/${payer.clientId}/ledger`);
+  const rows = useOnlineRead<SheetEntries>(`/reports/sheets/${payer.sheetId}/entries`);
+  const ledger = useOnlineRead<ClientLedger>(`/reports/clients/${payer.clientId}/ledger`);
   if (!rows.data || !ledger.data) {
     return (
       <ReviewFrame

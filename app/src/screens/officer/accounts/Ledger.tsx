@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {HISTORY_DAYS} from '@field/core/changes/change';
 import type {LedgerLine} from '@field/core/entities/ledgerLine';
+import type {ClientLedger} from '@field/core/lending/reports';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
 import {olderLinesOf} from '@field/offline/lending/corrections';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
@@ -91,9 +92,7 @@ function Lines({lines, empty, ...source}: Source & {lines: StatementLine[]; empt
 function WholeLedger({of, recent}: {of: AccountSide; recent: LedgerLine[]}) {
   const {t} = useTranslation();
   const store = useStore();
-  const read = useOnlineRead<{lines: LedgerLine[]}>(
-    `/reports/clients/${of.account.clientId}/ledger`,
-  );
+  const read = useOnlineRead<ClientLedger>(`/reports/clients/${of.account.clientId}/ledger`);
   const older = olderLinesOf(store, read.data?.lines ?? []);
   const lines = statementOf([...older, ...recent], of);
   return (

@@ -1,6 +1,7 @@
 import type {CollectionEntry} from '@field/core/entities/collectionEntry';
 import type {CollectionSheet} from '@field/core/entities/collectionSheet';
 import {reversalKey} from '@field/core/entities/ledgerLine';
+import type {SheetEntries} from '@field/core/lending/reports';
 import {sumCash, totalCashOf} from '@field/core/lending/rowCash';
 import {cashInHand, groupRows, totalsOf} from '@field/core/lending/sheet';
 import {dayOf, partsOf} from '@field/core/values/dates';
@@ -123,7 +124,7 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
 }
 
 function OlderRows({sheetId}: {sheetId: string}) {
-  const read = useOnlineRead<{entries: CollectionEntry[]}>(`/reports/sheets/${sheetId}/entries`);
+  const read = useOnlineRead<SheetEntries>(`/reports/sheets/${sheetId}/entries`);
   return <ReadState read={read}>{({entries}) => <PostedRows entries={entries} />}</ReadState>;
 }
 
