@@ -1,5 +1,6 @@
 import {seenFieldsOf} from '@field/core/lending/cashDecision';
-import {activeSavingsOf, owedBy} from '@field/core/lending/dues';
+import {owedBy} from '@field/core/lending/dues';
+import {activeSavingsOf} from '@field/core/lending/savings';
 import {tryHeldCash} from '@field/core/lending/heldCash';
 import {rowsCreatedBy} from '@field/core/lending/rowCash';
 import {addDaysTo} from '@field/core/values/dates';

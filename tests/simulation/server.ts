@@ -1,5 +1,5 @@
-import {Book} from '@field/core/changes/book';
-import {ENTITY_NAMES} from '@field/core/entities/registry';
+import type {Book} from '@field/core/changes/book';
+import {emptyBook, ENTITY_NAMES} from '@field/core/entities/registry';
 import {tableNames} from '@field/server/backup/everyTable';
 import {noteDelivered} from '@field/server/recovery/pushLog';
 import {handIn, holderOf, stillLacking} from '@field/server/recovery/recovery';
@@ -99,7 +99,7 @@ export class SimulatedServer {
   async inspect() {
     if (this.seen) return this.seen;
     const {db} = this.database;
-    const book = new Book();
+    const book = emptyBook();
     for (const entity of ENTITY_NAMES) {
       for (const row of await db.selectFrom(entity).selectAll().execute()) {
         book.put(entity, fromColumns(entity, row as any));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {Book} from '../changes/book';
+import {emptyBook} from '../entities/registry';
 import {addDaysTo} from '../values/dates';
 import {nextMeeting} from '../values/meetings';
 import {clashesWith} from './assignment';
@@ -10,7 +10,7 @@ import {comingMeetingDays, meetingDaysFor, rhythmOf} from './rescheduling';
 const WEDNESDAY = '2027-03-10';
 const NEXT_WEEK = {meetingEveryWeeks: 2, firstMeetingOn: '2027-03-17'};
 
-const book = new Book();
+const book = emptyBook();
 for (const [name, fields] of Object.entries({
   Amwa: {closed: true},
   Bela: NEXT_WEEK,

@@ -1,6 +1,5 @@
-import type {Context, Refusal, Step} from '../entities/entity';
+import {type Context, referencesIn, type Refusal, type Step} from '../entities/entity';
 import type {AnyRecord} from '../entities/records';
-import {entityOf, referencesIn} from '../entities/registry';
 import {withFields} from './book';
 import type {Change} from './change';
 
@@ -21,7 +20,7 @@ export function applyChange(change: Change, context: Context): AppliedStep | und
   const current: AnyRecord | undefined = book.peek(entity, id);
   const before = current?.deleted ? undefined : current;
   if (op === 'create' && before) {
-    entityOf(entity).catchUp?.(stepOf(change, undefined, before), context);
+    book.entityOf(entity).catchUp?.(stepOf(change, undefined, before), context);
     return undefined;
   }
   const start = op === 'create' ? {id, version: 0} : op === 'update' ? current : before;
@@ -30,19 +29,20 @@ export function applyChange(change: Change, context: Context): AppliedStep | und
   const record = withFields(start, {...payload, version, deleted: op === 'delete' || undefined});
   book.put(entity, record);
   const step = stepOf(change, before, record);
-  entityOf(entity).effects?.(step, context);
+  book.entityOf(entity).effects?.(step, context);
   return step;
 }
 
 function checkStep(step: AppliedStep, context: Context, unit: Change[]): Refusal | undefined {
   const {entity, recordId, op} = step.change;
   const record: AnyRecord = context.book.peek(entity, recordId) ?? step.record;
-  const missing = referencesIn(entity, op === 'delete' ? undefined : record).find(
+  const rules = context.book.entityOf(entity);
+  const missing = referencesIn(rules, op === 'delete' ? undefined : record).find(
     to => !to.isLoose && step.sets(to.field) && !context.book.get(to.entity, to.id),
   );
-  const isExcused = !context.onServer && entityOf(entity).outlivesAccess;
+  const isExcused = !context.onServer && rules.outlivesAccess;
   if (missing && !isExcused) return {code: 'notFound', field: missing.field};
-  return entityOf(entity).check?.({...step, record}, context, unit);
+  return rules.check?.({...step, record}, context, unit);
 }
 
 /** Judges a unit by its end state, once all its changes are applied. */

@@ -1,5 +1,5 @@
 import type {AnyRecord, EntityName, Records} from '../entities/records';
-import {entityOf} from '../entities/registry';
+import type {Entity} from '../entities/entity';
 import {Table} from './table';
 
 /** A field of the entity, or its `uniqueKey`. */
@@ -13,8 +13,14 @@ const NONE: readonly never[] = [];
  */
 export class Book {
   private readonly tables = new Map<EntityName, Table>();
+  private readonly base?: Book;
+  readonly entityOf: (name: EntityName) => Entity<AnyRecord>;
 
-  constructor(private readonly base?: Book) {}
+  /** Takes the book beneath it or, for the lowest layer, only the entities. */
+  constructor(beneath: Pick<Book, 'entityOf'>) {
+    this.entityOf = beneath.entityOf;
+    this.base = beneath instanceof Book ? beneath : undefined;
+  }
 
   protected tableOf(entity: EntityName): Table | undefined {
     return this.tables.get(entity);
@@ -41,7 +47,7 @@ export class Book {
     const table = this.tableOf(entity);
     if (!table) return beneath;
     const keyOf = (record: AnyRecord) =>
-      index === 'uniqueKey' ? entityOf(entity).uniqueKey?.(record) : record[index];
+      index === 'uniqueKey' ? this.entityOf(entity).uniqueKey?.(record) : record[index];
     const own = (table.find(index, keyOf, key) ?? NONE) as readonly Records[Name][];
     return beneath.filter(record => !table.records.has(record.id)).concat(own);
   }
@@ -61,7 +67,7 @@ export class Book {
 
   /** Another record that holds this one's unique key. */
   rivalOf<Name extends EntityName>(entity: Name, record: Records[Name]): Records[Name] | undefined {
-    const key = entityOf(entity).uniqueKey?.(record);
+    const key = this.entityOf(entity).uniqueKey?.(record);
     if (key === undefined) return undefined;
     return this.find(entity, 'uniqueKey', key).find(other => other.id !== record.id);
   }

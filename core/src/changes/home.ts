@@ -1,17 +1,28 @@
 import type {AnyRecord, EntityName} from '../entities/records';
-import {entityOf} from '../entities/registry';
+import type {Parent} from '../entities/entity';
 import type {Book} from './book';
+
+export const ofClient = ({clientId}: {clientId: string}): Parent => ({
+  entity: 'client',
+  id: clientId,
+});
+
+export const ofCenter = ({centerId}: {centerId: string}): Parent => ({
+  entity: 'center',
+  id: centerId,
+});
 
 /** Whose a record is. With neither a center nor an officer, it is the whole branch's. */
 export type Home = {centerId?: string; clientId?: string; sheetId?: string; officerId?: string};
 
 /** Follows a record's parents. It gives `undefined` when the book lacks one of them. */
 export function homeOf(book: Book, entity: EntityName, record: AnyRecord): Home | undefined {
-  const parent = entityOf(entity).parent(record);
+  const parent = book.entityOf(entity).parent(record);
   if (parent.entity === 'branch') return {};
   if (parent.entity === 'officer') return {officerId: parent.id};
   if (parent.entity === 'center') return {centerId: parent.id};
-  const owner = parent.entity === entity ? record : book.peek(parent.entity, parent.id);
+  const owner: AnyRecord | undefined =
+    parent.entity === entity ? record : book.peek(parent.entity, parent.id);
   if (typeof owner?.centerId !== 'string') return undefined;
   const {centerId} = owner;
   return parent.entity === 'client'

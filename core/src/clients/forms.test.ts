@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {Book} from '../changes/book';
+import {emptyBook} from '../entities/registry';
 import {problemFromIssue} from '../problems/fromIssue';
 import {addressForm, BLANK_ADDRESS, toTypedAddress} from './addressForm';
 import {BLANK_IDENTIFIER, identifierForm, identifierListForm} from './identifierForm';
@@ -76,7 +76,7 @@ describe('personal details', () => {
 });
 
 describe('identifiers', () => {
-  const book = new Book();
+  const book = emptyBook();
   const held: any = {id: 'held', version: 1, clientId: 'c', type: 'passport', value: 'K1234567'};
   book.put('identifier', held);
   const form = identifierForm({branch, book});
@@ -127,7 +127,7 @@ test('an address needs only its village and district, and a removed pin is clear
 });
 
 test('a placement keeps only what still exists, and never swaps a chosen center', () => {
-  const book = new Book();
+  const book = emptyBook();
   book.put('center', {id: 'east', version: 1});
   book.put('center', {id: 'shut', version: 1, closed: true});
   book.put('group', {id: 'lotus', version: 1, centerId: 'east'});

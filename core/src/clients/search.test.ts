@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import {Book} from '../changes/book';
+import {emptyBook} from '../entities/registry';
 import {lookAlikesOf, sharersOfPhone} from './lookAlikes';
 import {createClientSearch} from './search';
 import {suggestVillages} from './villages';
 
 function bookOf(...clients: Record<string, unknown>[]) {
-  const book = new Book();
+  const book = emptyBook();
   clients.forEach((client, index) => book.put('client', {id: `c${index}`, version: 1, ...client}));
   return book;
 }
@@ -50,7 +50,7 @@ describe('search', () => {
     const name = fc.constantFrom('Asha Devi', 'Devi Asha', 'Ma Nu', 'Zoë Das', undefined);
     const edits = fc.array(fc.tuple(fc.nat(6), name, fc.constantFrom('', 'de', 'zoe')));
     const property = fc.property(edits, steps => {
-      const [changing, search] = [new Book(), createClientSearch()];
+      const [changing, search] = [emptyBook(), createClientSearch()];
       for (const [id, displayName, query] of steps) {
         if (displayName) changing.put('client', {id: `c${id}`, version: 1, displayName});
         else changing.forget('client', `c${id}`);
@@ -84,7 +84,7 @@ describe('look-alikes', () => {
 });
 
 test('villages are suggested once each, with their district, until one is chosen', () => {
-  const book = new Book();
+  const book = emptyBook();
   const known = ['Rampur Gaya', 'Rampur Gaya', 'rampur GAYA', 'Rampur Nawada', 'Balrampur Gaya'];
   known.forEach((place, index) => {
     const [village, district] = place.split(' ');

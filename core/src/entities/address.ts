@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import type {Book} from '../changes/book';
 import type {Problem} from '../problems/problem';
-import {checkPin, type Entity, fieldsExcept, forBothRoles, ofClient} from './entity';
+import {ofClient} from '../changes/home';
+import {checkPin, type Entity, fieldsExcept, forBothRoles} from './entity';
 import {idField, labelField, lineField, pinFields, type Stored} from './fields';
 
 export const ADDRESS_TYPES = ['home', 'business'] as const;

@@ -47,6 +47,7 @@ export const collectionSheet: Entity<CollectionSheet> = {
   rights: forBothRoles<CollectionSheet>({create: true}),
   references: {centerId: 'center'},
   outlivesAccess: true,
+  duplicateCode: 'duplicateSheet',
   uniqueKey: ({centerId, meetingDate}) => sheetKey(centerId, meetingDate),
   check: ({record}, {today}) => checkMeetingDate(record.meetingDate, today),
   effects({record}, {book, actor, at, onServer}) {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Book} from '../changes/book';
-import {type Entity, forBothRoles, ofClient} from './entity';
+import {ofClient} from '../changes/home';
+import {type Entity, forBothRoles} from './entity';
 import {idField, type Stored} from './fields';
 
 export const DOCUMENT_KINDS = ['photo', 'idScan', 'agreement', 'other'] as const;

@@ -1,27 +1,24 @@
 import type {z} from 'zod';
 import type {Branch, Role} from '../branch';
 import type {Book} from '../changes/book';
-import type {Change} from '../changes/change';
-import type {SheetDraft} from '../lending/sheetDraft';
+import type {Change, ConflictCode} from '../changes/change';
 import type {Problem} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
-import type {AnyRecord, EntityName} from './records';
+import type {AnyRecord, EntityName, Fields} from './records';
 
 /** Who makes a change, when, and the records that it reads and writes. */
-export type Context = {
+export interface Context {
   book: Book;
   branch: Branch;
   actor: {id: string; role: Role};
   at: number;
   today: IsoDate;
-  /** The sheets that are open on the phone that saves the change. */
-  openSheets?: readonly SheetDraft[];
   /** When the change reached the server, which no caller chooses. On a phone it is `at`. */
   receivedAt: number;
   onServer: boolean;
   /** Where a phone knows it: the day from which its book holds every ledger line. */
   historyFrom?: IsoDate;
-};
+}
 
 /** One change as the rules see it. `before` is absent for a create or a restore. */
 export type Step<Data> = {
@@ -42,8 +39,7 @@ export type Rights<Data> = {
 };
 
 /** The record that another one belongs to. Access and the feed's scope follow from it. */
-export type Parent =
-  {entity: 'branch'} | {entity: 'officer' | 'center' | 'client' | 'collectionSheet'; id: string};
+export type Parent = {entity: 'branch'} | {entity: EntityName; id: string};
 
 export type Entity<Data> = {
   /** The fields that a change may carry. */
@@ -60,6 +56,8 @@ export type Entity<Data> = {
   outlivesAccess?: true;
   /** Unique within the branch, among records that are not deleted. */
   uniqueKey?(record: Data): string;
+  /** The conflict that answers a record which has a `rival`, or was merged into one. */
+  duplicateCode?: ConflictCode;
   /** May refuse a unit. `record` and the book are in the unit's end state. */
   check?(step: Step<Data>, context: Context, unit: readonly Change[]): Refusal | undefined;
   /** Writes what follows from a change. It never refuses, and a record that it needs may be absent. */
@@ -78,15 +76,24 @@ export const fieldsExcept = <Shape extends z.ZodRawShape>(
 
 export const ofBranch = (): Parent => ({entity: 'branch'});
 
-export const ofClient = ({clientId}: {clientId: string}): Parent => ({
-  entity: 'client',
-  id: clientId,
-});
+export type Reference = {field: string; entity: EntityName; id: string; isLoose: boolean};
 
-export const ofCenter = ({centerId}: {centerId: string}): Parent => ({
-  entity: 'center',
-  id: centerId,
-});
+/** The records that these fields name. */
+export function referencesIn(
+  {references, looseReferences}: Entity<AnyRecord>,
+  fields: Fields | null | undefined,
+): Reference[] {
+  const found: Reference[] = [];
+  for (const declared of [references, looseReferences]) {
+    for (const field in declared) {
+      const [entity, id] = [declared[field], fields?.[field]];
+      if (entity && typeof id === 'string') {
+        found.push({field, entity, id, isLoose: declared === looseReferences});
+      }
+    }
+  }
+  return found;
+}
 
 export function checkPin({lat, lng}: {lat?: number; lng?: number}): Problem | undefined {
   if ((lat === undefined) === (lng === undefined)) return undefined;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {checkNotFuture, type Entity, fieldsExcept, forBothRoles, ofClient} from './entity';
+import {ofClient} from '../changes/home';
+import {checkNotFuture, type Entity, fieldsExcept, forBothRoles} from './entity';
 import {dateField, idField, labelField, nameField, type Stored} from './fields';
 
 export const RELATIONS = ['spouse', 'child', 'parent', 'sibling', 'other'] as const;

@@ -2,7 +2,8 @@ import {z} from 'zod';
 import type {Book} from '../changes/book';
 import type {Problem} from '../problems/problem';
 import {foldForSearch} from '../values/text';
-import {type Entity, forBothRoles, ofCenter} from './entity';
+import {ofCenter} from '../changes/home';
+import {type Entity, forBothRoles} from './entity';
 import {idField, labelField, type Stored, TEXT_LIMITS} from './fields';
 
 export const groupSchema = z.object({

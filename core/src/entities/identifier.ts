@@ -7,7 +7,8 @@ import {
   judgeIdentifier,
   parseIdentifier,
 } from '../values/identifiers';
-import {type Entity, fieldsExcept, forBothRoles, ofClient} from './entity';
+import {ofClient} from '../changes/home';
+import {type Entity, fieldsExcept, forBothRoles} from './entity';
 import {dateField, idField, labelField, type Stored, TEXT_LIMITS} from './fields';
 
 export const identifierSchema = z.object({
@@ -51,6 +52,7 @@ export const identifier: Entity<Identifier> = {
   references: {clientId: 'client'},
   looseReferences: {scanDocId: 'document'},
   uniqueKey: identifierKey,
+  duplicateCode: 'duplicateIdentifier',
   check({record, sets}, {book}) {
     if (record.deleted) return checkHasIdentifier(book, record.clientId);
     const rival = sets('type', 'label', 'value') ? book.rivalOf('identifier', record) : undefined;

@@ -3,7 +3,8 @@ import {checkBalances, entryIdOf, type NewLine, reversalOf, writeLine} from '../
 import {noteCorrection} from '../lending/sheetAmendments';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
-import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
+import {ofClient} from '../changes/home';
+import {checkNotFuture, type Context, type Entity, type Step} from './entity';
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
 
 const LEDGER_KINDS = ['disbursement', 'collection', 'payment', 'withdrawal', 'reversal'] as const;

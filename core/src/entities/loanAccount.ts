@@ -12,7 +12,8 @@ import {
 } from '../lending/terms';
 import type {Problem} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
-import {checkNotFuture, type Context, type Entity, ofClient, type Step} from './entity';
+import {ofClient} from '../changes/home';
+import {checkNotFuture, type Context, type Entity, type Step} from './entity';
 import {amountField, dateField, idField, lineField, type Stored} from './fields';
 import {feeField, type LoanProduct, rateField} from './loanProduct';
 

@@ -13,7 +13,8 @@ import {
   update,
 } from '../testing/memoryBranch';
 import {kindOfField} from './fields';
-import {ENTITY_NAMES, entityOf, referencesIn, storedFieldsOf} from './registry';
+import {referencesIn} from './entity';
+import {ENTITY_NAMES, storedFieldsOf, entityOf} from './registry';
 
 const ASHA = idsOf('asha');
 const {clientId} = ASHA;
@@ -102,7 +103,7 @@ test.each([
   ['client', 'photoDocId', 'document'],
   ['identifier', 'scanDocId', 'document'],
 ])('%s: %s names a %s', (entity, field, named) => {
-  expect(referencesIn(entity, {[field]: 'some-id'})).toMatchObject([{entity: named}]);
+  expect(referencesIn(entityOf(entity), {[field]: 'some-id'})).toMatchObject([{entity: named}]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {Book} from '../changes/book';
 import {address} from './address';
 import {center} from './center';
 import {client} from './client';
@@ -13,13 +14,13 @@ import {ledgerLine} from './ledgerLine';
 import {loanAccount} from './loanAccount';
 import {loanProduct} from './loanProduct';
 import {officer} from './officer';
-import type {AnyRecord, EntityName, Fields, Records} from './records';
+import type {AnyRecord, EntityName} from './records';
 import {reviewItem} from './reviewItem';
 import {savingsAccount} from './savingsAccount';
 import {visit} from './visit';
 
 /** Parents come before their children. */
-const entities: {[Name in EntityName]: Entity<Records[Name]>} = {
+const entities = {
   officer,
   loanProduct,
   center,
@@ -38,29 +39,23 @@ const entities: {[Name in EntityName]: Entity<Records[Name]>} = {
   reviewItem,
 };
 
+type RecordsOf<Listed> = {
+  [Name in keyof Listed]: Listed[Name] extends Entity<infer Data> ? Data : never;
+};
+
+declare module './records' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface Records extends RecordsOf<typeof entities> {}
+}
+
 export const ENTITY_NAMES = Object.keys(entities) as EntityName[];
 
 export const entityOf = (name: EntityName) => entities[name] as unknown as Entity<AnyRecord>;
+
+export const emptyBook = () => new Book({entityOf});
 
 /** The schema of each stored field, written or derived. */
 export function storedFieldsOf(name: EntityName): Record<string, z.ZodType> {
   const {schema, derived} = entityOf(name);
   return {...schema.shape, ...derived?.shape};
-}
-
-export type Reference = {field: string; entity: EntityName; id: string; isLoose: boolean};
-
-/** The records that these fields name. */
-export function referencesIn(name: EntityName, fields: Fields | null | undefined): Reference[] {
-  const {references, looseReferences} = entityOf(name);
-  const found: Reference[] = [];
-  for (const declared of [references, looseReferences]) {
-    for (const field in declared) {
-      const [entity, id] = [declared[field], fields?.[field]];
-      if (entity && typeof id === 'string') {
-        found.push({field, entity, id, isLoose: declared === looseReferences});
-      }
-    }
-  }
-  return found;
 }

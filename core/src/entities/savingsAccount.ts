@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {openSavingsOf} from '../lending/savings';
 import {checkNoCashOnOpenSheet} from '../lending/unpostedCash';
-import {type Entity, forBothRoles, ofClient} from './entity';
+import {ofClient} from '../changes/home';
+import {type Entity, forBothRoles} from './entity';
 import {amountField, idField, instantField, type Stored} from './fields';
 
 export const savingsAccountSchema = z.object({

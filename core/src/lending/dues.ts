@@ -4,6 +4,7 @@ import type {IsoDate} from '../values/dates';
 import {meetsOn} from '../values/meetings';
 import {sumAmounts} from '../values/money';
 import {lastPassedMeeting, sheetOn} from './meetingHistory';
+import {activeSavingsOf} from './savings';
 import {type RunningLoan, unpaidBy} from './schedule';
 import {loanDueAt, type UnpostedCash} from './sheetDues';
 
@@ -16,9 +17,6 @@ const isRunning = (loan: LoanAccount): loan is DisbursedLoan => loan.status === 
 
 export const runningLoansOf = (book: Book, clientId: string) =>
   book.find('loanAccount', 'clientId', clientId).filter(isRunning);
-
-export const activeSavingsOf = (book: Book, clientId: string) =>
-  book.find('savingsAccount', 'clientId', clientId).filter(({status}) => status === 'active');
 
 /** An installment is in arrears only once a meeting on or after its due date has passed. */
 export const arrearsAfter = (loan: RunningLoan, passedMeeting: IsoDate | undefined) =>

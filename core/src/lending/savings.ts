@@ -1,6 +1,8 @@
 import type {Book} from '../changes/book';
 import type {SavingsAccount} from '../entities/savingsAccount';
-import {activeSavingsOf} from './dues';
+
+export const activeSavingsOf = (book: Book, clientId: string) =>
+  book.find('savingsAccount', 'clientId', clientId).filter(({status}) => status === 'active');
 
 /** Where a client has two, the order of ids makes every device choose the same one. */
 export const openSavingsOf = (book: Book, clientId: string, exceptId?: string) =>

@@ -4,7 +4,8 @@ import type {CollectionEntry} from '../entities/collectionEntry';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {compareNames} from '../values/order';
-import {activeSavingsOf, runningLoansOf} from './dues';
+import {runningLoansOf} from './dues';
+import {activeSavingsOf} from './savings';
 import {lastMeetingBefore} from './meetingHistory';
 import {loanDueAt, type PhoneFacts, savingsDueAt} from './sheetDues';
 

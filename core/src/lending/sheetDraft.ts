@@ -6,7 +6,8 @@ import {dateField} from '../entities/fields';
 import {accept, type Parsed, type Problem, refuse} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
 import {parseAmount, sumAmounts, toTypedAmount} from '../values/money';
-import {activeSavingsOf, wasDisbursed} from './dues';
+import {wasDisbursed} from './dues';
+import {activeSavingsOf} from './savings';
 import {absentClients, generateRows, type RowFigures, type SheetRow, sheetRowSchema} from './sheet';
 import {loanDueAt, type PhoneFacts, type SheetSetting} from './sheetDues';
 

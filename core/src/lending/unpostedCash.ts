@@ -8,6 +8,13 @@ import {sheetOn} from './meetingHistory';
 import {checkRow, type SheetDraft} from './sheetDraft';
 import type {UnpostedCash} from './sheetDues';
 
+declare module '../entities/entity' {
+  interface Context {
+    /** The sheets that are open on the phone that saves the change. */
+    openSheets?: readonly SheetDraft[];
+  }
+}
+
 type RowCash = UnpostedCash & {clientId: string};
 
 // Drafts are immutable, and a keystroke on one sheet must not read the others again.

@@ -1,6 +1,7 @@
 import type {Branch} from '../branch';
 import {type AppliedStep, applyChange, checkUnit} from '../changes/apply';
 import {Book} from '../changes/book';
+import {emptyBook} from '../entities/registry';
 import type {Change} from '../changes/change';
 import {checkRights, parsePayload} from '../changes/payload';
 import type {Context, Refusal} from '../entities/entity';
@@ -82,7 +83,7 @@ export function sheetOf(meetingDate: string, ...rows: Fields[]): Edit[] {
  * week, first due `TODAY`. Asha and Devi save 20 a week. Gita is active and has no account.
  */
 export class MemoryBranch {
-  readonly book = new Book();
+  readonly book = emptyBook();
   private changeCount = 0;
 
   constructor() {

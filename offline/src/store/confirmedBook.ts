@@ -1,7 +1,7 @@
 import {Book} from '@field/core/changes/book';
 import {HISTORY_ENTITIES} from '@field/core/changes/change';
 import type {EntityName, Records} from '@field/core/entities/records';
-import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {ENTITY_NAMES, entityOf} from '@field/core/entities/registry';
 
 const HISTORY = new Set<EntityName>(HISTORY_ENTITIES);
 
@@ -19,6 +19,10 @@ export class ConfirmedBook extends Book {
   isDamaged = false;
   private readonly putOff: HistoryWork[] = [];
   private isWorking = false;
+
+  constructor() {
+    super({entityOf});
+  }
 
   putOffHistoryWork(work: HistoryWork): void {
     this.putOff.push(work);

@@ -1,7 +1,8 @@
 import {type Change, recordKey} from '@field/core/changes/change';
 import {parsePayload, updatableFields} from '@field/core/changes/payload';
 import type {Fields} from '@field/core/entities/records';
-import {referencesIn} from '@field/core/entities/registry';
+import {referencesIn} from '@field/core/entities/entity';
+import {entityOf} from '@field/core/entities/registry';
 import {type Action, asQueued, dependantsOf, isMergedSheet, isSameRecord} from './action';
 import {
   choiceOf,
@@ -62,7 +63,7 @@ function withOrphans(action: Action, known: Knowledge, dispute?: Dispute): Actio
     if (isDeleted || !known.book.get(entity, recordId)) absent.add(recordKey(entity, recordId));
   }
   const needsAbsent = ({entity, recordId: id, payload}: Change) =>
-    [{entity, id, isLoose: false}, ...referencesIn(entity, payload)].some(
+    [{entity, id, isLoose: false}, ...referencesIn(entityOf(entity), payload)].some(
       to => !to.isLoose && absent.has(recordKey(to.entity, to.id)),
     );
   return setOf(action, known).filter(each => {

@@ -1,5 +1,6 @@
 import type {EntityName} from '@field/core/entities/records';
-import {referencesIn} from '@field/core/entities/registry';
+import {referencesIn} from '@field/core/entities/entity';
+import {entityOf} from '@field/core/entities/registry';
 import {type Action, blockersOf} from './action';
 import type {View} from './replay';
 
@@ -22,7 +23,9 @@ export function concerns(action: Action, id?: string, entities?: readonly Entity
   const {clientId, centerId} = action.subject;
   return action.changes.some(({entity, recordId, payload}, index) => {
     if (entities && !entities.includes(entity)) return false;
-    const named = [payload, action.former[index]].flatMap(fields => referencesIn(entity, fields));
+    const named = [payload, action.former[index]].flatMap(fields =>
+      referencesIn(entityOf(entity), fields),
+    );
     return !id || [recordId, clientId ?? centerId, ...named.map(to => to.id)].includes(id);
   });
 }

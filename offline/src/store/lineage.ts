@@ -1,6 +1,7 @@
 import {type Change, recordKey} from '@field/core/changes/change';
 import type {EntityName} from '@field/core/entities/records';
-import {referencesIn} from '@field/core/entities/registry';
+import {referencesIn} from '@field/core/entities/entity';
+import {entityOf} from '@field/core/entities/registry';
 
 /** Which earlier changes a new one builds on. */
 export class Lineage {
@@ -29,7 +30,7 @@ export class Lineage {
 
   /** The creates of the records that a change names and, for an account, its client's activation. */
   parentsOf({entity, payload}: Pick<Change, 'entity' | 'payload'>): string[] {
-    const creates = referencesIn(entity, payload).flatMap(to =>
+    const creates = referencesIn(entityOf(entity), payload).flatMap(to =>
       to.isLoose ? [] : (this.creates.get(recordKey(to.entity, to.id)) ?? []),
     );
     const isAccount = entity === 'loanAccount' || entity === 'savingsAccount';

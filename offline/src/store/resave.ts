@@ -1,5 +1,6 @@
 import {applyChange} from '@field/core/changes/apply';
 import {Book} from '@field/core/changes/book';
+import {emptyBook} from '@field/core/entities/registry';
 import {type Change, toRow} from '@field/core/changes/change';
 import type {NewId} from '@field/core/changes/ids';
 import {changedFields, formerValues} from '@field/core/changes/payload';
@@ -65,7 +66,7 @@ export function resave(resaving: Resaving, setting: Setting): Action[] {
   const {set, keep, dispute} = resaving;
   const {actions, leftOut, owner, newId} = setting;
   // After a restore, the records on this phone may hold what the server has lost.
-  const book = new Book(setting.pullState.hasOldVersions ? undefined : setting.book);
+  const book = new Book(setting.pullState.hasOldVersions ? emptyBook() : setting.book);
   if (dispute) book.put(dispute.change.entity, dispute.theirs);
   const lineage = new Lineage(setting.lineage);
   const others = actions.filter(action => !set.includes(action));

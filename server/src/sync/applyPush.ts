@@ -1,4 +1,5 @@
-import {referencesIn} from '@field/core/entities/registry';
+import {referencesIn} from '@field/core/entities/entity';
+import {entityOf} from '@field/core/entities/registry';
 import {branchOf} from '../store/branches';
 import type {BranchRow, Db} from '../store/tables';
 import {type Answer, loadAnswers, saveAnswers} from './answers';
@@ -22,7 +23,7 @@ function recordsNamed(items: Item[], stored: Map<string, Answer>): RecordName[] 
     if (result) return result.status === 'conflict' && result.record ? [result.record] : [];
     if (!change) return [];
     const {entity, recordId, payload} = change;
-    return [{entity, id: recordId}, ...referencesIn(entity, payload)];
+    return [{entity, id: recordId}, ...referencesIn(entityOf(entity), payload)];
   });
 }
 

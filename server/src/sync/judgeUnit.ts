@@ -4,8 +4,9 @@ import {Book} from '@field/core/changes/book';
 import {type Conflict, type ConflictCode, type Result, toRow} from '@field/core/changes/change';
 import {checkRights, replacesOnlyWhatWasSeen} from '@field/core/changes/payload';
 import type {Context, Refusal} from '@field/core/entities/entity';
-import type {AnyRecord, EntityName} from '@field/core/entities/records';
-import {referencesIn} from '@field/core/entities/registry';
+import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
+import {referencesIn} from '@field/core/entities/entity';
+import {entityOf} from '@field/core/entities/registry';
 import {checkCanHold, holdUnit, leftCashInReview} from '@field/core/review/hold';
 import {releaseApplied} from '@field/core/review/release';
 import {dayOf} from '@field/core/values/dates';
@@ -37,7 +38,10 @@ export type Verdict =
 
 function reachOfChange({entity, recordId, payload}: TimedChange, book: Book, court: Court): Reach {
   let worst: Reach = 'now';
-  for (const to of [{entity, id: recordId, isLoose: false}, ...referencesIn(entity, payload)]) {
+  for (const to of [
+    {entity, id: recordId, isLoose: false},
+    ...referencesIn(entityOf(entity), payload),
+  ]) {
     const record = book.peek(to.entity, to.id);
     const reach = record ? court.reachOf(book, to.entity, record) : 'now';
     if (reach === 'never') return reach;
@@ -72,16 +76,18 @@ function checkVersion(change: TimedChange, book: Book, court: Court): Result | u
 }
 
 function failureOf(change: TimedChange, {rival, ...problem}: Refusal, book: Book, court: Court) {
-  if (!rival) return rejected(change.id, problem);
+  const {duplicateCode} = entityOf(change.entity);
+  if (!rival || !duplicateCode) return rejected(change.id, problem);
   const isHers = court.reachOf(book, change.entity, rival) === 'now';
-  return conflict(change, 'duplicateIdentifier', isHers ? rival : undefined, court);
+  return conflict(change, duplicateCode, isHers ? rival : undefined, court);
 }
 
 function resultOf(change: TimedChange, version: number, book: Book, court: Court): Result {
   const {id, entity, recordId} = change;
-  const firstSheetId = entity === 'collectionSheet' && book.peek(entity, recordId)?.mergedInto;
-  if (firstSheetId)
-    return conflict(change, 'duplicateSheet', book.get(entity, firstSheetId), court);
+  const {duplicateCode} = entityOf(entity);
+  const {mergedInto}: Fields = book.peek(entity, recordId) ?? {};
+  if (duplicateCode && typeof mergedInto === 'string')
+    return conflict(change, duplicateCode, book.get(entity, mergedInto), court);
   return {id, status: 'ok', version, ...(leftCashInReview(change, book) && {review: true})};
 }
 
@@ -110,8 +116,7 @@ function apply(unit: Unit, context: Context, court: Court): Verdict {
 }
 
 function hold(unit: Unit, context: Context, {caller}: Court): Verdict {
-  const work = unit.map(({former, ...change}) => change) as Unit;
-  holdUnit(caller.active ? 'leftBehind' : 'deactivated', work, context);
+  holdUnit(caller.active ? 'leftBehind' : 'deactivated', unit, context);
   const results = unit.map(({id, baseVersion}): Result => {
     return {id, status: 'ok', version: baseVersion + 1, review: true};
   });

@@ -1,6 +1,7 @@
 import {Book, type IndexName} from '@field/core/changes/book';
 import {recordKey} from '@field/core/changes/change';
 import type {EntityName, Records} from '@field/core/entities/records';
+import {entityOf} from '@field/core/entities/registry';
 import {type Author, fromColumns} from '../store/columns';
 import {selectRows} from '../store/records';
 import type {Db} from '../store/tables';
@@ -20,7 +21,7 @@ export class LoadedBook extends Book {
     private readonly db: Db,
     private readonly branchId: string,
   ) {
-    super();
+    super({entityOf});
   }
 
   override peek<Name extends EntityName>(entity: Name, id: string): Records[Name] | undefined {

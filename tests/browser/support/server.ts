@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {resolve} from 'node:path';
-import {Book} from '@field/core/changes/book';
+import {emptyBook} from '@field/core/entities/registry';
 import {fromRow} from '@field/core/changes/change';
 import {idSeries} from '@field/core/changes/ids';
 import {DAY_MS} from '@field/core/values/dates';
@@ -51,7 +51,7 @@ export async function startSampleServer(sample: Sample) {
 
   /** All that the server gives this person. */
   async function book(username = 'priya') {
-    const records = new Book();
+    const records = emptyBook();
     for (let page: any = {more: true}; page.more;) {
       page = await call(username, `/sync/pull${page.cursor ? `?since=${page.cursor}` : ''}`);
       for (const row of page.records) records.put(row.entity, fromRow(row));

@@ -1,12 +1,11 @@
-import {Book} from '@field/core/changes/book';
-import {ENTITY_NAMES, storedFieldsOf} from '@field/core/entities/registry';
+import {emptyBook, ENTITY_NAMES, storedFieldsOf} from '@field/core/entities/registry';
 import {formatsFor} from '@field/core/values/formats';
 import {records} from '../../locales/en/records';
 import {differencesBetween} from './differences';
 import {fieldText} from './fieldText';
 import {whenText} from './whenText';
 
-const book = new Book();
+const book = emptyBook();
 book.put('group', {id: 'group-lotus', version: 2, name: 'Lotus', deleted: true});
 const formats = formatsFor({country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'});
 const wording = {book, formats};
