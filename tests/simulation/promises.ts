@@ -17,10 +17,12 @@ function isHers(book: Book, person: Person, entity: any, record: any) {
   return (centerId ? book.get('center', centerId)!.officerId : officerId) === person.id;
 }
 
-/** Notes the edits whose every value the server is seen to hold. */
-function noteAgreed(world: World, rows: any[]) {
+/** Notes the conflicting edits whose every value the server is seen to hold. */
+function noteAgreed(world: World, rows: any[], justInConflict: number[] = []) {
   const byId = new Map(rows.map(({id, data}) => [id, data]));
-  for (const [at, {changes}] of world.saved) {
+  for (const {changes, state} of world.phones.flatMap(({store}) => store.actions)) {
+    const at = changes[0].at!;
+    if (state !== 'conflict' && !justInConflict.includes(at)) continue;
     for (const {op, recordId, payload} of changes) {
       const data = op === 'update' && byId.get(recordId);
       const isHeld = ([field, value]) => !isTraced(field) && data[field] === (value ?? undefined);
@@ -60,6 +62,7 @@ export async function checkPushReply(world: World, person: Person, changes: any[
   noteAgreed(
     world,
     results.flatMap(({record}) => record ?? []),
+    changes.filter((_, index) => results[index].status === 'conflict').map(({at}) => at),
   );
   const {book, history} = await world.server.inspect();
   results.forEach(({status, code, record: shown}, index) => {

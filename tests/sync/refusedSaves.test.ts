@@ -186,3 +186,14 @@ test('a save whose whole request was refused has not been judged, and still coun
   expect(store.book.get('loanAccount', loanAccountId).outstanding).toBe(900);
   expect(savesLeftOut(store)).toEqual([]);
 });
+
+test('a launch judges the queue without reading the history', async () => {
+  const {admin, post, server} = branch;
+  await admin.submit();
+  await admin.save(...newClient('client-zoya', CENTER));
+  await admin.save(post('asha', {loanAmount: 50}));
+  await admin.save(post('asha', {kind: 'withdrawal', savingsAmount: 10}));
+  const {store} = await openPhone(server, server.admin, admin.storage);
+  expect(store.book.get('loanAccount', loanAccountId).outstanding).toBe(850);
+  expect([store.leftOut.size, store.confirmedBook.workOnHistory()]).toEqual([0, true]);
+});

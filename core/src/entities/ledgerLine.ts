@@ -90,7 +90,9 @@ function firstDayToCheck(
   if (savingsAmount >= 0) return undefined;
   const openedAt = book.get('savingsAccount', savingsAccountId)?.openedAt ?? 0;
   const lacksLines = date < historyFrom && dayOf(openedAt, branch.timeZone) < historyFrom;
-  return lacksLines ? historyFrom : date;
+  const day = lacksLines ? historyFrom : date;
+  // A phone has no line dated after today, so it need not read its history to know that.
+  return onServer || day < today ? day : undefined;
 }
 
 function check({record}: Step<LedgerLine>, context: Context): Problem | undefined {
