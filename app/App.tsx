@@ -2,7 +2,6 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {SessionProvider} from './src/components/context/session';
 import {ConfirmHost} from './src/components/dialog/ConfirmHost';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {paperTheme} from './src/components/libraryThemes';
@@ -12,6 +11,7 @@ import {ToastHost} from './src/components/toast/ToastHost';
 import {startCrashReports} from './src/device/crashReports';
 import {TranslationProvider} from './src/locales/useTranslation';
 import {SessionGate} from './src/navigation/SessionGate';
+import {SessionProvider} from './src/startup/SessionProvider';
 
 startCrashReports();
 

@@ -1,23 +1,14 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {readFileSync} from 'node:fs';
+import {resolve} from 'node:path';
 import {expect, test} from './support/fixtures';
 import {LARGE_TEXT, scaleText} from './support/largeText';
 import type {Phone} from './support/phone';
 import {TOUR, walk} from './support/tour';
 
-const SOURCE = resolve(__dirname, '../../app/src');
+const NAVIGATOR = resolve(__dirname, '../../app/src/navigation/SignedInStack.tsx');
 
-/** A screen can be registered only under a name that `RouteParams` declares. */
-function declaredRoutes() {
-  const files = readdirSync(SOURCE, {recursive: true, encoding: 'utf8'});
-  return files
-    .filter(file => /\.tsx?$/.test(file))
-    .flatMap(file => {
-      const source = readFileSync(join(SOURCE, file), 'utf8');
-      const members = /interface RouteParams \{([^]*?)\n *\}\n/.exec(source)?.[1] ?? '';
-      return members.match(/(?<=^ +)[A-Z]\w+(?=:)/gm) ?? [];
-    });
-}
+const declaredRoutes = () =>
+  readFileSync(NAVIGATOR, 'utf8').match(/(?<=<Stack\.Screen\s+name=")\w+/g) ?? [];
 
 /** Controls smaller than a thumb, anything past a side of the screen, and words split over lines. */
 const layoutFaults = ({page}: Phone) =>

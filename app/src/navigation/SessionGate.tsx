@@ -1,13 +1,12 @@
 import {useSessionState} from '../components/context/session';
-import {useOpenWorkspace} from '../components/context/useOpenWorkspace';
 import {WorkspaceContext} from '../components/context/workspace';
 import {OnlineReads} from '../components/api/OnlineReads';
 import {OpeningScreen} from '../screens/signIn/OpeningScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
-import {allFeatures} from './features';
+import {useOpenWorkspace} from '../startup/useOpenWorkspace';
 import {SignedInStack} from './SignedInStack';
 
-/** Picks the sign-in screen or the app. Behind a locked screen, her services still send her work. */
+/** Picks the sign-in screen or the app. Behind a locked screen, the workspace still syncs. */
 export function SessionGate() {
   const {status} = useSessionState();
   const {workspace, obstacle, openHere} = useOpenWorkspace();
@@ -15,15 +14,9 @@ export function SessionGate() {
   if (!workspace) {
     return isAdmitted ? <OpeningScreen obstacle={obstacle} onRetry={openHere} /> : <SignInScreen />;
   }
-  const withServices = allFeatures()
-    .flatMap(feature => feature.services ?? [])
-    .reduceRight(
-      (inner, Service) => <Service>{inner}</Service>,
-      isAdmitted ? <SignedInStack /> : <SignInScreen />,
-    );
   return (
     <WorkspaceContext value={workspace}>
-      <OnlineReads>{withServices}</OnlineReads>
+      <OnlineReads>{isAdmitted ? <SignedInStack /> : <SignInScreen />}</OnlineReads>
     </WorkspaceContext>
   );
 }

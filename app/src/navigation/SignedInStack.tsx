@@ -3,18 +3,96 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ComponentType, useEffect} from 'react';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import {useEffect} from 'react';
 import {ConnectionBanner} from '../components/ConnectionBanner';
 import {useIsAdmin} from '../components/context/workspace';
 import {navigationTheme} from '../components/libraryThemes';
 import {ScreenBanner} from '../components/Screen';
 import {followBackButton} from '../device/backButton';
 import {noteScreen} from '../device/crashReports';
-import {allFeatures} from './features';
+import {AboutScreen} from '../screens/about/AboutScreen';
+import {LoanApplicationsScreen} from '../screens/admin/loanApplications/LoanApplicationsScreen';
+import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
+import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
+import {RecoveryScreen} from '../screens/admin/recovery/RecoveryScreen';
+import {ReviewListScreen} from '../screens/admin/reviews/ReviewListScreen';
+import {TotalsScreen} from '../screens/admin/totals/TotalsScreen';
+import {ApplicationScreen} from '../screens/officer/accounts/ApplicationScreen';
+import {LoanScreen} from '../screens/officer/accounts/LoanScreen';
+import {SavingsScreen} from '../screens/officer/accounts/SavingsScreen';
+import {CenterFormScreen} from '../screens/officer/centers/CenterFormScreen';
+import {CenterScreen} from '../screens/officer/centers/CenterScreen';
+import {CentersScreen} from '../screens/officer/centers/CentersScreen';
+import {ClientsScreen} from '../screens/officer/clients/ClientsScreen';
+import {SheetScreen} from '../screens/officer/collections/SheetScreen';
+import {SheetsScreen} from '../screens/officer/collections/SheetsScreen';
+import {DecisionsScreen} from '../screens/officer/decisions/DecisionsScreen';
+import {GroupScreen} from '../screens/officer/groups/GroupScreen';
+import {HistoryScreen} from '../screens/officer/history/HistoryScreen';
+import {OnboardingScreen} from '../screens/officer/onboarding/OnboardingScreen';
+import {PathScreen} from '../screens/officer/path/PathScreen';
+import {ProductFormScreen} from '../screens/officer/products/ProductFormScreen';
+import {ProductScreen} from '../screens/officer/products/ProductScreen';
+import {ProductsScreen} from '../screens/officer/products/ProductsScreen';
+import {ClientScreen} from '../screens/officer/profile/ClientScreen';
+import {EditAddressScreen} from '../screens/officer/profile/EditAddressScreen';
+import {EditClientScreen} from '../screens/officer/profile/EditClientScreen';
+import {EditIdentifierScreen} from '../screens/officer/profile/EditIdentifierScreen';
+import {MoveClientScreen} from '../screens/officer/profile/MoveClientScreen';
+import {StuckSaveScreen} from '../screens/officer/sync/StuckSaveScreen';
+import {SyncScreen} from '../screens/officer/sync/SyncScreen';
 import {MainDrawer} from './MainDrawer';
 
-const Stack = createNativeStackNavigator();
+/** Params hold ids, never record data. */
+export type RouteParams = {
+  Main: undefined;
+  About: undefined;
+  Clients:
+    {centerId?: string; groupId?: string; status?: 'draft'; focusSearch?: boolean} | undefined;
+  Onboarding:
+    {draftId?: string; centerId?: string; groupId?: string; afterClientId?: string} | undefined;
+  /** `isNew`: the client was onboarded a moment ago. */
+  Client: {clientId: string; isNew?: boolean};
+  EditClient: {clientId: string};
+  MoveClient: {clientId: string};
+  EditIdentifier: {clientId: string; identifierId?: string};
+  EditAddress: {clientId: string; addressId?: string};
+  History: {entity: 'client' | 'center'; id: string};
+  Centers: undefined;
+  Center: {centerId: string};
+  CenterForm: {centerId?: string};
+  Group: {groupId: string};
+  LoanApplication: {clientId: string};
+  Loan: {loanId: string};
+  Savings: {accountId: string};
+  Sheets: undefined;
+  Sheet: {centerId: string; date: string};
+  Products: undefined;
+  Product: {productId: string};
+  Path: undefined;
+  Sync: undefined;
+  StuckSave: {seq: number};
+  Decisions: undefined;
+  Officers: undefined;
+  Officer: {officerId: string};
+  ProductForm: {productId?: string};
+  LoanApplications: undefined;
+  Reviews: undefined;
+  Totals: undefined;
+  Recovery: undefined;
+};
+
+export type RouteWithoutParams = {
+  [Name in keyof RouteParams]: undefined extends RouteParams[Name] ? Name : never;
+}[keyof RouteParams];
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+const Stack = createNativeStackNavigator<RouteParams>();
 
 const BANNER = <ConnectionBanner />;
 
@@ -23,9 +101,6 @@ export function SignedInStack() {
   const isAdmin = useIsAdmin();
   const navigation = useNavigationContainerRef<ParamListBase>();
   useEffect(() => followBackButton(navigation), [navigation]);
-  const screens = allFeatures().flatMap(feature =>
-    Object.entries({...feature.screens, ...(isAdmin && feature.adminScreens)}),
-  );
   return (
     <ScreenBanner value={BANNER}>
       <NavigationContainer
@@ -35,9 +110,41 @@ export function SignedInStack() {
         onStateChange={state => noteScreen(state?.routes.at(-1)?.name ?? '')}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Main" component={MainDrawer} />
-          {screens.map(([name, screen]) => (
-            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-          ))}
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Clients" component={ClientsScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Client" component={ClientScreen} />
+          <Stack.Screen name="EditClient" component={EditClientScreen} />
+          <Stack.Screen name="MoveClient" component={MoveClientScreen} />
+          <Stack.Screen name="EditIdentifier" component={EditIdentifierScreen} />
+          <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Centers" component={CentersScreen} />
+          <Stack.Screen name="Center" component={CenterScreen} />
+          <Stack.Screen name="CenterForm" component={CenterFormScreen} />
+          <Stack.Screen name="Group" component={GroupScreen} />
+          <Stack.Screen name="LoanApplication" component={ApplicationScreen} />
+          <Stack.Screen name="Loan" component={LoanScreen} />
+          <Stack.Screen name="Savings" component={SavingsScreen} />
+          <Stack.Screen name="Sheets" component={SheetsScreen} />
+          <Stack.Screen name="Sheet" component={SheetScreen} />
+          <Stack.Screen name="Products" component={ProductsScreen} />
+          <Stack.Screen name="Product" component={ProductScreen} />
+          <Stack.Screen name="Path" component={PathScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
+          <Stack.Screen name="StuckSave" component={StuckSaveScreen} />
+          <Stack.Screen name="Decisions" component={DecisionsScreen} />
+          {isAdmin && (
+            <>
+              <Stack.Screen name="Officers" component={OfficersScreen} />
+              <Stack.Screen name="Officer" component={OfficerScreen} />
+              <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+              <Stack.Screen name="LoanApplications" component={LoanApplicationsScreen} />
+              <Stack.Screen name="Reviews" component={ReviewListScreen} />
+              <Stack.Screen name="Totals" component={TotalsScreen} />
+              <Stack.Screen name="Recovery" component={RecoveryScreen} />
+            </>
+          )}
         </Stack.Navigator>
       </NavigationContainer>
     </ScreenBanner>

@@ -1,11 +1,17 @@
 import {createContext, useContext} from 'react';
 import type {Profile} from '@field/core/branch';
+import type {ClientSearch} from '@field/core/clients/search';
 import type {IsoDate} from '@field/core/values/dates';
 import {formatsFor} from '@field/core/values/formats';
 import type {Api} from '@field/offline/http/api';
 import type {Store} from '@field/offline/store/store';
 import type {Syncer} from '@field/offline/sync/syncer';
+import type {Tracker} from '@field/offline/tracking/tracker';
+import type {Uploader} from '@field/offline/uploads/uploader';
+import type {FileFolder} from '../../device/files.types';
 import {calendarNames} from '../../locales/calendarNames';
+import type {TrackingProblem} from '../../startup/followPosition';
+import type {Downloads} from '../files/downloads';
 import {type Signal, useSignal} from '../signal';
 
 /** All that belongs to the signed-in person on this phone. It keeps its identity until she leaves. */
@@ -18,6 +24,12 @@ export type Workspace = {
   syncer: Syncer;
   hasNetwork: Signal<boolean>;
   today: Signal<IsoDate>;
+  searchClients: ClientSearch;
+  folder: FileFolder;
+  uploader: Uploader;
+  downloads: Downloads;
+  tracker: Tracker;
+  trackingProblem: Signal<TrackingProblem | undefined>;
 };
 
 export const WorkspaceContext = createContext<Workspace | undefined>(undefined);

@@ -2,14 +2,13 @@ import type {ClientDocument} from '@field/offline/uploads/uploads';
 import {problemText} from '../../locales/problemText';
 import {useTranslation} from '../../locales/useTranslation';
 import {Button} from '../Button';
-import {useFormats} from '../context/workspace';
+import {useFormats, useWorkspace} from '../context/workspace';
 import {Column, Row} from '../layout';
 import {StatusPill} from '../Pill';
 import {ProgressBar} from '../progress';
 import {ListRow} from '../rows';
 import {Text} from '../Text';
 import type {Action} from '../useAction';
-import {useFiles} from './FilesService';
 import {LocalImage} from './LocalImage';
 import {useDocumentRemoval, useUploadProgress} from './uploadHooks';
 
@@ -22,7 +21,7 @@ type Props = {item: ClientDocument; title: string; onPress?: Action};
 export function DocumentRow({item: {id, mime, sizeBytes, upload}, title, onPress}: Props) {
   const {t} = useTranslation();
   const formats = useFormats();
-  const {uploader} = useFiles();
+  const {uploader} = useWorkspace();
   const remove = useDocumentRemoval();
   const progress = useUploadProgress(id);
   const resting =

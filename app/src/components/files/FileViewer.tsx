@@ -1,11 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import {ActivityIndicator, Image, ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from '../../locales/useTranslation';
+import {useWorkspace} from '../context/workspace';
 import {EmptyState} from '../EmptyState';
 import {IconButton} from '../IconButton';
 import {colors} from '../theme';
 import {toast} from '../toast/toast';
-import {useFiles} from './FilesService';
 import {FullScreen} from './FullScreen';
 import {type FileSource, useLocalFile} from './useDocumentUri';
 
@@ -16,7 +16,7 @@ type Props = {source: FileSource; title: string; onClose: () => void; action?: R
 /** Shows a photo or offers a PDF, over the whole screen. Render it only while it is open. */
 export function FileViewer({source, title, onClose, action}: Props) {
   const {t} = useTranslation();
-  const {folder} = useFiles();
+  const {folder} = useWorkspace();
   const {name, uri, isPdf, isLoading, retry} = useLocalFile(source);
   const [isZoomed, setZoomed] = useState(false);
 

@@ -1,17 +1,17 @@
 import {useSyncExternalStore} from 'react';
 import {documentRemoval, isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
 import {useTranslation} from '../../locales/useTranslation';
-import {isSaved, useShelf, useStore} from '../context/storeHooks';
+import {isSaved, useShelf} from '../context/storeHooks';
+import {useWorkspace} from '../context/workspace';
 import {confirm} from '../dialog/confirm';
 import {toast} from '../toast/toast';
-import {useFiles} from './FilesService';
 
 /** Files that the server does not have yet, failed ones included. */
 export const usePendingUploads = () => useShelf(uploadShelf).filter(isUnsent);
 
 /** From 0 to 1 while this file is being sent. */
 export function useUploadProgress(id: string): number | undefined {
-  const {uploader} = useFiles();
+  const {uploader} = useWorkspace();
   return useSyncExternalStore(uploader.subscribe, () =>
     uploader.sending?.id === id ? uploader.sending.fraction : undefined,
   );
@@ -20,8 +20,7 @@ export function useUploadProgress(id: string): number | undefined {
 /** Asks, deletes a document whether or not it was uploaded, and resolves to whether it did. */
 export function useDocumentRemoval() {
   const {t} = useTranslation();
-  const store = useStore();
-  const {folder} = useFiles();
+  const {store, folder} = useWorkspace();
   return async (id: string): Promise<boolean> => {
     const upload = store.shelves.get(uploadShelf, id);
     const isSure = await confirm({

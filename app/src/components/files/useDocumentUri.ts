@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {documentOrHeldFile} from '@field/core/review/heldWork';
 import {type KeptFile, uploadShelf} from '@field/offline/uploads/uploads';
 import {useIsOnline, useStoreValue} from '../context/storeHooks';
-import {useFiles} from './FilesService';
+import {useWorkspace} from '../context/workspace';
 
 /** A file as a screen knows it: a saved document's id, or a file that is only kept so far. */
 export type FileSource = string | KeptFile | undefined;
@@ -11,7 +11,7 @@ type Found = {key: string; name?: string; uri?: string};
 
 /** Looks on the phone, then on the server, and again when the link returns or on `retry`. */
 export function useLocalFile(source: FileSource) {
-  const {folder, downloads} = useFiles();
+  const {folder, downloads} = useWorkspace();
   const [found, setFound] = useState<Found>();
   const [attempt, setAttempt] = useState(0);
   const key = typeof source === 'object' ? source.name : source;

@@ -6,8 +6,8 @@ import type {PickOutcome} from '../../device/files.types';
 import {pickPhoto, shrinkPhoto} from '../../device/photos';
 import type {PhotoShape} from '../../device/photos.types';
 import {useTranslation} from '../../locales/useTranslation';
+import {useWorkspace} from '../context/workspace';
 import {CameraScreen} from './CameraScreen';
-import {useFiles} from './FilesService';
 import {keepPicked} from './keepPicked';
 
 type Request = {shape: PhotoShape; answer(file?: KeptFile): void};
@@ -18,7 +18,7 @@ type Request = {shape: PhotoShape; answer(file?: KeptFile): void};
  */
 export function usePhotoCapture() {
   const {t} = useTranslation();
-  const {folder} = useFiles();
+  const {folder} = useWorkspace();
   const [request, setRequest] = useState<Request>();
   const labels = {
     title: t('files.crop.title'),

@@ -1,8 +1,8 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import type {Obstacle} from '../../components/context/useOpenWorkspace';
 import {EmptyState} from '../../components/EmptyState';
 import {colors} from '../../components/theme';
 import {useTranslation} from '../../locales/useTranslation';
+import type {Obstacle} from '../../startup/useOpenWorkspace';
 
 /** Shown while her store opens, or says why it cannot. */
 export function OpeningScreen({obstacle, onRetry}: {obstacle?: Obstacle; onRetry(): void}) {

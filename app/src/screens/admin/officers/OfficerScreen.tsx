@@ -12,7 +12,7 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {PasswordDialog} from './dialogs';
 import {OfficerCenters} from './OfficerCenters';
 import {type IssuedPassword, useOfficers} from './useOfficers';

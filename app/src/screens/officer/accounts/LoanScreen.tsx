@@ -19,7 +19,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LoanDecisions} from '../../admin/loanApplications/LoanDecisions';
 import {UndoDisbursement} from '../../admin/loanApplications/UndoDisbursement';
 import {LeftOutNotices} from '../sync/LeftOutNotices';

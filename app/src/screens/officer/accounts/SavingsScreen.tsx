@@ -12,7 +12,7 @@ import {StatusPill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';

@@ -16,7 +16,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {PlaceFields, ScheduleFields} from './centerFields';
 import {clashText} from './meetingText';

@@ -19,7 +19,7 @@ import {SyncMark} from '../../../components/records/SyncMark';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {CenterMeetings} from '../collections/CenterMeetings';
 import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';

@@ -11,7 +11,7 @@ import {List} from '../../../components/List';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {CenterCard} from './CenterCard';
 import {WEEKDAYS} from './meetingText';
 import {useListedCenters} from './useListedCenters';

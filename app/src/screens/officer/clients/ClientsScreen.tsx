@@ -4,7 +4,7 @@ import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
 import {createSignal, type Signal, useSignal} from '../../../components/signal';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {ClientResults} from './ClientResults';
 import {FilterBar} from './FilterBar';
 import type {Filters} from './useClientList';

@@ -1,23 +1,14 @@
 import {useMemo} from 'react';
-import {type ClientSearch, createClientSearch, nameMatcher} from '@field/core/clients/search';
+import {nameMatcher} from '@field/core/clients/search';
 import {type Client, displayNameOf} from '@field/core/entities/client';
 import type {Draft} from '@field/offline/onboarding/drafts';
 import {isOnboarding, type LeftOut} from '@field/offline/store/leftOut';
-import type {Store} from '@field/offline/store/store';
-import {useBook, useStore} from '../../../components/context/storeHooks';
+import {useBook} from '../../../components/context/storeHooks';
+import {useWorkspace} from '../../../components/context/workspace';
 import {useDrafts} from '../onboarding/DraftCard';
 import {useLeftOut} from '../sync/useLeftOut';
 
 export type Filters = {centerId?: string; groupId?: string; status?: Client['status'] | 'draft'};
-
-// The index outlives the screen, and goes with the store at sign-out.
-const searches = new WeakMap<Store, ClientSearch>();
-
-export function clientSearchOf(store: Store): ClientSearch {
-  const search = searches.get(store) ?? createClientSearch();
-  searches.set(store, search);
-  return search;
-}
 
 function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filters) {
   const isNamed = nameMatcher(query);
@@ -44,11 +35,11 @@ function unregisteredMatcher(query: string, {centerId, groupId, status = 'pendin
 }
 
 export function useClientList(query: string, filters: Filters) {
-  const [search, allDrafts] = [clientSearchOf(useStore()), useDrafts()];
+  const [{searchClients}, allDrafts] = [useWorkspace(), useDrafts()];
   const {status} = filters;
   const clients = useBook(
-    book => (status === 'draft' ? [] : search(book, query, {...filters, status})),
-    [search, query, filters],
+    book => (status === 'draft' ? [] : searchClients(book, query, {...filters, status})),
+    [searchClients, query, filters],
   );
   const drafts = useMemo(
     () => allDrafts.filter(draftMatcher(query, filters)),

@@ -13,7 +13,7 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Screen} from '../../../components/Screen';
 import {useSignal} from '../../../components/signal';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {RouteParams} from '../../../navigation/params';
+import type {RouteParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {createDraftEditor, type DraftEditor} from './draftEditor';

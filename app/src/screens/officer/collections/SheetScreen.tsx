@@ -10,7 +10,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {LeftOutScreen} from '../sync/LeftOutScreen';
 import {useLeftOutSheets} from '../sync/useLeftOut';

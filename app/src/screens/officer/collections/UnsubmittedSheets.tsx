@@ -4,7 +4,7 @@ import {useShelf} from '../../../components/context/storeHooks';
 import {useBranch, useFormats} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {RouteParams} from '../../../navigation/params';
+import type {RouteParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 
 /** Points to each sheet that was begun and not submitted or, `beside` one, to its center's others. */

@@ -16,7 +16,7 @@ import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {LeaderChooser, MemberChooser} from './choosers';

@@ -9,7 +9,7 @@ import {recordName} from '../../../components/records/fieldText';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {HistoryCard} from './HistoryCard';
 import {unsentEntries} from './unsentEntries';
 

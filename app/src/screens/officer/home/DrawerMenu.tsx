@@ -1,4 +1,5 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
+import type {ComponentProps} from 'react';
 import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
@@ -11,8 +12,14 @@ import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
-import {partsFor} from '../../../navigation/features';
+import type {RouteWithoutParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
+
+const Entry = (row: ComponentProps<typeof ListRow>) => (
+  <View style={styles.entry}>
+    <ListRow {...row} iconTone="plain" />
+  </View>
+);
 
 export function DrawerMenu({onLeave}: {onLeave(): void}) {
   const {t} = useTranslation();
@@ -32,17 +39,10 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
     if (isSure) await session.signOut();
   }
 
-  const entries = [
-    ...partsFor(role, feature => feature.drawerEntries).map(({label, icon, route}) => ({
-      title: t(label),
-      icon,
-      onPress() {
-        onLeave();
-        stack.navigate(route);
-      },
-    })),
-    {title: t('signIn.signOut.label'), icon: 'logout' as const, onPress: signOut},
-  ];
+  const open = (route: RouteWithoutParams) => () => {
+    onLeave();
+    stack.navigate(route);
+  };
 
   // A browser's Tab key would reach a closed drawer. A phone's must stay drawn, for the swipe.
   if (!isOpen && Platform.OS === 'web') return null;
@@ -58,11 +58,20 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
           </Text>
         </Column>
       </Row>
-      {entries.map(entry => (
-        <View key={entry.title} style={styles.entry}>
-          <ListRow {...entry} iconTone="plain" />
-        </View>
-      ))}
+      {role === 'admin' && (
+        <>
+          <Entry title={t('officers.title')} icon="account-tie" onPress={open('Officers')} />
+          <Entry
+            title={t('backOffice.applications.title')}
+            icon="clipboard-check"
+            onPress={open('LoanApplications')}
+          />
+          <Entry title={t('reviews.title')} icon="inbox-arrow-down" onPress={open('Reviews')} />
+          <Entry title={t('backOffice.totals.title')} icon="chart-bar" onPress={open('Totals')} />
+        </>
+      )}
+      <Entry title={t('about.title')} icon="information" onPress={open('About')} />
+      <Entry title={t('signIn.signOut.label')} icon="logout" onPress={signOut} />
     </ScrollView>
   );
 }

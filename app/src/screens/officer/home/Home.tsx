@@ -2,18 +2,34 @@ import {DrawerActions} from '@react-navigation/native';
 import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useSessionState} from '../../../components/context/session';
-import {useFormats, useToday, useWorkspace} from '../../../components/context/workspace';
+import {
+  useFormats,
+  useIsAdmin,
+  useToday,
+  useWorkspace,
+} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {partsFor} from '../../../navigation/features';
 import {useStack} from '../../../navigation/useStack';
+import {LoansWaiting} from '../../admin/loanApplications/LoansWaiting';
+import {RecoveryWaiting} from '../../admin/recovery/RecoveryWaiting';
+import {ReviewsWaiting} from '../../admin/reviews/ReviewsWaiting';
+import {ChangedTermsRows} from '../accounts/ChangedTerms';
+import {CentersTile, MyCenters} from '../centers/homeParts';
+import {ClientsTile} from '../clients/ClientsTile';
+import {SheetsTile} from '../collections/SheetsScreen';
 import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
+import {UnseenDecisions} from '../decisions/UnseenDecisions';
+import {DraftsSection} from '../onboarding/DraftsSection';
+import {DayToggle, PathTile} from '../path/homeParts';
+import {ProductsTile} from '../products/ProductsScreen';
 import {DownloadProgress} from '../sync/DownloadProgress';
 import {SyncSummary} from '../sync/SyncSummary';
+import {SyncTile} from '../sync/SyncTile';
 import {ClockQuestion} from './ClockQuestion';
 
 function partOfDay(time: string) {
@@ -50,10 +66,7 @@ export function Home() {
   const {profile, store, syncer} = useWorkspace();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const [name = ''] = profile.name.split(' ');
-  const parts = (place: 'tiles' | 'statusRows' | 'sections') =>
-    partsFor(profile.role, feature => feature[place]).map(({Component}, index) => (
-      <Component key={index} />
-    ));
+  const isAdmin = useIsAdmin();
 
   return (
     <Screen
@@ -99,10 +112,22 @@ export function Home() {
       <UnsubmittedSheets />
       <Card dense>
         <SyncSummary onPress={() => stack.navigate('Sync')} />
-        {parts('statusRows')}
+        {isAdmin && <RecoveryWaiting />}
+        {isAdmin && <ReviewsWaiting />}
+        <UnseenDecisions />
+        {isAdmin ? <LoansWaiting /> : <ChangedTermsRows />}
+        <DayToggle />
       </Card>
-      <Row wrap>{parts('tiles')}</Row>
-      {parts('sections')}
+      <Row wrap>
+        <ClientsTile />
+        <CentersTile />
+        <SheetsTile />
+        <ProductsTile />
+        <PathTile />
+        <SyncTile />
+      </Row>
+      <DraftsSection />
+      <MyCenters />
     </Screen>
   );
 }

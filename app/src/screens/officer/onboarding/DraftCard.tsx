@@ -3,8 +3,8 @@ import {displayNameOf} from '@field/core/entities/client';
 import {type Draft, draftShelf, filesOf} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
 import {isSaved, useShelf, useStore} from '../../../components/context/storeHooks';
+import {useWorkspace} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
-import {useFiles} from '../../../components/files/FilesService';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
@@ -21,7 +21,7 @@ export function useDrafts(): Draft[] {
 
 export function DraftCard({draft}: {draft: Draft}) {
   const {t} = useTranslation();
-  const [store, stack, {folder}] = [useStore(), useStack(), useFiles()];
+  const [store, stack, {folder}] = [useStore(), useStack(), useWorkspace()];
   const name = displayNameOf(draft.answers.personal).trim() || t('onboarding.drafts.unnamed');
 
   async function discard() {

@@ -6,7 +6,7 @@ import {
 } from '@field/offline/onboarding/drafts';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useFiles} from '../../../components/files/FilesService';
+import {useWorkspace} from '../../../components/context/workspace';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
@@ -21,7 +21,7 @@ export const IdentifiersStep = ({wizard}: StepProps) => (
 
 function IdentifierCards({wizard}: StepProps) {
   const {t} = useTranslation();
-  const {folder} = useFiles();
+  const {folder} = useWorkspace();
   const rows = useFieldArray<Answers, 'identifiers'>({name: 'identifiers'});
 
   async function remove(index: number) {

@@ -1,4 +1,4 @@
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {AddressStep} from './AddressStep';
 import {IdentifiersStep} from './IdentifiersStep';
 import {LeaveGuard} from './LeaveGuard';

@@ -17,7 +17,7 @@ import {toast} from '../../../components/toast/toast';
 import type {Action} from '../../../components/useAction';
 import {usePositionAtHand} from '../../../components/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {RouteParams} from '../../../navigation/params';
+import type {RouteParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 
 /** `edit` comes from the recap and returns to it; `fault` also shows the step's errors at once. */

@@ -2,7 +2,13 @@ import {workingDayIn} from '@field/offline/tracking/tracker';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Card';
 import {isSaved, useStoreValue} from '../../../components/context/storeHooks';
-import {useFormats, useIsAdmin, useProfile, useToday} from '../../../components/context/workspace';
+import {
+  useFormats,
+  useIsAdmin,
+  useProfile,
+  useToday,
+  useWorkspace,
+} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
 import {ListRow} from '../../../components/rows';
 import {useSignal} from '../../../components/signal';
@@ -13,8 +19,7 @@ import {requestLocation} from '../../../device/location';
 import {openSettings} from '../../../device/settings';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import type {TrackingProblem} from './followPosition';
-import {useTracking} from './TrackingService';
+import type {TrackingProblem} from '../../../startup/followPosition';
 import {useDayPath} from './useDayPath';
 
 /** Home asks the server once a day: the phone has all that it has recorded since. */
@@ -37,12 +42,12 @@ export function DayToggle() {
   const {t} = useTranslation();
   const [formats, day] = [useFormats(), useStoreValue(workingDayIn)];
   const {distance, points} = useTodaysPath();
-  const {tracker, problem} = useTracking();
-  const shownProblem = useSignal(problem);
+  const {tracker, trackingProblem} = useWorkspace();
+  const shownProblem = useSignal(trackingProblem);
 
   async function start() {
     const access = await requestLocation();
-    problem.set(access === 'granted' ? undefined : access);
+    trackingProblem.set(access === 'granted' ? undefined : access);
     if (access === 'granted') isSaved(await tracker.startDay());
   }
 

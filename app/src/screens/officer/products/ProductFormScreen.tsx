@@ -19,7 +19,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 
 const {shape} = loanProductSchema;
 

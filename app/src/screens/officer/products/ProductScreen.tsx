@@ -10,7 +10,7 @@ import {StatusPill} from '../../../components/Pill';
 import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {productText} from './productText';
 

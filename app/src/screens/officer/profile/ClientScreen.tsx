@@ -3,7 +3,7 @@ import {useRecord} from '../../../components/context/storeHooks';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {AddAnotherBar} from '../onboarding/AddAnotherBar';
 import {LeftOutScreen} from '../sync/LeftOutScreen';
 import {useLeftOut} from '../sync/useLeftOut';

@@ -7,7 +7,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {SwitchField} from '../../../components/form/choiceFields';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {AddressFields} from '../clientForms/AddressFields';
 import {addressesOf} from './clientParts';
 import {EditFrame} from './EditFrame';

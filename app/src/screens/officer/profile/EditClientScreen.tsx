@@ -7,7 +7,7 @@ import {useBranch, useToday} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LookAlikeNotices} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';
 import {EditFrame} from './EditFrame';

@@ -12,12 +12,11 @@ import {creation, revision} from '@field/offline/store/edits';
 import {type KeptFile, queueUpload, uploadShelf} from '@field/offline/uploads/uploads';
 import {Card} from '../../../components/Card';
 import {useBook, useStore} from '../../../components/context/storeHooks';
-import {useBranch} from '../../../components/context/workspace';
-import {useFiles} from '../../../components/files/FilesService';
+import {useBranch, useWorkspace} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import type {SaveEdit} from '../../../components/records/useSaveEdit';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {IdentifierFields} from '../clientForms/IdentifierFields';
 import {ScanField, TakenScan} from '../clientForms/ScanField';
 import {identifiersOf} from './clientParts';
@@ -47,7 +46,7 @@ export function EditIdentifierScreen({route}: ScreenProps<'EditIdentifier'>) {
   });
 
   // A photo of a card must not stay on the phone after its form was discarded.
-  const {folder} = useFiles();
+  const {folder} = useWorkspace();
   const {getValues} = form;
   useEffect(
     () => () => {

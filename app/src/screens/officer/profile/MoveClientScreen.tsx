@@ -9,7 +9,7 @@ import {GoneScreen} from '../../../components/GoneScreen';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {PlacementFields} from '../clientForms/PlacementFields';
 import {EditFrame} from './EditFrame';
 import {useOpened} from './useOpened';

@@ -3,7 +3,7 @@ import {isStuck} from '@field/offline/store/action';
 import {useActions} from '../../../components/context/storeHooks';
 import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
-import type {ScreenProps} from '../../../navigation/params';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {StuckCard} from './StuckCard';
 
 /** The card that a mark leads to. Once it is settled, the officer is back at the record. */

@@ -1,9 +1,9 @@
 import {isAccurate} from '@field/core/tracks';
-import {onForeground} from '../../../device/foreground';
-import {watchPosition} from '../../../device/location';
-import type {Fix, LocationProblem} from '../../../device/location.types';
-import {hideTrackingNotice, showTrackingNotice} from '../../../device/trackingNotice';
-import {t} from '../../../locales/i18n';
+import {onForeground} from '../device/foreground';
+import {watchPosition} from '../device/location';
+import type {Fix, LocationProblem} from '../device/location.types';
+import {hideTrackingNotice, showTrackingNotice} from '../device/trackingNotice';
+import {t} from '../locales/i18n';
 
 export type TrackingProblem = LocationProblem | 'foregroundOnly';
 

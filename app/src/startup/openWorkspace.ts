@@ -1,19 +1,26 @@
 import type {Profile} from '@field/core/branch';
+import {createClientSearch} from '@field/core/clients/search';
 import {dayOf} from '@field/core/values/dates';
 import {syncTransport} from '@field/offline/http/syncTransport';
 import type {Session} from '@field/offline/session/session';
 import {Store} from '@field/offline/store/store';
 import {startSchedule} from '@field/offline/sync/schedule';
 import {Syncer} from '@field/offline/sync/syncer';
-import {watchConnectivity} from '../../device/connectivity';
-import {setCrashOfficer} from '../../device/crashReports';
-import {holdStore} from '../../device/exclusiveTab';
-import {onForeground} from '../../device/foreground';
-import {randomBytes} from '../../device/random';
-import {openStorage} from '../../device/storage';
-import {reportError} from '../reportError';
-import {createSignal} from '../signal';
-import type {Workspace} from './workspace';
+import {Tracker} from '@field/offline/tracking/tracker';
+import {Uploader} from '@field/offline/uploads/uploader';
+import {watchConnectivity} from '../device/connectivity';
+import {setCrashOfficer} from '../device/crashReports';
+import {holdStore} from '../device/exclusiveTab';
+import {onForeground} from '../device/foreground';
+import {randomBytes} from '../device/random';
+import {openStorage} from '../device/storage';
+import type {Workspace} from '../components/context/workspace';
+import {createDownloads} from '../components/files/downloads';
+import {reportError} from '../components/reportError';
+import {createSignal} from '../components/signal';
+import {openFiles} from '../device/files';
+import {keepIndexesBuilt} from './buildIndexes';
+import {followPosition, type TrackingProblem} from './followPosition';
 
 const DATE_CHECK_MS = 20_000;
 
@@ -25,7 +32,10 @@ const safeName = (owner: string) =>
 
 type Options = {takeOver: boolean; onLost(): void};
 
-/** Opens the officer's own store and starts syncing. Gives nothing if another browser tab has it. */
+/**
+ * Opens the officer's own store and starts sync, uploads, tracking and index building.
+ * Gives nothing if another browser tab has the store.
+ */
 export async function openWorkspace(
   session: Session,
   profile: Profile,
@@ -46,6 +56,24 @@ export async function openWorkspace(
   const [hasNetwork, today] = [createSignal(true), createSignal(readDate())];
   const updateDate = () => today.set(readDate());
   const timer = setInterval(updateDate, DATE_CHECK_MS);
+  const folder = openFiles(name);
+  const trackingProblem = createSignal<TrackingProblem | undefined>(undefined);
+  const services = {store, syncer, api, onUnexpected: reportError};
+  const workspace: Workspace = {
+    name,
+    profile,
+    api,
+    store,
+    syncer,
+    hasNetwork,
+    today,
+    folder,
+    trackingProblem,
+    searchClients: createClientSearch(),
+    uploader: new Uploader({...services, folder}),
+    downloads: createDownloads(store, api, folder),
+    tracker: new Tracker({...services, follow: take => followPosition(take, trackingProblem.set)}),
+  };
 
   let {status} = session.state;
   const stops = [
@@ -69,10 +97,15 @@ export async function openWorkspace(
       status = session.state.status;
       if (hasChanged) void syncer.sync();
     }),
+    workspace.uploader.start(),
+    workspace.downloads.keepTidy(reportError),
+    workspace.tracker.open(),
+    onForeground(workspace.tracker.check),
+    keepIndexesBuilt(workspace),
   ];
 
   return {
-    workspace: {name, profile, api, store, syncer, hasNetwork, today},
+    workspace,
     async close() {
       stops.forEach(stop => stop());
       await store.close();

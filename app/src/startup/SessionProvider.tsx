@@ -1,18 +1,10 @@
-import {
-  createContext,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import type {Session} from '@field/offline/session/session';
-import {onForeground} from '../../device/foreground';
-import {openSession} from '../../device/openSession';
+import {SessionContext} from '../components/context/session';
+import {onForeground} from '../device/foreground';
+import {openSession} from './openSession';
 
 const CHECK_EVERY_MS = 60_000;
-
-const SessionContext = createContext<Session | undefined>(undefined);
 
 export function SessionProvider({children}: {children: ReactNode}) {
   const [session, setSession] = useState<Session>();
@@ -37,15 +29,4 @@ export function SessionProvider({children}: {children: ReactNode}) {
   }, [session]);
 
   return session && <SessionContext value={session}>{children}</SessionContext>;
-}
-
-export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (!session) throw new Error('This needs a SessionProvider.');
-  return session;
-}
-
-export function useSessionState() {
-  const session = useSession();
-  return useSyncExternalStore(session.subscribe, () => session.state);
 }

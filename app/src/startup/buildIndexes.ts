@@ -1,8 +1,10 @@
 import {lookAlikesOf, sharersOfPhone} from '@field/core/clients/lookAlikes';
 import {suggestVillages} from '@field/core/clients/villages';
 import {formatsFor} from '@field/core/values/formats';
-import type {Store} from '@field/offline/store/store';
-import {clientSearchOf} from '../clients/useClientList';
+import type {Workspace} from '../components/context/workspace';
+
+/** Leaves the screen time to finish drawing. */
+const START_MS = 100;
 
 const OF_A_CLIENT = [
   'loanAccount',
@@ -14,13 +16,10 @@ const OF_A_CLIENT = [
   'visit',
 ] as const;
 
-/**
- * Builds what is otherwise built at its first use, in the order that she is likely to need it. Each
- * `yield` ends a chore, which is short enough to run between two frames.
- */
-export function* choresOf(store: Store) {
+/** In the order of likely need. Each `yield` ends a step short enough to run between two frames. */
+function* indexingSteps({store, searchClients}: Workspace) {
   const {confirmedBook: book} = store;
-  const [someone] = clientSearchOf(store)(store.book, '');
+  const [someone] = searchClients(store.book, '');
   if (!someone) return;
   yield formatsFor(store.owner.branch).phone(
     book.all('client').find(({phone}) => phone)?.phone ?? '',
@@ -37,4 +36,27 @@ export function* choresOf(store: Store) {
   yield book.find('collectionEntry', 'sheetId', '');
   yield book.find('ledgerLine', 'clientId', '');
   yield book.find('ledgerLine', 'uniqueKey', '');
+}
+
+/** After a launch or a sync, builds the indexes that a screen would wait for. Returns the way to stop. */
+export function keepIndexesBuilt(workspace: Workspace): () => void {
+  const {store} = workspace;
+  let {lastSyncAt} = store.pullState;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function build() {
+    const steps = indexingSteps(workspace);
+    clearTimeout(timer);
+    timer = setTimeout(function doNext() {
+      if (!steps.next().done) timer = setTimeout(doNext, 0);
+    }, START_MS);
+  }
+  build();
+  const stop = store.subscribe(() => {
+    if (lastSyncAt !== store.pullState.lastSyncAt) build();
+    lastSyncAt = store.pullState.lastSyncAt;
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
 }

@@ -1,11 +1,11 @@
 import notifee from '@notifee/react-native';
 import {AppState, Platform} from 'react-native';
-import {located} from '../../../device/location.types';
+import {located} from '../device/location.types';
 import {followPosition} from './followPosition';
 
 let mockReport: (outcome: unknown) => void;
 
-jest.mock('../../../device/locationSource', () => ({
+jest.mock('../device/locationSource', () => ({
   locationPermission: async () => 'granted',
   startFixes(report: typeof mockReport) {
     mockReport = report;

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {StoreTooNew} from '@field/offline/store/format';
-import {reportError} from '../reportError';
+import {useSession, useSessionState} from '../components/context/session';
+import type {Workspace} from '../components/context/workspace';
+import {reportError} from '../components/reportError';
 import {openWorkspace} from './openWorkspace';
-import {useSession, useSessionState} from './session';
-import type {Workspace} from './workspace';
 
 export type Obstacle = 'otherTab' | 'tooNew' | 'failed';
 

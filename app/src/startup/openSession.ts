@@ -1,9 +1,9 @@
 import {Session} from '@field/offline/session/session';
-import {buildSettings} from './buildSettings';
-import {gzipBody} from './gzip';
-import {signInPage} from './signIn';
-import {openStorage} from './storage';
-import {tokenVault} from './tokens';
+import {buildSettings} from '../device/buildSettings';
+import {gzipBody} from '../device/gzip';
+import {signInPage} from '../device/signIn';
+import {openStorage} from '../device/storage';
+import {tokenVault} from '../device/tokens';
 
 /** The session on this device's adapters. Open it once, at launch. */
 export const openSession = () =>

@@ -1,4 +1,0 @@
-import type {Feature} from '../../../navigation/feature';
-import {HistoryScreen} from './HistoryScreen';
-
-export const history: Feature = {screens: {History: HistoryScreen}};

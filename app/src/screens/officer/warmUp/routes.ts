@@ -1,4 +1,0 @@
-import type {Feature} from '../../../navigation/feature';
-import {WarmUpService} from './WarmUpService';
-
-export const warmUp: Feature = {services: [WarmUpService]};
