@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {diskFileStore} from '@field/server/files/diskFileStore';
 import {s3FileStore} from '@field/server/files/s3FileStore';
 import {createTestBucket, openTestFiles} from '@field/server/testing/testFiles';
+import {chunk} from 'es-toolkit/array/chunk';
 import {failure, newDeployment, scratchFolder} from './support/deployment';
 
 const keyOf = (number: number) => createHash('sha256').update(String(number)).digest('hex');
@@ -25,8 +26,8 @@ test.each([
   test('is listed past its first page', async () => {
     const files = s3FileStore((await createTestBucket())!);
     const keys = Array.from({length: 1020}, (_, number) => keyOf(number));
-    for (let start = 0; start < keys.length; start += 20) {
-      await Promise.all(keys.slice(start, start + 20).map(key => files.put(key, Buffer.from(key))));
+    for (const some of chunk(keys, 20)) {
+      await Promise.all(some.map(key => files.put(key, Buffer.from(key))));
     }
     expect((await files.list()).sort()).toEqual(keys.sort());
   });

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {chunk} from 'es-toolkit/array/chunk';
 import {askForDurableStorage} from './durableStorage';
 import type {KeyValueStorage} from './storage.types';
 
@@ -14,11 +15,7 @@ export function openStorage(name: string): KeyValueStorage {
   return storage;
 }
 
-function inBatches(keys: readonly string[]): string[][] {
-  return Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_, index) =>
-    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-}
+const inBatches = (keys: readonly string[]) => chunk(keys, MAX_KEYS_PER_CALL);
 
 function createOrderedStorage(name: string): KeyValueStorage {
   askForDurableStorage();

@@ -1,3 +1,5 @@
+import {chunk} from 'es-toolkit/array/chunk';
+
 /** The part of AsyncStorage that the store uses. One `setMany` is one transaction. */
 export type KeyValueStorage = {
   getAllKeys(): Promise<string[]>;
@@ -17,11 +19,7 @@ export const SET_ASIDE = 'unreadable:';
 
 export class WriteFailed extends Error {}
 
-export function inRuns<T>(items: readonly T[], size = KEYS_PER_CALL): T[][] {
-  return Array.from({length: Math.ceil(items.length / size)}, (_, run) =>
-    items.slice(run * size, (run + 1) * size),
-  );
-}
+export const inRuns = <T>(items: readonly T[], size = KEYS_PER_CALL) => chunk(items, size);
 
 /** Atomic writes, and reads that survive a damaged value. Callers make one write at a time. */
 export class Disk {

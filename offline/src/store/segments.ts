@@ -3,8 +3,8 @@ import {fromRow, type PullReply} from '@field/core/changes/change';
 import {stemOf} from '@field/core/changes/ids';
 import type {AnyRecord, EntityName} from '@field/core/entities/records';
 import {memoize} from '@field/core/values/memoize';
+import {chunk} from 'es-toolkit/array/chunk';
 import {isHistory} from './confirmedBook';
-import {inRuns} from './disk';
 
 /** Some records of one entity to hold, and the ids of some to drop. */
 export type Run = [entity: EntityName, records: AnyRecord[], removedIds: string[]];
@@ -32,7 +32,7 @@ export const segmentsOfBook = (book: Book): Segment[] =>
   book
     .ownRecords()
     .flatMap(([entity, records]) =>
-      inRuns([...records.values()], ROWS_PER_SEGMENT).map((run): Segment => [[entity, run, []]]),
+      chunk([...records.values()], ROWS_PER_SEGMENT).map((run): Segment => [[entity, run, []]]),
     );
 
 export const historyOf = (segment: Segment) => segment.filter(([entity]) => isHistory(entity));

@@ -1,6 +1,6 @@
 import {RECOVERY_LIMITS, type RecoveryRequest} from '@field/core/changes/recovery';
+import {chunk} from 'es-toolkit/array/chunk';
 import {LinkError} from '../http/linkError';
-import {inRuns} from '../store/disk';
 import {inSmallRuns} from '../store/queue';
 import type {Store} from '../store/store';
 import type {Transport} from './syncer';
@@ -31,7 +31,7 @@ export class Recovery {
 
     const ids = (await store.allActions()).flatMap(({changes}) => changes[0]?.id ?? []);
     const lackingIds = new Set<string>();
-    for (const sentIds of inRuns(ids, RECOVERY_LIMITS.idsPerRequest)) {
+    for (const sentIds of chunk(ids, RECOVERY_LIMITS.idsPerRequest)) {
       for (const id of (await send({sentIds})).lackingIds) lackingIds.add(id);
     }
     await store.endRecovery(lackingFiles, {epoch, lackingIds});
@@ -57,7 +57,7 @@ export class Recovery {
     if (this.handedIn.epoch !== epoch) this.handedIn = {epoch, hasProofs: false, pushes: new Set()};
     const {store, handedIn} = this;
     const unsent = handedIn.hasProofs ? [] : await store.allProofs();
-    for (const proofs of inRuns(unsent, RECOVERY_LIMITS.proofsPerRequest)) await send({proofs});
+    for (const proofs of chunk(unsent, RECOVERY_LIMITS.proofsPerRequest)) await send({proofs});
     handedIn.hasProofs = true;
 
     let reply = await send({});
