@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {chunk} from 'es-toolkit/array/chunk';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {askForDurableStorage} from './durableStorage';
 import type {KeyValueStorage} from './storage.types';
 
@@ -22,12 +23,7 @@ function createOrderedStorage(name: string): KeyValueStorage {
   const store = createAsyncStorage(name);
 
   // The native module starts each call on its own, so a later one could overtake an earlier one.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = last.then(call);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = limitAsync(<Result>(call: () => Promise<Result>) => call(), 1);
 
   return {
     getAllKeys: () => inTurn(() => store.getAllKeys()),

@@ -1,6 +1,7 @@
 import {Book} from '@field/core/changes/book';
 import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/changes/change';
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {sheetDrafts} from '../lending/sheets';
 import {notesForPage, reviewNotes} from '../review/notes';
 import {type Action, isRefused, isStuck} from './action';
@@ -44,7 +45,6 @@ export class Store {
   /** Counts the times that new work was queued. */
   queuedCount = 0;
   private view: View;
-  private lastWrite: Promise<unknown> = Promise.resolve();
   private isClosed = false;
   private readonly listeners = new Set<() => void>();
 
@@ -298,15 +298,14 @@ export class Store {
     this.revision++;
   }
 
-  private inTurn<T>(write: () => Promise<T>): Promise<T> {
-    const turn = this.lastWrite
-      .then(() =>
-        this.isClosed ? Promise.reject(new WriteFailed('The store is closed.')) : write(),
-      )
-      .finally(() => this.listeners.forEach(listener => listener()));
-    this.lastWrite = turn.catch(() => {});
-    return turn;
-  }
+  private readonly inTurn = limitAsync(async <T>(write: () => Promise<T>) => {
+    try {
+      if (this.isClosed) throw new WriteFailed('The store is closed.');
+      return await write();
+    } finally {
+      this.listeners.forEach(listener => listener());
+    }
+  }, 1);
 
   private attempt(write: () => Promise<Outcome>): Promise<Outcome> {
     return this.inTurn(write).catch((error: unknown) => {

@@ -1,5 +1,6 @@
 import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/changes/change';
 import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/changes/recovery';
+import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
 import type {Action} from '../store/action';
 import {WriteFailed} from '../store/disk';
@@ -35,8 +36,10 @@ const ignore = () => {};
 /** Runs one sync at a time: push, then pull. `startSchedule` decides when. */
 export class Syncer {
   status: SyncStatus = {phase: 'idle', sending: NOTHING, sent: 0};
-  private running?: Promise<void>;
-  private isWantedAgain = false;
+  private readonly task = new CoalescedTask<SyncStatus['trouble']>(
+    () => this.run().catch(error => this.troubleOf(error)),
+    trouble => this.report({phase: 'idle', sending: NOTHING, sent: 0, trouble}),
+  );
   private batchChanges = BATCH_CHANGES;
   /** Stored since the last pull, which tells the server so. */
   private keptProofIds: string[] = [];
@@ -64,10 +67,7 @@ export class Syncer {
   }
 
   /** Resolves once a sync that started after this call has ended. See `status` for how it went. */
-  sync = (): Promise<void> => {
-    this.isWantedAgain = true;
-    return (this.running ??= this.runWhileWanted());
-  };
+  sync = (): Promise<void> => this.task.request();
 
   /** "Sync now": it also sends again, under the same ids, what a refused request left failed. */
   syncNow = async (): Promise<void> => {
@@ -79,21 +79,8 @@ export class Syncer {
     return this.sync();
   };
 
-  private async runWhileWanted() {
-    let trouble: SyncStatus['trouble'];
-    while (this.isWantedAgain) {
-      this.isWantedAgain = false;
-      trouble = await this.run().then(
-        () => undefined,
-        error => this.troubleOf(error),
-      );
-    }
-    this.running = undefined;
-    this.report({phase: 'idle', sending: NOTHING, sent: 0, trouble});
-  }
-
   /** Work saved during a long download goes up between its pages. */
-  private async run() {
+  private async run(): Promise<undefined> {
     const sentIds = new Set<string>();
     for (let isDone = false; !isDone;) {
       if (this.store.recovery.isRecovering) {

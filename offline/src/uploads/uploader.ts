@@ -1,4 +1,5 @@
 import {isVersionMismatch} from '@field/core/protocol';
+import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
 import {SILENT_MS, SilenceWatch} from '../http/silenceWatch';
 import {isPending, isStuck} from '../store/action';
@@ -34,8 +35,7 @@ const isCutOff = ({trouble}: SyncStatus) =>
 export class Uploader {
   /** The upload under way. It is never stored, so a kill leaves it `local`. */
   sending?: {id: string; fraction: number};
-  private running?: Promise<void>;
-  private isWantedAgain = false;
+  private readonly task = new CoalescedTask(() => this.run());
   private isStopped = true;
   private transfer?: {id: string; abort: AbortController; watch: SilenceWatch};
   private lastCutId?: string;
@@ -74,8 +74,7 @@ export class Uploader {
     if (this.transfer && this.find(this.transfer.id)?.state === 'withdrawn') {
       this.transfer.abort.abort();
     }
-    this.isWantedAgain = true;
-    return (this.running ??= Promise.resolve().then(() => this.runWhileWanted()));
+    return this.task.request();
   };
 
   /** Gives a failed upload a new set of retries. */
@@ -106,19 +105,16 @@ export class Uploader {
 
   private find = (id: string) => this.options.store.shelves.get(uploadShelf, id);
 
-  private async runWhileWanted() {
-    while (this.isWantedAgain && !this.isStopped) {
-      this.isWantedAgain = false;
-      try {
-        await this.tidy();
-        await this.sendNext();
-      } catch (error) {
-        // Most likely the disk is full. A failed save wakes us too, so wait for the next event.
-        this.isWantedAgain = false;
-        if (!(error instanceof NotSaved)) this.options.onUnexpected(error);
-      }
+  private async run(): Promise<void> {
+    if (this.isStopped) return;
+    try {
+      await this.tidy();
+      await this.sendNext();
+    } catch (error) {
+      // Most likely the disk is full. A failed save wakes us too, so wait for the next event.
+      this.task.dropRequests();
+      if (!(error instanceof NotSaved)) this.options.onUnexpected(error);
     }
-    this.running = undefined;
   }
 
   /** Saves only if she has not changed the upload since it was read. */
@@ -169,7 +165,7 @@ export class Uploader {
     };
     const watch = new SilenceWatch(cut, this.lastCutId === id ? SILENT_AFTER_CUT_MS : SILENT_MS);
     this.transfer = {id, abort, watch};
-    this.isWantedAgain = true;
+    void this.task.request();
     try {
       await sendUpload(api, folder, upload, {
         after: onboardings.get(clientId)?.changeId,

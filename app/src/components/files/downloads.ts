@@ -3,6 +3,7 @@ import {documentOrHeldFile, filesInReview} from '@field/core/review/heldWork';
 import type {Store} from '@field/offline/store/store';
 import {fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
 import {uploadShelf} from '@field/offline/uploads/uploads';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {fileName} from '../../device/fileNames';
 import type {FileFolder} from '../../device/files.types';
 
@@ -14,8 +15,6 @@ export type Downloads = ReturnType<typeof createDownloads>;
 
 /** Finds a document's file on the phone, or downloads it once and keeps it. */
 export function createDownloads(store: Store, api: TransferApi, folder: FileFolder) {
-  let lastDownload: Promise<unknown> = Promise.resolve();
-
   async function findLocal(id: string): Promise<string | undefined> {
     const record = documentOrHeldFile(store.book, id);
     const names = [store.shelves.get(uploadShelf, id)?.file.name, record && downloadName(record)];
@@ -23,24 +22,18 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
     return undefined;
   }
 
-  /**
-   * The file's name in the folder. Downloads go one at a time, to leave a thin link to sync, and
-   * one that has scrolled out of view by its turn is skipped.
-   */
-  async function obtain(id: string, isWanted: () => boolean): Promise<string | undefined> {
-    async function download() {
-      const record = documentOrHeldFile(store.book, id);
-      if (!record || !isWanted()) return undefined;
-      const name = downloadName(record);
-      if (!(await folder.size(name))) await fetchDocument(api, folder, record.fileKey, name);
-      return name;
-    }
-    const local = await findLocal(id);
-    if (local) return local;
-    const turn = lastDownload.then(download);
-    lastDownload = turn.catch(() => {});
-    return turn;
-  }
+  // One at a time, to leave a thin link to sync. One that has scrolled out of view is skipped.
+  const download = limitAsync(async (id: string, isWanted: () => boolean) => {
+    const record = documentOrHeldFile(store.book, id);
+    if (!record || !isWanted()) return undefined;
+    const name = downloadName(record);
+    if (!(await folder.size(name))) await fetchDocument(api, folder, record.fileKey, name);
+    return name;
+  }, 1);
+
+  /** The file's name in the folder. */
+  const obtain = async (id: string, isWanted: () => boolean) =>
+    (await findLocal(id)) ?? download(id, isWanted);
 
   async function removeStrays() {
     const names = (await folder.list()).filter(name => name.startsWith(PREFIX));
