@@ -1,19 +1,17 @@
 import {useSyncExternalStore} from 'react';
+import {createListeners} from '@field/offline/listeners';
 
 /** A value that lives outside React, for state that plain functions set and components show. */
 export function createSignal<Value>(initial: Value) {
   let value = initial;
-  const listeners = new Set<() => void>();
+  const {subscribe, notify} = createListeners();
   return {
     get: () => value,
     set(next: Value) {
       value = next;
-      listeners.forEach(listener => listener());
+      notify();
     },
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

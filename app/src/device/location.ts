@@ -1,3 +1,4 @@
+import {createListeners} from '@field/offline/listeners';
 import {onForeground} from './foreground';
 import type {Fix, LocationAccess, LocationProblem, PositionOutcome} from './location.types';
 import {locationPermission, startFixes} from './locationSource';
@@ -11,7 +12,7 @@ type Listener = (outcome: PositionOutcome) => void;
 
 // Everything shares one watch. The library honors only its first watcher's options, and on iOS
 // its one-off request ends a running watch for good.
-const listeners = new Set<Listener>();
+const listeners = createListeners<PositionOutcome>();
 let stopFixes: (() => void) | undefined;
 let latest: PositionOutcome | undefined;
 
@@ -29,16 +30,18 @@ function ensureFixes() {
   latest = undefined;
   stopFixes = startFixes(outcome => {
     latest = outcome;
-    [...listeners].forEach(listener => listener(outcome));
+    listeners.notify(outcome);
   });
 }
 
-function unsubscribe(listener: Listener) {
-  listeners.delete(listener);
-  if (listeners.size === 0) {
+function subscribe(listener: Listener) {
+  const unsubscribe = listeners.subscribe(listener);
+  return () => {
+    unsubscribe();
+    if (!listeners.isEmpty()) return;
     stopFixes?.();
     stopFixes = latest = undefined;
-  }
+  };
 }
 
 /**
@@ -62,7 +65,7 @@ export async function currentPosition({
     const deadline = setTimeout(() => finish('noSignal'), deadlineMs);
     function finish(problem: LocationProblem = 'noSignal') {
       clearTimeout(deadline);
-      unsubscribe(listener);
+      unsubscribe();
       resolve(best ? {kind: 'located', fix: best} : {kind: problem});
     }
     function listener(outcome: PositionOutcome) {
@@ -75,7 +78,7 @@ export async function currentPosition({
         finish(outcome.kind);
       }
     }
-    listeners.add(listener);
+    const unsubscribe = subscribe(listener);
     ensureFixes();
   });
 }
@@ -95,6 +98,7 @@ export function watchPosition(
   onProblem: (problem: LocationProblem) => void,
 ): () => void {
   let isStopped = false;
+  let unsubscribe: (() => void) | undefined;
   const listener: Listener = outcome => {
     if (!isStopped) {
       return outcome.kind === 'located' ? onFix(outcome.fix) : onProblem(outcome.kind);
@@ -107,8 +111,8 @@ export function watchPosition(
     if (permission !== 'granted') {
       listener({kind: permission});
     } else if (!isStopped) {
-      const missed = listeners.has(listener) ? undefined : freshFix();
-      listeners.add(listener);
+      const missed = unsubscribe ? undefined : freshFix();
+      unsubscribe = subscribe(listener);
       ensureFixes();
       if (missed) {
         onFix(missed);
@@ -121,6 +125,6 @@ export function watchPosition(
   return () => {
     isStopped = true;
     stopResuming();
-    unsubscribe(listener);
+    unsubscribe?.();
   };
 }

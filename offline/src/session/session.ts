@@ -2,6 +2,7 @@ import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
 import {LinkError} from '../http/linkError';
+import {createListeners} from '../listeners';
 import {advance, setByServer, settleDoubt, timeBy} from './clock';
 import {type SessionPorts, type Tokens, tokensSchema} from './ports';
 import {readSessionRecord} from './record';
@@ -33,7 +34,7 @@ export class Session {
   /** Counts sign-ins and sign-outs, so that a late reply cannot touch a later session. */
   private turn = 0;
   private readonly apis = new Map<string, Api>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private readonly phoneTime: () => number;
   private readonly link: Link;
 
@@ -62,10 +63,7 @@ export class Session {
     });
   }
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   /** The phone's clock plus its last known offset from the server's. */
   now = (): number => timeBy(advance(this.record.clock, this.phoneTime()));
@@ -228,7 +226,7 @@ export class Session {
     const state = stateOf(this.record, progress);
     if (JSON.stringify(state) === JSON.stringify(this.state)) return;
     this.state = state;
-    this.listeners.forEach(listener => listener());
+    this.listeners.notify();
   }
 }
 

@@ -3,6 +3,7 @@ import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/cha
 import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {sheetDrafts} from '../lending/sheets';
+import {createListeners} from '../listeners';
 import {notesForPage, reviewNotes} from '../review/notes';
 import {type Action, isRefused, isStuck} from './action';
 import {Confirmed, type PullState} from './confirmed';
@@ -46,7 +47,7 @@ export class Store {
   queuedCount = 0;
   private view: View;
   private isClosed = false;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
 
   private constructor(
     private readonly options: StoreOptions,
@@ -111,10 +112,7 @@ export class Store {
 
   newIds = (): NewId => idSeries(this.options.randomBytes);
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   /** Why these edits would be refused, without saving them. */
   problemsWith(edits: readonly Edit[]): SaveProblem[] {
@@ -303,7 +301,7 @@ export class Store {
       if (this.isClosed) throw new WriteFailed('The store is closed.');
       return await write();
     } finally {
-      this.listeners.forEach(listener => listener());
+      this.listeners.notify();
     }
   }, 1);
 

@@ -2,6 +2,7 @@ import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/change
 import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/changes/recovery';
 import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
+import {createListeners} from '../listeners';
 import type {Action} from '../store/action';
 import {WriteFailed} from '../store/disk';
 import type {Store} from '../store/store';
@@ -44,8 +45,8 @@ export class Syncer {
   /** Stored since the last pull, which tells the server so. */
   private keptProofIds: string[] = [];
   private readonly recovery: Recovery;
-  private readonly listeners = new Set<() => void>();
-  private readonly syncNowListeners = new Set<() => void>();
+  private readonly listeners = createListeners();
+  private readonly syncNowListeners = createListeners();
 
   constructor(
     private readonly store: Store,
@@ -56,15 +57,9 @@ export class Syncer {
     this.recovery = new Recovery(store, transport);
   }
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
-  onSyncNow(listener: () => void) {
-    this.syncNowListeners.add(listener);
-    return () => void this.syncNowListeners.delete(listener);
-  }
+  onSyncNow = this.syncNowListeners.subscribe;
 
   /** Resolves once a sync that started after this call has ended. See `status` for how it went. */
   sync = (): Promise<void> => this.task.request();
@@ -72,7 +67,7 @@ export class Syncer {
   /** "Sync now": it also sends again, under the same ids, what a refused request left failed. */
   syncNow = async (): Promise<void> => {
     this.transport.cutSilent?.();
-    this.syncNowListeners.forEach(listener => listener());
+    this.syncNowListeners.notify();
     for (const action of this.store.actions) {
       if (action.refusal) await this.store.decide(action, {kind: 'retry'});
     }
@@ -165,6 +160,6 @@ export class Syncer {
 
   private report(change: Partial<SyncStatus>) {
     this.status = {...this.status, ...change};
-    this.listeners.forEach(listener => listener());
+    this.listeners.notify();
   }
 }

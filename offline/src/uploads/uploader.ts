@@ -2,6 +2,7 @@ import {isVersionMismatch} from '@field/core/protocol';
 import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
 import {SILENT_MS, SilenceWatch} from '../http/silenceWatch';
+import {createListeners} from '../listeners';
 import {isPending, isStuck} from '../store/action';
 import type {Saving, Store} from '../store/store';
 import type {Syncer, SyncStatus} from '../sync/syncer';
@@ -42,14 +43,11 @@ export class Uploader {
   private stuckClients = new Set<string>();
   private readonly failures = new Map<string, number>();
   private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
 
   constructor(private readonly options: UploaderOptions) {}
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   /** Returns the function that stops it. */
   start(): () => void {
@@ -216,6 +214,6 @@ export class Uploader {
 
   private report(sending: Uploader['sending']) {
     this.sending = sending;
-    this.listeners.forEach(listener => listener());
+    this.listeners.notify();
   }
 }
