@@ -13,9 +13,7 @@ export const HISTORY_ENTITIES = ['collectionEntry', 'ledgerLine'] as const;
 const entityField = z.enum(ENTITY_NAMES);
 const fields = z.record(z.string(), z.unknown());
 
-export const changeSchema = z.object({
-  id: idField,
-  entity: entityField,
+const changeBodySchema = z.object({
   recordId: idField,
   op: z.enum(['create', 'update', 'delete']),
   payload: fields.nullish(),
@@ -28,6 +26,8 @@ export const changeSchema = z.object({
     .optional()
     .describe('The values that it replaces. Sent where a restore may have reused `baseVersion`.'),
 });
+
+export const changeSchema = z.object({id: idField, entity: entityField, ...changeBodySchema.shape});
 
 const rowSchema = z
   .object({entity: entityField, id: z.string(), version: z.int(), data: fields})
@@ -106,7 +106,8 @@ export const pullReplySchema = proofsSchema.extend({
     .describe("How many centers are downloaded, and whether today's are all among them."),
 });
 
-export type Change = z.output<typeof changeSchema>;
+/** Some records hold changes, so inferring `entity` too would make the types circular. */
+export type Change = {id: string; entity: EntityName} & z.output<typeof changeBodySchema>;
 export type Row = z.output<typeof rowSchema>;
 export type Accepted = z.output<typeof acceptedSchema>;
 export type Conflict = z.output<typeof conflictSchema>;

@@ -15,9 +15,9 @@ import {
 } from './entity';
 import {
   dateField,
-  fieldKinds,
   idField,
   instantField,
+  jsonField,
   lineField,
   nameField,
   phoneField,
@@ -49,7 +49,7 @@ const derived = z.object({
   displayName: z.string(),
   createdBy: idField,
   updatedAt: instantField,
-  cashInReview: z.custom<UnpostedCash[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  cashInReview: jsonField<UnpostedCash[]>().optional(),
 });
 
 export type Client = Stored<typeof clientSchema, typeof derived>;

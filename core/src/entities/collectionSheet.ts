@@ -3,7 +3,7 @@ import type {Change} from '../changes/change';
 import type {Amendment} from '../lending/sheetAmendments';
 import type {IsoDate} from '../values/dates';
 import {checkNotFuture, type Entity, forBothRoles} from './entity';
-import {amountField, dateField, fieldKinds, idField, instantField, type Stored} from './fields';
+import {amountField, dateField, idField, instantField, jsonField, type Stored} from './fields';
 
 /** An earlier date can only come from a clock that has lost its battery. */
 const EARLIEST_MEETING = '2000-01-01';
@@ -24,11 +24,11 @@ const derived = z.object({
   /** Both count clients, however many rows each has. */
   rowCount: z.int(),
   presentCount: z.int(),
-  amendments: z.custom<Amendment[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  amendments: jsonField<Amendment[]>().optional(),
   /** A duplicate is kept only as a tombstone that points its rows to the first sheet. */
   mergedInto: idField.optional(),
   /** A duplicate's rows as they arrived, so that those of one client are compared together. */
-  duplicateRows: z.custom<Change[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  duplicateRows: jsonField<Change[]>().optional(),
 });
 
 export type CollectionSheet = Stored<typeof collectionSheetSchema, typeof derived>;

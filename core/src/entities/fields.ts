@@ -30,6 +30,10 @@ export const amountField = z
   .refine(hasWholeCents, 'tooManyDecimals')
   .register(fieldKinds, {kind: 'money'});
 
+/** A derived list or object, which the server stores as JSON. */
+export const jsonField = <Value>() =>
+  z.custom().register(fieldKinds, {kind: 'json'}) as z.ZodCustom<Value, Value>;
+
 export const pinFields = {
   lat: z.number().min(-90, 'offTheGlobe').max(90, 'offTheGlobe').optional(),
   lng: z.number().min(-180, 'offTheGlobe').max(180, 'offTheGlobe').optional(),

@@ -6,7 +6,7 @@ import {markCashInReview} from '../lending/cashInReview';
 import {checkDecision, recordDecision} from '../review/decision';
 import {type HeldChange, type Outline, outlineOf} from '../review/heldWork';
 import {type Context, type Entity, fieldsExcept} from './entity';
-import {amountField, fieldKinds, idField, instantField, lineField, type Stored} from './fields';
+import {amountField, idField, instantField, jsonField, lineField, type Stored} from './fields';
 
 const REVIEW_KINDS = [
   /** A unit for a center or client that its officer no longer has. */
@@ -41,8 +41,8 @@ const derived = z.object({
   officerId: idField,
   at: instantField,
   /** What is held. Only administrators receive it: its officer may have lost access since. */
-  work: z.custom<HeldChange[]>().register(fieldKinds, {kind: 'json'}).optional(),
-  outline: z.custom<Outline>().register(fieldKinds, {kind: 'json'}).optional(),
+  work: jsonField<HeldChange[]>().optional(),
+  outline: jsonField<Outline>().optional(),
   /** For a row of a sheet: which one, and how much of its cash is held. */
   entryId: idField.optional(),
   heldAmount: amountField.optional(),
