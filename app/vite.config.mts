@@ -2,8 +2,6 @@ import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import {classicScript} from './web/plugins/classicScript.mts';
-import {reactAsModule} from './web/plugins/reactAsModule.mts';
 import {usedIcons} from './web/plugins/usedIcons.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
@@ -39,8 +37,6 @@ export default defineConfig(({mode}) => ({
   },
   plugins: [
     react(),
-    classicScript,
-    reactAsModule,
     usedIcons(here('src')),
     VitePWA({
       injectRegister: 'script-defer',

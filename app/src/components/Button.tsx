@@ -1,5 +1,4 @@
-import {ActivityIndicator, StyleSheet, type ViewProps} from 'react-native';
-import {Box} from '../device/plainViews';
+import {ActivityIndicator, StyleSheet, View, type ViewProps} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {colors, radius, space, tones, type Tone} from './theme';
@@ -50,7 +49,7 @@ export function Button(props: ButtonProps) {
 }
 
 /** Holds buttons that `grow`: side by side, and one above the other when their labels are too wide. */
-export const ButtonRow = (props: ViewProps) => <Box {...props} style={styles.row} />;
+export const ButtonRow = (props: ViewProps) => <View {...props} style={styles.row} />;
 
 /** The main action of a hub or list. Hand it to `Screen` as `floating`. */
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {

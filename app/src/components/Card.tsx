@@ -1,6 +1,5 @@
 import {Children, Fragment, isValidElement, type ReactNode} from 'react';
-import {StyleSheet, type ViewProps} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {cardShadow, colors, radius, space} from './theme';
 
 type Props = ViewProps & {
@@ -12,13 +11,13 @@ type Props = ViewProps & {
 
 export function Card({divided, dense, style, children, ...rest}: Props) {
   return (
-    <Box {...rest} style={[styles.card, (divided || dense) && styles.rows, style]}>
+    <View {...rest} style={[styles.card, (divided || dense) && styles.rows, style]}>
       {divided ? withDividers(children) : children}
-    </Box>
+    </View>
   );
 }
 
-export const Divider = () => <Box style={styles.divider} />;
+export const Divider = () => <View style={styles.divider} />;
 
 function withDividers(children: ReactNode) {
   return Children.toArray(children).map((child, index) => (

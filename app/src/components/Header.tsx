@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Box} from '../device/plainViews';
 import {useTranslation} from '../locales/useTranslation';
 import {IconButton} from './IconButton';
 import {Row} from './layout';
@@ -20,7 +19,7 @@ export type HeaderProps = {
 export function Header({title, leading, actions}: HeaderProps) {
   const {top} = useSafeAreaInsets();
   return (
-    <Box style={[styles.header, {paddingTop: top}]}>
+    <View style={[styles.header, {paddingTop: top}]}>
       <Row gap="none" style={styles.bar}>
         <Row style={styles.yielding}>{leading ?? <BackButton />}</Row>
         <Text
@@ -36,7 +35,7 @@ export function Header({title, leading, actions}: HeaderProps) {
           {actions}
         </Row>
       </Row>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {radius, tones, type Tone} from './theme';
 import {Touchable} from './Touchable';
@@ -19,9 +18,9 @@ type Props = {
 export function IconButton({icon, label, tone = 'plain', filled, ...rest}: Props) {
   return (
     <Touchable {...rest} aria-label={label} style={styles.button}>
-      <Box style={filled && [styles.disc, {backgroundColor: tones[tone].color}]}>
+      <View style={filled && [styles.disc, {backgroundColor: tones[tone].color}]}>
         <Icon name={icon} tone={filled ? 'inverse' : tone} />
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -7,8 +7,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import {FlatList, type ListRenderItem, StyleSheet, useWindowDimensions} from 'react-native';
-import {Box} from '../device/plainViews';
+import {FlatList, type ListRenderItem, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BottomClearance} from './Page';
 import {space} from './theme';
 import {useAction, type Action} from './useAction';
@@ -47,7 +46,7 @@ function Cell<Item>({item, renderItem, height, isUrgent}: CellProps<Item>) {
   const lagging = useDeferredValue(item);
   const shown = isUrgent ? item : lagging;
   return useMemo(
-    () => <Box style={[styles.cell, {height}]}>{renderItem(shown)}</Box>,
+    () => <View style={[styles.cell, {height}]}>{renderItem(shown)}</View>,
     [shown, renderItem, height],
   );
 }

@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, View} from 'react-native';
 import type {words} from '../locales/en/words';
 import {useTranslation} from '../locales/useTranslation';
 import {Text} from './Text';
@@ -7,7 +6,7 @@ import {NARROW_TEXT_SCALE, radius, space, type Tone, tones} from './theme';
 
 export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
   return (
-    <Box style={[styles.pill, {backgroundColor: tones[tone].color}]}>
+    <View style={[styles.pill, {backgroundColor: tones[tone].color}]}>
       <Text
         variant="caption"
         maxFontSizeMultiplier={NARROW_TEXT_SCALE}
@@ -15,7 +14,7 @@ export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
         style={styles.label}>
         {label}
       </Text>
-    </Box>
+    </View>
   );
 }
 

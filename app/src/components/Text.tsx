@@ -1,12 +1,11 @@
-import {StyleSheet, type TextProps} from 'react-native';
-import {PlainText} from '../device/plainViews';
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import {colors, fontSize, tones, type Tone} from './theme';
 
 type Props = TextProps & {variant?: keyof typeof variants; tone?: Tone; center?: boolean};
 
 export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
   return (
-    <PlainText
+    <NativeText
       {...rest}
       style={[styles.base, variants[variant], tone && inks[tone], center && styles.center, style]}
     />

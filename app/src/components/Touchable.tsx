@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {PlainButton} from '../device/plainViews';
-import type {PlainButtonProps} from '../device/plainViews.types';
+import {Pressable, StyleSheet, type ViewProps} from 'react-native';
 import {TOUCH_TARGET} from './theme';
 import {useAction, type Action} from './useAction';
 
-type Props = Omit<PlainButtonProps, 'onPress' | 'children'> & {
+type Props = Omit<ViewProps, 'children'> & {
   onPress: Action;
+  disabled?: boolean;
   children: ReactNode | ((busy: boolean) => ReactNode);
 };
 
@@ -14,12 +13,18 @@ type Props = Omit<PlainButtonProps, 'onPress' | 'children'> & {
 export function Touchable({onPress, style, children, ...rest}: Props) {
   const {run, busy} = useAction(onPress);
   return (
-    <PlainButton aria-busy={busy} {...rest} onPress={run} style={[styles.target, style]}>
+    <Pressable
+      role="button"
+      aria-busy={busy}
+      {...rest}
+      onPress={run}
+      style={({pressed}) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}>
       {typeof children === 'function' ? children(busy) : children}
-    </PlainButton>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+  dimmed: {opacity: 0.6},
 });

@@ -1,5 +1,4 @@
-import {StyleSheet, type ViewProps} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from './theme';
 
 type Props = ViewProps & {
@@ -9,7 +8,7 @@ type Props = ViewProps & {
 };
 
 export function Column({gap = 'md', grow, style, ...rest}: Props) {
-  return <Box {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 type RowProps = Props & {wrap?: boolean; spread?: boolean};

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
@@ -82,12 +81,12 @@ const LEAST_WIDTH = 140;
 function WithAction({action, children}: {action: ReactNode; children: ReactNode}) {
   const {fontScale} = useWindowDimensions();
   return (
-    <Box style={styles.withAction}>
+    <View style={styles.withAction}>
       <Column style={[styles.beforeAction, {flexBasis: LEAST_WIDTH * fontScale}]}>
         {children}
       </Column>
       <Row style={styles.action}>{action}</Row>
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {Box} from '../device/plainViews';
+import {StyleSheet, View} from 'react-native';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
@@ -14,7 +13,7 @@ type Figure = {label: string; value: string | number; tone?: Tone};
 
 /** Holds three of `StatTile`, and takes a second line before it would break a figure. */
 export const StatRow = ({children}: {children: ReactNode}) => (
-  <Box style={styles.stats}>{children}</Box>
+  <View style={styles.stats}>{children}</View>
 );
 
 /** A figure over its name. */

@@ -1,7 +1,6 @@
 import {type ReactNode, useContext, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {Box} from '../../device/plainViews';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {Icon, type IconName} from '../Icon';
 import {colors, fontSize, space, TOUCH_TARGET} from '../theme';
 import {boxStyles, FieldFrame, type FieldProps} from './FieldFrame';
@@ -42,7 +41,7 @@ export function TextField(props: TextFieldProps) {
 
   return (
     <FieldFrame {...{name, label, required, hint, below, error, input}}>
-      <Box style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
+      <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
         {icon && <Icon name={icon} size={20} tone="primary" />}
         <TextInput
           ref={input}
@@ -64,7 +63,7 @@ export function TextField(props: TextFieldProps) {
           style={[styles.input, rest.multiline && styles.multiline]}
         />
         {trailing}
-      </Box>
+      </View>
     </FieldFrame>
   );
 }

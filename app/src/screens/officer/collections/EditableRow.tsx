@@ -1,11 +1,10 @@
 import {memo, useState, useSyncExternalStore} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {StyleSheet, TextInput, View} from 'react-native';
 import {AMOUNT_COLUMNS, type AmountColumn} from '@field/core/lending/sheetDraft';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
 import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Checkbox} from '../../../components/toggles';
-import {Box} from '../../../device/plainViews';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
@@ -39,7 +38,7 @@ export const EditableRow = memo(({editor, index, name, position, fontScale}: Pro
   const rowName = position > 1 ? t('collections.row.further', {name, position}) : name;
 
   const input = (column: AmountColumn) => {
-    if (!row[ACCOUNT_OF[column]]) return <Box key={column} style={columnStyles[column]} />;
+    if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
     const isInvalid = figures.problems.some(({field}) => field === column);
     return (
       <TextInput

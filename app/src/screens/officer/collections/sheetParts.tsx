@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
 import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
@@ -8,7 +8,6 @@ import {useFormats} from '../../../components/context/workspace';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
-import {Box} from '../../../device/plainViews';
 import {useTranslation} from '../../../locales/useTranslation';
 
 /** A long amount takes room from the name beside it, and is never cut. */
@@ -91,9 +90,9 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
   });
   const short = isInvalid ? 0 : shortfallOf(figures);
   return (
-    <Box style={styles.row}>
-      <Box style={styles.attendance}>{attendance}</Box>
-      <Box style={styles.client}>
+    <View style={styles.row}>
+      <View style={styles.attendance}>{attendance}</View>
+      <View style={styles.client}>
         <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={styles.line}>
           {name}
         </Text>
@@ -114,10 +113,10 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
             {t('collections.row.short', {amount: bare(short)})}
           </Text>
         )}
-      </Box>
+      </View>
       {amounts}
-      {!!notes && <Box style={styles.line}>{notes}</Box>}
-    </Box>
+      {!!notes && <View style={styles.line}>{notes}</View>}
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {type StepName, STEPS} from '@field/offline/onboarding/drafts';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {colors, NARROW_TEXT_SCALE, radius, space} from '../../../components/theme';
-import {Box} from '../../../device/plainViews';
 import {useTranslation} from '../../../locales/useTranslation';
 
 export const stepCount = (step: StepName) => ({
@@ -26,7 +25,7 @@ export function StepBar({step}: {step: StepName}) {
       style={styles.bar}>
       {STEPS.map((each, index) => (
         <Column key={each} grow gap="xs">
-          <Box style={[styles.segment, index < number && styles.reached]} />
+          <View style={[styles.segment, index < number && styles.reached]} />
           <Text
             variant="caption"
             numberOfLines={1}

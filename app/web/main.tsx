@@ -1,3 +1,5 @@
+import './noEval';
+import './spaceKey';
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 
