@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {memoize} from '@field/core/values/memoize';
 import {chunk} from 'es-toolkit/array/chunk';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {askForDurableStorage} from './durableStorage';
@@ -7,14 +8,8 @@ import type {KeyValueStorage} from './storage.types';
 /** AsyncStorage binds one SQL variable per key, and the SQLite of older phones allows this many. */
 const MAX_KEYS_PER_CALL = 999;
 
-const opened = new Map<string, KeyValueStorage>();
-
 /** A named store: SQLite on a phone, IndexedDB in a browser. Calls take effect in the order made. */
-export function openStorage(name: string): KeyValueStorage {
-  const storage = opened.get(name) ?? createOrderedStorage(name);
-  opened.set(name, storage);
-  return storage;
-}
+export const openStorage = memoize(createOrderedStorage, Infinity);
 
 const inBatches = (keys: readonly string[]) => chunk(keys, MAX_KEYS_PER_CALL);
 

@@ -1,5 +1,6 @@
 import type {Book} from '../changes/book';
 import type {Address} from '../entities/address';
+import {memoizeByObject} from '../values/memoize';
 import {foldForSearch} from '../values/text';
 
 export type Village = Pick<Address, 'village' | 'district'>;
@@ -8,10 +9,8 @@ type Known = Village & {words: string; uses: number};
 
 const MOST_SUGGESTIONS = 4;
 
-const knownBy = new WeakMap<readonly Address[], Known[]>();
-
 /** Each village once, in the spelling that most addresses use, and the most used first. */
-function tally(addresses: readonly Address[]): Known[] {
+const tally = memoizeByObject((addresses: readonly Address[]): Known[] => {
   const spellings = new Map<string, Known>();
   for (const {village, district} of addresses) {
     const key = `${village}\n${district}`;
@@ -25,13 +24,11 @@ function tally(addresses: readonly Address[]): Known[] {
     if (!villages.has(key)) villages.set(key, known);
   }
   return [...villages.values()];
-}
+});
 
 /** Known villages with a word that starts as typed. There are none once she has one in full. */
 export function suggestVillages(book: Book, typed: Village): Village[] {
-  const addresses = book.all('address');
-  const known = knownBy.get(addresses) ?? tally(addresses);
-  knownBy.set(addresses, known);
+  const known = tally(book.all('address'));
   const start = ` ${foldForSearch(typed.village)}`;
   const matches = known.filter(({words}) => words.includes(start));
   const isChosen = matches.some(

@@ -1,4 +1,5 @@
 import {addDaysTo, addMonthsTo, daysBetween, type IsoDate, partsOf} from '../values/dates';
+import {memoizeByObject} from '../values/memoize';
 import {fromCents, toCents} from '../values/money';
 import {type Frequency, installmentOf, type LoanTerms, totalRepayable} from './terms';
 
@@ -21,16 +22,10 @@ function periodsBetween(start: IsoDate, frequency: Frequency, date: IsoDate): nu
 }
 
 // Records are immutable, and the exact arithmetic is too slow to repeat for a branch's loans.
-const knownCents = new WeakMap<LoanTerms, {total: number; installment: number}>();
-
-function centsOf(loan: LoanTerms) {
-  let cents = knownCents.get(loan);
-  if (!cents) {
-    cents = {total: toCents(totalRepayable(loan)), installment: toCents(installmentOf(loan))};
-    knownCents.set(loan, cents);
-  }
-  return cents;
-}
+const centsOf = memoizeByObject((loan: LoanTerms) => ({
+  total: toCents(totalRepayable(loan)),
+  installment: toCents(installmentOf(loan)),
+}));
 
 /** The sum of the first installments. The last absorbs the rounding, and none passes the total. */
 function centsThrough(loan: LoanTerms, count: number): number {

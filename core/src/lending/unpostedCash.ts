@@ -3,6 +3,7 @@ import type {Book} from '../changes/book';
 import type {Context} from '../entities/entity';
 import type {Problem} from '../problems/problem';
 import {daysBetween} from '../values/dates';
+import {memoizeByObject} from '../values/memoize';
 import {sumAmounts} from '../values/money';
 import {sheetOn} from './meetingHistory';
 import {checkRow, type SheetDraft} from './sheetDraft';
@@ -18,15 +19,9 @@ declare module '../entities/entity' {
 type RowCash = UnpostedCash & {clientId: string};
 
 // Drafts are immutable, and a keystroke on one sheet must not read the others again.
-const knownCash = new WeakMap<SheetDraft, RowCash[]>();
-
-function cashOn(draft: SheetDraft, branch: Branch): RowCash[] {
-  const cash =
-    knownCash.get(draft) ??
-    draft.rows.map(row => ({...row, ...checkRow(row, branch), date: draft.date}));
-  knownCash.set(draft, cash);
-  return cash;
-}
+const cashOn = memoizeByObject((draft: SheetDraft, branch: Branch): RowCash[] =>
+  draft.rows.map(row => ({...row, ...checkRow(row, branch), date: draft.date})),
+);
 
 /** The sheets that were begun on this phone and not submitted, oldest first. */
 export const unsubmittedSheets = (drafts: readonly SheetDraft[], branch: Branch) =>

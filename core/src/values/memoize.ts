@@ -14,3 +14,15 @@ export function memoize<Key, Value>(
     return value;
   };
 }
+
+/** Remembers a result for as long as its key lives. Further arguments are no part of the key. */
+export function memoizeByObject<Key extends object, Rest extends unknown[], Value>(
+  compute: (key: Key, ...rest: Rest) => Value,
+): typeof compute {
+  const known = new WeakMap<Key, Value>();
+  return (key, ...rest) => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key, ...rest)));
+    return value;
+  };
+}

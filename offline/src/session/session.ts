@@ -1,4 +1,5 @@
 import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
+import {memoize} from '@field/core/values/memoize';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
 import {LinkError} from '../http/linkError';
@@ -33,7 +34,6 @@ export class Session {
   private refreshing?: Promise<string>;
   /** Counts sign-ins and sign-outs, so that a late reply cannot touch a later session. */
   private turn = 0;
-  private readonly apis = new Map<string, Api>();
   private readonly listeners = createListeners();
   private readonly phoneTime: () => number;
   private readonly link: Link;
@@ -76,16 +76,15 @@ export class Session {
 
   /** The signed-in officer's API. It is hers alone: it never sends the next officer's token. */
   get api(): Api {
-    const owner = this.owner ?? '';
-    const api =
-      this.apis.get(owner) ??
-      createApi(this.link, this.record.serverUrl, {
-        token: refused => this.tokenFor(owner, refused),
-        onRevoked: async error => (owner === this.owner ? this.end(error) : undefined),
-      });
-    this.apis.set(owner, api);
-    return api;
+    return this.apiOf(this.owner ?? '');
   }
+
+  private readonly apiOf = memoize((owner: string) =>
+    createApi(this.link, this.record.serverUrl, {
+      token: refused => this.tokenFor(owner, refused),
+      onRevoked: async error => (owner === this.owner ? this.end(error) : undefined),
+    }),
+  );
 
   /** Takes a URL from `parseServerAddress`. It never throws: see `state.problem`. */
   signIn = (serverUrl = this.record.serverUrl): Promise<void> =>

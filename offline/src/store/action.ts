@@ -1,5 +1,6 @@
 import type {Change, Conflict, Rejected, Result, Row} from '@field/core/changes/change';
 import type {Fields} from '@field/core/entities/records';
+import {memoizeByObject} from '@field/core/values/memoize';
 
 /** Whom an action is about, as she was called then: she may since have left the phone. */
 export type Subject = {name?: string; clientId?: string; centerId?: string};
@@ -72,13 +73,9 @@ export function dependantsOf(first: Action, actions: readonly Action[]): Action[
   });
 }
 
-const blockerCache = new WeakMap<readonly Action[], Map<Action, Action>>();
-
 /** For each action that needs a decision before it can go, the one to decide: itself if stuck. */
-export function blockersOf(actions: readonly Action[]): ReadonlyMap<Action, Action> {
-  let blockers = blockerCache.get(actions);
-  if (blockers) return blockers;
-  blockerCache.set(actions, (blockers = new Map()));
+export const blockersOf = memoizeByObject((actions: readonly Action[]) => {
+  const blockers = new Map<Action, Action>();
   const byChangeId = new Map<string, Action>();
   for (const action of actions.filter(isPending)) {
     const earlier = action.changes.flatMap(({after = []}) => after);
@@ -87,8 +84,8 @@ export function blockersOf(actions: readonly Action[]): ReadonlyMap<Action, Acti
     blockers.set(action, blocker);
     for (const {id} of action.changes) byChangeId.set(id, blocker);
   }
-  return blockers;
-}
+  return blockers as ReadonlyMap<Action, Action>;
+});
 
 export const isSameRecord = (a: Change, b: Change) =>
   a.entity === b.entity && a.recordId === b.recordId;

@@ -1,3 +1,4 @@
+import {memoizeByObject} from '@field/core/values/memoize';
 import {type Action, blockersOf} from './action';
 
 /** How a record's own changes stand, from least to most in need of attention. */
@@ -16,15 +17,11 @@ const markedIds = ({subject, changes}: Action) => [
   ...changes.map(change => change.recordId),
 ];
 
-const cache = new WeakMap<readonly Action[], ReadonlyMap<string, Mark>>();
-
 /**
  * Marks by record id. A client also carries the marks of identifiers, addresses and so on, and a
  * save that waits behind a stuck one carries that one's mark.
  */
-export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
-  const cached = cache.get(actions);
-  if (cached) return cached;
+export const marksOf = memoizeByObject((actions: readonly Action[]): ReadonlyMap<string, Mark> => {
   const marks = new Map<string, Mark>();
   for (const action of actions) {
     const mark = markOf(blockersOf(actions).get(action) ?? action);
@@ -34,9 +31,8 @@ export function marksOf(actions: readonly Action[]): ReadonlyMap<string, Mark> {
       if (!present || MARKS.indexOf(mark) > MARKS.indexOf(present)) marks.set(id, mark);
     }
   }
-  cache.set(actions, marks);
   return marks;
-}
+});
 
 /** The stuck save behind a record's mark, if there is one. */
 export const blockerOfRecord = (actions: readonly Action[], id: string) =>

@@ -1,7 +1,6 @@
 import {totalsOf} from '@field/core/lending/sheet';
 import {
   type AmountColumn,
-  type CheckedRow,
   checkRow,
   type DraftRow,
   paidSince,
@@ -9,6 +8,7 @@ import {
   withAttendance,
 } from '@field/core/lending/sheetDraft';
 import type {IsoDate} from '@field/core/values/dates';
+import {memoizeByObject} from '@field/core/values/memoize';
 import {factsFor, openDraft, sheetDrafts} from '@field/offline/lending/sheets';
 import type {Store} from '@field/offline/store/store';
 import {isSaved} from '../../../components/context/storeHooks';
@@ -19,14 +19,8 @@ export function createDraftEditor(store: Store, centerId: string, date: IsoDate)
   const {branch} = store.owner;
   const draft = createSignal(openDraft(store, centerId, date));
   const facts = factsFor(store, centerId, date);
-  const checked = new WeakMap<DraftRow, CheckedRow>();
+  const check = memoizeByObject((row: DraftRow) => checkRow(row, branch));
   let waitingSave: Promise<boolean> | undefined;
-
-  function check(row: DraftRow): CheckedRow {
-    const result = checked.get(row) ?? checkRow(row, branch);
-    checked.set(row, result);
-    return result;
-  }
 
   /** Keystrokes that come while a write waits its turn share that write. */
   function save(): Promise<boolean> {
