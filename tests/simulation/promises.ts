@@ -3,6 +3,7 @@ import type {Book} from '@field/core/changes/book';
 import {homeOf} from '@field/core/changes/home';
 import {isLoanOpen} from '@field/core/entities/loanAccount';
 import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {groupBy} from '@field/core/values/groupBy';
 import {sumAmounts} from '@field/core/values/money';
 import {dependantsOf, isStuck} from '@field/offline/store/action';
 import type {Phone} from './phone';
@@ -151,8 +152,7 @@ function checkView({store}: Phone) {
 }
 
 function checkSavedWork(world: World, book: Book, history: any[]) {
-  const byAction = new Map<number, any[]>();
-  for (const row of history) byAction.set(row.at, [...(byAction.get(row.at) ?? []), row]);
+  const byAction = groupBy(history, row => row.at);
   const held = new Set(book.all('reviewItem').map(item => item.at));
   for (const [at, {phone, changes, seen}] of world.saved) {
     const rows = byAction.get(at) ?? [];

@@ -3,6 +3,7 @@ import {recordSchemaOf} from '../changes/change';
 import {dateField, idField} from '../entities/fields';
 import {raise} from '../problems/problem';
 import {daysBetween} from '../values/dates';
+import {groupBy} from '../values/groupBy';
 import {sumAmounts} from '../values/money';
 import {cashInHand} from './sheet';
 
@@ -48,13 +49,7 @@ export const addUp = (totals: readonly CollectionTotal[]) => ({
 
 /** Days come newest first, and officers and centers largest first. */
 export function totalsBy(totals: readonly CollectionTotal[], grouping: Grouping) {
-  const groups = new Map<string, CollectionTotal[]>();
-  for (const total of totals) {
-    const group = groups.get(total[grouping]) ?? [];
-    groups.set(total[grouping], group);
-    group.push(total);
-  }
-  return [...groups]
+  return [...groupBy(totals, total => total[grouping])]
     .map(([key, group]) => ({key, ...addUp(group)}))
     .sort((a, b) =>
       grouping === 'date' ? daysBetween(a.key, b.key) : cashInHand(b) - cashInHand(a),

@@ -1,21 +1,21 @@
+import {uniq} from 'es-toolkit/array/uniq';
 import type {Book} from '../changes/book';
 import {DOCUMENT_FIELDS} from '../entities/document';
 import type {ReviewItem} from '../entities/reviewItem';
+import {groupBy} from '../values/groupBy';
 import {compareText} from '../values/order';
 import {clientIdOf, type HeldChange, holdsCash, holdsUnit, isOpen} from './heldWork';
 
 const workOf = ({work = []}: ReviewItem) => work;
 
-const unique = <Value>(values: Value[]) => [...new Set(values)];
-
 function indexBy(items: ReviewItem[], keysOf: (change: HeldChange) => string[]) {
-  const index = new Map<string, ReviewItem[]>();
-  for (const item of items) {
-    for (const key of workOf(item).flatMap(keysOf)) {
-      if (!index.get(key)?.push(item)) index.set(key, [item]);
-    }
-  }
-  return (keys: string[]) => unique(keys.flatMap(key => index.get(key) ?? []));
+  const keyed = items.flatMap(item =>
+    workOf(item)
+      .flatMap(keysOf)
+      .map(key => ({key, item})),
+  );
+  const index = groupBy(keyed, ({key}) => key);
+  return (keys: string[]) => uniq(keys.flatMap(key => index.get(key) ?? []).map(({item}) => item));
 }
 
 /** A file is left out, since a record may name one that has yet to be uploaded. */
@@ -93,7 +93,7 @@ export function dependenciesOf(officerId: string, book: Book) {
   function blockersOf(item: ReviewItem) {
     if (holdsCash(item)) return [];
     const followed = setting(workOf(item).flatMap(change => factsOf(change, book).follows));
-    return unique([...creatorsOf(item), ...followed]).filter(
+    return uniq([...creatorsOf(item), ...followed]).filter(
       other => isOpen(other) && placeOf(other) < placeOf(item),
     );
   }

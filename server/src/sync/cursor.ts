@@ -1,3 +1,5 @@
+import {groupBy} from '@field/core/values/groupBy';
+
 /**
  * How far a phone is in one scope. Once `isStarted`, it has everything up to `seq`. Until then,
  * `seq` is when the scope became hers: only what left it after that can be on the phone.
@@ -39,12 +41,13 @@ function rangesOf(numbers: number[]): string[] {
 
 /** Scopes at the same position share a part, so a cursor stays short: `epoch~s1f.0-4.9`. */
 export function encodeCursor({epoch, positions, partial}: Cursor): string {
-  const groups = new Map<string, number[]>();
-  for (const [scope, {isStarted, seq}] of positions) {
-    const head = (isStarted ? 's' : 'u') + written(seq);
-    groups.set(head, [...(groups.get(head) ?? []), scope]);
-  }
-  const parts = [...groups].map(([head, scopes]) => [head, ...rangesOf(scopes)].join('.'));
+  const groups = groupBy(
+    positions,
+    ([, {isStarted, seq}]) => (isStarted ? 's' : 'u') + written(seq),
+  );
+  const parts = [...groups].map(([head, group]) =>
+    [head, ...rangesOf(group.map(([scope]) => scope))].join('.'),
+  );
   if (partial)
     parts.push(`p${written(partial.seq)}.${written(partial.scope)}.${partial.afterBundle}`);
   return [epoch, ...parts].join('~');

@@ -5,6 +5,7 @@ import {ID_PATTERN} from '@field/core/entities/fields';
 import {problemFromIssue} from '@field/core/problems/fromIssue';
 import type {Problem} from '@field/core/problems/problem';
 import {DAY_MS} from '@field/core/values/dates';
+import {groupBy} from '@field/core/values/groupBy';
 
 /** A phone may be out of reach for weeks, but its clock is never far ahead of the server's. */
 const PLAUSIBLE_AGE = {min: -10 * 60_000, max: 90 * DAY_MS};
@@ -42,11 +43,5 @@ export const hasUsableId = ({id}: Item) => ID_PATTERN.test(id);
 
 /** Groups items into units, each at the place of its first change. */
 export function unitsOf(items: readonly Item[]): Item[][] {
-  const units = new Map<string | Item, Item[]>();
-  for (const item of items) {
-    const members = units.get(item.unit ?? item);
-    if (members) members.push(item);
-    else units.set(item.unit ?? item, [item]);
-  }
-  return [...units.values()];
+  return [...groupBy(items, item => item.unit ?? item).values()];
 }
