@@ -61,3 +61,16 @@ test('a late change does not bring back a submitted draft', async () => {
   await Promise.all([submitting, keeper.flush()]);
   expect(await namesAfterKill()).toEqual([]);
 });
+
+test('a draft that is discarded during its first write stays discarded', async () => {
+  const {storage, store, keeper, type, namesAfterKill} = await setUp();
+  storage.beforeWrite = () => {
+    storage.beforeWrite = undefined;
+    void store.save([draftShelf.remove('d')]);
+    type('Asha D');
+  };
+  type('Asha');
+  await keeper.flush();
+  await store.close();
+  expect(await namesAfterKill()).toEqual([]);
+});

@@ -1,19 +1,34 @@
+import {createAutoSaver} from '../store/autoSaver';
 import type {Outcome, Store} from '../store/store';
 import {type Answers, type Draft, draftShelf, type StepName} from './drafts';
 
-/** Writes a draft after every change. Changes made during a write go out together in the next. */
+const contentsOf = ({step, answers}: Draft) => JSON.stringify([step, answers]);
+
+/** Holds an onboarding draft, and writes it after every change. */
 export class DraftKeeper {
-  private isStored: boolean;
-  private written: string;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  /** Resolves to whether all changes so far are on disk. */
+  readonly flush: () => Promise<boolean>;
 
   constructor(
-    private readonly store: Store,
+    store: Store,
     public draft: Draft,
-    private readonly onWritten: (outcome: Outcome) => void,
+    onWritten: (outcome: Outcome) => void,
   ) {
-    this.isStored = store.shelves.get(draftShelf, draft.id) !== undefined;
-    this.written = this.contents();
+    const read = () => store.shelves.get(draftShelf, draft.id);
+    const storedAtOpen = read();
+    let wasStored = storedAtOpen !== undefined;
+    const plan = () => {
+      const stored = read();
+      // Once it has been submitted or discarded, a late change must not bring it back.
+      if (wasStored && !stored) return [];
+      const unchanged = stored && stored !== storedAtOpen ? stored : draft;
+      if (contentsOf(this.draft) === contentsOf(unchanged)) return [];
+      return [draftShelf.put({...this.draft, savedAt: store.now()})];
+    };
+    this.flush = createAutoSaver(store, plan, outcome => {
+      wasStored ||= outcome.ok;
+      onWritten(outcome);
+    });
   }
 
   moveTo(step: StepName): void {
@@ -26,26 +41,5 @@ export class DraftKeeper {
     const answers = {...this.draft.answers, ...JSON.parse(JSON.stringify(changed))};
     this.draft = {...this.draft, answers};
     void this.flush();
-  }
-
-  /** Resolves to whether all changes so far are on disk. */
-  flush(): Promise<boolean> {
-    const write = this.lastWrite.then(() => this.write());
-    this.lastWrite = write.catch(() => {});
-    return write;
-  }
-
-  private contents = () => JSON.stringify([this.draft.step, this.draft.answers]);
-
-  private async write(): Promise<boolean> {
-    const contents = this.contents();
-    if (contents === this.written) return true;
-    // Once it has been submitted or discarded, a late change must not bring it back.
-    if (this.isStored && !this.store.shelves.get(draftShelf, this.draft.id)) return true;
-    const draft = {...this.draft, savedAt: this.store.now()};
-    const outcome = await this.store.save([draftShelf[this.isStored ? 'replace' : 'put'](draft)]);
-    if (outcome.ok) [this.isStored, this.written] = [true, contents];
-    this.onWritten(outcome);
-    return outcome.ok;
   }
 }

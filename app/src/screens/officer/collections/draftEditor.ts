@@ -10,6 +10,7 @@ import {
 import type {IsoDate} from '@field/core/values/dates';
 import {memoizeByObject} from '@field/core/values/memoize';
 import {factsFor, openDraft, sheetDrafts} from '@field/offline/lending/sheets';
+import {createAutoSaver} from '@field/offline/store/autoSaver';
 import type {Store} from '@field/offline/store/store';
 import {isSaved} from '../../../components/context/storeHooks';
 import {createSignal} from '../../../components/signal';
@@ -20,16 +21,7 @@ export function createDraftEditor(store: Store, centerId: string, date: IsoDate)
   const draft = createSignal(openDraft(store, centerId, date));
   const facts = factsFor(store, centerId, date);
   const check = memoizeByObject((row: DraftRow) => checkRow(row, branch));
-  let waitingSave: Promise<boolean> | undefined;
-
-  /** Keystrokes that come while a write waits its turn share that write. */
-  function save(): Promise<boolean> {
-    const plan = () => {
-      waitingSave = undefined;
-      return [sheetDrafts.put(draft.get())];
-    };
-    return (waitingSave ??= store.save(plan).then(isSaved));
-  }
+  const save = createAutoSaver(store, () => [sheetDrafts.put(draft.get())], isSaved);
 
   function setRows(rows: DraftRow[]) {
     draft.set({...draft.get(), rows});
