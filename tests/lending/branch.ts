@@ -1,7 +1,9 @@
 import {newDraft} from '@field/core/lending/sheetDraft';
+import {onboarding} from '@field/core/testing/memoryBranch';
 import {addDaysTo, DAY_MS, dayOf} from '@field/core/values/dates';
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {creation, revision} from '@field/offline/store/edits';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {startTestServer} from '@field/server/testing/testServer';
 import {openPhone} from '../sync/rig';
 
@@ -90,23 +92,7 @@ export async function openBranch() {
   );
   for (const name of ['asha', 'bina', 'gita', 'devi']) {
     const {clientId, loanAccountId, savingsAccountId} = idsOf(name);
-    const person = {
-      firstName: name,
-      lastName: 'Rao',
-      dateOfBirth: '1990-01-01',
-      gender: 'female',
-    } as const;
-    await admin.save(
-      creation('client', clientId, {...person, centerId: CENTER}),
-      creation('identifier', `card-of-${name}`, {clientId, type: 'voterId', value: `${name}4821`}),
-      creation('address', `home-of-${name}`, {
-        clientId,
-        type: 'home',
-        village: 'Rampur',
-        district: 'Gaya',
-        isPrimary: true,
-      }),
-    );
+    await admin.save(...onboarding(name, {centerId: CENTER}, {isPrimary: true}).map(toEdit));
     await admin.save(revision('client', clientId, {status: 'active'}));
     if (name === 'asha' || name === 'devi') {
       await admin.save(creation('savingsAccount', savingsAccountId, {clientId, meetingAmount: 20}));

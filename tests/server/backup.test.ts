@@ -4,7 +4,7 @@ import {existsSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {gunzipSync, gzipSync} from 'node:zlib';
-import {creation} from '@field/offline/store/edits';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {queueUpload} from '@field/offline/uploads/uploads';
 import {backUp} from '@field/server/backup/backUp';
 import {readBackupFile, readHeader, writeBackupFile} from '@field/server/backup/backupFile';
@@ -35,9 +35,7 @@ test("after last night's backup is restored, a phone brings back today's work", 
   const {store, syncer, session, uploader} = phone;
   const stopUploads = uploader.start();
   async function onboard(clientId: string, passport: string) {
-    const edits = onboardingOf(clientId, 'center-1', passport).map(({entity, recordId, payload}) =>
-      creation(entity, recordId, payload as any),
-    );
+    const edits = onboardingOf(clientId, 'center-1', passport).map(toEdit);
     const file = {name: 'photo.jpg', mime: 'image/jpeg', sizeBytes: JPEG_BYTES.length};
     const photo = queueUpload(file, {id: `${clientId}-photo`, clientId, kind: 'photo'} as any);
     expect(await store.save([...edits, photo])).toMatchObject({ok: true});

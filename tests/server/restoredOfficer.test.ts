@@ -1,12 +1,10 @@
 import {addDaysTo, DAY_MS} from '@field/core/values/dates';
-import {creation} from '@field/offline/store/edits';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {chunkShelf, sendPoints, todayIn, withPoint} from '@field/offline/tracking/points';
 import {centerOf, onboardingOf} from '@field/server/testing/oneClient';
 import {TEST_PASSWORD} from '@field/server/testing/testServer';
 import {newDeployment, scratchFolder, servingBranch} from './support/deployment';
 import {signedInPhone} from './support/phone';
-
-const toEdit = ({entity, recordId, payload}) => creation(entity, recordId, payload);
 
 test('an officer added since the backup gets her work and path back under the same username', async () => {
   const live = await servingBranch({embedded: true});

@@ -1,9 +1,11 @@
 import {earlierOnSameClients, reviewGroups, unappliedCreatorsOf} from '@field/core/review/groups';
 import {destinationsOf} from '@field/core/review/preview';
+import {onboarding} from '@field/core/testing/memoryBranch';
 import {noteOn, reviewNotes} from '@field/offline/review/notes';
 import {markDecisionsSeen, ownReviews} from '@field/offline/review/ownReviews';
 import {previewApplying} from '@field/offline/review/preview';
 import {creation, revision} from '@field/offline/store/edits';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {branchForEachTest, CENTER, idsOf, saved} from '../lending/branch';
 import {openPhone} from './rig';
 
@@ -49,17 +51,7 @@ test("a second sheet's preview tells what is posted already from what differs", 
 test('dismissing a new client leaves the sheet with that client on it in the list', async () => {
   const {admin, officer} = branch;
   const {clientId, savingsAccountId} = idsOf('doja');
-  const person = {firstName: 'Doja', lastName: 'Rao', dateOfBirth: '1990-01-01'};
-  await officer.save(
-    creation('client', clientId, {...person, gender: 'female', centerId: CENTER}),
-    creation('identifier', 'card-of-doja', {clientId, type: 'passport', value: 'K1234567'}),
-    creation('address', 'home-of-doja', {
-      clientId,
-      type: 'home',
-      village: 'Bela',
-      district: 'Gaya',
-    }),
-  );
+  await officer.save(...onboarding('doja', {centerId: CENTER}).map(toEdit));
   await officer.save(revision('client', clientId, {status: 'active'}));
   await officer.save(creation('savingsAccount', savingsAccountId, {clientId, meetingAmount: 90}));
   await submitAfterHandOver();

@@ -1,8 +1,10 @@
+import {newClient} from '@field/core/testing/newClient';
 import {openDraft} from '@field/offline/lending/sheets';
 import {isStuck} from '@field/offline/store/action';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {concerns, savesLeftOut} from '@field/offline/store/leftOut';
 import {marksOf} from '@field/offline/store/marks';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {branchForEachTest, CENTER, idsOf, OTHER_CENTER} from '../lending/branch';
 import {openPhone} from './rig';
 
@@ -13,14 +15,13 @@ const [HOME, STALL, CARD, PASSPORT] = ['home-of-asha', 'stall-01', 'card-of-asha
 const newAddress = (id: string, owner = clientId) =>
   creation('address', id, {clientId: owner, type: 'business', village: 'Bela', district: 'Gaya'});
 
-const newClient = (id: string, centerId: string, value = 'Z7654321') => [
-  creation('client', id, {
-    ...{firstName: 'Zoya', lastName: 'Rao', dateOfBirth: '1990-01-01'},
-    ...{gender: 'female', centerId},
-  }),
-  creation('identifier', `${id}-card`, {clientId: id, type: 'passport', value}),
-  newAddress(`${id}-home`, id),
-];
+const newZoya = (id: string, centerId: string, value = 'Z7654321') =>
+  newClient(
+    [id, `${id}-card`, `${id}-home`],
+    {firstName: 'Zoya', lastName: 'Rao', centerId},
+    {value},
+    {type: 'business', village: 'Bela'},
+  ).map(toEdit);
 
 async function syncAll() {
   for (const phone of [branch.admin, branch.officer, branch.admin]) await phone.sync();
@@ -129,7 +130,7 @@ test('a refused payment leaves the loan as the server has it, from the answer on
 test('a refused closing leaves the center open', async () => {
   const {admin, server, phoneOf} = branch;
   const colleague = await phoneOf(server.colleague);
-  await colleague.save(...newClient('client-zoya', OTHER_CENTER));
+  await colleague.save(...newZoya('client-zoya', OTHER_CENTER));
   await colleague.sync();
   await admin.save(revision('center', OTHER_CENTER, {closed: true}));
   await admin.sync();
@@ -151,8 +152,8 @@ test('a refused handover leaves the centers where they were, marked on both offi
 test('a client with a taken number is listed as left out, and is back once corrected', async () => {
   const {admin, officer} = branch;
   const {store} = officer;
-  await admin.save(...newClient('client-first', CENTER));
-  await officer.save(...newClient('client-second', CENTER));
+  await admin.save(...newZoya('client-first', CENTER));
+  await officer.save(...newZoya('client-second', CENTER));
   await officer.save(revision('client', 'client-second', {status: 'active'}));
   await syncAll();
   expect(store.book.get('client', 'client-second')).toBeUndefined();
@@ -190,7 +191,7 @@ test('a save whose whole request was refused has not been judged, and still coun
 test('a launch judges the queue without reading the history', async () => {
   const {admin, post, server} = branch;
   await admin.submit();
-  await admin.save(...newClient('client-zoya', CENTER));
+  await admin.save(...newZoya('client-zoya', CENTER));
   await admin.save(post('asha', {loanAmount: 50}));
   await admin.save(post('asha', {kind: 'withdrawal', savingsAmount: 10}));
   const {store} = await openPhone(server, server.admin, admin.storage);

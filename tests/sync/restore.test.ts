@@ -2,6 +2,7 @@ import {ENTITY_NAMES} from '@field/core/entities/registry';
 import {isPending} from '@field/offline/store/action';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {overviewOf} from '@field/offline/sync/overview';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {queueUpload} from '@field/offline/uploads/uploads';
 import {startSession} from '@field/server/auth/sessions';
 import {JPEG_BYTES, onboardingOf} from '@field/server/testing/oneClient';
@@ -43,10 +44,7 @@ async function syncInTurn(...phones) {
 const standing = async () =>
   (await branch.server.call(branch.server.admin, 'GET', '/recovery')).body;
 
-const onboarding = () =>
-  onboardingOf('client-new', CENTER, 'K1234567').map(({entity, recordId, payload}) =>
-    creation(entity, recordId, payload as any),
-  );
+const onboarding = () => onboardingOf('client-new', CENTER, 'K1234567').map(toEdit);
 
 async function disburseAndCollect() {
   const {admin, officer, today} = branch;

@@ -1,10 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
+import {newClient} from '@field/core/testing/newClient';
 import {isStuck} from '@field/offline/store/action';
 import {creation} from '@field/offline/store/edits';
 import type {Saving} from '@field/offline/store/store';
 import {openFieldPhone} from '@field/offline/testing/fieldPhone';
 import type {MemoryStorage} from '@field/offline/testing/memoryStorage';
+import {toEdit} from '@field/offline/testing/toEdit';
 import {startTestServer, type TestServer, type TestUser} from '@field/server/testing/testServer';
 
 const gzipBody = async (json: string) => ({
@@ -36,15 +38,7 @@ export async function openPhone(server: TestServer, user: TestUser, kept?: Memor
   let serial = 0;
   /** Returns the ids of the client, her identifier and her address. */
   const onboard = (centerId: string, value = `K${randomBytes(4).readUInt32BE()}${serial++}`) =>
-    save(newId => {
-      const clientId = newId();
-      const person = {firstName: 'Asha', lastName: 'Devi', dateOfBirth: '1990-03-14'};
-      return [
-        creation('client', clientId, {...person, gender: 'female', centerId}),
-        creation('identifier', newId(), {clientId, type: 'passport', value}),
-        creation('address', newId(), {clientId, type: 'home', village: 'Rampur', district: 'Gaya'}),
-      ];
-    });
+    save(newId => newClient([newId(), newId(), newId()], {centerId}, {value}).map(toEdit));
 
   const stuck = () => store.actions.filter(isStuck);
   return {user, api, storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};

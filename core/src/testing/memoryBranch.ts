@@ -6,6 +6,7 @@ import type {Change} from '../changes/change';
 import {checkRights, parsePayload} from '../changes/payload';
 import type {Context, Refusal} from '../entities/entity';
 import type {EntityName, Fields} from '../entities/records';
+import {HOME, newClient} from './newClient';
 
 export const BRANCH: Branch = {
   id: 'branch-gaya',
@@ -49,7 +50,7 @@ export const [create, update, remove] = [editor('create'), editor('update'), edi
 export const FIELDS = {
   center: {name: 'Rampur', officerId: OFFICER.id, meetingWeekday: 3, meetingTime: '09:30'},
   client: {lastName: 'Rao', dateOfBirth: '1990-01-01', gender: 'female', centerId: CENTER},
-  address: {type: 'home', village: 'Rampur', district: 'Gaya'},
+  address: HOME,
   loanProduct: {
     ...{name: 'Weekly', annualRatePct: 0, frequency: 'weekly', feePct: 1},
     ...{minAmount: 500, maxAmount: 5000, minTerm: 4, maxTerm: 20},
@@ -57,14 +58,13 @@ export const FIELDS = {
   loanAccount: {productId: PRODUCT, principal: 1000, termCount: 10},
 };
 
-export function onboarding(name: string, fields?: Fields): [Edit, Edit, Edit] {
-  const {clientId} = idsOf(name);
-  return [
-    create('client', clientId, {...FIELDS.client, firstName: name, ...fields}),
-    create('identifier', `card-of-${name}`, {clientId, type: 'voterId', value: `${name}4821`}),
-    create('address', `home-of-${name}`, {...FIELDS.address, clientId}),
-  ];
-}
+export const onboarding = (name: string, fields?: Fields, address?: Fields) =>
+  newClient(
+    [idsOf(name).clientId, `card-of-${name}`, `home-of-${name}`],
+    {...FIELDS.client, firstName: name, ...fields},
+    {type: 'voterId', value: `${name}4821`},
+    address,
+  );
 
 /** A sheet of `CENTER` with these rows, whose ids are `row-DATE-0` and so on. */
 export function sheetOf(meetingDate: string, ...rows: Fields[]): Edit[] {

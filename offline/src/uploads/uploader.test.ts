@@ -11,6 +11,7 @@ import {noteOn} from '../review/notes';
 import {ownReviews} from '../review/ownReviews';
 import {creation} from '../store/edits';
 import {openFieldPhone} from '../testing/fieldPhone';
+import {toEdit} from '../testing/toEdit';
 import type {Folder} from './transfer';
 import {Uploader} from './uploader';
 import {documentRemoval, documentsOf, queueUpload, uploadShelf} from './uploads';
@@ -65,9 +66,7 @@ const queued = (clientId = 'client-1') =>
 
 const onboard = (passport: string) =>
   phone.store.save([
-    ...onboardingOf('client-2', 'center-1', passport).map(({entity, recordId, payload}) =>
-      creation(entity, recordId, payload as any),
-    ),
+    ...onboardingOf('client-2', 'center-1', passport).map(toEdit),
     queued('client-2'),
   ]);
 

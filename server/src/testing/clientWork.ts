@@ -2,10 +2,11 @@ import {randomBytes} from 'node:crypto';
 import type {Change, Result, Row} from '@field/core/changes/change';
 import {idSeries} from '@field/core/changes/ids';
 import type {EntityName, Fields} from '@field/core/entities/records';
+import {newClient} from '@field/core/testing/newClient';
 import {selectRecords} from '../store/records';
 import type {TestServer, TestUser} from './testServer';
 
-type Draft = Omit<Change, 'id'>;
+type Draft = Omit<Change, 'id' | 'baseVersion'> & {baseVersion?: number};
 
 /** Requests about clients and centers as any HTTP client would write them, with no phone's checks. */
 export function clientWork(server: TestServer) {
@@ -15,7 +16,6 @@ export function clientWork(server: TestServer) {
     op: 'create',
     entity,
     recordId: newId(),
-    baseVersion: 0,
     payload,
   });
 
@@ -30,7 +30,7 @@ export function clientWork(server: TestServer) {
   /** Pushes one unit. Its outcome is `ok`, or the code of the change that was not taken. */
   async function push(user: TestUser, ...drafts: Draft[]) {
     const unit = newId();
-    const changes = drafts.map(draft => ({...draft, id: newId(), unit}));
+    const changes = drafts.map(draft => ({baseVersion: 0, ...draft, id: newId(), unit}));
     const {results}: {results: Result[]} = (
       await server.call(user, 'POST', '/sync/push', {changes})
     ).body;
@@ -64,13 +64,10 @@ export function clientWork(server: TestServer) {
 
   /** A pending client with one passport and a home address. */
   async function onboard(user: TestUser, centerId: string, passport: string) {
-    const personal = {firstName: 'Asha', lastName: 'Devi', dateOfBirth: '1990-03-14'};
-    const client = create('client', {...personal, gender: 'female', centerId});
-    const clientId = client.recordId;
-    const identifier = create('identifier', {clientId, type: 'passport', value: passport});
-    const home = create('address', {clientId, type: 'home', village: 'Rampur', district: 'Gaya'});
-    await add(user, client, identifier, home);
-    return {clientId, identifierId: identifier.recordId, homeId: home.recordId};
+    const [clientId, identifierId, homeId] = [newId(), newId(), newId()];
+    const creates = newClient([clientId, identifierId, homeId], {centerId}, {value: passport});
+    await add(user, ...creates);
+    return {clientId, identifierId, homeId};
   }
 
   /** Updates a record as it now is, or with no payload deletes it. */

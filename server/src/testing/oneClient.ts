@@ -1,3 +1,4 @@
+import {newClient} from '@field/core/testing/newClient';
 import type {TestServer, TestUser} from './testServer';
 
 export const JPEG_BYTES = Buffer.from('ffd8ffe000104a46494600010203', 'hex');
@@ -23,20 +24,13 @@ export const centerOf = (recordId: string, {id: officerId}: TestUser) => ({
   payload: {name: recordId, officerId, meetingWeekday: 3, meetingTime: '09:30'},
 });
 
-/** The three records of the smallest onboarding. */
-export function onboardingOf(clientId: string, centerId: string, passport: string) {
-  const person = {firstName: 'Asha', lastName: 'Devi', dateOfBirth: '1990-01-01', gender: 'female'};
-  const home = {type: 'home', village: 'Rampur', district: 'Gaya', isPrimary: true};
-  return [
-    {entity: 'client', recordId: clientId, payload: {...person, status: 'pending', centerId}},
-    {
-      entity: 'identifier',
-      recordId: `${clientId}-id`,
-      payload: {clientId, type: 'passport', value: passport},
-    },
-    {entity: 'address', recordId: `${clientId}-home`, payload: {clientId, ...home}},
-  ] as const;
-}
+export const onboardingOf = (clientId: string, centerId: string, passport: string) =>
+  newClient(
+    [clientId, `${clientId}-id`, `${clientId}-home`],
+    {dateOfBirth: '1990-01-01', status: 'pending', centerId},
+    {value: passport},
+    {isPrimary: true},
+  );
 
 /** Gives the first officer `center-1`, with `client-1` in it. */
 export async function addOneClient(server: TestServer) {
