@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import type {Branch} from '../branch';
 import {type Pin, pinColumns} from '../clients/addressForm';
-import {clearable, schemaByInput, unused} from '../clients/formSchema';
-import {type Center, MEETING_INTERVALS} from '../entities/center';
-import {labelField, lineField, nameField, noteField} from '../entities/fields';
+import {schemaByInput, unused} from '../clients/formSchema';
+import {textsForm, toTypedTexts} from '../clients/optionalTexts';
+import {type Center, centerTexts, MEETING_INTERVALS} from '../entities/center';
+import {labelField} from '../entities/fields';
 import type {IsoDate} from '../values/dates';
-import {formatPhone} from '../values/phones';
-import {typedCoordinates, typedPhone, typedTime} from '../values/typed';
+import {typedCoordinates, typedTime} from '../values/typed';
 import {meetingDaysFor, rhythmOf} from './rescheduling';
 
 /** `opened` is the center being edited. */
@@ -22,11 +22,7 @@ export const centerForm = ({branch, today, opened}: CenterSetting) =>
       everyWeeks: z.number(),
       turn: z.number(),
       officerId: z.string().min(1, 'notAChoice'),
-      village: clearable(labelField),
-      meetingPlace: clearable(lineField),
-      contactName: clearable(nameField),
-      contactPhone: clearable(typedPhone(branch)),
-      notes: clearable(noteField),
+      ...textsForm(centerTexts, branch).shape,
     })
     .transform(({everyWeeks, turn, ...fields}) => {
       const days = meetingDaysFor({...fields, everyWeeks, turn}, today, opened);
@@ -45,11 +41,7 @@ export const toTypedCenter = ({branch, today, opened}: CenterSetting): TypedCent
   meetingTime: opened?.meetingTime ?? '',
   ...(opened ? rhythmOf(opened, today) : {meetingWeekday: 0, everyWeeks: 1, turn: 0}),
   officerId: opened?.officerId ?? '',
-  village: opened?.village ?? '',
-  meetingPlace: opened?.meetingPlace ?? '',
-  contactName: opened?.contactName ?? '',
-  contactPhone: opened?.contactPhone ? formatPhone(opened.contactPhone, branch.country) : '',
-  notes: opened?.notes ?? '',
+  ...toTypedTexts(centerTexts, opened, branch),
 });
 
 export const PIN_SOURCES = ['here', 'typed', 'none'] as const;

@@ -1,7 +1,6 @@
 import {z} from 'zod';
-import {type Address, addressSchema} from '../entities/address';
-import {lineField} from '../entities/fields';
-import {clearable} from './formSchema';
+import {type Address, addressSchema, addressTexts} from '../entities/address';
+import {textsForm, toTypedTexts} from './optionalTexts';
 
 export type Pin = {lat: number; lng: number; accuracyM?: number};
 
@@ -18,24 +17,14 @@ export const pinColumns = (pin: Pin | null) => ({
 /** Gives the fields of an address, for a creation or a revision. */
 export const addressForm = addressSchema
   .pick({type: true, village: true, district: true})
-  .extend({
-    line: clearable(lineField),
-    landmark: clearable(lineField),
-    pin: z.custom<Pin | null>(),
-  })
+  .extend({...textsForm(addressTexts).shape, pin: z.custom<Pin | null>()})
   .transform(({pin, ...fields}) => ({...fields, ...pinColumns(pin)}));
 
 export type TypedAddress = z.input<typeof addressForm>;
-export const BLANK_ADDRESS: TypedAddress = {
-  type: 'home',
-  village: '',
-  district: '',
-  line: '',
-  landmark: '',
-  pin: null,
-};
 
-export function toTypedAddress(address: Omit<Address, 'id' | 'version'>): TypedAddress {
-  const {type, village, district, line = '', landmark = ''} = address;
-  return {type, village, district, line, landmark, pin: pinOf(address)};
+export function toTypedAddress(address: Partial<Address>): TypedAddress {
+  const {type = 'home', village = '', district = ''} = address;
+  return {type, village, district, ...toTypedTexts(addressTexts, address), pin: pinOf(address)};
 }
+
+export const BLANK_ADDRESS = toTypedAddress({});

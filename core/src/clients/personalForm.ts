@@ -1,43 +1,36 @@
 import {z} from 'zod';
 import type {Branch} from '../branch';
-import {checkAge, type Client, clientSchema} from '../entities/client';
+import {checkAge, type Client, clientSchema, clientTexts} from '../entities/client';
 import {ageOn, birthDateForAge, type IsoDate} from '../values/dates';
-import {formatPhone} from '../values/phones';
-import {typedDate, typedInteger, typedPhone} from '../values/typed';
+import {typedDate, typedInteger} from '../values/typed';
 import {toTypedDate} from '../values/typedDates';
-import {clearable, heldTo, schemaByInput, unused} from './formSchema';
+import {heldTo, schemaByInput, unused} from './formSchema';
+import {textsForm, toTypedTexts} from './optionalTexts';
 
-/** With `birthDateEstimated` she gave `age`; otherwise `dateOfBirth`. */
-export type TypedPersonal = {
-  firstName: string;
-  lastName: string;
-  birthDateEstimated: boolean;
-  dateOfBirth: string;
-  age: string;
-  gender: Client['gender'] | '';
-  phone: string;
-};
+/** With `birthDateEstimated` the officer gave `age`; otherwise `dateOfBirth`. */
+export type TypedPersonal = typeof BLANK_PERSONAL;
 
+type TextName = keyof typeof clientTexts.shape;
 type Birth = Pick<Client, 'dateOfBirth' | 'birthDateEstimated'>;
-type Personal = Birth & Pick<Client, 'firstName' | 'lastName' | 'gender' | 'phone'>;
+type Personal = Birth & Pick<Client, 'firstName' | 'lastName' | 'gender' | TextName>;
 
 /** `opened` is the client being edited. */
 export type PersonalSetting = {branch: Pick<Branch, 'country'>; today: IsoDate; opened?: Birth};
 
 const OLDEST_PERSON = 120;
 
-export const BLANK_PERSONAL: TypedPersonal = {
+export const BLANK_PERSONAL = {
   firstName: '',
   lastName: '',
   birthDateEstimated: false,
   dateOfBirth: '',
   age: '',
-  gender: '',
-  phone: '',
+  gender: '' as Client['gender'] | '',
+  ...toTypedTexts(clientTexts),
 };
 
 export function toTypedPersonal(client: Personal, {branch, today}: PersonalSetting): TypedPersonal {
-  const {firstName, lastName, gender, dateOfBirth, phone, birthDateEstimated = false} = client;
+  const {firstName, lastName, gender, dateOfBirth, birthDateEstimated = false} = client;
   return {
     firstName,
     lastName,
@@ -45,7 +38,7 @@ export function toTypedPersonal(client: Personal, {branch, today}: PersonalSetti
     birthDateEstimated,
     dateOfBirth: birthDateEstimated ? '' : toTypedDate(dateOfBirth, branch.country),
     age: birthDateEstimated ? String(ageOn(dateOfBirth, today)) : '',
-    phone: phone ? formatPhone(phone, branch.country) : '',
+    ...toTypedTexts(clientTexts, client, branch),
   };
 }
 
@@ -74,7 +67,7 @@ export function personalForm(setting: PersonalSetting) {
   return schemaByInput((typed: TypedPersonal) => {
     const common = clientSchema
       .pick({firstName: true, lastName: true, gender: true})
-      .extend({phone: clearable(typedPhone(branch))});
+      .extend(textsForm(clientTexts, branch).shape);
     const byAge = common
       .extend({age: heldTo(typedAge(setting), checkBirth)})
       .transform(({age, ...rest}) => ({...rest, dateOfBirth: age, birthDateEstimated: true}));
@@ -86,7 +79,5 @@ export function personalForm(setting: PersonalSetting) {
   });
 }
 
-export type CleanPersonal = Omit<Personal, 'phone' | 'birthDateEstimated'> & {
-  phone: string | null;
-  birthDateEstimated: boolean | null;
-};
+export type CleanPersonal = Omit<Personal, TextName | 'birthDateEstimated'> &
+  Record<TextName, string | null> & {birthDateEstimated: boolean | null};

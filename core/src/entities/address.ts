@@ -7,11 +7,13 @@ import {idField, labelField, lineField, pinFields, type Stored} from './fields';
 
 export const ADDRESS_TYPES = ['home', 'business'] as const;
 
+/** Optional texts. The address form, drafts, the recap and the profile follow this list. */
+export const addressTexts = z.object({line: lineField.optional(), landmark: lineField.optional()});
+
 export const addressSchema = z.object({
   clientId: idField,
   type: z.enum(ADDRESS_TYPES),
-  line: lineField.optional(),
-  landmark: lineField.optional(),
+  ...addressTexts.shape,
   village: labelField,
   district: labelField,
   isPrimary: z.boolean().default(false),

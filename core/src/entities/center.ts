@@ -18,6 +18,15 @@ import {
 
 export const MEETING_INTERVALS = [1, 2, 4] as const;
 
+/** Optional texts. The center's form and screen follow this list. */
+export const centerTexts = z.object({
+  village: labelField.optional(),
+  meetingPlace: lineField.optional(),
+  contactName: nameField.optional(),
+  contactPhone: phoneField.optional(),
+  notes: noteField.optional(),
+});
+
 export const centerSchema = z.object({
   name: labelField,
   meetingWeekday: z.int('notAWeekday').min(1, 'notAWeekday').max(7, 'notAWeekday'),
@@ -26,11 +35,7 @@ export const centerSchema = z.object({
   firstMeetingOn: dateField.optional(),
   officerId: idField,
   closed: z.boolean().optional(),
-  village: labelField.optional(),
-  meetingPlace: lineField.optional(),
-  contactName: nameField.optional(),
-  contactPhone: phoneField.optional(),
-  notes: noteField.optional(),
+  ...centerTexts.shape,
   ...pinFields,
 });
 

@@ -31,13 +31,16 @@ export const GENDERS = ['female', 'male', 'other'] as const;
 export const CLIENT_STATUSES = ['pending', 'active', 'closed'] as const;
 const AGE_LIMITS = {min: 18, max: 75};
 
+/** Optional texts. The personal form, drafts, the recap and the profile follow this list. */
+export const clientTexts = z.object({phone: phoneField.optional()});
+
 export const clientSchema = z.object({
   firstName: nameField,
   lastName: nameField,
   dateOfBirth: dateField,
   birthDateEstimated: z.boolean().optional(),
   gender: z.enum(GENDERS),
-  phone: phoneField.optional(),
+  ...clientTexts.shape,
   status: z.enum(CLIENT_STATUSES).default('pending'),
   closeReason: lineField.optional(),
   centerId: idField,

@@ -6,6 +6,8 @@ export interface Records {}
 
 export type EntityName = keyof Records;
 
+export type FieldName = Exclude<{[E in EntityName]: keyof Records[E]}[EntityName], keyof Stamp>;
+
 export type Fields = Record<string, unknown>;
 
 /** A record of an entity that is known only at run time. */

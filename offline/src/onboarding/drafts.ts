@@ -1,11 +1,12 @@
 import type {Book} from '@field/core/changes/book';
-import {BLANK_ADDRESS, type TypedAddress} from '@field/core/clients/addressForm';
+import {BLANK_ADDRESS} from '@field/core/clients/addressForm';
 import {BLANK_IDENTIFIER, type TypedIdentifier} from '@field/core/clients/identifierForm';
-import {BLANK_PERSONAL, type TypedPersonal} from '@field/core/clients/personalForm';
-import {possiblePlacement, type TypedPlacement} from '@field/core/clients/placementForm';
+import {BLANK_PERSONAL} from '@field/core/clients/personalForm';
+import {possiblePlacement} from '@field/core/clients/placementForm';
 import {addressSchema} from '@field/core/entities/address';
 import {GENDERS} from '@field/core/entities/client';
 import {identifierSchema} from '@field/core/entities/identifier';
+import {mapValues} from 'es-toolkit/object/mapValues';
 import {z} from 'zod';
 import {defineShelf} from '../store/shelves';
 import {type KeptFile, keptFileSchema} from '../uploads/uploads';
@@ -18,15 +19,8 @@ export const MAX_IDENTIFIERS = 10;
 export type DraftIdentifier = TypedIdentifier & {scan: KeptFile | null};
 
 /** Exactly what was typed, right or wrong. */
-export type Answers = {
-  personal: TypedPersonal;
-  identifiers: DraftIdentifier[];
-  address: TypedAddress;
-  placement: TypedPlacement;
-  photo: KeptFile | null;
-};
-
-export type Draft = {id: string; step: StepName; savedAt: number; answers: Answers};
+export type Answers = z.output<typeof answersSchema>;
+export type Draft = z.output<typeof draftSchema>;
 
 /** An answer that is missing or damaged is read as blank, so that it does not cost the others. */
 const typed = z.string().catch('');
@@ -39,45 +33,34 @@ const pin = z.object({
 
 const answersSchema = z.object({
   personal: z.object({
-    firstName: typed,
-    lastName: typed,
+    ...mapValues(BLANK_PERSONAL, () => typed),
     birthDateEstimated: z.boolean().catch(false),
-    dateOfBirth: typed,
-    age: typed,
     gender: z.enum([...GENDERS, '']).catch(''),
-    phone: typed,
   }),
   identifiers: z.array(
     z.object({
+      ...mapValues(BLANK_IDENTIFIER, () => typed),
       type: identifierSchema.shape.type.catch(BLANK_IDENTIFIER.type),
-      label: typed,
-      value: typed,
-      retyped: typed,
-      expiry: typed,
       scan: picture,
     }),
   ),
   address: z.object({
+    ...mapValues(BLANK_ADDRESS, () => typed),
     type: addressSchema.shape.type.catch('home'),
-    village: typed,
-    district: typed,
-    line: typed,
-    landmark: typed,
     pin: pin.nullable().catch(null),
   }),
   placement: z.object({centerId: typed, groupId: typed}),
   photo: picture,
 });
 
-export const draftShelf = defineShelf<Draft>(
-  'clientDrafts',
-  z.object({
-    id: z.string(),
-    step: z.enum(STEPS).catch('personal'),
-    savedAt: z.number(),
-    answers: answersSchema,
-  }),
-);
+const draftSchema = z.object({
+  id: z.string(),
+  step: z.enum(STEPS).catch('personal'),
+  savedAt: z.number(),
+  answers: answersSchema,
+});
+
+export const draftShelf = defineShelf('clientDrafts', draftSchema);
 
 export const BLANK_DRAFT_IDENTIFIER: DraftIdentifier = {...BLANK_IDENTIFIER, scan: null};
 

@@ -137,3 +137,12 @@ export function fieldText(
   }
   return kind === 'money' ? formats.money(value) : numberText(field, value, formats);
 }
+
+/** Those of the fields that a record has set, each with its label. */
+export const factsIn = (entity: EntityName, record: Fields, fields: string[], wording: Wording) =>
+  fields
+    .filter(field => record[field])
+    .map(field => ({
+      label: fieldLabel(entity, field),
+      value: fieldText(entity, field, record[field], {...wording, record}),
+    }));

@@ -68,7 +68,6 @@ export const profile = {
     named: '{{type}} address in {{village}}',
     primary: 'Primary',
     place: '{{village}}, {{district}}',
-    landmark: 'Landmark: {{landmark}}',
     noPin: 'No pin yet',
     pinned: 'Pinned',
     pinnedTo: 'Pinned to ±{{meters}}\u00a0m',

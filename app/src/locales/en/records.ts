@@ -1,3 +1,5 @@
+import type {FieldName} from '@field/core/entities/records';
+
 /** Records and their fields, in an officer's words. */
 export const records = {
   entity: {
@@ -141,7 +143,7 @@ export const records = {
     value: 'Number',
     village: 'Village',
     work: 'Held work',
-  },
+  } satisfies Record<FieldName, string>,
   kind: {
     disbursement: 'Disbursement',
     collection: 'Collection',

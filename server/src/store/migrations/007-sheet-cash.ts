@@ -1,17 +1,7 @@
 import {type Kysely, type RawBuilder, sql} from 'kysely';
+import {addColumns} from './addColumns';
 
 type Db = Kysely<unknown>;
-
-const COLUMNS = [
-  ['client', 'cashInReview', 'text'],
-  ['savingsAccount', 'mergedInto', 'text'],
-  ['collectionSheet', 'amendments', 'text'],
-  ['collectionSheet', 'duplicateRows', 'text'],
-  ['reviewItem', 'countBoth', 'smallint'],
-  ['reviewItem', 'seenPosted', 'bigint'],
-  ['reviewItem', 'seenOwed', 'bigint'],
-  ['reviewItem', 'seenSaved', 'bigint'],
-] as const;
 
 const clientsOnSheet = (condition = sql`1 = 1`) => sql`(
   select count(distinct entry."clientId") from "collectionEntry" entry
@@ -98,9 +88,12 @@ async function markCashInReview(db: Db) {
 }
 
 export async function countCashByClient(db: Db) {
-  for (const [table, column, type] of COLUMNS) {
-    await db.schema.alterTable(table).addColumn(column, type).execute();
-  }
+  await addColumns({
+    client: {cashInReview: 'text'},
+    savingsAccount: {mergedInto: 'text'},
+    collectionSheet: {amendments: 'text', duplicateRows: 'text'},
+    reviewItem: {countBoth: 'flag', seenPosted: 'int', seenOwed: 'int', seenSaved: 'int'},
+  })(db);
   await countClients(db);
   await markCashInReview(db);
 }

@@ -1,24 +1,21 @@
 import {type Kysely, sql} from 'kysely';
-
-const COLUMNS = [
-  ['ledgerLine', 'sequence', 'bigint'],
-  ['ledgerLine', 'reversesKind', 'text'],
-  ['loanAccount', 'quotedRatePct', 'double precision'],
-  ['loanAccount', 'quotedFrequency', 'text'],
-  ['loanAccount', 'quotedFeePct', 'double precision'],
-  ['loanAccount', 'approvedTerms', 'text'],
-  ['loanAccount', 'undoReason', 'text'],
-  ['loanAccount', 'disbursementId', 'text'],
-  ['loanAccount', 'lastSequence', 'bigint'],
-  ['loanProduct', 'formerPricings', 'text'],
-  ['savingsAccount', 'openedAt', 'bigint'],
-  ['savingsAccount', 'lastSequence', 'bigint'],
-] as const;
+import {addColumns} from './addColumns';
 
 export async function extendLedger(db: Kysely<unknown>) {
-  for (const [table, column, type] of COLUMNS) {
-    await db.schema.alterTable(table).addColumn(column, type).execute();
-  }
+  await addColumns({
+    ledgerLine: {sequence: 'int', reversesKind: 'text'},
+    loanAccount: {
+      quotedRatePct: 'real',
+      quotedFrequency: 'text',
+      quotedFeePct: 'real',
+      approvedTerms: 'text',
+      undoReason: 'text',
+      disbursementId: 'text',
+      lastSequence: 'int',
+    },
+    loanProduct: {formerPricings: 'text'},
+    savingsAccount: {openedAt: 'int', lastSequence: 'int'},
+  })(db);
   await db.schema
     .createIndex('ledgerLine_branchId_postedOn')
     .on('ledgerLine')

@@ -1,13 +1,13 @@
 import type {CreateTableBuilder, Kysely} from 'kysely';
 
-const SQL_TYPES = {
+export const SQL_TYPES = {
   text: 'text',
   int: 'bigint',
   real: 'double precision',
   flag: 'smallint',
 } as const;
 
-type TypeName = keyof typeof SQL_TYPES;
+export type TypeName = keyof typeof SQL_TYPES;
 
 /** A trailing `?` allows null. */
 export type Columns = Record<string, TypeName | `${TypeName}?`>;

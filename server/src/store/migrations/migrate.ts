@@ -8,7 +8,7 @@ import {describeHeldCash} from './004-held-cash';
 import {createRecovery} from './006-recovery';
 import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
-import {describeReviewDecisions} from './009-review-decisions';
+import {addColumns} from './addColumns';
 
 /** Once released, a migration never changes: add the next one. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -19,7 +19,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '006-recovery': createRecovery,
   '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
-  '009-review-decisions': describeReviewDecisions,
+  '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
 };
 
 /** Goes to the latest version, or stops at `upTo` if this release knows it. */

@@ -1,9 +1,11 @@
-import type {Center} from '@field/core/entities/center';
+import {type Center, centerTexts} from '@field/core/entities/center';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
+import {factsIn} from '../../../components/records/fieldText';
+import {useWording} from '../../../components/records/useWording';
 import {FactRow} from '../../../components/rows';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
@@ -14,7 +16,8 @@ export function CenterPlace({center}: {center: Center}) {
   const {t} = useTranslation();
   const [formats, stack] = [useFormats(), useStack()];
   const officer = useRecord('officer', center.officerId);
-  const {village, meetingPlace, contactName, contactPhone, notes} = center;
+  const {village, meetingPlace, contactName, contactPhone, notes, ...rest} = center;
+  const otherTexts = factsIn('center', rest, Object.keys(centerTexts.shape), useWording());
   const phone = contactPhone && formats.phone(contactPhone);
 
   return (
@@ -37,6 +40,9 @@ export function CenterPlace({center}: {center: Center}) {
         />
       )}
       {!!notes && <FactRow icon="note-text" label={t('centers.detail.notes')} value={notes} />}
+      {otherTexts.map(fact => (
+        <FactRow key={fact.label} icon="text-short" {...fact} />
+      ))}
       {officer && <FactRow icon="account-tie" label={t('centers.officer')} value={officer.name} />}
       {!(meetingPlace ?? contactName ?? phone) && (
         <Button

@@ -36,7 +36,7 @@ type Props = {path?: string; autoFocus?: 'village' | 'line'; onPinned?: (pin: Pi
 export function AddressFields({path, autoFocus, onPinned}: Props) {
   const {t} = useTranslation();
   const {nameOf} = useSection<TypedAddress>(path);
-  const text = (field: 'village' | 'district' | 'line' | 'landmark') =>
+  const text = (field: Exclude<keyof TypedAddress, 'type' | 'pin'>) =>
     ({
       name: nameOf(field),
       label: t(`records.field.${field}`),

@@ -1,13 +1,17 @@
+import {textsForm} from '@field/core/clients/optionalTexts';
 import {birthDateOf} from '@field/core/clients/personalForm';
-import {displayNameOf} from '@field/core/entities/client';
+import {addressTexts} from '@field/core/entities/address';
+import {clientTexts, displayNameOf} from '@field/core/entities/client';
+import type {EntityName, Fields} from '@field/core/entities/records';
 import {ageOn} from '@field/core/values/dates';
 import {maskIdentifier} from '@field/core/values/identifiers';
 import {cleanText} from '@field/core/values/text';
-import {typedPhone} from '@field/core/values/typed';
 import type {Answers, StepName} from '@field/offline/onboarding/drafts';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
+import {useBranch, useToday} from '../../../components/context/workspace';
+import {factsIn} from '../../../components/records/fieldText';
+import {useWording} from '../../../components/records/useWording';
 import {FactRow} from '../../../components/rows';
 import {useTranslation} from '../../../locales/useTranslation';
 
@@ -18,9 +22,14 @@ const lines = (...parts: (string | false | null | undefined)[]) => parts.filter(
 /** The first three steps, to read back to the client before Submit. */
 export function Recap({answers: {personal, identifiers, address}, onEdit}: Props) {
   const {t} = useTranslation();
-  const [branch, today, formats] = [useBranch(), useToday(), useFormats()];
+  const [branch, today, wording] = [useBranch(), useToday(), useWording()];
   const birthDate = birthDateOf(personal, {branch, today});
-  const phone = typedPhone(branch).safeParse(personal.phone).data;
+  const {phone, ...texts} = textsForm(clientTexts, branch).safeParse(personal).data ?? {};
+  const {line, landmark, ...placeTexts} = textsForm(addressTexts).safeParse(address).data ?? {};
+  const labelled = (entity: EntityName, fields: Fields) =>
+    factsIn(entity, fields, Object.keys(fields), wording).map(
+      ({label, value}) => t('records.fact', {label}) + value,
+    );
   const person = t(`onboarding.recap.${personal.birthDateEstimated ? 'personAbout' : 'person'}`, {
     name: displayNameOf(personal),
     age: birthDate ? ageOn(birthDate, today) : '',
@@ -39,7 +48,7 @@ export function Recap({answers: {personal, identifiers, address}, onEdit}: Props
       <FactRow
         icon="account"
         label={t('onboarding.step.personal')}
-        value={lines(person, phone && formats.phone(phone))}
+        value={lines(person, phone && wording.formats.phone(phone), ...labelled('client', texts))}
         trailing={editLink('personal', t('onboarding.step.personal'))}
       />
       {identifiers.map(({type, label, value}, index) => {
@@ -60,11 +69,12 @@ export function Recap({answers: {personal, identifiers, address}, onEdit}: Props
         icon={address.pin ? 'map-marker-check' : 'map-marker'}
         label={t(`words.addressType.${address.type}`)}
         value={lines(
-          cleanText(address.line),
+          line,
           t('clientForms.village', {
             village: cleanText(address.village),
             district: cleanText(address.district),
           }),
+          ...labelled('address', placeTexts),
         )}
         trailing={editLink('address', t('onboarding.step.address'))}
       />

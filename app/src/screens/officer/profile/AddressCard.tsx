@@ -1,7 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {pinOf} from '@field/core/clients/addressForm';
-import type {Address} from '@field/core/entities/address';
+import {type Address, addressTexts} from '@field/core/entities/address';
 import type {Center} from '@field/core/entities/center';
+import {fieldsExcept} from '@field/core/entities/entity';
 import {metersBetween} from '@field/core/values/geo';
 import {Button} from '../../../components/Button';
 import {Card, Divider} from '../../../components/Card';
@@ -11,7 +12,9 @@ import {Column, Row} from '../../../components/layout';
 import {distanceText} from '../../../components/map/distanceText';
 import {PlaceMap} from '../../../components/map/PlaceMap';
 import {Pill} from '../../../components/Pill';
+import {factsIn} from '../../../components/records/fieldText';
 import {SyncLink} from '../../../components/records/SyncMark';
+import {useWording} from '../../../components/records/useWording';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space, type Tone} from '../../../components/theme';
@@ -29,7 +32,8 @@ type Props = {
 
 export function AddressCard({address, center, onMakePrimary, onEdit, onDelete}: Props) {
   const {t} = useTranslation();
-  const {type, line, landmark, village, district, isPrimary} = address;
+  const {type, line, village, district, isPrimary} = address;
+  const texts = factsIn('address', address, fieldsExcept(addressTexts, 'line'), useWording());
   const name = addressName(address);
   const link = (action: string, onPress: Action, tone?: Tone) => (
     <Button
@@ -51,7 +55,11 @@ export function AddressCard({address, center, onMakePrimary, onEdit, onDelete}: 
       <Column gap="none">
         {!!line && <Text>{line}</Text>}
         <Text>{t('profile.addresses.place', {village, district})}</Text>
-        {!!landmark && <Text variant="detail">{t('profile.addresses.landmark', {landmark})}</Text>}
+        {texts.map(({label, value}) => (
+          <Text key={label} variant="detail">
+            {t('records.fact', {label}) + value}
+          </Text>
+        ))}
       </Column>
       <Pin address={address} center={center} />
       <SyncLink id={address.id} />

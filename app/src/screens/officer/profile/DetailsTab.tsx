@@ -1,4 +1,5 @@
-import type {Client} from '@field/core/entities/client';
+import {type Client, clientTexts} from '@field/core/entities/client';
+import {fieldsExcept} from '@field/core/entities/entity';
 import {ageOn} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
@@ -8,7 +9,8 @@ import {useFormats, useToday} from '../../../components/context/workspace';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Page} from '../../../components/Page';
-import {fieldLabel} from '../../../components/records/fieldText';
+import {factsIn, fieldLabel} from '../../../components/records/fieldText';
+import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
@@ -83,6 +85,7 @@ export function DetailsTab({clientId}: {clientId: string}) {
 function PersonalFacts({client}: {client: Client}) {
   const {t} = useTranslation();
   const formats = useFormats();
+  const texts = factsIn('client', client, fieldsExcept(clientTexts, 'phone'), useWording());
   const {dateOfBirth, gender, phone, displayName} = client;
   const age = ageOn(dateOfBirth, useToday());
   const birth = client.birthDateEstimated
@@ -107,6 +110,9 @@ function PersonalFacts({client}: {client: Client}) {
         tone={phone ? undefined : 'neutral'}
         trailing={!!phone && <CallButton phone={phone} name={displayName} />}
       />
+      {texts.map(fact => (
+        <FactRow key={fact.label} icon="text-short" {...fact} />
+      ))}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
+import {clientTexts} from '@field/core/entities/client';
 import {cashOf} from '@field/core/lending/rowCash';
 import type {LeftOut} from '@field/offline/store/leftOut';
 import {Card} from '../../../components/Card';
 import {useWorkspace} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {FactLine} from '../../../components/records/FactLine';
-import {entityLabel, fieldLabel, fieldText} from '../../../components/records/fieldText';
+import {entityLabel, factsIn} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
@@ -13,7 +14,7 @@ import {payerOf, rowsIn} from './describe';
 import {describeRecord} from './describeRecord';
 import {StuckCard} from './StuckCard';
 
-const PERSONAL_FIELDS = ['firstName', 'lastName', 'dateOfBirth', 'phone', 'centerId', 'groupId'];
+const PERSONAL_FIELDS = ['firstName', 'lastName', 'dateOfBirth', ...Object.keys(clientTexts.shape)];
 
 type Props = LeftOut & {title: string; kind: 'client' | 'sheet'};
 
@@ -30,10 +31,7 @@ export function LeftOutScreen({action: {changes}, blocker, title, kind}: Props) 
           value: wording.formats.money(cashOf(row)),
         }))
       : [
-          ...PERSONAL_FIELDS.filter(field => record[field]).map(field => ({
-            label: fieldLabel('client', field),
-            value: fieldText('client', field, record[field], {...wording, record}),
-          })),
+          ...factsIn('client', record, [...PERSONAL_FIELDS, 'centerId', 'groupId'], wording),
           ...parts
             .filter(({entity}) => entity !== 'visit')
             .map(({entity, payload}) => ({

@@ -1,0 +1,31 @@
+import {mapValues} from 'es-toolkit/object/mapValues';
+import {z} from 'zod';
+import type {Branch} from '../branch';
+import {kindOfField} from '../entities/fields';
+import {formatPhone} from '../values/phones';
+import {typedPhone} from '../values/typed';
+import {clearable} from './formSchema';
+
+type Texts<Name extends string> = {shape: Record<Name, z.ZodOptional<z.ZodString>>};
+type Country = Pick<Branch, 'country'>;
+
+const isPhone = (field: z.ZodType) => kindOfField(field) === 'phone';
+
+/** The part of a form that reads an entity's optional texts. Only phone numbers need `branch`. */
+export const textsForm = <Name extends string>({shape}: Texts<Name>, branch?: Country) =>
+  z.object(
+    mapValues(shape, field =>
+      clearable(branch && isPhone(field) ? typedPhone(branch) : field.unwrap()),
+    ),
+  );
+
+/** What the inputs of `textsForm` hold at first: a record's texts, or blanks. */
+export const toTypedTexts = <Name extends string>(
+  {shape}: Texts<Name>,
+  record?: Partial<Record<NoInfer<Name>, string>>,
+  branch?: Country,
+) =>
+  mapValues(shape, (field, name): string => {
+    const text = record?.[name] ?? '';
+    return text && branch && isPhone(field) ? formatPhone(text, branch.country) : text;
+  });
