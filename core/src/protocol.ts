@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 /** Raise it whenever a field, entity or route is added, so that an older server drops nothing. */
 export const PROTOCOL = 2;
 
@@ -7,6 +9,8 @@ export const FIRST_PROTOCOL = 1;
 /** In a request it is the app's protocol, and in a reply the server's. */
 export const PROTOCOL_HEADER = 'x-protocol';
 export const APP_VERSION_HEADER = 'x-app-version';
+
+export const failureSchema = z.object({code: z.string(), error: z.string()});
 
 export type VersionMismatch = 'appTooOld' | 'appTooNew';
 

@@ -65,4 +65,4 @@ export const passwordReplySchema = officerReplySchema.extend({oneTimePassword: z
 /** What the administrator sees of an officer. */
 export type OfficerSummary = z.output<typeof officerSummarySchema>;
 export type OfficerList = z.output<typeof officerListSchema>;
-export type PasswordReply = z.output<typeof passwordReplySchema>;
+export type IssuedPassword = z.output<typeof passwordReplySchema>;

@@ -102,6 +102,7 @@ test('the OpenAPI description covers the wire contract', async () => {
   expect(JSON.stringify(paths['/sync/push'])).toMatch(/rejected.*"params"/);
   expect(JSON.stringify(paths['/auth/token'])).toMatch(/"sessionToken".*"timeZone"/);
   expect(JSON.stringify(paths['/tracks'])).toMatch(/"purpose".*"distanceKm"/);
+  expect(JSON.stringify(paths['/tracks'].get.responses.default)).toMatch(/"code".*"error"/);
 });
 
 test('the web build has a strict policy, and only its hashed files are cached', async () => {

@@ -2,7 +2,7 @@ import {resolve} from 'node:path';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import {PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
+import {failureSchema, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
@@ -43,7 +43,11 @@ export type AppOptions = Services & {
 
 const describeApi = (app: FastifyInstance) =>
   app.register(swagger, {
-    transform: jsonSchemaTransform,
+    transform(route) {
+      if (!route.schema?.response) return jsonSchemaTransform(route);
+      const response = {...route.schema.response, default: failureSchema};
+      return jsonSchemaTransform({...route, schema: {...route.schema, response}});
+    },
     openapi: {
       info: {
         title: 'Loan Officer Field',

@@ -21,13 +21,7 @@ import {toTypedDate} from '../values/typedDates';
 import {clearable, heldTo, schemaByInput, unused} from './formSchema';
 
 /** `retyped` confirms a national ID that fails its check. */
-export type TypedIdentifier = {
-  type: IdentifierType;
-  label: string;
-  value: string;
-  retyped: string;
-  expiry: string;
-};
+export type TypedIdentifier = typeof BLANK_IDENTIFIER;
 
 type Card = Pick<Identifier, 'type' | 'label' | 'value'>;
 
@@ -38,8 +32,8 @@ export type IdentifierSetting = {
   opened?: Card & {id: string};
 };
 
-export const BLANK_IDENTIFIER: TypedIdentifier = {
-  type: 'nationalId',
+export const BLANK_IDENTIFIER = {
+  type: 'nationalId' as IdentifierType,
   label: '',
   value: '',
   retyped: '',

@@ -1,7 +1,12 @@
-import {FIRST_PROTOCOL, isVersionMismatch, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
+import {
+  failureSchema,
+  FIRST_PROTOCOL,
+  isVersionMismatch,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+} from '@field/core/protocol';
 import {SERVER_TIME_HEADER} from '@field/core/signIn';
 import axios, {type AxiosResponse, isAxiosError} from 'axios';
-import {z} from 'zod';
 import {requestHeaders} from './headers';
 import {LinkError} from './linkError';
 import {SilenceWatch} from './silenceWatch';
@@ -26,8 +31,6 @@ const TIMEOUT_MS = 30_000;
 /** Below this, gzip saves less than its header costs. */
 const GZIP_FROM_CHARACTERS = 300;
 const PAYLOAD_TOO_LARGE = 413;
-
-const failureSchema = z.object({code: z.string(), error: z.string()});
 
 /** What an unsuccessful reply means. Uploads and downloads that bypass the link use it too. */
 export function linkErrorOf(status: number, body: unknown): LinkError {

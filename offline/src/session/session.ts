@@ -6,11 +6,10 @@ import {LinkError} from '../http/linkError';
 import {createListeners} from '../listeners';
 import {advance, setByServer, settleDoubt, timeBy} from './clock';
 import {type SessionPorts, type Tokens, tokensSchema} from './ports';
-import {readSessionRecord} from './record';
+import {readSessionRecord, type SessionRecord} from './record';
 import {
   ownerOf,
   SessionNotSaved,
-  type SessionRecord,
   type SessionState,
   type SignInProgress,
   signInProblemOf,

@@ -2,19 +2,10 @@ import type {Profile} from '@field/core/branch';
 import {SESSION_MS} from '@field/core/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import {LinkError} from '../http/linkError';
-import {type ClockRecord, isBehind, otherTimeMsBy, sessionTimeBy} from './clock';
+import {isBehind, otherTimeMsBy, sessionTimeBy} from './clock';
+import type {SessionRecord} from './record';
 
 const WARN_AFTER_MS = 5 * DAY_MS;
-
-/** What the phone keeps, so that the app opens offline. It holds no secret. */
-export type SessionRecord = {
-  version: 1;
-  serverUrl: string;
-  clock: ClockRecord;
-  signedIn?: {profile: Profile; issuedAt: number; ended?: 'refused' | 'deactivated' | 'signedOut'};
-  /** A browser signed out while offline, so its cookie is still good. */
-  owesSignOut?: boolean;
-};
 
 export type SignInProblem =
   /** No network, or no server of ours at that address. */

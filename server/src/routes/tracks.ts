@@ -15,6 +15,7 @@ export const trackRoutes: Routes = (api, {database}) => {
       schema: {
         summary: "Add points to the caller's own path; a repeat adds nothing",
         body: z.object({points: z.array(trackPointSchema).max(TRACKING.perBatch)}),
+        response: {200: z.object({received: z.int()})},
       },
       config: {openToDeactivated: true},
     },

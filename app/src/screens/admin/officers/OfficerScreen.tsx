@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {OfficerSummary} from '@field/core/signIn';
+import type {IssuedPassword, OfficerSummary} from '@field/core/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -15,7 +15,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {PasswordDialog} from './dialogs';
 import {OfficerCenters} from './OfficerCenters';
-import {type IssuedPassword, useOfficers} from './useOfficers';
+import {useOfficers} from './useOfficers';
 
 export function OfficerScreen({route: {params}}: ScreenProps<'Officer'>) {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {openCentersOf} from '@field/core/centers/assignment';
 import {byName} from '@field/core/values/order';
-import type {OfficerSummary} from '@field/core/signIn';
+import type {IssuedPassword, OfficerSummary} from '@field/core/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Avatar} from '../../../components/Avatar';
 import {FloatingButton} from '../../../components/Button';
@@ -16,7 +16,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';
-import {type IssuedPassword, useOfficers} from './useOfficers';
+import {useOfficers} from './useOfficers';
 
 const activeFirst = (a: OfficerSummary, b: OfficerSummary) =>
   Number(b.active) - Number(a.active) || byName(a, b);

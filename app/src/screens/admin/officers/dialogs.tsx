@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 import {ROLES} from '@field/core/branch';
-import {newOfficerSchema} from '@field/core/signIn';
+import {type IssuedPassword, newOfficerSchema} from '@field/core/signIn';
 import {LinkError} from '@field/offline/http/linkError';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ChoiceChips} from '../../../components/form/choiceFields';
@@ -9,7 +9,7 @@ import {TextField} from '../../../components/form/TextField';
 import {Column} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
-import {type IssuedPassword, useOfficers} from './useOfficers';
+import {useOfficers} from './useOfficers';
 
 type Props = {onAdded(issued: IssuedPassword): void; onClose(): void};
 

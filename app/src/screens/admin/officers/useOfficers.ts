@@ -1,8 +1,6 @@
-import type {OfficerList, PasswordReply} from '@field/core/signIn';
+import type {OfficerList} from '@field/core/signIn';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {useWorkspace} from '../../../components/context/workspace';
-
-export type IssuedPassword = PasswordReply;
 
 /** Accounts are managed online. Centers come from the phone's records, with unsent changes in. */
 export function useOfficers() {
