@@ -1,8 +1,12 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const i18next = require('eslint-plugin-i18next');
+const {createNodeResolver, importX} = require('eslint-plugin-import-x');
 const typescript = require('typescript-eslint');
 
 const TESTS = ['**/*.test.*', 'tests/**'];
+const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
+const NOT_IN_CORE = ['@field/*', 'node:*', 'react', 'react-native*'];
+const SUBJECTS = ['centers', 'clients', 'collections', 'lending', 'paths', 'review', 'entities'];
 const MISSING_IN_HERMES = 'Hermes lacks this, although Node and browsers have it.';
 
 /** Imports run one way: app -> offline -> core <- server. */
@@ -41,7 +45,21 @@ module.exports = [
     },
   },
   {...i18next.configs['flat/recommended'], files: ['app/**/*.tsx'], ignores: TESTS},
-  forbidImports('core', ['@field/*', 'node:*', 'react', 'react-native*']),
+  {
+    files: ['{core,offline,server,app}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': SOURCE_EXTENSIONS,
+      'import-x/resolver-next': [createNodeResolver({extensions: SOURCE_EXTENSIONS})],
+    },
+    rules: {'import-x/no-cycle': ['error', {ignoreExternal: true}]},
+  },
+  forbidImports('core', NOT_IN_CORE),
+  forbidImports('core/src/{records,values}', [
+    ...NOT_IN_CORE,
+    ...SUBJECTS.map(name => `../${name}`),
+  ]),
   forbidImports('offline', ['@field/server', '@field/app', 'node:*', 'react', 'react-native*']),
   forbidImports('server', ['@field/offline', '@field/app']),
   forbidImports('app/src', ['@field/server', 'node:*', 'react-i18next']),

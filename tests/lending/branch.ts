@@ -1,4 +1,4 @@
-import {newDraft} from '@field/core/lending/sheetDraft';
+import {newDraft} from '@field/core/collections/sheetDraft';
 import {onboarding} from '@field/core/testing/memoryBranch';
 import {addDaysTo, DAY_MS, dayOf} from '@field/core/values/dates';
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';

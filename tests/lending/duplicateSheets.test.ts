@@ -1,8 +1,8 @@
-import {seenFieldsOf} from '@field/core/lending/cashDecision';
+import {seenFieldsOf} from '@field/core/review/cashDecision';
 import {owedBy} from '@field/core/lending/dues';
 import {activeSavingsOf} from '@field/core/lending/savings';
-import {tryHeldCash} from '@field/core/lending/heldCash';
-import {rowsCreatedBy} from '@field/core/lending/rowCash';
+import {tryHeldCash} from '@field/core/review/heldCash';
+import {rowsCreatedBy} from '@field/core/collections/rowCash';
 import {addDaysTo} from '@field/core/values/dates';
 import {correctLine} from '@field/offline/lending/corrections';
 import {creation, revision} from '@field/offline/store/edits';
@@ -17,7 +17,7 @@ const openItems = () => book().find('reviewItem', 'status', 'open');
 const theSheet = () => book().all('collectionSheet')[0];
 const savingsOf = ({clientId}) => activeSavingsOf(book(), clientId).map(({balance}) => balance);
 const refusals = phone =>
-  phone.store.actions.flatMap(({results = []}) => results.flatMap(({code}) => code ?? []));
+  phone.store.pendingChanges.flatMap(({results = []}) => results.flatMap(({code}) => code ?? []));
 
 async function syncAll(...phones) {
   for (const phone of [branch.officer, ...phones, branch.admin, branch.officer]) await phone.sync();

@@ -1,5 +1,5 @@
-import {cashInReviewOf} from '@field/core/lending/cashInReview';
-import {sumCash} from '@field/core/lending/rowCash';
+import {cashInReviewOf} from '@field/core/review/cashInReview';
+import {sumCash} from '@field/core/collections/rowCash';
 import {addDaysTo} from '@field/core/values/dates';
 import {revision} from '@field/offline/store/edits';
 import {branchForEachTest, CENTER, idsOf, OTHER_CENTER} from './branch';

@@ -34,13 +34,13 @@ const keysWith = (storage, prefix: string) =>
 test('history that a launch has put off is there at its first reading', async () => {
   const phone = await openPhone(server, server.officer, await storageWithHistory());
   expect(linesOf(phone)).toHaveLength(2);
-  expect(phone.store.confirmedBook.workOnHistory()).toBe(false);
+  expect(phone.store.confirmedBook.runDeferredLoad()).toBe(false);
 });
 
 test('a launch counts an unsent sheet without reading the history', async () => {
   const phone = await openPhone(server, server.officer, await storageWithUnsentSheet());
   expect(owedOn(phone)).toBe(900);
-  expect(phone.store.confirmedBook.workOnHistory()).toBe(true);
+  expect(phone.store.confirmedBook.runDeferredLoad()).toBe(true);
   expect(linesOf(phone)).toHaveLength(2);
 });
 
@@ -50,7 +50,7 @@ test('a launch counts once a queued sheet that the unread history already holds'
   await branch.officer.sync();
   for (const [key, text] of queued) storage.values.set(key, text);
   const phone = await openPhone(server, server.officer, storage);
-  expect([phone.store.actions.length, owedOn(phone)]).toEqual([1, 900]);
+  expect([phone.store.pendingChanges.length, owedOn(phone)]).toEqual([1, 900]);
   expect(linesOf(phone)).toHaveLength(2);
 });
 

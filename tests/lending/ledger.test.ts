@@ -140,7 +140,11 @@ test('a correction moves cash between a loan and savings, and changes no total o
   expect([admin.owed('asha'), admin.savings('asha')]).toEqual([920, 20]);
   await saved(correct('payment', 100, 0));
   await admin.sync();
-  expect([admin.store.actions, admin.owed('asha'), admin.savings('asha')]).toEqual([[], 900, 0]);
+  expect([admin.store.pendingChanges, admin.owed('asha'), admin.savings('asha')]).toEqual([
+    [],
+    900,
+    0,
+  ]);
 });
 
 test("a correction moves cash to the client's other loan, as far as that was owed on the day", async () => {

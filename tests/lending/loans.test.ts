@@ -1,7 +1,7 @@
 import {mustTellClient, quoteOf} from '@field/core/lending/quote';
 import {statementOf} from '@field/core/lending/statement';
 import {correctLine} from '@field/offline/lending/corrections';
-import {failureOf} from '@field/offline/store/action';
+import {failureOf} from '@field/offline/store/pendingChange';
 import {creation, revision} from '@field/offline/store/edits';
 import {branchForEachTest, idsOf, PRODUCT, saved} from './branch';
 import {pushEdits} from './pushEdits';
@@ -118,7 +118,7 @@ describe('undoing a disbursement', () => {
     await officer.submit();
     await officer.sync();
     await admin.sync();
-    expect(failureOf(admin.store.actions[0]).result.code).toBe('alreadyRepaid');
+    expect(failureOf(admin.store.pendingChanges[0]).result.code).toBe('alreadyRepaid');
     expect(admin.store.confirmedBook.get('loanAccount', loanAccountId)).toMatchObject({
       status: 'disbursed',
       outstanding: 900,
@@ -131,6 +131,6 @@ describe('undoing a disbursement', () => {
     await admin.sync();
     await admin.save(undoing);
     await admin.sync();
-    expect([admin.store.actions, admin.owed('bina')]).toEqual([[], 0]);
+    expect([admin.store.pendingChanges, admin.owed('bina')]).toEqual([[], 0]);
   });
 });

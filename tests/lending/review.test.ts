@@ -18,9 +18,9 @@ describe('a duplicate sheet', () => {
   test.each(['keepMine', 'keepServer'])(
     'is merged as a conflict, and %s posts nothing',
     async kind => {
-      const [action] = second.store.actions;
-      expect(action.results[0]).toMatchObject({status: 'conflict', code: 'duplicateSheet'});
-      await saved(second.store.decide(action, {kind}));
+      const [pending] = second.store.pendingChanges;
+      expect(pending.results[0]).toMatchObject({status: 'conflict', code: 'duplicateSheet'});
+      await saved(second.store.decide(pending, {kind}));
       await second.sync();
       expect(['asha', 'bina', 'gita'].map(second.owed)).toEqual([900, 900, 900]);
       expect(second.store.book.all('collectionSheet')).toMatchObject([
@@ -68,7 +68,7 @@ describe('cash above what is owed', () => {
     const {admin, decide} = branch;
     await overpay('bina');
     await decide('applied');
-    expect(admin.store.actions[0].results).toMatchObject([{code: 'noAccountForCash'}]);
+    expect(admin.store.pendingChanges[0].results).toMatchObject([{code: 'noAccountForCash'}]);
     expect(admin.store.confirmedBook.all('reviewItem')).toMatchObject([{status: 'open'}]);
   });
 
@@ -84,7 +84,7 @@ describe('cash above what is owed', () => {
     expect(admin.refusal(closing)).toBe('cashInReview');
     await officer.save(closing);
     await officer.sync();
-    expect(officer.store.actions.at(-1).results).toMatchObject([{code: 'cashInReview'}]);
+    expect(officer.store.pendingChanges.at(-1).results).toMatchObject([{code: 'cashInReview'}]);
   });
 });
 
@@ -96,7 +96,7 @@ test("a client moved while her 100 is collected offline: it is in review, and th
   await officer.sync();
   const colleague = await phoneOf(server.colleague);
   expect([officer.owed('asha'), colleague.owed('bina')]).toEqual([900, 1000]);
-  expect(officer.store.actions).toMatchObject([{state: 'review'}]);
+  expect(officer.store.pendingChanges).toMatchObject([{state: 'review'}]);
 
   expect((await decide('applied')).kind).toBe('staleRow');
   await colleague.sync();

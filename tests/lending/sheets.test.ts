@@ -1,8 +1,8 @@
 import {centerFigures, dueToday} from '@field/core/lending/dues';
-import {recentMeetings} from '@field/core/lending/meetingHistory';
-import {cashInHand} from '@field/core/lending/sheet';
-import {resumedDraft} from '@field/core/lending/sheetDraft';
-import {unsubmittedSheets} from '@field/core/lending/unpostedCash';
+import {recentMeetings} from '@field/core/collections/pastMeetings';
+import {cashInHand} from '@field/core/collections/sheet';
+import {resumedDraft} from '@field/core/collections/sheetDraft';
+import {unsubmittedSheets} from '@field/core/collections/unpostedCash';
 import {addDaysTo} from '@field/core/values/dates';
 import {openDraft, sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {creation, revision} from '@field/offline/store/edits';
@@ -52,7 +52,7 @@ test('three quick submits and a lost reply post once', async () => {
   const outcomes = await Promise.all([1, 2, 3].map(() => submitSheet(officer.store, draft)));
   expect(outcomes.map(({ok}) => ok)).toEqual([true, false, false]);
 
-  const {changes} = officer.store.actions[0];
+  const {changes} = officer.store.pendingChanges[0];
   await server.call(server.officer, 'POST', '/sync/push', {changes});
   await officer.sync();
   await admin.sync();
@@ -64,7 +64,7 @@ test('an invalid row, a future date and a clock at 1970 are refused by name', as
   await expect(officer.submit({asha: {collected: '1000.01'}})).rejects.toThrow('aboveOutstanding');
   await expect(officer.submit({}, addDaysTo(today(), 1))).rejects.toThrow('inTheFuture');
   await expect(officer.submit({}, '1970-01-07')).rejects.toThrow('clockWrong');
-  expect(officer.store.actions).toEqual([]);
+  expect(officer.store.pendingChanges).toEqual([]);
 });
 
 test('moving the meeting leaves past sheets alone, and asks for no installment twice', async () => {
@@ -132,7 +132,7 @@ test('the cash on an unsubmitted sheet is pointed to, and not asked for again', 
   await officer.save(sheetDrafts.put(forgotten));
   passDays(7);
   await officer.sync();
-  expect(unsubmittedSheets(store.shelves.all(sheetDrafts), server.branch)).toMatchObject([
+  expect(unsubmittedSheets(store.localTables.all(sheetDrafts), server.branch)).toMatchObject([
     {centerName: 'Rampur', date: forgotten.date, cash: 190},
   ]);
 

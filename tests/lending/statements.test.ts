@@ -19,7 +19,7 @@ const move = (amount: number, daysAgo = 0) =>
 async function enter(...edits) {
   for (const edit of edits) await branch.admin.save(edit);
   await branch.admin.sync();
-  expect(branch.admin.store.actions).toEqual([]);
+  expect(branch.admin.store.pendingChanges).toEqual([]);
 }
 
 async function outliveHistory() {
@@ -110,8 +110,8 @@ test.each([
     expect((await correct(amount, right)).problems).toMatchObject([{code: 'alreadyReversed'}]);
 
     const {store, sync} = await openPhone(server, server.admin, admin.storage);
-    expect([store.actions.length, statement(store)]).toEqual([1, expected]);
+    expect([store.pendingChanges.length, statement(store)]).toEqual([1, expected]);
     await sync();
-    expect([store.actions.length, statement(store)]).toEqual([0, expected]);
+    expect([store.pendingChanges.length, statement(store)]).toEqual([0, expected]);
   },
 );

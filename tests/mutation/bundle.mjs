@@ -1,10 +1,11 @@
 import {readdirSync} from 'node:fs';
 import {buildSync} from 'esbuild';
 
-const tests = ['entities', 'lending', 'problems'].flatMap(folder =>
-  readdirSync(`core/src/${folder}`)
-    .filter(name => name.endsWith('.test.ts'))
-    .map(name => `import './core/src/${folder}/${name}';`),
+const tests = ['.', 'centers', 'clients', 'collections', 'lending', 'problems', 'review'].flatMap(
+  folder =>
+    readdirSync(`core/src/${folder}`)
+      .filter(name => name.endsWith('.test.ts'))
+      .map(name => `import './core/src/${folder}/${name}';`),
 );
 
 buildSync({

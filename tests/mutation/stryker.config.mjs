@@ -2,7 +2,12 @@ import {fileURLToPath} from 'node:url';
 
 // Paths are from the repository's root, where `npm run test:mutation` starts Stryker.
 export default {
-  mutate: ['core/src/{entities,lending}/*.ts', '!**/*.test.ts'],
+  mutate: [
+    'core/src/{lending,collections,review}/*.ts',
+    'core/src/clients/{client,identifier,address,familyMember,document}.ts',
+    'core/src/{centers/center,centers/group,paths/visit}.ts',
+    '!**/*.test.ts',
+  ],
   ignorePatterns: ['/**', '!/core/src/**', '!/tests/mutation/*.mjs'],
   // Jest loads every module anew for each mutant. Mocha keeps one bundle of the same tests loaded.
   buildCommand: 'node tests/mutation/bundle.mjs',

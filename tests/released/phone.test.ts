@@ -1,9 +1,9 @@
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
-import {draftShelf} from '@field/offline/onboarding/drafts';
+import {draftTable} from '@field/offline/onboarding/drafts';
 import {submissionOf} from '@field/offline/onboarding/submission';
-import {chunkShelf, pointsOn, unsentCount} from '@field/offline/tracking/points';
+import {chunkTable, pointsOn, unsentCount} from '@field/offline/tracking/points';
 import {workingDayIn} from '@field/offline/tracking/tracker';
-import {isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
+import {isUnsent, uploadTable} from '@field/offline/uploads/uploads';
 import {booksOf, photoOf, WITH_UNSENT_WORK} from './support/books';
 import {savesOf, upgradedPhone} from './support/phone';
 import {restoredServer, upgradedServer} from './support/server';
@@ -30,14 +30,15 @@ const QUEUED_SAVES = [
 const clientNamed = (book, name: string) =>
   book.all('client').find(({firstName}) => firstName === name);
 
-const draftsIn = store => [...store.shelves.all(draftShelf)].sort((a, b) => a.savedAt - b.savedAt);
+const draftsIn = store =>
+  [...store.localTables.all(draftTable)].sort((a, b) => a.savedAt - b.savedAt);
 
 test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async launch => {
   const server = await upgradedServer();
   const earlier = launch > 1 ? await upgradedPhone(server) : undefined;
   await earlier?.store.close();
   const {session, store, device} = await upgradedPhone(server, earlier?.device);
-  const {book, shelves} = store;
+  const {book, localTables} = store;
 
   expect(session.state).toMatchObject({status: 'active', profile: {name: 'Ravi'}});
   expect(session.now()).toBe(server.now());
@@ -65,7 +66,7 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
     {step: 'personal', answers: {personal: {firstName: 'माला', dateOfBirth: '14/0'}}},
   ]);
   expect(device.files.get(drafts[0].answers.photo.name)).toEqual(photoOf('Jaya'));
-  expect(shelves.all(sheetDrafts)).toMatchObject([
+  expect(localTables.all(sheetDrafts)).toMatchObject([
     {
       centerName: 'Dobhi',
       date: TODAY,
@@ -76,11 +77,11 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
     },
   ]);
 
-  const waiting = shelves.all(uploadShelf).filter(isUnsent);
+  const waiting = localTables.all(uploadTable).filter(isUnsent);
   expect(waiting.map(({file}) => device.files.get(file.name))).toEqual([photoOf('Tara')]);
   expect(workingDayIn(store)).toMatchObject({date: TODAY});
-  expect(pointsOn(shelves.all(chunkShelf), TODAY)).toHaveLength(5);
-  expect(unsentCount(shelves.all(chunkShelf), store.pullState.epoch)).toBe(2);
+  expect(pointsOn(localTables.all(chunkTable), TODAY)).toHaveLength(5);
+  expect(unsentCount(localTables.all(chunkTable), store.pullState.epoch)).toBe(2);
   expect([...store.unreadable]).toEqual([]);
 });
 
@@ -90,7 +91,7 @@ test('its unsent work arrives once, with no new sign-in', async () => {
   await sendAll();
   expect(await booksOf(server)).toEqual(WITH_UNSENT_WORK);
   expect(savesOf(store)).toEqual(ANSWERED_SAVES);
-  expect(store.shelves.all(uploadShelf).filter(isUnsent)).toEqual([]);
+  expect(store.localTables.all(uploadTable).filter(isUnsent)).toEqual([]);
   expect(clientNamed(store.confirmedBook, 'Tara').phone).toBe('+919876500004');
   expect(clientNamed(store.confirmedBook, 'Veda').phone).toBe('+919876500005');
 
@@ -103,10 +104,10 @@ test('its draft and open sheet can be submitted, and its stuck saves settled', a
   const server = await upgradedServer();
   const {store, sendAll} = await upgradedPhone(server);
   const setting = {branch: store.owner.branch, today: TODAY, book: store.book};
-  const stuck = (state: string) => store.actions.find(action => action.state === state);
+  const stuck = (state: string) => store.pendingChanges.find(pending => pending.state === state);
   const outcomes = [
     await store.save(newId => submissionOf(draftsIn(store)[0], setting, {at: store.now()}, newId)),
-    await submitSheet(store, store.shelves.all(sheetDrafts)[0]),
+    await submitSheet(store, store.localTables.all(sheetDrafts)[0]),
     await store.decide(stuck('conflict'), {kind: 'keepMine'}),
     await store.decide(stuck('failed'), {
       kind: 'correct',
@@ -136,9 +137,9 @@ test('after a restore, it brings back what was done since the backup, once', asy
   expect(clientNamed(store.confirmedBook, 'Tara').phone).toBe('+919876500004');
 
   // Answers of 0.1.0 do not say which version an edit built on, so the officer may be asked.
-  for (const action of store.actions) {
-    const isEdit = ['home-of-bina', 'client-veda'].includes(action.changes[0].recordId);
-    if (isEdit && action.state === 'conflict') await store.decide(action, {kind: 'keepMine'});
+  for (const pending of store.pendingChanges) {
+    const isEdit = ['home-of-bina', 'client-veda'].includes(pending.changes[0].recordId);
+    if (isEdit && pending.state === 'conflict') await store.decide(pending, {kind: 'keepMine'});
   }
   await sendAll();
   expect(store.confirmedBook.get('address', 'home-of-bina').landmark).toBe('Behind the school');

@@ -1,4 +1,4 @@
-import {ENTITY_NAMES} from '@field/core/entities/registry';
+import {ENTITY_NAMES} from '@field/core/entities';
 import {endSession, startSession} from '@field/server/auth/sessions';
 import {call, documentForm, outcomesOf, pullInto, push, unitOf, type User} from './support/calls';
 import {everyRow} from './support/everyRow';

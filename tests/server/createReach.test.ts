@@ -1,4 +1,4 @@
-import {ENTITY_NAMES, entityOf} from '@field/core/entities/registry';
+import {ENTITY_NAMES, entityOf} from '@field/core/entities';
 import {onboardingOf} from '@field/server/testing/oneClient';
 import {CENTER, idsOf, OTHER_CENTER} from '../lending/branch';
 import {expectOk, outcomesOf, push, unitOf} from './support/calls';

@@ -4,7 +4,7 @@ import {readFileSync} from 'node:fs';
 import type {IncomingMessage} from 'node:http';
 import {get} from 'node:https';
 import {join} from 'node:path';
-import {AUTH_PATHS} from '@field/core/signIn';
+import {AUTH_PATHS} from '@field/core/protocol/signIn';
 import {signInForm} from '@field/server/testing/signInForm';
 import {startTestServer, TEST_PASSWORD} from '@field/server/testing/testServer';
 import {newDeployment, scratchFolder} from './support/deployment';

@@ -1,5 +1,5 @@
-import {ENTITY_NAMES, entityOf, storedFieldsOf} from '@field/core/entities/registry';
-import {AUTH_PATHS, PHONE_REDIRECT} from '@field/core/signIn';
+import {ENTITY_NAMES, entityOf, storedFieldsOf} from '@field/core/entities';
+import {AUTH_PATHS, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import {NEW_PASSWORD_PATH} from '@field/server/auth/page';
 import {signInForm} from '@field/server/testing/signInForm';
 import fc from 'fast-check';

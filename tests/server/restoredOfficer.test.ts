@@ -1,6 +1,6 @@
 import {addDaysTo, DAY_MS} from '@field/core/values/dates';
 import {toEdit} from '@field/offline/testing/toEdit';
-import {chunkShelf, sendPoints, todayIn, withPoint} from '@field/offline/tracking/points';
+import {chunkTable, sendPoints, todayIn, withPoint} from '@field/offline/tracking/points';
 import {centerOf, onboardingOf} from '@field/server/testing/oneClient';
 import {TEST_PASSWORD} from '@field/server/testing/testServer';
 import {newDeployment, scratchFolder, servingBranch} from './support/deployment';
@@ -26,7 +26,7 @@ test('an officer added since the backup gets her work and path back under the sa
   await store.save(onboardingOf('client-2', 'center-2', 'K1234567').map(toEdit));
   const point = {id: 'point-of-old', lat: 24.8, lng: 85, accuracyM: 9, at: store.now() - DAY_MS};
   const dayDate = addDaysTo(todayIn(store), -1);
-  await store.save([chunkShelf.put(withPoint(undefined, {...point, dayDate}))]);
+  await store.save([chunkTable.put(withPoint(undefined, {...point, dayDate}))]);
   await meera.syncer.sync();
   await sendPoints(store, session.api);
   expect(await live.rows('trackPoint')).toHaveLength(1);
@@ -45,7 +45,7 @@ test('an officer added since the backup gets her work and path back under the sa
   await session.signIn();
   expect(session.owner).toBe(owner);
   await meera.syncer.sync();
-  for (const phone of [admin, meera]) expect(phone.store.actions).toEqual([]);
+  for (const phone of [admin, meera]) expect(phone.store.pendingChanges).toEqual([]);
   await sendPoints(store, session.api);
   expect(await restored.rows('client')).toMatchObject([{id: 'client-2', createdBy: id}]);
   expect(await restored.rows('trackPoint')).toMatchObject([{...point, officerId: id}]);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type {Book} from '@field/core/changes/book';
+import type {Book} from '@field/core/records/book';
 import type {Random} from '@field/core/testing/random';
 
 /** What a client handed over once, in cents. A mistyped one is on a sheet, but was never paid. */

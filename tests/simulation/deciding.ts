@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
 import type {Random} from '@field/core/testing/random';
-import {type Action, dependantsOf, failureOf, isStuck} from '@field/offline/store/action';
+import {
+  type PendingChange,
+  dependantsOf,
+  failureOf,
+  isStuck,
+} from '@field/offline/store/pendingChange';
 import {type Decision, lossOf} from '@field/offline/store/decisions';
 import {type Dispute, disputeOf, isOverFields} from '@field/offline/store/dispute';
 import type {Phone} from './phone';
 import {cardNumber, TRACED} from './work';
 import type {World} from './world';
 
-const atOf = (action: Action) => action.changes[0].at!;
+const atOf = (pending: PendingChange) => pending.changes[0].at!;
 
-function pick(action: Action, dispute: Dispute | undefined, random: Random): Decision {
-  const {change, result} = failureOf(action) ?? {};
+function pick(pending: PendingChange, dispute: Dispute | undefined, random: Random): Decision {
+  const {change, result} = failureOf(pending) ?? {};
   const isConflict = result?.status === 'conflict';
-  if (!action.refusal && random.chance(isConflict ? 0.4 : 0.6)) return {kind: 'keepServer'};
+  if (!pending.refusal && random.chance(isConflict ? 0.4 : 0.6)) return {kind: 'keepServer'};
   if (result?.code === 'duplicateIdentifier') {
     return {kind: 'correct', fields: {[change!.recordId]: {value: cardNumber(random)}}};
   }
@@ -24,23 +29,23 @@ function pick(action: Action, dispute: Dispute | undefined, random: Random): Dec
 
 /** Presses a button on the phone's first stuck card, and returns what that was. */
 export async function decideStuck(world: World, {store}: Phone, mustEnd: boolean) {
-  const action = store.actions.find(isStuck);
-  if (!action) return undefined;
-  const {result} = failureOf(action) ?? {};
-  const dispute = disputeOf(action, store);
+  const pending = store.pendingChanges.find(isStuck);
+  if (!pending) return undefined;
+  const {result} = failureOf(pending) ?? {};
+  const dispute = disputeOf(pending, store);
   const decision: Decision =
-    mustEnd && !action.refusal ? {kind: 'keepServer'} : pick(action, dispute, world.random);
-  const affected = [action, ...dependantsOf(action, store.actions)];
+    mustEnd && !pending.refusal ? {kind: 'keepServer'} : pick(pending, dispute, world.random);
+  const affected = [pending, ...dependantsOf(pending, store.pendingChanges)];
   // This is what the card tells the officer that the button gives up.
   const {discarded, fromServer} =
     decision.kind === 'keepServer' && result?.code !== 'duplicateSheet'
-      ? lossOf(action, store)
+      ? lossOf(pending, store)
       : {discarded: [], fromServer: decision.kind === 'choose' ? decision.fromServer : []};
-  if (!(await store.decide(action, decision)).ok) return undefined;
+  if (!(await store.decide(pending, decision)).ok) return undefined;
 
   for (const each of affected) {
     const saved = world.saved.get(atOf(each))!;
-    const left = store.actions.find(other => atOf(other) === atOf(each))?.changes ?? [];
+    const left = store.pendingChanges.find(other => atOf(other) === atOf(each))?.changes ?? [];
     if (dispute) saved.seen.add(dispute.theirs[TRACED[dispute.change.entity]] ?? null);
     for (const {entity, recordId, op, payload} of discarded.includes(each) ? [] : each.changes) {
       const isDisputed = recordId === dispute?.change.recordId;

@@ -1,5 +1,5 @@
-import {seenFieldsOf} from '@field/core/lending/cashDecision';
-import {rowsCreatedBy, rowsOfPayer} from '@field/core/lending/rowCash';
+import {seenFieldsOf} from '@field/core/review/cashDecision';
+import {rowsCreatedBy, rowsOfPayer} from '@field/core/collections/rowCash';
 import {addDaysTo} from '@field/core/values/dates';
 import {creation, type Edit, revision} from '@field/offline/store/edits';
 import type {Desk} from './work';

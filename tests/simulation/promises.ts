@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
-import type {Book} from '@field/core/changes/book';
-import {homeOf} from '@field/core/changes/home';
-import {isLoanOpen} from '@field/core/entities/loanAccount';
-import {ENTITY_NAMES} from '@field/core/entities/registry';
+import type {Book} from '@field/core/records/book';
+import {ownershipOf} from '@field/core/ownership';
+import {isLoanOpen} from '@field/core/lending/loanAccount';
+import {ENTITY_NAMES} from '@field/core/entities';
 import {groupBy} from '@field/core/values/groupBy';
 import {sumAmounts} from '@field/core/values/money';
-import {dependantsOf, isStuck} from '@field/offline/store/action';
+import {dependantsOf, isStuck} from '@field/offline/store/pendingChange';
 import type {Phone} from './phone';
 import type {Person} from './server';
 import {claimsIn} from './syncedClaims';
 import {TRACED} from './work';
 import type {World} from './world';
 
-function isHers(book: Book, person: Person, entity: any, record: any) {
-  const {centerId, officerId = person.id} = homeOf(book, entity, record)!;
+function isVisible(book: Book, person: Person, entity: any, record: any) {
+  const {centerId, officerId = person.id} = ownershipOf(book, entity, record)!;
   if (person.role === 'admin') return true;
   return (centerId ? book.get('center', centerId)!.officerId : officerId) === person.id;
 }
@@ -21,7 +21,7 @@ function isHers(book: Book, person: Person, entity: any, record: any) {
 /** Notes the conflicting edits whose every value the server is seen to hold. */
 function noteAgreed(world: World, rows: any[], justInConflict: number[] = []) {
   const byId = new Map(rows.map(({id, data}) => [id, data]));
-  for (const {changes, state} of world.phones.flatMap(({store}) => store.actions)) {
+  for (const {changes, state} of world.phones.flatMap(({store}) => store.pendingChanges)) {
     const at = changes[0].at!;
     if (state !== 'conflict' && !justInConflict.includes(at)) continue;
     for (const {op, recordId, payload} of changes) {
@@ -44,7 +44,7 @@ export async function checkPullReply(
   if (!more) claimsIn(world).notePull(person.id, cursor, book);
   for (const {entity, id, data} of records) {
     assert(
-      isHers(book, person, entity, book.get(entity, id)),
+      isVisible(book, person, entity, book.get(entity, id)),
       `Crossed centers: ${entity} in a pull`,
     );
     assert(person.role === 'admin' || !data.work, 'Crossed centers: held work in a pull');
@@ -52,7 +52,7 @@ export async function checkPullReply(
   for (const {entity, id} of removed) {
     const record = book.get(entity, id);
     assert(
-      !record || !isHers(book, person, entity, record),
+      !record || !isVisible(book, person, entity, record),
       `Convergence: removed her own ${entity}`,
     );
   }
@@ -70,12 +70,15 @@ export async function checkPushReply(world: World, person: Person, changes: any[
     if (status !== 'conflict') return;
     const {id, at, recordId} = changes[index];
     // Nobody reads the reply to a late request for a change that has since been replaced.
-    const {actions} = world.saved.get(at)!.phone.store;
-    if (!actions.some(action => action.changes.some(change => change.id === id))) return;
+    const {pendingChanges} = world.saved.get(at)!.phone.store;
+    if (!pendingChanges.some(pending => pending.changes.some(change => change.id === id))) return;
     const isOwn = history.some(row => row.at === at && row.recordId === recordId);
     assert(!isOwn || code === 'duplicateSheet', 'Exactly once: a phone conflicted with itself');
     const record = shown && book.peek(shown.entity, shown.id);
-    assert(!shown || isHers(book, person, shown.entity, record), 'Crossed centers: in a conflict');
+    assert(
+      !shown || isVisible(book, person, shown.entity, record),
+      'Crossed centers: in a conflict',
+    );
   });
 }
 
@@ -152,10 +155,10 @@ function checkView({store}: Phone) {
 }
 
 function checkSavedWork(world: World, book: Book, history: any[]) {
-  const byAction = groupBy(history, row => row.at);
+  const byPendingChange = groupBy(history, row => row.at);
   const held = new Set(book.all('reviewItem').map(item => item.at));
   for (const [at, {phone, changes, seen}] of world.saved) {
-    const rows = byAction.get(at) ?? [];
+    const rows = byPendingChange.get(at) ?? [];
     const applied = rows.map(row => `${row.entity}/${row.recordId}`);
     assert.equal(new Set(applied).size, applied.length, 'Exactly once: a change was applied twice');
     // Deleting what is already deleted leaves no trace.
@@ -171,7 +174,7 @@ function checkSavedWork(world: World, book: Book, history: any[]) {
       held.has(at) ||
       changes.every(isAgreed) ||
       (lasting.every(isAgreed) && world.server.accepted.has(at));
-    const isOnPhone = phone.store.actions.some(action => action.changes[0].at === at);
+    const isOnPhone = phone.store.pendingChanges.some(pending => pending.changes[0].at === at);
     const awaitsRecovery = phone.store.pullState.epoch !== world.server.epoch;
     assert(
       isOnServer || isOnPhone || awaitsRecovery || world.discarded.has(at),
@@ -206,9 +209,13 @@ export async function checkAfterStep(world: World) {
 }
 
 /** After a sync that ran to its end. */
-export function checkNothingHeldUp({store: {actions}}: Phone) {
-  const excused = new Set(actions.filter(isStuck).flatMap(stuck => dependantsOf(stuck, actions)));
-  const idle = actions.filter(action => action.state === 'queued' && !excused.has(action));
+export function checkNothingHeldUp({store: {pendingChanges}}: Phone) {
+  const excused = new Set(
+    pendingChanges.filter(isStuck).flatMap(stuck => dependantsOf(stuck, pendingChanges)),
+  );
+  const idle = pendingChanges.filter(
+    pending => pending.state === 'queued' && !excused.has(pending),
+  );
   assert.deepEqual(idle, [], 'One stuck change holds up only what depends on it');
 }
 
@@ -220,7 +227,7 @@ function checkShows({store, person}: Phone, book: Book, promise: string) {
   const byId = (records: readonly any[]) =>
     Object.fromEntries(records.map(({work, ...r}) => [r.id, r]));
   for (const entity of ENTITY_NAMES) {
-    const hers = book.all(entity).filter(record => isHers(book, person, entity, record));
-    assert.deepEqual(byId(store.book.all(entity)), byId(hers), `${promise} ${entity}`);
+    const visible = book.all(entity).filter(record => isVisible(book, person, entity, record));
+    assert.deepEqual(byId(store.book.all(entity)), byId(visible), `${promise} ${entity}`);
   }
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {isPending} from '@field/offline/store/action';
+import {isUnaccepted} from '@field/offline/store/pendingChange';
 import type {SimulatedServer} from './server';
 import type {World} from './world';
 
@@ -31,7 +31,7 @@ export async function checkRestoreGivesSameBooks(world: World) {
   assert.deepEqual(await booksOf(server), before, 'A restore gives back the same books');
   for (const {store} of phones) {
     assert(
-      !store.recovery.isRecovering && !store.actions.some(isPending),
+      !store.recovery.isRecovering && !store.pendingChanges.some(isUnaccepted),
       'Nobody is asked anything twice',
     );
   }

@@ -1,5 +1,5 @@
-import type {Book} from '@field/core/changes/book';
-import {emptyBook, ENTITY_NAMES} from '@field/core/entities/registry';
+import type {Book} from '@field/core/records/book';
+import {emptyBook, ENTITY_NAMES} from '@field/core/entities';
 import {tableNames} from '@field/server/backup/everyTable';
 import {noteDelivered} from '@field/server/recovery/pushLog';
 import {handIn, holderOf, stillLacking} from '@field/server/recovery/recovery';
@@ -7,9 +7,9 @@ import {retakePushes} from '@field/server/recovery/retakePushes';
 import {addBranch, withBranchLock} from '@field/server/store/branches';
 import {fromColumns} from '@field/server/store/columns';
 import {type Database, openDatabase} from '@field/server/store/database';
-import {pullChanges} from '@field/server/sync/pull';
+import {pullChanges} from '@field/server/feed/pull';
 import {pushChanges} from '@field/server/sync/push';
-import {saveOfficer} from '@field/server/sync/saveOfficer';
+import {saveOfficer} from '@field/server/auth/saveOfficer';
 import {sql} from 'kysely';
 
 export const BRANCH = {

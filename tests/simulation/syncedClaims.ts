@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type {Book} from '@field/core/changes/book';
+import type {Book} from '@field/core/records/book';
 import {overviewOf} from '@field/offline/sync/overview';
 import type {Phone} from './phone';
 
@@ -17,7 +17,7 @@ class SyncedClaims {
     // The date decides only which centers are ready.
     if (overviewOf(store, syncer.status, '2027-01-01').verdict !== 'synced') return undefined;
     const {cursor} = store.pullState;
-    const unanswered = store.actions.filter(({results}) => !results);
+    const unanswered = store.pendingChanges.filter(({results}) => !results);
     assert.deepEqual(unanswered, [], 'Screens tell the truth: "synced" with unanswered work');
     if (this.checked.get(store) === `${store.revision} ${cursor}`) return undefined;
     this.checked.set(store, `${store.revision} ${cursor}`);

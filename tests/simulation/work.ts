@@ -1,4 +1,4 @@
-import type {Book} from '@field/core/changes/book';
+import type {Book} from '@field/core/records/book';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo} from '@field/core/values/dates';
 import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';

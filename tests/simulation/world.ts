@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import type {Change} from '@field/core/changes/change';
+import type {Change} from '@field/core/records/change';
 import {createRandom, type Random} from '@field/core/testing/random';
-import {isPending, isStuck} from '@field/offline/store/action';
+import {isUnaccepted, isStuck} from '@field/offline/store/pendingChange';
 import {decideStuck} from './deciding';
 import {CashTally} from './cashTally';
 import {openMissingSavings} from './meetingWork';
@@ -16,7 +16,7 @@ const STEPS = 45;
 
 type Saved = {phone: Phone; changes: Change[]; seen: Set<unknown>};
 
-/** Four phones and a server. Each action has an `at` of its own, by which the checks follow it. */
+/** Four phones and a server. Each pending change has an `at` of its own, by which the checks follow it. */
 export class World {
   readonly random: Random;
   readonly server = new SimulatedServer();
@@ -125,7 +125,7 @@ export class World {
     if (roll <= 42) await this.doSomeWork(phone);
     else if (roll <= 68) await phone.sync();
     else if (roll <= 80)
-      await this.decide(this.phones.find(p => p.store.actions.some(isStuck)) ?? phone);
+      await this.decide(this.phones.find(p => p.store.pendingChanges.some(isStuck)) ?? phone);
     else if (roll <= 86) await this.late.splice(random.int(0, this.late.length - 1), 1)[0]?.();
     else if (roll <= 96) await this.failWrites(phone, roll <= 92);
     else if (roll <= 98) this.backup = await this.server.backUp();
@@ -173,7 +173,7 @@ export class World {
       return edits;
     });
     if (store.queuedCount === queuedCount) return;
-    const {changes} = store.actions.at(-1)!;
+    const {changes} = store.pendingChanges.at(-1)!;
     this.saved.set(changes[0].at!, {phone, changes, seen});
   }
 
@@ -203,14 +203,14 @@ export class World {
     await this.decideHeldCash();
     for (
       let round = 0;
-      round < 2 || this.phones.some(p => p.store.actions.some(isPending));
+      round < 2 || this.phones.some(p => p.store.pendingChanges.some(isUnaccepted));
       round++
     ) {
       assert(round < 12, 'The queues empty');
       for (const phone of this.phones) {
         assert(await phone.sync(), 'A sync over a good link runs to its end');
         checkNothingHeldUp(phone);
-        while (phone.store.actions.some(isStuck)) await this.decide(phone, round > 1);
+        while (phone.store.pendingChanges.some(isStuck)) await this.decide(phone, round > 1);
       }
       await checkAfterStep(this);
     }

@@ -1,7 +1,7 @@
-import {failureOf} from '@field/offline/store/action';
+import {failureOf} from '@field/offline/store/pendingChange';
 import {creation, deletion, revision} from '@field/offline/store/edits';
-import {marksOf} from '@field/offline/store/marks';
-import {reviewItemsOf} from '@field/offline/store/settle';
+import {syncStatesOf} from '@field/offline/store/syncStates';
+import {reviewItemsOf} from '@field/offline/store/results';
 import {openPhone, type Rig, startBranch} from './rig';
 
 let rig: Rig;
@@ -30,12 +30,12 @@ describe('two edits of one record', () => {
   });
 
   test('hold up only the later edit of that record, and say who changed it', () => {
-    expect(rig.phone.store.actions.map(({state}) => state)).toEqual(['conflict', 'queued']);
+    expect(rig.phone.store.pendingChanges.map(({state}) => state)).toEqual(['conflict', 'queued']);
     expect(failureOf(rig.phone.stuck()[0])!.result).toMatchObject({
       code: 'version',
       by: rig.server.admin.id,
     });
-    expect(marksOf(rig.phone.store.actions).get(clientId)).toBe('conflict');
+    expect(syncStatesOf(rig.phone.store.pendingChanges).get(clientId)).toBe('conflict');
     expect(onServer()).toMatchObject({firstName: 'Asha', lastName: 'Theirs'});
     expect(rig.admin.store.book.all('client')).toHaveLength(2);
   });
@@ -83,7 +83,7 @@ test('a delete does not conflict with a delete, and Keep mine restores a deleted
   await phone.save([deletion('familyMember', twice)]);
   await phone.save([revision('familyMember', edited, {occupation: 'Tailor'})]);
   await syncAll();
-  expect(phone.stuck().map(action => failureOf(action)!.result.code)).toEqual(['deleted']);
+  expect(phone.stuck().map(pending => failureOf(pending)!.result.code)).toEqual(['deleted']);
 
   await phone.store.decide(phone.stuck()[0], {kind: 'keepMine'});
   await syncAll();
@@ -98,15 +98,15 @@ test("a number taken in a colleague's center shows nothing of its holder, and ca
   await colleague.sync();
   const [newClientId, identifierId] = await phone.onboard(rig.centerId, 'k 123-4567');
   await syncAll();
-  const [action] = phone.stuck();
-  expect(failureOf(action)!.result).toEqual({
-    id: action.changes[1].id,
+  const [pending] = phone.stuck();
+  expect(failureOf(pending)!.result).toEqual({
+    id: pending.changes[1].id,
     status: 'conflict',
     code: 'duplicateIdentifier',
   });
   expect(admin.store.book.get('client', newClientId)).toBeUndefined();
 
-  await phone.store.decide(action, {
+  await phone.store.decide(pending, {
     kind: 'correct',
     fields: {[identifierId]: {value: 'K7654321'}},
   });
@@ -159,7 +159,7 @@ describe('a client moved to a colleague while her officer is offline', () => {
       [1, 1, 1],
       [0, 0, 0],
     ]);
-    expect(rig.phone.store.actions).toMatchObject([
+    expect(rig.phone.store.pendingChanges).toMatchObject([
       {state: 'review', subject: {name: 'Asha Kumari'}},
     ]);
     expect(onServer()!.lastName).toBe('Devi');
@@ -168,7 +168,7 @@ describe('a client moved to a colleague while her officer is offline', () => {
   test('applying it reaches the colleague, and clears the first phone', async () => {
     await decide('applied');
     expect(rig.colleague.store.book.get('client', clientId)!.lastName).toBe('Kumari');
-    expect(rig.phone.store.actions).toEqual([]);
+    expect(rig.phone.store.pendingChanges).toEqual([]);
   });
 
   test("a deactivated administrator's decision is refused, and the item stays open", async () => {
@@ -186,11 +186,11 @@ describe('a client moved to a colleague while her officer is offline', () => {
   test('a dismissal stays on her phone, with its reason, until she has seen it', async () => {
     await decide('dismissed');
     const {store} = rig.phone;
-    expect(reviewItemsOf(store.actions[0], store.book)).toMatchObject([
+    expect(reviewItemsOf(store.pendingChanges[0], store.book)).toMatchObject([
       {reason: 'Checked with her'},
     ]);
-    await store.acknowledge(store.actions[0]);
-    expect(store.actions).toEqual([]);
+    await store.acknowledge(store.pendingChanges[0]);
+    expect(store.pendingChanges).toEqual([]);
   });
 });
 
@@ -208,5 +208,5 @@ test('saving a form whose record has changed shows the difference first, and kee
   await phone.save([
     revision('client', clientId, fields, {opened, reviewed: outcome.problems[0].current}),
   ]);
-  expect(phone.store.actions[0].changes[0].payload).toEqual({firstName: 'Mine'});
+  expect(phone.store.pendingChanges[0].changes[0].payload).toEqual({firstName: 'Mine'});
 });

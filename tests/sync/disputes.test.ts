@@ -1,4 +1,4 @@
-import {failureOf} from '@field/offline/store/action';
+import {failureOf} from '@field/offline/store/pendingChange';
 import {lossOf} from '@field/offline/store/decisions';
 import {disputeOf} from '@field/offline/store/dispute';
 import {creation, deletion, revision} from '@field/offline/store/edits';
@@ -28,7 +28,7 @@ const dispute = () => disputeOf(rig.phone.stuck()[0], rig.phone.store)!;
 async function settle(decision) {
   expect(await rig.phone.store.decide(rig.phone.stuck()[0], decision)).toMatchObject({ok: true});
   await syncAll();
-  expect(rig.phone.store.actions).toEqual([]);
+  expect(rig.phone.store.pendingChanges).toEqual([]);
 }
 
 describe('a new phone and name, then an activation, against another phone', () => {
@@ -106,7 +106,7 @@ describe('the same change on both sides', () => {
     await officerSets({phone: MINE});
     await adminSets({status: 'active'});
     await syncAll();
-    expect(rig.phone.store.actions).toEqual([]);
+    expect(rig.phone.store.pendingChanges).toEqual([]);
     expect(onServer()).toMatchObject({status: 'active', phone: MINE, version: 3});
   });
 

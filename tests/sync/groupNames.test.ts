@@ -12,7 +12,7 @@ test('of two groups given one name offline, the later is numbered and keeps its 
   await server.close();
 
   for (const {store} of [admin, phone]) {
-    expect(store.actions).toEqual([]);
+    expect(store.pendingChanges).toEqual([]);
     expect(store.book.get('group', 'group-first').name).toBe('Lotus');
     expect(store.book.get('group', 'group-second')).toMatchObject({
       name: 'LOTUS (2)',

@@ -93,10 +93,10 @@ test.each(['applied', 'dismissed'])(
 
     await saved(markDecisionsSeen(store));
     const again = (await openPhone(branch.server, branch.server.officer, storage)).store;
-    expect([again.actions, ownReviews(again).unseen]).toEqual([[], []]);
+    expect([again.pendingChanges, ownReviews(again).unseen]).toEqual([[], []]);
     expect(noteOn(unseen[0], again).name).toBe('Rampur');
     await again.dropConfirmed({isLost: true});
-    expect(again.shelves.all(reviewNotes)).toEqual([]);
+    expect(again.localTables.all(reviewNotes)).toEqual([]);
   },
 );
 
@@ -119,7 +119,7 @@ test("after Keep server, a duplicate sheet's cash and its decision stay on the p
   await officer.submit({bina: {collected: '60'}});
   for (const each of [admin, officer]) await each.sync();
   const {store} = officer;
-  await saved(store.decide(store.actions[0], {kind: 'keepServer'}));
+  await saved(store.decide(store.pendingChanges[0], {kind: 'keepServer'}));
   await officer.sync();
   expect(ownReviews(store).open).toMatchObject([{heldAmount: 60}]);
 

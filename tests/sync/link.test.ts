@@ -14,13 +14,13 @@ test.each(['offline', 'failing'] as const)(
     server.switches[fault] = true;
     await phone.sync();
     expect(phone.syncer.status.trouble).toBe(fault === 'offline' ? 'unreachable' : 'busy');
-    expect(phone.store.actions.map(({state}) => state)).toEqual(['queued']);
+    expect(phone.store.pendingChanges.map(({state}) => state)).toEqual(['queued']);
 
     server.switches[fault] = false;
     const relaunched = await openPhone(server, server.officer, phone.storage);
     await relaunched.sync();
     await admin.sync();
-    expect(relaunched.store.actions).toEqual([]);
+    expect(relaunched.store.pendingChanges).toEqual([]);
     expect(admin.store.book.get('client', clientId)).toMatchObject({status: 'pending', version: 1});
   },
 );
@@ -31,10 +31,10 @@ test('a request refused with a 4xx fails its saves, and Sync now sends them agai
   const {post} = phone.api;
   phone.api.post = path => post(path, {changes: 'garbled'});
   await phone.sync();
-  expect(phone.store.actions).toMatchObject([{state: 'failed', refusal: {status: 400}}]);
+  expect(phone.store.pendingChanges).toMatchObject([{state: 'failed', refusal: {status: 400}}]);
   phone.api.post = post;
   await phone.syncer.syncNow();
-  expect(phone.store.actions).toEqual([]);
+  expect(phone.store.pendingChanges).toEqual([]);
   expect(phone.store.confirmedBook.get('client', clientId)).toMatchObject({version: 1});
 });
 
@@ -46,7 +46,7 @@ test('a lost reply neither doubles a record nor makes the phone conflict with it
   await phone.sync();
   await phone.save([revision('client', clientId, {lastName: 'Rao'})]);
   await phone.sync();
-  expect(phone.store.actions).toEqual([]);
+  expect(phone.store.pendingChanges).toEqual([]);
   expect(phone.store.book.all('client')).toMatchObject([{lastName: 'Rao', version: 3}]);
 });
 

@@ -1,8 +1,8 @@
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {creation} from '@field/offline/store/edits';
 import {overviewOf} from '@field/offline/sync/overview';
-import {chunkShelf, sendPoints, withPoint} from '@field/offline/tracking/points';
-import {uploadShelf} from '@field/offline/uploads/uploads';
+import {chunkTable, sendPoints, withPoint} from '@field/offline/tracking/points';
+import {uploadTable} from '@field/offline/uploads/uploads';
 import {openPhone, type Rig, startBranch} from './rig';
 
 const [TODAY, TOMORROW] = ['2027-03-10', '2027-03-11'];
@@ -32,7 +32,7 @@ test('an empty queue is synced only while syncs get through', async () => {
 test('unsent path points are not synced, and count again after a restore', async () => {
   const {store, api, save} = rig.phone;
   const point = {id: 'point-001', dayDate: TODAY, lat: 24, lng: 85, accuracyM: 5, at: store.now()};
-  await save([chunkShelf.put(withPoint(undefined, point))]);
+  await save([chunkTable.put(withPoint(undefined, point))]);
   expect(overview()).toMatchObject({verdict: 'behind', trackPoints: 1, pendingChanges: 0});
   await sendPoints(store, api);
   expect(overview().verdict).toBe('synced');
@@ -41,10 +41,10 @@ test('unsent path points are not synced, and count again after a restore', async
 });
 
 test('a failed photo and an unsubmitted sheet are not synced', async () => {
-  await rig.phone.save([uploadShelf.put({id: 'photo-001', state: 'failed'} as any)]);
+  await rig.phone.save([uploadTable.put({id: 'photo-001', state: 'failed'} as any)]);
   expect(overview()).toMatchObject({verdict: 'behind', failedFiles: 1, pendingChanges: 1});
   const draft = {id: 'sheet', centerId: rig.centerId, centerName: 'Ravi', date: TODAY, rows: []};
-  await rig.phone.save([uploadShelf.remove('photo-001'), sheetDrafts.put(draft)]);
+  await rig.phone.save([uploadTable.remove('photo-001'), sheetDrafts.put(draft)]);
   expect(overview()).toMatchObject({verdict: 'behind', unsubmittedSheets: 1});
 });
 

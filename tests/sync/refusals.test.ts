@@ -1,4 +1,4 @@
-import {SYNC_LIMITS} from '@field/core/changes/change';
+import {SYNC_LIMITS} from '@field/core/records/change';
 import {OUTSIDE_CODES} from '@field/core/testing/outsideCodes';
 import {creation, revision} from '@field/offline/store/edits';
 import {sendUpload} from '@field/offline/uploads/transfer';

@@ -1,9 +1,9 @@
 import {newClient} from '@field/core/testing/newClient';
 import {openDraft} from '@field/offline/lending/sheets';
-import {isStuck} from '@field/offline/store/action';
+import {isStuck} from '@field/offline/store/pendingChange';
 import {creation, deletion, revision} from '@field/offline/store/edits';
-import {concerns, savesLeftOut} from '@field/offline/store/leftOut';
-import {marksOf} from '@field/offline/store/marks';
+import {concerns, changesLeftOut} from '@field/offline/store/leftOut';
+import {syncStatesOf} from '@field/offline/store/syncStates';
 import {toEdit} from '@field/offline/testing/toEdit';
 import {branchForEachTest, CENTER, idsOf, OTHER_CENTER} from '../lending/branch';
 import {openPhone} from './rig';
@@ -32,8 +32,8 @@ const primariesOn = ({store}) =>
     .find('address', 'clientId', clientId)
     .flatMap(({id, isPrimary}) => (isPrimary ? id : []));
 
-const markedBeside = ({store}, id: string) =>
-  savesLeftOut(store).filter(({action}) => concerns(action, id));
+const shownBeside = ({store}, id: string) =>
+  changesLeftOut(store).filter(({pending}) => concerns(pending, id));
 
 /** A pull that ends just after a save, before that is pushed. */
 async function pullOnly({store, api}) {
@@ -58,7 +58,7 @@ describe('crossed changes to a client with two addresses and two identifiers', (
     await syncAll();
     for (const phone of [officer, await openPhone(server, server.officer, officer.storage)]) {
       expect(primariesOn(phone)).toEqual([HOME]);
-      expect(markedBeside(phone, HOME)).toMatchObject([{blocker: {state: 'conflict'}}]);
+      expect(shownBeside(phone, HOME)).toMatchObject([{blocker: {state: 'conflict'}}]);
     }
   });
 
@@ -70,11 +70,11 @@ describe('crossed changes to a client with two addresses and two identifiers', (
     await officer.save(deletion('identifier', PASSPORT));
     await pullOnly(officer);
     expect(cards()).toMatchObject([{id: PASSPORT}]);
-    expect(markedBeside(officer, clientId)).toMatchObject([{blocker: undefined}]);
+    expect(shownBeside(officer, clientId)).toMatchObject([{blocker: undefined}]);
 
     await officer.sync();
     expect(cards()).toMatchObject([{id: PASSPORT}]);
-    expect(marksOf(officer.store.actions).get(PASSPORT)).toBe('failed');
+    expect(syncStatesOf(officer.store.pendingChanges).get(PASSPORT)).toBe('failed');
   });
 
   test('can be retried once a later save has made room', async () => {
@@ -85,7 +85,7 @@ describe('crossed changes to a client with two addresses and two identifiers', (
     await officer.save(
       creation('identifier', 'voter-01', {clientId, type: 'voterId', value: 'V123'}),
     );
-    await officer.store.decide(officer.store.actions[0], {kind: 'retry'});
+    await officer.store.decide(officer.store.pendingChanges[0], {kind: 'retry'});
     await syncAll();
     expect(admin.store.book.find('identifier', 'clientId', clientId)).toMatchObject([
       {id: 'voter-01'},
@@ -102,8 +102,8 @@ test('a refused closing leaves the client on the sheet, without what waits behin
   expect(officer.row('devi')).toBeUndefined();
   await syncAll();
   expect(officer.row('devi')).toMatchObject({clientName: 'devi Rao'});
-  const [closing] = officer.store.actions;
-  expect(markedBeside(officer, devi).map(({blocker}) => blocker)).toEqual([closing, closing]);
+  const [closing] = officer.store.pendingChanges;
+  expect(shownBeside(officer, devi).map(({blocker}) => blocker)).toEqual([closing, closing]);
 
   await officer.store.decide(closing, {kind: 'keepServer'});
   await syncAll();
@@ -124,7 +124,7 @@ test('a refused payment leaves the loan as the server has it, from the answer on
   await admin.sync();
   const loan = admin.store.book.get('loanAccount', loanAccountId);
   expect(loan).toMatchObject({status: 'disbursed', outstanding: 900});
-  expect(markedBeside(admin, loanAccountId)).toHaveLength(1);
+  expect(shownBeside(admin, loanAccountId)).toHaveLength(1);
 });
 
 test('a refused closing leaves the center open', async () => {
@@ -135,7 +135,7 @@ test('a refused closing leaves the center open', async () => {
   await admin.save(revision('center', OTHER_CENTER, {closed: true}));
   await admin.sync();
   expect(admin.store.book.get('center', OTHER_CENTER).closed).toBeUndefined();
-  expect(markedBeside(admin, OTHER_CENTER)).toHaveLength(1);
+  expect(shownBeside(admin, OTHER_CENTER)).toHaveLength(1);
 });
 
 test('a refused handover leaves the centers where they were, marked on both officers', async () => {
@@ -145,7 +145,7 @@ test('a refused handover leaves the centers where they were, marked on both offi
   await admin.sync();
   expect(admin.store.book.get('center', CENTER).officerId).toBe(server.officer.id);
   for (const {id} of [server.officer, server.colleague]) {
-    expect(markedBeside(admin, id)).toHaveLength(1);
+    expect(shownBeside(admin, id)).toHaveLength(1);
   }
 });
 
@@ -157,12 +157,12 @@ test('a client with a taken number is listed as left out, and is back once corre
   await officer.save(revision('client', 'client-second', {status: 'active'}));
   await syncAll();
   expect(store.book.get('client', 'client-second')).toBeUndefined();
-  expect(markedBeside(officer, 'client-second')).toHaveLength(2);
+  expect(shownBeside(officer, 'client-second')).toHaveLength(2);
 
   const fields = {'client-second-card': {value: 'Z1111112'}};
-  await store.decide(store.actions[0], {kind: 'correct', fields});
+  await store.decide(store.pendingChanges[0], {kind: 'correct', fields});
   expect(store.book.get('client', 'client-second')).toMatchObject({status: 'active'});
-  expect(savesLeftOut(store)).toEqual([]);
+  expect(changesLeftOut(store)).toEqual([]);
 });
 
 test('cash on a refused sheet is in no balance, and the next sheet does not ask for it', async () => {
@@ -171,7 +171,7 @@ test('cash on a refused sheet is in no balance, and the next sheet does not ask 
   passDays(-1);
   await officer.sync();
   passDays(8);
-  expect(markedBeside(officer, loanAccountId)).toMatchObject([{blocker: {state: 'failed'}}]);
+  expect(shownBeside(officer, loanAccountId)).toMatchObject([{blocker: {state: 'failed'}}]);
   const {rows} = openDraft(officer.store, CENTER, branch.today());
   expect([officer.owed('asha'), rows.find(row => row.clientId === clientId).dueAmount]).toEqual([
     1000, 100,
@@ -181,11 +181,14 @@ test('cash on a refused sheet is in no balance, and the next sheet does not ask 
 test('a save whose whole request was refused has not been judged, and still counts', async () => {
   const {officer, server} = branch;
   await officer.submit();
-  await officer.store.takeRefusal(officer.store.actions, {status: 400, message: 'Bad request'});
+  await officer.store.takeRefusal(officer.store.pendingChanges, {
+    status: 400,
+    message: 'Bad request',
+  });
   const {store} = await openPhone(server, server.officer, officer.storage);
-  expect(store.actions.map(isStuck)).toEqual([true]);
+  expect(store.pendingChanges.map(isStuck)).toEqual([true]);
   expect(store.book.get('loanAccount', loanAccountId).outstanding).toBe(900);
-  expect(savesLeftOut(store)).toEqual([]);
+  expect(changesLeftOut(store)).toEqual([]);
 });
 
 test('a launch judges the queue without reading the history', async () => {
@@ -196,5 +199,5 @@ test('a launch judges the queue without reading the history', async () => {
   await admin.save(post('asha', {kind: 'withdrawal', savingsAmount: 10}));
   const {store} = await openPhone(server, server.admin, admin.storage);
   expect(store.book.get('loanAccount', loanAccountId).outstanding).toBe(850);
-  expect([store.leftOut.size, store.confirmedBook.workOnHistory()]).toEqual([0, true]);
+  expect([store.leftOut.size, store.confirmedBook.runDeferredLoad()]).toEqual([0, true]);
 });

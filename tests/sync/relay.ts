@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {createServer, type IncomingMessage, request} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import {PROTOCOL_HEADER} from '@field/core/protocol';
+import {PROTOCOL_HEADER} from '@field/core/protocol/version';
 
 /** Stands between a phone and its test server, to watch requests and to alter or hold them. */
 export async function startRelay(serverUrl: string) {

@@ -1,5 +1,5 @@
-import {ENTITY_NAMES} from '@field/core/entities/registry';
-import {isPending} from '@field/offline/store/action';
+import {ENTITY_NAMES} from '@field/core/entities';
+import {isUnaccepted} from '@field/offline/store/pendingChange';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {overviewOf} from '@field/offline/sync/overview';
 import {toEdit} from '@field/offline/testing/toEdit';
@@ -107,7 +107,7 @@ describe.each([
     await syncInTurn(branch[first], branch[second], branch[first]);
     expect(await books()).toEqual(before);
     for (const {store} of [branch.admin, branch.officer]) {
-      expect(store.actions.filter(isPending)).toEqual([]);
+      expect(store.pendingChanges.filter(isUnaccepted)).toEqual([]);
     }
   });
 });
@@ -153,7 +153,7 @@ test('a push whose reply was lost keeps its place in the order', async () => {
   await officer.sync();
   await admin.save(revision('center', CENTER, {officerId: server.colleague.id}));
   await admin.sync();
-  expect([officer.store.actions[0].state, admin.owed('asha')]).toEqual(['queued', 900]);
+  expect([officer.store.pendingChanges[0].state, admin.owed('asha')]).toEqual(['queued', 900]);
   const before = await books();
   await restoreBackup();
   await syncInTurn(admin, officer, admin);
@@ -168,7 +168,7 @@ test('a returning edit never replaces one that was made first on the restored se
   await admin.save(revision('client', ASHA, {lastName: 'Bai'}));
   await syncInTurn(admin, officer, admin);
   expect(admin.store.book.get('client', ASHA)?.lastName).toBe('Bai');
-  expect(officer.store.actions).toMatchObject([{state: 'conflict'}]);
+  expect(officer.store.pendingChanges).toMatchObject([{state: 'conflict'}]);
 });
 
 test('a deactivation comes back, and so does the work of the phone that can no longer sign in', async () => {
@@ -223,7 +223,7 @@ test('a file comes back with its record, and a deleted one stays deleted', async
 test('only what the server vouched for is taken, and only from the holder of a checkpoint', async () => {
   const {officer, server} = branch;
   await officer.submit();
-  const [{changes}] = officer.store.actions;
+  const [{changes}] = officer.store.pendingChanges;
   await officer.sync();
   await restoreBackup();
   const restored = await books();

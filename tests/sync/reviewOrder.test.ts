@@ -14,10 +14,10 @@ beforeEach(async () => {
 });
 afterEach(() => rig.server.close());
 
-/** Takes her center away, syncs her work into review, and gives its items in the order of saving. */
+/** Takes the officer's center away, syncs her changes into review, and gives its items in the order of saving. */
 async function leaveBehind() {
   const {admin, phone, server, centerId} = rig;
-  const ids = phone.store.actions.map(({changes}) => changes[0].id);
+  const ids = phone.store.pendingChanges.map(({changes}) => changes[0].id);
   await admin.save([revision('center', centerId, {officerId: server.colleague.id})]);
   for (const each of [admin, phone, admin]) await each.sync();
   return ids;

@@ -1,9 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
 import {newClient} from '@field/core/testing/newClient';
-import {isStuck} from '@field/offline/store/action';
+import {isStuck} from '@field/offline/store/pendingChange';
 import {creation} from '@field/offline/store/edits';
-import type {Saving} from '@field/offline/store/store';
+import type {StoreWrite} from '@field/offline/store/store';
 import {openFieldPhone} from '@field/offline/testing/fieldPhone';
 import type {MemoryStorage} from '@field/offline/testing/memoryStorage';
 import {toEdit} from '@field/offline/testing/toEdit';
@@ -29,7 +29,7 @@ export async function openPhone(server: TestServer, user: TestUser, kept?: Memor
     };
   }
 
-  async function save(plan: Saving[] | ((newId: () => string) => Saving[])) {
+  async function save(plan: StoreWrite[] | ((newId: () => string) => StoreWrite[])) {
     const outcome = await store.save(plan);
     if (!outcome.ok) throw new Error(JSON.stringify(outcome.problems));
     return outcome.recordIds;
@@ -40,7 +40,7 @@ export async function openPhone(server: TestServer, user: TestUser, kept?: Memor
   const onboard = (centerId: string, value = `K${randomBytes(4).readUInt32BE()}${serial++}`) =>
     save(newId => newClient([newId(), newId(), newId()], {centerId}, {value}).map(toEdit));
 
-  const stuck = () => store.actions.filter(isStuck);
+  const stuck = () => store.pendingChanges.filter(isStuck);
   return {user, api, storage, store, syncer, requests, save, onboard, stuck, sync: syncer.sync};
 }
 

@@ -1,7 +1,7 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {revision} from '@field/offline/store/edits';
 import {StoreTooNew} from '@field/offline/store/format';
-import {defineShelf} from '@field/offline/store/shelves';
+import {defineLocalTable} from '@field/offline/store/localTables';
 import {z} from 'zod';
 import {openPhone, type Rig, startBranch} from './rig';
 
@@ -21,7 +21,7 @@ const keysWith = (prefix: string) =>
 
 test('a failed write is reported, and changes nothing', async () => {
   const {store, storage} = rig.phone;
-  const drafts = defineShelf('draft', z.object({id: z.string()}));
+  const drafts = defineLocalTable('draft', z.object({id: z.string()}));
   await rig.phone.save([drafts.put({id: 'first'})]);
   storage.beforeWrite = () => {
     throw new Error('No space left on device');
@@ -32,7 +32,7 @@ test('a failed write is reported, and changes nothing', async () => {
   ]);
   expect(outcome).toEqual({ok: false, problems: [{code: 'saveFailed'}]});
   expect(store.book.get('client', clientId)!.lastName).toBe('Devi');
-  expect([store.actions, store.shelves.all(drafts)]).toEqual([[], [{id: 'first'}]]);
+  expect([store.pendingChanges, store.localTables.all(drafts)]).toEqual([[], [{id: 'first'}]]);
 });
 
 test('damaged records are set aside and downloaded again', async () => {
@@ -54,7 +54,7 @@ test('a damaged action is set aside, and what built on it asks for a decision', 
   await phone.sync();
   expect(phone.store.unreadable.size).toBe(1);
   expect(phone.store.confirmedBook.all('client')).toHaveLength(2);
-  expect(phone.store.actions).toMatchObject([{state: 'failed'}]);
+  expect(phone.store.pendingChanges).toMatchObject([{state: 'failed'}]);
 });
 
 test('a damaged cursor costs one download and no work', async () => {
@@ -62,7 +62,7 @@ test('a damaged cursor costs one download and no work', async () => {
   rig.phone.storage.values.set('pull', 'null');
   const phone = await relaunch();
   await phone.sync();
-  expect([phone.store.actions, phone.store.book.all('client').length]).toEqual([[], 2]);
+  expect([phone.store.pendingChanges, phone.store.book.all('client').length]).toEqual([[], 2]);
 });
 
 test('a store from a newer app is left alone', async () => {

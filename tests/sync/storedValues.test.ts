@@ -1,4 +1,4 @@
-import {draftShelf, firstAnswers} from '@field/offline/onboarding/drafts';
+import {draftTable, firstAnswers} from '@field/offline/onboarding/drafts';
 import {openPhone, type Rig, startBranch} from './rig';
 
 let rig: Rig;
@@ -17,9 +17,9 @@ test('a draft with a damaged answer keeps its other answers', async () => {
     ...draft,
     answers: {...draft.answers, personal: {firstName: 'Asha', lastName: 7}},
   });
-  const {shelves} = (await relaunch()).store;
+  const {localTables} = (await relaunch()).store;
   const personal = {...draft.answers.personal, firstName: 'Asha'};
-  expect(shelves.get(draftShelf, 'first')!.answers).toEqual({...draft.answers, personal});
+  expect(localTables.get(draftTable, 'first')!.answers).toEqual({...draft.answers, personal});
 });
 
 test('a value of the wrong shape is reported, reaches no screen, and is never overwritten', async () => {
@@ -27,9 +27,9 @@ test('a value of the wrong shape is reported, reaches no screen, and is never ov
   store('shelf:clientDrafts:first', draftOf('first'));
   store(key, {id: 'second', answers: 'Asha'});
   const phone = await relaunch();
-  expect(phone.store.shelves.all(draftShelf)).toEqual([draftOf('first')]);
+  expect(phone.store.localTables.all(draftTable)).toEqual([draftOf('first')]);
   expect([...phone.store.unreadable]).toEqual([key]);
-  await phone.save([draftShelf.put(draftOf('second'))]);
+  await phone.save([draftTable.put(draftOf('second'))]);
   expect(phone.storage.values.get(`unreadable:${key}`)).toContain('Asha');
 });
 

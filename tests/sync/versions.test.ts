@@ -1,4 +1,4 @@
-import {PROTOCOL} from '@field/core/protocol';
+import {PROTOCOL} from '@field/core/protocol/version';
 import {fetchDocument, sendUpload} from '@field/offline/uploads/transfer';
 import {version} from '../../app/package.json';
 import {startRelay} from './relay';
@@ -54,12 +54,12 @@ test.each([
   await phone.onboard(rig.centerId);
   await phone.sync();
   expect(phone.syncer.status.trouble).toBe(trouble);
-  expect(phone.store.actions).toMatchObject([{state: 'queued'}]);
+  expect(phone.store.pendingChanges).toMatchObject([{state: 'queued'}]);
   expect(await clientsOnServer()).toBe(0);
 
   Object.assign(relay.switches, {requestHeaders: {}, hidesProtocol: false});
   await phone.sync();
-  expect([phone.store.actions, await clientsOnServer()]).toEqual([[], 1]);
+  expect([phone.store.pendingChanges, await clientsOnServer()]).toEqual([[], 1]);
 });
 
 test('no file goes to a server that names no protocol', async () => {

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {isVersionMismatch} from '@field/core/protocol';
+import {isVersionMismatch} from '@field/core/protocol/version';
 import {useTranslation} from '../locales/useTranslation';
 import {Button} from './Button';
 import {useSession, useSessionState} from './context/session';

@@ -5,7 +5,7 @@ import type {Fix} from '../device/location.types';
 /** About as long as an onboarding or a sheet takes. */
 const DEADLINE_MS = 60_000;
 
-/** Looks for a position while she fills in a form, so that submitting never waits for one. */
+/** Looks for a position while a form is filled in, so that submitting never waits for one. */
 export function usePositionAtHand() {
   const fix = useRef<Fix>(undefined);
   useEffect(() => {

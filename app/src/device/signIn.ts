@@ -1,4 +1,4 @@
-import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/signIn';
+import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {SignInPage} from '@field/offline/session/ports';
 import {authorize} from 'react-native-app-auth';
 
@@ -20,7 +20,7 @@ export const signInPage: SignInPage = {
         },
         skipCodeExchange: true,
         useNonce: false,
-        // The page sets no cookie, and this spares her iOS's question about sharing them.
+        // The page sets no cookie, and this spares the user iOS's question about sharing them.
         iosPrefersEphemeralSession: true,
         dangerouslyAllowInsecureHttpRequests: serverUrl.startsWith('http:'),
       });

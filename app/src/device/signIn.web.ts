@@ -1,4 +1,4 @@
-import {AUTH_PATHS, OAUTH_CLIENT_ID} from '@field/core/signIn';
+import {AUTH_PATHS, OAUTH_CLIENT_ID} from '@field/core/protocol/signIn';
 import type {SignInPage} from '@field/offline/session/ports';
 import {fromByteArray} from 'base64-js';
 import {z} from 'zod';

@@ -43,7 +43,7 @@ import {EditAddressScreen} from '../screens/officer/profile/EditAddressScreen';
 import {EditClientScreen} from '../screens/officer/profile/EditClientScreen';
 import {EditIdentifierScreen} from '../screens/officer/profile/EditIdentifierScreen';
 import {MoveClientScreen} from '../screens/officer/profile/MoveClientScreen';
-import {StuckSaveScreen} from '../screens/officer/sync/StuckSaveScreen';
+import {StuckChangeScreen} from '../screens/officer/sync/StuckChangeScreen';
 import {SyncScreen} from '../screens/officer/sync/SyncScreen';
 import {MainDrawer} from './MainDrawer';
 
@@ -75,7 +75,7 @@ export type RouteParams = {
   Product: {productId: string};
   Path: undefined;
   Sync: undefined;
-  StuckSave: {seq: number};
+  StuckChange: {seq: number};
   Decisions: undefined;
   Officers: undefined;
   Officer: {officerId: string};
@@ -132,7 +132,7 @@ export function SignedInStack() {
           <Stack.Screen name="Product" component={ProductScreen} />
           <Stack.Screen name="Path" component={PathScreen} />
           <Stack.Screen name="Sync" component={SyncScreen} />
-          <Stack.Screen name="StuckSave" component={StuckSaveScreen} />
+          <Stack.Screen name="StuckChange" component={StuckChangeScreen} />
           <Stack.Screen name="Decisions" component={DecisionsScreen} />
           {isAdmin && (
             <>

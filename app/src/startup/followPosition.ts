@@ -1,4 +1,4 @@
-import {isAccurate} from '@field/core/tracks';
+import {isAccurate} from '@field/core/paths/tracks';
 import {onForeground} from '../device/foreground';
 import {watchPosition} from '../device/location';
 import type {Fix, LocationProblem} from '../device/location.types';

@@ -1,4 +1,4 @@
-import type {Profile} from '@field/core/branch';
+import type {Profile} from '@field/core/branch/branch';
 import {createClientSearch} from '@field/core/clients/search';
 import {dayOf} from '@field/core/values/dates';
 import {syncTransport} from '@field/offline/http/syncTransport';

@@ -1,7 +1,7 @@
-import type {Book} from '../changes/book';
-import type {Center} from '../entities/center';
-import type {Officer} from '../entities/officer';
-import {type Schedule, schedulesClash} from '../values/meetings';
+import type {Book} from '../records/book';
+import type {Center} from './center';
+import type {Officer} from '../branch/officer';
+import {type Schedule, schedulesClash} from './meetings';
 import {byName} from '../values/order';
 
 /** A center as it is, or as a form would make it. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {emptyBook} from '../entities/registry';
+import {emptyBook} from '../entities';
 import {addDaysTo} from '../values/dates';
-import {nextMeeting} from '../values/meetings';
+import {nextMeeting} from './meetings';
 import {clashesWith} from './assignment';
 import {filterCenters, listCenters, weekFrom} from './directory';
 import {pinForm} from './forms';

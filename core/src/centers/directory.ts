@@ -1,7 +1,7 @@
-import type {Book} from '../changes/book';
-import type {Center} from '../entities/center';
+import type {Book} from '../records/book';
+import type {Center} from './center';
 import {addDaysTo, type IsoDate, weekdayOf} from '../values/dates';
-import {meetsOn, nextMeeting} from '../values/meetings';
+import {meetsOn, nextMeeting} from './meetings';
 import {foldForSearch} from '../values/text';
 import {openClientsOf} from './members';
 import {byName, compareText} from '../values/order';

@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import type {Branch} from '../branch';
+import type {Branch} from '../branch/branch';
 import {type Pin, pinColumns} from '../clients/addressForm';
 import {schemaByInput, unused} from '../clients/formSchema';
 import {textsForm, toTypedTexts} from '../clients/optionalTexts';
-import {type Center, centerTexts, MEETING_INTERVALS} from '../entities/center';
-import {labelField} from '../entities/fields';
+import {type Center, centerTexts, MEETING_INTERVALS} from './center';
+import {labelField} from '../records/fields';
 import type {IsoDate} from '../values/dates';
 import {typedCoordinates, typedTime} from '../values/typed';
 import {meetingDaysFor, rhythmOf} from './rescheduling';

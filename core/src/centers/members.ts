@@ -1,6 +1,6 @@
-import type {Book} from '../changes/book';
-import type {Client} from '../entities/client';
-import type {Group} from '../entities/group';
+import type {Book} from '../records/book';
+import type {Client} from '../clients/client';
+import type {Group} from './group';
 import {byName, compareNames} from '../values/order';
 
 export type GroupRoster = {

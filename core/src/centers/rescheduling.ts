@@ -1,5 +1,5 @@
 import {addDaysTo, daysBetween, type IsoDate, weekdayOf} from '../values/dates';
-import {nextMeeting, type Schedule} from '../values/meetings';
+import {nextMeeting, type Schedule} from './meetings';
 
 /** A schedule as a form holds it. `turn` picks one of `comingMeetingDays`. */
 export type Rhythm = {meetingWeekday: number; everyWeeks: number; turn: number};

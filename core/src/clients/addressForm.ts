@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {type Address, addressSchema, addressTexts} from '../entities/address';
+import {type Address, addressSchema, addressTexts} from './address';
 import {textsForm, toTypedTexts} from './optionalTexts';
 
 export type Pin = {lat: number; lng: number; accuracyM?: number};

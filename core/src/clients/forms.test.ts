@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {emptyBook} from '../entities/registry';
+import {emptyBook} from '../entities';
 import {problemFromIssue} from '../problems/fromIssue';
 import {addressForm, BLANK_ADDRESS, toTypedAddress} from './addressForm';
 import {BLANK_IDENTIFIER, identifierForm, identifierListForm} from './identifierForm';

@@ -1,13 +1,8 @@
 import {z} from 'zod';
-import type {Branch} from '../branch';
-import type {Book} from '../changes/book';
-import {labelField} from '../entities/fields';
-import {
-  checkIdentifierLabel,
-  type Identifier,
-  identifierKey,
-  identifierSchema,
-} from '../entities/identifier';
+import type {Branch} from '../branch/branch';
+import type {Book} from '../records/book';
+import {labelField} from '../records/fields';
+import {checkIdentifierLabel, type Identifier, identifierKey, identifierSchema} from './identifier';
 import type {Problem} from '../problems/problem';
 import {
   foldIdentifier,

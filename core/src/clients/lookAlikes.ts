@@ -1,5 +1,5 @@
-import type {Book} from '../changes/book';
-import type {Client} from '../entities/client';
+import type {Book} from '../records/book';
+import type {Client} from './client';
 import {addMonthsTo, type IsoDate} from '../values/dates';
 import {isSimilarName} from '../values/text';
 
@@ -7,7 +7,7 @@ import {isSimilarName} from '../values/text';
 const YEARS_APART = {known: 2, estimated: 5};
 
 export type Person = {
-  /** Her own id, when she is already a client. */
+  /** The id of the client being edited. */
   id?: string;
   name: string;
   dateOfBirth: IsoDate;

@@ -1,7 +1,7 @@
 import {mapValues} from 'es-toolkit/object/mapValues';
 import {z} from 'zod';
-import type {Branch} from '../branch';
-import {kindOfField} from '../entities/fields';
+import type {Branch} from '../branch/branch';
+import {kindOfField} from '../records/fields';
 import {formatPhone} from '../values/phones';
 import {typedPhone} from '../values/typed';
 import {clearable} from './formSchema';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import type {Branch} from '../branch';
-import {checkAge, type Client, clientSchema, clientTexts} from '../entities/client';
+import type {Branch} from '../branch/branch';
+import {checkAge, type Client, clientSchema, clientTexts} from './client';
 import {ageOn, birthDateForAge, type IsoDate} from '../values/dates';
 import {typedDate, typedInteger} from '../values/typed';
 import {toTypedDate} from '../values/typedDates';
@@ -42,7 +42,7 @@ export function toTypedPersonal(client: Personal, {branch, today}: PersonalSetti
   };
 }
 
-/** An age that was left as it stood keeps its date, so that an edit never shifts her birthday. */
+/** An age that was left as it stood keeps its date, so that an edit never shifts the birthday. */
 const typedAge = ({today, opened}: PersonalSetting) =>
   typedInteger()
     .pipe(z.number().min(0).max(OLDEST_PERSON))

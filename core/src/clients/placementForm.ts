@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import type {Book} from '../changes/book';
-import type {Client} from '../entities/client';
-import {idField} from '../entities/fields';
-import {groupsNamed} from '../entities/group';
+import type {Book} from '../records/book';
+import type {Client} from './client';
+import {idField} from '../records/fields';
+import {groupsNamed} from '../centers/group';
 import {clearable} from './formSchema';
 
 /** Gives a client's center and group, for a creation or a revision. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {emptyBook} from '../entities/registry';
+import {emptyBook} from '../entities';
 import {lookAlikesOf, sharersOfPhone} from './lookAlikes';
 import {createClientSearch} from './search';
 import {suggestVillages} from './villages';

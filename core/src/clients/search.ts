@@ -1,5 +1,5 @@
-import type {Book} from '../changes/book';
-import type {Client} from '../entities/client';
+import type {Book} from '../records/book';
+import type {Client} from './client';
 import {foldIdentifier} from '../values/identifiers';
 import {phoneQueryKey, phoneSearchKey} from '../values/phones';
 import {foldForSearch} from '../values/text';

@@ -1,5 +1,5 @@
-import type {Book} from '../changes/book';
-import type {Address} from '../entities/address';
+import type {Book} from '../records/book';
+import type {Address} from './address';
 import {memoizeByObject} from '../values/memoize';
 import {foldForSearch} from '../values/text';
 
@@ -26,7 +26,7 @@ const tally = memoizeByObject((addresses: readonly Address[]): Known[] => {
   return [...villages.values()];
 });
 
-/** Known villages with a word that starts as typed. There are none once she has one in full. */
+/** Known villages with a word that starts as typed. There are none once one is typed in full. */
 export function suggestVillages(book: Book, typed: Village): Village[] {
   const known = tally(book.all('address'));
   const start = ` ${foldForSearch(typed.village)}`;

@@ -12,11 +12,11 @@ import {
   update,
 } from '../testing/memoryBranch';
 import {centerFigures, dueToday, owedBy, passedMeetingOf, runningLoansOf} from './dues';
-import {recentMeetings} from './meetingHistory';
-import {generateRows} from './sheet';
-import {newDraft} from './sheetDraft';
-import {cashCountedBy} from './sheetDues';
-import {unsubmittedCash, unsubmittedSheets} from './unpostedCash';
+import {recentMeetings} from '../collections/pastMeetings';
+import {generateRows} from '../collections/sheet';
+import {newDraft} from '../collections/sheetDraft';
+import {cashCountedBy} from '../collections/sheetDues';
+import {unsubmittedCash, unsubmittedSheets} from '../collections/unpostedCash';
 
 const [ASHA, BINA, DEVI] = ['asha', 'bina', 'devi'].map(idsOf);
 const THIRD_WEEK = '2027-03-24';

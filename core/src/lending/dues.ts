@@ -1,12 +1,12 @@
-import type {Book} from '../changes/book';
-import type {LoanAccount} from '../entities/loanAccount';
+import type {Book} from '../records/book';
+import type {LoanAccount} from './loanAccount';
 import type {IsoDate} from '../values/dates';
-import {meetsOn} from '../values/meetings';
+import {meetsOn} from '../centers/meetings';
 import {sumAmounts} from '../values/money';
-import {lastPassedMeeting, sheetOn} from './meetingHistory';
+import {lastPassedMeeting, sheetOn} from '../collections/pastMeetings';
 import {activeSavingsOf} from './savings';
 import {type RunningLoan, unpaidBy} from './schedule';
-import {loanDueAt, type UnpostedCash} from './sheetDues';
+import {loanDueAt, type UnpostedCash} from '../collections/sheetDues';
 
 export type DisbursedLoan = LoanAccount & RunningLoan;
 

@@ -1,4 +1,4 @@
-import {ID_PATTERN} from '../entities/fields';
+import {ID_PATTERN} from '../records/fields';
 import {
   ADMIN,
   CENTER,

@@ -1,8 +1,8 @@
-import type {Book} from '../changes/book';
-import {freeId} from '../changes/freeId';
-import type {Context} from '../entities/entity';
-import type {LedgerLine} from '../entities/ledgerLine';
-import type {SavingsAccount} from '../entities/savingsAccount';
+import type {Book} from '../records/book';
+import {freeId} from '../records/freeId';
+import type {Context} from '../records/entity';
+import type {LedgerLine} from './ledgerLine';
+import type {SavingsAccount} from './savingsAccount';
 import type {Problem} from '../problems/problem';
 import {dayOf, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';

@@ -1,5 +1,5 @@
-import type {LoanAccount} from '../entities/loanAccount';
-import type {LoanProduct} from '../entities/loanProduct';
+import type {LoanAccount} from './loanAccount';
+import type {LoanProduct} from './loanProduct';
 import {isUnpaid, type Pricing} from './terms';
 
 /** What an application carries, so that the server learns what the officer's phone showed. */

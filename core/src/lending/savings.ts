@@ -1,5 +1,5 @@
-import type {Book} from '../changes/book';
-import type {SavingsAccount} from '../entities/savingsAccount';
+import type {Book} from '../records/book';
+import type {SavingsAccount} from './savingsAccount';
 
 export const activeSavingsOf = (book: Book, clientId: string) =>
   book.find('savingsAccount', 'clientId', clientId).filter(({status}) => status === 'active');

@@ -1,6 +1,6 @@
-import type {LedgerLine} from '../entities/ledgerLine';
-import type {LoanAccount} from '../entities/loanAccount';
-import type {SavingsAccount} from '../entities/savingsAccount';
+import type {LedgerLine} from './ledgerLine';
+import type {LoanAccount} from './loanAccount';
+import type {SavingsAccount} from './savingsAccount';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
 

@@ -1,10 +1,10 @@
 import {pinForm} from '../centers/forms';
 import {BLANK_IDENTIFIER, identifierListForm} from '../clients/identifierForm';
-import {checkGroupName} from '../entities/group';
-import {applyHeldCash} from '../lending/heldCash';
-import {periodSchema} from '../lending/reports';
-import {checkRow, newDraft} from '../lending/sheetDraft';
-import {newOfficerSchema} from '../signIn';
+import {checkGroupName} from '../centers/group';
+import {applyHeldCash} from '../review/heldCash';
+import {periodSchema} from '../collections/totals';
+import {checkRow, newDraft} from '../collections/sheetDraft';
+import {newOfficerSchema} from '../protocol/signIn';
 import {
   BRANCH,
   CENTER,

@@ -1,10 +1,10 @@
-import type {Book} from '../changes/book';
-import {detachDocument} from '../entities/document';
-import type {Context, Step} from '../entities/entity';
-import type {ReviewItem} from '../entities/reviewItem';
+import type {Book} from '../records/book';
+import {detachDocument} from '../clients/document';
+import type {Context, Step} from '../records/entity';
+import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
 import {dependenciesOf} from './dependencies';
-import {heldFileOf, outlineOf} from './heldWork';
+import {heldFileOf, outlineOf} from './heldChanges';
 
 export function checkDecision({before, record}: Step<ReviewItem>, book: Book): Problem | undefined {
   // An item that was dismissed with another keeps its version, and may be dismissed by name too.

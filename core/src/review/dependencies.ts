@@ -1,10 +1,10 @@
 import {uniq} from 'es-toolkit/array/uniq';
-import type {Book} from '../changes/book';
-import {DOCUMENT_FIELDS} from '../entities/document';
-import type {ReviewItem} from '../entities/reviewItem';
+import type {Book} from '../records/book';
+import {DOCUMENT_FIELDS} from '../clients/document';
+import type {ReviewItem} from './reviewItem';
 import {groupBy} from '../values/groupBy';
 import {compareText} from '../values/order';
-import {clientIdOf, type HeldChange, holdsCash, holdsUnit, isOpen} from './heldWork';
+import {clientIdOf, type HeldChange, holdsCash, holdsUnit, isOpen} from './heldChanges';
 
 const workOf = ({work = []}: ReviewItem) => work;
 

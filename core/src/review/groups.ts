@@ -1,9 +1,9 @@
-import type {Book} from '../changes/book';
-import {DOCUMENT_FIELDS} from '../entities/document';
-import type {ReviewItem} from '../entities/reviewItem';
+import type {Book} from '../records/book';
+import {DOCUMENT_FIELDS} from '../clients/document';
+import type {ReviewItem} from './reviewItem';
 import {compareText} from '../values/order';
 import {closureOf, dependenciesOf} from './dependencies';
-import {clientIdOf, heldFileOf, holdsUnit, isOpen} from './heldWork';
+import {clientIdOf, heldFileOf, holdsUnit, isOpen} from './heldChanges';
 
 /** Open items that belong together, in the order in which they apply. */
 export type ReviewGroup = [ReviewItem, ...ReviewItem[]];

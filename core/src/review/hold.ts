@@ -1,9 +1,10 @@
-import type {Book} from '../changes/book';
-import type {Change, Row} from '../changes/change';
-import type {Context} from '../entities/entity';
-import {holdForReview} from '../entities/reviewItem';
+import type {Book} from '../records/book';
+import type {Row} from '../protocol/sync';
+import type {Change} from '../records/change';
+import type {Context} from '../records/entity';
+import {holdForReview} from './reviewItem';
 import type {Problem} from '../problems/problem';
-import {clientIdOf, type HeldChange} from './heldWork';
+import {clientIdOf, type HeldChange} from './heldChanges';
 
 /** Why a unit is refused although it, or with `isHeld` false a row of it, might go to review. */
 export function checkCanHold(
@@ -39,7 +40,7 @@ export const leftCashInReview = ({id, entity}: Change, book: Book) =>
   entity === 'collectionEntry' && book.get('reviewItem', id) !== undefined;
 
 /** A row as an officer may pull it: the officer may have lost access to held work since. */
-export function withoutHeldWork(row: Row): Row {
+export function withoutHeldChanges(row: Row): Row {
   if (row.entity !== 'reviewItem') return row;
   const {work, ...data} = row.data;
   return {...row, data};

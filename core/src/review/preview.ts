@@ -1,11 +1,11 @@
-import {Book} from '../changes/book';
-import type {NewId} from '../changes/ids';
-import type {Context} from '../entities/entity';
-import type {EntityName, Records} from '../entities/records';
-import type {ReviewItem} from '../entities/reviewItem';
+import {Book} from '../records/book';
+import type {NewId} from '../records/ids';
+import type {Context} from '../records/entity';
+import type {EntityName, Records} from '../records/record';
+import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
-import {isOpen, outlineOf} from './heldWork';
+import {isOpen, outlineOf} from './heldChanges';
 import {release} from './release';
 
 /** `book` is a layer with all that would be written. `refused` is the first item that a rule stops. */

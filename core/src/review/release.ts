@@ -1,16 +1,16 @@
-import {type AppliedStep, applyChange, checkUnit} from '../changes/apply';
-import type {Book} from '../changes/book';
-import type {Change} from '../changes/change';
-import type {NewId} from '../changes/ids';
-import {DOCUMENT_FIELDS} from '../entities/document';
-import type {Context} from '../entities/entity';
-import type {ReviewItem} from '../entities/reviewItem';
-import {applyHeldCash} from '../lending/heldCash';
+import {type AppliedStep, applyChange, checkUnit} from '../records/apply';
+import type {Book} from '../records/book';
+import type {Change} from '../records/change';
+import type {NewId} from '../records/ids';
+import {DOCUMENT_FIELDS} from '../clients/document';
+import type {Context} from '../records/entity';
+import type {ReviewItem} from './reviewItem';
+import {applyHeldCash} from './heldCash';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
 import {memoize} from '../values/memoize';
 import {dependenciesOf} from './dependencies';
-import {heldFileOf, holdsUnit} from './heldWork';
+import {heldFileOf, holdsUnit} from './heldChanges';
 
 type Release = {steps: AppliedStep[]; problem?: Problem};
 

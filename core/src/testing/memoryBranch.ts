@@ -1,11 +1,11 @@
-import type {Branch} from '../branch';
-import {type AppliedStep, applyChange, checkUnit} from '../changes/apply';
-import {Book} from '../changes/book';
-import {emptyBook} from '../entities/registry';
-import type {Change} from '../changes/change';
-import {checkRights, parsePayload} from '../changes/payload';
-import type {Context, Refusal} from '../entities/entity';
-import type {EntityName, Fields} from '../entities/records';
+import type {Branch} from '../branch/branch';
+import {type AppliedStep, applyChange, checkUnit} from '../records/apply';
+import {Book} from '../records/book';
+import {emptyBook} from '../entities';
+import type {Change} from '../records/change';
+import {checkRights, parsePayload} from '../protocol/payload';
+import type {Context, Refusal} from '../records/entity';
+import type {EntityName, Fields} from '../records/record';
 import {HOME, newClient} from './newClient';
 
 export const BRANCH: Branch = {

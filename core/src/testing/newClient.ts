@@ -1,4 +1,4 @@
-import type {Fields} from '../entities/records';
+import type {Fields} from '../records/record';
 
 const ASHA = {firstName: 'Asha', lastName: 'Devi', dateOfBirth: '1990-03-14', gender: 'female'};
 export const HOME = {type: 'home', village: 'Rampur', district: 'Gaya'};

@@ -1,4 +1,4 @@
-import type {Branch} from '../branch';
+import type {Branch} from '../branch/branch';
 import {type CalendarNames, calendarTexts} from './calendarNames';
 import {countsInLakhs, decimalMarkOf} from './conventions';
 import {clockTimeOf, dayOf, partsOf, weekdayOf, type IsoDate} from './dates';

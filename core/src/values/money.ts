@@ -1,4 +1,4 @@
-import type {Branch} from '../branch';
+import type {Branch} from '../branch/branch';
 import {accept, refuse, type Parsed} from '../problems/problem';
 import {decimalMarkOf} from './conventions';
 import {memoize} from './memoize';

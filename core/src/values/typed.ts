@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Branch} from '../branch';
+import type {Branch} from '../branch/branch';
 import {parsedBy, type Parsed} from '../problems/problem';
 import {parseCoordinates} from './geo';
 import {parseAmount} from './money';

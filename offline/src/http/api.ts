@@ -1,4 +1,4 @@
-import {isVersionMismatch} from '@field/core/protocol';
+import {isVersionMismatch} from '@field/core/protocol/version';
 import type {Call, Link} from './link';
 import {LinkError} from './linkError';
 
@@ -55,7 +55,7 @@ export function createApi(link: Link, serverUrl: string, source: TokenSource): A
       if (isVersionMismatch(error.kind)) isUnderstood = false;
       if (error.kind === 'revoked') await source.onRevoked(error);
       if (error.kind !== 'refused' || error.status !== 401) throw error;
-      // A token just issued and refused all the same is no fault of her changes.
+      // A token just issued and refused all the same is no fault of the queued changes.
       if (refused) throw new LinkError('busy', error.message, error.status, error.code);
       return withToken(send, token);
     }

@@ -1,4 +1,4 @@
-import {APP_VERSION_HEADER, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
+import {APP_VERSION_HEADER, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol/version';
 import {version} from '../../package.json';
 
 /** What every request carries. All the packages are released together, under one version. */

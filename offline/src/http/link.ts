@@ -4,8 +4,8 @@ import {
   isVersionMismatch,
   PROTOCOL,
   PROTOCOL_HEADER,
-} from '@field/core/protocol';
-import {SERVER_TIME_HEADER} from '@field/core/signIn';
+} from '@field/core/protocol/version';
+import {SERVER_TIME_HEADER} from '@field/core/protocol/signIn';
 import axios, {type AxiosResponse, isAxiosError} from 'axios';
 import {requestHeaders} from './headers';
 import {LinkError} from './linkError';
@@ -39,7 +39,7 @@ export function linkErrorOf(status: number, body: unknown): LinkError {
   if (status >= 500 || status === 408 || status === 429) return failure('busy');
   if (code === 'deactivated' || code === 'signedOut') return failure('revoked');
   if (isVersionMismatch(code)) return failure(code);
-  // A captive portal's refusal says nothing about her or her work. A proxy's size limit does.
+  // A captive portal's refusal says nothing about the officer or the queue. A proxy's size limit does.
   return failure(code || status === PAYLOAD_TOO_LARGE ? 'refused' : 'unreachable');
 }
 

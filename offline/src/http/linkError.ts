@@ -1,4 +1,4 @@
-import type {VersionMismatch} from '@field/core/protocol';
+import type {VersionMismatch} from '@field/core/protocol/version';
 
 export type LinkErrorKind =
   /** No network, or a reply that is not ours, as from a captive portal. */

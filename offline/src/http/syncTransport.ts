@@ -1,4 +1,4 @@
-import {RECOVERY_PATHS} from '@field/core/changes/recovery';
+import {RECOVERY_PATHS} from '@field/core/protocol/recovery';
 import type {Transport} from '../sync/syncer';
 import type {Api} from './api';
 

@@ -1,7 +1,7 @@
-import type {Book} from '@field/core/changes/book';
-import {toRow} from '@field/core/changes/change';
-import type {NewId} from '@field/core/changes/ids';
-import type {LedgerLine} from '@field/core/entities/ledgerLine';
+import type {Book} from '@field/core/records/book';
+import {toRow} from '@field/core/protocol/sync';
+import type {NewId} from '@field/core/records/ids';
+import type {LedgerLine} from '@field/core/lending/ledgerLine';
 import {runningLoansOf} from '@field/core/lending/dues';
 import {activeSavingsOf} from '@field/core/lending/savings';
 import {compareText} from '@field/core/values/order';

@@ -1,13 +1,13 @@
-import type {Book} from '@field/core/changes/book';
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import type {CollectionSheet} from '@field/core/entities/collectionSheet';
-import {sheetOn} from '@field/core/lending/meetingHistory';
+import type {Book} from '@field/core/records/book';
+import type {CollectionEntry} from '@field/core/collections/collectionEntry';
+import type {CollectionSheet} from '@field/core/collections/collectionSheet';
+import {sheetOn} from '@field/core/collections/pastMeetings';
 import type {LeftOut} from '../store/leftOut';
 
 /** Submitted sheets whose cash no balance counts, unless another phone has entered that meeting. */
 export function leftOutSheets(saves: readonly LeftOut[], book: Book) {
   return saves.flatMap(save => {
-    const [first, ...others] = save.action.changes;
+    const [first, ...others] = save.pending.changes;
     if (first?.entity !== 'collectionSheet') return [];
     const {centerId, meetingDate} = first.payload as CollectionSheet;
     const rows = others

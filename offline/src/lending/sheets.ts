@@ -1,6 +1,6 @@
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import {type CollectionSheet, sheetKey} from '@field/core/entities/collectionSheet';
-import type {Visit} from '@field/core/entities/visit';
+import type {CollectionEntry} from '@field/core/collections/collectionEntry';
+import {type CollectionSheet, sheetKey} from '@field/core/collections/collectionSheet';
+import type {Visit} from '@field/core/paths/visit';
 import {
   checkRow,
   type DraftRow,
@@ -8,46 +8,46 @@ import {
   resumedDraft,
   type SheetDraft,
   sheetDraftSchema,
-} from '@field/core/lending/sheetDraft';
-import {unsubmittedCash} from '@field/core/lending/unpostedCash';
+} from '@field/core/collections/sheetDraft';
+import {unsubmittedCash} from '@field/core/collections/unpostedCash';
 import {dayOf, type IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
-import {savesLeftOut} from '../store/leftOut';
-import {marksOf} from '../store/marks';
-import {wasDismissed} from '../store/settle';
-import {defineShelf} from '../store/shelves';
+import {changesLeftOut} from '../store/leftOut';
+import {syncStatesOf} from '../store/syncStates';
+import {wasDismissed} from '../store/results';
+import {defineLocalTable} from '../store/localTables';
 import type {Outcome, Store} from '../store/store';
 import {leftOutSheets} from './leftOutSheets';
 
-export const sheetDrafts = defineShelf<SheetDraft>('sheetDrafts', sheetDraftSchema);
+export const sheetDrafts = defineLocalTable<SheetDraft>('sheetDrafts', sheetDraftSchema);
 
 /** What the sheet of this meeting must take into account beside the records. */
 export function factsFor(
-  {actions, leftOut, book, shelves, owner: {branch}, now}: Store,
+  {pendingChanges, leftOut, book, localTables, owner: {branch}, now}: Store,
   centerId: string,
   date: IsoDate,
 ) {
-  const others = shelves.all(sheetDrafts).filter(({id}) => id !== sheetKey(centerId, date));
+  const others = localTables.all(sheetDrafts).filter(({id}) => id !== sheetKey(centerId, date));
   const unsubmitted = [
     ...unsubmittedCash(book, others, branch),
-    ...leftOutSheets(savesLeftOut({actions, leftOut}), book).flatMap(({rows}) => rows),
+    ...leftOutSheets(changesLeftOut({pendingChanges, leftOut}), book).flatMap(({rows}) => rows),
   ];
   return {today: dayOf(now(), branch.timeZone), unsubmitted};
 }
 
 /** The sheet of this meeting as the officer left it, or a new one. */
 export function openDraft(store: Store, centerId: string, date: IsoDate): SheetDraft {
-  const {book, shelves, owner} = store;
-  const shelved = shelves.get(sheetDrafts, sheetKey(centerId, date));
+  const {book, localTables, owner} = store;
+  const localWrites = localTables.get(sheetDrafts, sheetKey(centerId, date));
   const facts = factsFor(store, centerId, date);
-  return shelved
-    ? resumedDraft(book, shelved, facts)
+  return localWrites
+    ? resumedDraft(book, localWrites, facts)
     : newDraft(book, owner.branch, centerId, date, facts);
 }
 
 type Pin = Pick<Visit, 'lat' | 'lng' | 'accuracyM'>;
 
-/** Queues a shelved draft as one unit, with its visit. A second call finds the draft gone. */
+/** Queues a stored draft as one unit, with its visit. A second call finds the draft gone. */
 export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): Promise<Outcome> {
   const {centerId, date: meetingDate} = draft;
   const {lat, lng, accuracyM} = pin ?? {};
@@ -90,19 +90,19 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
 
 /** This phone's own sheet for a meeting, for as long as it is in the queue. */
 export function submissionOf(
-  {actions, book}: Pick<Store, 'actions' | 'book'>,
+  {pendingChanges, book}: Pick<Store, 'pendingChanges' | 'book'>,
   {centerId, meetingDate}: Pick<CollectionSheet, 'centerId' | 'meetingDate'>,
 ) {
-  const action = actions.find(
+  const pending = pendingChanges.find(
     ({changes: [first]}) =>
       first?.payload?.meetingDate === meetingDate && first.payload.centerId === centerId,
   );
-  const [sheet, ...others] = action?.changes ?? [];
-  if (!action || !sheet) return undefined;
-  const mark = marksOf(actions).get(sheet.recordId);
-  const isDecided = mark === 'review' && wasDismissed(action, book);
+  const [sheet, ...others] = pending?.changes ?? [];
+  if (!pending || !sheet) return undefined;
+  const syncState = syncStatesOf(pendingChanges).get(sheet.recordId);
+  const isDecided = syncState === 'review' && wasDismissed(pending, book);
   return {
-    trouble: mark === 'unsynced' || isDecided ? undefined : mark,
+    trouble: syncState === 'unsynced' || isDecided ? undefined : syncState,
     rows: others
       .filter(({entity}) => entity === 'collectionEntry')
       .map(({payload}) => payload as Partial<CollectionEntry>),

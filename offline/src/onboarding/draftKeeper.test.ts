@@ -3,7 +3,7 @@ import {BLANK_PERSONAL} from '@field/core/clients/personalForm';
 import {Store} from '../store/store';
 import {MemoryStorage} from '../testing/memoryStorage';
 import {DraftKeeper} from './draftKeeper';
-import {draftShelf, firstAnswers} from './drafts';
+import {draftTable, firstAnswers} from './drafts';
 
 const branch = {id: 'b', name: 'Gaya', country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'};
 const owner = {id: 'officer1', role: 'officer', branch} as const;
@@ -20,7 +20,7 @@ async function setUp() {
     keeper,
     type: (firstName: string) => keeper.answer({personal: {...BLANK_PERSONAL, firstName}}),
     namesAfterKill: async () =>
-      (await open()).shelves.all(draftShelf).map(draft => draft.answers.personal.firstName),
+      (await open()).localTables.all(draftTable).map(draft => draft.answers.personal.firstName),
   };
 }
 
@@ -56,7 +56,7 @@ test('a late change does not bring back a submitted draft', async () => {
   const {store, keeper, type, namesAfterKill} = await setUp();
   type('Asha');
   await keeper.flush();
-  const submitting = store.save([draftShelf.consume('d')]);
+  const submitting = store.save([draftTable.consume('d')]);
   type('Asha D');
   await Promise.all([submitting, keeper.flush()]);
   expect(await namesAfterKill()).toEqual([]);
@@ -66,7 +66,7 @@ test('a draft that is discarded during its first write stays discarded', async (
   const {storage, store, keeper, type, namesAfterKill} = await setUp();
   storage.beforeWrite = () => {
     storage.beforeWrite = undefined;
-    void store.save([draftShelf.remove('d')]);
+    void store.save([draftTable.remove('d')]);
     type('Asha D');
   };
   type('Asha');

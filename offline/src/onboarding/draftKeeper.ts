@@ -1,6 +1,6 @@
 import {createAutoSaver} from '../store/autoSaver';
 import type {Outcome, Store} from '../store/store';
-import {type Answers, type Draft, draftShelf, type StepName} from './drafts';
+import {type Answers, type Draft, draftTable, type StepName} from './drafts';
 
 const contentsOf = ({step, answers}: Draft) => JSON.stringify([step, answers]);
 
@@ -14,7 +14,7 @@ export class DraftKeeper {
     public draft: Draft,
     onWritten: (outcome: Outcome) => void,
   ) {
-    const read = () => store.shelves.get(draftShelf, draft.id);
+    const read = () => store.localTables.get(draftTable, draft.id);
     const storedAtOpen = read();
     let wasStored = storedAtOpen !== undefined;
     const plan = () => {
@@ -23,7 +23,7 @@ export class DraftKeeper {
       if (wasStored && !stored) return [];
       const unchanged = stored && stored !== storedAtOpen ? stored : draft;
       if (contentsOf(this.draft) === contentsOf(unchanged)) return [];
-      return [draftShelf.put({...this.draft, savedAt: store.now()})];
+      return [draftTable.put({...this.draft, savedAt: store.now()})];
     };
     this.flush = createAutoSaver(store, plan, outcome => {
       wasStored ||= outcome.ok;

@@ -1,14 +1,14 @@
-import type {Book} from '@field/core/changes/book';
+import type {Book} from '@field/core/records/book';
 import {BLANK_ADDRESS} from '@field/core/clients/addressForm';
 import {BLANK_IDENTIFIER, type TypedIdentifier} from '@field/core/clients/identifierForm';
 import {BLANK_PERSONAL} from '@field/core/clients/personalForm';
 import {possiblePlacement} from '@field/core/clients/placementForm';
-import {addressSchema} from '@field/core/entities/address';
-import {GENDERS} from '@field/core/entities/client';
-import {identifierSchema} from '@field/core/entities/identifier';
+import {addressSchema} from '@field/core/clients/address';
+import {GENDERS} from '@field/core/clients/client';
+import {identifierSchema} from '@field/core/clients/identifier';
 import {mapValues} from 'es-toolkit/object/mapValues';
 import {z} from 'zod';
-import {defineShelf} from '../store/shelves';
+import {defineLocalTable} from '../store/localTables';
 import {type KeptFile, keptFileSchema} from '../uploads/uploads';
 
 export const STEPS = ['personal', 'identifiers', 'address', 'placement'] as const;
@@ -60,7 +60,7 @@ const draftSchema = z.object({
   answers: answersSchema,
 });
 
-export const draftShelf = defineShelf('clientDrafts', draftSchema);
+export const draftTable = defineLocalTable('clientDrafts', draftSchema);
 
 export const BLANK_DRAFT_IDENTIFIER: DraftIdentifier = {...BLANK_IDENTIFIER, scan: null};
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import type {Branch} from '@field/core/branch';
-import type {Book} from '@field/core/changes/book';
-import type {NewId} from '@field/core/changes/ids';
+import type {Branch} from '@field/core/branch/branch';
+import type {Book} from '@field/core/records/book';
+import type {NewId} from '@field/core/records/ids';
 import {addressForm, type Pin, pinColumns} from '@field/core/clients/addressForm';
 import {schemaByInput} from '@field/core/clients/formSchema';
 import {identifierListForm} from '@field/core/clients/identifierForm';
@@ -9,13 +9,13 @@ import {personalForm} from '@field/core/clients/personalForm';
 import {placementForm} from '@field/core/clients/placementForm';
 import type {IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
-import type {Saving} from '../store/store';
+import type {StoreWrite} from '../store/store';
 import {type DocumentKind, type KeptFile, queueUpload} from '../uploads/uploads';
 import {
   type Answers,
   type Draft,
   type DraftIdentifier,
-  draftShelf,
+  draftTable,
   type StepName,
   STEPS,
 } from './drafts';
@@ -52,7 +52,7 @@ export function submissionOf(draft: Draft, setting: FormSetting, visit: Visit, n
   const address = addressForm.parse(answers.address);
   const placement = placementForm.parse(answers.placement);
   const clientId = newId();
-  const uploads: Saving[] = [];
+  const uploads: StoreWrite[] = [];
 
   function attach(file: KeptFile | null | undefined, kind: DocumentKind) {
     if (!file) return undefined;
@@ -79,6 +79,6 @@ export function submissionOf(draft: Draft, setting: FormSetting, visit: Visit, n
       ...pinColumns(visit.position ?? answers.address.pin),
     }),
     ...uploads,
-    draftShelf.consume(draft.id),
+    draftTable.consume(draft.id),
   ];
 }

@@ -1,11 +1,11 @@
-import type {Book} from '@field/core/changes/book';
-import {changeSchema, fromRow, type PullReply} from '@field/core/changes/change';
-import {type ReviewItem, reviewItemSchema} from '@field/core/entities/reviewItem';
-import {holdsUnit, type Outline, outlineOf} from '@field/core/review/heldWork';
+import type {Book} from '@field/core/records/book';
+import {changeSchema, fromRow, type PullReply} from '@field/core/protocol/sync';
+import {type ReviewItem, reviewItemSchema} from '@field/core/review/reviewItem';
+import {holdsUnit, type Outline, outlineOf} from '@field/core/review/heldChanges';
 import {z} from 'zod';
-import type {Action} from '../store/action';
-import {defineShelf, type Shelves, type ShelfWrite} from '../store/shelves';
-import {uploadShelf} from '../uploads/uploads';
+import type {PendingChange} from '../store/pendingChange';
+import {defineLocalTable, type LocalTables, type LocalWrite} from '../store/localTables';
+import {uploadTable} from '../uploads/uploads';
 
 const outlineSchema: z.ZodType<Outline> = changeSchema.pick({entity: true, op: true}).extend({
   payload: z.record(z.string(), z.unknown()),
@@ -29,18 +29,18 @@ const noteSchema = z.object({
  */
 export type ReviewNote = z.output<typeof noteSchema>;
 
-export const reviewNotes = defineShelf('reviewNotes', noteSchema);
+export const reviewNotes = defineLocalTable('reviewNotes', noteSchema);
 
-type Phone = {actions: readonly Action[]; book: Book; shelves: Shelves};
+type Phone = {pendingChanges: readonly PendingChange[]; book: Book; localTables: LocalTables};
 
-export const actionHolding = ({id}: ReviewItem, actions: readonly Action[]) =>
-  actions.find(({changes}) => changes.some(change => change.id === id));
+export const pendingHolding = ({id}: ReviewItem, pendingChanges: readonly PendingChange[]) =>
+  pendingChanges.find(({changes}) => changes.some(change => change.id === id));
 
-function nameOfClient(clientId: unknown, {actions, book}: Phone) {
+function nameOfClient(clientId: unknown, {pendingChanges, book}: Phone) {
   if (typeof clientId !== 'string') return undefined;
   return (
     book.get('client', clientId)?.displayName ??
-    actions.find(({subject}) => subject.clientId === clientId)?.subject.name
+    pendingChanges.find(({subject}) => subject.clientId === clientId)?.subject.name
   );
 }
 
@@ -48,33 +48,34 @@ const textOf = (value: unknown) => (typeof value === 'string' ? value : undefine
 
 function newNote(item: ReviewItem, phone: Phone): ReviewNote {
   const {id, outline, entryId} = item;
-  const action = actionHolding(item, phone.actions);
+  const pending = pendingHolding(item, phone.pendingChanges);
   if (outline?.documentId) {
-    const upload = phone.shelves.get(uploadShelf, outline.documentId);
+    const upload = phone.localTables.get(uploadTable, outline.documentId);
     return {id, name: nameOfClient(upload?.clientId, phone)};
   }
-  if (holdsUnit(item)) return {id, name: action?.subject.name, outline: outlineOf(action?.changes)};
+  if (holdsUnit(item))
+    return {id, name: pending?.subject.name, outline: outlineOf(pending?.changes)};
   const row =
-    action?.changes.find(change => change.id === id)?.payload ??
+    pending?.changes.find(change => change.id === id)?.payload ??
     phone.book.get('collectionEntry', entryId);
   return {
     id,
     name: nameOfClient(row?.clientId, phone) ?? textOf(row?.clientName),
-    meetingDate: textOf(action?.changes[0]?.payload?.meetingDate),
+    meetingDate: textOf(pending?.changes[0]?.payload?.meetingDate),
   };
 }
 
 export const noteOn = (item: ReviewItem, phone: Phone) =>
-  phone.shelves.get(reviewNotes, item.id) ?? newNote(item, phone);
+  phone.localTables.get(reviewNotes, item.id) ?? newNote(item, phone);
 
 /** Notes on a page's items that hold this phone's work. The same page may take their clients away. */
-export const notesForPage = ({records}: PullReply, phone: Phone): ShelfWrite[] =>
+export const notesForPage = ({records}: PullReply, phone: Phone): LocalWrite[] =>
   records
-    .filter(({entity, id}) => entity === 'reviewItem' && !phone.shelves.get(reviewNotes, id))
+    .filter(({entity, id}) => entity === 'reviewItem' && !phone.localTables.get(reviewNotes, id))
     .map(row => fromRow(row) as ReviewItem)
     .filter(
       item =>
-        actionHolding(item, phone.actions) ??
-        phone.shelves.get(uploadShelf, item.outline?.documentId ?? ''),
+        pendingHolding(item, phone.pendingChanges) ??
+        phone.localTables.get(uploadTable, item.outline?.documentId ?? ''),
     )
     .map(item => reviewNotes.put(newNote(item, phone)));

@@ -1,35 +1,37 @@
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {isOpen} from '@field/core/review/heldWork';
-import {KEEP_DAYS} from '@field/core/changes/recovery';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {isOpen} from '@field/core/review/heldChanges';
+import {KEEP_DAYS} from '@field/core/protocol/recovery';
 import {DAY_MS} from '@field/core/values/dates';
-import type {Action} from '../store/action';
-import {wasDismissed} from '../store/settle';
+import type {PendingChange} from '../store/pendingChange';
+import {wasDismissed} from '../store/results';
 import type {Outcome, Store} from '../store/store';
-import {actionHolding, noteOn, reviewNotes} from './notes';
+import {pendingHolding, noteOn, reviewNotes} from './notes';
 
 export const latestDecisionFirst = (a: ReviewItem, b: ReviewItem) =>
   (b.decidedAt ?? b.at) - (a.decidedAt ?? a.at) || a.at - b.at;
 
 /** The save is in the queue only until its officer has seen that it was dismissed. */
-const dismissedSaves = ({actions, book}: Store) =>
-  actions.filter(action => action.state === 'review' && wasDismissed(action, book));
+const dismissedChanges = ({pendingChanges, book}: Store) =>
+  pendingChanges.filter(pending => pending.state === 'review' && wasDismissed(pending, book));
 
 type OwnReviews = {
   /** Saves in review, then the open items that no such save stands for. */
-  open: (Action | ReviewItem)[];
+  open: (PendingChange | ReviewItem)[];
   /** Items whose decision the officer has yet to see. */
   unseen: ReviewItem[];
 };
 
 export function ownReviews(store: Store): OwnReviews {
-  const {actions, confirmedBook, shelves, owner} = store;
+  const {pendingChanges, confirmedBook, localTables, owner} = store;
   const items = confirmedBook.find('reviewItem', 'officerId', owner.id);
-  const dismissed = dismissedSaves(store);
-  const held = actions.filter(action => action.state === 'review' && !dismissed.includes(action));
-  const loose = items.filter(item => isOpen(item) && !actionHolding(item, actions));
+  const dismissed = dismissedChanges(store);
+  const held = pendingChanges.filter(
+    pending => pending.state === 'review' && !dismissed.includes(pending),
+  );
+  const loose = items.filter(item => isOpen(item) && !pendingHolding(item, pendingChanges));
   function isUnseen(item: ReviewItem) {
-    const note = shelves.get(reviewNotes, item.id);
-    if (actionHolding(item, dismissed)) return true;
+    const note = localTables.get(reviewNotes, item.id);
+    if (pendingHolding(item, dismissed)) return true;
     if (isOpen(item) || note?.seenAs === item.status) return false;
     // A new phone is not told again of what was decided long ago.
     const isRecent = (item.decidedAt ?? 0) > store.now() - KEEP_DAYS * DAY_MS;
@@ -47,8 +49,8 @@ export async function markDecisionsSeen(store: Store): Promise<Outcome> {
     ...noteOn(item, store),
     seenAs: item.status,
   }));
-  for (const action of dismissedSaves(store)) {
-    const outcome = await store.acknowledge(action);
+  for (const pending of dismissedChanges(store)) {
+    const outcome = await store.acknowledge(pending);
     if (!outcome.ok) return outcome;
   }
   return store.save(notes.map(note => reviewNotes.put(note)));

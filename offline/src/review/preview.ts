@@ -1,7 +1,7 @@
-import {applyChange} from '@field/core/changes/apply';
-import {Book} from '@field/core/changes/book';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {holdsCash} from '@field/core/review/heldWork';
+import {applyChange} from '@field/core/records/apply';
+import {Book} from '@field/core/records/book';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {holdsCash} from '@field/core/review/heldChanges';
 import {previewOf} from '@field/core/review/preview';
 import {contextOn} from '../store/replay';
 import type {Store} from '../store/store';
@@ -23,8 +23,8 @@ const previewOn = (book: Book, items: readonly ReviewItem[], store: Store) =>
 
 /** The records once the server has carried out the decisions that this phone has yet to send. */
 export const bookAfterDecisions = perRevision(store => {
-  const {actions, book, confirmedBook} = store;
-  const applied = actions
+  const {pendingChanges, book, confirmedBook} = store;
+  const applied = pendingChanges
     .flatMap(({changes}) => changes.filter(({entity}) => entity === 'reviewItem'))
     .filter(({recordId}) => confirmedBook.get('reviewItem', recordId)?.status === 'open')
     .flatMap(({recordId}) => book.get('reviewItem', recordId) ?? [])

@@ -1,4 +1,4 @@
-import type {Authorization} from '@field/core/signIn';
+import type {Authorization} from '@field/core/protocol/signIn';
 import {z} from 'zod';
 import type {GzipBody} from '../http/link';
 import type {KeyValueStorage} from '../store/disk';
@@ -23,7 +23,7 @@ export type TokenVault = {
 
 /** Shows the server's sign-in page. */
 export type SignInPage = {
-  /** Gives nothing when she backs out, and in a browser, which leaves the app for the page. */
+  /** Gives nothing when the user backs out, and in a browser, which leaves the app for the page. */
   open(serverUrl: string): Promise<Authorization | undefined>;
   /** What a browser has brought back from the page, once. */
   takeReturned(): Authorization | undefined;
@@ -35,7 +35,7 @@ export type SessionPorts = {
   tokens: TokenVault;
   signInPage: SignInPage;
   gzipBody: GzipBody;
-  /** Offered until she signs in to another. May be empty. */
+  /** Offered until the user signs in to another. May be empty. */
   defaultServerUrl: string;
   phoneTime?: () => number;
 };

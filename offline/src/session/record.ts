@@ -1,4 +1,4 @@
-import {profileSchema} from '@field/core/branch';
+import {profileSchema} from '@field/core/branch/branch';
 import {z} from 'zod';
 import {clockSchema, UNSET_CLOCK} from './clock';
 

@@ -1,4 +1,4 @@
-import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/signIn';
+import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/protocol/signIn';
 import {memoize} from '@field/core/values/memoize';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
@@ -93,7 +93,7 @@ export class Session {
       if (authorization) await this.exchange(serverUrl, authorization);
     });
 
-  /** Works offline, and leaves her records and unsent work on the phone for her next sign-in. */
+  /** Works offline, and leaves the records and the queue on the phone for that officer's next sign-in. */
   signOut = async (): Promise<void> => {
     const refreshToken = this.tokens?.refreshToken;
     const {usesCookie} = this.ports.tokens;

@@ -1,5 +1,5 @@
-import type {Profile} from '@field/core/branch';
-import {SESSION_MS} from '@field/core/signIn';
+import type {Profile} from '@field/core/branch/branch';
+import {SESSION_MS} from '@field/core/protocol/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import {LinkError} from '../http/linkError';
 import {isBehind, otherTimeMsBy, sessionTimeBy} from './clock';
@@ -24,15 +24,15 @@ export type SessionState = SignInProgress & {
    * - `signedOut`: show the sign-in screen.
    * - `active`: show the app.
    * - `needsSignIn`: show the app and ask for an online sign-in. Nothing syncs until then.
-   * - `locked`: over seven days old. Show the sign-in screen; her work is kept.
-   * - `revoked`: see `revokedAs`. Show the sign-in screen; her unsent work is kept.
+   * - `locked`: over seven days old. Show the sign-in screen; the queue is kept.
+   * - `revoked`: see `revokedAs`. Show the sign-in screen; the queue is kept.
    */
   status: 'signedOut' | 'active' | 'needsSignIn' | 'locked' | 'revoked';
   serverUrl: string;
   /** Missing only when signed out. */
   profile?: Profile;
   revokedAs?: 'deactivated' | 'signedOut';
-  /** Set after five days, to warn her: 2, then 1. */
+  /** Set after five days, as a warning: 2, then 1. */
   daysLeft?: number;
   /** The phone's clock has gone back since it was last read, so "today" cannot be trusted. */
   isClockWrong: boolean;

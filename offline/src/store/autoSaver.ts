@@ -1,4 +1,4 @@
-import type {ShelfWrite} from './shelves';
+import type {LocalWrite} from './localTables';
 import type {Outcome, Store} from './store';
 
 /**
@@ -7,12 +7,12 @@ import type {Outcome, Store} from './store';
  */
 export function createAutoSaver(
   store: Store,
-  plan: () => ShelfWrite[],
+  plan: () => LocalWrite[],
   onWritten: (outcome: Outcome) => void,
 ): () => Promise<boolean> {
   let waiting: Promise<boolean> | undefined;
   async function save() {
-    let writes: ShelfWrite[] | undefined;
+    let writes: LocalWrite[] | undefined;
     const outcome = await store.save(() => {
       waiting = undefined;
       return (writes = plan());

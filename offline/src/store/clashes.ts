@@ -1,6 +1,6 @@
-import type {Change} from '@field/core/changes/change';
-import type {Fields} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
+import type {Change} from '@field/core/records/change';
+import type {Fields} from '@field/core/records/record';
+import {entityOf} from '@field/core/entities';
 
 type Edited = Pick<Change, 'entity' | 'op' | 'payload'>;
 

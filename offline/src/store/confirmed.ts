@@ -1,12 +1,12 @@
-import {HISTORY_ENTITIES, type PullReply} from '@field/core/changes/change';
-import {FIRST_PROTOCOL, PROTOCOL} from '@field/core/protocol';
+import {POSTING_ENTITIES, type PullReply} from '@field/core/protocol/sync';
+import {FIRST_PROTOCOL, PROTOCOL} from '@field/core/protocol/version';
 import {z} from 'zod';
-import {ConfirmedBook, type HistoryWork} from './confirmedBook';
+import {ConfirmedBook, type DeferredLoad} from './confirmedBook';
 import type {Disk, Writes} from './disk';
 import {
   applySegment,
   currentOf,
-  historyOf,
+  postingsOf,
   mentionsIn,
   rowCountOf,
   type Segment,
@@ -18,7 +18,7 @@ import {
 const STATE_KEY = 'pull';
 const CURRENT = 'records:';
 /** Stored apart, so that a launch need not parse it. */
-const HISTORY = 'history:';
+const POSTINGS = 'history:';
 const MAX_SPARE = {rows: 3000, segments: 150};
 
 const stateSchema = z.object({
@@ -63,7 +63,7 @@ export class Confirmed {
   /** In the order of their numbers. */
   private segmentKeys: string[] = [];
   private nextSegment = 0;
-  /** Not counting history, which is only ever added to. */
+  /** Not counting postings, which are only ever added to. */
   private storedRows = 0;
 
   private constructor(private readonly disk: Disk) {}
@@ -76,7 +76,7 @@ export class Confirmed {
 
   private async load() {
     const {disk} = this;
-    const keys = [...disk.keysWith(CURRENT), ...disk.keysWith(HISTORY)];
+    const keys = [...disk.keysWith(CURRENT), ...disk.keysWith(POSTINGS)];
     this.segmentKeys = keys.sort((a, b) => numberOf(a) - numberOf(b));
     let state: PullState | undefined;
     await disk.read([STATE_KEY], value => (state = stateSchema.parse(value)));
@@ -92,10 +92,10 @@ export class Confirmed {
     let readable = 0;
     await disk.readTexts(this.segmentKeys, (text, key) => {
       if (key.startsWith(CURRENT)) this.take(JSON.parse(text), numberOf(key));
-      else this.takeHistory(numberOf(key), () => JSON.parse(text), mentionsIn(text));
+      else this.takePostings(numberOf(key), () => JSON.parse(text), mentionsIn(text));
       readable++;
     });
-    this.dropOldHistory();
+    this.dropOldPostings();
     if (!state && disk.unreadable.has(STATE_KEY)) this.adopt(this.afresh(UNKNOWN_EPOCH));
     else if (readable < this.segmentKeys.length || isFromOlderApp(this.state))
       await this.startAfresh().catch(() => this.adopt(this.afresh()));
@@ -107,19 +107,19 @@ export class Confirmed {
   }
 
   private take(segment: Segment, number: number) {
-    const [current, history] = [currentOf(segment), historyOf(segment)];
+    const [current, postings] = [currentOf(segment), postingsOf(segment)];
     for (const book of this.booksFor(number)) applySegment(book, current);
     this.storedRows += rowCountOf(current);
-    if (history.length > 0) this.takeHistory(number, () => history);
+    if (postings.length > 0) this.takePostings(number, () => postings);
   }
 
-  private takeHistory(
+  private takePostings(
     number: number,
     read: () => Segment,
-    mayAdd: HistoryWork['mayAdd'] = () => true,
+    mayAdd: DeferredLoad['mayAdd'] = () => true,
   ) {
     for (const book of this.booksFor(number)) {
-      book.putOffHistoryWork({run: () => applySegment(book, read()), mayAdd});
+      book.deferLoad({run: () => applySegment(book, read()), mayAdd});
     }
   }
 
@@ -157,7 +157,7 @@ export class Confirmed {
       serialize(part).map(text => [prefix + number++, text]);
     const writes: Writes = Object.fromEntries([
       ...keyed(CURRENT, currentOf(segment)),
-      ...keyed(HISTORY, historyOf(segment)),
+      ...keyed(POSTINGS, postingsOf(segment)),
     ]);
     await this.disk.write({...writes, [STATE_KEY]: JSON.stringify(state)});
     this.segmentKeys.push(...Object.keys(writes));
@@ -198,7 +198,7 @@ export class Confirmed {
     const replacement = more ? undefined : this.fresh;
     if (replacement) [this.book, this.fresh] = [replacement, undefined];
     const isNewDay = historyFrom !== before.historyFrom;
-    if (isNewDay || replacement) this.dropOldHistory();
+    if (isNewDay || replacement) this.dropOldPostings();
     return segment.length > 0 || isNewDay || replacement !== undefined;
   }
 
@@ -236,16 +236,16 @@ export class Confirmed {
     await this.disk.purge(dead);
   }
 
-  private dropOldHistory() {
+  private dropOldPostings() {
     const {book} = this;
     const {historyFrom = ''} = this.state;
-    for (const entity of HISTORY_ENTITIES) {
+    for (const entity of POSTING_ENTITIES) {
       const run = () => {
         for (const {id, postedOn} of book.all(entity)) {
           if (postedOn < historyFrom) book.forget(entity, id);
         }
       };
-      book.putOffHistoryWork({run, mayAdd: () => false});
+      book.deferLoad({run, mayAdd: () => false});
     }
   }
 }

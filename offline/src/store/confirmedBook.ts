@@ -1,71 +1,80 @@
-import {Book} from '@field/core/changes/book';
-import {HISTORY_ENTITIES} from '@field/core/changes/change';
-import type {EntityName, Records} from '@field/core/entities/records';
-import {ENTITY_NAMES, entityOf} from '@field/core/entities/registry';
+import {Book, type IndexName} from '@field/core/records/book';
+import {POSTING_ENTITIES} from '@field/core/protocol/sync';
+import type {EntityName, Records} from '@field/core/records/record';
+import {ENTITY_NAMES, entityOf} from '@field/core/entities';
 
-const HISTORY = new Set<EntityName>(HISTORY_ENTITIES);
+const POSTINGS = new Set<EntityName>(POSTING_ENTITIES);
 
-export const isHistory = (entity: EntityName) => HISTORY.has(entity);
+export const isPosting = (entity: EntityName) => POSTINGS.has(entity);
 
 /** `mayAdd` may err, but only by saying yes. */
-export type HistoryWork = {run(): void; mayAdd(id: string): boolean};
+export type DeferredLoad = {run(): void; mayAdd(id: string): boolean};
 
 /**
- * History is most of a phone's rows, and few screens read it. Work on it is therefore put off,
+ * Postings are most of a phone's rows, and few screens read them. Loading them is therefore deferred,
  * and done in order before any read that it could change, so that readers cannot tell.
  */
 export class ConfirmedBook extends Book {
-  /** Whether some stored history has turned out to be unreadable. */
+  /** Whether some stored postings have turned out to be unreadable. */
   isDamaged = false;
-  private readonly putOff: HistoryWork[] = [];
-  private isWorking = false;
+  private readonly deferred: DeferredLoad[] = [];
+  private isLoading = false;
 
   constructor() {
     super({entityOf});
   }
 
-  putOffHistoryWork(work: HistoryWork): void {
-    this.putOff.push(work);
+  deferLoad(load: DeferredLoad): void {
+    this.deferred.push(load);
   }
 
-  /** Does one piece of the work that was put off. Returns whether there was any. */
-  workOnHistory(): boolean {
-    const work = this.isWorking ? undefined : this.putOff.shift();
-    if (!work) return false;
-    this.isWorking = true;
+  /** Runs one deferred load. Returns whether there was any. */
+  runDeferredLoad(): boolean {
+    const load = this.isLoading ? undefined : this.deferred.shift();
+    if (!load) return false;
+    this.isLoading = true;
     try {
-      work.run();
+      load.run();
     } catch {
       this.isDamaged = true;
     }
-    this.isWorking = false;
+    this.isLoading = false;
     return true;
   }
 
   /** The number of records that are not history. */
   get currentCount(): number {
-    return ENTITY_NAMES.filter(entity => !isHistory(entity)).reduce(
+    return ENTITY_NAMES.filter(entity => !isPosting(entity)).reduce(
       (count, entity) => count + (this.tableOf(entity)?.records.size ?? 0),
       0,
     );
   }
 
-  /** Unsent cash asks whether it has been posted yet. Nearly always, no work is needed to say no. */
+  /** Unsent cash asks whether it has been posted yet. Nearly always, no load is needed to say no. */
   override peek<Name extends EntityName>(entity: Name, id: string): Records[Name] | undefined {
     const isAbsent =
-      isHistory(entity) &&
+      isPosting(entity) &&
       !super.tableOf(entity)?.records.has(id) &&
-      !this.putOff.some(work => work.mayAdd(id));
+      !this.deferred.some(load => load.mayAdd(id));
     return isAbsent ? undefined : super.peek(entity, id);
   }
 
+  override find<Name extends EntityName>(entity: Name, index: IndexName<Name>, key: string) {
+    const isAbsent =
+      isPosting(entity) &&
+      index !== 'uniqueKey' &&
+      !super.tableOf(entity) &&
+      !this.deferred.some(load => load.mayAdd(key));
+    return isAbsent ? [] : super.find(entity, index, key);
+  }
+
   override ownRecords() {
-    while (this.workOnHistory());
+    while (this.runDeferredLoad());
     return super.ownRecords();
   }
 
   protected override tableOf(entity: EntityName) {
-    if (isHistory(entity)) while (this.workOnHistory());
+    if (isPosting(entity)) while (this.runDeferredLoad());
     return super.tableOf(entity);
   }
 }

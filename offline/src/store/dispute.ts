@@ -1,22 +1,23 @@
-import {type Book, withFields} from '@field/core/changes/book';
-import {type Change, fromRow, type Row} from '@field/core/changes/change';
-import {homeOf} from '@field/core/changes/home';
-import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
+import {type Book, withFields} from '@field/core/records/book';
+import {fromRow, type Row} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import {ownershipOf} from '@field/core/ownership';
+import type {AnyRecord, EntityName, Fields} from '@field/core/records/record';
+import {entityOf} from '@field/core/entities';
 import {
-  type Action,
+  type PendingChange,
   blockersOf,
   dependantsOf,
   failureOf,
-  isPending,
+  isUnaccepted,
   originalFieldsOf,
   queuedFieldsOf,
-} from './action';
+} from './pendingChange';
 import {alteredFields, clashingFields, isAlreadyMade} from './clashes';
 
 /** What a phone knows. A `Store` is one. */
 export type Knowledge = {
-  actions: readonly Action[];
+  pendingChanges: readonly PendingChange[];
   book: Book;
   confirmedBook: Book;
   pullState: {hasOldVersions?: boolean};
@@ -62,15 +63,22 @@ export const choicesOf = (entity: EntityName, fields: readonly string[]) => [
 /** A pull says only that a record is gone. It was deleted if its client or center is still here. */
 function wasDeletedSince(entity: EntityName, record: AnyRecord, book: Book): boolean {
   const isDeletable = Object.values(entityOf(entity).rights).some(rights => rights.delete);
-  return isDeletable && !!book.get('center', homeOf(book, entity, record)?.centerId);
+  return isDeletable && !!book.get('center', ownershipOf(book, entity, record)?.centerId);
 }
 
 /** The record as it will be without the stuck edits: as answered, unless a pull has brought more. */
-function presentRecord(row: Row, isDeleted: boolean, action: Action, known: Knowledge): AnyRecord {
+function presentRecord(
+  row: Row,
+  isDeleted: boolean,
+  pending: PendingChange,
+  known: Knowledge,
+): AnyRecord {
   const {entity, id, version} = row;
-  const {actions, book, confirmedBook, pullState} = known;
-  const newerEdits = actions
-    .filter(each => each.seq > action.seq && isPending(each) && !blockersOf(actions).has(each))
+  const {pendingChanges, book, confirmedBook, pullState} = known;
+  const newerEdits = pendingChanges
+    .filter(
+      each => each.seq > pending.seq && isUnaccepted(each) && !blockersOf(pendingChanges).has(each),
+    )
     .flatMap(({changes}) => changes)
     .filter(change => change.entity === entity && change.recordId === id);
   const answered = newerEdits.reduce<AnyRecord>(
@@ -85,13 +93,16 @@ function presentRecord(row: Row, isDeleted: boolean, action: Action, known: Know
     : answered;
 }
 
-export function disputeOf(action: Action, known: Knowledge): Dispute | undefined {
-  const {change, result} = failureOf(action) ?? {};
+export function disputeOf(pending: PendingChange, known: Knowledge): Dispute | undefined {
+  const {change, result} = failureOf(pending) ?? {};
   if (!change || result?.status !== 'conflict' || !result.record) return undefined;
   if (result.code !== 'version' && result.code !== 'deleted') return undefined;
-  const theirs = presentRecord(result.record, result.code === 'deleted', action, known);
-  const mine = queuedFieldsOf(change, action, known.actions);
-  const original = originalFieldsOf(change, [action, ...dependantsOf(action, known.actions)]);
+  const theirs = presentRecord(result.record, result.code === 'deleted', pending, known);
+  const mine = queuedFieldsOf(change, pending, known.pendingChanges);
+  const original = originalFieldsOf(change, [
+    pending,
+    ...dependantsOf(pending, known.pendingChanges),
+  ]);
   const edit = {entity: change.entity, op: 'update', payload: mine} as const;
   return {
     change,
@@ -107,10 +118,15 @@ export const isOverFields = ({change, theirs}: Dispute) =>
   change.op === 'update' && !theirs.deleted;
 
 /** Whether the server already holds what the conflicting change would write. */
-export function isAgreed(action: Action, known: Knowledge): boolean {
-  if (action.state !== 'conflict') return false;
+export function isAgreed(pending: PendingChange, known: Knowledge): boolean {
+  if (pending.state !== 'conflict') return false;
   const {confirmedBook, pullState} = known;
-  const fromServerAlone = {actions: [action], book: confirmedBook, confirmedBook, pullState};
-  const dispute = disputeOf(action, fromServerAlone);
+  const fromServerAlone = {
+    pendingChanges: [pending],
+    book: confirmedBook,
+    confirmedBook,
+    pullState,
+  };
+  const dispute = disputeOf(pending, fromServerAlone);
   return !!dispute && isOverFields(dispute) && isAlreadyMade(dispute.change, dispute.theirs);
 }

@@ -1,5 +1,5 @@
-import type {Change} from '@field/core/changes/change';
-import type {AnyRecord, EntityName, Fields, Records} from '@field/core/entities/records';
+import type {Change} from '@field/core/records/change';
+import type {AnyRecord, EntityName, Fields, Records} from '@field/core/records/record';
 
 /** A record's fields as a caller gives them. In an update, `null` or `''` clears one. */
 export type Input<Name extends EntityName> = {
@@ -8,9 +8,9 @@ export type Input<Name extends EntityName> = {
 
 /** What an officer had in front of her, so that she never overwrites what she has not seen. */
 export type Seen<Data = AnyRecord> = {
-  /** The record when her form opened. Only fields that differ from it are sent. */
+  /** The record when the form opened. Only fields that differ from it are sent. */
   opened?: Data;
-  /** The newer record that she has since been shown. */
+  /** The newer record that the officer has since been shown. */
   reviewed?: Data;
 };
 

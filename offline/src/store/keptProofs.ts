@@ -1,5 +1,5 @@
-import type {Proofs} from '@field/core/changes/change';
-import {KEEP_DAYS, proofIdOf} from '@field/core/changes/recovery';
+import type {Proofs} from '@field/core/protocol/sync';
+import {KEEP_DAYS, proofIdOf} from '@field/core/protocol/recovery';
 import {DAY_MS} from '@field/core/values/dates';
 import {z} from 'zod';
 import type {Disk, Writes} from './disk';

@@ -1,16 +1,16 @@
-import {type AppliedStep, applyChange, checkUnit} from '@field/core/changes/apply';
-import {Book} from '@field/core/changes/book';
-import {type Change, SYNC_LIMITS} from '@field/core/changes/change';
-import {homeOf} from '@field/core/changes/home';
-import type {NewId} from '@field/core/changes/ids';
-import {changedFields, checkRights, formerValues, parsePayload} from '@field/core/changes/payload';
-import type {Context, Refusal} from '@field/core/entities/entity';
-import type {AnyRecord, EntityName, Fields} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
-import type {SheetDraft} from '@field/core/lending/sheetDraft';
-import type {Action, Subject} from './action';
+import {type AppliedStep, applyChange, checkUnit} from '@field/core/records/apply';
+import {Book} from '@field/core/records/book';
+import {type Change, SYNC_LIMITS} from '@field/core/records/change';
+import {ownershipOf} from '@field/core/ownership';
+import type {NewId} from '@field/core/records/ids';
+import {changedFields, checkRights, formerValues, parsePayload} from '@field/core/protocol/payload';
+import type {Context, Refusal} from '@field/core/records/entity';
+import type {AnyRecord, EntityName, Fields} from '@field/core/records/record';
+import {entityOf} from '@field/core/entities';
+import type {SheetDraft} from '@field/core/collections/sheetDraft';
+import type {PendingChange, Subject} from './pendingChange';
 import type {Edit} from './edits';
-import {withAfter} from './lineage';
+import {withAfter} from './dependencies';
 import {contextOn, type Owner, type View} from './replay';
 import {withFormerValues} from './requeue';
 
@@ -22,7 +22,8 @@ export type SaveProblem = Refusal & {
 };
 
 export type Prepared =
-  {problems: SaveProblem[]} | {problems?: undefined; writes: Book; action?: Omit<Action, 'seq'>};
+  | {problems: SaveProblem[]}
+  | {problems?: undefined; writes: Book; pending?: Omit<PendingChange, 'seq'>};
 
 type Setting = {
   view: View;
@@ -48,7 +49,7 @@ function checkTarget(
 }
 
 export function subjectOf({change, record}: AppliedStep, book: Book): Subject {
-  const {clientId, centerId} = homeOf(book, change.entity, record) ?? {};
+  const {clientId, centerId} = ownershipOf(book, change.entity, record) ?? {};
   const ownName = change.entity === 'group' || !centerId ? record.name : undefined;
   const name =
     ownName ?? book.get('client', clientId)?.displayName ?? book.get('center', centerId)?.name;
@@ -57,11 +58,11 @@ export function subjectOf({change, record}: AppliedStep, book: Book): Subject {
 
 function changeFor(edit: Edit, payload: Fields | null, context: Context, setting: Setting): Change {
   const {entity, recordId, op} = edit;
-  const {lineage} = setting.view;
-  const previous = lineage.latestOf(entity, recordId);
+  const {dependencies} = setting.view;
+  const previous = dependencies.latestOf(entity, recordId);
   const baseVersion = context.book.get(entity, recordId)?.version ?? 0;
   const change = {id: setting.newId(), entity, recordId, op, payload, baseVersion, at: context.at};
-  return withAfter(change, [previous?.id, ...lineage.parentsOf(change)]);
+  return withAfter(change, [previous?.id, ...dependencies.parentsOf(change)]);
 }
 
 /** Turns edits into a unit and judges it by the server's rules, on a layer of its own. */
@@ -110,6 +111,9 @@ export function prepare(edits: readonly Edit[], setting: Setting): Prepared {
   );
   const changes = steps.map(({change}) => ({...change, unit}));
   const subject = subjectOf(first, context.book);
-  const action = {changes, former, subject, state: 'queued' as const};
-  return {writes: context.book, action: setting.hasOldVersions ? withFormerValues(action) : action};
+  const pending = {changes, former, subject, state: 'queued' as const};
+  return {
+    writes: context.book,
+    pending: setting.hasOldVersions ? withFormerValues(pending) : pending,
+  };
 }

@@ -1,14 +1,14 @@
-import {type Action, asQueued, isPending, isRefused} from './action';
-import {Lineage, withAfter} from './lineage';
+import {type PendingChange, asQueued, isUnaccepted, isRefused} from './pendingChange';
+import {Dependencies, withAfter} from './dependencies';
 
 /** A restore may have reused versions, so each edit also says which values it means to replace. */
-export const withFormerValues = <Saved extends Pick<Action, 'changes' | 'former'>>(
-  action: Saved,
+export const withFormerValues = <Saved extends Pick<PendingChange, 'changes' | 'former'>>(
+  pending: Saved,
 ): Saved => ({
-  ...action,
-  changes: action.changes.map((change, index) => ({
+  ...pending,
+  changes: pending.changes.map((change, index) => ({
     ...change,
-    former: action.former[index] ?? undefined,
+    former: pending.former[index] ?? undefined,
   })),
 });
 
@@ -16,20 +16,23 @@ export const withFormerValues = <Saved extends Pick<Action, 'changes' | 'former'
  * What to send to a restored server that awaits nothing more: all that is unfinished, and what it
  * once took and now lacks. Each keeps its ids, and waits for what it builds on of the latter.
  */
-export function requeueAfterRestore(actions: readonly Action[], lackingIds: ReadonlySet<string>) {
-  const isLacking = ({changes: [first]}: Action) => lackingIds.has(first?.id ?? '');
-  const lineage = new Lineage();
-  return actions
-    .filter(action => !isRefused(action) && (!action.isPulled || isLacking(action)))
-    .map(action => {
-      const changes = action.changes.map(change =>
+export function requeueAfterRestore(
+  pendingChanges: readonly PendingChange[],
+  lackingIds: ReadonlySet<string>,
+) {
+  const isLacking = ({changes: [first]}: PendingChange) => lackingIds.has(first?.id ?? '');
+  const dependencies = new Dependencies();
+  return pendingChanges
+    .filter(pending => !isRefused(pending) && (!pending.isPulled || isLacking(pending)))
+    .map(pending => {
+      const changes = pending.changes.map(change =>
         withAfter(change, [
           ...(change.after ?? []),
-          lineage.latestOf(change.entity, change.recordId)?.id,
-          ...lineage.parentsOf(change),
+          dependencies.latestOf(change.entity, change.recordId)?.id,
+          ...dependencies.parentsOf(change),
         ]),
       );
-      if (!isPending(action)) for (const change of changes) lineage.add(change);
-      return asQueued(withFormerValues({...action, changes, isRevived: true}));
+      if (!isUnaccepted(pending)) for (const change of changes) dependencies.add(change);
+      return asQueued(withFormerValues({...pending, changes, isRevived: true}));
     });
 }

@@ -1,24 +1,25 @@
-import {applyChange} from '@field/core/changes/apply';
-import {Book} from '@field/core/changes/book';
-import {emptyBook} from '@field/core/entities/registry';
-import {type Change, toRow} from '@field/core/changes/change';
-import type {NewId} from '@field/core/changes/ids';
-import {changedFields, formerValues} from '@field/core/changes/payload';
-import type {AnyRecord, Fields} from '@field/core/entities/records';
-import {type Action, isSameRecord, originalFieldsOf} from './action';
+import {applyChange} from '@field/core/records/apply';
+import {Book} from '@field/core/records/book';
+import {emptyBook} from '@field/core/entities';
+import {toRow} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import type {NewId} from '@field/core/records/ids';
+import {changedFields, formerValues} from '@field/core/protocol/payload';
+import type {AnyRecord, Fields} from '@field/core/records/record';
+import {type PendingChange, isSameRecord, originalFieldsOf} from './pendingChange';
 import {clashingFields, isAlreadyMade} from './clashes';
 import type {Dispute, Knowledge} from './dispute';
-import {Lineage, withAfter} from './lineage';
+import {Dependencies, withAfter} from './dependencies';
 import {contextOn, type Owner, type View} from './replay';
 import {withFormerValues} from './requeue';
 
 export type Setting = Knowledge & View & {owner: Owner; newId: NewId; nextSeq: number};
 
 export type Resaving = {
-  /** A refused action and those that build on it. The server has applied none of them. */
-  set: readonly Action[];
+  /** A refused pending change and those that build on it. The server has applied none of them. */
+  set: readonly PendingChange[];
   /** What is left of a change, if anything. */
-  keep(change: Change, action: Action): Change | undefined;
+  keep(change: Change, pending: PendingChange): Change | undefined;
   dispute?: Dispute;
   /** The officer has seen the disputed record, and means to replace what it holds. */
   overrules?: boolean;
@@ -62,26 +63,26 @@ function rebase(change: Change, former: Fields | null, book: Book, resaving: Res
  * the queue, since newer saves were made without it, and under new ids, since the old ones'
  * answers are stored.
  */
-export function resave(resaving: Resaving, setting: Setting): Action[] {
+export function resave(resaving: Resaving, setting: Setting): PendingChange[] {
   const {set, keep, dispute} = resaving;
-  const {actions, leftOut, owner, newId} = setting;
+  const {pendingChanges, leftOut, owner, newId} = setting;
   // After a restore, the records on this phone may hold what the server has lost.
   const book = new Book(setting.pullState.hasOldVersions ? emptyBook() : setting.book);
   if (dispute) book.put(dispute.change.entity, dispute.theirs);
-  const lineage = new Lineage(setting.lineage);
-  const others = actions.filter(action => !set.includes(action));
+  const dependencies = new Dependencies(setting.dependencies);
+  const others = pendingChanges.filter(pending => !set.includes(pending));
   const otherIds = new Set(others.flatMap(({changes}) => changes.map(({id}) => id)));
   const unsettled = others.filter(({seq}) => leftOut.has(seq)).flatMap(({changes}) => changes);
-  const saved: Action[] = [];
+  const saved: PendingChange[] = [];
 
-  for (const action of set) {
+  for (const pending of set) {
     const changes: Change[] = [];
-    const formers: Action['former'] = [];
-    action.changes.forEach((old, index) => {
-      const kept = keep(old, action);
+    const formers: PendingChange['former'] = [];
+    pending.changes.forEach((old, index) => {
+      const kept = keep(old, pending);
       if (!kept) return;
       const {entity, recordId, op, at, after = []} = kept;
-      const oldFormer = action.former[index] ?? null;
+      const oldFormer = pending.former[index] ?? null;
       // It is based anew when the other stuck edit of its record is settled.
       const mustWait = unsettled.some(each => after.includes(each.id) && isSameRecord(each, kept));
       const present = op === 'update' && !mustWait && book.get(entity, recordId);
@@ -91,8 +92,8 @@ export function resave(resaving: Resaving, setting: Setting): Action[] {
         : rebase(kept, oldFormer, book, resaving);
       const change = withAfter({id: newId(), entity, recordId, op, payload, baseVersion, at}, [
         ...after.filter(id => otherIds.has(id)),
-        lineage.latestOf(entity, recordId)?.id,
-        ...lineage.parentsOf(kept),
+        dependencies.latestOf(entity, recordId)?.id,
+        ...dependencies.parentsOf(kept),
       ]);
       applyChange(change, contextOn(book, owner, at ?? 0));
       changes.push(change);
@@ -101,13 +102,13 @@ export function resave(resaving: Resaving, setting: Setting): Action[] {
     if (changes.length === 0) continue;
     const unit = changes.length > 1 ? changes[0]?.id : undefined;
     const isDisputed = dispute && changes.some(change => isSameRecord(change, dispute.change));
-    for (const change of changes) lineage.add(change);
-    const {clientId, name} = action.subject;
+    for (const change of changes) dependencies.add(change);
+    const {clientId, name} = pending.subject;
     saved.push({
       seq: setting.nextSeq + saved.length,
       changes: changes.map(change => ({...change, unit})),
       former: formers,
-      subject: {...action.subject, name: book.get('client', clientId)?.displayName ?? name},
+      subject: {...pending.subject, name: book.get('client', clientId)?.displayName ?? name},
       builtOn: isDisputed ? [toRow(dispute.change.entity, dispute.theirs)] : undefined,
       state: 'queued',
     });

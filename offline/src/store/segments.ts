@@ -1,10 +1,10 @@
-import type {Book} from '@field/core/changes/book';
-import {fromRow, type PullReply} from '@field/core/changes/change';
-import {stemOf} from '@field/core/changes/ids';
-import type {AnyRecord, EntityName} from '@field/core/entities/records';
+import type {Book} from '@field/core/records/book';
+import {fromRow, type PullReply} from '@field/core/protocol/sync';
+import {stemOf} from '@field/core/records/ids';
+import type {AnyRecord, EntityName} from '@field/core/records/record';
 import {memoize} from '@field/core/values/memoize';
 import {chunk} from 'es-toolkit/array/chunk';
-import {isHistory} from './confirmedBook';
+import {isPosting} from './confirmedBook';
 
 /** Some records of one entity to hold, and the ids of some to drop. */
 export type Run = [entity: EntityName, records: AnyRecord[], removedIds: string[]];
@@ -35,9 +35,9 @@ export const segmentsOfBook = (book: Book): Segment[] =>
       chunk([...records.values()], ROWS_PER_SEGMENT).map((run): Segment => [[entity, run, []]]),
     );
 
-export const historyOf = (segment: Segment) => segment.filter(([entity]) => isHistory(entity));
+export const postingsOf = (segment: Segment) => segment.filter(([entity]) => isPosting(entity));
 
-export const currentOf = (segment: Segment) => segment.filter(([entity]) => !isHistory(entity));
+export const currentOf = (segment: Segment) => segment.filter(([entity]) => !isPosting(entity));
 
 export const rowCountOf = (segment: Segment) =>
   segment.reduce((count, [, records, removed]) => count + records.length + removed.length, 0);

@@ -1,11 +1,11 @@
-import {Book} from '@field/core/changes/book';
-import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/changes/change';
-import {idSeries, type NewId, type RandomBytes} from '@field/core/changes/ids';
+import {Book} from '@field/core/records/book';
+import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/protocol/sync';
+import {idSeries, type NewId, type RandomBytes} from '@field/core/records/ids';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {sheetDrafts} from '../lending/sheets';
 import {createListeners} from '../listeners';
 import {notesForPage, reviewNotes} from '../review/notes';
-import {type Action, isRefused, isStuck} from './action';
+import {type PendingChange, isRefused, isStuck} from './pendingChange';
 import {Confirmed, type PullState} from './confirmed';
 import type {ConfirmedBook} from './confirmedBook';
 import {type Decision, type Rewrite, rewriteFor, withoutAgreed} from './decisions';
@@ -18,8 +18,8 @@ import {prepare, type SaveProblem} from './prepare';
 import {Queue} from './queue';
 import {requeueAfterRestore} from './requeue';
 import {type Owner, replay, type View} from './replay';
-import {afterPull, answered} from './settle';
-import {Shelves, type ShelfWrite} from './shelves';
+import {afterPull, answered} from './results';
+import {LocalTables, type LocalWrite} from './localTables';
 
 export type StoreOptions = {
   /** One for each server and officer. */
@@ -29,7 +29,7 @@ export type StoreOptions = {
   randomBytes: RandomBytes;
 };
 
-export type Saving = Edit | ShelfWrite;
+export type StoreWrite = Edit | LocalWrite;
 
 /** `recordIds` are those of the edits, in order. */
 export type Outcome = {ok: true; recordIds: string[]} | {ok: false; problems: SaveProblem[]};
@@ -54,10 +54,10 @@ export class Store {
     private readonly disk: Disk,
     private readonly confirmed: Confirmed,
     private readonly queue: Queue,
-    readonly shelves: Shelves,
+    readonly localTables: LocalTables,
     private readonly proofs: KeptProofs,
   ) {
-    this.view = replay(confirmed.book, queue.actions, options.owner);
+    this.view = replay(confirmed.book, queue.pendingChanges, options.owner);
   }
 
   static async open(options: StoreOptions): Promise<Store> {
@@ -66,7 +66,7 @@ export class Store {
     const parts = await Promise.all([
       Confirmed.open(disk),
       Queue.open(disk),
-      Shelves.open(disk),
+      LocalTables.open(disk),
       KeptProofs.open(disk),
     ]);
     return new Store(options, disk, ...parts);
@@ -87,8 +87,8 @@ export class Store {
   }
 
   /** The same array until the queue changes. */
-  get actions(): readonly Action[] {
-    return this.queue.actions;
+  get pendingChanges(): readonly PendingChange[] {
+    return this.queue.pendingChanges;
   }
 
   get pullState(): Readonly<PullState> {
@@ -120,28 +120,28 @@ export class Store {
   }
 
   /**
-   * Saves one user action atomically: edits, which are queued as a unit, and shelf writes. Take the
+   * Saves one user action atomically: edits, which are queued as a unit, and local table writes. Take the
    * ids of new records from `newId`. A failed write is the problem `saveFailed`. The edits are also
    * judged with `olderHistory`, which was read online and is not kept.
    */
   save(
-    plan: readonly Saving[] | ((newId: NewId) => readonly Saving[]),
+    plan: readonly StoreWrite[] | ((newId: NewId) => readonly StoreWrite[]),
     olderHistory: readonly Row[] = [],
   ): Promise<Outcome> {
     return this.attempt(async () => {
       const newId = this.newIds();
       const parts = typeof plan === 'function' ? plan(newId) : plan;
       const edits = parts.filter(part => 'op' in part);
-      const shelved = parts.filter(part => 'shelf' in part);
-      if (!this.shelves.canTake(shelved)) return refused({code: 'alreadySaved'});
+      const localWrites = parts.filter(part => 'table' in part);
+      if (!this.localTables.canTake(localWrites)) return refused({code: 'alreadySaved'});
       const prepared = this.prepare(edits, newId, olderHistory);
       if (prepared.problems) return refused(...prepared.problems);
-      const action = prepared.action && {...prepared.action, seq: this.queue.nextSeq};
-      await this.queue.write(action ? [action] : [], [], this.shelves.encode(shelved));
-      this.shelves.take(shelved);
-      if (action) {
+      const pending = prepared.pending && {...prepared.pending, seq: this.queue.nextSeq};
+      await this.queue.write(pending ? [pending] : [], [], this.localTables.encode(localWrites));
+      this.localTables.take(localWrites);
+      if (pending) {
         this.view.book.absorb(prepared.writes);
-        for (const change of action.changes) this.view.lineage.add(change);
+        for (const change of pending.changes) this.view.dependencies.add(change);
         this.revision++;
         this.queuedCount++;
       }
@@ -149,42 +149,43 @@ export class Store {
     });
   }
 
-  /** Settles an action that is failed or in conflict, as it was shown to the officer. */
-  decide(shown: Action, decision: Decision, alongside: ShelfWrite[] = []): Promise<Outcome> {
+  /** Settles a pending change that is failed or in conflict, as it was shown to the officer. */
+  decide(shown: PendingChange, decision: Decision, alongside: LocalWrite[] = []): Promise<Outcome> {
     return this.attempt(async () => {
-      const action = this.queue.get(shown.seq);
-      const isAsShown = action && isStuck(action) && action.changes[0]?.id === shown.changes[0]?.id;
+      const pending = this.queue.get(shown.seq);
+      const isAsShown =
+        pending && isStuck(pending) && pending.changes[0]?.id === shown.changes[0]?.id;
       if (!isAsShown) return refused({code: 'alreadyDecided'});
-      const rewrite = rewriteFor(action, decision, this.settingForDecision());
+      const rewrite = rewriteFor(pending, decision, this.settingForDecision());
       if (rewrite.problems) return refused(...rewrite.problems);
       await this.rewriteQueue(rewrite, alongside);
-      return {ok: true, recordIds: action.changes.map(change => change.recordId)};
+      return {ok: true, recordIds: pending.changes.map(change => change.recordId)};
     });
   }
 
-  /** The officer has seen how a review ended, so the action can leave the list. */
-  acknowledge({seq}: Action): Promise<Outcome> {
+  /** The officer has seen how a review ended, so the pending change can leave the list. */
+  acknowledge({seq}: PendingChange): Promise<Outcome> {
     return this.attempt(async () => {
-      const action = this.queue.get(seq);
-      if (action?.state === 'review' && action.isPulled)
-        await this.queue.retire([action], this.now());
+      const pending = this.queue.get(seq);
+      if (pending?.state === 'review' && pending.isPulled)
+        await this.queue.retire([pending], this.now());
       return {ok: true, recordIds: []};
     });
   }
 
-  takeResults(sent: readonly Action[], reply: PushReply): Promise<void> {
+  takeResults(sent: readonly PendingChange[], reply: PushReply): Promise<void> {
     return this.inTurn(async () => {
       await this.confirmed.learnEpoch(reply.epoch);
       await this.proofs.add(reply, this.now());
-      const changed = answered(sent, reply.results, this.actions);
+      const changed = answered(sent, reply.results, this.pendingChanges);
       await this.queue.write(changed);
       if (changed.some(each => isRefused(each) || this.leftOut.has(each.seq))) this.refreshView();
-      await this.settleAgreed();
+      await this.dropAgreed();
     });
   }
 
-  takeRefusal(sent: readonly Action[], refusal: Action['refusal']): Promise<void> {
-    const failed = sent.map((action): Action => ({...action, state: 'failed', refusal}));
+  takeRefusal(sent: readonly PendingChange[], refusal: PendingChange['refusal']): Promise<void> {
+    const failed = sent.map((pending): PendingChange => ({...pending, state: 'failed', refusal}));
     return this.inTurn(() => this.queue.write(failed));
   }
 
@@ -192,18 +193,18 @@ export class Store {
     return this.inTurn(async () => {
       const {confirmed, queue} = this;
       await this.proofs.add(page, this.now());
-      await this.shelve(notesForPage(page, this));
+      await this.writeLocally(notesForPage(page, this));
       let isViewStale = await confirmed.append(page, this.now());
       try {
         if (page.more) return;
-        const {put, retired} = afterPull(this.actions, confirmed.book);
+        const {put, retired} = afterPull(this.pendingChanges, confirmed.book);
         isViewStale ||= put.length + retired.length > 0;
         for (const run of inRuns(put)) await queue.write(run);
         await queue.retire(retired, this.now());
       } finally {
         if (isViewStale) this.refreshView();
       }
-      await this.settleAgreed();
+      await this.dropAgreed();
     });
   }
 
@@ -217,7 +218,7 @@ export class Store {
   }
 
   /** With those that the server has taken in the last days. */
-  allActions = () => this.inTurn(() => this.queue.withKept());
+  pendingAndKept = () => this.inTurn(() => this.queue.withKept());
 
   allProofs = () => this.inTurn(() => this.proofs.all());
 
@@ -245,7 +246,9 @@ export class Store {
       await this.confirmed.dropAll();
       this.refreshView();
       if (isLost) await this.queue.dropKept();
-      await this.shelve(this.shelves.all(reviewNotes).map(({id}) => reviewNotes.remove(id)));
+      await this.writeLocally(
+        this.localTables.all(reviewNotes).map(({id}) => reviewNotes.remove(id)),
+      );
     });
   }
 
@@ -260,39 +263,39 @@ export class Store {
     for (const row of olderHistory) view.book.put(row.entity, fromRow(row));
     const historyFrom = olderHistory.length > 0 ? '' : this.pullState.historyFrom;
     const hasOldVersions = this.pullState.hasOldVersions ?? false;
-    const openSheets = this.shelves.all(sheetDrafts);
+    const openSheets = this.localTables.all(sheetDrafts);
     const at = this.now();
     return prepare(edits, {view, owner, at, newId, hasOldVersions, openSheets, historyFrom});
   }
 
   private settingForDecision() {
-    const {actions, confirmedBook, pullState, owner, view, queue} = this;
-    const known = {actions, confirmedBook, pullState, ...view};
+    const {pendingChanges, confirmedBook, pullState, owner, view, queue} = this;
+    const known = {pendingChanges, confirmedBook, pullState, ...view};
     return {...known, owner, newId: this.newIds(), nextSeq: queue.nextSeq};
   }
 
-  private async rewriteQueue({put = [], drop}: Rewrite, alongside: ShelfWrite[] = []) {
-    await this.queue.write(put, drop, this.shelves.encode(alongside));
-    this.shelves.take(alongside);
+  private async rewriteQueue({put = [], drop}: Rewrite, alongside: LocalWrite[] = []) {
+    await this.queue.write(put, drop, this.localTables.encode(alongside));
+    this.localTables.take(alongside);
     this.refreshView();
     this.queuedCount++;
   }
 
-  private async settleAgreed(): Promise<void> {
-    const action = this.actions.find(each => isAgreed(each, this));
-    if (!action) return;
-    await this.rewriteQueue(withoutAgreed(action, this.settingForDecision()));
-    return this.settleAgreed();
+  private async dropAgreed(): Promise<void> {
+    const pending = this.pendingChanges.find(each => isAgreed(each, this));
+    if (!pending) return;
+    await this.rewriteQueue(withoutAgreed(pending, this.settingForDecision()));
+    return this.dropAgreed();
   }
 
-  private async shelve(writes: ShelfWrite[]) {
+  private async writeLocally(writes: LocalWrite[]) {
     if (writes.length === 0) return;
-    await this.disk.write(this.shelves.encode(writes));
-    this.shelves.take(writes);
+    await this.disk.write(this.localTables.encode(writes));
+    this.localTables.take(writes);
   }
 
   private refreshView() {
-    this.view = replay(this.confirmed.book, this.actions, this.owner);
+    this.view = replay(this.confirmed.book, this.pendingChanges, this.owner);
     this.revision++;
   }
 

@@ -1,19 +1,19 @@
-import {HISTORY_DAYS} from '@field/core/changes/change';
-import {unsubmittedSheets} from '@field/core/lending/unpostedCash';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
+import {unsubmittedSheets} from '@field/core/collections/unpostedCash';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
-import {meetsOn} from '@field/core/values/meetings';
+import {meetsOn} from '@field/core/centers/meetings';
 import {sheetDrafts} from '../lending/sheets';
-import {isPending, isStuck} from '../store/action';
+import {isUnaccepted, isStuck} from '../store/pendingChange';
 import type {PullState} from '../store/confirmed';
 import type {Store} from '../store/store';
-import {chunkShelf, unsentCount} from '../tracking/points';
-import {isUnsent, type Upload, uploadShelf} from '../uploads/uploads';
+import {chunkTable, unsentCount} from '../tracking/points';
+import {isUnsent, type Upload, uploadTable} from '../uploads/uploads';
 import type {SyncStatus} from './syncer';
 
 type ServerLacks = {
   /** Stuck ones included. */
   saves: number;
-  stuckSaves: number;
+  stuckChanges: number;
   /** Failed ones included. */
   files: number;
   failedFiles: number;
@@ -49,18 +49,18 @@ export type SyncOverview = ServerLacks &
     lastSyncAt?: number;
   };
 
-function serverLacks({actions, shelves, pullState: {epoch}, owner}: Store): ServerLacks {
+function serverLacks({pendingChanges, localTables, pullState: {epoch}, owner}: Store): ServerLacks {
   // After a restore, a file counts until its record has been pulled again.
   const isLacking = (upload: Upload) =>
     isUnsent(upload) || (upload.state === 'uploaded' && upload.epoch !== epoch);
-  const files = shelves.all(uploadShelf).filter(isLacking);
+  const files = localTables.all(uploadTable).filter(isLacking);
   return {
-    saves: actions.filter(isPending).length,
-    stuckSaves: actions.filter(isStuck).length,
+    saves: pendingChanges.filter(isUnaccepted).length,
+    stuckChanges: pendingChanges.filter(isStuck).length,
     files: files.length,
     failedFiles: files.filter(({state}) => state === 'failed').length,
-    trackPoints: unsentCount(shelves.all(chunkShelf), epoch),
-    unsubmittedSheets: unsubmittedSheets(shelves.all(sheetDrafts), owner.branch).length,
+    trackPoints: unsentCount(localTables.all(chunkTable), epoch),
+    unsubmittedSheets: unsubmittedSheets(localTables.all(sheetDrafts), owner.branch).length,
   };
 }
 
@@ -82,7 +82,7 @@ function readyCentersOf({pullState, book}: Store, today: IsoDate): PhoneLacks['r
   const hasAll = progress ? progress.done === progress.total : lastSyncAt !== undefined;
   if (hasAll && centers.length > 0) return 'all';
   // `todayReady` speaks of the server's date when it sent the page.
-  const pulledOn = historyFrom && addDaysTo(historyFrom, HISTORY_DAYS);
+  const pulledOn = historyFrom && addDaysTo(historyFrom, POSTING_DAYS);
   const hasTodays = progress?.todayReady && pulledOn === today;
   return hasTodays && centers.some(center => meetsOn(center, today)) ? 'today' : 'none';
 }
@@ -92,7 +92,7 @@ export function overviewOf(
   {phase, trouble}: SyncStatus,
   today: IsoDate,
 ): SyncOverview {
-  const {pullState, actions} = store;
+  const {pullState} = store;
   const unsent = serverLacks(store);
   const pendingChanges = unsent.saves + unsent.files;
   const download = downloadOf(pullState);
@@ -101,7 +101,7 @@ export function overviewOf(
     if (download || pendingChanges + unsent.trackPoints + unsent.unsubmittedSheets > 0)
       return 'behind';
     if (trouble || store.recovery.isRecovering) return 'unconfirmed';
-    const awaitsPull = actions.some(({state}) => state === 'accepted');
+    const awaitsPull = store.pendingChanges.some(({state}) => state === 'accepted');
     return awaitsPull || phase !== 'idle' ? 'checking' : 'synced';
   }
 

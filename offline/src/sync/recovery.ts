@@ -1,4 +1,4 @@
-import {RECOVERY_LIMITS, type RecoveryRequest} from '@field/core/changes/recovery';
+import {RECOVERY_LIMITS, type RecoveryRequest} from '@field/core/protocol/recovery';
 import {chunk} from 'es-toolkit/array/chunk';
 import {LinkError} from '../http/linkError';
 import {inSmallRuns} from '../store/queue';
@@ -29,7 +29,7 @@ export class Recovery {
     if (isRecovering) throw new StillRecovering();
     if (epoch === (ownEpoch ?? epoch)) return store.endRecovery(lackingFiles);
 
-    const ids = (await store.allActions()).flatMap(({changes}) => changes[0]?.id ?? []);
+    const ids = (await store.pendingAndKept()).flatMap(({changes}) => changes[0]?.id ?? []);
     const lackingIds = new Set<string>();
     for (const sentIds of chunk(ids, RECOVERY_LIMITS.idsPerRequest)) {
       for (const id of (await send({sentIds})).lackingIds) lackingIds.add(id);
@@ -63,9 +63,9 @@ export class Recovery {
     let reply = await send({});
     const wanted = reply.wantedPushes.filter(push => !handedIn.pushes.has(push));
     // Newest first, so that what the backup holds is never sent.
-    const runs = wanted.length > 0 ? inSmallRuns(await store.allActions()).reverse() : [];
+    const runs = wanted.length > 0 ? inSmallRuns(await store.pendingAndKept()).reverse() : [];
     for (const run of runs) {
-      reply = await send({changes: run.flatMap(action => action.changes)});
+      reply = await send({changes: run.flatMap(pending => pending.changes)});
       if (reply.wantedPushes.length === 0) break;
     }
     for (const push of wanted) handedIn.pushes.add(push);

@@ -1,4 +1,4 @@
-import {isVersionMismatch} from '@field/core/protocol';
+import {isVersionMismatch} from '@field/core/protocol/version';
 import type {Store} from '../store/store';
 import type {Syncer} from './syncer';
 

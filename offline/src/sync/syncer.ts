@@ -1,9 +1,9 @@
-import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/changes/change';
-import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/changes/recovery';
+import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/protocol/sync';
+import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/protocol/recovery';
 import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
 import {createListeners} from '../listeners';
-import type {Action} from '../store/action';
+import type {PendingChange} from '../store/pendingChange';
 import {WriteFailed} from '../store/disk';
 import type {Store} from '../store/store';
 import {BATCH_CHANGES, nextBatch} from './batch';
@@ -20,9 +20,9 @@ export type Transport = {
 
 export type SyncStatus = {
   phase: 'idle' | 'pushing' | 'pulling';
-  /** The actions in the request that is under way, by `seq`. It is never stored. */
+  /** The pending changes in the request that is under way, by `seq`. It is never stored. */
   sending: ReadonlySet<number>;
-  /** How many actions this sync has had answered so far. */
+  /** How many pending changes this sync has had answered so far. */
   sent: number;
   /** Why the last sync stopped short. `restoring`: a restored server awaits other phones. */
   trouble?: LinkError['kind'] | 'restoring' | 'storage' | 'unexpected';
@@ -68,8 +68,8 @@ export class Syncer {
   syncNow = async (): Promise<void> => {
     this.transport.cutSilent?.();
     this.syncNowListeners.notify();
-    for (const action of this.store.actions) {
-      if (action.refusal) await this.store.decide(action, {kind: 'retry'});
+    for (const pending of this.store.pendingChanges) {
+      if (pending.refusal) await this.store.decide(pending, {kind: 'retry'});
     }
     return this.sync();
   };
@@ -83,17 +83,17 @@ export class Syncer {
         await this.recovery.finish();
         sentIds.clear();
       }
-      const batch = nextBatch(this.store.actions, sentIds, this.batchChanges);
+      const batch = nextBatch(this.store.pendingChanges, sentIds, this.batchChanges);
       if (batch.length > 0) await this.push(batch, sentIds);
       else isDone = await this.pull();
     }
     await this.store.compact();
   }
 
-  private async push(batch: Action[], sentIds: Set<string>) {
+  private async push(batch: PendingChange[], sentIds: Set<string>) {
     const {store} = this;
     const {epoch} = store.pullState;
-    const changes = batch.flatMap(action => action.changes);
+    const changes = batch.flatMap(pending => pending.changes);
     this.report({phase: 'pushing', sending: new Set(batch.map(({seq}) => seq))});
     let reply: PushReply;
     try {

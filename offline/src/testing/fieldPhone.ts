@@ -1,4 +1,4 @@
-import type {Profile} from '@field/core/branch';
+import type {Profile} from '@field/core/branch/branch';
 import {createRandom} from '@field/core/testing/random';
 import {createApi} from '../http/api';
 import {createLink, type GzipBody} from '../http/link';

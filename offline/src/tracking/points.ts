@@ -1,17 +1,17 @@
-import {dateField} from '@field/core/entities/fields';
-import {byTime, TRACKING, type TrackPoint, trackPointSchema} from '@field/core/tracks';
+import {dateField} from '@field/core/records/fields';
+import {byTime, TRACKING, type TrackPoint, trackPointSchema} from '@field/core/paths/tracks';
 import {DAY_MS, dayOf, type IsoDate} from '@field/core/values/dates';
 import {z} from 'zod';
 import type {Api} from '../http/api';
 import {inRuns} from '../store/disk';
-import {defineShelf, type ShelfWrite} from '../store/shelves';
+import {defineLocalTable, type LocalWrite} from '../store/localTables';
 import type {Store} from '../store/store';
 
 /** A new point rewrites only its own chunk, so it costs the same all day. */
 export const POINTS_PER_CHUNK = 20;
 const CHUNKS_PER_BATCH = TRACKING.perBatch / POINTS_PER_CHUNK;
 
-/** Long enough for a nightly backup to hold them, and short because shelves are in memory. */
+/** Long enough for a nightly backup to hold them, and short because local tables are in memory. */
 export const KEEP_SENT_DAYS = 3;
 
 const chunkSchema = z.object({
@@ -25,7 +25,7 @@ const chunkSchema = z.object({
 
 export type Chunk = z.output<typeof chunkSchema>;
 
-export const chunkShelf = defineShelf('track', chunkSchema);
+export const chunkTable = defineLocalTable('track', chunkSchema);
 
 export const todayIn = ({now, owner}: Store) => dayOf(now(), owner.branch.timeZone);
 
@@ -47,7 +47,7 @@ export const unsentCount = (chunks: readonly Chunk[], epoch: string | undefined)
 
 /** Sends what the server lacks. Sent points stay a few days, in case it is restored from a backup. */
 export async function sendPoints(store: Store, api: Pick<Api, 'post'>): Promise<void> {
-  const chunks = () => store.shelves.all(chunkShelf);
+  const chunks = () => store.localTables.all(chunkTable);
   const {epoch} = store.pullState;
   const unsentOf = (chunk: Chunk) => unsentIn(chunk, epoch);
   const unsent = chunks().filter(chunk => unsentOf(chunk).length > 0);
@@ -56,9 +56,9 @@ export async function sendPoints(store: Store, api: Pick<Api, 'post'>): Promise<
     await api.post('/tracks', {points: batch.flatMap(unsentOf)});
     // The open chunk may have grown meanwhile.
     await store.save(() =>
-      batch.flatMap(({id, points}): ShelfWrite | [] => {
-        const current = store.shelves.get(chunkShelf, id);
-        return current ? chunkShelf.put({...current, sent: points.length, lastSent}) : [];
+      batch.flatMap(({id, points}): LocalWrite | [] => {
+        const current = store.localTables.get(chunkTable, id);
+        return current ? chunkTable.put({...current, sent: points.length, lastSent}) : [];
       }),
     );
   }
@@ -66,6 +66,6 @@ export async function sendPoints(store: Store, api: Pick<Api, 'post'>): Promise<
     unsentOf(chunk).length === 0 &&
     (chunk.lastSent?.at ?? 0) < store.now() - KEEP_SENT_DAYS * DAY_MS;
   for (const run of inRuns(chunks().filter(isSafe))) {
-    await store.save(run.map(({id}) => chunkShelf.remove(id)));
+    await store.save(run.map(({id}) => chunkTable.remove(id)));
   }
 }

@@ -1,7 +1,7 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {startTestServer, type TestServer} from '@field/server/testing/testServer';
 import {openFieldPhone} from '../testing/fieldPhone';
-import {chunkShelf, KEEP_SENT_DAYS, pointsOn, POINTS_PER_CHUNK, sendPoints} from './points';
+import {chunkTable, KEEP_SENT_DAYS, pointsOn, POINTS_PER_CHUNK, sendPoints} from './points';
 import {Tracker, workingDayIn} from './tracker';
 
 const DATE = '2027-03-10';
@@ -40,7 +40,7 @@ async function fix(seconds: number, metersNorth: number, accuracyM = 10) {
   await phone.store.save([]);
 }
 
-const chunks = () => phone.store.shelves.all(chunkShelf);
+const chunks = () => phone.store.localTables.all(chunkTable);
 const stored = () => pointsOn(chunks(), DATE).map(({lat}) => Math.round(lat * 111_195));
 const served = async () => (await server.call(server.officer, 'GET', `/tracks?date=${DATE}`)).body;
 

@@ -1,25 +1,25 @@
-import {dateField} from '@field/core/entities/fields';
-import {isWorthKeeping, trackPointSchema} from '@field/core/tracks';
+import {dateField} from '@field/core/records/fields';
+import {isWorthKeeping, trackPointSchema} from '@field/core/paths/tracks';
 import {type IsoDate, nextMidnight} from '@field/core/values/dates';
 import type {Point} from '@field/core/values/geo';
 import {z} from 'zod';
 import type {Api} from '../http/api';
 import {LinkError} from '../http/linkError';
-import {defineShelf} from '../store/shelves';
+import {defineLocalTable} from '../store/localTables';
 import type {Outcome, Store} from '../store/store';
 import type {Syncer} from '../sync/syncer';
-import {chunkShelf, sendPoints, todayIn, withPoint} from './points';
+import {chunkTable, sendPoints, todayIn, withPoint} from './points';
 
 /** It exists from Start Day to Stop Day, so a launch after a kill knows to go on. */
 export type WorkingDay = {id: string; date: IsoDate; startedAt: number};
 
 const CURRENT = 'current';
-const dayShelf = defineShelf<WorkingDay>(
+const dayTable = defineLocalTable<WorkingDay>(
   'workingDay',
   z.object({id: z.string(), date: dateField, startedAt: z.number()}),
 );
 
-export const workingDayIn = (store: Store) => store.shelves.get(dayShelf, CURRENT);
+export const workingDayIn = (store: Store) => store.localTables.get(dayTable, CURRENT);
 
 type Fix = Point & {accuracyM: number};
 
@@ -60,7 +60,7 @@ export class Tracker {
   async startDay(): Promise<Outcome> {
     const {store} = this.options;
     const day = {id: CURRENT, date: todayIn(store), startedAt: store.now()};
-    const outcome = await store.save([dayShelf.put(day)]);
+    const outcome = await store.save([dayTable.put(day)]);
     this.openChunkId = '';
     await this.check();
     return outcome;
@@ -69,7 +69,7 @@ export class Tracker {
   async stopDay(): Promise<Outcome> {
     const {store, syncer} = this.options;
     this.release();
-    const outcome = await store.save([dayShelf.remove(CURRENT)]);
+    const outcome = await store.save([dayTable.remove(CURRENT)]);
     void syncer.sync();
     return outcome;
   }
@@ -98,7 +98,7 @@ export class Tracker {
     const dayDate = todayIn(store);
     if (workingDayIn(store)?.date !== dayDate) return this.check();
     const position = {lat, lng, accuracyM, at: store.now()};
-    const open = () => store.shelves.get(chunkShelf, this.openChunkId);
+    const open = () => store.localTables.get(chunkTable, this.openChunkId);
     const isWanted = () => isWorthKeeping(position, open()?.points.at(-1));
     if (!isWanted()) return;
     await store.save(newId => {
@@ -108,11 +108,11 @@ export class Tracker {
       if (!point || !isWanted()) return [];
       const chunk = withPoint(open(), point);
       this.openChunkId = chunk.id;
-      return [chunkShelf.put(chunk)];
+      return [chunkTable.put(chunk)];
     });
   }
 
-  /** She can no longer reach Stop Day. */
+  /** The officer can no longer reach Stop Day. */
   private stopIfRevoked() {
     const {phase, trouble} = this.options.syncer.status;
     if (this.stopFollowing && phase === 'idle' && trouble === 'revoked') void this.stopDay();

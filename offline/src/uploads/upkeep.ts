@@ -1,25 +1,25 @@
-import {KEEP_DAYS} from '@field/core/changes/recovery';
+import {KEEP_DAYS} from '@field/core/protocol/recovery';
 import {DAY_MS} from '@field/core/values/dates';
-import type {Action} from '../store/action';
+import type {PendingChange} from '../store/pendingChange';
 import {deletion} from '../store/edits';
-import type {Saving, Store} from '../store/store';
-import {isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
+import type {StoreWrite, Store} from '../store/store';
+import {isUnsent, queueUpload, type Upload, uploadTable} from './uploads';
 
-export type Onboarding = {action: Action; changeId: string};
+export type Onboarding = {pending: PendingChange; changeId: string};
 
-/** The actions that create a client, by her id. */
-export function onboardingsIn(actions: readonly Action[]): Map<string, Onboarding> {
+/** The pending changes that create a client, by her id. */
+export function onboardingsIn(pendingChanges: readonly PendingChange[]): Map<string, Onboarding> {
   const found = new Map<string, Onboarding>();
-  for (const action of actions) {
-    for (const {id, entity, op, recordId} of action.changes) {
-      if (entity === 'client' && op === 'create') found.set(recordId, {action, changeId: id});
+  for (const pending of pendingChanges) {
+    for (const {id, entity, op, recordId} of pending.changes) {
+      if (entity === 'client' && op === 'create') found.set(recordId, {pending, changeId: id});
     }
   }
   return found;
 }
 
 /** What must happen to an upload in the light of the records: writes, `forget`, or nothing. */
-export function upkeepOf(upload: Upload, store: Store): Saving[] | 'forget' | undefined {
+export function upkeepOf(upload: Upload, store: Store): StoreWrite[] | 'forget' | undefined {
   const {id, state, settledAt = Infinity} = upload;
   const {epoch, lastSyncAt, staleBefore} = store.pullState;
   const isExpired = settledAt < store.now() - KEEP_DAYS * DAY_MS;
@@ -34,7 +34,7 @@ export function upkeepOf(upload: Upload, store: Store): Saving[] | 'forget' | un
   if (store.confirmedBook.get('document', id) && !isFileLacking) {
     if (upload.isPulled && upload.epoch === epoch) return isExpired ? 'forget' : undefined;
     const pulled = {state: 'uploaded', isPulled: true, epoch, settledAt: store.now()} as const;
-    return [uploadShelf.replace({...upload, refusal: undefined, ...pulled})];
+    return [uploadTable.replace({...upload, refusal: undefined, ...pulled})];
   }
   // The server was restored from a backup that lacks it.
   if (state !== 'local' && upload.epoch !== epoch) return [queueUpload(upload.file, upload)];

@@ -14,7 +14,7 @@ import {openFieldPhone} from '../testing/fieldPhone';
 import {toEdit} from '../testing/toEdit';
 import type {Folder} from './transfer';
 import {Uploader} from './uploader';
-import {documentRemoval, documentsOf, queueUpload, uploadShelf} from './uploads';
+import {documentRemoval, documentsOf, queueUpload, uploadTable} from './uploads';
 
 const FILE = {name: 'photo.jpg', mime: 'image/jpeg', sizeBytes: JPEG_BYTES.length};
 
@@ -60,7 +60,7 @@ afterEach(async () => {
   await server.close();
 });
 
-const upload = () => phone.store.shelves.get(uploadShelf, 'document-1');
+const upload = () => phone.store.localTables.get(uploadTable, 'document-1');
 const queued = (clientId = 'client-1') =>
   queueUpload(FILE, {id: 'document-1', clientId, kind: 'photo'});
 
@@ -120,7 +120,7 @@ test('after three retries it has failed, until she retries it', async () => {
 
 test('Sync now retries every failed file, but not one that is gone from the phone', async () => {
   const target = {clientId: 'client-1', kind: 'photo'} as const;
-  const states = () => phone.store.shelves.all(uploadShelf).map(({state}) => state);
+  const states = () => phone.store.localTables.all(uploadTable).map(({state}) => state);
   server.switches.failing = true;
   await phone.store.save([
     queued(),
@@ -185,7 +185,7 @@ test('a discarded onboarding takes its photo with it', async () => {
   await onboard('K7654321');
   await settle();
   expect(upload()?.state).toBe('local');
-  await phone.store.decide(phone.store.actions[0]!, {kind: 'keepServer'});
+  await phone.store.decide(phone.store.pendingChanges[0]!, {kind: 'keepServer'});
   await settle();
   expect([attempts, upload(), onPhone.size]).toEqual([0, undefined, 0]);
 });

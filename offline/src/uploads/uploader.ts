@@ -1,14 +1,14 @@
-import {isVersionMismatch} from '@field/core/protocol';
+import {isVersionMismatch} from '@field/core/protocol/version';
 import {CoalescedTask} from '../coalescedTask';
 import {LinkError} from '../http/linkError';
 import {SILENT_MS, SilenceWatch} from '../http/silenceWatch';
 import {createListeners} from '../listeners';
-import {isPending, isStuck} from '../store/action';
-import type {Saving, Store} from '../store/store';
+import {isUnaccepted, isStuck} from '../store/pendingChange';
+import type {StoreWrite, Store} from '../store/store';
 import type {Syncer, SyncStatus} from '../sync/syncer';
 import {type Folder, sendUpload, type TransferApi} from './transfer';
 import {onboardingsIn, upkeepOf} from './upkeep';
-import {canRetry, isUnsent, queueUpload, type Upload, uploadShelf} from './uploads';
+import {canRetry, isUnsent, queueUpload, type Upload, uploadTable} from './uploads';
 
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
 /** Behind a buffering proxy a live upload is silent too, so repeated taps must not starve it. */
@@ -89,7 +89,7 @@ export class Uploader {
     this.transfer?.watch.cutIfSilent();
     this.endRests();
     this.failures.clear();
-    for (const upload of store.shelves.all(uploadShelf).filter(canRetry)) {
+    for (const upload of store.localTables.all(uploadTable).filter(canRetry)) {
       await store.save(() =>
         this.find(upload.id) === upload ? [queueUpload(upload.file, upload)] : [],
       );
@@ -101,7 +101,7 @@ export class Uploader {
     this.resting.clear();
   }
 
-  private find = (id: string) => this.options.store.shelves.get(uploadShelf, id);
+  private find = (id: string) => this.options.store.localTables.get(uploadTable, id);
 
   private async run(): Promise<void> {
     if (this.isStopped) return;
@@ -115,8 +115,8 @@ export class Uploader {
     }
   }
 
-  /** Saves only if she has not changed the upload since it was read. */
-  private async saveFor(upload: Upload, writes: Saving[]) {
+  /** Saves only if the upload has not changed since it was read. */
+  private async saveFor(upload: Upload, writes: StoreWrite[]) {
     const outcome = await this.options.store.save(() =>
       this.find(upload.id) === upload ? writes : [],
     );
@@ -125,18 +125,18 @@ export class Uploader {
 
   private async forget(upload: Upload) {
     await this.options.folder.remove(upload.file.name);
-    await this.saveFor(upload, [uploadShelf.remove(upload.id)]);
+    await this.saveFor(upload, [uploadTable.remove(upload.id)]);
   }
 
   private async tidy() {
     const {store, syncer} = this.options;
-    const onboardings = onboardingsIn(store.actions);
+    const onboardings = onboardingsIn(store.pendingChanges);
     const isGone = (id: string) => !onboardings.has(id) && !store.book.get('client', id);
     const discarded = new Set([...this.stuckClients].filter(isGone));
-    const stuck = [...onboardings].filter(([, {action}]) => isStuck(action));
+    const stuck = [...onboardings].filter(([, {pending}]) => isStuck(pending));
     this.stuckClients = new Set(stuck.map(([clientId]) => clientId));
 
-    for (const upload of store.shelves.all(uploadShelf)) {
+    for (const upload of store.localTables.all(uploadTable)) {
       const isDiscarded = isUnsent(upload) && discarded.has(upload.clientId);
       // A phone that has lost its access keeps no copy of what the server has.
       const isRevoked = upload.state === 'uploaded' && syncer.status.trouble === 'revoked';
@@ -148,10 +148,10 @@ export class Uploader {
   private async sendNext() {
     const {store, syncer, api, folder} = this.options;
     if (this.isStopped || isCutOff(syncer.status)) return;
-    const onboardings = onboardingsIn(store.actions);
-    const upload = store.shelves.all(uploadShelf).find(({id, clientId, state}) => {
-      const action = onboardings.get(clientId)?.action;
-      return state === 'local' && !this.resting.has(id) && !(action && isPending(action));
+    const onboardings = onboardingsIn(store.pendingChanges);
+    const upload = store.localTables.all(uploadTable).find(({id, clientId, state}) => {
+      const pending = onboardings.get(clientId)?.pending;
+      return state === 'local' && !this.resting.has(id) && !(pending && isUnaccepted(pending));
     });
     if (!upload) return;
 
@@ -174,7 +174,7 @@ export class Uploader {
           if (fraction > 0) this.report({id, fraction});
         },
       });
-      await this.settle(upload, {state: 'uploaded'});
+      await this.finish(upload, {state: 'uploaded'});
       void syncer.sync();
     } catch (error) {
       if (!(error instanceof LinkError)) throw error;
@@ -191,13 +191,13 @@ export class Uploader {
     const {syncer, retryDelaysMs = RETRY_DELAYS_MS} = this.options;
     const {id} = upload;
     // Even an unknown client's file is kept: after a restore, another phone may yet bring her back.
-    if (kind === 'refused') return this.settle(upload, {state: 'failed', refusal: {code, message}});
-    // If a sync cannot get through either, she is offline, which uses up no retry.
+    if (kind === 'refused') return this.finish(upload, {state: 'failed', refusal: {code, message}});
+    // If a sync cannot get through either, the phone is offline, which uses up no retry.
     await syncer.sync();
     if (this.isStopped || isCutOff(syncer.status)) return;
     const failures = this.failures.get(id) ?? 0;
     const delay = retryDelaysMs[failures];
-    if (delay === undefined) return this.settle(upload, {state: 'failed'});
+    if (delay === undefined) return this.finish(upload, {state: 'failed'});
     this.failures.set(id, failures + 1);
     this.resting.set(
       id,
@@ -205,11 +205,11 @@ export class Uploader {
     );
   }
 
-  private settle(upload: Upload, outcome: Pick<Upload, 'state' | 'refusal'>) {
+  private finish(upload: Upload, outcome: Pick<Upload, 'state' | 'refusal'>) {
     const {now, pullState} = this.options.store;
     this.failures.delete(upload.id);
     const settled = {...upload, ...outcome, settledAt: now(), epoch: pullState.epoch};
-    return this.saveFor(upload, [uploadShelf.replace(settled)]);
+    return this.saveFor(upload, [uploadTable.replace(settled)]);
   }
 
   private report(sending: Uploader['sending']) {

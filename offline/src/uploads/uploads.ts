@@ -1,8 +1,8 @@
-import {DOCUMENT_KINDS} from '@field/core/entities/document';
+import {DOCUMENT_KINDS} from '@field/core/clients/document';
 import {z} from 'zod';
 import {deletion, revision} from '../store/edits';
-import {defineShelf, type ShelfWrite} from '../store/shelves';
-import type {Saving, Store} from '../store/store';
+import {defineLocalTable, type LocalWrite} from '../store/localTables';
+import type {StoreWrite, Store} from '../store/store';
 
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
@@ -32,7 +32,7 @@ const uploadSchema = z.object({
 
 export type Upload = z.output<typeof uploadSchema>;
 
-export const uploadShelf = defineShelf('uploads', uploadSchema);
+export const uploadTable = defineLocalTable('uploads', uploadSchema);
 
 export const isUnsent = ({state}: Upload) => state === 'local' || state === 'failed';
 
@@ -40,14 +40,14 @@ export const canRetry = ({state, refusal}: Upload) =>
   state === 'failed' && refusal?.code !== 'fileLost';
 
 /** Put this in the `store.save` that refers to the file, so that both are saved or neither. */
-export const queueUpload = (file: KeptFile, {id, clientId, kind}: UploadTarget): ShelfWrite =>
-  uploadShelf.put({id, clientId, kind, file, state: 'local'});
+export const queueUpload = (file: KeptFile, {id, clientId, kind}: UploadTarget): LocalWrite =>
+  uploadTable.put({id, clientId, kind, file, state: 'local'});
 
 /** What `store.save` needs to delete a document, whether or not it was uploaded. */
-export function documentRemoval({book, shelves, now}: Store, id: string): Saving[] {
-  const upload = shelves.get(uploadShelf, id);
+export function documentRemoval({book, localTables, now}: Store, id: string): StoreWrite[] {
+  const upload = localTables.get(uploadTable, id);
   const withdrawal = upload
-    ? [uploadShelf.put({...upload, state: 'withdrawn', settledAt: now()})]
+    ? [uploadTable.put({...upload, state: 'withdrawn', settledAt: now()})]
     : [];
   if (book.get('document', id) || !upload) return [deletion('document', id), ...withdrawal];
   const {clientId} = upload;
@@ -68,12 +68,12 @@ export type ClientDocument = UploadTarget & {
 };
 
 /** A client's documents: those still on their way first, then the server's. */
-export function documentsOf({book, shelves}: Store, clientId: string): ClientDocument[] {
+export function documentsOf({book, localTables}: Store, clientId: string): ClientDocument[] {
   const isDismissed = (id: string) =>
     book.find('reviewItem', 'status', 'dismissed').some(({outline}) => outline?.documentId === id);
-  const isWithdrawn = (id: string) => shelves.get(uploadShelf, id)?.state === 'withdrawn';
-  const onTheirWay = shelves
-    .all(uploadShelf)
+  const isWithdrawn = (id: string) => localTables.get(uploadTable, id)?.state === 'withdrawn';
+  const onTheirWay = localTables
+    .all(uploadTable)
     .filter(({id, ...upload}) => upload.clientId === clientId && !book.peek('document', id))
     .filter(upload => !upload.isPulled && !isDismissed(upload.id))
     .map(upload => ({...upload.file, id: upload.id, clientId, kind: upload.kind, upload}));

@@ -1,9 +1,9 @@
-import type {Role} from '@field/core/branch';
-import {foldUsername} from '@field/core/signIn';
+import type {Role} from '@field/core/branch/branch';
+import {foldUsername} from '@field/core/protocol/signIn';
 import {refusal} from '../http/errors';
 import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
-import {saveOfficer} from '../sync/saveOfficer';
+import {saveOfficer} from './saveOfficer';
 import {hashPassword, newOneTimePassword} from './passwords';
 import {sha256} from './secrets';
 import {forgetAttempts} from './throttle';
@@ -52,7 +52,7 @@ export type NewOfficer = {
   username: string;
   password: string;
   isOneTime?: boolean;
-  /** Missing when the operator adds her from the command line. */
+  /** Missing when the operator adds the officer from the command line. */
   addedBy?: string;
 };
 
@@ -94,7 +94,7 @@ export async function setPassword(db: Db, id: string, password: string, isOneTim
   });
 }
 
-/** Gives her a one-time password, which it returns. */
+/** Gives the account a one-time password, which it returns. */
 export async function resetPassword(db: Db, {id, username}: {id: string; username: string}) {
   const oneTimePassword = newOneTimePassword();
   await setPassword(db, id, oneTimePassword, true);

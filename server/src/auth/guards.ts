@@ -1,7 +1,7 @@
 import type {FastifyRequest} from 'fastify';
 import {ApiError} from '../http/errors';
 import type {Api, Services} from '../routes/routes';
-import type {Caller} from '../sync/caller';
+import type {Caller} from './caller';
 import {deactivated, notSignedIn, signedOut} from './refusals';
 import {type Bearer, findBearer} from './sessions';
 

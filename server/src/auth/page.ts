@@ -1,5 +1,5 @@
 import {LOGO} from '@field/core/logo';
-import {AUTH_PATHS} from '@field/core/signIn';
+import {AUTH_PATHS} from '@field/core/protocol/signIn';
 import escapeHtml from 'escape-html';
 import {type PageText, pageText} from './pageTexts';
 import {PASSWORD_LENGTH} from './passwords';

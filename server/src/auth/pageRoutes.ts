@@ -1,5 +1,5 @@
 import formbody from '@fastify/formbody';
-import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/signIn';
+import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {Routes} from '../routes/routes';

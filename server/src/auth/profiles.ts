@@ -1,5 +1,5 @@
-import type {Profile} from '@field/core/branch';
-import type {OfficerSummary} from '@field/core/signIn';
+import type {Profile} from '@field/core/branch/branch';
+import type {OfficerSummary} from '@field/core/protocol/signIn';
 import {branchOf} from '../store/branches';
 import {selectRecords} from '../store/records';
 import type {Db} from '../store/tables';

@@ -1,8 +1,8 @@
 import {createHmac} from 'node:crypto';
-import type {Role} from '@field/core/branch';
-import {type Grant, SESSION_MS} from '@field/core/signIn';
+import type {Role} from '@field/core/branch/branch';
+import {type Grant, SESSION_MS} from '@field/core/protocol/signIn';
 import type {Db} from '../store/tables';
-import type {Caller} from '../sync/caller';
+import type {Caller} from './caller';
 import {listOfficers, profileOf} from './profiles';
 import {deactivated, notEnabled, notSignedIn, signedOut} from './refusals';
 import {newSecret, sha256} from './secrets';

@@ -1,4 +1,4 @@
-import {SESSION_MS} from '@field/core/signIn';
+import {SESSION_MS} from '@field/core/protocol/signIn';
 import {signInForm} from '../testing/signInForm';
 import {startTestServer, TEST_PASSWORD, type TestServer} from '../testing/testServer';
 import {addAccount} from './accounts';

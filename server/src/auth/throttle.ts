@@ -1,4 +1,4 @@
-import {foldUsername} from '@field/core/signIn';
+import {foldUsername} from '@field/core/protocol/signIn';
 import type {Db} from '../store/tables';
 import {newSecret, sha256} from './secrets';
 

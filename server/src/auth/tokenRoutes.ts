@@ -6,7 +6,7 @@ import {
   grantSchema,
   PHONE_REDIRECT,
   tokenField,
-} from '@field/core/signIn';
+} from '@field/core/protocol/signIn';
 import {DAY_MS} from '@field/core/values/dates';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';

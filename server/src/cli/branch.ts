@@ -1,5 +1,5 @@
-import type {Branch} from '@field/core/branch';
-import {nameField} from '@field/core/entities/fields';
+import type {Branch} from '@field/core/branch/branch';
+import {nameField} from '@field/core/records/fields';
 import {foldForSearch} from '@field/core/values/text';
 import {Command, InvalidArgumentError} from 'commander';
 import {isSupportedCountry} from 'libphonenumber-js';

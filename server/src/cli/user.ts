@@ -1,5 +1,5 @@
 import {text} from 'node:stream/consumers';
-import {newOfficerSchema} from '@field/core/signIn';
+import {newOfficerSchema} from '@field/core/protocol/signIn';
 import askPassword from '@inquirer/password';
 import {Command} from 'commander';
 import {accountNamed, addOfficer, resetPassword} from '../auth/accounts';

@@ -1,15 +1,15 @@
 import {createHash} from 'node:crypto';
-import type {Change} from '@field/core/changes/change';
-import type {Document} from '@field/core/entities/document';
+import type {Change} from '@field/core/records/change';
+import type {Document} from '@field/core/clients/document';
 import {refusal} from '../http/errors';
 import {noteFileReturned} from '../recovery/recovery';
 import type {Services} from '../routes/routes';
 import {selectRows} from '../store/records';
 import type {Db} from '../store/tables';
 import {loadAnswers} from '../sync/answers';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {pushChanges} from '../sync/push';
-import {reachRecord} from '../sync/reach';
+import {reachRecord} from '../auth/reach';
 import {removeDismissed} from './removeUnwanted';
 
 export type NewDocument = Pick<Document, 'id' | 'clientId' | 'kind' | 'mime'> & {

@@ -1,4 +1,4 @@
-import {heldFileOf} from '@field/core/review/heldWork';
+import {heldFileOf} from '@field/core/review/heldChanges';
 import {z} from 'zod';
 import type {Services} from '../routes/routes';
 import {selectRecords} from '../store/records';

@@ -1,4 +1,4 @@
-import {APP_VERSION_HEADER} from '@field/core/protocol';
+import {APP_VERSION_HEADER} from '@field/core/protocol/version';
 import type {FastifyError, FastifyInstance, FastifyServerOptions} from 'fastify';
 
 export type LogStream = {write(line: string): void};

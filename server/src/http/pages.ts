@@ -1,7 +1,7 @@
 import {sep} from 'node:path';
 import helmet from '@fastify/helmet';
 import serveFolder from '@fastify/static';
-import {PHONE_REDIRECT} from '@field/core/signIn';
+import {PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {FastifyInstance} from 'fastify';
 
 const SELF = "'self'";

@@ -1,4 +1,4 @@
-import {FIRST_PROTOCOL, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol';
+import {FIRST_PROTOCOL, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol/version';
 import type {FastifyInstance} from 'fastify';
 import {ApiError} from './errors';
 

@@ -1,11 +1,11 @@
-import type {Row} from '@field/core/changes/change';
-import {KEEP_DAYS} from '@field/core/changes/recovery';
-import type {Officer} from '@field/core/entities/officer';
+import type {Row} from '@field/core/protocol/sync';
+import {KEEP_DAYS} from '@field/core/protocol/recovery';
+import type {Officer} from '@field/core/branch/officer';
 import {DAY_MS} from '@field/core/values/dates';
 import {type Author, fromColumns} from '../store/columns';
 import {selectRows} from '../store/records';
 import type {BranchRow, Db} from '../store/tables';
-import {saveOfficer} from '../sync/saveOfficer';
+import {saveOfficer} from '../auth/saveOfficer';
 import {prove} from './proofs';
 
 /** Officers are changed online, so every phone that pulls such a change keeps a proof of it. */

@@ -1,9 +1,9 @@
 import {createCipheriv, createDecipheriv, createHmac} from 'node:crypto';
 import {deflateRawSync, inflateRawSync} from 'node:zlib';
-import type {Officer} from '@field/core/entities/officer';
+import type {Officer} from '@field/core/branch/officer';
 import type {Author} from '../store/columns';
 import type {BranchRow} from '../store/tables';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 
 /** For each epoch, the last of its numbered pushes that the branch holds: a version vector. */
 export type Heads = Record<string, {number: number; officerId: string}>;

@@ -1,7 +1,7 @@
-import type {Proofs} from '@field/core/changes/change';
-import {proofIdOf} from '@field/core/changes/recovery';
+import type {Proofs} from '@field/core/protocol/sync';
+import {proofIdOf} from '@field/core/protocol/recovery';
 import type {BranchRow, Db} from '../store/tables';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {type Heads, type LoggedPush, prove} from './proofs';
 
 /** In the evening rush many are on their way at once, and a reply must stay small. */

@@ -1,10 +1,10 @@
-import type {Change} from '@field/core/changes/change';
-import type {RecoveryReply, RecoveryRequest, RecoveryStanding} from '@field/core/changes/recovery';
+import type {Change} from '@field/core/records/change';
+import type {RecoveryReply, RecoveryRequest, RecoveryStanding} from '@field/core/protocol/recovery';
 import {sumAmounts} from '@field/core/values/money';
 import {findBranch, withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
 import {loadAnswers} from '../sync/answers';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {
   awaitedPushesOf,
   awaitHeads,

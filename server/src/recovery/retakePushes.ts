@@ -1,9 +1,9 @@
-import type {EntityName, Records} from '@field/core/entities/records';
+import type {EntityName, Records} from '@field/core/records/record';
 import {branchOf, withBranchLock} from '../store/branches';
 import {selectRows} from '../store/records';
 import type {BranchRow, Db} from '../store/tables';
 import {applyPush} from '../sync/applyPush';
-import {LoadedBook} from '../sync/loadedBook';
+import {LoadedBook} from '../store/loadedBook';
 import {readItem} from '../sync/readChanges';
 import {awaitedPushesOf, headsAhead, pushIn, unitsIn} from './awaitedPushes';
 import type {LoggedPush} from './proofs';

@@ -1,6 +1,6 @@
-import type {Book} from '@field/core/changes/book';
-import {formerValues} from '@field/core/changes/payload';
-import {entityOf} from '@field/core/entities/registry';
+import type {Book} from '@field/core/records/book';
+import {formerValues} from '@field/core/protocol/payload';
+import {entityOf} from '@field/core/entities';
 import {stringify} from 'safe-stable-stringify';
 import type {BranchRow} from '../store/tables';
 import type {Item} from '../sync/readChanges';

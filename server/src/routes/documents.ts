@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import multipart from '@fastify/multipart';
-import {DOCUMENT_KINDS} from '@field/core/entities/document';
-import {idField} from '@field/core/entities/fields';
-import {heldFileOf} from '@field/core/review/heldWork';
+import {DOCUMENT_KINDS} from '@field/core/clients/document';
+import {idField} from '@field/core/records/fields';
+import {heldFileOf} from '@field/core/review/heldChanges';
 import {checkFile, fileTooLarge, MAX_FILE_BYTES} from '@field/core/values/files';
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
@@ -11,9 +11,9 @@ import {FILE_KEY} from '../files/fileStore';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError, parseOrRefuse, refusal} from '../http/errors';
 import {selectRecords} from '../store/records';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {pushChanges} from '../sync/push';
-import {reachRecord} from '../sync/reach';
+import {reachRecord} from '../auth/reach';
 import type {Routes} from './routes';
 
 const LIMITS = {fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000};

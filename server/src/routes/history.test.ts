@@ -1,4 +1,4 @@
-import {HISTORY_PAGE_SIZE} from '@field/core/changes/history';
+import {HISTORY_PAGE_SIZE} from '@field/core/protocol/history';
 import {clientWork} from '../testing/clientWork';
 import {startTestServer, TEST_START, type TestServer} from '../testing/testServer';
 

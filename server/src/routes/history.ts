@@ -1,10 +1,10 @@
-import {historyPageSchema} from '@field/core/changes/history';
-import {idField} from '@field/core/entities/fields';
+import {historyPageSchema} from '@field/core/protocol/history';
+import {idField} from '@field/core/records/fields';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {problemText} from '../problemText';
 import {readHistory} from '../store/history';
-import {reachRecord} from '../sync/reach';
+import {reachRecord} from '../auth/reach';
 import type {Routes} from './routes';
 
 export const historyRoutes: Routes = (api, {database: {db}}) => {

@@ -1,10 +1,10 @@
-import {idField} from '@field/core/entities/fields';
+import {idField} from '@field/core/records/fields';
 import {
   newOfficerSchema,
   officerListSchema,
   officerReplySchema,
   passwordReplySchema,
-} from '@field/core/signIn';
+} from '@field/core/protocol/signIn';
 import {z} from 'zod';
 import {addOfficer, resetPassword} from '../auth/accounts';
 import {newOneTimePassword} from '../auth/passwords';
@@ -14,8 +14,8 @@ import {signOutAsLost} from '../auth/sessions';
 import {ApiError} from '../http/errors';
 import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
-import type {Caller} from '../sync/caller';
-import {saveOfficer} from '../sync/saveOfficer';
+import type {Caller} from '../auth/caller';
+import {saveOfficer} from '../auth/saveOfficer';
 import type {Routes} from './routes';
 
 const config = {adminOnly: true};

@@ -3,7 +3,7 @@ import {
   recoveryReplySchema,
   recoveryRequestSchema,
   recoveryStandingSchema,
-} from '@field/core/changes/recovery';
+} from '@field/core/protocol/recovery';
 import {bearerTokenOf} from '../auth/guards';
 import {notSignedIn} from '../auth/refusals';
 import {removeUnwantedFiles} from '../files/removeUnwanted';

@@ -1,16 +1,16 @@
-import {idField} from '@field/core/entities/fields';
+import {idField} from '@field/core/records/fields';
 import {
   clientLedgerSchema,
   collectionReportSchema,
   periodSchema,
   sheetEntriesSchema,
-} from '@field/core/lending/reports';
+} from '@field/core/collections/totals';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {selectCollectionReport} from '../store/collectionTotals';
 import {selectRecords} from '../store/records';
-import type {Caller} from '../sync/caller';
-import {reachRecord, type RecordName} from '../sync/reach';
+import type {Caller} from '../auth/caller';
+import {reachRecord, type RecordName} from '../auth/reach';
 import {type Routes, serializerCompiler} from './routes';
 
 const params = z.object({id: idField});

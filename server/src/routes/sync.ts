@@ -4,15 +4,15 @@ import {
   pullRequestSchema,
   pushReplySchema,
   pushRequestSchema,
-  SYNC_LIMITS,
-} from '@field/core/changes/change';
+} from '@field/core/protocol/sync';
+import {SYNC_LIMITS} from '@field/core/records/change';
 import {z} from 'zod';
 import {noteSync} from '../auth/accounts';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
 import {noteDelivered} from '../recovery/pushLog';
-import {BadCursor} from '../sync/cursor';
-import {pullChanges} from '../sync/pull';
+import {BadCursor} from '../feed/cursor';
+import {pullChanges} from '../feed/pull';
 import {pushChanges} from '../sync/push';
 import {type Routes, serializerCompiler} from './routes';
 

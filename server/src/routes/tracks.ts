@@ -1,12 +1,12 @@
-import {dateField, idField} from '@field/core/entities/fields';
-import {dayPathSchema, TRACKING, trackPointSchema} from '@field/core/tracks';
+import {dateField, idField} from '@field/core/records/fields';
+import {dayPathSchema, TRACKING, trackPointSchema} from '@field/core/paths/tracks';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {selectRecords} from '../store/records';
 import {dayPathOf, savePoints} from '../tracks/dayPaths';
 import {type Routes, serializerCompiler} from './routes';
 
-const notHers = (message: string) => new ApiError(403, 'forbidden', message);
+const forbidden = (message: string) => new ApiError(403, 'forbidden', message);
 
 export const trackRoutes: Routes = (api, {database}) => {
   api.post(
@@ -21,7 +21,7 @@ export const trackRoutes: Routes = (api, {database}) => {
     },
     async ({caller, body: {points}}) => {
       if (points.some(({officerId = caller.id}) => officerId !== caller.id)) {
-        throw notHers('You can add only to your own path.');
+        throw forbidden('You can add only to your own path.');
       }
       await savePoints(database.db, caller, points);
       return {received: points.length};
@@ -40,7 +40,7 @@ export const trackRoutes: Routes = (api, {database}) => {
     },
     async ({caller, query: {officerId = caller.id, date}}) => {
       if (officerId !== caller.id && caller.role !== 'admin') {
-        throw notHers('You can read only your own path.');
+        throw forbidden('You can read only your own path.');
       }
       const [officer] = await selectRecords(database.db, caller.branchId, 'officer', 'id', [
         officerId,

@@ -1,9 +1,9 @@
-import {type Change, SYNC_LIMITS} from '@field/core/changes/change';
-import {idSeries, type NewId} from '@field/core/changes/ids';
-import type {EntityName, Records} from '@field/core/entities/records';
+import {type Change, SYNC_LIMITS} from '@field/core/records/change';
+import {idSeries, type NewId} from '@field/core/records/ids';
+import type {EntityName, Records} from '@field/core/records/record';
 import type {Random} from '@field/core/testing/random';
 import type {Database} from '../store/database';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {pushChanges} from '../sync/push';
 
 export const seededIds = (random: Random): NewId =>

@@ -89,7 +89,7 @@ export function disburse(admin: SampleAuthor, loanId: string, firstMeeting: IsoD
 
 type Meeting = {centerId: string; meetingDate: IsoDate; members: Member[]; random: Random};
 
-/** Most pay in full. One who is away pays nothing, and makes it up when she is back. */
+/** Most pay in full. A client who is away pays nothing, and makes it up at the next meeting. */
 export function holdMeeting(
   officer: SampleAuthor,
   {centerId, meetingDate, members, random}: Meeting,

@@ -1,9 +1,9 @@
-import type {Branch, Role} from '@field/core/branch';
+import type {Branch, Role} from '@field/core/branch/branch';
 import {createRandom, type Random} from '@field/core/testing/random';
 import {addDaysTo, DAY_MS, dayOf, type IsoDate, weekdayOf} from '@field/core/values/dates';
 import {addBranch, withBranchLock} from '../store/branches';
 import type {Database} from '../store/database';
-import {saveOfficer} from '../sync/saveOfficer';
+import {saveOfficer} from '../auth/saveOfficer';
 import {SampleAuthor, seededIds} from './author';
 import {addCenter, type SampleCenter} from './centers';
 import {
@@ -99,10 +99,15 @@ export async function addSampleBranch(
   const scene = {random, today, weeks, productId: addProducts(admin), at: founded};
   const centerCount = Math.ceil(clients / CLIENTS_PER_CENTER);
   const centers = Array.from({length: centerCount + 1}, (_, index) => {
-    const isHers = index < centerCount;
-    const center = addCenter(admin, {index, officer: isHers ? officer : colleague, today, random});
+    const isVisible = index < centerCount;
+    const center = addCenter(admin, {
+      index,
+      officer: isVisible ? officer : colleague,
+      today,
+      random,
+    });
     const first = index * CLIENTS_PER_CENTER;
-    const size = isHers ? Math.min(CLIENTS_PER_CENTER, clients - first) : COLLEAGUE_CLIENTS;
+    const size = isVisible ? Math.min(CLIENTS_PER_CENTER, clients - first) : COLLEAGUE_CLIENTS;
     const members = fillCenter(
       center,
       Array.from({length: size}, (_n, n) => first + n),

@@ -1,6 +1,6 @@
-import type {Branch} from '@field/core/branch';
+import type {Branch} from '@field/core/branch/branch';
 import {createRandom} from '@field/core/testing/random';
-import {TRACKING, type TrackPoint} from '@field/core/tracks';
+import {TRACKING, type TrackPoint} from '@field/core/paths/tracks';
 import {DAY_MS, dayOf, startOfDay} from '@field/core/values/dates';
 import type {Database} from '../store/database';
 import {selectRecords} from '../store/records';

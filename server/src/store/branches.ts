@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
-import type {Branch} from '@field/core/branch';
-import {idSeries} from '@field/core/changes/ids';
+import type {Branch} from '@field/core/branch/branch';
+import {idSeries} from '@field/core/records/ids';
 import type {BranchRow, Db} from './tables';
 
 export const newEpoch = () => randomBytes(6).toString('base64url');

@@ -1,5 +1,5 @@
-import type {CollectionReport, CollectionTotal, Period} from '@field/core/lending/reports';
-import {cashInHand} from '@field/core/lending/sheet';
+import type {CollectionReport, CollectionTotal, Period} from '@field/core/collections/totals';
+import {cashInHand} from '@field/core/collections/sheet';
 import {fromCents} from '@field/core/values/money';
 import type {Db} from './tables';
 

@@ -1,6 +1,6 @@
-import {kindOfField, unwrapField} from '@field/core/entities/fields';
-import type {AnyRecord, EntityName} from '@field/core/entities/records';
-import {ENTITY_NAMES, entityOf, storedFieldsOf} from '@field/core/entities/registry';
+import {kindOfField, unwrapField} from '@field/core/records/fields';
+import type {AnyRecord, EntityName} from '@field/core/records/record';
+import {ENTITY_NAMES, entityOf, storedFieldsOf} from '@field/core/entities';
 import {fromCents, toCents} from '@field/core/values/money';
 import {z} from 'zod';
 import type {RecordRow} from './tables';

@@ -1,14 +1,14 @@
-import {withFields} from '@field/core/changes/book';
-import {recordKey} from '@field/core/changes/change';
+import {withFields} from '@field/core/records/book';
+import {recordKey} from '@field/core/records/change';
 import {
   HISTORY_OF,
   HISTORY_PAGE_SIZE,
   type HistoryEntry,
   type HistoryPage,
   type HistorySubject,
-} from '@field/core/changes/history';
-import {changedFields} from '@field/core/changes/payload';
-import type {AnyRecord, Fields} from '@field/core/entities/records';
+} from '@field/core/protocol/history';
+import {changedFields} from '@field/core/protocol/payload';
+import type {AnyRecord, Fields} from '@field/core/records/record';
 import {fromColumns} from './columns';
 import {selectRows} from './records';
 import type {Db} from './tables';

@@ -1,4 +1,4 @@
-import type {EntityName, Records} from '@field/core/entities/records';
+import type {EntityName, Records} from '@field/core/records/record';
 import {selectInChunks} from './chunks';
 import {fromColumns} from './columns';
 import type {Db, RecordRow} from './tables';

@@ -1,5 +1,5 @@
-import type {EntityName} from '@field/core/entities/records';
-import type {TrackPoint} from '@field/core/tracks';
+import type {EntityName} from '@field/core/records/record';
+import type {TrackPoint} from '@field/core/paths/tracks';
 import type {Kysely} from 'kysely';
 import type {AuthTables} from '../auth/tables';
 import type {RecoveryTables} from '../recovery/tables';

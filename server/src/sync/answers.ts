@@ -1,13 +1,13 @@
-import type {Book} from '@field/core/changes/book';
-import type {Result} from '@field/core/changes/change';
-import {formerValues} from '@field/core/changes/payload';
-import {entityOf} from '@field/core/entities/registry';
+import type {Book} from '@field/core/records/book';
+import type {Result} from '@field/core/protocol/sync';
+import {formerValues} from '@field/core/protocol/payload';
+import {entityOf} from '@field/core/entities';
 import {selectInChunks} from '../store/chunks';
 import type {BranchRow, ChangeRow, Db} from '../store/tables';
 import {upsert} from '../store/upsert';
-import type {Caller} from './caller';
-import type {Credited} from './judgeUnit';
-import type {ReachOf} from './reach';
+import type {Caller} from '../auth/caller';
+import type {AuthoredStep} from './judgeUnit';
+import type {ReachOf} from '../auth/reach';
 
 /** What a change was answered, and whether its whole unit went to the review list. */
 export type Answer = {result: Result; isHeld: boolean};
@@ -43,7 +43,7 @@ export function repeated(result: Result, book: Book, reachOf: ReachOf, caller: C
   return {id: result.id, status: 'conflict', code: result.code};
 }
 
-function historyOf({change, before, record}: Credited['step']) {
+function historyOf({change, before, record}: AuthoredStep['step']) {
   const {entity, recordId, op, payload} = change;
   const parent = entityOf(entity).parent(record);
   const former = before && (payload ? formerValues(payload, before) : before);
@@ -57,14 +57,18 @@ function historyOf({change, before, record}: Credited['step']) {
   };
 }
 
-export type Minutes = {answers: Map<string, Answer>; refusedIds: string[]; credited: Credited[]};
+export type PushOutcome = {
+  answers: Map<string, Answer>;
+  refusedIds: string[];
+  authored: AuthoredStep[];
+};
 
 /** Stores new answers, and enters what took effect in the history. */
 export async function saveAnswers(
   db: Db,
   {id: branchId, seq}: BranchRow,
   caller: Caller,
-  {answers, credited}: Minutes,
+  {answers, authored}: PushOutcome,
   now: number,
 ) {
   const rows = new Map<string, ChangeRow>();
@@ -82,7 +86,7 @@ export async function saveAnswers(
     const stored = JSON.stringify({...result, id: undefined});
     Object.assign(rowFor(caller.id, id), {result: stored, held: isHeld ? 1 : 0});
   }
-  for (const {step, officerId} of credited) {
+  for (const {step, officerId} of authored) {
     Object.assign(rowFor(officerId, step.change.id), historyOf(step), {at: step.change.at ?? now});
   }
   // Work applied from the review list already has its row, and keeps its first answer.

@@ -1,15 +1,15 @@
-import {referencesIn} from '@field/core/entities/entity';
-import {entityOf} from '@field/core/entities/registry';
+import {referencesIn} from '@field/core/records/entity';
+import {entityOf} from '@field/core/entities';
 import {branchOf} from '../store/branches';
 import type {BranchRow, Db} from '../store/tables';
 import {type Answer, loadAnswers, saveAnswers} from './answers';
-import type {Caller} from './caller';
+import type {Caller} from '../auth/caller';
 import {judgePush, type UnitHooks} from './judgePush';
-import type {Court} from './judgeUnit';
-import {LoadedBook} from './loadedBook';
-import {loadReach, type RecordName} from './reach';
+import type {PushContext} from './judgeUnit';
+import {LoadedBook} from '../store/loadedBook';
+import {loadReach, type RecordName} from '../auth/reach';
 import {hasUsableId, type Item} from './readChanges';
-import {writeRecords} from './writeRecords';
+import {writeRecords} from '../store/writeRecords';
 
 type Options<Note> = UnitHooks<Note> & {
   /** The server made these changes, or has taken them before. Their refusals are not stored. */
@@ -39,7 +39,7 @@ export async function applyPush<Note>(
   const ids = items.filter(hasUsableId).flatMap(({id, after = []}) => [id, ...after]);
   const stored = await loadAnswers(db, caller, new Set(ids));
   const reachOf = await loadReach(db, caller, loaded, recordsNamed(items, stored));
-  const court: Court = {
+  const pushContext: PushContext = {
     caller,
     branch: branchOf(locked),
     receivedAt: now,
@@ -47,11 +47,11 @@ export async function applyPush<Note>(
     reachOf: hooks.earlierVerdictOn ? () => 'now' : reachOf,
     authorOf: (entity, id) => loaded.authorOf(entity, id),
   };
-  const {results, written, minutes, authorOf, taken} = await loaded.settle(() =>
-    judgePush(items, stored, loaded, court, hooks),
+  const {results, written, outcome, authorOf, taken} = await loaded.readFully(() =>
+    judgePush(items, stored, loaded, pushContext, hooks),
   );
 
-  if (isTrusted) for (const id of minutes.refusedIds) minutes.answers.delete(id);
+  if (isTrusted) for (const id of outcome.refusedIds) outcome.answers.delete(id);
   const byCaller = {changedBy: caller.id, changedAt: now};
   await writeRecords({
     db,
@@ -60,6 +60,6 @@ export async function applyPush<Note>(
     written,
     authorOf: (entity, id) => authorOf(entity, id) ?? byCaller,
   });
-  await saveAnswers(db, locked, caller, minutes, now);
+  await saveAnswers(db, locked, caller, outcome, now);
   return {results, taken};
 }

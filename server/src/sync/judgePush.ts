@@ -1,8 +1,9 @@
-import {Book} from '@field/core/changes/book';
-import {recordKey, type Result} from '@field/core/changes/change';
+import {Book} from '@field/core/records/book';
+import type {Result} from '@field/core/protocol/sync';
+import {recordKey} from '@field/core/records/change';
 import type {Author} from '../store/columns';
-import {type Answer, type Minutes, repeated} from './answers';
-import {type Court, judgeUnit, type Verdict} from './judgeUnit';
+import {type Answer, type PushOutcome, repeated} from './answers';
+import {type PushContext, judgeUnit, type Verdict} from './judgeUnit';
 import {hasUsableId, type Item, type TimedChange, unitsOf} from './readChanges';
 import {rejected, waiting} from './results';
 
@@ -20,7 +21,7 @@ function judgeUnanswered(
   members: Item[],
   answerTo: AnswerTo,
   book: Book,
-  court: Court,
+  pushContext: PushContext,
   wasHeld: boolean,
 ): Verdict | undefined {
   const hasFailed = members.some(({id}) => (answerTo(id)?.result.status ?? 'ok') !== 'ok');
@@ -42,7 +43,7 @@ function judgeUnanswered(
   if (hidden) return {failure: rejected(hidden.id, {code: 'idTaken'})};
   const [first, ...rest] = changes;
   const followsHeld = wasHeld || earlier.some(answer => answer?.isHeld);
-  return first && judgeUnit([first, ...rest], followsHeld, book, court);
+  return first && judgeUnit([first, ...rest], followsHeld, book, pushContext);
 }
 
 /** Decides a whole push in memory, with no outside effect. */
@@ -50,49 +51,49 @@ export function judgePush<Note>(
   items: Item[],
   stored: Map<string, Answer>,
   before: Book,
-  given: Court,
+  given: PushContext,
   {noteBefore, earlierVerdictOn}: UnitHooks<Note>,
 ) {
   const written = new Book(before);
-  const minutes: Minutes = {answers: new Map(), refusedIds: [], credited: []};
+  const outcome: PushOutcome = {answers: new Map(), refusedIds: [], authored: []};
   const taken: {unit: Item[]; isHeld: boolean; note?: Note}[] = [];
   const authors = new Map<string, Author>();
-  const court: Court = {
+  const pushContext: PushContext = {
     ...given,
     authorOf: (entity, id) => authors.get(recordKey(entity, id)) ?? given.authorOf(entity, id),
   };
-  const answerTo: AnswerTo = id => stored.get(id) ?? minutes.answers.get(id);
+  const answerTo: AnswerTo = id => stored.get(id) ?? outcome.answers.get(id);
 
   const units = unitsOf(items.filter(item => hasUsableId(item) || item.unit !== undefined));
   for (const members of units) {
     const earlier = earlierVerdictOn?.(members, written);
     if (earlier === 'void') continue;
-    const verdict = judgeUnanswered(members, answerTo, written, court, earlier === 'held');
+    const verdict = judgeUnanswered(members, answerTo, written, pushContext, earlier === 'held');
     if (!verdict) continue;
     if (verdict.failure) {
-      minutes.answers.set(verdict.failure.id, {result: verdict.failure, isHeld: false});
-      minutes.refusedIds.push(verdict.failure.id);
+      outcome.answers.set(verdict.failure.id, {result: verdict.failure, isHeld: false});
+      outcome.refusedIds.push(verdict.failure.id);
       continue;
     }
-    const {results, isHeld, writes, credited} = verdict;
-    for (const result of results) minutes.answers.set(result.id, {result, isHeld});
-    for (const {step, officerId} of credited) {
+    const {results, isHeld, writes, authored} = verdict;
+    for (const result of results) outcome.answers.set(result.id, {result, isHeld});
+    for (const {step, officerId} of authored) {
       const {entity, recordId, at = 0} = step.change;
       authors.set(recordKey(entity, recordId), {changedBy: officerId, changedAt: at});
     }
-    minutes.credited.push(...credited);
+    outcome.authored.push(...authored);
     taken.push({unit: members, isHeld, note: noteBefore?.(members, written)});
     written.absorb(writes);
   }
 
   const results = items.map((item): Result => {
     if (item.problem && !hasUsableId(item)) {
-      minutes.answers.delete(item.id);
+      outcome.answers.delete(item.id);
       return rejected(item.id, item.problem);
     }
     const old = stored.get(item.id);
-    if (old) return repeated(old.result, written, court.reachOf, court.caller);
-    return minutes.answers.get(item.id)?.result ?? waiting(item.id);
+    if (old) return repeated(old.result, written, pushContext.reachOf, pushContext.caller);
+    return outcome.answers.get(item.id)?.result ?? waiting(item.id);
   });
-  return {results, written, minutes, taken, authorOf: court.authorOf};
+  return {results, written, outcome, taken, authorOf: pushContext.authorOf};
 }

@@ -1,11 +1,11 @@
-import type {PushReply, PushRequest} from '@field/core/changes/change';
-import {FIRST_PROTOCOL} from '@field/core/protocol';
+import type {PushReply, PushRequest} from '@field/core/protocol/sync';
+import {FIRST_PROTOCOL} from '@field/core/protocol/version';
 import {logPush, proofsFor} from '../recovery/pushLog';
 import {replacedDigest, unitDigest} from '../recovery/unitDigests';
 import {branchOf, withBranchLock} from '../store/branches';
 import type {Database} from '../store/database';
 import {applyPush} from './applyPush';
-import type {Caller} from './caller';
+import type {Caller} from '../auth/caller';
 import {readItem} from './readChanges';
 import {rejected} from './results';
 import {namingIgnoredFields, refusingUnknownFields} from './unknownFields';

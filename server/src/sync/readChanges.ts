@@ -1,7 +1,8 @@
-import type {Branch} from '@field/core/branch';
-import {type Change, changeSchema} from '@field/core/changes/change';
-import {parsePayload} from '@field/core/changes/payload';
-import {ID_PATTERN} from '@field/core/entities/fields';
+import type {Branch} from '@field/core/branch/branch';
+import {changeSchema} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import {parsePayload} from '@field/core/protocol/payload';
+import {ID_PATTERN} from '@field/core/records/fields';
 import {problemFromIssue} from '@field/core/problems/fromIssue';
 import type {Problem} from '@field/core/problems/problem';
 import {DAY_MS} from '@field/core/values/dates';

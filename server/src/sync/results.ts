@@ -1,4 +1,4 @@
-import type {Rejected} from '@field/core/changes/change';
+import type {Rejected} from '@field/core/protocol/sync';
 import type {Problem} from '@field/core/problems/problem';
 import {problemText} from '../problemText';
 

@@ -1,5 +1,5 @@
-import {changeSchema, type Result} from '@field/core/changes/change';
-import {storedFieldsOf} from '@field/core/entities/registry';
+import {changeSchema, type Result} from '@field/core/protocol/sync';
+import {storedFieldsOf} from '@field/core/entities';
 import type {Item} from './readChanges';
 
 const LIMITS = {names: 20, nameLength: 64};

@@ -1,7 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import type {Change, Result, Row} from '@field/core/changes/change';
-import {idSeries} from '@field/core/changes/ids';
-import type {EntityName, Fields} from '@field/core/entities/records';
+import type {Result, Row} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import {idSeries} from '@field/core/records/ids';
+import type {EntityName, Fields} from '@field/core/records/record';
 import {newClient} from '@field/core/testing/newClient';
 import {selectRecords} from '../store/records';
 import type {TestServer, TestUser} from './testServer';

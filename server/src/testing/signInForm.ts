@@ -1,4 +1,9 @@
-import {AUTH_PATHS, type Authorization, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/signIn';
+import {
+  AUTH_PATHS,
+  type Authorization,
+  OAUTH_CLIENT_ID,
+  PHONE_REDIRECT,
+} from '@field/core/protocol/signIn';
 import {newSecret, sha256} from '../auth/secrets';
 
 /** Fills in the sign-in page as a browser would. */

@@ -1,9 +1,9 @@
-import type {Role} from '@field/core/branch';
+import type {Role} from '@field/core/branch/branch';
 import {DAY_MS} from '@field/core/values/dates';
 import {addOfficer} from '../auth/accounts';
 import {startSession} from '../auth/sessions';
 import {addBranch} from '../store/branches';
-import type {Caller} from '../sync/caller';
+import type {Caller} from '../auth/caller';
 import {type FakeOptions, startFakeServer} from './fakeServer';
 
 export const TEST_PASSWORD = 'a test password';

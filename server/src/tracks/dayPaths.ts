@@ -1,12 +1,12 @@
-import type {Visit} from '@field/core/entities/visit';
-import {type DayPath, isAccurate, type TrackPoint} from '@field/core/tracks';
+import type {Visit} from '@field/core/paths/visit';
+import {type DayPath, isAccurate, type TrackPoint} from '@field/core/paths/tracks';
 import {addDaysTo, type IsoDate, startOfDay} from '@field/core/values/dates';
 import {pathKm} from '@field/core/values/geo';
 import {chunksOf} from '../store/chunks';
 import type {Db} from '../store/tables';
-import type {Caller} from '../sync/caller';
-import {LoadedBook} from '../sync/loadedBook';
-import {loadReach} from '../sync/reach';
+import type {Caller} from '../auth/caller';
+import {LoadedBook} from '../store/loadedBook';
+import {loadReach} from '../auth/reach';
 
 const COLUMNS = ['id', 'officerId', 'dayDate', 'lat', 'lng', 'accuracyM', 'at'] as const;
 

@@ -72,10 +72,10 @@ test("Acceptance 11: a search finds no client of another officer's center", asyn
   openPhone,
   server,
 }) => {
-  const [all, hers] = [await server.book('ravi'), await server.book('meera')];
+  const [all, visible] = [await server.book('ravi'), await server.book('meera')];
   const client = all
     .all('client')
-    .find(each => each.phone && !hers.find('client', 'firstName', each.firstName).length);
+    .find(each => each.phone && !visible.find('client', 'firstName', each.firstName).length);
   const [identifier] = all.find('identifier', 'clientId', client.id);
   const [ravi, meera] = [await openPhone('ravi'), await openPhone('meera')];
   await ravi.open('Clients');

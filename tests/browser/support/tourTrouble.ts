@@ -21,7 +21,7 @@ const conflict: Leg = {
     ['home-conflict', 'Main', see('1 to decide')],
     ['sync', 'Sync', steps(tap(/pending change/), see('Also changed by'))],
     ['profile-conflict', 'Client', phone => openProfile(phone)],
-    ['stuck-save', 'StuckSave', steps('Conflict', see('Also changed by'))],
+    ['stuck-save', 'StuckChange', steps('Conflict', see('Also changed by'))],
     ['history-offline', 'History', steps('Go back', offline, 'History')],
     [
       'location-denied',

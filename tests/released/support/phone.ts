@@ -93,5 +93,5 @@ export async function upgradedPhone(server: Server, device = releasedDevice(serv
 }
 
 /** The saves on the Sync screen, as `[state, entity, name]`. */
-export const savesOf = ({actions}: Store) =>
-  actions.map(({state, changes, subject}) => [state, changes[0].entity, subject.name]);
+export const savesOf = ({pendingChanges}: Store) =>
+  pendingChanges.map(({state, changes, subject}) => [state, changes[0].entity, subject.name]);

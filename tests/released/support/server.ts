@@ -2,7 +2,7 @@ import {mkdtempSync, readdirSync, readFileSync, rmSync, cpSync, writeFileSync} f
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
-import {AUTH_PATHS} from '@field/core/signIn';
+import {AUTH_PATHS} from '@field/core/protocol/signIn';
 import {buildApp} from '@field/server/app';
 import {restore} from '@field/server/backup/restore';
 import {openData, openFileStore, withData} from '@field/server/cli/dataFolder';

@@ -1,4 +1,4 @@
-import type {EntityName} from '@field/core/entities/records';
+import type {EntityName} from '@field/core/records/record';
 import {addDaysTo} from '@field/core/values/dates';
 import {onboardingOf} from '@field/server/testing/oneClient';
 import {CENTER, idsOf, openBranch, PRODUCT} from '../../lending/branch';

@@ -2,7 +2,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import {onlineManager, QueryClient, useQuery} from '@tanstack/react-query';
 import {PersistQueryClientProvider, removeOldestQuery} from '@tanstack/react-query-persist-client';
 import {type ReactNode, useEffect, useMemo} from 'react';
-import {PROTOCOL} from '@field/core/protocol';
+import {PROTOCOL} from '@field/core/protocol/version';
 import {DAY_MS} from '@field/core/values/dates';
 import {openStorage} from '../../device/storage';
 import {useSessionState} from '../context/session';

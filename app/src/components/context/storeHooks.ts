@@ -1,9 +1,9 @@
 import {NavigationContext} from '@react-navigation/native';
 import {type DependencyList, useCallback, useContext, useMemo, useSyncExternalStore} from 'react';
-import type {Book} from '@field/core/changes/book';
-import type {EntityName} from '@field/core/entities/records';
-import {marksOf} from '@field/offline/store/marks';
-import type {Shelf} from '@field/offline/store/shelves';
+import type {Book} from '@field/core/records/book';
+import type {EntityName} from '@field/core/records/record';
+import {syncStatesOf} from '@field/offline/store/syncStates';
+import type {LocalTable} from '@field/offline/store/localTables';
 import type {Outcome, Store} from '@field/offline/store/store';
 import type {SyncStatus} from '@field/offline/sync/syncer';
 import {problemText} from '../../locales/problemText';
@@ -52,12 +52,13 @@ export const useRecord = <Name extends EntityName>(entity: Name, id: string | un
 export const useRecords = <Name extends EntityName>(entity: Name) =>
   useStoreValue(({book}) => book.all(entity));
 
-export const useShelf = <Value extends {id: string}>(shelf: Shelf<Value>) =>
-  useStoreValue(({shelves}) => shelves.all(shelf));
+export const useLocalTable = <Value extends {id: string}>(table: LocalTable<Value>) =>
+  useStoreValue(({localTables}) => localTables.all(table));
 
-export const useActions = () => useStoreValue(store => store.actions);
+export const usePendingChanges = () => useStoreValue(store => store.pendingChanges);
 
-export const useMark = (id: string) => useStoreValue(({actions}) => marksOf(actions).get(id));
+export const useSyncState = (id: string) =>
+  useStoreValue(({pendingChanges}) => syncStatesOf(pendingChanges).get(id));
 
 export function useSyncStatus<Value>(read: (status: SyncStatus) => Value): Value {
   const {syncer} = useWorkspace();

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {Profile} from '@field/core/branch';
+import type {Profile} from '@field/core/branch/branch';
 import type {ClientSearch} from '@field/core/clients/search';
 import type {IsoDate} from '@field/core/values/dates';
 import {formatsFor} from '@field/core/values/formats';

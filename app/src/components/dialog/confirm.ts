@@ -15,7 +15,7 @@ export const openQuestion = createSignal<(Question & {answer(yes: boolean): void
   undefined,
 );
 
-/** Asks, and resolves to whether she agreed. */
+/** Asks, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
   openQuestion.get()?.answer(false);
   return new Promise(resolve => {

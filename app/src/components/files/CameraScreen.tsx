@@ -29,7 +29,7 @@ export function CameraScreen({onPhoto, onGallery, onFile, onClose}: Props) {
   const [access, setAccess] = useState<CameraAccess>();
   const ask = () => requestCamera().then(setAccess);
   useEffect(() => void ask(), []);
-  // She may be coming back from the settings. A plain refusal is not asked again unbidden.
+  // The officer may be coming back from the settings. A plain refusal is not asked again unbidden.
   useEffect(() => (access === 'blocked' ? onForeground(ask) : undefined), [access]);
 
   async function shoot() {

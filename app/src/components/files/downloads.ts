@@ -1,8 +1,8 @@
-import type {Document} from '@field/core/entities/document';
-import {documentOrHeldFile, filesInReview} from '@field/core/review/heldWork';
+import type {Document} from '@field/core/clients/document';
+import {documentOrHeldFile, filesInReview} from '@field/core/review/heldChanges';
 import type {Store} from '@field/offline/store/store';
 import {fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
-import {uploadShelf} from '@field/offline/uploads/uploads';
+import {uploadTable} from '@field/offline/uploads/uploads';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {fileName} from '../../device/fileNames';
 import type {FileFolder} from '../../device/files.types';
@@ -17,7 +17,10 @@ export type Downloads = ReturnType<typeof createDownloads>;
 export function createDownloads(store: Store, api: TransferApi, folder: FileFolder) {
   async function findLocal(id: string): Promise<string | undefined> {
     const record = documentOrHeldFile(store.book, id);
-    const names = [store.shelves.get(uploadShelf, id)?.file.name, record && downloadName(record)];
+    const names = [
+      store.localTables.get(uploadTable, id)?.file.name,
+      record && downloadName(record),
+    ];
     for (const name of names) if (name && (await folder.size(name))) return name;
     return undefined;
   }

@@ -11,7 +11,7 @@ function refuse(reason: Problem | string): undefined {
   toast.error(typeof reason === 'string' ? reason : problemText(reason));
 }
 
-/** Moves what was picked into private storage and checks it, or tells her why not. */
+/** Moves what was picked into private storage and checks it, or says why not. */
 export async function keepPicked(
   folder: FileFolder,
   outcome: PickOutcome,

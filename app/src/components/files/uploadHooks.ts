@@ -1,13 +1,13 @@
 import {useSyncExternalStore} from 'react';
-import {documentRemoval, isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
+import {documentRemoval, isUnsent, uploadTable} from '@field/offline/uploads/uploads';
 import {useTranslation} from '../../locales/useTranslation';
-import {isSaved, useShelf} from '../context/storeHooks';
+import {isSaved, useLocalTable} from '../context/storeHooks';
 import {useWorkspace} from '../context/workspace';
 import {confirm} from '../dialog/confirm';
 import {toast} from '../toast/toast';
 
 /** Files that the server does not have yet, failed ones included. */
-export const usePendingUploads = () => useShelf(uploadShelf).filter(isUnsent);
+export const usePendingUploads = () => useLocalTable(uploadTable).filter(isUnsent);
 
 /** From 0 to 1 while this file is being sent. */
 export function useUploadProgress(id: string): number | undefined {
@@ -22,7 +22,7 @@ export function useDocumentRemoval() {
   const {t} = useTranslation();
   const {store, folder} = useWorkspace();
   return async (id: string): Promise<boolean> => {
-    const upload = store.shelves.get(uploadShelf, id);
+    const upload = store.localTables.get(uploadTable, id);
     const isSure = await confirm({
       title: t('files.remove.title'),
       detail: t(upload && isUnsent(upload) ? 'files.remove.onlyCopy' : 'files.remove.detail'),

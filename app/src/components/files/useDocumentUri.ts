@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {documentOrHeldFile} from '@field/core/review/heldWork';
-import {type KeptFile, uploadShelf} from '@field/offline/uploads/uploads';
+import {documentOrHeldFile} from '@field/core/review/heldChanges';
+import {type KeptFile, uploadTable} from '@field/offline/uploads/uploads';
 import {useIsOnline, useStoreValue} from '../context/storeHooks';
 import {useWorkspace} from '../context/workspace';
 
@@ -18,8 +18,8 @@ export function useLocalFile(source: FileSource) {
   const id = typeof source === 'string' ? source : undefined;
   const isOnline = useIsOnline();
   const mime = useStoreValue(
-    ({book, shelves}) =>
-      id && (documentOrHeldFile(book, id) ?? shelves.get(uploadShelf, id)?.file)?.mime,
+    ({book, localTables}) =>
+      id && (documentOrHeldFile(book, id) ?? localTables.get(uploadTable, id)?.file)?.mime,
   );
 
   useEffect(() => {

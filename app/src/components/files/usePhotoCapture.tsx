@@ -14,7 +14,7 @@ type Request = {shape: PhotoShape; answer(file?: KeptFile): void};
 
 /**
  * Three ways to a file. Each resolves to one that is checked and in private storage, or to nothing
- * when she cancelled or was told why not. Render `cameraScreen` for `takePhoto` to work.
+ * when the officer cancelled or was told why not. Render `cameraScreen` for `takePhoto` to work.
  */
 export function usePhotoCapture() {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {z} from 'zod';
-import {lineField} from '@field/core/entities/fields';
+import {lineField} from '@field/core/records/fields';
 import type {Problem} from '@field/core/problems/problem';
 import {useUnloadGuard} from '../../device/unloadGuard';
 import {useTranslation} from '../../locales/useTranslation';

@@ -1,5 +1,5 @@
-import type {EntityName, Fields} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
+import type {EntityName, Fields} from '@field/core/records/record';
+import {entityOf} from '@field/core/entities';
 import {fieldLabel, fieldText, PIN_FIELDS, type Wording} from './fieldText';
 
 /** One fact as two versions of a record have it. */

@@ -1,4 +1,4 @@
-import {emptyBook, ENTITY_NAMES, storedFieldsOf} from '@field/core/entities/registry';
+import {emptyBook, ENTITY_NAMES, storedFieldsOf} from '@field/core/entities';
 import {formatsFor} from '@field/core/values/formats';
 import {records} from '../../locales/en/records';
 import {differencesBetween} from './differences';

@@ -1,7 +1,7 @@
-import type {Book} from '@field/core/changes/book';
-import {dateField, instantField, kindOfField, unwrapField} from '@field/core/entities/fields';
-import type {EntityName, Fields} from '@field/core/entities/records';
-import {storedFieldsOf} from '@field/core/entities/registry';
+import type {Book} from '@field/core/records/book';
+import {dateField, instantField, kindOfField, unwrapField} from '@field/core/records/fields';
+import type {EntityName, Fields} from '@field/core/records/record';
+import {storedFieldsOf} from '@field/core/entities';
 import {partsOf} from '@field/core/values/dates';
 import type {Formats} from '@field/core/values/formats';
 import {toTypedCoordinates} from '@field/core/values/geo';
@@ -15,7 +15,7 @@ export type Wording = {
   formats: Formats;
   /** With the whole record, a pin reads as one fact and an estimated birth date as an estimate. */
   record?: Fields;
-  /** She has tapped to see an identifier whole. */
+  /** The user has tapped to see an identifier whole. */
   isUnmasked?: boolean;
 };
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {withFields} from '@field/core/changes/book';
-import type {AnyRecord} from '@field/core/entities/records';
+import {withFields} from '@field/core/records/book';
+import type {AnyRecord} from '@field/core/records/record';
 import type {Edit} from '@field/offline/store/edits';
-import type {Outcome, Saving} from '@field/offline/store/store';
+import type {Outcome, StoreWrite} from '@field/offline/store/store';
 import {useTranslation} from '../../locales/useTranslation';
 import {useStore} from '../context/storeHooks';
 import {Dialog} from '../dialog/Dialog';
@@ -12,20 +12,20 @@ import {differencesBetween} from './differences';
 import {FieldComparison} from './FieldComparison';
 import {useWording} from './useWording';
 
-export type SaveEdit = (edit: Edit, ...alongside: Saving[]) => Promise<Outcome>;
+export type SaveEdit = (edit: Edit, ...alongside: StoreWrite[]) => Promise<Outcome>;
 
 type Review = {edit: Edit; opened: AnyRecord; current: AnyRecord; answer(goOn: boolean): void};
 
 /**
  * Saves a form's `revision(entity, id, fields, {opened})`, and whatever goes with it. If the record
  * has changed since `opened`, it shows the difference first: draw `dialog` anywhere in the form.
- * When she goes back to editing, the outcome is a refusal with no problems.
+ * When the user goes back to editing, the outcome is a refusal with no problems.
  */
 export function useSaveEdit() {
   const store = useStore();
   const [review, setReview] = useState<Review>();
 
-  async function save(edit: Edit, ...alongside: Saving[]): Promise<Outcome> {
+  async function save(edit: Edit, ...alongside: StoreWrite[]): Promise<Outcome> {
     const outcome = await store.save([edit, ...alongside]);
     const {opened} = edit;
     const current = outcome.ok ? undefined : outcome.problems.find(each => each.current)?.current;

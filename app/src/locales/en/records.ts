@@ -1,4 +1,4 @@
-import type {FieldName} from '@field/core/entities/records';
+import type {FieldName} from '@field/core/records/record';
 
 /** Records and their fields, in an officer's words. */
 export const records = {

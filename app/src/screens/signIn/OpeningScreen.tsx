@@ -4,7 +4,7 @@ import {colors} from '../../components/theme';
 import {useTranslation} from '../../locales/useTranslation';
 import type {Obstacle} from '../../startup/useOpenWorkspace';
 
-/** Shown while her store opens, or says why it cannot. */
+/** Shown while the officer's store opens, or says why it cannot. */
 export function OpeningScreen({obstacle, onRetry}: {obstacle?: Obstacle; onRetry(): void}) {
   const {t} = useTranslation();
   return (

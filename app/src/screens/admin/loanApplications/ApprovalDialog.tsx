@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {APPROVED_TERMS, type LoanAccount} from '@field/core/entities/loanAccount';
+import {APPROVED_TERMS, type LoanAccount} from '@field/core/lending/loanAccount';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import type {LoanAccount} from '@field/core/entities/loanAccount';
+import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {differingQuoteOf} from '@field/core/lending/quote';
 import {unpaidBy} from '@field/core/lending/schedule';
 import {feeOf, totalRepayable} from '@field/core/lending/terms';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {LoanAccount} from '@field/core/entities/loanAccount';
+import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {isUnpaid} from '@field/core/lending/terms';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';

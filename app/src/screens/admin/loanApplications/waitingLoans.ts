@@ -1,4 +1,4 @@
-import type {Book} from '@field/core/changes/book';
+import type {Book} from '@field/core/records/book';
 
 /** Those to decide and then those to disburse, each with the longest wait first. */
 export const waitingLoans = (book: Book) =>

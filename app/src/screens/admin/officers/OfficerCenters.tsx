@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {centersOf, handoverClashes} from '@field/core/centers/assignment';
-import type {OfficerSummary} from '@field/core/signIn';
+import type {OfficerSummary} from '@field/core/protocol/signIn';
 import {revision} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,7 +10,7 @@ import {Chooser} from '../../../components/dialog/Chooser';
 import {confirm} from '../../../components/dialog/confirm';
 import {Notice} from '../../../components/Notice';
 import {recordName} from '../../../components/records/fieldText';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
@@ -70,7 +70,7 @@ export function OfficerCenters({id, name: from, active}: OfficerSummary) {
                 title={center.name}
                 detail={center.closed ? t('words.status.closed') : scheduleText(center, formats)}
                 onPress={() => stack.navigate('Center', {centerId: center.id})}>
-                <SyncMark id={center.id} />
+                <SyncBadge id={center.id} />
               </ListRow>
             ))}
           </Card>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {IssuedPassword, OfficerSummary} from '@field/core/signIn';
+import type {IssuedPassword, OfficerSummary} from '@field/core/protocol/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';

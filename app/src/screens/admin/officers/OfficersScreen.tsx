@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {openCentersOf} from '@field/core/centers/assignment';
 import {byName} from '@field/core/values/order';
-import type {IssuedPassword, OfficerSummary} from '@field/core/signIn';
+import type {IssuedPassword, OfficerSummary} from '@field/core/protocol/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Avatar} from '../../../components/Avatar';
 import {FloatingButton} from '../../../components/Button';

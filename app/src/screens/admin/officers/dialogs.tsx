@@ -1,6 +1,6 @@
 import type {z} from 'zod';
-import {ROLES} from '@field/core/branch';
-import {type IssuedPassword, newOfficerSchema} from '@field/core/signIn';
+import {ROLES} from '@field/core/branch/branch';
+import {type IssuedPassword, newOfficerSchema} from '@field/core/protocol/signIn';
 import {LinkError} from '@field/offline/http/linkError';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ChoiceChips} from '../../../components/form/choiceFields';

@@ -1,4 +1,4 @@
-import type {OfficerList} from '@field/core/signIn';
+import type {OfficerList} from '@field/core/protocol/signIn';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {useWorkspace} from '../../../components/context/workspace';
 

@@ -1,4 +1,4 @@
-import {RECOVERY_PATHS, type RecoveryStanding} from '@field/core/changes/recovery';
+import {RECOVERY_PATHS, type RecoveryStanding} from '@field/core/protocol/recovery';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';

@@ -1,4 +1,4 @@
-import type {ReviewItem} from '@field/core/entities/reviewItem';
+import type {ReviewItem} from '@field/core/review/reviewItem';
 import type {Verdict} from '@field/core/review/groups';
 import {type Input, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Document} from '@field/core/entities/document';
+import type {Document} from '@field/core/clients/document';
 import {FileViewer} from '../../../components/files/FileViewer';
 import {LocalImage} from '../../../components/files/LocalImage';
 import {fieldText} from '../../../components/records/fieldText';

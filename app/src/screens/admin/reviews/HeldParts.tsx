@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import type {Change} from '@field/core/changes/change';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
+import type {Change} from '@field/core/records/change';
+import type {ReviewItem} from '@field/core/review/reviewItem';
 import {decidedTogether, partsOf, type ReviewGroup, type Verdict} from '@field/core/review/groups';
 import {previewApplying} from '@field/offline/review/preview';
 import {Button} from '../../../components/Button';
@@ -12,7 +12,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {describeHeld} from '../../officer/sync/describeHeld';
 import {type Deciding, DecisionDialog} from './DecisionDialog';
-import {HeldWork} from './HeldWork';
+import {HeldChanges} from './HeldChanges';
 
 /** The visit that an onboarding records beside it is nothing to decide. */
 const isWorthShowing = ({entity}: Change, position: number) => position === 0 || entity !== 'visit';
@@ -59,7 +59,7 @@ export function HeldParts({group}: {group: ReviewGroup}) {
             <Divider />
             {index > 0 && <Text variant="strong">{title}</Text>}
             {item.work?.filter(isWorthShowing).map((change, position) => (
-              <HeldWork key={change.id} change={change} isTitled={position > 0} />
+              <HeldChanges key={change.id} change={change} isTitled={position > 0} />
             ))}
             {isOneByOne && parts.length > 1 && <PartChoices {...{item, title}} />}
           </Column>

@@ -1,9 +1,15 @@
-import {Book} from '@field/core/changes/book';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {postedCashOf} from '@field/core/lending/cashDecision';
-import type {ClientLedger, SheetEntries} from '@field/core/lending/reports';
-import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from '@field/core/lending/rowCash';
-import {LATE_CASH_DAYS} from '@field/core/lending/sheetPosting';
+import {Book} from '@field/core/records/book';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {postedCashOf} from '@field/core/review/cashDecision';
+import type {ClientLedger, SheetEntries} from '@field/core/collections/totals';
+import {
+  cashOf,
+  type Payer,
+  rowsCreatedBy,
+  rowsOfPayer,
+  sumCash,
+} from '@field/core/collections/rowCash';
+import {LATE_CASH_DAYS} from '@field/core/collections/sheetPosting';
 import {bookAfterDecisions} from '@field/offline/review/preview';
 import {contextOn} from '@field/offline/store/replay';
 import {useOnlineRead} from '../../../components/api/OnlineReads';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
+import type {ReviewItem} from '@field/core/review/reviewItem';
 import {destinationsOf, type Preview} from '@field/core/review/preview';
 import {bookWithHeldRecords} from '@field/offline/review/preview';
 import {Button} from '../../../components/Button';

@@ -1,5 +1,5 @@
 import type {ReviewGroup} from '@field/core/review/groups';
-import {outlineOf} from '@field/core/review/heldWork';
+import {outlineOf} from '@field/core/review/heldChanges';
 import {previewApplying} from '@field/offline/review/preview';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';

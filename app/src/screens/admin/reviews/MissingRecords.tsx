@@ -1,5 +1,5 @@
 import {type ReviewGroup, unappliedCreatorsOf} from '@field/core/review/groups';
-import {holdsCash} from '@field/core/review/heldWork';
+import {holdsCash} from '@field/core/review/heldChanges';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {Text} from '../../../components/Text';

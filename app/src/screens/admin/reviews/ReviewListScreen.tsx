@@ -1,7 +1,7 @@
 import {type ReviewGroup, reviewGroups} from '@field/core/review/groups';
-import {holdsUnit} from '@field/core/review/heldWork';
-import {isStuck} from '@field/offline/store/action';
-import {useActions, useBook} from '../../../components/context/storeHooks';
+import {holdsUnit} from '@field/core/review/heldChanges';
+import {isStuck} from '@field/offline/store/pendingChange';
+import {usePendingChanges, useBook} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {EmptyRecords} from '../../../components/EmptyRecords';
 import {List} from '../../../components/List';
@@ -21,8 +21,8 @@ export function ReviewListScreen() {
   const {syncer} = useWorkspace();
   const stack = useStack();
   const groups = useBook(reviewGroups, []);
-  const isRefused = useActions().some(
-    action => isStuck(action) && action.changes[0]?.entity === 'reviewItem',
+  const isRefused = usePendingChanges().some(
+    pending => isStuck(pending) && pending.changes[0]?.entity === 'reviewItem',
   );
   const openSync = {label: t('common.open'), onPress: () => stack.navigate('Sync')};
   return (

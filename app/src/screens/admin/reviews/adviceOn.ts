@@ -1,8 +1,8 @@
-import type {Book} from '@field/core/changes/book';
-import type {Change} from '@field/core/changes/change';
-import type {CollectionSheet} from '@field/core/entities/collectionSheet';
-import type {Identifier} from '@field/core/entities/identifier';
-import {sheetOn} from '@field/core/lending/meetingHistory';
+import type {Book} from '@field/core/records/book';
+import type {Change} from '@field/core/records/change';
+import type {CollectionSheet} from '@field/core/collections/collectionSheet';
+import type {Identifier} from '@field/core/clients/identifier';
+import {sheetOn} from '@field/core/collections/pastMeetings';
 import {
   earlierOnSameClients,
   type ReviewGroup,

@@ -1,8 +1,8 @@
-import type {Context} from '@field/core/entities/entity';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {figuresOf, seenFieldsOf} from '@field/core/lending/cashDecision';
-import {tryHeldCash} from '@field/core/lending/heldCash';
-import type {Payer} from '@field/core/lending/rowCash';
+import type {Context} from '@field/core/records/entity';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {figuresOf, seenFieldsOf} from '@field/core/review/cashDecision';
+import {tryHeldCash} from '@field/core/review/heldCash';
+import type {Payer} from '@field/core/collections/rowCash';
 import type {Formats} from '@field/core/values/formats';
 import {t} from '../../../locales/i18n';
 import {problemText} from '../../../locales/problemText';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {addUp, type CollectionReport, type Period} from '@field/core/lending/reports';
-import {cashInHand} from '@field/core/lending/sheet';
+import {addUp, type CollectionReport, type Period} from '@field/core/collections/totals';
+import {cashInHand} from '@field/core/collections/sheet';
 import {daysBetween} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';

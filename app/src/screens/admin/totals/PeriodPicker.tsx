@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {type Period, periodSchema} from '@field/core/lending/reports';
+import {type Period, periodSchema} from '@field/core/collections/totals';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';

@@ -7,8 +7,8 @@ import {
   GROUPINGS,
   type Period,
   totalsBy,
-} from '@field/core/lending/reports';
-import {cashInHand} from '@field/core/lending/sheet';
+} from '@field/core/collections/totals';
+import {cashInHand} from '@field/core/collections/sheet';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card, Divider} from '../../../components/Card';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {isLoanOpen} from '@field/core/entities/loanAccount';
+import {isLoanOpen} from '@field/core/lending/loanAccount';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';

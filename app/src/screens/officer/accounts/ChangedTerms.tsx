@@ -1,4 +1,4 @@
-import type {LoanAccount} from '@field/core/entities/loanAccount';
+import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {differingQuoteOf, mustTellClient} from '@field/core/lending/quote';
 import {Card, Divider} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
-import type {Branch} from '@field/core/branch';
-import {lineField} from '@field/core/entities/fields';
-import type {LedgerLine} from '@field/core/entities/ledgerLine';
-import type {LoanAccount} from '@field/core/entities/loanAccount';
+import type {Branch} from '@field/core/branch/branch';
+import {lineField} from '@field/core/records/fields';
+import type {LedgerLine} from '@field/core/lending/ledgerLine';
+import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {sumAmounts, toTypedAmount} from '@field/core/values/money';
 import {typedAmount} from '@field/core/values/typed';
 import {accountsFor, correctLine} from '@field/offline/lending/corrections';

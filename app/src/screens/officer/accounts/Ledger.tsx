@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import {HISTORY_DAYS} from '@field/core/changes/change';
-import type {LedgerLine} from '@field/core/entities/ledgerLine';
-import type {ClientLedger} from '@field/core/lending/reports';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
+import type {LedgerLine} from '@field/core/lending/ledgerLine';
+import type {ClientLedger} from '@field/core/collections/totals';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
 import {olderLinesOf} from '@field/offline/lending/corrections';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBook, useMark, useStore} from '../../../components/context/storeHooks';
+import {useBook, useSyncState, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
@@ -22,7 +22,7 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
   const {t} = useTranslation();
   const [formats, isAdmin] = [useFormats(), useIsAdmin()];
   const [isCorrecting, setCorrecting] = useState(false);
-  const isUnsynced = useMark(line.id) === 'unsynced';
+  const isUnsynced = useSyncState(line.id) === 'unsynced';
   const isPayout = (line.reversesKind ?? line.kind) === 'disbursement';
   const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
   const notes = [
@@ -121,7 +121,7 @@ export function Ledger(of: AccountSide) {
   const isWhole = recent.some(line => line.id === id && line.kind === 'disbursement');
   const empty = isWhole
     ? t('accounts.ledger.noneEver')
-    : t('accounts.ledger.none', {days: HISTORY_DAYS});
+    : t('accounts.ledger.none', {days: POSTING_DAYS});
   return (
     <>
       <Lines side={of.side} lines={statementOf(recent, of)} empty={empty} />

@@ -1,9 +1,9 @@
-import type {LoanAccount} from '@field/core/entities/loanAccount';
+import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {mustTellClient} from '@field/core/lending/quote';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -31,7 +31,7 @@ export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
       trailing={<StatusPill status={loan.status} />}
       onPress={() => stack.navigate('Loan', {loanId: loan.id})}>
       {!!title && <Text variant="detail">{product}</Text>}
-      <SyncMark id={loan.id} />
+      <SyncBadge id={loan.id} />
       {mustTellClient(loan) && (
         <Text variant="detail" tone="warning">
           {t('accounts.quote.title')}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {isLoanOpen, type LoanAccount} from '@field/core/entities/loanAccount';
+import {isLoanOpen, type LoanAccount} from '@field/core/lending/loanAccount';
 import {
   arrearsAfter,
   type DisbursedLoan,

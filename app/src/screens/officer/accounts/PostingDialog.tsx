@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {lineField} from '@field/core/entities/fields';
+import {lineField} from '@field/core/records/fields';
 import type {AccountSide} from '@field/core/lending/statement';
 import type {IsoDate} from '@field/core/values/dates';
 import {blankOr, typedAmount, typedDate} from '@field/core/values/typed';

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {SavingsAccount} from '@field/core/entities/savingsAccount';
+import type {SavingsAccount} from '@field/core/lending/savingsAccount';
 import {toTypedAmount} from '@field/core/values/money';
 import {typedAmount} from '@field/core/values/typed';
 import {creation, revision} from '@field/offline/store/edits';

@@ -2,7 +2,7 @@ import type {ListedCenter} from '@field/core/centers/directory';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {IconLine, ListRow} from '../../../components/rows';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
@@ -34,7 +34,7 @@ export function CenterCard({listed}: {listed: ListedCenter}) {
             text={t('centers.detail.officerInactive', officer)}
           />
         )}
-        <SyncMark id={center.id} />
+        <SyncBadge id={center.id} />
       </ListRow>
     </Card>
   );

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {clashesWith} from '@field/core/centers/assignment';
 import {centerForm, type CleanCenter, toTypedCenter} from '@field/core/centers/forms';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {creation, revision} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
 import {useStore} from '../../../components/context/storeHooks';

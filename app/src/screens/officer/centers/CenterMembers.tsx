@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {CenterRoster} from '@field/core/centers/members';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';

@@ -1,5 +1,5 @@
 import {clashesWith} from '@field/core/centers/assignment';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useIsAdmin} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';

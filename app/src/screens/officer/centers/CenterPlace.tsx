@@ -1,4 +1,4 @@
-import {type Center, centerTexts} from '@field/core/entities/center';
+import {type Center, centerTexts} from '@field/core/centers/center';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
 import {Card} from '../../../components/Card';

@@ -1,6 +1,6 @@
 import {nextMeetingOf} from '@field/core/centers/directory';
 import {centerRoster} from '@field/core/centers/members';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {BelowFold} from '../../../components/BelowFold';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
@@ -15,7 +15,7 @@ import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {OverflowMenu} from '../../../components/OverflowMenu';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -91,7 +91,7 @@ function CenterDetail({center}: {center: Center}) {
 function NextMeeting({center}: {center: Center}) {
   const [formats, today] = [useFormats(), useToday()];
   const nextOn = nextMeetingOf(center, today);
-  if (!nextOn) return <SyncMark id={center.id} />;
+  if (!nextOn) return <SyncBadge id={center.id} />;
   return (
     <Card>
       <Row>
@@ -99,7 +99,7 @@ function NextMeeting({center}: {center: Center}) {
         <Column grow gap="none">
           <Text variant="detail">{scheduleText(center, formats)}</Text>
           <Text variant="strong">{nextMeetingText(nextOn, today, formats)}</Text>
-          <SyncMark id={center.id} />
+          <SyncBadge id={center.id} />
         </Column>
       </Row>
       <CenterSheetButton centerId={center.id} />

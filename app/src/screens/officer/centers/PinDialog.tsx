@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {PIN_SOURCES, pinForm, type TypedPin} from '@field/core/centers/forms';
 import {pinOf} from '@field/core/clients/addressForm';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {toTypedCoordinates} from '@field/core/values/geo';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';

@@ -19,7 +19,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dayText} from './meetingText';
 
-/** Seven days from today, which she can page forward for centers that meet less often. */
+/** Seven days from today, which can be paged forward for centers that meet less often. */
 export function WeekAtAGlance({listed}: {listed: readonly ListedCenter[]}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];

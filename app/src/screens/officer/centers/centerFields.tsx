@@ -1,7 +1,7 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import type {TypedCenter} from '@field/core/centers/forms';
 import {comingMeetingDays} from '@field/core/centers/rescheduling';
-import {type Center, MEETING_INTERVALS} from '@field/core/entities/center';
+import {type Center, MEETING_INTERVALS} from '@field/core/centers/center';
 import type {IsoDate} from '@field/core/values/dates';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';

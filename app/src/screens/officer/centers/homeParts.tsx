@@ -1,9 +1,9 @@
 import type {ListedCenter} from '@field/core/centers/directory';
 import {dueToday} from '@field/core/lending/dues';
-import {unsubmittedCash} from '@field/core/lending/unpostedCash';
+import {unsubmittedCash} from '@field/core/collections/unpostedCash';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
-import {useBook, useRecords, useShelf} from '../../../components/context/storeHooks';
+import {useBook, useRecords, useLocalTable} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {useIsDownloading} from '../../../components/EmptyRecords';
 import {Pill} from '../../../components/Pill';
@@ -73,7 +73,7 @@ function CenterRow({listed}: {listed: ListedCenter}) {
   const {t} = useTranslation();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const {center, openClients: count} = listed;
-  const [branch, drafts] = [useBranch(), useShelf(sheetDrafts)];
+  const [branch, drafts] = [useBranch(), useLocalTable(sheetDrafts)];
   const due = useBook(
     book => dueToday(book, center.id, today, unsubmittedCash(book, drafts, branch)),
     [center.id, today, drafts, branch],

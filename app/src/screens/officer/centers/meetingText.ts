@@ -1,5 +1,5 @@
 import type {ListedCenter} from '@field/core/centers/directory';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {daysBetween, type IsoDate, weekdayOf} from '@field/core/values/dates';
 import type {Formats} from '@field/core/values/formats';
 import {t} from '../../../locales/i18n';

@@ -1,4 +1,4 @@
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {revision} from '@field/offline/store/edits';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {confirm} from '../../../components/dialog/confirm';

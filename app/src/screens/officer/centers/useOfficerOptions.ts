@@ -4,7 +4,7 @@ import type {Option} from '../../../components/dialog/Chooser';
 import {useTranslation} from '../../../locales/useTranslation';
 import {dotted} from './meetingText';
 
-/** Those who can take a center, each with her present load. */
+/** The officers who can take a center, with their present loads. */
 export function useOfficerOptions(): Option[] {
   const {t} = useTranslation();
   return useBook(

@@ -1,6 +1,6 @@
 import type {Pin, TypedAddress} from '@field/core/clients/addressForm';
 import {suggestVillages} from '@field/core/clients/villages';
-import {ADDRESS_TYPES} from '@field/core/entities/address';
+import {ADDRESS_TYPES} from '@field/core/clients/address';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';

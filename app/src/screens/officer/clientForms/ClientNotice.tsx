@@ -1,4 +1,4 @@
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {ageOn} from '@field/core/values/dates';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
@@ -6,7 +6,7 @@ import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
-/** `canOpen` is false in a dialog, which would stay on top of her profile. */
+/** `canOpen` is false in a dialog, which would stay on top of the client's profile. */
 type Props = {title: string; client: Client; canOpen?: boolean};
 
 /** Points at a client who may be the person in the form. */

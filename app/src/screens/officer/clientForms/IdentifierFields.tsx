@@ -67,7 +67,7 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
       icon: 'card-account-details',
       autoCapitalize: 'characters',
       inputMode: isNumericIdentifier(type, country) ? 'numeric' : 'text',
-      // Regrouping moves the cursor, so an edit in the middle is grouped only when she leaves.
+      // Regrouping moves the cursor, so an edit in the middle is grouped only when the field is left.
       mask: (text: string) => (text.startsWith(typed[field]) ? grouped(text) : text),
       onFocusChange: (isFocused: boolean) => isFocused || set(field, grouped(typed[field])),
     }) as const;

@@ -1,6 +1,6 @@
 import {lookAlikesOf, sharersOfPhone} from '@field/core/clients/lookAlikes';
 import {birthDateOf, type TypedPersonal} from '@field/core/clients/personalForm';
-import {displayNameOf} from '@field/core/entities/client';
+import {displayNameOf} from '@field/core/clients/client';
 import {parsePhone} from '@field/core/values/phones';
 import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {birthDateOf, type TypedPersonal} from '@field/core/clients/personalForm';
-import {checkAge, GENDERS} from '@field/core/entities/client';
+import {checkAge, GENDERS} from '@field/core/clients/client';
 import {ageOn} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
 import {useBranch, useToday} from '../../../components/context/workspace';

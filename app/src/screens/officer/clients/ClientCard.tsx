@@ -1,16 +1,16 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {owedBy} from '@field/core/lending/dues';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
-import {useMark, useRecord, useStoreValue} from '../../../components/context/storeHooks';
+import {useSyncState, useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {useDocumentUri} from '../../../components/files/useDocumentUri';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space} from '../../../components/theme';
@@ -21,12 +21,12 @@ import {useStack} from '../../../navigation/useStack';
 /** For a `List`'s `rowHeight`. */
 export const CLIENT_CARD_HEIGHT = 114;
 
-/** What she owes, unless her record has news of its own. */
+/** What the client owes, unless the record has news of its own. */
 function Standing({clientId}: {clientId: string}) {
   const {t} = useTranslation();
-  const [formats, mark] = [useFormats(), useMark(clientId)];
+  const [formats, mark] = [useFormats(), useSyncState(clientId)];
   const owed = useStoreValue(({book}) => owedBy(book, clientId));
-  if (mark || owed === 0) return <SyncMark id={clientId} />;
+  if (mark || owed === 0) return <SyncBadge id={clientId} />;
   return (
     <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
       {t('clients.owed', {amount: formats.money(owed)})}
@@ -34,7 +34,7 @@ function Standing({clientId}: {clientId: string}) {
   );
 }
 
-/** Opens her profile. */
+/** Opens the client's profile. */
 export const ClientCard = memo(({client}: {client: Client}) => {
   const {t} = useTranslation();
   const [formats, stack] = [useFormats(), useStack()];

@@ -1,4 +1,4 @@
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {Button} from '../../../components/Button';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
@@ -56,7 +56,7 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
   const unfinished = (
     <Column>
       {unregistered.map(save => (
-        <UnregisteredCard key={save.action.seq} {...save} />
+        <UnregisteredCard key={save.pending.seq} {...save} />
       ))}
       {shownDrafts.map(draft => (
         <DraftCard key={draft.id} draft={draft} />

@@ -1,4 +1,4 @@
-import {CLIENT_STATUSES} from '@field/core/entities/client';
+import {CLIENT_STATUSES} from '@field/core/clients/client';
 import {ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {FilterChip} from '../../../components/FilterChip';

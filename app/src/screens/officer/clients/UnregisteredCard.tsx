@@ -1,12 +1,12 @@
 import type {LeftOut} from '@field/offline/store/leftOut';
 import {Card} from '../../../components/Card';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 
 /** A new client whose onboarding the server has not accepted. */
-export function UnregisteredCard({action: {subject}}: LeftOut) {
+export function UnregisteredCard({pending: {subject}}: LeftOut) {
   const {t} = useTranslation();
   const stack = useStack();
   const {name = '', clientId = ''} = subject;
@@ -18,7 +18,7 @@ export function UnregisteredCard({action: {subject}}: LeftOut) {
         title={name}
         detail={t('stuck.client.title')}
         onPress={() => stack.push('Client', {clientId})}>
-        <SyncMark id={clientId} />
+        <SyncBadge id={clientId} />
       </ListRow>
     </Card>
   );

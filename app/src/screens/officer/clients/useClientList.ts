@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {nameMatcher} from '@field/core/clients/search';
-import {type Client, displayNameOf} from '@field/core/entities/client';
+import {type Client, displayNameOf} from '@field/core/clients/client';
 import type {Draft} from '@field/offline/onboarding/drafts';
 import {isOnboarding, type LeftOut} from '@field/offline/store/leftOut';
 import {useBook} from '../../../components/context/storeHooks';
@@ -21,11 +21,11 @@ function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filt
 
 function unregisteredMatcher(query: string, {centerId, groupId, status = 'pending'}: Filters) {
   const isNamed = nameMatcher(query);
-  return ({action}: LeftOut) => {
-    const [client, ...parts] = action.changes.map(({payload}) => payload);
-    const texts = [action.subject.name, client?.phone, ...parts.map(part => part?.value)];
+  return ({pending}: LeftOut) => {
+    const [client, ...parts] = pending.changes.map(({payload}) => payload);
+    const texts = [pending.subject.name, client?.phone, ...parts.map(part => part?.value)];
     return (
-      isOnboarding(action) &&
+      isOnboarding(pending) &&
       status === 'pending' &&
       (!centerId || client?.centerId === centerId) &&
       (!groupId || client?.groupId === groupId) &&

@@ -1,5 +1,5 @@
-import {sheetKey} from '@field/core/entities/collectionSheet';
-import {type PastMeeting, recentMeetings} from '@field/core/lending/meetingHistory';
+import {sheetKey} from '@field/core/collections/collectionSheet';
+import {type PastMeeting, recentMeetings} from '@field/core/collections/pastMeetings';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
 import {useBook, useStoreValue} from '../../../components/context/storeHooks';
@@ -16,8 +16,8 @@ const MEETINGS_SHOWN = 4;
 function MeetingRow({centerId, date, sheet}: PastMeeting & {centerId: string}) {
   const {t} = useTranslation();
   const [{money, longDate}, stack] = [useFormats(), useStack()];
-  const lapse = useStoreValue(({shelves}) =>
-    shelves.get(sheetDrafts, sheetKey(centerId, date)) ? 'unsubmitted' : 'missed',
+  const lapse = useStoreValue(({localTables}) =>
+    localTables.get(sheetDrafts, sheetKey(centerId, date)) ? 'unsubmitted' : 'missed',
   );
   return (
     <ListRow

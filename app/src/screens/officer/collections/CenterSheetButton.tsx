@@ -1,5 +1,5 @@
-import {sheetOn} from '@field/core/lending/meetingHistory';
-import {meetsOn} from '@field/core/values/meetings';
+import {sheetOn} from '@field/core/collections/pastMeetings';
+import {meetsOn} from '@field/core/centers/meetings';
 import {Button} from '../../../components/Button';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';

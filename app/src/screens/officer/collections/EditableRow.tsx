@@ -1,6 +1,6 @@
 import {memo, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {AMOUNT_COLUMNS, type AmountColumn} from '@field/core/lending/sheetDraft';
+import {AMOUNT_COLUMNS, type AmountColumn} from '@field/core/collections/sheetDraft';
 import {boxStyles} from '../../../components/form/FieldFrame';
 import {Text} from '../../../components/Text';
 import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';

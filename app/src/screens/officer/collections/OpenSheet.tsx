@@ -1,7 +1,7 @@
 import {memo, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {sheetOn} from '@field/core/lending/meetingHistory';
-import {cashInHand, groupRows} from '@field/core/lending/sheet';
+import {sheetOn} from '@field/core/collections/pastMeetings';
+import {cashInHand, groupRows} from '@field/core/collections/sheet';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {useIsPastFirstFrame} from '../../../components/BelowFold';
 import {isSaved, useStore, useStoreValue} from '../../../components/context/storeHooks';

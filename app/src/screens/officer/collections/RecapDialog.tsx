@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {type EnteredAmount, unusualAmounts} from '@field/core/lending/unusualAmounts';
+import {type EnteredAmount, unusualAmounts} from '@field/core/collections/unusualAmounts';
 import {useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {Column} from '../../../components/layout';

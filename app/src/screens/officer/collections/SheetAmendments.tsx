@@ -1,4 +1,4 @@
-import type {Amendment} from '@field/core/lending/sheetAmendments';
+import type {Amendment} from '@field/core/collections/sheetAmendments';
 import {Card} from '../../../components/Card';
 import {useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';

@@ -1,4 +1,4 @@
-import {cashInHand, type SheetTotals} from '@field/core/lending/sheet';
+import {cashInHand, type SheetTotals} from '@field/core/collections/sheet';
 import {Divider} from '../../../components/Card';
 import {useFormats} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';

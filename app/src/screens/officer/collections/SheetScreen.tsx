@@ -1,5 +1,5 @@
-import {checkMeetingDate, sheetKey} from '@field/core/entities/collectionSheet';
-import {sheetOn} from '@field/core/lending/meetingHistory';
+import {checkMeetingDate, sheetKey} from '@field/core/collections/collectionSheet';
+import {sheetOn} from '@field/core/collections/pastMeetings';
 import type {Problem} from '@field/core/problems/problem';
 import {factsFor, sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
@@ -40,7 +40,9 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const [today, {isClockWrong}] = [useToday(), useSessionState()];
   const center = useRecord('center', centerId);
   const sheet = useStoreValue(({book}) => sheetOn(book, centerId, date));
-  const draftCenter = useStoreValue(({shelves}) => shelves.get(sheetDrafts, key)?.centerName);
+  const draftCenter = useStoreValue(
+    ({localTables}) => localTables.get(sheetDrafts, key)?.centerName,
+  );
   const hasDraft = draftCenter !== undefined;
   const title = center?.name ?? draftCenter ?? t('collections.formerCenter');
   const {centersDone, centersTotal, readyCenters} = useSyncOverview();

@@ -1,12 +1,17 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {checkMeetingDate} from '@field/core/entities/collectionSheet';
+import {checkMeetingDate} from '@field/core/collections/collectionSheet';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
 import {ChipRow} from '../../../components/Chip';
-import {useBook, useRecord, useShelf, useStoreValue} from '../../../components/context/storeHooks';
+import {
+  useBook,
+  useRecord,
+  useLocalTable,
+  useStoreValue,
+} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import type {Option} from '../../../components/dialog/Chooser';
 import {EmptyRecords} from '../../../components/EmptyRecords';
@@ -85,7 +90,7 @@ function NewSheetDialog({centers, centerId = '', onClose}: NewSheetProps) {
 
 export function SheetsScreen() {
   const {t} = useTranslation();
-  const [branch, today, drafts] = [useBranch(), useToday(), useShelf(sheetDrafts)];
+  const [branch, today, drafts] = [useBranch(), useToday(), useLocalTable(sheetDrafts)];
   const [centerId, setCenterId] = useState<string>();
   const [isAdding, setAdding] = useState(false);
   const leftOut = useLeftOutSheets();
@@ -138,7 +143,7 @@ export function SheetsScreen() {
 
 export function SheetsTile() {
   const {t} = useTranslation();
-  const [today, drafts, stack] = [useToday(), useShelf(sheetDrafts), useStack()];
+  const [today, drafts, stack] = [useToday(), useLocalTable(sheetDrafts), useStack()];
   const unstarted = useBook(book => unstartedMeetings(book, drafts, today).length, [drafts, today]);
   return (
     <HomeTile

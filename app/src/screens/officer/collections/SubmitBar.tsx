@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {cashInHand} from '@field/core/lending/sheet';
+import {cashInHand} from '@field/core/collections/sheet';
 import {submitSheet} from '@field/offline/lending/sheets';
 import {Button} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';

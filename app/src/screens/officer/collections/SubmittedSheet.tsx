@@ -1,16 +1,16 @@
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import type {CollectionSheet} from '@field/core/entities/collectionSheet';
-import {reversalKey} from '@field/core/entities/ledgerLine';
-import type {SheetEntries} from '@field/core/lending/reports';
-import {sumCash, totalCashOf} from '@field/core/lending/rowCash';
-import {cashInHand, groupRows, totalsOf} from '@field/core/lending/sheet';
+import type {CollectionEntry} from '@field/core/collections/collectionEntry';
+import type {CollectionSheet} from '@field/core/collections/collectionSheet';
+import {reversalKey} from '@field/core/lending/ledgerLine';
+import type {SheetEntries} from '@field/core/collections/totals';
+import {sumCash, totalCashOf} from '@field/core/collections/rowCash';
+import {cashInHand, groupRows, totalsOf} from '@field/core/collections/sheet';
 import {dayOf, partsOf} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {submissionOf} from '@field/offline/lending/sheets';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {useActions, useBook} from '../../../components/context/storeHooks';
+import {usePendingChanges, useBook} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -132,9 +132,9 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const {t} = useTranslation();
   const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
   const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
-  const actions = useActions();
+  const pendingChanges = usePendingChanges();
   const {trouble, rows} =
-    useBook(book => submissionOf({actions, book}, sheet), [actions, sheet]) ?? {};
+    useBook(book => submissionOf({pendingChanges, book}, sheet), [pendingChanges, sheet]) ?? {};
   const unposted = sumAmounts(useDismissals(entries).map(item => item.heldAmount ?? 0));
   const isCorrected = useBook(
     book =>

@@ -1,6 +1,6 @@
-import {unsubmittedSheets} from '@field/core/lending/unpostedCash';
+import {unsubmittedSheets} from '@field/core/collections/unpostedCash';
 import {sheetDrafts} from '@field/offline/lending/sheets';
-import {useShelf} from '../../../components/context/storeHooks';
+import {useLocalTable} from '../../../components/context/storeHooks';
 import {useBranch, useFormats} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -11,7 +11,7 @@ import {useStack} from '../../../navigation/useStack';
 export function UnsubmittedSheets({beside}: {beside?: RouteParams['Sheet']}) {
   const {t} = useTranslation();
   const [branch, {money, shortDate}, stack] = [useBranch(), useFormats(), useStack()];
-  const drafts = useShelf(sheetDrafts).filter(
+  const drafts = useLocalTable(sheetDrafts).filter(
     ({centerId, date}) => !beside || (centerId === beside.centerId && date !== beside.date),
   );
   return unsubmittedSheets(drafts, branch).map(({id, centerId, centerName, date, cash}) => (

@@ -1,4 +1,4 @@
-import type {Cash} from '@field/core/lending/rowCash';
+import type {Cash} from '@field/core/collections/rowCash';
 import type {Formats} from '@field/core/values/formats';
 import {t} from '../../../locales/i18n';
 

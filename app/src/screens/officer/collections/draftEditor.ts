@@ -1,4 +1,4 @@
-import {totalsOf} from '@field/core/lending/sheet';
+import {totalsOf} from '@field/core/collections/sheet';
 import {
   type AmountColumn,
   checkRow,
@@ -6,7 +6,7 @@ import {
   paidSince,
   withAmount,
   withAttendance,
-} from '@field/core/lending/sheetDraft';
+} from '@field/core/collections/sheetDraft';
 import type {IsoDate} from '@field/core/values/dates';
 import {memoizeByObject} from '@field/core/values/memoize';
 import {factsFor, openDraft, sheetDrafts} from '@field/offline/lending/sheets';

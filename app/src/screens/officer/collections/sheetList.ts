@@ -1,13 +1,13 @@
-import type {Branch} from '@field/core/branch';
-import type {Book} from '@field/core/changes/book';
-import {type CollectionSheet, sheetKey} from '@field/core/entities/collectionSheet';
+import type {Branch} from '@field/core/branch/branch';
+import type {Book} from '@field/core/records/book';
+import {type CollectionSheet, sheetKey} from '@field/core/collections/collectionSheet';
 import {dueToday} from '@field/core/lending/dues';
-import {sheetOn} from '@field/core/lending/meetingHistory';
-import {totalsOf} from '@field/core/lending/sheet';
-import {checkRow, type SheetDraft} from '@field/core/lending/sheetDraft';
-import {unsubmittedCash} from '@field/core/lending/unpostedCash';
+import {sheetOn} from '@field/core/collections/pastMeetings';
+import {totalsOf} from '@field/core/collections/sheet';
+import {checkRow, type SheetDraft} from '@field/core/collections/sheetDraft';
+import {unsubmittedCash} from '@field/core/collections/unpostedCash';
 import type {IsoDate} from '@field/core/values/dates';
-import {meetsOn} from '@field/core/values/meetings';
+import {meetsOn} from '@field/core/centers/meetings';
 import type {LeftOutSheet} from '@field/offline/lending/leftOutSheets';
 
 export type ListedSheet = Pick<
@@ -60,7 +60,7 @@ export function listSheets(
     .filter(sheet => !openKeys.has(keyOfListed(sheet)))
     .sort((a, b) => Number(a.meetingDate < b.meetingDate) - Number(a.meetingDate > b.meetingDate));
   const unposted = leftOut.map(({centerId, meetingDate, rows, save}): ListedSheet => {
-    const centerName = save.action.subject.name;
+    const centerName = save.pending.subject.name;
     return {centerId, centerName, meetingDate, ...totalsOf(rows), status: 'submitted'};
   });
   const unpostedKeys = new Set(unposted.map(keyOfListed));

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type RowFigures, shortfallOf} from '@field/core/lending/sheet';
+import {type RowFigures, shortfallOf} from '@field/core/collections/sheet';
 import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {Card} from '../../../components/Card';

@@ -1,6 +1,6 @@
-import {cashInReviewOf} from '@field/core/lending/cashInReview';
-import type {DraftRow} from '@field/core/lending/sheetDraft';
-import {cashCountedBy} from '@field/core/lending/sheetDues';
+import {cashInReviewOf} from '@field/core/review/cashInReview';
+import type {DraftRow} from '@field/core/collections/sheetDraft';
+import {cashCountedBy} from '@field/core/collections/sheetDues';
 import {useStoreValue} from '../../../components/context/storeHooks';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';

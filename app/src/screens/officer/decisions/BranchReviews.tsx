@@ -5,7 +5,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {LongSection} from '../sync/LongSection';
 import {DecisionRow} from './DecisionRow';
 import {DecisionsLink} from './DecisionsLink';
-import {HeldItemRow, HeldSaveRow} from './openRows';
+import {HeldItemRow, HeldChangeRow} from './openRows';
 import {useOwnReviews} from './useOwnReviews';
 
 /** The Sync screen's part on held work: what the branch has just decided, and what it has yet to. */
@@ -33,7 +33,7 @@ export function BranchReviews() {
           <Card divided>
             {shown.map(held =>
               'seq' in held ? (
-                <HeldSaveRow key={held.seq} action={held} />
+                <HeldChangeRow key={held.seq} pending={held} />
               ) : (
                 <HeldItemRow key={held.id} item={held} />
               ),

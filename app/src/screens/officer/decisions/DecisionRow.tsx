@@ -1,5 +1,5 @@
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {uploadShelf} from '@field/offline/uploads/uploads';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {uploadTable} from '@field/offline/uploads/uploads';
 import {useStore} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {LocalImage} from '../../../components/files/LocalImage';
@@ -27,7 +27,7 @@ export function DecisionRow({item}: {item: ReviewItem}) {
   const description = describeHeld(item, store, formats);
   const isApplied = item.status === 'applied';
   const tone = isApplied ? 'success' : 'danger';
-  const upload = store.shelves.get(uploadShelf, outline?.documentId ?? '');
+  const upload = store.localTables.get(uploadTable, outline?.documentId ?? '');
   const name = recordName('officer', decidedBy, book);
   return (
     <ListRow

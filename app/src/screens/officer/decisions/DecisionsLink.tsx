@@ -1,4 +1,4 @@
-import {isOpen} from '@field/core/review/heldWork';
+import {isOpen} from '@field/core/review/heldChanges';
 import {Card} from '../../../components/Card';
 import {useRecords} from '../../../components/context/storeHooks';
 import {ListRow} from '../../../components/rows';

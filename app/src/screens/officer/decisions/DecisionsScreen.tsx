@@ -1,5 +1,5 @@
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {isOpen} from '@field/core/review/heldWork';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {isOpen} from '@field/core/review/heldChanges';
 import {latestDecisionFirst} from '@field/offline/review/ownReviews';
 import {Card} from '../../../components/Card';
 import {useBook} from '../../../components/context/storeHooks';

@@ -1,7 +1,7 @@
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {holdsUnit, isOpen} from '@field/core/review/heldWork';
-import {type Action, failureOf} from '@field/offline/store/action';
-import {reviewItemsOf} from '@field/offline/store/settle';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {holdsUnit, isOpen} from '@field/core/review/heldChanges';
+import {type PendingChange, failureOf} from '@field/offline/store/pendingChange';
+import {reviewItemsOf} from '@field/offline/store/results';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
@@ -13,17 +13,17 @@ import {describeHeld, detailLineOf} from '../sync/describeHeld';
 import {DifferingRows} from '../sync/DifferingRows';
 
 /** A save that an administrator has yet to decide, wholly or in part. */
-export function HeldSaveRow({action}: {action: Action}) {
+export function HeldChangeRow({pending}: {pending: PendingChange}) {
   const {t} = useTranslation();
-  const items = useBook(book => reviewItemsOf(action, book), [action]);
+  const items = useBook(book => reviewItemsOf(pending, book), [pending]);
   const heldRows = items.filter(item => !holdsUnit(item));
   const count = heldRows.filter(isOpen).length;
   const isSecondSheet = heldRows.some(({kind}) => kind === 'differingRow');
   const isRestPosted = count > 0 && heldRows.every(({status}) => status !== 'dismissed');
-  const merged = failureOf(action)?.result;
+  const merged = failureOf(pending)?.result;
   return (
     <ListRow
-      {...describe(action.changes, action.subject.name, useFormats())}
+      {...describe(pending.changes, pending.subject.name, useFormats())}
       trailing={<StatusPill status="review" />}>
       <Text variant="detail">{count > 0 ? t('decisions.rows', {count}) : t('decisions.open')}</Text>
       {isRestPosted && (
@@ -33,7 +33,7 @@ export function HeldSaveRow({action}: {action: Action}) {
       )}
       {merged?.status === 'conflict' && (
         <DifferingRows
-          rows={rowsIn(action.changes)}
+          rows={rowsIn(pending.changes)}
           postedSheetId={merged.record?.id ?? ''}
           titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
         />

@@ -1,8 +1,13 @@
 import {reviewNotes} from '@field/offline/review/notes';
 import {ownReviews} from '@field/offline/review/ownReviews';
-import {useActions, useBook, useShelf, useStore} from '../../../components/context/storeHooks';
+import {
+  usePendingChanges,
+  useBook,
+  useLocalTable,
+  useStore,
+} from '../../../components/context/storeHooks';
 
 export function useOwnReviews() {
   const store = useStore();
-  return useBook(() => ownReviews(store), [useActions(), useShelf(reviewNotes)]);
+  return useBook(() => ownReviews(store), [usePendingChanges(), useLocalTable(reviewNotes)]);
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {DOCUMENT_KINDS} from '@field/core/entities/document';
+import {DOCUMENT_KINDS} from '@field/core/clients/document';
 import {type DocumentKind, type KeptFile, queueUpload} from '@field/offline/uploads/uploads';
 import {Button, ButtonRow} from '../../../components/Button';
 import {isSaved, useStore} from '../../../components/context/storeHooks';

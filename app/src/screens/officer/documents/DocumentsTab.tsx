@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {MAX_FILE_MB} from '@field/core/values/files';
-import {type ClientDocument, documentsOf, uploadShelf} from '@field/offline/uploads/uploads';
+import {type ClientDocument, documentsOf, uploadTable} from '@field/offline/uploads/uploads';
 import {Card} from '../../../components/Card';
-import {useBook, useShelf, useStore} from '../../../components/context/storeHooks';
+import {useBook, useLocalTable, useStore} from '../../../components/context/storeHooks';
 import {EmptyState} from '../../../components/EmptyState';
 import {DocumentRow} from '../../../components/files/DocumentRow';
 import {FileViewer} from '../../../components/files/FileViewer';
@@ -15,7 +15,7 @@ import {AddDocumentDialog} from './AddDocumentDialog';
 
 export function DocumentsTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();
-  const [store, uploads, remove] = [useStore(), useShelf(uploadShelf), useDocumentRemoval()];
+  const [store, uploads, remove] = [useStore(), useLocalTable(uploadTable), useDocumentRemoval()];
   const documents = useBook(() => documentsOf(store, clientId), [clientId, uploads]);
   const [shown, setShown] = useState<ClientDocument>();
   const [isAdding, setAdding] = useState(false);

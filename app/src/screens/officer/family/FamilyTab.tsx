@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {type FamilyMember, RELATIONS} from '@field/core/entities/familyMember';
+import {type FamilyMember, RELATIONS} from '@field/core/clients/familyMember';
 import {ageOn} from '@field/core/values/dates';
 import {byName} from '@field/core/values/order';
 import {deletion} from '@field/offline/store/edits';
@@ -11,7 +11,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout';
 import {Page} from '../../../components/Page';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -91,7 +91,7 @@ function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
           />
         </Row>
       }>
-      <SyncMark id={id} />
+      <SyncBadge id={id} />
     </ListRow>
   );
 }

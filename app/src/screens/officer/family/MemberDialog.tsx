@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import type {Branch} from '@field/core/branch';
-import {type FamilyMember, familyMemberSchema, RELATIONS} from '@field/core/entities/familyMember';
-import {labelField} from '@field/core/entities/fields';
+import type {Branch} from '@field/core/branch/branch';
+import {type FamilyMember, familyMemberSchema, RELATIONS} from '@field/core/clients/familyMember';
+import {labelField} from '@field/core/records/fields';
 import {blankOr, typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {creation, revision} from '@field/offline/store/edits';

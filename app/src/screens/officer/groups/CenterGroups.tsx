@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {GroupRoster} from '@field/core/centers/members';
-import type {Center} from '@field/core/entities/center';
+import type {Center} from '@field/core/centers/center';
 import {Card} from '../../../components/Card';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -40,7 +40,7 @@ function GroupRow({group, openMembers, leader}: GroupRoster) {
       detail={leader ? t('groups.ledBy', {members, name: leader.displayName}) : unled}
       tone={lacksLeader ? 'warning' : undefined}
       onPress={() => stack.navigate('Group', {groupId: group.id})}>
-      <SyncMark id={group.id} />
+      <SyncBadge id={group.id} />
     </ListRow>
   );
 }

@@ -1,5 +1,5 @@
 import {groupNamed} from '@field/core/clients/placementForm';
-import {checkGroupName, type Group, groupSchema} from '@field/core/entities/group';
+import {checkGroupName, type Group, groupSchema} from '@field/core/centers/group';
 import {creation, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {FormDialog} from '../../../components/form/FormDialog';

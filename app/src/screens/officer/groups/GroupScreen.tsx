@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {type GroupRoster, groupRoster} from '@field/core/centers/members';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {deletion, revision} from '@field/offline/store/edits';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -9,7 +9,7 @@ import {confirm} from '../../../components/dialog/confirm';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {IconButton} from '../../../components/IconButton';
 import {OverflowMenu} from '../../../components/OverflowMenu';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
@@ -104,7 +104,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
           trailing={chooseLeader}
         />
       </Card>
-      <SyncMark id={groupId} />
+      <SyncBadge id={groupId} />
       <Section title={t('groups.membersTitle')}>
         <Card divided>
           {members.map(client => (

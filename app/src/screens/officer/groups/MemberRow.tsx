@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {Avatar} from '../../../components/Avatar';
 import {Row} from '../../../components/layout';
 import {Pill, StatusPill} from '../../../components/Pill';
-import {SyncMark} from '../../../components/records/SyncMark';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -25,7 +25,7 @@ export function MemberRow({client, isLeader, action}: Props) {
       <Row wrap gap="xs" style={hasPill && styles.pills}>
         {isLeader && <Pill label={t('groups.leader')} />}
         {client.status !== 'active' && <StatusPill status={client.status} />}
-        <SyncMark id={client.id} />
+        <SyncBadge id={client.id} />
       </Row>
     </ListRow>
   );

@@ -1,6 +1,6 @@
 import {candidatesFor} from '@field/core/centers/members';
-import type {Client} from '@field/core/entities/client';
-import type {Group} from '@field/core/entities/group';
+import type {Client} from '@field/core/clients/client';
+import type {Group} from '@field/core/centers/group';
 import {revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
 import {Chooser} from '../../../components/dialog/Chooser';

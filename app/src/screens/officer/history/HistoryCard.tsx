@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import type {HistoryEntry} from '@field/core/changes/history';
+import type {HistoryEntry} from '@field/core/protocol/history';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useToday} from '../../../components/context/workspace';

@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
-import type {HistoryPage} from '@field/core/changes/history';
+import type {HistoryPage} from '@field/core/protocol/history';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
-import {useActions, useStore} from '../../../components/context/storeHooks';
+import {usePendingChanges, useStore} from '../../../components/context/storeHooks';
 import {EmptyState} from '../../../components/EmptyState';
 import {recordName} from '../../../components/records/fieldText';
 import {Screen} from '../../../components/Screen';
@@ -17,7 +17,7 @@ export function HistoryScreen({route}: ScreenProps<'History'>) {
   const {t} = useTranslation();
   const {entity, id} = route.params;
   const store = useStore();
-  useActions();
+  usePendingChanges();
   const unsent = unsentEntries(store, entity, id);
   const path = `/history/${entity}/${id}`;
   const read = useOnlineRead<HistoryPage>(path);

@@ -1,12 +1,12 @@
-import {HISTORY_OF, type HistoryEntry, type HistorySubject} from '@field/core/changes/history';
-import type {Action} from '@field/offline/store/action';
+import {HISTORY_OF, type HistoryEntry, type HistorySubject} from '@field/core/protocol/history';
+import type {PendingChange} from '@field/offline/store/pendingChange';
 import type {Store} from '@field/offline/store/store';
 
-export type UnsentEntry = HistoryEntry & {state: Exclude<Action['state'], 'accepted'>};
+export type UnsentEntry = HistoryEntry & {state: Exclude<PendingChange['state'], 'accepted'>};
 
-/** Her own changes to a client or center that the server has not applied, newest first. */
+/** This phone's changes to a client or center that the server has not applied, newest first. */
 export function unsentEntries(store: Store, subject: HistorySubject, id: string): UnsentEntry[] {
-  const entries = store.actions.flatMap(({changes, former, state}) =>
+  const entries = store.pendingChanges.flatMap(({changes, former, state}) =>
     changes.flatMap((change, index): UnsentEntry[] => {
       const entity = HISTORY_OF[subject].find(name => name === change.entity);
       if (!entity || state === 'accepted') return [];

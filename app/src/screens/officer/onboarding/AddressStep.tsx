@@ -12,7 +12,7 @@ export function AddressStep({wizard}: StepProps) {
         <AddressFields
           path="address"
           autoFocus={line === '' ? firstBlank : undefined}
-          // She need not wait on this step for a slow position.
+          // The officer need not wait on this step for a slow position.
           onPinned={pin => keeper.answer({address: {...keeper.draft.answers.address, pin}})}
         />
       </Card>

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {displayNameOf} from '@field/core/entities/client';
-import {type Draft, draftShelf, filesOf} from '@field/offline/onboarding/drafts';
+import {displayNameOf} from '@field/core/clients/client';
+import {type Draft, draftTable, filesOf} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
-import {isSaved, useShelf, useStore} from '../../../components/context/storeHooks';
+import {isSaved, useLocalTable, useStore} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {IconButton} from '../../../components/IconButton';
@@ -15,7 +15,7 @@ import {stepCount} from './StepBar';
 
 /** The latest first. */
 export function useDrafts(): Draft[] {
-  const drafts = useShelf(draftShelf);
+  const drafts = useLocalTable(draftTable);
   return useMemo(() => [...drafts].sort((a, b) => b.savedAt - a.savedAt), [drafts]);
 }
 
@@ -32,7 +32,7 @@ export function DraftCard({draft}: {draft: Draft}) {
       cancelLabel: t('onboarding.drafts.keep'),
       tone: 'danger',
     });
-    if (!isSure || !isSaved(await store.save([draftShelf.consume(draft.id)]))) return;
+    if (!isSure || !isSaved(await store.save([draftTable.consume(draft.id)]))) return;
     for (const file of filesOf(draft.answers)) await folder.remove(file.name);
   }
 

@@ -6,7 +6,7 @@ import {PhotoField} from './PhotoField';
 import {Recap} from './Recap';
 import {type AnswersForm, StepForm, type StepProps} from './StepForm';
 
-/** Hidden during Submit, when she would show as her own look-alike. */
+/** Hidden during Submit, when the new client would show as her own look-alike. */
 function LateLookAlikes({wizard: {keeper, ruledOut}}: StepProps) {
   const {isSubmitting} = useFormState();
   return (

@@ -1,8 +1,8 @@
 import {textsForm} from '@field/core/clients/optionalTexts';
 import {birthDateOf} from '@field/core/clients/personalForm';
-import {addressTexts} from '@field/core/entities/address';
-import {clientTexts, displayNameOf} from '@field/core/entities/client';
-import type {EntityName, Fields} from '@field/core/entities/records';
+import {addressTexts} from '@field/core/clients/address';
+import {clientTexts, displayNameOf} from '@field/core/clients/client';
+import type {EntityName, Fields} from '@field/core/records/record';
 import {ageOn} from '@field/core/values/dates';
 import {maskIdentifier} from '@field/core/values/identifiers';
 import {cleanText} from '@field/core/values/text';

@@ -18,7 +18,7 @@ type Props = StepProps & {
   children: ReactNode;
 };
 
-/** A form over all the answers that checks only this step's, and saves the draft as she types. */
+/** A form over all the answers that checks only this step's, and saves the draft at each keystroke. */
 export function StepForm({wizard, onNext = wizard.next, children}: Props) {
   const {step, arrival, keeper} = wizard;
   const [branch, today] = [useBranch(), useToday()];

@@ -4,7 +4,7 @@ import {possiblePlacement} from '@field/core/clients/placementForm';
 import {DraftKeeper} from '@field/offline/onboarding/draftKeeper';
 import {
   type Draft,
-  draftShelf,
+  draftTable,
   firstAnswers,
   type StepName,
   STEPS,
@@ -23,15 +23,18 @@ import {useStack} from '../../../navigation/useStack';
 /** `edit` comes from the recap and returns to it; `fault` also shows the step's errors at once. */
 type Arrival = 'inOrder' | 'edit' | 'fault';
 
-function openDraft({shelves, book, newIds, now}: Store, params: RouteParams['Onboarding']): Draft {
-  const kept = params?.draftId && shelves.get(draftShelf, params.draftId);
+function openDraft(
+  {localTables, book, newIds, now}: Store,
+  params: RouteParams['Onboarding'],
+): Draft {
+  const kept = params?.draftId && localTables.get(draftTable, params.draftId);
   if (!kept) {
     const answers = firstAnswers(book, params ?? {});
     return {id: newIds()(), step: 'personal', savedAt: now(), answers};
   }
   const chosen = kept.answers.placement;
   const placement = possiblePlacement(book, chosen);
-  // A center that she has lost stays chosen, so that the step says so and no other slips in.
+  // A center that the officer has lost stays chosen, so that the step says so and no other slips in.
   if (chosen.centerId && !placement.centerId) return kept;
   return {...kept, answers: {...kept.answers, placement}};
 }
@@ -73,7 +76,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
     const setting = {branch, today, book: store.book};
     const faulty = firstFaultyStep(draft.answers, setting);
     if (faulty) return void goTo(faulty, 'fault');
-    if (!store.shelves.get(draftShelf, draft.id)) {
+    if (!store.localTables.get(draftTable, draft.id)) {
       return {ok: false, problems: [{code: 'saveFailed'}]};
     }
     const visit = {at: store.now(), position: positionAtHand()};
@@ -93,7 +96,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
     /** Checks the shown step's form, and goes on if it is sound. */
     submitStep,
     isFinished,
-    /** Look-alikes whom she has said are other people. */
+    /** Look-alikes whom the officer has said are other people. */
     ruledOut,
     saveState: saveState ?? (params?.draftId ? 'saved' : undefined),
     goTo,

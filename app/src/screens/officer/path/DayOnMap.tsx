@@ -1,9 +1,9 @@
-import type {Visit} from '@field/core/entities/visit';
+import type {Visit} from '@field/core/paths/visit';
 import type {IsoDate} from '@field/core/values/dates';
-import {chunkShelf, unsentCount} from '@field/offline/tracking/points';
+import {chunkTable, unsentCount} from '@field/offline/tracking/points';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {useShelf, useStoreValue} from '../../../components/context/storeHooks';
+import {useLocalTable, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {PlaceMap} from '../../../components/map/PlaceMap';
@@ -18,10 +18,10 @@ import {mergedByTime, useDayPath} from './useDayPath';
 export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) {
   const {t} = useTranslation();
   const {book, formats} = useWording();
-  const {read, points, distance, isHers} = useDayPath(officerId, date);
-  const isHerToday = useToday() === date && isHers;
+  const {read, points, distance, isVisible} = useDayPath(officerId, date);
+  const isOwnToday = useToday() === date && isVisible;
   const unsent = unsentCount(
-    useShelf(chunkShelf).filter(chunk => isHers && chunk.dayDate === date),
+    useLocalTable(chunkTable).filter(chunk => isVisible && chunk.dayDate === date),
     useStoreValue(({pullState}) => pullState.epoch),
   );
   const onPhone = book
@@ -64,7 +64,7 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
         <EmptyState
           icon="map-marker-path"
           title={t('path.empty')}
-          detail={t(isHerToday ? 'path.emptyToday' : 'path.emptyOther')}
+          detail={t(isOwnToday ? 'path.emptyToday' : 'path.emptyOther')}
         />
       )}
       {visits.length > 0 && (
@@ -78,6 +78,6 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
       )}
     </>
   );
-  // What she recorded herself needs no answer from the server.
-  return isHerToday || unsent > 0 ? day : <ReadState read={read}>{() => day}</ReadState>;
+  // What this phone recorded needs no answer from the server.
+  return isOwnToday || unsent > 0 ? day : <ReadState read={read}>{() => day}</ReadState>;
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {checkNotFuture} from '@field/core/entities/entity';
+import {checkNotFuture} from '@field/core/records/entity';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
 import {typedDate} from '@field/core/values/typed';
 import {Chip} from '../../../components/Chip';

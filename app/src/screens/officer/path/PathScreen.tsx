@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Officer} from '@field/core/entities/officer';
+import type {Officer} from '@field/core/branch/officer';
 import {byName} from '@field/core/values/order';
 import {Chip} from '../../../components/Chip';
 import {useRecords} from '../../../components/context/storeHooks';

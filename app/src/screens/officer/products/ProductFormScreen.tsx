@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import type {Branch} from '@field/core/branch';
-import {type LoanProduct, loanProductSchema} from '@field/core/entities/loanProduct';
+import type {Branch} from '@field/core/branch/branch';
+import {type LoanProduct, loanProductSchema} from '@field/core/lending/loanProduct';
 import {FREQUENCIES} from '@field/core/lending/terms';
 import {toTypedAmount} from '@field/core/values/money';
 import {typedAmount, typedDecimal, typedInteger} from '@field/core/values/typed';

@@ -1,5 +1,5 @@
-import type {Book} from '@field/core/changes/book';
-import type {LoanProduct} from '@field/core/entities/loanProduct';
+import type {Book} from '@field/core/records/book';
+import type {LoanProduct} from '@field/core/lending/loanProduct';
 import type {Formats} from '@field/core/values/formats';
 import {byName} from '@field/core/values/order';
 import {t} from '../../../locales/i18n';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Address} from '@field/core/entities/address';
+import type {Address} from '@field/core/clients/address';
 import {deletion, revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useRecord, useStore} from '../../../components/context/storeHooks';
 import {Page} from '../../../components/Page';

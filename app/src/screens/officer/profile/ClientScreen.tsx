@@ -31,7 +31,7 @@ export function ClientScreen({route}: ScreenProps<'Client'>) {
 function AbsentClient({clientId}: {clientId: string}) {
   const {t} = useTranslation();
   const onboarding = useLeftOut().find(
-    ({action}) => isOnboarding(action) && action.subject.clientId === clientId,
+    ({pending}) => isOnboarding(pending) && pending.subject.clientId === clientId,
   );
   if (!onboarding) return <GoneScreen entity="client" />;
   return <LeftOutScreen {...onboarding} kind="client" title={t('profile.title')} />;

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {revision} from '@field/offline/store/edits';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
@@ -9,7 +9,7 @@ import {useDocumentUri} from '../../../components/files/useDocumentUri';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
-import {SyncLink} from '../../../components/records/SyncMark';
+import {SyncLink} from '../../../components/records/SyncBadge';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';

@@ -1,5 +1,5 @@
-import {type Client, clientTexts} from '@field/core/entities/client';
-import {fieldsExcept} from '@field/core/entities/entity';
+import {type Client, clientTexts} from '@field/core/clients/client';
+import {fieldsExcept} from '@field/core/records/entity';
 import {ageOn} from '@field/core/values/dates';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';

@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {personalForm, toTypedPersonal} from '@field/core/clients/personalForm';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {revision} from '@field/offline/store/edits';
 import {Card} from '../../../components/Card';
 import {useBranch, useToday} from '../../../components/context/workspace';

@@ -9,7 +9,7 @@ import {
 } from '@field/core/clients/identifierForm';
 import {IDENTIFIER_TYPES} from '@field/core/values/identifiers';
 import {creation, revision} from '@field/offline/store/edits';
-import {type KeptFile, queueUpload, uploadShelf} from '@field/offline/uploads/uploads';
+import {type KeptFile, queueUpload, uploadTable} from '@field/offline/uploads/uploads';
 import {Card} from '../../../components/Card';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useWorkspace} from '../../../components/context/workspace';
@@ -51,7 +51,7 @@ export function EditIdentifierScreen({route}: ScreenProps<'EditIdentifier'>) {
   useEffect(
     () => () => {
       const name = getValues('scan')?.name;
-      const isQueued = store.shelves.all(uploadShelf).some(({file}) => file.name === name);
+      const isQueued = store.localTables.all(uploadTable).some(({file}) => file.name === name);
       if (name && !isQueued) void folder.remove(name);
     },
     [folder, getValues, store],
@@ -81,7 +81,7 @@ export function EditIdentifierScreen({route}: ScreenProps<'EditIdentifier'>) {
   );
 }
 
-/** Taking a scan off an identifier leaves it among her documents. */
+/** Taking a scan off an identifier leaves it among the client's documents. */
 function Scan() {
   const {field} = useController({name: 'scanDocId'});
   if (!field.value) return <ScanField name="scan" />;

@@ -1,18 +1,18 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Identifier} from '@field/core/entities/identifier';
+import type {Identifier} from '@field/core/clients/identifier';
 import {expiryState, groupIdentifier, maskIdentifier} from '@field/core/values/identifiers';
 import {deletion} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
-import {useMark} from '../../../components/context/storeHooks';
+import {useSyncState} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {FileViewer} from '../../../components/files/FileViewer';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {Pill} from '../../../components/Pill';
-import {SyncLink} from '../../../components/records/SyncMark';
+import {SyncLink} from '../../../components/records/SyncBadge';
 import {FactRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
@@ -79,7 +79,7 @@ function Remarks({identifier, name}: {identifier: Identifier; name: string}) {
   const formats = useFormats();
   const {id, expiry, unverified, scanDocId} = identifier;
   const state = expiryState(expiry, useToday());
-  const mark = useMark(id);
+  const mark = useSyncState(id);
   const [isScanOpen, setScanOpen] = useState(false);
   if (!expiry && !unverified && !scanDocId && !mark) return null;
   return (

@@ -1,4 +1,4 @@
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {expiryState} from '@field/core/values/identifiers';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
@@ -10,7 +10,7 @@ import {useStack} from '../../../navigation/useStack';
 import {addressesOf, identifierName, identifiersOf} from './clientParts';
 import {useClientPhoto} from './useClientPhoto';
 
-/** What her record lacks, each leading to its fix. It draws nothing for a complete one. */
+/** What the client's record lacks, each leading to its fix. It draws nothing for a complete one. */
 export function MissingPrompts({client: {id: clientId, photoDocId}}: {client: Client}) {
   const {t} = useTranslation();
   const {navigate} = useStack();

@@ -1,5 +1,5 @@
 import {placementForm, toTypedPlacement} from '@field/core/clients/placementForm';
-import type {Client} from '@field/core/entities/client';
+import type {Client} from '@field/core/clients/client';
 import {revision} from '@field/offline/store/edits';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';

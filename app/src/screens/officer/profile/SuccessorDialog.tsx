@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Address} from '@field/core/entities/address';
+import type {Address} from '@field/core/clients/address';
 import {deletion, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';

@@ -1,10 +1,10 @@
-import type {Book} from '@field/core/changes/book';
-import {type Address, ADDRESS_TYPES} from '@field/core/entities/address';
-import type {Identifier} from '@field/core/entities/identifier';
+import type {Book} from '@field/core/records/book';
+import {type Address, ADDRESS_TYPES} from '@field/core/clients/address';
+import type {Identifier} from '@field/core/clients/identifier';
 import {IDENTIFIER_TYPES, nationalIdName} from '@field/core/values/identifiers';
 import {t} from '../../../locales/i18n';
 
-/** An order that no edit but one of type changes, so that a card stays under her thumb. */
+/** An order that no edit but one of type changes, so that a card stays under the thumb. */
 const byType =
   <Type>(types: readonly Type[]) =>
   (a: {id: string; type: Type}, b: {id: string; type: Type}) =>

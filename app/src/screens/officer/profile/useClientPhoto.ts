@@ -5,7 +5,7 @@ import {usePhotoCapture} from '../../../components/files/usePhotoCapture';
 import {toast} from '../../../components/toast/toast';
 import {useTranslation} from '../../../locales/useTranslation';
 
-/** Takes the client's photo. A former one stays among her documents. Render `cameraScreen`. */
+/** Takes the client's photo. A former one stays among the client's documents. Render `cameraScreen`. */
 export function useClientPhoto(clientId: string) {
   const {t} = useTranslation();
   const store = useStore();

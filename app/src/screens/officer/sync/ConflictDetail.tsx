@@ -1,9 +1,14 @@
-import type {Change, Conflict} from '@field/core/changes/change';
-import type {Fields} from '@field/core/entities/records';
-import {type Action, originalFieldsOf, queuedFieldsOf} from '@field/offline/store/action';
+import type {Conflict} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import type {Fields} from '@field/core/records/record';
+import {
+  type PendingChange,
+  originalFieldsOf,
+  queuedFieldsOf,
+} from '@field/offline/store/pendingChange';
 import {type Dispute, isOverFields} from '@field/offline/store/dispute';
 import {Button} from '../../../components/Button';
-import {useActions, useRecord} from '../../../components/context/storeHooks';
+import {usePendingChanges, useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
 import {differencesBetween} from '../../../components/records/differences';
@@ -19,7 +24,7 @@ import {rowsIn} from './describe';
 import {differencesIn} from './describeChoices';
 import {DifferingRows} from './DifferingRows';
 
-type Props = {action: Action; change: Change; result: Conflict; dispute?: Dispute};
+type Props = {pending: PendingChange; change: Change; result: Conflict; dispute?: Dispute};
 
 /** Who changed or deleted the record. The answer names only the first who did. */
 function OtherSide({result, theirs}: {result: Conflict} & Pick<Dispute, 'theirs'>) {
@@ -67,14 +72,14 @@ function DisputedFields({dispute}: {dispute: Dispute}) {
   );
 }
 
-function EditConflict({action, change, result, dispute}: Props) {
+function EditConflict({pending, change, result, dispute}: Props) {
   const {t} = useTranslation();
   const wording = useWording();
   if (!dispute) return <Text>{t('sync.conflict.elsewhere')}</Text>;
   const {theirs} = dispute;
   return (
     <>
-      {action.isRevived && <Text>{t('sync.conflict.restored')}</Text>}
+      {pending.isRevived && <Text>{t('sync.conflict.restored')}</Text>}
       <OtherSide {...{result, theirs}} />
       {change.op === 'delete' ? (
         <>
@@ -82,7 +87,7 @@ function EditConflict({action, change, result, dispute}: Props) {
           <FieldComparison
             differences={differencesBetween(
               change.entity,
-              [originalFieldsOf(change, [action]), theirs],
+              [originalFieldsOf(change, [pending]), theirs],
               wording,
             )}
             titles={[t('sync.conflict.before'), t('sync.conflict.server')]}
@@ -95,11 +100,11 @@ function EditConflict({action, change, result, dispute}: Props) {
   );
 }
 
-function NumberConflict({action, change, result}: Props) {
+function NumberConflict({pending, change, result}: Props) {
   const {t} = useTranslation();
   const [wording, stack] = [useWording(), useStack()];
   const mine: Fields = {...useRecord('identifier', change.recordId), ...change.payload};
-  const {value = mine.value} = queuedFieldsOf(change, action, useActions());
+  const {value = mine.value} = queuedFieldsOf(change, pending, usePendingChanges());
   const holder = useRecord('client', result.record && String(result.record.data.clientId));
   const card = {
     type: fieldText('identifier', 'type', mine.type, wording),
@@ -124,15 +129,15 @@ function NumberConflict({action, change, result}: Props) {
   );
 }
 
-function SheetConflict({action, result}: Props) {
+function SheetConflict({pending, result}: Props) {
   const {t} = useTranslation();
-  const hasReview = action.results?.some(each => each.status === 'ok' && each.review);
+  const hasReview = pending.results?.some(each => each.status === 'ok' && each.review);
   return (
     <>
       <Text>{t('sync.conflict.sheet')}</Text>
       {hasReview && <Text variant="detail">{t('sync.conflict.sheetDiffers')}</Text>}
       <DifferingRows
-        rows={rowsIn(action.changes)}
+        rows={rowsIn(pending.changes)}
         postedSheetId={result.record?.id ?? ''}
         titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
       />

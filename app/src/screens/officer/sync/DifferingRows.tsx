@@ -1,5 +1,5 @@
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import {cashOf, rowsOfPayer, sumCash} from '@field/core/lending/rowCash';
+import type {CollectionEntry} from '@field/core/collections/collectionEntry';
+import {cashOf, rowsOfPayer, sumCash} from '@field/core/collections/rowCash';
 import {useStore} from '../../../components/context/storeHooks';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {useWording} from '../../../components/records/useWording';

@@ -1,5 +1,5 @@
-import type {EntityName} from '@field/core/entities/records';
-import {cashOf} from '@field/core/lending/rowCash';
+import type {EntityName} from '@field/core/records/record';
+import {cashOf} from '@field/core/collections/rowCash';
 import {sumAmounts} from '@field/core/values/money';
 import {concerns, type LeftOut} from '@field/offline/store/leftOut';
 import {useFormats} from '../../../components/context/workspace';
@@ -20,21 +20,21 @@ type Props = {
 export function LeftOutNotices({about, entities}: Props) {
   const byCard = new Map<number, LeftOut>();
   for (const save of useLeftOut()) {
-    const {seq} = save.blocker ?? save.action;
-    if (!byCard.has(seq) && concerns(save.action, about, entities)) byCard.set(seq, save);
+    const {seq} = save.blocker ?? save.pending;
+    if (!byCard.has(seq) && concerns(save.pending, about, entities)) byCard.set(seq, save);
   }
   return [...byCard].map(([seq, save]) => <LeftOutNotice key={seq} {...save} about={about} />);
 }
 
-function reasonOf({action, blocker}: LeftOut) {
-  if (blocker !== action) return blocker ? 'waiting' : 'outdated';
-  return action.state === 'conflict' ? 'conflict' : 'failed';
+function reasonOf({pending, blocker}: LeftOut) {
+  if (blocker !== pending) return blocker ? 'waiting' : 'outdated';
+  return pending.state === 'conflict' ? 'conflict' : 'failed';
 }
 
-function LeftOutNotice({action, blocker, about}: LeftOut & Props) {
+function LeftOutNotice({pending, blocker, about}: LeftOut & Props) {
   const {t} = useTranslation();
   const [formats, stack] = [useFormats(), useStack()];
-  const {changes, subject} = action;
+  const {changes, subject} = pending;
   const rows = rowsIn(changes);
   const ownRows = rows.filter(row => about && Object.values(row).includes(about));
   const cash = sumAmounts((ownRows.length > 0 ? ownRows : rows).map(cashOf));
@@ -48,12 +48,12 @@ function LeftOutNotice({action, blocker, about}: LeftOut & Props) {
   return (
     <Notice
       tone={blocker ? 'danger' : 'warning'}
-      title={t(`stuck.leftOut.${reasonOf({action, blocker})}`)}
+      title={t(`stuck.leftOut.${reasonOf({pending, blocker})}`)}
       detail={detail}
       action={{
         label: t('common.open'),
         onPress: () =>
-          blocker ? stack.push('StuckSave', {seq: blocker.seq}) : stack.navigate('Sync'),
+          blocker ? stack.push('StuckChange', {seq: blocker.seq}) : stack.navigate('Sync'),
       }}
     />
   );

@@ -1,5 +1,5 @@
-import {clientTexts} from '@field/core/entities/client';
-import {cashOf} from '@field/core/lending/rowCash';
+import {clientTexts} from '@field/core/clients/client';
+import {cashOf} from '@field/core/collections/rowCash';
 import type {LeftOut} from '@field/offline/store/leftOut';
 import {Card} from '../../../components/Card';
 import {useWorkspace} from '../../../components/context/workspace';
@@ -19,7 +19,7 @@ const PERSONAL_FIELDS = ['firstName', 'lastName', 'dateOfBirth', ...Object.keys(
 type Props = LeftOut & {title: string; kind: 'client' | 'sheet'};
 
 /** Takes the place of a new client's profile, or of a sheet, that the server has not accepted. */
-export function LeftOutScreen({action: {changes}, blocker, title, kind}: Props) {
+export function LeftOutScreen({pending: {changes}, blocker, title, kind}: Props) {
   const {t} = useTranslation();
   const [wording, {syncer}] = [useWording(), useWorkspace()];
   const [first, ...parts] = changes;
@@ -45,7 +45,7 @@ export function LeftOutScreen({action: {changes}, blocker, title, kind}: Props) 
         title={t(`stuck.${kind}.title`)}
         detail={t(blocker ? `stuck.${kind}.detail` : 'stuck.unjudged')}
       />
-      {blocker && <StuckCard key={blocker.seq} action={blocker} />}
+      {blocker && <StuckCard key={blocker.seq} pending={blocker} />}
       <Section title={t('stuck.entered')}>
         <Card>
           {facts.map((fact, index) => (

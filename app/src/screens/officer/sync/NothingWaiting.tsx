@@ -1,5 +1,5 @@
-import {draftShelf} from '@field/offline/onboarding/drafts';
-import {useShelf} from '../../../components/context/storeHooks';
+import {draftTable} from '@field/offline/onboarding/drafts';
+import {useLocalTable} from '../../../components/context/storeHooks';
 import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {EmptyState} from '../../../components/EmptyState';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -10,7 +10,7 @@ const ICONS = {checking: 'cloud-sync-outline', unconfirmed: 'cloud-question-outl
 export function NothingWaiting() {
   const {t} = useTranslation();
   const {verdict} = useSyncOverview();
-  const count = useShelf(draftShelf).length;
+  const count = useLocalTable(draftTable).length;
   if (verdict === 'behind') return null;
   return verdict === 'synced' ? (
     <EmptyState

@@ -1,10 +1,11 @@
-import type {Change, Rejected} from '@field/core/changes/change';
-import type {EntityName} from '@field/core/entities/records';
+import type {Rejected} from '@field/core/protocol/sync';
+import type {Change} from '@field/core/records/change';
+import type {EntityName} from '@field/core/records/record';
 import {isProblemCode} from '@field/core/problems/texts';
-import {type Action, failureOf} from '@field/offline/store/action';
+import {type PendingChange, failureOf} from '@field/offline/store/pendingChange';
 import {disputeOf} from '@field/offline/store/dispute';
 import {Card, Divider} from '../../../components/Card';
-import {useActions, useBook, useStore} from '../../../components/context/storeHooks';
+import {usePendingChanges, useBook, useStore} from '../../../components/context/storeHooks';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
 import {FactLine} from '../../../components/records/FactLine';
@@ -25,7 +26,7 @@ const LAST_ONE_CODES = ['needsIdentifier', 'needsAddress', 'needsPrimaryAddress'
 function rejectionText(
   entity: EntityName,
   {code, field, params, error}: Rejected,
-  {isRevived}: Action,
+  {isRevived}: PendingChange,
 ): string {
   if (code === 'waiting') return translate('sync.failure.lostParent');
   if (isRevived && code === 'notFound') return translate('sync.failure.notBackYet');
@@ -40,16 +41,16 @@ function rejectionText(
     : problem;
 }
 
-/** An action that is failed or in conflict: why, and the ways on. */
-export function StuckCard({action}: {action: Action}) {
+/** A pending change that is failed or in conflict: why, and the ways on. */
+export function StuckCard({pending}: {pending: PendingChange}) {
   const [store, wording] = [useStore(), useWording()];
-  const dispute = useBook(() => disputeOf(action, store), [action, useActions()]);
-  const {title, detail} = describe(action.changes, action.subject.name, wording.formats);
-  const {change, result} = (action.refusal ? undefined : failureOf(action)) ?? {};
-  const [first] = action.changes;
+  const dispute = useBook(() => disputeOf(pending, store), [pending, usePendingChanges()]);
+  const {title, detail} = describe(pending.changes, pending.subject.name, wording.formats);
+  const {change, result} = (pending.refusal ? undefined : failureOf(pending)) ?? {};
+  const [first] = pending.changes;
   const decided = first?.entity === 'reviewItem' && store.book.get('reviewItem', first.recordId);
   function nameOf(each: Change) {
-    const record = each === dispute?.change ? dispute.theirs : recordOf(each, action, wording);
+    const record = each === dispute?.change ? dispute.theirs : recordOf(each, pending, wording);
     return describeRecord(each.entity, record, wording);
   }
   const subtitle = decided
@@ -65,7 +66,7 @@ export function StuckCard({action}: {action: Action}) {
             <Text variant="strong">{title}</Text>
             {!!subtitle && <Text variant="detail">{subtitle}</Text>}
           </Column>
-          <StatusPill status={action.state === 'conflict' ? 'conflict' : 'failed'} />
+          <StatusPill status={pending.state === 'conflict' ? 'conflict' : 'failed'} />
         </Row>
         {other && (
           <FactLine
@@ -74,15 +75,15 @@ export function StuckCard({action}: {action: Action}) {
           />
         )}
         {change && result?.status === 'conflict' && (
-          <ConflictDetail {...{action, change, result, dispute}} />
+          <ConflictDetail {...{pending, change, result, dispute}} />
         )}
         {change && result?.status === 'rejected' && (
-          <Text>{rejectionText(change.entity, result, action)}</Text>
+          <Text>{rejectionText(change.entity, result, pending)}</Text>
         )}
-        {action.refusal && <Text>{action.refusal.message}</Text>}
+        {pending.refusal && <Text>{pending.refusal.message}</Text>}
       </Column>
       <Divider />
-      <StuckChoices {...{action, dispute, title}} />
+      <StuckChoices {...{pending, dispute, title}} />
     </Card>
   );
 }

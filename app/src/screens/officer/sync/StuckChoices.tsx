@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {type Action, isMergedSheet} from '@field/offline/store/action';
+import {type PendingChange, isMergedSheet} from '@field/offline/store/pendingChange';
 import {type Decision, lossOf} from '@field/offline/store/decisions';
 import {type Dispute, isOverFields} from '@field/offline/store/dispute';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
@@ -13,24 +13,24 @@ import {describeKeepMine, describeLoss} from './describeChoices';
 import {describeDiscard} from './describeDiscard';
 import {FieldChoiceDialog} from './FieldChoiceDialog';
 
-type Props = {action: Action; dispute?: Dispute; title: string};
+type Props = {pending: PendingChange; dispute?: Dispute; title: string};
 
 /** The ways on from a stuck save, each with what it will do. */
-export function StuckChoices({action, dispute, title}: Props) {
+export function StuckChoices({pending, dispute, title}: Props) {
   const {t} = useTranslation();
   const [store, wording] = [useStore(), useWording()];
   const [dialog, setDialog] = useState<'correction' | 'fields'>();
   const onClose = () => setDialog(undefined);
-  const correction = correctionOf(action, store);
-  const loss = lossOf(action, store);
+  const correction = correctionOf(pending, store);
+  const loss = lossOf(pending, store);
   const byField = dispute && isOverFields(dispute) ? dispute : undefined;
   // The card itself shows all that goes, and what takes its place.
   const isLossShown =
-    isMergedSheet(action) ||
+    isMergedSheet(pending) ||
     (!!dispute && loss.discarded.flatMap(({changes}) => changes).length <= 1);
 
   const decide = async (decision: Decision) =>
-    isSaved(await store.decide(action, {...decision, shownVersion: dispute?.theirs.version}));
+    isSaved(await store.decide(pending, {...decision, shownVersion: dispute?.theirs.version}));
 
   async function giveUp() {
     const isSure =
@@ -44,7 +44,7 @@ export function StuckChoices({action, dispute, title}: Props) {
     if (isSure) await decide({kind: 'keepServer'});
   }
 
-  const isConflict = action.state === 'conflict';
+  const isConflict = pending.state === 'conflict';
   const correct = () => setDialog('correction');
   return (
     <Column gap="sm">
@@ -52,7 +52,7 @@ export function StuckChoices({action, dispute, title}: Props) {
         <ChoiceButton
           variant={correction || byField?.clashing.length === 0 ? 'filled' : 'outline'}
           label={t('sync.conflict.keepMine')}
-          outcome={describeKeepMine(action, dispute, wording)}
+          outcome={describeKeepMine(pending, dispute, wording)}
           onPress={correction ? correct : () => decide({kind: 'keepMine'})}
         />
       )}
@@ -74,7 +74,7 @@ export function StuckChoices({action, dispute, title}: Props) {
       <ChoiceButton
         tone={isLossShown ? 'primary' : 'danger'}
         label={t(isConflict ? 'sync.conflict.keepServer' : 'common.discard')}
-        outcome={describeLoss(action, dispute, loss, wording)}
+        outcome={describeLoss(pending, dispute, loss, wording)}
         onPress={giveUp}
       />
       {byField && byField.differing.length > 1 && (

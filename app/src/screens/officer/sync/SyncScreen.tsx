@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {dependantsOf, isStuck} from '@field/offline/store/action';
+import {dependantsOf, isStuck} from '@field/offline/store/pendingChange';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useActions, useSyncStatus} from '../../../components/context/storeHooks';
+import {usePendingChanges, useSyncStatus} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
 import {UploadRows} from '../../../components/files/UploadRows';
 import {Column} from '../../../components/layout';
@@ -15,7 +15,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
 import {BranchReviews} from '../decisions/BranchReviews';
 import {useOwnReviews} from '../decisions/useOwnReviews';
-import {QueuedRow} from './actionRows';
+import {QueuedRow} from './pendingRows';
 import {DownloadProgress} from './DownloadProgress';
 import {LongSection} from './LongSection';
 import {NothingWaiting} from './NothingWaiting';
@@ -41,15 +41,15 @@ function PushProgress({queued}: {queued: number}) {
 export function SyncScreen() {
   const {t} = useTranslation();
   const {store, syncer} = useWorkspace();
-  const actions = useActions();
+  const pendingChanges = usePendingChanges();
   const {stuck, heldUp, queued} = useMemo(() => {
-    const needHer = actions.filter(isStuck);
+    const needDecision = pendingChanges.filter(isStuck);
     return {
-      stuck: needHer,
-      heldUp: new Set(needHer.flatMap(action => dependantsOf(action, actions))),
-      queued: actions.filter(({state}) => state === 'queued'),
+      stuck: needDecision,
+      heldUp: new Set(needDecision.flatMap(pending => dependantsOf(pending, pendingChanges))),
+      queued: pendingChanges.filter(({state}) => state === 'queued'),
     };
-  }, [actions]);
+  }, [pendingChanges]);
   const {open, unseen} = useOwnReviews();
   const {size: unreadable} = store.unreadable;
   const syncNow = () => nullAfter(BUSY_MS, syncer.syncNow());
@@ -73,13 +73,13 @@ export function SyncScreen() {
         />
       )}
       <LongSection title={t('sync.sections.stuck')} items={stuck}>
-        {shown => shown.map(action => <StuckCard key={action.seq} action={action} />)}
+        {shown => shown.map(pending => <StuckCard key={pending.seq} pending={pending} />)}
       </LongSection>
       <LongSection title={t('sync.sections.waiting')} items={queued}>
         {shown => (
           <Card divided>
-            {shown.map(action => (
-              <QueuedRow key={action.seq} action={action} isHeldUp={heldUp.has(action)} />
+            {shown.map(pending => (
+              <QueuedRow key={pending.seq} pending={pending} isHeldUp={heldUp.has(pending)} />
             ))}
           </Card>
         )}

@@ -11,7 +11,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 export function SyncSummary({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const [formats, today] = [useFormats(), useToday()];
-  const {pendingChanges, stuckSaves, failedFiles, trackPoints, lastSyncAt} = useSyncOverview();
+  const {pendingChanges, stuckChanges, failedFiles, trackPoints, lastSyncAt} = useSyncOverview();
   const isOnline = useIsOnline();
   return (
     <ListRow
@@ -26,7 +26,7 @@ export function SyncSummary({onPress}: {onPress?(): void}) {
       {trackPoints > 0 && (
         <Text variant="detail">{t('home.unsentPoints', {count: trackPoints})}</Text>
       )}
-      {onPress && stuckSaves > 0 && (
+      {onPress && stuckChanges > 0 && (
         <Text variant="label" tone="danger">
           {t('sync.sections.stuck')}
         </Text>

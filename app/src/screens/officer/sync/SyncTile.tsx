@@ -7,7 +7,7 @@ import {useStack} from '../../../navigation/useStack';
 export function SyncTile() {
   const {t} = useTranslation();
   const stack = useStack();
-  const {pendingChanges, stuckSaves: count, failedFiles} = useSyncOverview();
+  const {pendingChanges, stuckChanges: count, failedFiles} = useSyncOverview();
   const needsOfficer = useStore().unreadable.size + count + failedFiles > 0;
   return (
     <HomeTile

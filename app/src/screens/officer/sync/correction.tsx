@@ -5,9 +5,9 @@ import {
   identifierForm,
   toTypedIdentifier,
 } from '@field/core/clients/identifierForm';
-import {type Identifier, identifierKey} from '@field/core/entities/identifier';
-import type {Fields} from '@field/core/entities/records';
-import {type Action, failureOf, queuedFieldsOf} from '@field/offline/store/action';
+import {type Identifier, identifierKey} from '@field/core/clients/identifier';
+import type {Fields} from '@field/core/records/record';
+import {type PendingChange, failureOf, queuedFieldsOf} from '@field/offline/store/pendingChange';
 import type {Store} from '@field/offline/store/store';
 import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -26,21 +26,21 @@ const confirmSameNumber = () =>
     tone: 'warning',
   });
 
-/** Draws the dialog that mends what the server refused, if that is something she can mend. */
+/** Draws the dialog that mends what the server refused, if that is something the officer can mend. */
 export function correctionOf(
-  action: Action,
+  pending: PendingChange,
   store: Store,
 ): ((frame: Frame) => ReactElement) | undefined {
-  const failure = action.refusal ? undefined : failureOf(action);
+  const failure = pending.refusal ? undefined : failureOf(pending);
   if (!failure?.change.payload) return undefined;
   const {change, result} = failure;
   const {entity, recordId} = change;
   const {book} = store;
   const {branch} = store.owner;
   const refused: Fields = {...book.get(entity, recordId), ...change.payload};
-  const record = {...refused, ...queuedFieldsOf(change, action, store.actions)};
+  const record = {...refused, ...queuedFieldsOf(change, pending, store.pendingChanges)};
   const resend = (fields: Fields) =>
-    store.decide(action, {kind: 'correct', fields: {[recordId]: fields}});
+    store.decide(pending, {kind: 'correct', fields: {[recordId]: fields}});
   const confirmLabel = t('sync.failure.resend');
   const field = result.status === 'rejected' ? result.field : undefined;
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {z} from 'zod';
-import type {Branch} from '@field/core/branch';
-import type {Book} from '@field/core/changes/book';
-import {dateField, kindOfField, unwrapField} from '@field/core/entities/fields';
-import type {EntityName, Fields} from '@field/core/entities/records';
-import {entityOf} from '@field/core/entities/registry';
+import type {Branch} from '@field/core/branch/branch';
+import type {Book} from '@field/core/records/book';
+import {dateField, kindOfField, unwrapField} from '@field/core/records/fields';
+import type {EntityName, Fields} from '@field/core/records/record';
+import {entityOf} from '@field/core/entities';
 import {toTypedDecimal} from '@field/core/values/numbers';
 import {blankOr, typedAmount, typedDate, typedDecimal} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
@@ -48,7 +48,7 @@ function candidatesFor({field, record, book}: Subject) {
   return [none, ...among('client', book.find('client', 'groupId', String(record.id)))];
 }
 
-/** An input for the one field that the server refused, if it is of a kind that she can mend. */
+/** An input for the one field that the server refused, if it is of a kind that the officer can mend. */
 export function correctionInputFor(subject: Subject): CorrectionInput | undefined {
   const {entity, field, record, branch} = subject;
   const declared: z.ZodType | undefined = entityOf(entity).schema.shape[field];

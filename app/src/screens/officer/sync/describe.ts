@@ -1,8 +1,8 @@
-import type {Book} from '@field/core/changes/book';
-import type {Change} from '@field/core/changes/change';
-import type {CollectionEntry} from '@field/core/entities/collectionEntry';
-import type {EntityName} from '@field/core/entities/records';
-import {cashOf} from '@field/core/lending/rowCash';
+import type {Book} from '@field/core/records/book';
+import type {Change} from '@field/core/records/change';
+import type {CollectionEntry} from '@field/core/collections/collectionEntry';
+import type {EntityName} from '@field/core/records/record';
+import {cashOf} from '@field/core/collections/rowCash';
 import type {Formats} from '@field/core/values/formats';
 import {sumAmounts} from '@field/core/values/money';
 import type {IconName} from '../../../components/Icon';

@@ -1,4 +1,4 @@
-import {type Action, failureOf, isMergedSheet} from '@field/offline/store/action';
+import {type PendingChange, failureOf, isMergedSheet} from '@field/offline/store/pendingChange';
 import type {Loss} from '@field/offline/store/decisions';
 import {choiceOf, type Dispute} from '@field/offline/store/dispute';
 import {isOnboarding} from '@field/offline/store/leftOut';
@@ -21,9 +21,13 @@ const labelsOf = (dispute: Dispute, choices: readonly string[], wording: Wording
     .map(({label}) => label)
     .join(', ');
 
-export function describeKeepMine(action: Action, dispute: Dispute | undefined, wording: Wording) {
-  if (isMergedSheet(action)) return t('stuck.mine.sheet');
-  if (failureOf(action)?.result.code === 'duplicateIdentifier') return t('stuck.mine.number');
+export function describeKeepMine(
+  pending: PendingChange,
+  dispute: Dispute | undefined,
+  wording: Wording,
+) {
+  if (isMergedSheet(pending)) return t('stuck.mine.sheet');
+  if (failureOf(pending)?.result.code === 'duplicateIdentifier') return t('stuck.mine.number');
   if (!dispute) return t('stuck.mine.review');
   if (dispute.change.op === 'delete') return t('stuck.mine.deletes');
   if (dispute.theirs.deleted) return t('stuck.mine.restores');
@@ -33,24 +37,24 @@ export function describeKeepMine(action: Action, dispute: Dispute | undefined, w
 
 /** What Keep server or Discard will do. */
 export function describeLoss(
-  action: Action,
+  pending: PendingChange,
   dispute: Dispute | undefined,
   {discarded, fromServer}: Loss,
   wording: Wording,
 ) {
   function firstLoss() {
-    if (isOnboarding(action)) {
-      return t('stuck.loss.client', {name: action.subject.name ?? ''});
+    if (isOnboarding(pending)) {
+      return t('stuck.loss.client', {name: pending.subject.name ?? ''});
     }
-    const cash = cashIn(action.changes);
+    const cash = cashIn(pending.changes);
     if (cash > 0) return t('stuck.loss.cash', {cash: wording.formats.money(cash)});
-    if (action.changes.length > 1 && discarded.length > 0) return t('stuck.loss.unit');
+    if (pending.changes.length > 1 && discarded.length > 0) return t('stuck.loss.unit');
     if (dispute?.theirs.deleted) return t('stuck.loss.staysDeleted');
     if (dispute?.change.op === 'delete') return t('stuck.loss.notDeleted');
     const fields = dispute && labelsOf(dispute, fromServer, wording);
     return fields ? t('stuck.loss.fields', {fields}) : t('stuck.loss.change');
   }
-  if (isMergedSheet(action)) return t('stuck.loss.sheet');
+  if (isMergedSheet(pending)) return t('stuck.loss.sheet');
   const count = discarded.length - 1;
   return count > 0 ? `${firstLoss()} ${t('stuck.loss.later', {count})}` : firstLoss();
 }

@@ -1,15 +1,15 @@
 import type {Formats} from '@field/core/values/formats';
-import type {Action} from '@field/offline/store/action';
+import type {PendingChange} from '@field/offline/store/pendingChange';
 import type {Store} from '@field/offline/store/store';
 import {onboardingsIn} from '@field/offline/uploads/upkeep';
-import {isUnsent, uploadShelf} from '@field/offline/uploads/uploads';
+import {isUnsent, uploadTable} from '@field/offline/uploads/uploads';
 import {t} from '../../../locales/i18n';
 import {cashIn, describe} from './describe';
 
 const MOST_NAMED = 8;
 
-/** What she loses with these actions, and what becomes of a discarded client's files and cash. */
-export function describeDiscard(dropped: Action[], store: Store, formats: Formats): string {
+/** What the officer loses with these pending changes, and what becomes of a discarded client's files and cash. */
+export function describeDiscard(dropped: PendingChange[], store: Store, formats: Formats): string {
   const lines = dropped
     .slice(0, MOST_NAMED)
     .map(({changes, subject}) => describe(changes, subject.name, formats))
@@ -18,13 +18,13 @@ export function describeDiscard(dropped: Action[], store: Store, formats: Format
     lines.push(t('sync.discard.more', {count: dropped.length - MOST_NAMED}));
 
   const newClients = onboardingsIn(dropped);
-  const files = store.shelves
-    .all(uploadShelf)
+  const files = store.localTables
+    .all(uploadTable)
     .filter(upload => isUnsent(upload) && newClients.has(upload.clientId));
   if (files.length > 0) lines.push(`• ${t('sync.discard.files', {count: files.length})}`);
 
   const paid = cashIn(
-    store.actions
+    store.pendingChanges
       .flatMap(({changes}) => changes)
       .filter(({payload}) => newClients.has(String(payload?.clientId))),
   );

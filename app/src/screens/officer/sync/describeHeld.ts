@@ -1,8 +1,8 @@
-import {applyChange} from '@field/core/changes/apply';
-import {Book} from '@field/core/changes/book';
-import type {Change} from '@field/core/changes/change';
-import type {ReviewItem} from '@field/core/entities/reviewItem';
-import {type HeldChange, holdsUnit, outlineOf} from '@field/core/review/heldWork';
+import {applyChange} from '@field/core/records/apply';
+import {Book} from '@field/core/records/book';
+import type {Change} from '@field/core/records/change';
+import type {ReviewItem} from '@field/core/review/reviewItem';
+import {type HeldChange, holdsUnit, outlineOf} from '@field/core/review/heldChanges';
 import type {Formats} from '@field/core/values/formats';
 import {noteOn, type ReviewNote} from '@field/offline/review/notes';
 import {bookWithHeldRecords} from '@field/offline/review/preview';

@@ -1,6 +1,6 @@
-import type {Change} from '@field/core/changes/change';
-import type {EntityName, Fields} from '@field/core/entities/records';
-import type {Action} from '@field/offline/store/action';
+import type {Change} from '@field/core/records/change';
+import type {EntityName, Fields} from '@field/core/records/record';
+import type {PendingChange} from '@field/offline/store/pendingChange';
 import {fieldText, type Wording} from '../../../components/records/fieldText';
 
 /** What tells a record from the others of its kind that a client or center has. */
@@ -23,7 +23,11 @@ export const describeRecord = (entity: EntityName, record: Fields, wording: Word
     .join(' · ');
 
 /** The record that a change is about, as the officer knew it before the change. */
-export function recordOf(change: Change, {changes, former}: Action, {book}: Wording): Fields {
+export function recordOf(
+  change: Change,
+  {changes, former}: PendingChange,
+  {book}: Wording,
+): Fields {
   const shown = book.peek(change.entity, change.recordId);
   return {...change.payload, ...shown, ...former[changes.indexOf(change)]};
 }

@@ -1,11 +1,11 @@
 import {leftOutSheets} from '@field/offline/lending/leftOutSheets';
-import {savesLeftOut} from '@field/offline/store/leftOut';
-import {useActions, useBook, useStore} from '../../../components/context/storeHooks';
+import {changesLeftOut} from '@field/offline/store/leftOut';
+import {usePendingChanges, useBook, useStore} from '../../../components/context/storeHooks';
 
 /** The saves that the records on screen do not count. */
 export function useLeftOut() {
   const store = useStore();
-  return useBook(() => savesLeftOut(store), [useActions()]);
+  return useBook(() => changesLeftOut(store), [usePendingChanges()]);
 }
 
 export function useLeftOutSheets() {

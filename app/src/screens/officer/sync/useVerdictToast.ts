@@ -1,4 +1,4 @@
-import {blockersOf} from '@field/offline/store/action';
+import {blockersOf} from '@field/offline/store/pendingChange';
 import {useWorkspace} from '../../../components/context/workspace';
 import {toast} from '../../../components/toast/toast';
 import {t} from '../../../locales/i18n';
@@ -14,11 +14,11 @@ export function useVerdictToast() {
     refused = t('stuck.verdict.refused'),
   }: Texts) => {
     // A save keeps its time when it is sent again under new ids.
-    const savedAt = store.actions.at(-1)?.changes[0]?.at;
+    const savedAt = store.pendingChanges.at(-1)?.changes[0]?.at;
     void syncer.sync().then(() => {
-      const action = store.actions.find(({changes}) => changes[0]?.at === savedAt);
-      if (action && blockersOf(store.actions).has(action)) toast.error(refused);
-      else toast.success(action ? unsent : done);
+      const pending = store.pendingChanges.find(({changes}) => changes[0]?.at === savedAt);
+      if (pending && blockersOf(store.pendingChanges).has(pending)) toast.error(refused);
+      else toast.success(pending ? unsent : done);
     });
   };
 }

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {z} from 'zod';
-import {noteField} from '@field/core/entities/fields';
-import {type Visit, VISIT_PURPOSES, visitSchema} from '@field/core/entities/visit';
+import {noteField} from '@field/core/records/fields';
+import {type Visit, VISIT_PURPOSES, visitSchema} from '@field/core/paths/visit';
 import {blankOr} from '@field/core/values/typed';
 import {creation} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
@@ -22,7 +22,7 @@ const schema = z.object({purpose: visitSchema.shape.purpose, note: blankOr(noteF
 
 export type VisitTarget = {clientId: string} | {centerId: string};
 
-/** Looks for her position while she types. The lack of one never blocks the visit. */
+/** Looks for a position while the officer types. The lack of one never blocks the visit. */
 export function VisitDialog({target, onClose}: {target: VisitTarget; onClose(): void}) {
   const {t} = useTranslation();
   const store = useStore();

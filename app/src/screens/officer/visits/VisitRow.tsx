@@ -1,5 +1,5 @@
-import type {Visit} from '@field/core/entities/visit';
-import {SyncMark} from '../../../components/records/SyncMark';
+import type {Visit} from '@field/core/paths/visit';
+import {SyncBadge} from '../../../components/records/SyncBadge';
 import {IconLine, ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -17,7 +17,7 @@ export function VisitRow({visit, detail}: {visit: Visit; detail: string}) {
       detail={detail}>
       {!!note && <Text>{note}</Text>}
       {lat === undefined && <IconLine icon="map-marker-off" text={t('visits.noPosition')} />}
-      <SyncMark id={id} />
+      <SyncBadge id={id} />
     </ListRow>
   );
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {byTime} from '@field/core/tracks';
+import {byTime} from '@field/core/paths/tracks';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';

@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import type {Book} from '../records/book';
+import type {Problem} from '../problems/problem';
+import {foldForSearch} from '../values/text';
+import {ofCenter} from '../ownership';
+import {type Entity, forBothRoles} from '../records/entity';
+import {idField, labelField, type Stored, TEXT_LIMITS} from '../records/fields';
+
+export const groupSchema = z.object({
+  centerId: idField,
+  name: labelField,
+  leaderClientId: idField.optional(),
+});
+
+export type Group = Stored<typeof groupSchema>;
+
+const nameKey = (name: string) => foldForSearch(name) || name;
+
+export const groupsNamed = (book: Book, centerId: string, name: string) =>
+  book.find('group', 'centerId', centerId).filter(each => nameKey(each.name) === nameKey(name));
+
+/** For the form, which can still ask for another name. */
+export const checkGroupName = (
+  book: Book,
+  {id, centerId, name}: Pick<Group, 'centerId' | 'name'> & {id?: string},
+): Problem | undefined =>
+  groupsNamed(book, centerId, name).some(each => each.id !== id)
+    ? {code: 'groupNameTaken', field: 'name'}
+    : undefined;
+
+/** Refusing a name that another phone has used would hold up every member, so it is numbered. */
+function distinctName({id, centerId, name}: Group, book: Book): string {
+  let free = name;
+  for (let count = 2; checkGroupName(book, {id, centerId, name: free}); count++) {
+    const suffix = ` (${count})`;
+    free = name.slice(0, TEXT_LIMITS.name - suffix.length) + suffix;
+  }
+  return free;
+}
+
+export const group: Entity<Group> = {
+  schema: groupSchema,
+  parent: ofCenter,
+  rights: forBothRoles<Group>({create: true, update: ['name', 'leaderClientId'], delete: true}),
+  references: {centerId: 'center', leaderClientId: 'client'},
+  check({record}, {book}) {
+    if (record.deleted) {
+      const hasMembers = book.find('client', 'groupId', record.id).length > 0;
+      return hasMembers ? {code: 'groupNotEmpty'} : undefined;
+    }
+    if (!record.leaderClientId) return undefined;
+    const leader = book.get('client', record.leaderClientId);
+    const canLead = leader?.groupId === record.id && leader.status !== 'closed';
+    return canLead ? undefined : {code: 'leaderNotMember', field: 'leaderClientId'};
+  },
+  effects({record, sets}, {book, onServer}) {
+    if (onServer && sets('name'))
+      book.patch('group', record.id, {name: distinctName(record, book)});
+  },
+};

@@ -1,0 +1,150 @@
+import {z} from 'zod';
+import type {Book} from '../records/book';
+import {checkNoCashOnOpenSheet} from '../collections/unpostedCash';
+import type {UnpostedCash} from '../collections/sheetDues';
+import type {Problem} from '../problems/problem';
+import {ageOn, type IsoDate} from '../values/dates';
+import {checkPrimaryAddress} from './address';
+import {
+  checkNotFuture,
+  type Context,
+  type Entity,
+  fieldsExcept,
+  forBothRoles,
+  type Step,
+} from '../records/entity';
+import {
+  dateField,
+  idField,
+  instantField,
+  jsonField,
+  lineField,
+  nameField,
+  phoneField,
+  type Stored,
+} from '../records/fields';
+import {checkHasIdentifier} from './identifier';
+import {isLoanOpen} from '../lending/loanAccount';
+
+export const GENDERS = ['female', 'male', 'other'] as const;
+/** A draft is never a record: it stays on the phone until it is submitted. */
+export const CLIENT_STATUSES = ['pending', 'active', 'closed'] as const;
+const AGE_LIMITS = {min: 18, max: 75};
+
+/** Optional texts. The personal form, drafts, the recap and the profile follow this list. */
+export const clientTexts = z.object({phone: phoneField.optional()});
+
+export const clientSchema = z.object({
+  firstName: nameField,
+  lastName: nameField,
+  dateOfBirth: dateField,
+  birthDateEstimated: z.boolean().optional(),
+  gender: z.enum(GENDERS),
+  ...clientTexts.shape,
+  status: z.enum(CLIENT_STATUSES).default('pending'),
+  closeReason: lineField.optional(),
+  centerId: idField,
+  groupId: idField.optional(),
+  photoDocId: idField.optional(),
+});
+
+const derived = z.object({
+  displayName: z.string(),
+  createdBy: idField,
+  updatedAt: instantField,
+  cashInReview: jsonField<UnpostedCash[]>().optional(),
+});
+
+export type Client = Stored<typeof clientSchema, typeof derived>;
+
+export const displayNameOf = (names: Pick<Client, 'firstName' | 'lastName'>) =>
+  `${names.firstName} ${names.lastName}`;
+
+export function checkAge(dateOfBirth: IsoDate, today: IsoDate): Problem | undefined {
+  const field = 'dateOfBirth';
+  const age = ageOn(dateOfBirth, today);
+  if (age >= AGE_LIMITS.min && age <= AGE_LIMITS.max) return undefined;
+  return (
+    checkNotFuture(dateOfBirth, today, field) ?? {
+      code: 'ageOutOfRange',
+      field,
+      params: {age, ...AGE_LIMITS},
+    }
+  );
+}
+
+/** What stands in the way of closing a client, if anything. */
+function checkCanClose(clientId: string, context: Context): Problem | undefined {
+  const {book} = context;
+  if (book.find('loanAccount', 'clientId', clientId).some(isLoanOpen)) return {code: 'loanOpen'};
+  const savings = book.find('savingsAccount', 'clientId', clientId);
+  if (savings.some(account => account.balance > 0)) return {code: 'savingsRemain'};
+  const hasCashHeld = book
+    .find('reviewItem', 'status', 'open')
+    .flatMap(({work = []}) => work)
+    .some(({entity, payload}) => entity === 'collectionEntry' && payload?.clientId === clientId);
+  return hasCashHeld
+    ? {code: 'cashInReview'}
+    : checkNoCashOnOpenSheet('clientId', clientId, context);
+}
+
+function checkStatus(
+  {change, before, record}: Step<Client>,
+  context: Context,
+): Problem | undefined {
+  const status = change.payload?.status;
+  if (!before) return status === 'pending' ? undefined : {code: 'startsPending', field: 'status'};
+  if (status === 'pending' && before.status === 'active') return {code: 'statusOrder'};
+  if (record.status !== 'closed') return undefined;
+  if (!record.closeReason) return {code: 'closeNeedsReason', field: 'closeReason'};
+  return checkCanClose(record.id, context);
+}
+
+function checkPlacement(record: Client, book: Book): Problem | undefined {
+  if (record.status !== 'closed' && book.get('center', record.centerId)?.closed) {
+    return {code: 'centerClosed', field: 'centerId'};
+  }
+  const isInOwnCenter =
+    !record.groupId || book.get('group', record.groupId)?.centerId === record.centerId;
+  return isInOwnCenter ? undefined : {code: 'groupOfOtherCenter', field: 'groupId'};
+}
+
+function check(step: Step<Client>, context: Context): Problem | undefined {
+  const {book, today} = context;
+  const {before, record, sets} = step;
+  return (
+    (sets('dateOfBirth') ? checkAge(record.dateOfBirth, today) : undefined) ??
+    (sets('status', 'closeReason') ? checkStatus(step, context) : undefined) ??
+    (sets('centerId', 'groupId', 'status') ? checkPlacement(record, book) : undefined) ??
+    (before
+      ? undefined
+      : (checkHasIdentifier(book, record.id) ?? checkPrimaryAddress(book, record.id)))
+  );
+}
+
+function effects({before, record, sets}: Step<Client>, {book, actor, at}: Context) {
+  const groupId = sets('centerId') && !sets('groupId') ? undefined : record.groupId;
+  book.patch('client', record.id, {
+    displayName: displayNameOf(record),
+    createdBy: before?.createdBy ?? actor.id,
+    updatedAt: at,
+    groupId,
+    closeReason: record.status === 'closed' ? record.closeReason : undefined,
+  });
+  const hasLeftGroup = groupId !== before?.groupId || record.status === 'closed';
+  const formerGroup = hasLeftGroup ? book.get('group', before?.groupId) : undefined;
+  if (formerGroup?.leaderClientId === record.id) {
+    book.patch('group', formerGroup.id, {leaderClientId: undefined});
+  }
+}
+
+export const client: Entity<Client> = {
+  schema: clientSchema,
+  derived,
+  parent: ({id}) => ({entity: 'client', id}),
+  rights: forBothRoles<Client>({create: true, update: fieldsExcept(clientSchema)}),
+  references: {centerId: 'center', groupId: 'group'},
+  looseReferences: {photoDocId: 'document'},
+  check,
+  effects,
+};
