@@ -1,13 +1,13 @@
 import type {Services} from '../routes/routes';
 import {allowIdling} from '../store/postgresTimeouts';
 import type {Db} from '../store/tables';
-import {type Entry, writeBackupFile} from './backupFile';
+import {type Cipher, type Entry, writeBackupFile} from './backupFile';
 import {batchesOf, countRows, schemaOf, tableNames} from './everyTable';
 import type {OnProgress} from './progress';
 
 export type BackupReport = {rows: number; files: number; missingFiles: number};
 
-type Options = {demo?: string; onProgress?: OnProgress};
+type Options = {demo?: string; encrypt?: Cipher; onProgress?: OnProgress};
 
 async function documentKeys(db: Db): Promise<Set<string>> {
   const rows = await db.selectFrom('document').select('fileKey').where('deleted', '=', 0).execute();
@@ -21,7 +21,7 @@ async function documentKeys(db: Db): Promise<Set<string>> {
 export async function backUp(
   {database, files, now}: Services,
   path: string,
-  {demo, onProgress}: Options = {},
+  {demo, encrypt, onProgress}: Options = {},
 ) {
   const {engine} = database;
   const report: BackupReport = {rows: 0, files: 0, missingFiles: 0};
@@ -50,7 +50,7 @@ export async function backUp(
         yield {fileKey, base64: bytes.toString('base64')};
       }
     }
-    await writeBackupFile(path, header, entries());
+    await writeBackupFile(path, header, entries(), encrypt);
     return wanted;
   });
 

@@ -1,8 +1,10 @@
 // A backup is gzipped JSON, one value a line: a header, entries, and a SHA-256 of those lines.
+// An encrypted backup is that same file inside an age file.
 import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
 import {pipeline as connect} from 'node:stream';
+import {text as textOf} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {constants, createGunzip, createGzip} from 'node:zlib';
 import {z} from 'zod';
@@ -10,6 +12,8 @@ import {FILE_KEY} from '../files/fileStore';
 import {writeWhole} from './partialFile';
 
 const FORMAT = {format: 'loan-officer-field-backup', version: 1};
+
+const AGE_INTRO = 'age-encryption.org/';
 
 const headerSchema = z.object({
   madeAt: z.iso.datetime(),
@@ -30,10 +34,31 @@ export type Header = z.output<typeof headerSchema>;
 export type Entry = z.output<typeof entrySchema>;
 export type TableRow = z.output<typeof rowSchema>;
 
-/** Hears how many of the file's bytes have been read. */
-type OnRead = (done: number, total: number) => void;
+export type Cipher = (bytes: AsyncIterable<Uint8Array>) => AsyncIterable<Uint8Array>;
 
-export async function writeBackupFile(path: string, header: Header, entries: AsyncIterable<Entry>) {
+const unchanged: Cipher = bytes => bytes;
+
+type Reading = {
+  /** Used only if the file is encrypted. */
+  decrypt?: Cipher;
+  /** Hears how many of the file's bytes have been read. */
+  onRead?(done: number, total: number): void;
+};
+
+export class UnreadableBackup extends Error {}
+
+export class WrongIdentity extends Error {}
+
+class NoIdentity extends Error {}
+
+class UnknownVersion extends Error {}
+
+export async function writeBackupFile(
+  path: string,
+  header: Header,
+  entries: AsyncIterable<Entry>,
+  encrypt = unchanged,
+) {
   const hash = createHash('sha256');
   function lineOf(value: object) {
     const line = `${JSON.stringify(value)}\n`;
@@ -47,18 +72,23 @@ export async function writeBackupFile(path: string, header: Header, entries: Asy
   }
 
   const gzip = createGzip({level: constants.Z_BEST_SPEED});
-  await writeWhole(path, file => pipeline(lines, gzip, file));
+  await writeWhole(path, file => pipeline(lines, gzip, encrypt, file));
 }
 
+const isEncrypted = async (path: string) =>
+  (await textOf(createReadStream(path, {end: AGE_INTRO.length - 1}))) === AGE_INTRO;
+
 /** `readline` would also end a line at U+2028, which JSON leaves as it is. */
-async function* linesOf(path: string, onRead?: OnRead) {
+async function* linesOf(path: string, {decrypt, onRead}: Reading) {
   const {size} = await stat(path);
-  const gunzip = createGunzip();
-  // A failure of either stream reaches the loop.
-  const text = connect(createReadStream(path), gunzip, () => {}).setEncoding('utf8');
+  const open = (await isEncrypted(path)) ? decrypt : unchanged;
+  if (!open) throw new NoIdentity();
+  const file = createReadStream(path);
+  // A failure of any stream reaches the loop.
+  const text = connect(file, open, createGunzip(), () => {}).setEncoding('utf8');
   let started = '';
   for await (const chunk of text as AsyncIterable<string>) {
-    onRead?.(gunzip.bytesWritten, size);
+    onRead?.(file.bytesRead, size);
     for (const [index, part] of chunk.split('\n').entries()) {
       if (index > 0) yield `${started}\n`;
       started = index > 0 ? part : started + part;
@@ -67,14 +97,10 @@ async function* linesOf(path: string, onRead?: OnRead) {
   if (started) yield started;
 }
 
-export class UnreadableBackup extends Error {}
-
-class UnknownVersion extends Error {}
-
-async function* contentOf(path: string, onRead?: OnRead): AsyncGenerator<Header | Entry> {
+async function* contentOf(path: string, reading: Reading): AsyncGenerator<Header | Entry> {
   const hash = createHash('sha256');
   let place: 'header' | 'entries' | 'end' = 'header';
-  for await (const line of linesOf(path, onRead)) {
+  for await (const line of linesOf(path, reading)) {
     const value = JSON.parse(line);
     if (place === 'end') throw new Error();
     if (place === 'header') {
@@ -89,32 +115,37 @@ async function* contentOf(path: string, onRead?: OnRead): AsyncGenerator<Header 
   if (place !== 'end') throw new Error();
 }
 
+/** A parser's own message would quote clients' data. */
+function causeOf(error: unknown) {
+  if (error instanceof NoIdentity) return 'is encrypted. Give its secret key with --identity FILE.';
+  if (error instanceof WrongIdentity)
+    return 'was encrypted to another key than that of --identity.';
+  return error instanceof UnknownVersion
+    ? 'is in a newer format. Restore it with the release that made it.'
+    : 'is damaged, or is not a backup.';
+}
+
 /** Gives the header and then each entry. Damage may show only at the end of the file. */
-export async function* readBackupFile(path: string, onRead?: OnRead) {
+export async function* readBackupFile(path: string, reading: Reading = {}) {
   try {
-    yield* contentOf(path, onRead);
+    yield* contentOf(path, reading);
   } catch (error) {
     if ((error as NodeJS.ErrnoException).syscall) throw error;
-    // A parser's own message would quote clients' data.
-    throw new UnreadableBackup(
-      error instanceof UnknownVersion
-        ? `${path} is in a newer format. Restore it with the release that made it.`
-        : `${path} is damaged, or is not a backup.`,
-    );
+    throw new UnreadableBackup(`${path} ${causeOf(error)}`);
   }
 }
 
 /** Reads only the first line. */
-export async function readHeader(path: string): Promise<Header> {
-  const content = readBackupFile(path);
+export async function readHeader(path: string, reading?: Reading): Promise<Header> {
+  const content = readBackupFile(path, reading);
   const {value} = await content.next();
   await content.return();
   return headerSchema.parse(value);
 }
 
 /** Reads the whole file, and returns its header if it is sound. */
-export async function verifyBackupFile(path: string, onRead?: OnRead): Promise<Header> {
+export async function verifyBackupFile(path: string, reading?: Reading): Promise<Header> {
   let header: Header | undefined;
-  for await (const part of readBackupFile(path, onRead)) if ('madeAt' in part) header = part;
+  for await (const part of readBackupFile(path, reading)) if ('madeAt' in part) header = part;
   return headerSchema.parse(header);
 }

@@ -5,13 +5,20 @@ import type {Engine} from '../store/database';
 import {migrate} from '../store/migrations/migrate';
 import {allowIdling} from '../store/postgresTimeouts';
 import type {Db} from '../store/tables';
-import {readBackupFile, verifyBackupFile} from './backupFile';
+import {type Cipher, readBackupFile, verifyBackupFile} from './backupFile';
 import {bulkLoad} from './bulkLoad';
 import {hasTable, schemaOf} from './everyTable';
 import type {OnProgress} from './progress';
 import {isRestoreUnfinished, markRestore, unmarkRestore} from './unfinishedRestore';
 
 type Target = Pick<Services, 'database' | 'files'>;
+
+type Options = {decrypt?: Cipher; onProgress?: OnProgress};
+
+const readingFor = (stage: string, {decrypt, onProgress}: Options) => ({
+  decrypt,
+  onRead: (done: number, total: number) => onProgress?.(stage, done, total),
+});
 
 export const holdsData = async (db: Db) =>
   (await db.selectFrom('branch').select('id').limit(1).execute()).length > 0;
@@ -37,10 +44,8 @@ async function requireEmpty(db: Db, engine: Engine) {
 }
 
 /** Checks the whole file, and makes the tables of its own version, which the next start migrates. */
-async function prepare({database: {db, engine}}: Target, path: string, onProgress?: OnProgress) {
-  const {schema} = await verifyBackupFile(path, (...read) =>
-    onProgress?.('Checking the backup', ...read),
-  );
+async function prepare({database: {db, engine}}: Target, path: string, options: Options) {
+  const {schema} = await verifyBackupFile(path, readingFor('Checking the backup', options));
   await migrate(db, engine, schema);
   if (schema !== (await schemaOf(db))) {
     throw new Error(
@@ -49,9 +54,9 @@ async function prepare({database: {db, engine}}: Target, path: string, onProgres
   }
 }
 
-async function load(db: Db, files: Target['files'], path: string, onProgress?: OnProgress) {
+async function load(db: Db, files: Target['files'], path: string, options: Options) {
   const restored = {rows: 0, files: 0};
-  for await (const entry of readBackupFile(path, (...read) => onProgress?.('Restoring', ...read))) {
+  for await (const entry of readBackupFile(path, readingFor('Restoring', options))) {
     if ('fileKey' in entry) {
       await files.put(entry.fileKey, Buffer.from(entry.base64, 'base64'));
       restored.files++;
@@ -72,17 +77,13 @@ async function load(db: Db, files: Target['files'], path: string, onProgress?: O
  * Loads a backup into an empty database, whole or not at all. Until it has, the database is marked,
  * and only another restore can use it. A file that is refused adds no mark.
  */
-export async function restore(
-  target: Target,
-  path: string,
-  {onProgress}: {onProgress?: OnProgress} = {},
-) {
+export async function restore(target: Target, path: string, options: Options = {}) {
   const {database, files} = target;
   const {engine} = database;
   await requireEmpty(database.db, engine);
   const isFirstAttempt = !(await isRestoreUnfinished(database.db, engine));
   if (isFirstAttempt) await markRestore(database.db);
-  await prepare(target, path, onProgress).catch(async (error: unknown) => {
+  await prepare(target, path, options).catch(async (error: unknown) => {
     if (isFirstAttempt) await unmarkRestore(database.db);
     throw error;
   });
@@ -92,9 +93,9 @@ export async function restore(
     await unmarkRestore(db);
     // Another restore may have finished meanwhile.
     await requireEmpty(db, engine);
-    const restored = await load(db, files, path, onProgress);
+    const restored = await load(db, files, path, options);
     await startAnew(db);
     return restored;
   }
-  return bulkLoad(database, fill, onProgress);
+  return bulkLoad(database, fill, options.onProgress);
 }

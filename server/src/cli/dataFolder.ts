@@ -1,4 +1,5 @@
 import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {chmod} from 'node:fs/promises';
 import {join} from 'node:path';
 import {diskFileStore} from '../files/diskFileStore';
 import type {FileStore} from '../files/fileStore';
@@ -6,6 +7,10 @@ import {s3FileStore} from '../files/s3FileStore';
 import {type Database, openDatabase} from '../store/database';
 
 export const databaseFileOf = (folder: string) => join(folder, 'field.sqlite');
+
+/** With the two that SQLite keeps beside it. */
+export const databaseFilesOf = (folder: string) =>
+  ['', '-wal', '-shm'].map(suffix => databaseFileOf(folder) + suffix);
 
 /** A folder that holds this file has the demo's well-known passwords. */
 const demoMarkerOf = (folder: string) => join(folder, 'DEMO');
@@ -30,8 +35,10 @@ const blame = (setting: string) => (error: NodeJS.ErrnoException) => {
 };
 
 /** Opens the folder's SQLite file, or the PostgreSQL of `DATABASE_URL`. */
-export function openData(folder: string, open = openDatabase): Promise<Database> {
+export async function openData(folder: string, open = openDatabase): Promise<Database> {
   mkdirSync(folder, {recursive: true, mode: 0o700});
+  // Release 0.1.0, or a copy by hand, may have left them open to every local user.
+  await Promise.allSettled(databaseFilesOf(folder).map(file => chmod(file, 0o600)));
   const url = settingsFor(folder).DATABASE_URL;
   if (url) return open({url}).catch(blame('DATABASE_URL'));
   return open({file: databaseFileOf(folder)}).catch(blame(databaseFileOf(folder)));

@@ -6,6 +6,9 @@ import {serveCommand} from './serve';
 import {tokenCommand} from './token';
 import {userCommand} from './user';
 
+// Whatever a command writes may hold clients' data, so only its owner may read it.
+process.umask(0o077);
+
 new Command('loan-officer-field')
   .description('The server of Loan Officer Field')
   .addCommand(demoCommand)
