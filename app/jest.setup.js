@@ -5,5 +5,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 // Node has its own crypto.getRandomValues.
 jest.mock('react-native-get-random-values', () => ({}));

@@ -19,6 +19,7 @@ module.exports = {
   mkdir: async file => fs.mkdirSync(file, {recursive: true}),
   readdir: async file => fs.readdirSync(file),
   stat: async file => ({size: fs.statSync(file).size}),
+  writeFile: async (file, content, encoding) => fs.writeFileSync(file, content, encoding),
   unlink: async file => fs.rmSync(file, {recursive: true}),
   async moveFile(from, to) {
     if (fs.existsSync(to)) {
