@@ -15,6 +15,7 @@ import {loggerOptions, logRequests, type LogStream} from './http/logging';
 import {limitNesting} from './http/nesting';
 import {protectPages, serveWebBuild} from './http/pages';
 import {requireKnownProtocol} from './http/protocol';
+import {type RunJob, runJobsOn} from './jobs/runJob';
 import {handInRoutes} from './routes/recovery';
 import {SIGNED_IN_ROUTES} from './routes/registry';
 import type {Routes, Services} from './routes/routes';
@@ -28,6 +29,8 @@ const REQUESTS_PER_MINUTE = 6000;
 export type Certificate = {cert: Buffer; key: Buffer};
 
 export type AppOptions = Services & {
+  /** Without it jobs run in this process, as a database in memory needs. */
+  runJob?: RunJob;
   /** The folder of the browser build. Without it, only the API and sign-in are served. */
   webRoot?: string;
   /** Other origins that the browser build may call, such as Sentry's. */
@@ -79,6 +82,7 @@ const limitRate = (app: FastifyInstance, max: number) =>
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const {now, webRoot, requestsPerMinute = REQUESTS_PER_MINUTE} = options;
+  const {runJob = runJobsOn(options.database)} = options;
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     // Long enough for the largest document on 2G.
@@ -117,7 +121,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   // Each file of routes has a scope of its own, so its plugins and hooks reach no other.
   const mount = (parent: FastifyInstance, routes: Routes) =>
-    parent.register(async scope => routes(scope.withTypeProvider(), options));
+    parent.register(async scope => routes(scope.withTypeProvider(), {...options, runJob}));
 
   app.get('/health', {schema: {summary: 'Answers 204', security: []}}, (_request, reply) =>
     reply.code(204).send(),

@@ -5,6 +5,7 @@ import {Server as TlsServer} from 'node:tls';
 import type {FastifyInstance} from 'fastify';
 import {type AppOptions, buildApp, type Certificate} from '../app';
 import {openData, openFileStore} from './dataFolder';
+import {startJobProcesses} from './jobs';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -61,7 +62,20 @@ export async function listen(folder: string, listening: Listening): Promise<stri
   const webRoot = existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
   if (!webRoot) console.error(`No browser build is in ${WEB_BUILD}, so only the API is served.`);
   const services = {files: await openFileStore(folder), database: await openData(folder)};
-  const app = await buildApp({...options, ...services, now: Date.now, webRoot, https, connectTo});
+  const {runJob, stop} = startJobProcesses(folder);
+  const app = await buildApp({
+    ...options,
+    ...services,
+    runJob,
+    now: Date.now,
+    webRoot,
+    https,
+    connectTo,
+  }).catch(async error => {
+    await stop();
+    throw error;
+  });
+  app.addHook('onClose', stop);
   app.addHook('onClose', () => services.database.db.destroy());
 
   await app.listen({host, port}).catch(async error => {

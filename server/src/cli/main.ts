@@ -2,6 +2,7 @@ import {Command} from 'commander';
 import {backupCommand, restoreCommand} from './backup';
 import {branchCommand} from './branch';
 import {demoCommand} from './demo';
+import {jobsCommand} from './jobs';
 import {serveCommand} from './serve';
 import {tokenCommand} from './token';
 import {userCommand} from './user';
@@ -18,6 +19,7 @@ new Command('loan-officer-field')
   .addCommand(tokenCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
+  .addCommand(jobsCommand, {hidden: true})
   .parseAsync()
   .catch((error: NodeJS.ErrnoException) => {
     console.error(`error: ${error.message || error.code}`);

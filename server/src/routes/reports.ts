@@ -7,15 +7,15 @@ import {
 } from '@field/core/collections/totals';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
-import {selectCollectionReport} from '../store/collectionTotals';
 import {selectRecords} from '../store/records';
 import type {Caller} from '../auth/caller';
 import {reachRecord, type RecordName} from '../auth/reach';
 import {type Routes, serializerCompiler} from './routes';
+import {sendJson} from './sendJson';
 
 const params = z.object({id: idField});
 
-export const reportRoutes: Routes = (api, {database: {db}}) => {
+export const reportRoutes: Routes = (api, {database: {db}, runJob}) => {
   async function requireReach(caller: Caller, name: RecordName) {
     const {reach} = await reachRecord(db, caller, name);
     if (reach !== 'now') throw new ApiError(404, 'notFound', 'Your centers have no such record.');
@@ -65,6 +65,7 @@ export const reportRoutes: Routes = (api, {database: {db}}) => {
         response: {200: collectionReportSchema},
       },
     },
-    ({caller, query}) => selectCollectionReport(db, caller.branchId, query),
+    ({caller: {branchId}, query}, reply) =>
+      sendJson(reply, runJob('collectionReport', {branchId, ...query})),
   );
 };

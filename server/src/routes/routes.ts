@@ -7,6 +7,7 @@ import type {
 } from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {FileStore} from '../files/fileStore';
+import type {RunJob} from '../jobs/runJob';
 import type {Database} from '../store/database';
 
 /** Fastify, with requests typed by their zod schemas. */
@@ -20,7 +21,7 @@ export type Api = FastifyInstance<
 
 export type Services = {database: Database; files: FileStore; now: () => number};
 
-export type Routes = (api: Api, services: Services) => void;
+export type Routes = (api: Api, services: Services & {runJob: RunJob}) => void;
 
 /** For replies that are large and already typed: their schemas only describe them. */
 export const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);

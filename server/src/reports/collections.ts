@@ -1,7 +1,8 @@
 import type {CollectionReport, CollectionTotal, Period} from '@field/core/collections/totals';
 import {cashInHand} from '@field/core/collections/sheet';
 import {fromCents} from '@field/core/values/money';
-import type {Db} from './tables';
+import type {Database} from '../store/database';
+import type {Db} from '../store/tables';
 
 /** A reversal counts as the kind of line that it reverses, so a withdrawal's stays out. */
 const cashByDay = (db: Db, branchId: string) =>
@@ -53,3 +54,8 @@ export async function selectCollectionReport(
       .filter(total => cashInHand(total) !== 0),
   };
 }
+
+export const collectionReport = (database: Database, asked: Period & {branchId: string}) =>
+  database.snapshot(async db =>
+    JSON.stringify(await selectCollectionReport(db, asked.branchId, asked)),
+  );
