@@ -1,5 +1,6 @@
 import {ENTITY_NAMES} from '@field/core/entities';
-import {endSession, startSession} from '@field/server/auth/sessions';
+import {endSession, signInOn, startSession} from '@field/server/auth/sessions';
+import {TEST_PASSWORD} from '@field/server/testing/testServer';
 import {call, documentForm, outcomesOf, pullInto, push, unitOf, type User} from './support/calls';
 import {everyRow} from './support/everyRow';
 import {openStockedBranch, type StockedBranch} from './support/stockedBranch';
@@ -18,6 +19,12 @@ beforeAll(async () => {
     await addUser('Lata', 'admin'),
     await addUser('Dina', 'admin'),
   ];
+  await signInOn(
+    database.db,
+    colleague.id,
+    {kind: 'phone', appVersion: '0.2.0', phoneId: 'phone-01'},
+    clock.now,
+  );
   await endSession(database.db, ended.refreshToken);
   await call(url, admin, 'POST', `/officers/${lost.id}/sign-out`);
   await call(url, admin, 'POST', `/officers/${deactivated.id}/deactivate`);
@@ -40,7 +47,13 @@ async function holdings() {
   return [rows, await branch.server.files.list()];
 }
 
-const PUBLIC = ['GET /health', 'POST /auth/token', 'POST /auth/refresh', 'POST /auth/sign-out'];
+const PUBLIC = [
+  'GET /health',
+  'POST /auth/token',
+  'POST /auth/refresh',
+  'POST /auth/sign-out',
+  'POST /auth/hand-in',
+];
 
 /** It takes a checkpoint for its token, and tests/sync/restore.test.ts covers it. */
 const HAND_IN = 'POST /sync/recovery';
@@ -92,6 +105,16 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
   'DELETE /documents/{fileKey}': [OF_A_CENTER, ({fileKey}) => [`/documents/${fileKey}`]],
   'GET /officers': [ADMIN, () => ['/officers']],
   'POST /officers': [ADMIN, () => ['/officers', {name: 'Uma', username: 'uma'}]],
+  'GET /phones': [ADMIN, () => ['/phones']],
+  'POST /account/password': [
+    OWN,
+    () => ['/account/password', {currentPassword: TEST_PASSWORD, newPassword: 'another one'}],
+  ],
+  'POST /officers/{id}': [
+    ADMIN_OF_THIS_BRANCH,
+    ({server}) => [`/officers/${server.colleague.id}`, {name: 'Mira'}],
+  ],
+  'POST /officers/{id}/phones/{phoneId}/sign-out': manage('phones/phone-01/sign-out'),
   'POST /officers/{id}/deactivate': manage('deactivate'),
   'POST /officers/{id}/reactivate': manage('reactivate'),
   'POST /officers/{id}/reset-password': manage('reset-password'),

@@ -2,6 +2,7 @@ import {SYNC_LIMITS} from '@field/core/records/change';
 import {OUTSIDE_CODES} from '@field/core/testing/outsideCodes';
 import {creation, revision} from '@field/offline/store/edits';
 import {sendUpload} from '@field/offline/uploads/transfer';
+import {ATTEMPT_LIMITS} from '@field/server/auth/throttle';
 import {call, documentForm, outcomesOf, push, unitOf} from '../server/support/calls';
 import {openStockedBranch, RECORDS} from '../server/support/stockedBranch';
 import {openPhone} from './rig';
@@ -19,6 +20,8 @@ const pushing = async (changes, user = server.officer) =>
   outcomesOf(await push(server.url, user, changes)).at(-1);
 const posting = async (path, body) =>
   outcomesOf(await call(server.url, server.admin, 'POST', path, body))[0];
+const guessing = () =>
+  posting('/account/password', {currentPassword: 'a guess', newPassword: 'a new password'});
 const saving = async (...edits) => (await phone.store.save(edits)).problems?.[0].code;
 const renaming = (lastName, seen?) => revision('client', RECORDS.client, {lastName}, seen);
 const newGroup = name => unitOf(name, ...creations(name).group);
@@ -38,6 +41,12 @@ const PROVOKE = {
     return pushing([sheet, {...row, id: RECORDS.reviewItem}], server.admin);
   },
   usernameTaken: () => posting('/officers', {name: 'Ravi', username: 'RAVI'}),
+  lastAdministrator: () => posting(`/officers/${server.admin.id}`, {role: 'officer'}),
+  wrongPassword: guessing,
+  async tooManyPasswords() {
+    for (let tries = 0; tries < ATTEMPT_LIMITS.pair; tries++) await guessing();
+    return guessing();
+  },
   documentIdTaken: () =>
     posting('/documents', documentForm({id: RECORDS.document, clientId: 'client-bina'})),
   async changedMeanwhile() {

@@ -29,5 +29,6 @@ export {products} from './en/products';
 export {centers} from './en/centers';
 export {groups} from './en/groups';
 export {officers} from './en/officers';
+export {ownPassword, phones} from './en/phones';
 export {stuck} from './en/stuck';
 export {recovery} from './en/recovery';

@@ -1,5 +1,6 @@
 import {Session} from '@field/offline/session/session';
 import {buildSettings} from '../device/buildSettings';
+import {deviceName} from '../device/deviceName';
 import {gzipBody} from '../device/gzip';
 import {signInPage} from '../device/signIn';
 import {openStorage} from '../device/storage';
@@ -12,5 +13,6 @@ export const openSession = () =>
     tokens: tokenVault,
     signInPage,
     gzipBody,
+    deviceName: deviceName(),
     defaultServerUrl: buildSettings.serverUrl,
   });

@@ -15,7 +15,9 @@ let lastClosed: Promise<unknown> = Promise.resolve();
 /** Keeps the signed-in officer's workspace open, also while her session is locked or revoked. */
 export function useOpenWorkspace() {
   const session = useSession();
-  const owner = useSessionState().profile && session.owner;
+  // Rights and screens follow from the role, so a new one opens the workspace again.
+  const role = useSessionState().profile?.role;
+  const owner = role && session.owner;
   const [opening, setOpening] = useState<Opening>({});
   const [attempts, setAttempts] = useState(0);
 
@@ -48,7 +50,7 @@ export function useOpenWorkspace() {
       close();
       setOpening({});
     };
-  }, [session, owner, attempts]);
+  }, [session, owner, role, attempts]);
 
   const {workspace, obstacle}: Opening = opening.owner === owner ? opening : {};
   return {workspace, obstacle, openHere: () => setAttempts(count => count + 1)};

@@ -15,11 +15,11 @@ import {
 /** An earlier date can only come from a clock that has lost its battery. */
 const EARLIEST_MEETING = '2000-01-01';
 
-/** An open sheet is a draft on the phone, and never a record. */
+/** An open sheet is a draft on the phone, and never a record. One that is pushed goes to review. */
 export const collectionSheetSchema = z.object({
   centerId: idField,
   meetingDate: dateField,
-  status: z.enum(['submitted', 'synced']).default('submitted'),
+  status: z.enum(['open', 'submitted', 'synced']).default('submitted'),
   submittedAt: instantField.optional(),
 });
 

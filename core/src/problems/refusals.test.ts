@@ -1,6 +1,7 @@
 import {pinForm} from '../centers/forms';
 import {BLANK_IDENTIFIER, identifierListForm} from '../clients/identifierForm';
 import {checkGroupName} from '../centers/group';
+import {passwordChangeSchema, passwordFormSchema} from '../protocol/passwords';
 import {applyHeldCash} from '../review/heldCash';
 import {periodSchema} from '../collections/totals';
 import {checkRow, newDraft} from '../collections/sheetDraft';
@@ -105,6 +106,27 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
   ['tooSmall', saving(product({minAmount: 0.99}))],
   ['notAChoice', saving(gita({gender: 'f'}))],
   ['notAUsername', () => lastCodeOf(newOfficerSchema, {name: 'Uma', username: 'uma devi'})],
+  [
+    'passwordLength',
+    () => lastCodeOf(passwordChangeSchema, {currentPassword: 'the old one', newPassword: 'short'}),
+  ],
+  [
+    'samePassword',
+    () =>
+      lastCodeOf(passwordChangeSchema, {
+        currentPassword: 'the old one',
+        newPassword: 'the old one ',
+      }),
+  ],
+  [
+    'passwordsDiffer',
+    () =>
+      lastCodeOf(passwordFormSchema, {
+        currentPassword: 'old',
+        newPassword: 'a new one',
+        repeatPassword: 'new',
+      }),
+  ],
   ['needsLetter', saving(gita({firstName: '12'}))],
   ['notADate', saving(gita({dateOfBirth: '1990-02-30'}))],
   ['unreadableDate', typingDate('soon')],

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {profileSchema, ROLES} from '../branch/branch';
-import {nameField} from '../records/fields';
+import {idField, nameField} from '../records/fields';
 import {DAY_MS} from '../values/dates';
 import {plainText} from '../values/text';
 
@@ -16,7 +16,10 @@ export const AUTH_PATHS = {
   token: '/auth/token',
   refresh: '/auth/refresh',
   signOut: '/auth/sign-out',
+  handIn: '/auth/hand-in',
 } as const;
+
+const DEVICE_NAME_LENGTH = 60;
 
 export const tokenField = z.string().max(500);
 
@@ -26,16 +29,33 @@ export const authorizationSchema = z.object({
   redirectUri: tokenField,
 });
 
-export const grantSchema = z.object({
+export const tokenRequestSchema = authorizationSchema.extend({
+  phoneId: idField.optional().describe('From an earlier grant on this phone.'),
+  deviceName: z
+    .string()
+    .overwrite(name => plainText(name).slice(0, DEVICE_NAME_LENGTH))
+    .optional(),
+});
+
+export const issuedTokenSchema = z.object({
   sessionToken: z.string(),
   sessionTokenExpiresAt: z.number(),
+});
+
+export const grantSchema = issuedTokenSchema.extend({
   refreshToken: z.string().optional().describe('A browser gets it in an HttpOnly cookie instead.'),
+  phoneId: z.string(),
+  revokedAs: z
+    .literal('deactivated')
+    .optional()
+    .describe('The session only puts work into review.'),
   profile: profileSchema,
   serverTime: z.number(),
 });
 
 /** What the sign-in page hands back, to be exchanged for a session. */
 export type Authorization = z.output<typeof authorizationSchema>;
+export type IssuedToken = z.output<typeof issuedTokenSchema>;
 export type Grant = z.output<typeof grantSchema>;
 
 export const foldUsername = (typed: string) => plainText(typed).normalize('NFKC').toLowerCase();
@@ -47,6 +67,8 @@ export const newOfficerSchema = z.object({
   username: z.string().overwrite(foldUsername).regex(USERNAME_PATTERN, 'notAUsername'),
   role: z.enum(ROLES).default('officer'),
 });
+
+export const officerEditSchema = z.object({name: nameField, role: z.enum(ROLES)});
 
 export const officerSummarySchema = z.object({
   id: z.string(),

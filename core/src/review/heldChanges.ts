@@ -20,8 +20,25 @@ const OUTLINED_FIELDS = ['kind', 'meetingDate', 'status'];
 
 export const isOpen = ({status}: ReviewItem) => status === 'open';
 
+/** Why a whole unit is held. */
+export const UNIT_KINDS = [
+  /** It is for a center or client that its officer no longer has. */
+  'leftBehind',
+  /** It is from a deactivated officer's phone. */
+  'deactivated',
+  /** It is from a phone that was signed out as lost, and so may be anybody's work. */
+  'lostPhone',
+  /** It is a sheet that was open when its phone lost access, and is held for no other reason. */
+  'notSubmitted',
+] as const;
+
+export type UnitKind = (typeof UNIT_KINDS)[number];
+
+export const isUnsubmittedSheet = ({entity, payload}: Pick<Change, 'entity' | 'payload'>) =>
+  entity === 'collectionSheet' && payload?.status === 'open';
+
 /** Otherwise it holds the cash of a sheet's row. */
-export const holdsUnit = ({kind}: ReviewItem) => kind === 'leftBehind' || kind === 'deactivated';
+export const holdsUnit = ({kind}: ReviewItem) => UNIT_KINDS.some(each => each === kind);
 
 export const holdsCash = ({work = []}: ReviewItem) =>
   work.some(({entity}) => entity === 'collectionEntry' || entity === 'ledgerLine');

@@ -4,7 +4,7 @@ import type {Change} from '../records/change';
 import type {Context} from '../records/entity';
 import {holdForReview} from './reviewItem';
 import type {Problem} from '../problems/problem';
-import {clientIdOf, type HeldChange} from './heldChanges';
+import {clientIdOf, type HeldChange, type UnitKind} from './heldChanges';
 
 /** Why a unit is refused although it, or with `isHeld` false a row of it, might go to review. */
 export function checkCanHold(
@@ -23,7 +23,7 @@ export function checkCanHold(
 }
 
 export function holdUnit(
-  kind: 'leftBehind' | 'deactivated',
+  kind: UnitKind,
   [first, ...rest]: readonly [Change, ...Change[]],
   context: Context,
 ) {

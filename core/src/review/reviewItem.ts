@@ -4,7 +4,7 @@ import {freeId} from '../records/freeId';
 import {checkCashDecision, noteCashDecision} from './cashDecision';
 import {markCashInReview} from './cashInReview';
 import {checkDecision, recordDecision} from './decision';
-import {type HeldChange, type Outline, outlineOf} from './heldChanges';
+import {type HeldChange, type Outline, outlineOf, UNIT_KINDS} from './heldChanges';
 import {type Context, type Entity, fieldsExcept} from '../records/entity';
 import {
   amountField,
@@ -16,10 +16,7 @@ import {
 } from '../records/fields';
 
 const REVIEW_KINDS = [
-  /** A unit for a center or client that its officer no longer has. */
-  'leftBehind',
-  /** A unit from a deactivated officer's phone. */
-  'deactivated',
+  ...UNIT_KINDS,
   /** Cash above what a loan owed. */
   'overpayment',
   /** Cash for a client who has moved away, or for an account that is closed or unknown. */

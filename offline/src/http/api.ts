@@ -1,6 +1,6 @@
 import {isVersionMismatch} from '@field/core/protocol/version';
 import type {Call, Link} from './link';
-import {LinkError} from './linkError';
+import {LinkError, type Revocation} from './linkError';
 
 type Options = Pick<Call, 'timeoutMs'>;
 
@@ -19,12 +19,15 @@ export type Api = {
   withToken<Reply>(send: (token: string) => Promise<Reply>): Promise<Reply>;
   /** Ends the calls under way that have gone silent, as timeouts. */
   cutSilent(): void;
+  /** Set once the phone has learned that it has no access. It can then only put work into review. */
+  revokedAs(): Revocation | undefined;
 };
 
 export type TokenSource = {
   /** A usable token: never the `refused` one. */
   token(refused?: string): Promise<string>;
   onRevoked(error: LinkError): Promise<void>;
+  revokedAs?(): Revocation | undefined;
 };
 
 export function createApi(link: Link, serverUrl: string, source: TokenSource): Api {
@@ -72,5 +75,6 @@ export function createApi(link: Link, serverUrl: string, source: TokenSource): A
     delete: path => write({method: 'DELETE', path}),
     withToken: onceUnderstood,
     cutSilent: link.cutSilent,
+    revokedAs: () => source.revokedAs?.(),
   };
 }

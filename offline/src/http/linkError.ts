@@ -15,6 +15,9 @@ export type LinkErrorKind =
   /** The officer was deactivated, or this phone was signed out as lost. */
   | 'revoked';
 
+/** The `code` of a `revoked` failure. */
+export type Revocation = 'deactivated' | 'signedOut';
+
 /** Every way in which a call to the server can fail. */
 export class LinkError extends Error {
   constructor(

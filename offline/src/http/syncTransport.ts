@@ -7,8 +7,10 @@ const OPTIONS = {timeoutMs: 90_000};
 
 export const syncTransport = (api: Api): Transport => ({
   push: request => api.post('/sync/push', request, OPTIONS),
-  pull: (since, keptIds = []) => api.get('/sync/pull', {since, kept: keptIds.join('.')}, OPTIONS),
+  pull: (since, keptIds = [], unsent = {}) =>
+    api.get('/sync/pull', {since, kept: keptIds.join('.'), ...unsent}, OPTIONS),
   handIn: (checkpoint, request) =>
     api.postWith(checkpoint, RECOVERY_PATHS.handIn, request, OPTIONS),
   cutSilent: api.cutSilent,
+  revokedAs: api.revokedAs,
 });

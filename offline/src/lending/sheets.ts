@@ -10,6 +10,7 @@ import {
   sheetDraftSchema,
 } from '@field/core/collections/sheetDraft';
 import {unsubmittedCash} from '@field/core/collections/unpostedCash';
+import type {NewId} from '@field/core/records/ids';
 import {dayOf, type IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
 import {changesLeftOut} from '../store/leftOut';
@@ -45,36 +46,42 @@ export function openDraft(store: Store, centerId: string, date: IsoDate): SheetD
     : newDraft(book, owner.branch, centerId, date, facts);
 }
 
+function sheetEdits(
+  {confirmedBook, owner}: Store,
+  {centerId, date: meetingDate, rows}: SheetDraft,
+  fields: Partial<Pick<CollectionSheet, 'status' | 'submittedAt'>>,
+  newId: NewId,
+) {
+  const sheetId = newId();
+  const entryFor = (row: DraftRow) => {
+    const {problems: _shown, ...figures} = checkRow(row, owner.branch);
+    const {clientId, loanAccountId, savingsAccountId} = row;
+    return creation('collectionEntry', newId(), {
+      ...{sheetId, loanAccountId, savingsAccountId, ...figures},
+      clientName: confirmedBook.get('client', clientId) ? undefined : row.clientName,
+      arrearsAmount: row.arrearsAmount || undefined,
+    });
+  };
+  return [
+    creation('collectionSheet', sheetId, {centerId, meetingDate, ...fields}),
+    ...rows.map(entryFor),
+  ];
+}
+
 type Pin = Pick<Visit, 'lat' | 'lng' | 'accuracyM'>;
 
 /** Queues a stored draft as one unit, with its visit. A second call finds the draft gone. */
 export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): Promise<Outcome> {
-  const {centerId, date: meetingDate} = draft;
   const {lat, lng, accuracyM} = pin ?? {};
-  const check = (row: DraftRow) => checkRow(row, store.owner.branch);
-  const problems = draft.rows.flatMap(row => check(row).problems);
+  const problems = draft.rows.flatMap(row => checkRow(row, store.owner.branch).problems);
   if (problems.length > 0) return {ok: false, problems};
 
   return store.save(newId => {
-    const [sheetId, at] = [newId(), store.now()];
+    const at = store.now();
     // The center may have gone to a colleague since the sheet was begun.
-    const center = store.book.get('center', centerId);
-    const entryFor = (row: DraftRow) => {
-      const {problems: _none, ...figures} = check(row);
-      const {clientId, loanAccountId, savingsAccountId} = row;
-      const arrearsAmount = row.arrearsAmount || undefined;
-      const accounts = {clientId, loanAccountId, savingsAccountId};
-      return creation('collectionEntry', newId(), {
-        sheetId,
-        ...accounts,
-        clientName: store.confirmedBook.get('client', clientId) ? undefined : row.clientName,
-        ...figures,
-        arrearsAmount,
-      });
-    };
+    const center = store.book.get('center', draft.centerId);
     return [
-      creation('collectionSheet', sheetId, {centerId, meetingDate, submittedAt: at}),
-      ...draft.rows.map(entryFor),
+      ...sheetEdits(store, draft, {submittedAt: at}, newId),
       creation('visit', newId(), {
         centerId: center?.id,
         purpose: 'collection',
@@ -86,6 +93,17 @@ export async function submitSheet(store: Store, draft: SheetDraft, pin?: Pin): P
       sheetDrafts.consume(draft.id),
     ];
   });
+}
+
+/** Queues each open sheet as it stands, also with more cash than a loan owes, to be held for review. */
+export async function handInOpenSheets(store: Store): Promise<void> {
+  for (const draft of store.localTables.all(sheetDrafts)) {
+    const rows = draft.rows.map(row => ({...row, outstanding: Infinity}));
+    await store.save(newId => [
+      ...sheetEdits(store, {...draft, rows}, {status: 'open'}, newId),
+      sheetDrafts.consume(draft.id),
+    ]);
+  }
 }
 
 /** This phone's own sheet for a meeting, for as long as it is in the queue. */

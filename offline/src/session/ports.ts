@@ -37,5 +37,7 @@ export type SessionPorts = {
   gzipBody: GzipBody;
   /** Offered until the user signs in to another. May be empty. */
   defaultServerUrl: string;
+  /** Shown to the administrator. */
+  deviceName?: string;
   phoneTime?: () => number;
 };

@@ -6,6 +6,8 @@ const recordSchema = z.object({
   version: z.literal(1),
   serverUrl: z.string(),
   clock: clockSchema,
+  /** By which the server knows this phone again at a later sign-in. */
+  phoneId: z.string().optional(),
   signedIn: z
     .object({
       profile: profileSchema.extend({branch: profileSchema.shape.branch.loose()}).loose(),

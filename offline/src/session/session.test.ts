@@ -187,7 +187,7 @@ test("a deactivated officer's phone still pushes, and she cannot sign in", async
   await afterDays(1);
   expect((await syncTransport(session.api).push({changes: []})).results).toEqual([]);
   await session.signIn();
-  expect(session.state).toMatchObject({status: 'revoked', problem: 'notEnabled'});
+  expect(session.state).toMatchObject({status: 'revoked', revokedAs: 'deactivated'});
 });
 
 test('a keychain that lost its entry asks for a sign-in, and leaves the app usable', async () => {

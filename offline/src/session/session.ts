@@ -1,4 +1,9 @@
-import {AUTH_PATHS, type Authorization, type Grant} from '@field/core/protocol/signIn';
+import {
+  AUTH_PATHS,
+  type Authorization,
+  type Grant,
+  type IssuedToken,
+} from '@field/core/protocol/signIn';
 import {memoize} from '@field/core/values/memoize';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
@@ -82,6 +87,7 @@ export class Session {
     createApi(this.link, this.record.serverUrl, {
       token: refused => this.tokenFor(owner, refused),
       onRevoked: async error => (owner === this.owner ? this.end(error) : undefined),
+      revokedAs: () => (owner === this.owner ? this.state.revokedAs : undefined),
     }),
   );
 
@@ -125,12 +131,20 @@ export class Session {
     this.update({}, {isSigningIn: false, problem});
   }
 
-  private async exchange(serverUrl: string, body: Authorization) {
+  private async exchange(serverUrl: string, authorization: Authorization) {
+    const body = {
+      ...authorization,
+      phoneId: this.record.phoneId,
+      deviceName: this.ports.deviceName,
+    };
     const grant = await this.link<Grant>(serverUrl, {method: 'POST', path: AUTH_PATHS.token, body});
     const tokens = tokensOf(serverUrl, grant);
     try {
       await this.ports.tokens.save(tokens);
-      await this.commit({serverUrl, signedIn: signedInBy(grant), owesSignOut: false}, tokens);
+      await this.commit(
+        {serverUrl, phoneId: grant.phoneId, signedIn: signedInBy(grant), owesSignOut: false},
+        tokens,
+      );
     } catch {
       throw new SessionNotSaved();
     }
@@ -155,7 +169,7 @@ export class Session {
   private refresh(): Promise<string> {
     const refreshing: Promise<string> =
       this.refreshing ??
-      this.renew().finally(() => {
+      (this.state.revokedAs ? this.renewToHandIn() : this.renew()).finally(() => {
         if (this.refreshing === refreshing) this.refreshing = undefined;
       });
     return (this.refreshing = refreshing);
@@ -164,9 +178,7 @@ export class Session {
   private async renew(): Promise<string> {
     const {turn, owner} = this;
     const {serverUrl} = this.record;
-    const ended = this.record.signedIn?.ended;
-    if (ended === 'refused') throw new LinkError('signIn');
-    if (ended === 'signedOut') throw new LinkError('revoked', undefined, 401, ended);
+    // A session that was refused asks again, since it may by now have been revoked.
     const body = {refreshToken: this.tokens?.refreshToken};
     const grant = await this.link<Grant>(serverUrl, {
       method: 'POST',
@@ -185,22 +197,38 @@ export class Session {
       throw new LinkError('signIn');
     }
     this.tokens = tokens;
-    this.update({signedIn: {...signedInBy(grant), ended: this.record.signedIn?.ended}});
+    this.update({
+      phoneId: grant.phoneId,
+      signedIn: {...signedInBy(grant), ended: this.state.revokedAs},
+    });
     // Unsaved, the new tokens still serve until the app closes.
     await Promise.allSettled([this.ports.tokens.save(tokens), this.save()]);
     return tokens.sessionToken;
   }
 
-  /** The server has refused the session. A deactivated officer keeps her tokens, to hand in work. */
+  /** Gets a token that only puts work into review. */
+  private async renewToHandIn(): Promise<string> {
+    const {turn, owner = '', tokens} = this;
+    const {serverUrl, profile, revokedAs} = this.state;
+    const body = {refreshToken: tokens?.refreshToken, officerId: profile?.id};
+    const call = {method: 'POST', path: AUTH_PATHS.handIn, body} as const;
+    const issued = await this.link<IssuedToken>(serverUrl, call).catch((error: LinkError) => {
+      throw error.kind === 'refused' ? new LinkError('revoked', undefined, 401, revokedAs) : error;
+    });
+    if (turn !== this.turn) throw new LinkError('signIn');
+    this.tokens = {...tokens, ...issued, owner};
+    return issued.sessionToken;
+  }
+
+  /** The server has refused the session. The refresh token stays, since it still names the phone. */
   private async end({code}: LinkError) {
     const {signedIn} = this.record;
-    if (!signedIn) return;
     const revokedAs = code === 'deactivated' || code === 'signedOut' ? code : undefined;
-    this.update({signedIn: {...signedIn, ended: revokedAs ?? signedIn.ended ?? 'refused'}});
-    await this.save().catch(ignore);
-    if (code === 'deactivated') return;
-    this.tokens = undefined;
-    await this.ports.tokens.clear().catch(ignore);
+    const ended = revokedAs ?? signedIn?.ended ?? 'refused';
+    if (!signedIn || signedIn.ended === ended || signedIn.ended === 'signedOut') return;
+    this.tokens &&= {...this.tokens, sessionTokenExpiresAt: 0};
+    this.update({signedIn: {...signedIn, ended}});
+    await Promise.allSettled([this.save(), this.tokens && this.ports.tokens.save(this.tokens)]);
   }
 
   /** Changes who is signed in, once that is stored. */
@@ -228,9 +256,11 @@ export class Session {
   }
 }
 
-const signedInBy = ({profile, serverTime}: Grant) => ({profile, issuedAt: serverTime});
-
-const tokensOf = (serverUrl: string, {profile, serverTime, ...tokens}: Grant): Tokens => ({
-  ...tokens,
-  owner: ownerOf(serverUrl, profile),
+const signedInBy = ({profile, serverTime, revokedAs}: Grant) => ({
+  profile,
+  issuedAt: serverTime,
+  ended: revokedAs,
 });
+
+const tokensOf = (serverUrl: string, grant: Grant): Tokens =>
+  tokensSchema.parse({...grant, owner: ownerOf(serverUrl, grant.profile)});

@@ -1,7 +1,7 @@
 import type {Profile} from '@field/core/branch/branch';
 import {SESSION_MS} from '@field/core/protocol/signIn';
 import {DAY_MS} from '@field/core/values/dates';
-import {LinkError} from '../http/linkError';
+import {LinkError, type Revocation} from '../http/linkError';
 import {isBehind, otherTimeMsBy, sessionTimeBy} from './clock';
 import type {SessionRecord} from './record';
 
@@ -31,7 +31,7 @@ export type SessionState = SignInProgress & {
   serverUrl: string;
   /** Missing only when signed out. */
   profile?: Profile;
-  revokedAs?: 'deactivated' | 'signedOut';
+  revokedAs?: Revocation;
   /** Set after five days, as a warning: 2, then 1. */
   daysLeft?: number;
   /** The phone's clock has gone back since it was last read, so "today" cannot be trusted. */

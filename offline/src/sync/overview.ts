@@ -1,9 +1,12 @@
+import type {Unsent} from '@field/core/protocol/phones';
 import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {unsubmittedSheets} from '@field/core/collections/unpostedCash';
+import {outlineOf} from '@field/core/review/heldChanges';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
 import {meetsOn} from '@field/core/centers/meetings';
+import {sumAmounts} from '@field/core/values/money';
 import {sheetDrafts} from '../lending/sheets';
-import {isUnaccepted, isStuck} from '../store/pendingChange';
+import {isMergedSheet, isUnaccepted, isStuck} from '../store/pendingChange';
 import type {PullState} from '../store/confirmed';
 import type {Store} from '../store/store';
 import {chunkTable, unsentCount} from '../tracking/points';
@@ -61,6 +64,22 @@ function serverLacks({pendingChanges, localTables, pullState: {epoch}, owner}: S
     failedFiles: files.filter(({state}) => state === 'failed').length,
     trackPoints: unsentCount(localTables.all(chunkTable), epoch),
     unsubmittedSheets: unsubmittedSheets(localTables.all(sheetDrafts), owner.branch).length,
+  };
+}
+
+/** What a pull tells the server, for the administrator. */
+export function unsentOf(store: Store): Unsent {
+  const {saves, files} = serverLacks(store);
+  const sheets = unsubmittedSheets(store.localTables.all(sheetDrafts), store.owner.branch);
+  const queued = store.pendingChanges
+    .filter(pending => isUnaccepted(pending) && !isMergedSheet(pending))
+    .map(({changes}) => outlineOf(changes));
+  return {
+    unsentChanges: saves || undefined,
+    unsentFiles: files || undefined,
+    unsentSheets: sheets.length || undefined,
+    unsentCash:
+      sumAmounts([...sheets, ...queued].map(each => Math.max(0, each?.cash ?? 0))) || undefined,
   };
 }
 

@@ -1,21 +1,26 @@
+import type {Unsent} from '@field/core/protocol/phones';
 import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/protocol/sync';
 import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/protocol/recovery';
 import {CoalescedTask} from '../coalescedTask';
-import {LinkError} from '../http/linkError';
+import {LinkError, type Revocation} from '../http/linkError';
 import {createListeners} from '../listeners';
 import type {PendingChange} from '../store/pendingChange';
 import {WriteFailed} from '../store/disk';
 import type {Store} from '../store/store';
 import {BATCH_CHANGES, nextBatch} from './batch';
+import {unsentOf} from './overview';
 import {Recovery, StillRecovering} from './recovery';
+import {queueLeftWork} from './revocation';
 
 /** Every failure is a `LinkError`. */
 export type Transport = {
   push(request: PushRequest): Promise<PushReply>;
-  pull(since?: string, keptProofIds?: string[]): Promise<PullReply>;
+  pull(since?: string, keptProofIds?: string[], unsent?: Unsent): Promise<PullReply>;
   handIn(checkpoint: string, request: RecoveryRequest): Promise<RecoveryReply>;
   /** Ends a request that hangs, as a timeout. */
   cutSilent?(): void;
+  /** Once it is set, all that is pushed goes to review. */
+  revokedAs?(): Revocation | undefined;
 };
 
 export type SyncStatus = {
@@ -44,6 +49,8 @@ export class Syncer {
   private batchChanges = BATCH_CHANGES;
   /** Stored since the last pull, which tells the server so. */
   private keptProofIds: string[] = [];
+  /** The revocation that has been acted on. */
+  private clearedAs?: Revocation;
   private readonly recovery: Recovery;
   private readonly listeners = createListeners();
   private readonly syncNowListeners = createListeners();
@@ -76,6 +83,7 @@ export class Syncer {
 
   /** Work saved during a long download goes up between its pages. */
   private async run(): Promise<undefined> {
+    await this.clearIfRevoked();
     const sentIds = new Set<string>();
     for (let isDone = false; !isDone;) {
       if (this.store.recovery.isRecovering) {
@@ -122,10 +130,12 @@ export class Syncer {
     const {store} = this;
     const {epoch, cursor} = store.pullState;
     this.report({phase: 'pulling', sending: NOTHING});
-    const page = await this.transport.pull(cursor, this.keptProofIds).catch((error: unknown) => {
-      if (cursor && error instanceof LinkError && error.code === 'badCursor') return undefined;
-      throw error;
-    });
+    const page = await this.transport
+      .pull(cursor, this.keptProofIds, unsentOf(store))
+      .catch((error: unknown) => {
+        if (cursor && error instanceof LinkError && error.code === 'badCursor') return undefined;
+        throw error;
+      });
     if (!page || (epoch !== undefined && page.epoch !== epoch)) {
       await (page ? store.beginRecovery() : store.startAfresh());
       return false;
@@ -143,6 +153,17 @@ export class Syncer {
     this.keptProofIds = [...this.keptProofIds, ...proofs.map(proofIdOf)].slice(-MAX_PROOF_IDS);
   }
 
+  /** It needs no link, so a connection that drops cannot leave the phone readable. */
+  private async clearIfRevoked() {
+    const revokedAs = this.transport.revokedAs?.();
+    if (revokedAs && revokedAs !== this.clearedAs) {
+      await this.store.dropConfirmed({isLost: revokedAs === 'signedOut'});
+      await queueLeftWork(this.store);
+      this.report({phase: 'idle', trouble: 'revoked'});
+    }
+    this.clearedAs = revokedAs;
+  }
+
   private async troubleOf(error: unknown): Promise<SyncStatus['trouble']> {
     if (error instanceof StillRecovering) return 'restoring';
     if (error instanceof WriteFailed) return 'storage';
@@ -155,6 +176,8 @@ export class Syncer {
       await this.recovery.handInWithoutSession().catch(ignore);
     if (kind === 'revoked')
       await this.store.dropConfirmed({isLost: code === 'signedOut'}).catch(ignore);
+    // One more sync hands in the unsent work.
+    if (this.transport.revokedAs?.() !== this.clearedAs) void this.sync();
     return kind;
   }
 

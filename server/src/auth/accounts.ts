@@ -2,7 +2,9 @@ import type {Role} from '@field/core/branch/branch';
 import {foldUsername} from '@field/core/protocol/signIn';
 import {refusal} from '../http/errors';
 import {withBranchLock} from '../store/branches';
+import {selectRows} from '../store/records';
 import type {Db} from '../store/tables';
+import type {Caller} from './caller';
 import {saveOfficer} from './saveOfficer';
 import {hashPassword, newOneTimePassword} from './passwords';
 import {sha256} from './secrets';
@@ -16,6 +18,9 @@ export const findAccount = (db: Db, username: string) =>
     .selectAll()
     .where('username', '=', foldUsername(username))
     .executeTakeFirst();
+
+export const accountOf = (db: Db, id: string) =>
+  db.selectFrom('account').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 /** For the command line, where a wrong username may be told. */
 export async function accountNamed(db: Db, username: string) {
@@ -76,8 +81,33 @@ export async function addOfficer(db: Db, officer: NewOfficer, now: number): Prom
   return id;
 }
 
+const REPEAT_MS = 60 * 60_000;
+
+/** The unused account that this same request has just made, if its reply was lost. */
+export async function accountAddedBy(
+  db: Db,
+  {id: callerId, branchId}: Caller,
+  {username, name, role}: Pick<NewOfficer, 'username' | 'name' | 'role'>,
+  now: number,
+) {
+  const account = await findAccount(db, username);
+  if (!account?.mustChangePassword || account.lastSyncAt !== null) return undefined;
+  const [added] = await selectRows(db, branchId, 'officer', 'id', [account.id]);
+  const isSame = added?.name === name && added.role === role && added.version === 1;
+  return isSame && added.changedBy === callerId && now - added.changedAt < REPEAT_MS
+    ? account
+    : undefined;
+}
+
+type PasswordOptions = {isOneTime?: boolean; keptSessionId?: string};
+
 /** Ends all that the former password opened. Phones keep their work and ask for a sign-in. */
-export async function setPassword(db: Db, id: string, password: string, isOneTime: boolean) {
+export async function setPassword(
+  db: Db,
+  id: string,
+  password: string,
+  {isOneTime, keptSessionId = ''}: PasswordOptions = {},
+) {
   const passwordHash = await hashPassword(password);
   await db.transaction().execute(async transaction => {
     await transaction
@@ -87,9 +117,11 @@ export async function setPassword(db: Db, id: string, password: string, isOneTim
       .execute();
     await transaction.deleteFrom('signInTicket').where('accountId', '=', id).execute();
     await transaction
-      .deleteFrom('session')
+      .updateTable('session')
+      .set({endedBy: 'server'})
       .where('officerId', '=', id)
-      .where('lost', '=', 0)
+      .where('id', '!=', keptSessionId)
+      .where('endedBy', 'is', null)
       .execute();
   });
 }
@@ -97,19 +129,7 @@ export async function setPassword(db: Db, id: string, password: string, isOneTim
 /** Gives the account a one-time password, which it returns. */
 export async function resetPassword(db: Db, {id, username}: {id: string; username: string}) {
   const oneTimePassword = newOneTimePassword();
-  await setPassword(db, id, oneTimePassword, true);
+  await setPassword(db, id, oneTimePassword, {isOneTime: true});
   await forgetAttempts(db, username);
   return oneTimePassword;
-}
-
-const SYNC_TIME_PRECISION_MS = 60_000;
-
-/** Kept to the minute, so that most pulls write nothing. */
-export async function noteSync(db: Db, id: string, now: number) {
-  await db
-    .updateTable('account')
-    .set({lastSyncAt: now})
-    .where('id', '=', id)
-    .where(eb => eb('lastSyncAt', 'is', null).or('lastSyncAt', '<=', now - SYNC_TIME_PRECISION_MS))
-    .execute();
 }

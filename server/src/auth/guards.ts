@@ -1,8 +1,7 @@
 import type {FastifyRequest} from 'fastify';
-import {ApiError} from '../http/errors';
 import type {Api, Services} from '../routes/routes';
 import type {Caller} from './caller';
-import {deactivated, notSignedIn, signedOut} from './refusals';
+import {adminOnly, deactivated, notSignedIn, signedOut} from './refusals';
 import {type Bearer, findBearer} from './sessions';
 
 declare module 'fastify' {
@@ -15,16 +14,16 @@ declare module 'fastify' {
     adminOnly?: boolean;
     /** For pushes and uploads: a deactivated officer's phone may still hand in its work. */
     openToDeactivated?: boolean;
+    /** For routes that put all of a lost phone's work into review, and show it nothing. */
+    openToLost?: boolean;
   }
 }
 
 function admit({bearer, routeOptions: {config}}: FastifyRequest): Caller {
   if (!bearer) throw notSignedIn();
-  if (bearer.isLost) throw signedOut();
+  if (bearer.caller.isLost && !(bearer.isLocked && config.openToLost)) throw signedOut();
   if (!bearer.caller.active && !config.openToDeactivated) throw deactivated();
-  if (config.adminOnly && bearer.caller.role !== 'admin') {
-    throw new ApiError(403, 'adminOnly', 'Only a branch administrator can do this.');
-  }
+  if (config.adminOnly && bearer.caller.role !== 'admin') throw adminOnly();
   return bearer.caller;
 }
 

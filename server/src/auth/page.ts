@@ -1,8 +1,8 @@
 import {LOGO} from '@field/core/logo';
+import {PASSWORD_LENGTH} from '@field/core/protocol/passwords';
 import {AUTH_PATHS} from '@field/core/protocol/signIn';
 import escapeHtml from 'escape-html';
 import {type PageText, pageText} from './pageTexts';
-import {PASSWORD_LENGTH} from './passwords';
 import {THROTTLE_MINUTES} from './throttle';
 
 export const NEW_PASSWORD_PATH = '/auth/new-password';

@@ -1,13 +1,15 @@
 import formbody from '@fastify/formbody';
+import {isAcceptablePassword, normalizePassword} from '@field/core/protocol/passwords';
 import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {Routes} from '../routes/routes';
-import {findAccount, setPassword} from './accounts';
+import {accountOf, findAccount, setPassword} from './accounts';
 import {badLinkPage, NEW_PASSWORD_PATH, newPasswordPage, signInPage} from './page';
 import type {PageText} from './pageTexts';
-import {asOneTimePassword, isAcceptablePassword, isPasswordOf} from './passwords';
-import type {TicketRow} from './tables';
+import {asOneTimePassword, isPasswordOf} from './passwords';
+import {isActiveOfficer} from './profiles';
+import type {AccountRow, TicketRow} from './tables';
 import {admitAttempt, forgetAttempts} from './throttle';
 import {issueTicket, takeTicket} from './tickets';
 
@@ -42,6 +44,12 @@ const withLink = (step: Step) => (request: FastifyRequest, reply: FastifyReply) 
   return isValid ? step(link, request, reply) : show(reply, 400, badLinkPage());
 };
 
+async function faultOfPassword({passwordHash}: AccountRow, password: string, repeated: string) {
+  if (!isAcceptablePassword(password)) return 'badLength';
+  if (normalizePassword(password) !== normalizePassword(repeated)) return 'notRepeated';
+  return (await isPasswordOf(passwordHash, password)) ? 'samePassword' : undefined;
+}
+
 /** The server's own sign-in page: OAuth's authorization endpoint. */
 export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
   void pages.register(formbody);
@@ -64,16 +72,8 @@ export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
     return show(reply, problem ? 400 : 200, newPasswordPage({...link, ticket}, problem));
   }
 
-  async function faultOfPassword(id: string, password: string, repeated: string) {
-    if (!isAcceptablePassword(password)) return 'badLength';
-    if (password !== repeated) return 'notRepeated';
-    const {passwordHash} = await db
-      .selectFrom('account')
-      .select('passwordHash')
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    return (await isPasswordOf(passwordHash, password)) ? 'samePassword' : undefined;
-  }
+  const isDeactivated = async ({id, branchId}: AccountRow) =>
+    branchId !== null && !(await isActiveOfficer(db, branchId, id));
 
   pages.get(
     AUTH_PATHS.page,
@@ -95,7 +95,11 @@ export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
         return show(reply, 400, signInPage(link, username, 'wrongPassword'));
       }
       await forgetAttempts(db, username);
-      return (account.mustChangePassword ? askForPassword : returnToApp)(account.id, link, reply);
+      if (!account.mustChangePassword) return returnToApp(account.id, link, reply);
+      if (await isDeactivated(account)) {
+        return show(reply, 403, signInPage(link, username, 'notEnabled'));
+      }
+      return askForPassword(account.id, link, reply);
     }),
   );
 
@@ -106,9 +110,11 @@ export const signInPageRoutes: Routes = (pages, {database: {db}, now}) => {
       const {ticket, newPassword, repeatPassword} = newPasswordForm.parse(request.body ?? {});
       const id = (await takeTicket(db, 'newPassword', ticket, now()))?.accountId;
       if (!id) return show(reply, 400, signInPage(link, '', 'tookTooLong'));
-      const fault = await faultOfPassword(id, newPassword, repeatPassword);
+      const account = await accountOf(db, id);
+      if (await isDeactivated(account)) return show(reply, 403, signInPage(link, '', 'notEnabled'));
+      const fault = await faultOfPassword(account, newPassword, repeatPassword);
       if (fault) return askForPassword(id, link, reply, fault);
-      await setPassword(db, id, newPassword, false);
+      await setPassword(db, id, newPassword);
       return returnToApp(id, link, reply);
     }),
   );

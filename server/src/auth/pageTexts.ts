@@ -8,6 +8,7 @@ const texts = {
   password: 'Password',
   forgotten: 'Forgot your password? Your branch administrator can reset it.',
   wrongPassword: 'Wrong username or password. Check both and try again.',
+  notEnabled: 'Account not enabled, contact your branch',
   throttled: 'Too many wrong passwords. Try again in {{minutes}} minutes.',
   choosePassword: 'Choose your password',
   choosePasswordHint: 'The password from your branch works once. Choose one that only you know.',

@@ -1,33 +1,24 @@
 import {randomInt} from 'node:crypto';
+import {normalizePassword} from '@field/core/protocol/passwords';
 import {hash, verify} from '@node-rs/argon2';
 import {newSecret} from './secrets';
 
-export const PASSWORD_LENGTH = {min: 8, max: 200};
-
-/** Phone keyboards add a space after a word, and compose one letter in several ways. */
-const normalize = (password: string) => password.normalize('NFKC').trim();
-
-export function isAcceptablePassword(password: string): boolean {
-  const {length} = [...normalize(password)];
-  return length >= PASSWORD_LENGTH.min && length <= PASSWORD_LENGTH.max;
-}
-
 /** The library's defaults are argon2id with 19 MiB and two passes, as OWASP advises. */
-export const hashPassword = (password: string) => hash(normalize(password));
+export const hashPassword = (password: string) => hash(normalizePassword(password));
 
 let decoyHash: Promise<string> | undefined;
 
 /** Takes as long without an account as with one, so that timing reveals no username. */
 export async function isPasswordOf(passwordHash: string | undefined, password: string) {
   const decoy = await (decoyHash ??= hashPassword(newSecret()));
-  return verify(passwordHash ?? decoy, normalize(password));
+  return verify(passwordHash ?? decoy, normalizePassword(password));
 }
 
 const UNMISTAKABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 /** As it was issued, whatever the case, spaces and dashes that it was typed with. */
 export const asOneTimePassword = (typed: string) =>
-  normalize(typed)
+  normalizePassword(typed)
     .toLowerCase()
     .replace(/[\s\p{Pd}]/gu, '')
     .replace(/.{4}(?!$)/g, '$&-');

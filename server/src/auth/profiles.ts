@@ -24,6 +24,11 @@ export async function listOfficers(db: Db, branchId: string, id?: string) {
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 
+export async function isActiveOfficer(db: Db, branchId: string, id: string) {
+  const [officer] = await selectRecords(db, branchId, 'officer', 'id', [id]);
+  return officer?.active ?? false;
+}
+
 export async function profileOf(db: Db, branchId: string, id: string): Promise<Profile> {
   const [officer] = await listOfficers(db, branchId, id);
   if (!officer) throw new Error('A session names an officer who has no account.');

@@ -18,6 +18,16 @@ export const assignmentsOf = (db: Db, {id, branchId}: Caller): Promise<Assignmen
     .where('officerId', '=', id)
     .execute();
 
+/** The branch's `seq` when the caller's role last changed, or 0 if it never has. */
+export async function roleChangedSeqOf(db: Db, {id}: Caller): Promise<number> {
+  const account = await db
+    .selectFrom('account')
+    .select('roleChangedSeq')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return account?.roleChangedSeq ?? 0;
+}
+
 /** Whether a record was in a center at some time when that center was the officer's. */
 export const wasVisible = (
   {scope, firstSeq, seq, gone}: Pick<FeedRow, 'scope' | 'firstSeq' | 'seq' | 'gone'>,
@@ -55,6 +65,7 @@ export async function loadReach(
     }),
   );
   const assignments = elsewhere.length > 0 ? await assignmentsOf(db, caller) : [];
+  const wasAdmin = elsewhere.length > 0 && (await roleChangedSeqOf(db, caller)) > 0;
   const bundles = elsewhere.flatMap(({clientId}) => (clientId ? clientBundle(clientId) : []));
   const stays = await selectInChunks(new Set(bundles), chunk =>
     db
@@ -76,7 +87,7 @@ export async function loadReach(
     const home = ownershipOf(book, entity, record);
     if (!home) return 'never';
     if (hasNow(caller, book, home)) return 'now';
-    return onceHad(book, home) ? 'former' : 'never';
+    return wasAdmin || onceHad(book, home) ? 'former' : 'never';
   };
 }
 

@@ -4,6 +4,7 @@ import type {Author} from '../store/columns';
 import type {BranchRow, Db} from '../store/tables';
 import {LoadedBook} from '../store/loadedBook';
 import {writeRecords} from '../store/writeRecords';
+import {expireTokens} from './sessions';
 
 /** Adds or replaces an officer's record, inside `withBranchLock`, so that phones pull it. */
 export async function saveOfficer(
@@ -17,4 +18,12 @@ export async function saveOfficer(
   const written = new Book(loaded);
   written.put('officer', {...officer, version: Math.max(version, (before?.version ?? 0) + 1)});
   await writeRecords({db, branch, loaded, written, authorOf: () => author});
+  if (!before || (before.name === officer.name && before.role === officer.role)) return;
+  await expireTokens(db, officer.id);
+  if (before.role === officer.role) return;
+  await db
+    .updateTable('account')
+    .set({roleChangedSeq: branch.seq})
+    .where('id', '=', officer.id)
+    .execute();
 }

@@ -166,6 +166,7 @@ describe('tokens', () => {
     const post = (url: string) =>
       server.app.inject({method: 'POST', url, body: {}, headers: {cookie: cookie.split(';')[0]}});
     expect(Object.keys({...body, ...(await post('/auth/refresh')).json()}).sort()).toEqual([
+      'phoneId',
       'profile',
       'serverTime',
       'sessionToken',

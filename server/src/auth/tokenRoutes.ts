@@ -1,19 +1,21 @@
 import cookie from '@fastify/cookie';
 import {
   AUTH_PATHS,
-  authorizationSchema,
   type Grant,
   grantSchema,
+  issuedTokenSchema,
   PHONE_REDIRECT,
   tokenField,
+  tokenRequestSchema,
 } from '@field/core/protocol/signIn';
 import {DAY_MS} from '@field/core/values/dates';
-import type {FastifyReply} from 'fastify';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
+import {appVersionOf} from '../http/protocol';
 import type {Routes} from '../routes/routes';
 import {sha256} from './secrets';
-import {endSession, type FullGrant, refreshSession, startSession} from './sessions';
+import {endSession, type FullGrant, lockSession, refreshSession, signInOn} from './sessions';
 import {takeTicket} from './tickets';
 
 const COOKIE = 'refreshToken';
@@ -28,6 +30,15 @@ const COOKIE_OPTIONS = {
 
 const refreshBody = z.object({
   refreshToken: tokenField.optional().describe('A browser leaves it out and sends its cookie.'),
+});
+
+const renewalOf = ({
+  body,
+  cookies,
+  headers,
+}: FastifyRequest<{Body: z.output<typeof refreshBody>}>) => ({
+  refreshToken: body.refreshToken ?? cookies[COOKIE] ?? '',
+  appVersion: appVersionOf(headers),
 });
 
 const GRANT = {response: {200: grantSchema}};
@@ -47,24 +58,36 @@ export const tokenRoutes: Routes = (api, {database: {db}, now}) => {
 
   api.post(
     AUTH_PATHS.token,
-    options("Exchange the sign-in page's code for a session", authorizationSchema, GRANT),
-    async ({body: {code, codeVerifier, redirectUri}}, reply) => {
+    options("Exchange the sign-in page's code for a session", tokenRequestSchema, GRANT),
+    async ({body: {code, codeVerifier, redirectUri, ...named}, headers}, reply) => {
       const ticket = await takeTicket(db, 'code', code, now());
       if (ticket?.challenge !== sha256(codeVerifier) || ticket.redirectUri !== redirectUri) {
         throw new ApiError(400, 'badCode', 'The sign-in code is wrong or expired. Sign in again.');
       }
-      const grant = await startSession(db, ticket.accountId, now());
-      return redirectUri === PHONE_REDIRECT ? grant : toBrowser(reply, grant);
+      const kind = redirectUri === PHONE_REDIRECT ? 'phone' : 'browser';
+      const device = {...named, kind, appVersion: appVersionOf(headers)} as const;
+      const grant = await signInOn(db, ticket.accountId, device, now());
+      return kind === 'phone' ? grant : toBrowser(reply, grant);
     },
   );
 
   api.post(
     AUTH_PATHS.refresh,
     options('Renew a session', refreshBody, GRANT),
-    async ({body: {refreshToken}, cookies}, reply) => {
-      const grant = await refreshSession(db, refreshToken ?? cookies[COOKIE] ?? '', now());
-      return refreshToken ? grant : toBrowser(reply, grant);
+    async (request, reply) => {
+      const grant = await refreshSession(db, renewalOf(request), now());
+      return request.body.refreshToken ? grant : toBrowser(reply, grant);
     },
+  );
+
+  api.post(
+    AUTH_PATHS.handIn,
+    options(
+      'Lock a revoked session, and get a token that only puts work into review',
+      refreshBody.extend({officerId: tokenField}),
+      {response: {200: issuedTokenSchema}},
+    ),
+    request => lockSession(db, {...renewalOf(request), officerId: request.body.officerId}, now()),
   );
 
   api.post(

@@ -1,3 +1,4 @@
+import {SESSION_MS} from '@field/core/protocol/signIn';
 import type {Services} from '../routes/routes';
 import {newEpoch} from '../store/branches';
 import {chunksOf} from '../store/chunks';
@@ -25,13 +26,19 @@ export const holdsData = async (db: Db) =>
 
 /**
  * A new epoch makes phones resend their recent work. Sessions end, since the backup cannot know
- * which were revoked after it. Those of lost phones stay, so that they are still told.
+ * which were revoked after it. Their rows stay, so that their phones can still be told.
  */
 async function startAnew(db: Db) {
   for (const {id} of await db.selectFrom('branch').select('id').execute()) {
     await db.updateTable('branch').set({epoch: newEpoch()}).where('id', '=', id).execute();
   }
-  await db.deleteFrom('session').where('lost', '=', 0).execute();
+  // The tables are still of the backup's version, and in every version a session can expire.
+  await db
+    .updateTable('session')
+    .set(eb => ({issuedAt: eb('issuedAt', '-', SESSION_MS + 1)}))
+    .execute();
+  const notLost = db.selectFrom('session').select('id').where('lost', '=', 0);
+  await db.deleteFrom('sessionToken').where('sessionId', 'in', notLost).execute();
   await db.deleteFrom('signInTicket').execute();
 }
 

@@ -1,10 +1,10 @@
 import {text} from 'node:stream/consumers';
+import {isAcceptablePassword, PASSWORD_LENGTH} from '@field/core/protocol/passwords';
 import {newOfficerSchema} from '@field/core/protocol/signIn';
 import askPassword from '@inquirer/password';
 import {Command} from 'commander';
 import {accountNamed, addOfficer, resetPassword} from '../auth/accounts';
 import {pageText} from '../auth/pageTexts';
-import {isAcceptablePassword, PASSWORD_LENGTH} from '../auth/passwords';
 import {parseOrRefuse} from '../http/errors';
 import {listBranches} from '../store/branches';
 import {adviseBackup} from './backup';

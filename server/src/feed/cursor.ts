@@ -13,7 +13,7 @@ export type Cursor = {epoch: string; positions: Map<number, Position>; partial?:
 
 export class BadCursor extends Error {
   constructor() {
-    super('"since" is not a cursor that this server gave. Pull again without it.');
+    super('"since" is not a cursor that this server gave to this role. Pull again without it.');
   }
 }
 

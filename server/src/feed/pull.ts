@@ -9,7 +9,7 @@ import type {BranchRow, Db, ScopeRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {BadCursor, type Cursor, decodeCursor, encodeCursor} from './cursor';
 import {contentOf, entriesAfter, type Entry, type Reader} from './pageContent';
-import {assignmentsOf} from '../auth/reach';
+import {assignmentsOf, roleChangedSeqOf} from '../auth/reach';
 import {BRANCH_SCOPE, centerIdOf, centerScope, officerScope} from './scopes';
 
 /** About 60 kB gzipped, or ten seconds at 50 kbit/s. */
@@ -27,10 +27,16 @@ async function urgencyOf({db, caller}: Reader, unstarted: ScopeRow[], today: Iso
   return ({id}: ScopeRow) => waits.get(id) ?? (centerIdOf(id) ? -1 : -2);
 }
 
-function startingCursor(since: string | undefined, {epoch, seq}: BranchRow): Cursor {
+/** What was pulled under another role is too much or too little, so its cursor is refused. */
+function startingCursor(
+  since: string | undefined,
+  {epoch, seq}: BranchRow,
+  roleSeq: number,
+): Cursor {
   const given = since ? decodeCursor(since) : undefined;
   if (given?.epoch !== epoch) return {epoch, positions: new Map()};
-  if ([...given.positions.values()].some(position => position.seq > seq)) throw new BadCursor();
+  const latest = Math.max(0, ...[...given.positions.values()].map(position => position.seq));
+  if (latest > seq || latest < roleSeq) throw new BadCursor();
   return given;
 }
 
@@ -107,7 +113,7 @@ export const pullChanges = (
       .selectAll()
       .where('id', '=', branchId)
       .executeTakeFirstOrThrow();
-    const cursor = startingCursor(since, branch);
+    const cursor = startingCursor(since, branch, await roleChangedSeqOf(db, caller));
     const {positions} = cursor;
     const today = dayOf(now, branch.timeZone);
     const reader = await readerFor(db, caller, today);

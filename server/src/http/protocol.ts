@@ -1,5 +1,11 @@
-import {FIRST_PROTOCOL, PROTOCOL, PROTOCOL_HEADER} from '@field/core/protocol/version';
-import type {FastifyInstance} from 'fastify';
+import {FIRST_APP_VERSION} from '@field/core/protocol/phones';
+import {
+  APP_VERSION_HEADER,
+  FIRST_PROTOCOL,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+} from '@field/core/protocol/version';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {ApiError} from './errors';
 
 declare module 'fastify' {
@@ -10,6 +16,9 @@ declare module 'fastify' {
 }
 
 const UPGRADE_REQUIRED = 426;
+
+export const appVersionOf = (headers: FastifyRequest['headers']) =>
+  /^\d[\w.+-]{0,30}$/.exec(String(headers[APP_VERSION_HEADER]))?.[0] ?? FIRST_APP_VERSION;
 
 function protocolNamed(header: string): number {
   if (!/^\d{1,9}$/.test(header)) {

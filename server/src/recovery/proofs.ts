@@ -1,6 +1,7 @@
 import {createCipheriv, createDecipheriv, createHmac} from 'node:crypto';
 import {deflateRawSync, inflateRawSync} from 'node:zlib';
 import type {Officer} from '@field/core/branch/officer';
+import type {SessionOrigin} from '../auth/tables';
 import type {Author} from '../store/columns';
 import type {BranchRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
@@ -30,6 +31,7 @@ export type LoggedPush = {
 export type Statement =
   | {kind: 'push'; push: LoggedPush}
   | {kind: 'checkpoint'; officerId: string; heads: Heads}
+  | {kind: 'session'; origin: SessionOrigin}
   | {kind: 'officers'; officers: (Officer & Author)[]};
 
 type Signer = Pick<BranchRow, 'id' | 'secret'>;

@@ -84,7 +84,7 @@ export const documentRoutes: Routes = (api, services) => {
           'multipart/form-data with `clientId`, `kind` and `file`: a JPEG, PNG, WebP or PDF of at most 10 MB. With an `id`, a repeat stores one file.',
         response: {200: z.object({id: z.string(), fileKey: z.string()})},
       },
-      config: {openToDeactivated: true},
+      config: {openToDeactivated: true, openToLost: true},
     },
     async request => {
       const upload = await readUpload(request);

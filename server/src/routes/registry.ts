@@ -1,6 +1,8 @@
 import {documentRoutes} from './documents';
 import {historyRoutes} from './history';
 import {officerRoutes} from './officers';
+import {ownPasswordRoutes} from './ownPassword';
+import {phoneRoutes} from './phones';
 import {recoveryRoutes} from './recovery';
 import {reportRoutes} from './reports';
 import type {Routes} from './routes';
@@ -9,13 +11,15 @@ import {trackRoutes} from './tracks';
 
 /**
  * Every route here needs a session, and finds who is asking in `request.caller`. A route's `config`
- * may add `adminOnly` or `openToDeactivated`.
+ * may add `adminOnly`, `openToDeactivated` or `openToLost`.
  */
 // prettier-ignore
 export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
   recoveryRoutes,
   officerRoutes,
+  phoneRoutes,
+  ownPasswordRoutes,
   historyRoutes,
   documentRoutes,
   trackRoutes,

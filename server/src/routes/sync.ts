@@ -1,3 +1,4 @@
+import {unsentSchema} from '@field/core/protocol/phones';
 import {
   changeSchema,
   pullReplySchema,
@@ -7,9 +8,10 @@ import {
 } from '@field/core/protocol/sync';
 import {SYNC_LIMITS} from '@field/core/records/change';
 import {z} from 'zod';
-import {noteSync} from '../auth/accounts';
+import {noteSync} from '../auth/phones';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
+import {appVersionOf} from '../http/protocol';
 import {noteDelivered} from '../recovery/pushLog';
 import {BadCursor} from '../feed/cursor';
 import {pullChanges} from '../feed/pull';
@@ -32,7 +34,7 @@ export const syncRoutes: Routes = (api, services) => {
     '/sync/push',
     {
       schema: {summary: 'Apply changes in order', body: pushBody, response: {200: pushReplySchema}},
-      config: {openToDeactivated: true},
+      config: {openToDeactivated: true, openToLost: true},
       serializerCompiler,
     },
     async ({caller, log, body, protocolVersion: protocol}) => {
@@ -49,12 +51,12 @@ export const syncRoutes: Routes = (api, services) => {
     {
       schema: {
         summary: "Read what has changed in the caller's centers",
-        querystring: pullRequestSchema,
+        querystring: pullRequestSchema.extend(unsentSchema.shape),
         response: {200: pullReplySchema},
       },
       serializerCompiler,
     },
-    async ({caller, query: {since, kept}}) => {
+    async ({caller, bearer, headers, query: {since, kept, ...unsent}}) => {
       if (kept) await noteDelivered(database.db, caller.branchId, kept.split('.'));
       const keepsProofs = kept !== undefined;
       const page = await pullChanges(database, caller, since || undefined, now(), {
@@ -62,7 +64,9 @@ export const syncRoutes: Routes = (api, services) => {
       }).catch(error => {
         throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
       });
-      if (!page.more) await noteSync(database.db, caller.id, now());
+      if (bearer && !page.more) {
+        await noteSync(database.db, bearer, {appVersion: appVersionOf(headers), unsent}, now());
+      }
       return page;
     },
   );

@@ -8,6 +8,7 @@ import type {Context, Refusal} from '@field/core/records/entity';
 import type {AnyRecord, EntityName, Fields} from '@field/core/records/record';
 import {referencesIn} from '@field/core/records/entity';
 import {entityOf} from '@field/core/entities';
+import {isUnsubmittedSheet, type UnitKind} from '@field/core/review/heldChanges';
 import {checkCanHold, holdUnit, leftCashInReview} from '@field/core/review/hold';
 import {releaseApplied} from '@field/core/review/release';
 import {dayOf} from '@field/core/values/dates';
@@ -142,8 +143,13 @@ function apply(unit: Unit, context: Context, pushContext: PushContext): Verdict 
   return {results, writes: book, authored, isHeld: false};
 }
 
+function whyHeld(unit: Unit, {isLost, active}: Caller): UnitKind {
+  if (!active) return isLost ? 'lostPhone' : 'deactivated';
+  return unit.some(isUnsubmittedSheet) ? 'notSubmitted' : 'leftBehind';
+}
+
 function hold(unit: Unit, context: Context, {caller}: PushContext): Verdict {
-  holdUnit(caller.active ? 'leftBehind' : 'deactivated', unit, context);
+  holdUnit(whyHeld(unit, caller), unit, context);
   const results = unit.map(({id, baseVersion}): Result => {
     return {id, status: 'ok', version: baseVersion + 1, review: true};
   });
@@ -158,7 +164,7 @@ export function judgeUnit(
   pushContext: PushContext,
 ): Verdict {
   const {caller, branch, receivedAt} = pushContext;
-  let mustHold = followsHeld || !caller.active;
+  let mustHold = followsHeld || !caller.active || unit.some(isUnsubmittedSheet);
   for (const change of unit) {
     const reach = reachOfChange(change, before, pushContext);
     if (reach === 'never') return {failure: rejected(change.id, {code: 'notFound'})};

@@ -48,9 +48,9 @@ export const pushChanges = (
       noteBefore: keepsProofs ? (unit, book) => replacedDigest(locked, unit, book) : undefined,
     });
     if (!keepsProofs || taken.length === 0) return replyWith(results);
-    const {id, role, active} = caller;
+    const {id, role, active, isLost} = caller;
     const logged = await logPush(db, locked, {
-      caller: {id, role, active},
+      caller: {id, role, active, isLost},
       receivedAt: now,
       units: taken.map(({unit, note, isHeld}) => ({
         digest: unitDigest(locked, unit),

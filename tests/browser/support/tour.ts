@@ -5,6 +5,7 @@ import {ADMIN_LEGS} from './tourAdmin';
 import {HELD_WORK_LEGS} from './tourHeldWork';
 import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
+import {PHONE_LEGS} from './tourPhones';
 import {REFUSAL_LEGS} from './tourRefusals';
 import {SIGN_IN_LEGS} from './tourSignIn';
 import {STORAGE_LEGS} from './tourStorage';
@@ -35,6 +36,7 @@ export const TOUR: Leg[] = [
   ...HELD_WORK_LEGS,
   ...OUTAGE_LEGS,
   ...SIGN_IN_LEGS,
+  ...PHONE_LEGS,
   ...STORAGE_LEGS,
 ];
 

@@ -16,7 +16,7 @@ function onUnexpected(error: unknown) {
 }
 
 /** The app's real session, store, syncer and uploader, signed in through the server's page. */
-export async function signedInPhone(url: string, username: string) {
+export async function signedInPhone(url: string, username: string, phoneTime = Date.now) {
   const keychain: {tokens?: Tokens} = {};
   const session = await Session.open({
     storage: new MemoryStorage(),
@@ -33,6 +33,7 @@ export async function signedInPhone(url: string, username: string) {
       takeReturned: () => undefined,
     },
     gzipBody: plainBody,
+    phoneTime,
   });
   await session.signIn();
   const {api, now, state} = session;

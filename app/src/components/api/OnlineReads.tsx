@@ -21,7 +21,7 @@ function serialize(cache: object): string {
 
 /** Keeps what an officer has read online, in a cache of her own, for when she is offline. */
 export function OnlineReads({children}: {children: ReactNode}) {
-  const {name, hasNetwork} = useWorkspace();
+  const {name, profile, hasNetwork} = useWorkspace();
   const isRevoked = useSessionState().status === 'revoked';
   const {client, persister} = useMemo(
     () => ({
@@ -54,8 +54,8 @@ export function OnlineReads({children}: {children: ReactNode}) {
       persistOptions={{
         persister,
         maxAge: KEPT_MS,
-        // Answers of another protocol may have another shape, so they are read again.
-        buster: String(PROTOCOL),
+        // Answers to another protocol may have another shape, and those to another role show too much.
+        buster: `${PROTOCOL}/${profile.role}`,
         // A read that has just failed offline must keep its last answer.
         dehydrateOptions: {shouldDehydrateQuery: query => query.state.data !== undefined},
       }}>

@@ -13,6 +13,7 @@ import {calendarNames} from '../../locales/calendarNames';
 import type {TrackingProblem} from '../../startup/followPosition';
 import type {Downloads} from '../files/downloads';
 import {type Signal, useSignal} from '../signal';
+import {useSessionState} from './session';
 
 /** All that belongs to the signed-in person on this phone. It keeps its identity until she leaves. */
 export type Workspace = {
@@ -41,6 +42,9 @@ export function useWorkspace(): Workspace {
 }
 
 export const useProfile = () => useWorkspace().profile;
+
+/** An administrator may correct it while the workspace is open. */
+export const useOwnName = () => useSessionState().profile?.name ?? '';
 
 export const useIsAdmin = () => useProfile().role === 'admin';
 

@@ -11,6 +11,8 @@ export type DialogProps = {
   title: string;
   /** Called for the back button, Escape and a tap outside. */
   onClose: () => void;
+  /** False when only a button may close it. */
+  dismissable?: boolean;
   children?: ReactNode;
   /** What differs from a Cancel button that calls `onClose`. */
   cancel?: Partial<ButtonProps>;
@@ -22,7 +24,7 @@ export type DialogProps = {
 
 /** A window of its own keeps focus and screen readers inside the dialog. */
 export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
-  const {title, onClose, children, cancel, action, scroll = true} = props;
+  const {title, onClose, children, cancel, action, scroll = true, dismissable = true} = props;
   const {t} = useTranslation();
   return (
     <Modal
@@ -30,10 +32,10 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}>
+      onRequestClose={() => dismissable && onClose()}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <PaperDialog visible onDismiss={onClose} style={styles.dialog}>
+          <PaperDialog visible dismissable={dismissable} onDismiss={onClose} style={styles.dialog}>
             <Text variant="title" role="heading" style={styles.title}>
               {title}
             </Text>

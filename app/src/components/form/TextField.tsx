@@ -9,7 +9,13 @@ import {FormKeyboard} from './Form';
 export type TextFieldProps = FieldProps &
   Pick<
     TextInputProps,
-    'placeholder' | 'inputMode' | 'autoCapitalize' | 'autoFocus' | 'multiline' | 'enterKeyHint'
+    | 'placeholder'
+    | 'inputMode'
+    | 'autoCapitalize'
+    | 'autoFocus'
+    | 'multiline'
+    | 'enterKeyHint'
+    | 'secureTextEntry'
   > & {
     icon?: IconName;
     /** Rewrites the text as it is typed, such as to group digits. */

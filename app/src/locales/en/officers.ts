@@ -2,6 +2,8 @@ export const officers = {
   title: 'Officers',
   officer: 'Officer',
   add: 'New officer',
+  edit: 'Edit officer',
+  roleHint: 'An administrator sees the whole branch. Phones follow at their next sync.',
   name: 'Full name',
   username: 'Username',
   usernameHint: 'For signing in, with no spaces',
@@ -24,9 +26,10 @@ export const officers = {
       'The old one stops working. Work on the phone is kept, and syncs after the next sign-in.',
   },
   lost: {
-    label: 'Sign out a lost phone',
+    label: 'Sign out all phones',
     question: "Sign out all of {{name}}'s phones?",
-    detail: 'Each is locked when it next connects. Reset the password too if someone may know it.',
+    detail:
+      'When it next connects, each is locked and cleared, and its unsent work goes to the review list. Reset the password too if someone may know it.',
     confirm: 'Sign out',
     done: "{{name}}'s phones are signed out",
   },
@@ -34,7 +37,8 @@ export const officers = {
     label: 'Deactivate',
     confirm: 'Deactivate',
     question: 'Deactivate {{name}}?',
-    detail: 'Signing in stops. Unsent work from the phone still reaches the review list.',
+    detail:
+      'Signing in stops. Each phone is locked and cleared when it next connects, and its unsent work goes to the review list.',
   },
   reactivate: 'Reactivate',
   stranded: 'These centers need another officer',

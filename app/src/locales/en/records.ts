@@ -154,6 +154,8 @@ export const records = {
     changed: 'As changed',
     leftBehind: 'Left behind',
     deactivated: 'From a deactivated officer',
+    lostPhone: 'From a lost phone',
+    notSubmitted: 'Not submitted',
     overpayment: 'Overpayment',
     staleRow: 'No open account',
     beforeLoan: 'Dated before its loan',

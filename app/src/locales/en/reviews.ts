@@ -15,9 +15,13 @@ export const reviews = {
   meeting: 'Meeting of {{date}}',
   waiting_one: '{{count}} item to review',
   waiting_other: '{{count}} items to review',
+  notSubmitted:
+    'Not submitted. Its amounts may still be those that the app filled in, so check them against the cash.',
   kind: {
     leftBehind: 'Done for a center or client that this officer no longer has.',
     deactivated: 'Sent after this officer was deactivated.',
+    lostPhone: 'Sent from a phone that was signed out as lost. Check that the officer did this.',
+    notSubmitted: "Handed in when this officer's phone lost its access.",
     overpayment: "More than the loan owed. Applying puts it into the client's savings.",
     staleRow:
       "The client had moved, or the account was closed. Applying posts it to the client's accounts.",

@@ -4,7 +4,8 @@ export const signIn = {
   locked: 'You have been offline for over 7 days. Sign in to go on. Your unsynced work is kept.',
   revoked: {
     deactivated: 'Account not enabled, contact your branch',
-    signedOut: 'Your branch signed this phone out. Sign in again. Your unsynced work is kept.',
+    signedOut:
+      'Your branch signed this phone out. Sign in again. Unsynced work goes to your branch for review.',
   },
   problem: {
     unreachable: 'The server cannot be reached. Check your connection and the server address.',

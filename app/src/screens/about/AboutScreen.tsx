@@ -1,13 +1,14 @@
 import {version} from '../../../package.json';
 import {Card} from '../../components/Card';
-import {useProfile} from '../../components/context/workspace';
+import {useOwnName, useProfile} from '../../components/context/workspace';
 import {FactRow} from '../../components/rows';
 import {Screen} from '../../components/Screen';
 import {useTranslation} from '../../locales/useTranslation';
 
 export function AboutScreen() {
   const {t} = useTranslation();
-  const {name, role, branch} = useProfile();
+  const {role, branch} = useProfile();
+  const name = useOwnName();
   return (
     <Screen title={t('about.title')}>
       <Card dense>

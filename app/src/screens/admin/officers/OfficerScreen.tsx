@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useFormats, useProfile, useToday} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
+import {IconButton} from '../../../components/IconButton';
 import {StatusPill} from '../../../components/Pill';
 import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
@@ -13,27 +14,39 @@ import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast/toast';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
-import {PasswordDialog} from './dialogs';
+import {EditOfficerDialog, PasswordDialog} from './dialogs';
 import {OfficerCenters} from './OfficerCenters';
-import {useOfficers} from './useOfficers';
+import {OfficerPhones} from './OfficerPhones';
+import {useOfficers, usePhones} from './useOfficers';
 
 export function OfficerScreen({route: {params}}: ScreenProps<'Officer'>) {
   const {t} = useTranslation();
   const {read} = useOfficers();
+  const phones = usePhones();
+  const [isEditing, setEditing] = useState(false);
   const officer = read.data?.officers.find(({id}) => id === params.officerId);
   return (
-    <Screen title={officer?.name ?? t('officers.officer')} onRefresh={() => read.refetch()}>
+    <Screen
+      title={officer?.name ?? t('officers.officer')}
+      actions={
+        officer && (
+          <IconButton icon="pencil" label={t('officers.edit')} onPress={() => setEditing(true)} />
+        )
+      }
+      onRefresh={() => Promise.all([read.refetch(), phones.refetch()])}>
       <ReadState read={read}>
         {() =>
           officer && (
             <>
               <OfficerFacts {...officer} />
+              <OfficerPhones {...officer} />
               <OfficerCenters {...officer} />
               <AccountActions {...officer} />
             </>
           )
         }
       </ReadState>
+      {officer && isEditing && <EditOfficerDialog {...officer} onClose={() => setEditing(false)} />}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';
+import {MustUpdateNotice} from './MustUpdateNotice';
 import {useOfficers} from './useOfficers';
 
 const activeFirst = (a: OfficerSummary, b: OfficerSummary) =>
@@ -37,6 +38,7 @@ export function OfficersScreen() {
           onPress={() => setAdding(true)}
         />
       }>
+      <MustUpdateNotice />
       <ReadState read={read}>
         {({officers}) =>
           [...officers]

@@ -1,7 +1,11 @@
-import type {z} from 'zod';
 import {ROLES} from '@field/core/branch/branch';
-import {type IssuedPassword, newOfficerSchema} from '@field/core/protocol/signIn';
-import {LinkError} from '@field/offline/http/linkError';
+import {
+  newOfficerSchema,
+  officerEditSchema,
+  type OfficerSummary,
+  type IssuedPassword,
+} from '@field/core/protocol/signIn';
+import {savedOnline} from '../../../components/api/savedOnline';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -17,16 +21,6 @@ export function NewOfficerDialog({onAdded, onClose}: Props) {
   const {t} = useTranslation();
   const {post} = useOfficers();
 
-  async function add(officer: z.output<typeof newOfficerSchema>) {
-    try {
-      onAdded(await post<IssuedPassword>('', officer));
-      return {ok: true} as const;
-    } catch (error) {
-      if (!(error instanceof LinkError) || error.code !== 'usernameTaken') throw error;
-      return {ok: false, problems: [{code: error.code, field: 'username'}]} as const;
-    }
-  }
-
   return (
     <FormDialog
       title={t('officers.add')}
@@ -34,16 +28,11 @@ export function NewOfficerDialog({onAdded, onClose}: Props) {
       tone="success"
       schema={newOfficerSchema}
       defaults={{name: '', username: '', role: 'officer'}}
-      onSave={add}
+      onSave={officer =>
+        savedOnline(post<IssuedPassword>('', officer).then(onAdded), {usernameTaken: 'username'})
+      }
       onClose={onClose}>
-      <TextField
-        required
-        autoFocus
-        name="name"
-        icon="account"
-        label={t('officers.name')}
-        autoCapitalize="words"
-      />
+      <NameField />
       <TextField
         required
         name="username"
@@ -52,13 +41,45 @@ export function NewOfficerDialog({onAdded, onClose}: Props) {
         hint={t('officers.usernameHint')}
         autoCapitalize="none"
       />
-      <ChoiceChips
-        name="role"
-        label={t('officers.role')}
-        options={ROLES.map(value => ({value, label: t(`words.role.${value}`)}))}
-      />
+      <RoleChips />
     </FormDialog>
   );
+}
+
+export function EditOfficerDialog({id, name, role, onClose}: OfficerSummary & {onClose(): void}) {
+  const {t} = useTranslation();
+  const {post} = useOfficers();
+  return (
+    <FormDialog
+      title={t('officers.edit')}
+      schema={officerEditSchema}
+      defaults={{name, role}}
+      onSave={edit => savedOnline(post(`/${id}`, edit), {lastAdministrator: 'role'})}
+      onClose={onClose}>
+      <NameField />
+      <RoleChips hint={t('officers.roleHint')} />
+    </FormDialog>
+  );
+}
+
+function NameField() {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      required
+      autoFocus
+      name="name"
+      icon="account"
+      label={t('officers.name')}
+      autoCapitalize="words"
+    />
+  );
+}
+
+function RoleChips({hint}: {hint?: string}) {
+  const {t} = useTranslation();
+  const options = ROLES.map(value => ({value, label: t(`words.role.${value}`)}));
+  return <ChoiceChips name="role" label={t('officers.role')} {...{options, hint}} />;
 }
 
 export function PasswordDialog({
@@ -71,6 +92,7 @@ export function PasswordDialog({
     <Dialog
       title={t('officers.password.title')}
       onClose={onClose}
+      dismissable={false}
       cancel={{label: t('common.done'), variant: 'filled'}}>
       <Text>{t('officers.password.detail', {name: officer.name})}</Text>
       <Credential label={t('officers.username')} value={officer.username} />

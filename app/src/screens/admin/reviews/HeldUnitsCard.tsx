@@ -1,5 +1,5 @@
 import type {ReviewGroup} from '@field/core/review/groups';
-import {outlineOf} from '@field/core/review/heldChanges';
+import {isUnsubmittedSheet, outlineOf} from '@field/core/review/heldChanges';
 import {previewApplying} from '@field/offline/review/preview';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
@@ -24,6 +24,9 @@ export function HeldUnitsCard({group}: {group: ReviewGroup}) {
   if (canApply) choices.push({label: t('reviews.apply'), status: 'applied'});
   return (
     <ReviewFrame items={group} why={t(`reviews.kind.${first.kind}`)} {...{choices, clientId}}>
+      {first.work?.some(isUnsubmittedSheet) && (
+        <Text tone="warning">{t('reviews.notSubmitted')}</Text>
+      )}
       {!!text && <Text tone="warning">{text}</Text>}
       {entity === 'collectionSheet' ? (
         <HeldSheet item={first} preview={preview} />

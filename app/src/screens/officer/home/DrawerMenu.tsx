@@ -1,11 +1,11 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
-import type {ComponentProps} from 'react';
+import {type ComponentProps, useState} from 'react';
 import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
 import {useSession} from '../../../components/context/session';
 import {useSyncOverview} from '../../../components/context/useSyncOverview';
-import {useProfile} from '../../../components/context/workspace';
+import {useOwnName, useProfile} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {Column, Row} from '../../../components/layout';
 import {ListRow} from '../../../components/rows';
@@ -14,6 +14,7 @@ import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteWithoutParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
+import {ChangePasswordDialog} from '../../signIn/ChangePasswordDialog';
 
 const Entry = (row: ComponentProps<typeof ListRow>) => (
   <View style={styles.entry}>
@@ -21,9 +22,25 @@ const Entry = (row: ComponentProps<typeof ListRow>) => (
   </View>
 );
 
+function ChangePasswordEntry() {
+  const {t} = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Entry
+        title={t('ownPassword.title')}
+        icon="form-textbox-password"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ChangePasswordDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 export function DrawerMenu({onLeave}: {onLeave(): void}) {
   const {t} = useTranslation();
-  const {name, role, branch} = useProfile();
+  const {role, branch} = useProfile();
+  const name = useOwnName();
   const {top, bottom} = useSafeAreaInsets();
   const session = useSession();
   const stack = useStack();
@@ -70,6 +87,7 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
           <Entry title={t('backOffice.totals.title')} icon="chart-bar" onPress={open('Totals')} />
         </>
       )}
+      <ChangePasswordEntry />
       <Entry title={t('about.title')} icon="information" onPress={open('About')} />
       <Entry title={t('signIn.signOut.label')} icon="logout" onPress={signOut} />
     </ScrollView>

@@ -5,6 +5,7 @@ import {useSessionState} from '../../../components/context/session';
 import {
   useFormats,
   useIsAdmin,
+  useOwnName,
   useToday,
   useWorkspace,
 } from '../../../components/context/workspace';
@@ -63,9 +64,9 @@ function SessionWarnings() {
 
 export function Home() {
   const {t} = useTranslation();
-  const {profile, store, syncer} = useWorkspace();
+  const {store, syncer} = useWorkspace();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
-  const [name = ''] = profile.name.split(' ');
+  const [name = ''] = useOwnName().split(' ');
   const isAdmin = useIsAdmin();
 
   return (
