@@ -184,7 +184,7 @@ test('the administrator resets, signs out, deactivates and hands over', async ({
   await inDialog(admin, 'Reset');
   const phone = await openPhone();
   await signInAfresh(phone, 'ravi', await readOneTimePassword(admin));
-  await admin.tap('Sign out a lost phone');
+  await admin.tap('Sign out all phones');
   await inDialog(admin, 'Sign out');
   await admin.see('phones are signed out');
   await phone.page.reload();
