@@ -7,6 +7,7 @@ import {daysBetween, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {markCashInReview} from '../review/cashInReview';
 import {compareWithFirstSheet} from './duplicateRows';
+import {payableOn} from '../lending/balances';
 import {isRowPosted, postingDay, postLine} from '../lending/ledger';
 import {cashOf, type Payer, rowsOfPayer} from './rowCash';
 import {savingsAccountFor} from '../lending/savings';
@@ -54,7 +55,7 @@ export function setRowsOfPayer(
 export function postableAmounts(book: Book, row: CollectionEntry) {
   const loan = book.get('loanAccount', row.loanAccountId);
   const savings = savingsAccountFor(book, row.savingsAccountId);
-  const owed = loan?.clientId === row.clientId ? loan.outstanding : 0;
+  const owed = loan?.clientId === row.clientId ? payableOn(loan) : 0;
   const canSave = savings?.clientId === row.clientId && savings.status === 'active';
   return {
     loanAmount: Math.min(row.collectedAmount, owed),

@@ -7,6 +7,7 @@ import type {Problem} from '../problems/problem';
 import {dayOf, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
+import {balancesAfter, payableOn, recoveryIn} from './balances';
 import {savingsAccountFor} from './savings';
 
 export type NewLine = Omit<LedgerLine, 'version' | 'postedOn' | 'officerId'> & {officerId?: string};
@@ -24,19 +25,21 @@ export function writeLine(context: Context, line: NewLine): void {
   const loan = book.get('loanAccount', line.loanAccountId);
   const savings = savingsAccountFor(book, line.savingsAccountId);
   const sequence = Math.max(loan?.lastSequence ?? 0, savings?.lastSequence ?? 0) + 1;
+  const recoveredAmount = loan && recoveryIn(line, loan);
   book.put('ledgerLine', {
     centerId: book.get('client', line.clientId)?.centerId,
     officerId: actor.id,
     ...line,
     ...(savings && {savingsAccountId: savings.id}),
+    ...(recoveredAmount && {recoveredAmount}),
     version: 1,
     postedOn: postingDay(context),
     sequence,
   });
   if (loan && line.loanAmount) {
-    const outstanding = sumAmounts([loan.outstanding, -line.loanAmount]);
-    const status = outstanding > 0 ? 'disbursed' : 'closed';
-    book.patch('loanAccount', loan.id, {outstanding, status, lastSequence: sequence});
+    const balances = balancesAfter(loan, {...line, recoveredAmount});
+    const status = balances.outstanding > 0 ? 'disbursed' : 'closed';
+    book.patch('loanAccount', loan.id, {...balances, status, lastSequence: sequence});
   }
   if (savings && line.savingsAmount) {
     const balance = sumAmounts([savings.balance, line.savingsAmount]);
@@ -82,6 +85,7 @@ export const reversalOf = (
   reversesKind: original.kind,
   heldFromId: undefined,
   correctsId: undefined,
+  recoveredAmount: undefined,
   loanAmount: original.loanAmount && -original.loanAmount,
   savingsAmount: original.savingsAmount && -original.savingsAmount,
   feeAmount: original.feeAmount && -original.feeAmount,
@@ -105,8 +109,12 @@ export function checkBalances(
   book: Book,
   {loanAccountId, savingsAccountId, date}: Partial<LedgerLine>,
 ): Problem | undefined {
-  if ((book.get('loanAccount', loanAccountId)?.outstanding ?? 0) < 0) {
+  const loan = book.get('loanAccount', loanAccountId);
+  if (loan && (loan.outstanding < 0 || payableOn(loan) < 0)) {
     return {code: 'moreThanOwed', field: 'loanAmount'};
+  }
+  if (loan?.writtenOff && (loan.outstanding > 0 || (loan.recovered ?? 0) < 0)) {
+    return {code: 'loanWrittenOff'};
   }
   const savings = book.get('savingsAccount', savingsAccountId);
   if (!savings) return undefined;

@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {isNonCash, NON_CASH_KINDS} from './balances';
 import {checkBalances, entryIdOf, type NewLine, reversalOf, writeLine} from './ledger';
+import {checkRelief, withWriteOffAmount} from './relief';
 import {noteCorrection} from '../collections/sheetAmendments';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
@@ -7,7 +9,14 @@ import {ofClient} from '../ownership';
 import {checkNotFuture, type Context, type Entity, type Step} from '../records/entity';
 import {amountField, dateField, idField, lineField, type Stored} from '../records/fields';
 
-const LEDGER_KINDS = ['disbursement', 'collection', 'payment', 'withdrawal', 'reversal'] as const;
+const LEDGER_KINDS = [
+  'disbursement',
+  'collection',
+  'payment',
+  'withdrawal',
+  'reversal',
+  ...NON_CASH_KINDS,
+] as const;
 
 /**
  * As stored, `loanAmount` comes off the loan's outstanding and `savingsAmount` adds to the balance,
@@ -31,6 +40,8 @@ export const ledgerLineSchema = z.object({
 /** `centerId` and `officerId` say whose collection totals the line counts towards. */
 const derived = z.object({
   feeAmount: amountField.optional(),
+  /** The part of `loanAmount` that is a recovery, and so does not come off the outstanding. */
+  recoveredAmount: amountField.optional(),
   /** The entry whose cash this is, where the line does not have that entry's id. */
   heldFromId: idField.optional(),
   centerId: idField.optional(),
@@ -60,6 +71,7 @@ function checkMovement(line: LedgerLine, {book, today}: Context): Problem | unde
     ? book.find('ledgerLine', 'uniqueKey', reversalKey(correctsId))
     : [];
   if (correctsId && reversal?.clientId !== clientId) return {code: 'notFound', field: 'correctsId'};
+  if (reversal && isNonCash(line) && !isNonCash(reversal)) return {code: 'invalid', field: 'kind'};
   if (kind === 'withdrawal' && loanAmount) return {code: 'invalid', field: 'loanAmount'};
   if (!loanAmount && !savingsAmount) {
     return {code: 'nothingToPost', field: line.loanAccountId ? 'loanAmount' : 'savingsAmount'};
@@ -98,21 +110,34 @@ function firstDayToCheck(
 function check({record}: Step<LedgerLine>, context: Context): Problem | undefined {
   const {kind, reason} = record;
   if (kind === 'collection' || kind === 'disbursement') return {code: 'forbidden', field: 'kind'};
-  if (kind !== 'withdrawal' && !reason) return {code: 'required', field: 'reason'};
+  const needsReason = kind !== 'withdrawal' && kind !== 'opening';
+  if (needsReason && !reason) return {code: 'required', field: 'reason'};
   if (context.book.get('client', record.clientId)?.status === 'closed') {
     return {code: 'clientNotActive'};
   }
   const checkKind = kind === 'reversal' ? checkReversal : checkMovement;
   const date = firstDayToCheck(record, context);
-  return checkKind(record, context) ?? checkBalances(context.book, {...record, date});
+  return (
+    checkKind(record, context) ??
+    checkRelief(record, context.book) ??
+    checkBalances(context.book, {...record, date})
+  );
 }
 
-/** A correction stays the cash of the officer, center and sheet row that it mends. */
+/**
+ * A correction stays the cash of the officer, center and sheet row that it mends. That of a line
+ * which moved no cash keeps its kind, whichever it names.
+ */
 function originOf(corrected: LedgerLine | undefined) {
   if (!corrected) return undefined;
-  const {centerId, officerId} = corrected;
+  const {centerId, officerId, kind} = corrected;
   const heldFromId = entryIdOf(corrected);
-  return {centerId, officerId, ...(heldFromId && {heldFromId})};
+  return {
+    centerId,
+    officerId,
+    ...(heldFromId && {heldFromId}),
+    ...(isNonCash(corrected) && {kind}),
+  };
 }
 
 const signed = (line: NewLine): NewLine =>
@@ -134,7 +159,8 @@ function post({record}: Step<LedgerLine>, context: Context) {
     return;
   }
   const corrected = context.book.get('ledgerLine', record.correctsId);
-  writeLine(context, signed({...record, ...originOf(corrected)}));
+  const line = withWriteOffAmount({...record, ...originOf(corrected)}, context.book);
+  writeLine(context, signed(line));
 }
 
 export const ledgerLine: Entity<LedgerLine> = {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {FREQUENCIES, MAX_TERM, type Pricing} from './terms';
+import {FREQUENCIES, MAX_TERM, type Pricing, PRICING_FIELDS, pricingOf} from './terms';
 import {hasWholeCents} from '../values/money';
 import {type Entity, fieldsExcept, ofBranch} from '../records/entity';
 import {amountField, fieldKinds, labelField, type Stored} from '../records/fields';
@@ -19,6 +19,8 @@ export const loanProductSchema = z.object({
   maxTerm: termField,
   frequency: z.enum(FREQUENCIES),
   feePct: feeField.default(0),
+  /** Installments are rounded up to a multiple of it, so that they can be paid in cash. */
+  roundingStep: amountField.optional(),
   active: z.boolean().default(true),
 });
 
@@ -41,13 +43,15 @@ export const loanProduct: Entity<LoanProduct> = {
   rights: {admin: {create: true, update: fieldsExcept(loanProductSchema)}},
   check({record}) {
     if (record.minAmount < 1) return {code: 'tooSmall', field: 'minAmount', params: {min: 1}};
+    if (record.roundingStep === 0)
+      return {code: 'tooSmall', field: 'roundingStep', params: {min: 0.01}};
     if (record.maxAmount < record.minAmount) return {code: 'maxBelowMin', field: 'maxAmount'};
     return record.maxTerm < record.minTerm ? {code: 'maxBelowMin', field: 'maxTerm'} : undefined;
   },
   effects({before, sets}, {book, receivedAt: until}) {
-    if (!before || !sets('annualRatePct', 'frequency', 'feePct')) return;
-    const {id, annualRatePct, frequency, feePct, formerPricings = []} = before;
-    const all = [...formerPricings, {annualRatePct, frequency, feePct, until}];
+    if (!before || !sets(...PRICING_FIELDS)) return;
+    const {id, formerPricings = []} = before;
+    const all = [...formerPricings, {...pricingOf(before), until}];
     book.patch('loanProduct', id, {formerPricings: all.slice(-KEPT_PRICINGS)});
   },
 };

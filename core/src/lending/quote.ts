@@ -1,12 +1,13 @@
 import type {LoanAccount} from './loanAccount';
 import type {LoanProduct} from './loanProduct';
-import {isUnpaid, type Pricing} from './terms';
+import {isUnpaid, type Pricing, PRICING_FIELDS} from './terms';
 
 /** What an application carries, so that the server learns what the officer's phone showed. */
-export const quoteOf = ({annualRatePct, frequency, feePct}: Pricing) => ({
+export const quoteOf = ({annualRatePct, frequency, feePct, roundingStep = 0}: Pricing) => ({
   quotedRatePct: annualRatePct,
   quotedFrequency: frequency,
   quotedFeePct: feePct,
+  quotedRoundingStep: roundingStep,
 });
 
 /** Stands in for the quote of an application that carries none. */
@@ -19,10 +20,10 @@ export function differingQuoteOf(loan: LoanAccount): Pricing | undefined {
     quotedRatePct: annualRatePct = loan.annualRatePct,
     quotedFrequency: frequency = loan.frequency,
     quotedFeePct: feePct = loan.feePct,
+    quotedRoundingStep: step = loan.roundingStep,
   } = loan;
-  const isSame =
-    annualRatePct === loan.annualRatePct && frequency === loan.frequency && feePct === loan.feePct;
-  return isSame ? undefined : {annualRatePct, frequency, feePct};
+  const quote = {annualRatePct, frequency, feePct, roundingStep: step || undefined};
+  return PRICING_FIELDS.every(field => quote[field] === loan[field]) ? undefined : quote;
 }
 
 /** Until the first repayment, the client may still be counting on the quote. */

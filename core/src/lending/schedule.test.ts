@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import {anyLoanTerms} from '../testing/anyLoanTerms';
 import {addDaysTo} from '../values/dates';
 import {fromCents, sumAmounts, toCents} from '../values/money';
 import {scheduleOf, unpaidBy} from './schedule';
-import {feeOf, FREQUENCIES, installmentOf, totalRepayable} from './terms';
+import {feeOf, installmentOf, totalRepayable} from './terms';
 
 const running = (terms, disbursedOn = '2027-01-06', paid = 0) => ({
   ...terms,
@@ -48,16 +49,8 @@ test('payments settle the oldest installment first', () => {
 });
 
 test('every schedule sums to its total, has no negative part, and agrees with the dues', () => {
-  const terms = fc.record({
-    principal: fc
-      .oneof(fc.integer({min: 100, max: 900}), fc.integer({min: 100, max: 1e9}))
-      .map(fromCents),
-    termCount: fc.integer({min: 1, max: 520}),
-    annualRatePct: fc.integer({min: 0, max: 50_000}).map(fromCents),
-    frequency: fc.constantFrom(...FREQUENCIES),
-  });
   const property = fc.property(
-    terms,
+    anyLoanTerms,
     fc.nat(1500),
     fc.nat(100),
     fc.nat(4000),

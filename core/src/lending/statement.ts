@@ -3,6 +3,7 @@ import type {LoanAccount} from './loanAccount';
 import type {SavingsAccount} from './savingsAccount';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
+import {balancesBefore} from './balances';
 
 /** A line can move a loan and a savings account at once. A statement shows one side. */
 export type AccountSide =
@@ -16,7 +17,13 @@ export type StatementLine = {
   isReversed: boolean;
 };
 
-const KIND_RANKS = {disbursement: 0, collection: 1, payment: 1, withdrawal: 2, reversal: 3};
+const KIND_RANKS: Partial<Record<LedgerLine['kind'], number>> = {
+  disbursement: 0,
+  collection: 1,
+  payment: 1,
+  withdrawal: 2,
+  reversal: 3,
+};
 const CORRECTION_RANK = 4;
 
 /** Lines stored by 0.1.0 have no `sequence`. Those of one day go in their likeliest order. */
@@ -39,7 +46,10 @@ export function statementOf(lines: readonly LedgerLine[], of: AccountSide): Stat
     .sort(lastPostedFirst)
     .map(line => {
       const [amount, balance] = [line[`${side}Amount`] ?? 0, before];
-      before = sumAmounts([balance, side === 'loan' ? amount : -amount]);
+      before =
+        side === 'loan'
+          ? balancesBefore({outstanding: balance}, line).outstanding
+          : sumAmounts([balance, -amount]);
       return {line, amount, balance, isReversed: reversed.has(line.id)};
     });
 }

@@ -295,6 +295,28 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
       reversal('line-again', 'line-paid'),
     ),
   ],
+  ['noLastInstallment', saving(product({roundingStep: 500}), application())],
+  [
+    'installmentMisfit',
+    saving(
+      application({
+        status: 'disbursed',
+        disbursedOn: TODAY,
+        broughtOverOn: TODAY,
+        agreedInstallment: 90,
+      }),
+    ),
+  ],
+  ['waiverAboveOwed', saving(payment({kind: 'waiver', loanAmount: 1000.01}))],
+  ['writeOffNotWhole', saving(payment({kind: 'writeOff', loanAmount: 999}))],
+  [
+    'loanWrittenOff',
+    saving(
+      payment({loanAmount: 100}),
+      line('line-lost', {...ASHA, kind: 'writeOff'}),
+      reversal('line-undo', 'line-paid'),
+    ),
+  ],
   ['periodOutOfRange', () => lastCodeOf(periodSchema, {from: NEXT_WEEK, to: TODAY})],
 
   [

@@ -1,10 +1,17 @@
 import {clientFormTexts} from './clientFormTexts';
 import {fileTexts} from './fileTexts';
+import {loanTexts} from './loanTexts';
 import {ruleTexts} from './ruleTexts';
 import {valueTexts} from './valueTexts';
 
 /** English for every problem code, as i18next resources shared by the app and the server. */
-export const problemTexts = {...valueTexts, ...ruleTexts, ...fileTexts, ...clientFormTexts};
+export const problemTexts = {
+  ...valueTexts,
+  ...ruleTexts,
+  ...loanTexts,
+  ...fileTexts,
+  ...clientFormTexts,
+};
 
 export type ProblemCode = keyof typeof problemTexts;
 

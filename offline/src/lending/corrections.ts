@@ -2,6 +2,7 @@ import type {Book} from '@field/core/records/book';
 import {toRow} from '@field/core/protocol/sync';
 import type {NewId} from '@field/core/records/ids';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
+import {isNonCash} from '@field/core/lending/balances';
 import {runningLoansOf} from '@field/core/lending/dues';
 import {activeSavingsOf} from '@field/core/lending/savings';
 import {compareText} from '@field/core/values/order';
@@ -16,15 +17,15 @@ export type Correction = {
   reason: string;
 };
 
-/** Where a line's cash can go: its own accounts, or the client's other open ones. */
+/** Where a line's amounts can go: its own accounts and, for cash, the client's other open ones. */
 export function accountsFor(book: Book, line: LedgerLine) {
   const loan = book.get('loanAccount', line.loanAccountId);
+  const ownSavings = book.get('savingsAccount', line.savingsAccountId);
+  if (isNonCash(line)) return {loan, otherLoans: [], savings: ownSavings};
   const otherLoans = runningLoansOf(book, line.clientId)
     .filter(each => line.kind !== 'withdrawal' && each !== loan && each.disbursedOn <= line.date)
     .sort((a, b) => compareText(a.disbursedOn + a.id, b.disbursedOn + b.id));
-  const savings =
-    book.get('savingsAccount', line.savingsAccountId) ?? activeSavingsOf(book, line.clientId)[0];
-  return {loan, otherLoans, savings};
+  return {loan, otherLoans, savings: ownSavings ?? activeSavingsOf(book, line.clientId)[0]};
 }
 
 /** Reverses a line and posts in its place the right amounts that are not 0. */
@@ -32,7 +33,7 @@ function correctionOf(book: Book, line: LedgerLine, right: Correction, newId: Ne
   const {id, clientId, date, loanAccountId, savingsAccountId} = line;
   const {loanAmount, savingsAmount, otherLoans = {}, reason} = right;
   const {savings} = accountsFor(book, line);
-  const kind = line.kind === 'withdrawal' ? 'withdrawal' : 'payment';
+  const kind = line.kind === 'collection' ? 'payment' : line.kind;
   const postings = [
     {
       ...(loanAmount > 0 && {loanAccountId, loanAmount}),

@@ -24,11 +24,13 @@ export const PIN_FIELDS = ['lat', 'lng', 'accuracyM'];
 const FILE_FIELDS = ['photoDocId', 'scanDocId', 'fileKey'];
 
 const NAMED_BY: Record<string, EntityName> = {
+  approvedBy: 'officer',
   centerId: 'center',
   clientId: 'client',
   correctsId: 'ledgerLine',
   createdBy: 'officer',
   decidedBy: 'officer',
+  disbursedBy: 'officer',
   disbursementId: 'ledgerLine',
   groupId: 'group',
   entryId: 'collectionEntry',

@@ -8,6 +8,7 @@ import {describeHeldCash} from './004-held-cash';
 import {createRecovery} from './006-recovery';
 import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
+import {extendLoans} from './014-loans';
 import {describePhones} from './019-phones';
 import {addColumns} from './addColumns';
 
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
+  '014-loans': extendLoans,
   '019-phones': describePhones,
 };
 

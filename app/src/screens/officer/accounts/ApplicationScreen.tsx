@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import {lineField} from '@field/core/records/fields';
-import {checkWithinProduct} from '@field/core/lending/loanAccount';
+import {checkWithinProduct} from '@field/core/lending/loanChecks';
 import {quoteOf} from '@field/core/lending/quote';
 import {typedAmount, typedInteger} from '@field/core/values/typed';
 import {creation} from '@field/offline/store/edits';
