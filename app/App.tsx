@@ -6,7 +6,7 @@ import {ConfirmHost} from './src/components/dialog/ConfirmHost';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {paperTheme} from './src/components/libraryThemes';
 import {reportError} from './src/components/reportError';
-import {colors, COLUMN_WIDTH} from './src/components/theme';
+import {colors} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
 import {startCrashReports} from './src/device/crashReports';
 import {TranslationProvider} from './src/locales/useTranslation';
@@ -17,8 +17,8 @@ startCrashReports();
 
 export function App() {
   return (
-    <GestureHandlerRootView style={styles.desk}>
-      <SafeAreaProvider style={styles.column}>
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
         <TranslationProvider>
           <PaperProvider theme={paperTheme}>
             <StatusBar barStyle="dark-content" />
@@ -37,13 +37,5 @@ export function App() {
 }
 
 const styles = StyleSheet.create({
-  desk: {flex: 1, backgroundColor: colors.desk},
-  column: {
-    backgroundColor: colors.page,
-    flex: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    overflow: 'hidden',
-  },
+  app: {flex: 1, overflow: 'hidden', backgroundColor: colors.page},
 });

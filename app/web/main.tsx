@@ -1,5 +1,6 @@
 import './noEval';
 import './spaceKey';
+import './tableKeys';
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 

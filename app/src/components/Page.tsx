@@ -1,5 +1,13 @@
 import {createContext, useCallback, useContext, useRef, type ReactNode} from 'react';
-import {RefreshControl, ScrollView, StyleSheet, View, type HostInstance} from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type HostInstance,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {space} from './theme';
 import {useAction, type Action} from './useAction';
 
@@ -11,10 +19,10 @@ export const Reveal = createContext<(part: HostInstance) => void>(() => {});
 
 const ROOM_FOR_LABEL = 48;
 
-type Props = {children: ReactNode; onRefresh?: Action};
+type Props = {children: ReactNode; onRefresh?: Action; style?: StyleProp<ViewStyle>};
 
 /** Padded, scrolling content. `Screen` has one built in; a tab inside a screen brings its own. */
-export function Page({children, onRefresh}: Props) {
+export function Page({children, onRefresh, style}: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const refresh = useAction(onRefresh);
@@ -36,7 +44,7 @@ export function Page({children, onRefresh}: Props) {
       refreshControl={
         onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
       }>
-      <View ref={content} collapsable={false} style={[styles.content, {paddingBottom}]}>
+      <View ref={content} collapsable={false} style={[styles.content, {paddingBottom}, style]}>
         <Reveal value={reveal}>{children}</Reveal>
       </View>
     </ScrollView>

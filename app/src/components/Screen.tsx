@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Header, type HeaderProps} from './Header';
 import {Column} from './layout';
 import {BottomClearance, Page} from './Page';
-import {colors, space} from './theme';
+import {colors, COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH} from './theme';
 import type {Action} from './useAction';
 
 /** What every screen shows under its header: the connection's state, once signed in. */
@@ -22,6 +22,8 @@ type Props = HeaderProps & {
   summary?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Takes the width of a desk, as a `Table` needs. */
+  wide?: boolean;
   floating?: ReactNode;
   banner?: boolean;
   onRefresh?: Action;
@@ -32,6 +34,7 @@ export function Screen(props: Props) {
   const {bottom, left, right} = useSafeAreaInsets();
   const bannerNode = useContext(ScreenBanner);
   const inset = footer ? 0 : bottom;
+  const column = props.wide ? styles.wideColumn : styles.column;
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
     <KeyboardAvoidingView
@@ -39,22 +42,36 @@ export function Screen(props: Props) {
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <Header title={props.title} leading={props.leading} actions={props.actions} />
       {banner && bannerNode}
-      {!!summary && <Column style={styles.summary}>{summary}</Column>}
+      {!!summary && (
+        <View style={styles.white}>
+          <Column style={[column, styles.summary]}>{summary}</Column>
+        </View>
+      )}
       {!!toolbar && (
-        <Column gap="sm" style={styles.toolbar}>
+        <Column gap="sm" style={[column, styles.toolbar]}>
           {toolbar}
         </Column>
       )}
-      <View style={styles.body}>
+      <View style={[styles.body, !scroll && column]}>
         <BottomClearance value={inset + (floating ? FLOATING_CLEARANCE : 0)}>
-          {scroll ? <Page onRefresh={props.onRefresh}>{children}</Page> : children}
+          {scroll ? (
+            <Page onRefresh={props.onRefresh} style={column}>
+              {children}
+            </Page>
+          ) : (
+            children
+          )}
         </BottomClearance>
         {!!floating && <View style={[styles.floating, {bottom: inset}]}>{floating}</View>}
       </View>
       {!!footer && (
-        <Column gap="sm" style={[styles.footer, {paddingBottom: Math.max(space.md, bottom)}]}>
-          {footer}
-        </Column>
+        <View style={[styles.white, styles.ruled]}>
+          <Column
+            gap="sm"
+            style={[column, styles.footer, {paddingBottom: Math.max(space.md, bottom)}]}>
+            {footer}
+          </Column>
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -63,14 +80,12 @@ export function Screen(props: Props) {
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.page},
   body: {flex: 1},
-  summary: {paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.card},
+  column: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+  wideColumn: {width: '100%', maxWidth: WIDE_COLUMN_WIDTH, alignSelf: 'center'},
+  white: {backgroundColor: colors.card},
+  ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
+  summary: {paddingHorizontal: space.lg, paddingVertical: space.md},
   toolbar: {paddingHorizontal: space.lg, paddingTop: space.md},
   floating: {position: 'absolute', right: space.lg, marginBottom: space.lg},
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
-  },
+  footer: {paddingHorizontal: space.lg, paddingTop: space.md},
 });

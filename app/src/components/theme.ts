@@ -35,8 +35,13 @@ export const TOUCH_TARGET = 48;
 
 export const cardShadow = '0 1px 4px rgba(0, 0, 0, 0.12)';
 
-/** At desk width the app is a centered column, no wider than this. */
+/** From this width the menu stays open, and lists are tables. */
+export const DESK_WIDTH = 900;
+export const MENU_WIDTH = 240;
+
+/** A screen's content is centered, and no wider than this. */
 export const COLUMN_WIDTH = 720;
+export const WIDE_COLUMN_WIDTH = 1400;
 
 /** Blue moves on or opens, green adds or commits, amber asks for attention, red refuses or removes. */
 export const tones = {

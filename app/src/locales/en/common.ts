@@ -40,6 +40,12 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   datePattern: {dmy: 'DD / MM / YYYY', mdy: 'MM / DD / YYYY', ymd: 'YYYY / MM / DD'},
   failed: 'That did not work. Try again.',
+  table: {
+    total: 'Total',
+    previous: 'Previous page',
+    next: 'Next page',
+    range: '{{first}} to {{last}} of {{total}}',
+  },
   unsaved: {
     title: 'Discard your changes?',
     detail: 'What you typed here has not been saved.',
