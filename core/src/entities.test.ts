@@ -22,6 +22,7 @@ const ALL = 'create update delete';
 
 test.each([
   ['officer', '', ''],
+  ['branchSettings', '', 'create update'],
   ['loanProduct', '', 'create update'],
   ['center', 'update', 'create update'],
   ['group', ALL, ALL],

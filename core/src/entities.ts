@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import {Book} from './records/book';
 import {address} from './clients/address';
+import {branchSettings} from './branch/branchSettings';
 import {center} from './centers/center';
 import {client} from './clients/client';
 import {collectionEntry} from './collections/collectionEntry';
@@ -22,6 +23,7 @@ import {visit} from './paths/visit';
 /** Parents come before their children. */
 const entities = {
   officer,
+  branchSettings,
   loanProduct,
   center,
   group,

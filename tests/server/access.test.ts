@@ -124,6 +124,7 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
 /** What an officer may do to the records of her own centers. */
 const OFFICER_MAY = {
   officer: [],
+  branchSettings: [],
   loanProduct: [],
   center: ['update'],
   group: ['create', 'update', 'delete'],
@@ -157,7 +158,7 @@ test.each(ENTITY_NAMES)('%s: only those who have it read and write it', async en
     const {body} = await call(url, callers[caller], 'GET', '/sync/pull');
     return body.records.find(row => row.entity === entity && row.id === recordId);
   };
-  const isBranchWide = entity === 'officer' || entity === 'loanProduct';
+  const isBranchWide = ['officer', 'branchSettings', 'loanProduct'].includes(entity);
   const {version, data} = await pulled('admin');
   expect(await pulled('officer')).toBeDefined();
   expect(Boolean(await pulled('otherCenter'))).toBe(isBranchWide);
@@ -176,10 +177,13 @@ test.each(ENTITY_NAMES)('%s: only those who have it read and write it', async en
     const isForbidden =
       op in {create: 0, update: 0, delete: 0} && !OFFICER_MAY[entity].includes(op);
     for (const caller of ['otherCenter', 'otherBranch', ...(isForbidden ? ['officer'] : [])]) {
+      // Every branch's settings have the same id, so another branch reaches only its own.
+      if (caller === 'otherBranch' && entity === 'branchSettings' && op !== 'create') continue;
       const reply = await push(url, callers[caller], unitOf(`${entity}-${op}`, ...unit));
       expect(reply.body.results.filter(result => result.record)).toEqual([]);
       // Another branch has ids of its own: it may make a product, or delete what it lacks.
-      if (caller === 'otherBranch' && (op === 'delete' || entity === 'loanProduct')) continue;
+      if (caller === 'otherBranch' && (op === 'delete' || (isBranchWide && entity !== 'officer')))
+        continue;
       const statuses = new Set(reply.body.results.map(result => result.status));
       expect([caller, op, ...statuses]).toEqual([caller, op, 'rejected']);
       if (caller === 'officer') expect(outcomesOf(reply)).toContain('forbidden');

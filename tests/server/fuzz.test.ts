@@ -62,7 +62,9 @@ test.each(ENTITY_NAMES)('%s: a spoiled change causes no 500 and no damage', asyn
     admin,
     unitOf(entity + '-sound', ...branch.creations(entity)[entity]),
   );
-  expect(outcomesOf(sound)[0]).toBe(entityOf(entity).rights.admin?.create ? 'ok' : 'forbidden');
+  // The branch has its one record of settings already.
+  const allowed = entity === 'branchSettings' ? 'version' : 'ok';
+  expect(outcomesOf(sound)[0]).toBe(entityOf(entity).rights.admin?.create ? allowed : 'forbidden');
 
   const value = fc.oneof(
     {arbitrary: oddValue, weight: 4},

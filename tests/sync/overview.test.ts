@@ -36,7 +36,7 @@ test('unsent path points are not synced, and count again after a restore', async
   expect(overview()).toMatchObject({verdict: 'behind', trackPoints: 1, pendingChanges: 0});
   await sendPoints(store, api);
   expect(overview().verdict).toBe('synced');
-  await store.startAfresh('restored');
+  await store.endRecovery([], {epoch: 'restored', lackingIds: new Set()});
   expect(overview().trackPoints).toBe(1);
 });
 

@@ -32,3 +32,4 @@ export {officers} from './en/officers';
 export {ownPassword, phones} from './en/phones';
 export {stuck} from './en/stuck';
 export {recovery} from './en/recovery';
+export {settings} from './en/settings';

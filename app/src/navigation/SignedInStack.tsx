@@ -20,6 +20,7 @@ import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
 import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
 import {RecoveryScreen} from '../screens/admin/recovery/RecoveryScreen';
 import {ReviewListScreen} from '../screens/admin/reviews/ReviewListScreen';
+import {SettingsScreen} from '../screens/admin/settings/SettingsScreen';
 import {TotalsScreen} from '../screens/admin/totals/TotalsScreen';
 import {ApplicationScreen} from '../screens/officer/accounts/ApplicationScreen';
 import {LoanScreen} from '../screens/officer/accounts/LoanScreen';
@@ -84,6 +85,7 @@ export type RouteParams = {
   Reviews: undefined;
   Totals: undefined;
   Recovery: undefined;
+  Settings: undefined;
 };
 
 export type RouteWithoutParams = {
@@ -143,6 +145,7 @@ export function SignedInStack() {
               <Stack.Screen name="Reviews" component={ReviewListScreen} />
               <Stack.Screen name="Totals" component={TotalsScreen} />
               <Stack.Screen name="Recovery" component={RecoveryScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
             </>
           )}
         </Stack.Navigator>

@@ -8,7 +8,11 @@ import {idField, labelField, lineField, pinFields, type Stored} from '../records
 export const ADDRESS_TYPES = ['home', 'business'] as const;
 
 /** Optional texts. The address form, drafts, the recap and the profile follow this list. */
-export const addressTexts = z.object({line: lineField.optional(), landmark: lineField.optional()});
+export const addressTexts = z.object({
+  line: lineField.optional(),
+  landmark: lineField.optional(),
+  postalCode: labelField.optional(),
+});
 
 export const addressSchema = z.object({
   clientId: idField,

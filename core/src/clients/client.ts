@@ -18,6 +18,7 @@ import {
   idField,
   instantField,
   jsonField,
+  labelField,
   lineField,
   nameField,
   phoneField,
@@ -32,7 +33,11 @@ export const CLIENT_STATUSES = ['pending', 'active', 'closed'] as const;
 const AGE_LIMITS = {min: 18, max: 75};
 
 /** Optional texts. The personal form, drafts, the recap and the profile follow this list. */
-export const clientTexts = z.object({phone: phoneField.optional()});
+export const clientTexts = z.object({
+  relativeName: nameField.optional(),
+  phone: phoneField.optional(),
+  memberNumber: labelField.optional(),
+});
 
 export const clientSchema = z.object({
   firstName: nameField,

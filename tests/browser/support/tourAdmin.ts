@@ -67,6 +67,7 @@ const lending: Leg = {
     ['correction', 'Loan', steps(chip('Repayments'), 'Correct ')],
     ['admin-savings', 'Savings', steps(dismiss, back, tap(/Balance/))],
     ['withdrawal', 'Savings', tap('Withdraw')],
+    ['settings', 'Settings', steps(dismiss, drawer('Branch settings'))],
   ],
 };
 

@@ -1,3 +1,4 @@
+import {SETTINGS_ID} from '@field/core/branch/branchSettings';
 import type {EntityName} from '@field/core/records/record';
 import {addDaysTo} from '@field/core/values/dates';
 import {onboardingOf} from '@field/server/testing/oneClient';
@@ -8,6 +9,7 @@ const {clientId, loanAccountId, savingsAccountId} = idsOf('asha');
 
 /** One record of every entity. Those that belong to a center are in the first officer's. */
 export const RECORDS = {
+  branchSettings: SETTINGS_ID,
   loanProduct: PRODUCT,
   center: CENTER,
   group: 'group-one',
@@ -52,6 +54,13 @@ export async function openStockedBranch() {
     ];
     return {
       officer: one('officer', {name: 'Uma', role: 'admin', active: true}),
+      branchSettings: [
+        {
+          entity: 'branchSettings',
+          recordId: SETTINGS_ID,
+          payload: {requiresPin: false, complaintsContact: 'Priya'},
+        },
+      ],
       loanProduct: one('loanProduct', {
         ...{name, annualRatePct: 24, frequency: 'monthly', feePct: 1},
         ...{minAmount: 100, maxAmount: 5000, minTerm: 3, maxTerm: 12},
@@ -122,5 +131,6 @@ export async function openStockedBranch() {
     ),
   ];
   expectOk(await push(server.url, server.officer, changes));
+  expectOk(await push(server.url, server.admin, unitOf('settings', ...stock.branchSettings)));
   return {server, today, records, fileKey: fileKey as string, creations};
 }

@@ -11,6 +11,7 @@ import {extendLedger} from './008-ledger';
 import {extendLoans} from './014-loans';
 import {describePhones} from './019-phones';
 import {addColumns} from './addColumns';
+import {addEntity} from './addEntity';
 
 /** Once released, a migration never changes: add the next one. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -24,6 +25,15 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
   '014-loans': extendLoans,
   '019-phones': describePhones,
+  '010-branch-settings': addEntity('branchSettings', {
+    requiresPin: 'flag',
+    masksAadhaar: 'flag',
+    complaintsContact: 'text?',
+  }),
+  '010-register-fields': addColumns({
+    client: {relativeName: 'text', memberNumber: 'text'},
+    address: {postalCode: 'text'},
+  }),
 };
 
 /** Goes to the latest version, or stops at `upTo` if this release knows it. */

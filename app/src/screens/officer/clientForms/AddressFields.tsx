@@ -61,6 +61,7 @@ export function AddressFields({path, autoFocus, onPinned}: Props) {
       <TextField {...text('district')} required icon="map" />
       <TextField {...text('line')} icon="home" />
       <TextField {...text('landmark')} icon="sign-direction" />
+      <TextField {...text('postalCode')} icon="mailbox" autoCapitalize="characters" />
     </>
   );
 }

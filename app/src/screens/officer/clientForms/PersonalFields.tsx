@@ -74,6 +74,18 @@ export function PersonalFields({path, autoFocus}: {path?: string; autoFocus?: bo
         options={GENDERS.map(value => ({value, label: t(`words.gender.${value}`)}))}
       />
       <PhoneField name={nameOf('phone')} label={t('records.field.phone')} />
+      <TextField
+        name={nameOf('relativeName')}
+        label={t('records.field.relativeName')}
+        icon="account-multiple"
+        autoCapitalize="words"
+      />
+      <TextField
+        name={nameOf('memberNumber')}
+        label={t('records.field.memberNumber')}
+        icon="pound"
+        autoCapitalize="characters"
+      />
     </>
   );
 }

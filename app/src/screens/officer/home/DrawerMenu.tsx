@@ -85,6 +85,7 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
           />
           <Entry title={t('reviews.title')} icon="inbox-arrow-down" onPress={open('Reviews')} />
           <Entry title={t('backOffice.totals.title')} icon="chart-bar" onPress={open('Totals')} />
+          <Entry title={t('settings.title')} icon="cog" onPress={open('Settings')} />
         </>
       )}
       <ChangePasswordEntry />
