@@ -22,7 +22,7 @@ export const centerForm = ({branch, today, opened}: CenterSetting) =>
       everyWeeks: z.number(),
       turn: z.number(),
       officerId: z.string().min(1, 'notAChoice'),
-      ...textsForm(centerTexts, branch).shape,
+      ...textsForm(centerTexts, branch, opened).shape,
     })
     .transform(({everyWeeks, turn, ...fields}) => {
       const days = meetingDaysFor({...fields, everyWeeks, turn}, today, opened);

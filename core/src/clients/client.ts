@@ -4,6 +4,7 @@ import {checkNoCashOnOpenSheet} from '../collections/unpostedCash';
 import type {UnpostedCash} from '../collections/sheetDues';
 import type {Problem} from '../problems/problem';
 import {ageOn, type IsoDate} from '../values/dates';
+import {foldForSearch} from '../values/text';
 import {checkPrimaryAddress} from './address';
 import {
   checkNotFuture,
@@ -65,6 +66,16 @@ export type Client = Stored<typeof clientSchema, typeof derived>;
 export const displayNameOf = (names: Pick<Client, 'firstName' | 'lastName'>) =>
   `${names.firstName} ${names.lastName}`;
 
+/** Case, punctuation and the script of digits do not count, but 1/23 is not 12/3. */
+export const memberNumberKey = (text: string): string =>
+  foldForSearch(text).replace(/(\D) | (?=\D)/g, '$1') || text;
+
+export const clientWithMemberNumber = (book: Book, text: string): Client | undefined =>
+  book.find('client', 'uniqueKey', memberNumberKey(text))[0];
+
+const checkMemberNumber = (record: Client, book: Book): Problem | undefined =>
+  book.rivalOf('client', record) && {code: 'memberNumberTaken', field: 'memberNumber'};
+
 export function checkAge(dateOfBirth: IsoDate, today: IsoDate): Problem | undefined {
   const field = 'dateOfBirth';
   const age = ageOn(dateOfBirth, today);
@@ -119,6 +130,7 @@ function check(step: Step<Client>, context: Context): Problem | undefined {
   const {before, record, sets} = step;
   return (
     (sets('dateOfBirth') ? checkAge(record.dateOfBirth, today) : undefined) ??
+    (sets('memberNumber') ? checkMemberNumber(record, book) : undefined) ??
     (sets('status', 'closeReason') ? checkStatus(step, context) : undefined) ??
     (sets('centerId', 'groupId', 'status') ? checkPlacement(record, book) : undefined) ??
     (before
@@ -150,6 +162,7 @@ export const client: Entity<Client> = {
   rights: forBothRoles<Client>({create: true, update: fieldsExcept(clientSchema)}),
   references: {centerId: 'center', groupId: 'group'},
   looseReferences: {photoDocId: 'document'},
+  uniqueKey: ({memberNumber}) => memberNumber && memberNumberKey(memberNumber),
   check,
   effects,
 };

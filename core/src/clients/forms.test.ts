@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {SETTINGS_ID} from '../branch/branchSettings';
 import {emptyBook} from '../entities';
 import {problemFromIssue} from '../problems/fromIssue';
 import {addressForm, BLANK_ADDRESS, toTypedAddress} from './addressForm';
@@ -24,6 +25,7 @@ describe('personal details', () => {
     ['07012009', 'ageOutOfRange'],
     ['07/01/1951', undefined],
     ['06/01/1951', 'ageOutOfRange'],
+    ['5/3/55', undefined],
     ['31021990', 'noSuchDay'],
     ['07012027', 'inTheFuture'],
     ['१४०३१९९२', undefined],
@@ -63,10 +65,20 @@ describe('personal details', () => {
     expect(personalForm(later).parse(reopened)).toEqual(opened);
   });
 
-  test('a client who has since turned 76 can be edited', () => {
-    const opened: any = {...asha, dateOfBirth: '1950-01-01', phone: '+918123456789'};
+  test('a client who has since turned 76, or whose stored phone is short, can be edited', () => {
+    const opened: any = {...asha, dateOfBirth: '1950-01-01', phone: '+9198765432'};
     const setting = {branch, today, opened};
     expect(faultsOf(personalForm(setting), toTypedPersonal(opened, setting))).toEqual({});
+  });
+
+  test("a member number on this phone is refused, unless it is the client's own", () => {
+    const [book, opened] = [emptyBook(), {id: 'asha', version: 1, memberNumber: 'M-12'}];
+    book.put('client', opened);
+    const typed = {...asha, dateOfBirth: '14031992', memberNumber: 'm 12'};
+    expect(faultsOf(personalForm({branch, today, book}), typed)).toEqual({
+      memberNumber: 'memberNumberTaken',
+    });
+    expect(faultsOf(personalForm({branch, today, book, opened}), typed)).toEqual({});
   });
 
   test('a Kenyan phone is stored in international form', () => {
@@ -97,14 +109,51 @@ describe('identifiers', () => {
     [{...sound, type: 'voterId', value: '12345'}, {}],
     [{...sound, type: 'other'}, {label: 'needsLabel'}],
     [{...sound, type: 'passport', value: 'k-123 4567'}, {value: 'duplicateIdentifier'}],
+    [{...sound, value: '5678', retyped: '5678'}, {value: 'identifierLength'}],
+    [{...sound, value: '99994105705811', retyped: '99994105705811'}, {value: 'identifierLength'}],
+    [{...sound, lastDigits: '7058'}, {}],
+    [{...sound, lastDigits: '0012'}, {value: 'differsFromCard'}],
+    [{...sound, lastDigits: '0012', type: 'voterId'}, {}],
     [{...sound, expiry: '05012027'}, {}],
   ])('%j', (typed, faults) => expect(faultsOf(form, typed)).toEqual(faults));
 
   test('a stored number is neither its own duplicate nor typed twice again', () => {
-    for (const opened of [held, {...failing, id: 'other', value: '999941057059'}]) {
+    for (const opened of [
+      held,
+      {...failing, id: 'other', value: '999941057059'},
+      {...failing, id: 'short', value: '5678'},
+    ]) {
       const typed = {...BLANK_IDENTIFIER, ...opened};
       expect(faultsOf(identifierForm({branch, book, opened}), typed)).toEqual({});
     }
+  });
+
+  const voterId = {...BLANK_IDENTIFIER, type: 'voterId', value: 'ABC1234567'};
+
+  test.each([
+    {value: 'xxxx xxxx 7058'},
+    {value: '****-****-७०५८'},
+    {value: '•••• •••• 7058'},
+    {lastDigits: '7058'},
+  ])('%j is a masked number, which needs a second card', typed => {
+    const [list, masked] = [identifierListForm({branch, book}), {...BLANK_IDENTIFIER, ...typed}];
+    expect(faultsOf(list, [masked, BLANK_IDENTIFIER])).toEqual({'0.value': 'needsSecondCard'});
+    expect(list.parse([masked, voterId])[0].value).toBe('XXXXXXXX7058');
+  });
+
+  test('a branch that masks checks a new number first, and leaves a stored one whole', () => {
+    const setting = {branch, book: emptyBook()};
+    setting.book.put('branchSettings', {id: SETTINGS_ID, version: 1, masksAadhaar: true});
+    const list = identifierListForm(setting);
+    expect(faultsOf(list, [failing, voterId])).toEqual({'0.value': 'identifierCheckDigit'});
+    expect(faultsOf(list, [sound])).toEqual({'0.value': 'needsSecondCard'});
+    expect(list.parse([sound, voterId]).map(card => card.value)).toEqual([
+      'XXXXXXXX7058',
+      'ABC1234567',
+    ]);
+    expect(identifierForm({...setting, opened: {...sound, id: 'old'}}).parse(sound).value).toBe(
+      '999941057058',
+    );
   });
 
   test('a list needs one number, skips blank rows and refuses a repeat', () => {

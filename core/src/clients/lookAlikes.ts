@@ -1,7 +1,7 @@
 import type {Book} from '../records/book';
 import type {Client} from './client';
 import {addMonthsTo, type IsoDate} from '../values/dates';
-import {isSimilarName} from '../values/text';
+import {isSimilarName} from '../values/nameSounds';
 
 /** People who guess their age round it, often to the nearest five years. */
 const YEARS_APART = {known: 2, estimated: 5};

@@ -1,8 +1,10 @@
 import {z} from 'zod';
 import type {Branch} from '../branch/branch';
-import {checkAge, type Client, clientSchema, clientTexts} from './client';
+import {checkAge, type Client, clientSchema, clientTexts, clientWithMemberNumber} from './client';
+import type {Problem} from '../problems/problem';
+import type {Book} from '../records/book';
 import {ageOn, birthDateForAge, type IsoDate} from '../values/dates';
-import {typedDate, typedInteger} from '../values/typed';
+import {typedBirthDate, typedInteger} from '../values/typed';
 import {toTypedDate} from '../values/typedDates';
 import {heldTo, schemaByInput, unused} from './formSchema';
 import {textsForm, toTypedTexts} from './optionalTexts';
@@ -15,7 +17,7 @@ type Birth = Pick<Client, 'dateOfBirth' | 'birthDateEstimated'>;
 type Personal = Birth & Pick<Client, 'firstName' | 'lastName' | 'gender' | TextName>;
 
 /** `opened` is the client being edited. */
-export type PersonalSetting = {branch: Pick<Branch, 'country'>; today: IsoDate; opened?: Birth};
+export type PersonalSetting = {branch: Pick<Branch, 'country'>; today: IsoDate; opened?: Client};
 
 const OLDEST_PERSON = 120;
 
@@ -56,23 +58,29 @@ const typedAge = ({today, opened}: PersonalSetting) =>
 export const birthDateOf = (typed: TypedPersonal, setting: PersonalSetting): IsoDate | undefined =>
   typed.birthDateEstimated
     ? typedAge(setting).safeParse(typed.age).data
-    : typedDate(setting.branch).safeParse(typed.dateOfBirth).data;
+    : typedBirthDate(setting.branch, setting.today).safeParse(typed.dateOfBirth).data;
 
 /** Gives the fields of a client, for a creation or a revision. */
-export function personalForm(setting: PersonalSetting) {
-  const {branch, today, opened} = setting;
+export function personalForm(setting: PersonalSetting & {book: Book}) {
+  const {branch, today, opened, book} = setting;
   const checkBirth = (date: IsoDate) =>
     date === opened?.dateOfBirth ? undefined : checkAge(date, today);
 
+  function checkMemberNumber(text: string | null): Problem | undefined {
+    const holder = text && clientWithMemberNumber(book, text);
+    return holder && holder.id !== opened?.id ? {code: 'memberNumberTaken'} : undefined;
+  }
+
+  const texts = textsForm(clientTexts, branch, opened).shape;
   return schemaByInput((typed: TypedPersonal) => {
     const common = clientSchema
       .pick({firstName: true, lastName: true, gender: true})
-      .extend(textsForm(clientTexts, branch).shape);
+      .extend({...texts, memberNumber: heldTo(texts.memberNumber, checkMemberNumber)});
     const byAge = common
       .extend({age: heldTo(typedAge(setting), checkBirth)})
       .transform(({age, ...rest}) => ({...rest, dateOfBirth: age, birthDateEstimated: true}));
     const byDate = common.extend({
-      dateOfBirth: heldTo(typedDate(branch), checkBirth),
+      dateOfBirth: heldTo(typedBirthDate(branch, today), checkBirth),
       birthDateEstimated: unused,
     });
     return (typed.birthDateEstimated ? byAge : byDate) as z.ZodType<CleanPersonal>;

@@ -1,7 +1,7 @@
 import type {Book} from '../records/book';
 import type {Client} from './client';
 import {foldIdentifier} from '../values/identifiers';
-import {phoneQueryKey, phoneSearchKey} from '../values/phones';
+import {phoneQueryKey} from '../values/phones';
 import {foldForSearch} from '../values/text';
 
 export type ClientFilters = Partial<Pick<Client, 'centerId' | 'groupId' | 'status'>>;
@@ -15,7 +15,7 @@ const SHORTEST_NUMBER = 3;
 
 function entryOf(client: Client): Entry {
   const name = foldForSearch(client.displayName);
-  const phone = client.phone ? phoneSearchKey(client.phone) : '';
+  const phone = client.phone ?? '';
   return {client, words: ` ${name}`, letters: name.replaceAll(' ', ''), phone};
 }
 

@@ -29,6 +29,7 @@ import {checkFile} from '../values/files';
 import {parseCoordinates} from '../values/geo';
 import {parseAmount} from '../values/money';
 import {parseInteger} from '../values/numbers';
+import {parseTypedPhone} from '../values/phones';
 import {parseTypedDate} from '../values/typedDates';
 import {problemFromIssue} from './fromIssue';
 import {problemTexts} from './texts';
@@ -130,7 +131,7 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
   ['needsLetter', saving(gita({firstName: '12'}))],
   ['notADate', saving(gita({dateOfBirth: '1990-02-30'}))],
   ['unreadableDate', typingDate('soon')],
-  ['shortYear', typingDate('05/03/90')],
+  ['shortYear', typingDate('05/03/199')],
   ['noSuchYear', typingDate('05/03/1090')],
   ['noSuchMonth', typingDate('03/25/1990')],
   ['noSuchDay', typingDate('29/02/1990')],
@@ -139,6 +140,15 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
   ['noSuchTime', saving(center({meetingTime: '25:00'}))],
   ['notAPhone', saving(gita({phone: '98765'}))],
   ['phoneCharacters', saving(gita({phone: '98765 4321O'}))],
+  ['phoneTooShort', () => outcome(parseTypedPhone('98765432', 'IN'))],
+  ['phoneTooLong', () => outcome(parseTypedPhone('98765432101', 'IN'))],
+  [
+    'memberNumberTaken',
+    saving(update('client', ASHA.clientId, {memberNumber: '7'}), gita({memberNumber: '7'})),
+  ],
+  ['needsSecondCard', saving(card({type: 'nationalId', value: 'XXXX XXXX 2346'}))],
+  ['identifierLength', typingCards({value: '5678', retyped: '5678'})],
+  ['differsFromCard', typingCards({value: '234123412346', lastDigits: '7058'})],
   ['identifierTooShort', saving(card({value: '123'}))],
   ['identifierFiller', saving(card({value: '0000'}))],
   ['identifierFormat', typingCards({value: '134123412346'})],

@@ -28,6 +28,9 @@ export const ruleTexts = {
     'This client has cash on an open sheet of {{center}}. Submit that sheet, or set the amount to 0.',
   clientNotActive: 'Only an active client can do this. Activate the client first.',
   needsIdentifier: 'A client must keep at least one identifier. Add another first.',
+  needsSecondCard:
+    'A masked Aadhaar number cannot be the only identifier. Add another card, such as a voter ID.',
+  memberNumberTaken: 'Another client of this branch has this member number.',
   needsLabel: 'Say what kind of card this is, such as "Ration card".',
   duplicateIdentifier: 'This number is already registered in this branch.',
   needsAddress: 'A client must keep at least one address. Add another first.',

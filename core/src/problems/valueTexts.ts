@@ -21,10 +21,13 @@ export const valueTexts = {
   noSuchTime: 'There is no {{time}} on the clock. Use a time from 00:00 to 23:59.',
 
   notAPhone: 'Check for a missing or extra digit. Start a foreign number with + and its code.',
+  phoneTooShort: 'A digit or more is missing. A mobile number looks like {{example}}.',
+  phoneTooLong: 'There are too many digits. A mobile number looks like {{example}}.',
   phoneCharacters: 'Type one phone number, in digits.',
 
   identifierTooShort: 'Type the whole number: at least {{min}} letters or digits.',
   identifierFiller: 'This is not a real number. Type the one on the card, or use another card.',
+  identifierLength: 'This is too short or too long for the national ID. Compare it with the card.',
   identifierFormat: 'This does not fit the national ID’s format. Compare it with the card.',
   identifierCheckDigit: 'A digit is wrong, or two are swapped. Compare the number with the card.',
 

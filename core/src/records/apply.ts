@@ -29,8 +29,12 @@ export function applyChange(change: Change, context: Context): AppliedStep | und
   const record = withFields(start, {...payload, version, deleted: op === 'delete' || undefined});
   book.put(entity, record);
   const step = stepOf(change, before, record);
-  book.entityOf(entity).effects?.(step, context);
-  return step;
+  const {effects, redact} = book.entityOf(entity);
+  effects?.(step, context);
+  const redacted = redact?.(step, context);
+  if (!redacted) return step;
+  book.patch(entity, id, redacted);
+  return {...step, change: {...change, payload: {...payload, ...redacted}}, isRedacted: true};
 }
 
 function checkStep(step: AppliedStep, context: Context, unit: Change[]): Refusal | undefined {

@@ -25,6 +25,8 @@ export type Step<Data> = {
   change: Change;
   before?: Data;
   record: Data;
+  /** Whether `redact` has replaced some of what was sent. */
+  isRedacted?: boolean;
   /** Whether this change gives any of the fields a new value. */
   sets: (...fields: (keyof Data & string)[]) => boolean;
 };
@@ -54,14 +56,16 @@ export type Entity<Data> = {
   looseReferences?: Partial<Record<keyof Data & string, EntityName>>;
   /** A phone queues it even after losing what it refers to, and the server holds it for review. */
   outlivesAccess?: true;
-  /** Unique within the branch, among records that are not deleted. */
-  uniqueKey?(record: Data): string;
+  /** Unique within the branch, among records that have one and are not deleted. */
+  uniqueKey?(record: Data): string | undefined;
   /** The conflict that answers a record which has a `rival`, or was merged into one. */
   duplicateCode?: ConflictCode;
   /** May refuse a unit. `record` and the book are in the unit's end state. */
   check?(step: Step<Data>, context: Context, unit: readonly Change[]): Refusal | undefined;
   /** Writes what follows from a change. It never refuses, and a record that it needs may be absent. */
   effects?(step: Step<Data>, context: Context): void;
+  /** What to keep in place of values that must not be stored, in the record and in its history. */
+  redact?(step: Step<Data>, context: Context): Partial<Data> | undefined;
   /** Runs instead of `effects` when the phone replays a create that it has already pulled. */
   catchUp?(step: Step<Data>, context: Context): void;
 };

@@ -62,7 +62,7 @@ describe('judgeIdentifier', () => {
   it.each(Object.entries(printed))('passes %s %s, and not half of it', (country, text) => {
     const value = foldIdentifier(text);
     expect(judgeIdentifier('nationalId', value, country)).toBe('valid');
-    expect(judgeIdentifier('nationalId', value.slice(0, 5), country)).toBe('badFormat');
+    expect(judgeIdentifier('nationalId', value.slice(0, 5), country)).toBe('badLength');
     if (NATIONAL_IDS[country].layout) {
       expect(groupIdentifier('nationalId', value, country)).toBe(text);
     }
@@ -72,6 +72,8 @@ describe('judgeIdentifier', () => {
     ['nationalId', '234123412347', 'IN', 'badCheckDigit'],
     ['nationalId', '243123412346', 'IN', 'badCheckDigit'],
     ['nationalId', '134123412346', 'IN', 'badFormat'],
+    ['nationalId', 'XXXXXXXX2346', 'IN', 'unknown'],
+    ['nationalId', 'XXXXXXXX234', 'IN', 'badLength'],
     ['nationalId', '23456789', 'KE', 'valid'],
     ['nationalId', 'A123456789Z', 'KE', 'doubtful'],
     ['nationalId', '23456789', 'NP', 'unknown'],

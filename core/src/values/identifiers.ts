@@ -6,7 +6,7 @@ import {foldDigits} from './text';
 export const IDENTIFIER_TYPES = ['nationalId', 'voterId', 'passport', 'other'] as const;
 export type IdentifierType = (typeof IDENTIFIER_TYPES)[number];
 
-export type IdentifierVerdict = 'valid' | 'unknown' | 'doubtful' | 'badFormat' | 'badCheckDigit';
+export type IdentifierVerdict = 'valid' | 'unknown' | 'doubtful' | 'badLength' | 'badFormat' | 'badCheckDigit';
 export type ExpiryState = 'valid' | 'expiring' | 'expired';
 
 const MIN_IDENTIFIER_LENGTH = 4;
@@ -16,6 +16,9 @@ const EXPIRY_WARNING_DAYS = 30;
 const SHOWN_CHARACTERS = 4;
 const NOT_FOLDED = /[^A-Z0-9]/;
 const SEPARATORS = /[^\p{L}\p{M}\p{Nd}]/gu;
+const AADHAAR_MASK = 'XXXXXXXX';
+const MASKED_AADHAAR = /^X{8}\d{4}$/;
+const OTHER_MASKS = /^\s*(?:[*•×][\s-]*){8}/;
 const FILLER =
   /^(?:(.)\1+|[X0]+|NA|NIL+|NO|NOID|NONE|NULL|TBD|TEST|UNKNOWN|PENDING|NOT(?:AVAIL|APPLIC)ABLE)$/;
 
@@ -28,7 +31,7 @@ function schemeOf(type: IdentifierType, country: string): Scheme | undefined {
 /** The stored form: upper case, ASCII digits, and no spaces or punctuation. */
 export function foldIdentifier(value: string): string {
   if (!NOT_FOLDED.test(value)) return value;
-  return foldDigits(value.normalize('NFKD')).toUpperCase().replace(SEPARATORS, '').normalize('NFC');
+  return foldDigits(value.replace(OTHER_MASKS, AADHAAR_MASK).normalize('NFKD')).toUpperCase().replace(SEPARATORS, '').normalize('NFC');
 }
 
 export function parseIdentifier(text: string): Parsed<string> {
@@ -42,17 +45,28 @@ export function parseIdentifier(text: string): Parsed<string> {
   return accept(value);
 }
 
+export const isAadhaar = (type: IdentifierType, country: string) =>
+  type === 'nationalId' && country === 'IN';
+
+/** The stored form of an Aadhaar number of which only the last four digits are kept. */
+export const maskedAadhaar = (digits: string) => AADHAAR_MASK + digits.slice(-SHOWN_CHARACTERS);
+
+export const isMaskedAadhaar = ({type, value}: {type: IdentifierType; value: string}) =>
+  type === 'nationalId' && MASKED_AADHAAR.test(value);
+
 /** `unknown` means that there is nothing to hold the number to. `doubtful` only warns. */
 export function judgeIdentifier(
   type: IdentifierType,
   folded: string,
   country: string,
 ): IdentifierVerdict {
+  if (isAadhaar(type, country) && MASKED_AADHAAR.test(folded)) return 'unknown';
   const scheme = schemeOf(type, country);
   if (scheme?.shape) return scheme.shape.test(folded) ? 'valid' : 'doubtful';
   if (!scheme?.validate) return 'unknown';
   const result = scheme.validate(folded);
   if (result.isValid) return 'valid';
+  if (result.error.name === 'InvalidLength') return 'badLength';
   return result.error.name === 'InvalidChecksum' ? 'badCheckDigit' : 'badFormat';
 }
 

@@ -1,4 +1,6 @@
-import {isSupportedCountry, parsePhoneNumberFromString} from 'libphonenumber-js/min';
+// Only the full metadata tells a mobile number with digits missing from a landline.
+import {getExampleNumber, isSupportedCountry, parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 import {accept, refuse, type Parsed} from '../problems/problem';
 import {plainText} from './text';
 
@@ -13,7 +15,7 @@ function readPhone(text: string, country: string) {
   return phone?.isPossible() ? phone : undefined;
 }
 
-/** A number in E.164 form. A possible length is enough, since new prefixes keep appearing. */
+/** A number in E.164 form. On the wire, any length that the country uses is enough. */
 export function parsePhone(text: string, country: string): Parsed<string> {
   const plain = plainPhone(text);
   if (!plain) return refuse('required');
@@ -25,7 +27,23 @@ export function parsePhone(text: string, country: string): Parsed<string> {
   return number && isStable ? accept(number) : refuse('notAPhone');
 }
 
-/** Whether an accepted number is outside its country's known ranges, as with a digit missing. */
+/**
+ * Stricter, for while the client is there to be asked. New ranges keep appearing, so a number outside
+ * the known ones passes if it is as long as a mobile number. The `stored` one always passes.
+ */
+export function parseTypedPhone(text: string, country: string, stored?: string): Parsed<string> {
+  const parsed = parsePhone(text, country);
+  const phone = parsed.ok && parsed.value !== stored && readPhone(parsed.value, country);
+  if (!phone || phone.isValid()) return parsed;
+  const home = phone.country ?? phone.getPossibleCountries()[0];
+  const usual = home && getExampleNumber(home, mobileExamples);
+  if (!usual) return refuse('notAPhone');
+  const excess = phone.nationalNumber.length - usual.nationalNumber.length;
+  const example = formatPhone(usual.number, country);
+  return excess === 0 ? parsed : refuse(excess < 0 ? 'phoneTooShort' : 'phoneTooLong', {example});
+}
+
+/** Whether an accepted number is outside its country's known ranges. */
 export const isUnusualPhone = (e164: string, country: string) =>
   !readPhone(e164, country)?.isValid();
 
@@ -38,13 +56,13 @@ export function formatPhone(e164: string, country: string): string {
   return readPhone(national, country)?.number === e164 ? national : phone.formatInternational();
 }
 
-/** A stored number matches a query when `phoneSearchKey(number).includes(phoneQueryKey(query))`. */
-export const phoneSearchKey = (e164: string): string => e164.slice(1);
-
-/** The query's digits without a 0 or 00 prefix, or nothing if it is not part of a phone number. */
+/**
+ * The digits that a stored number must hold to match a query, or nothing if it is not part of a phone
+ * number. Leading zeros are a dialing prefix, unless too little would be left without them.
+ */
 export function phoneQueryKey(query: string): string | undefined {
   const plain = plainPhone(query);
   if (!PHONE_CHARACTERS.test(plain)) return undefined;
-  const digits = plain.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
-  return digits.length < SHORTEST_QUERY ? undefined : digits;
+  const digits = plain.replace(/\(0\)|\D/g, '');
+  return [digits.replace(/^0+/, ''), digits].find(key => key.length >= SHORTEST_QUERY);
 }

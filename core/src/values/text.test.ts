@@ -6,7 +6,6 @@ import {
   foldForSearch,
   hasLetter,
   initialsOf,
-  isSimilarName,
 } from './text';
 
 fc.configureGlobal({seed: 1, numRuns: 500});
@@ -102,30 +101,6 @@ it.each([
   ['😀', false],
 ])('hasLetter(%j) is %s', (text, expected) => expect(hasLetter(text)).toBe(expected));
 
-it.each([
-  ['Sunita Devi', 'Suneeta Devi', true],
-  ['Sunita Devi', 'DEVI sunitha', true],
-  ['Sunita Devi', 'Sunitadevi', true],
-  ['Sunita Devi', 'Sunita Kumari Devi', true],
-  ['Laxmi Bai', 'Lakshmi Bai', true],
-  ['Pooja Yadav', 'Puja Yadaw', true],
-  ['Mohammed Ali', 'Mohamad Ali', true],
-  ['María Pérez', 'Maria Peres', true],
-  ['सुनीता देवी', 'सुनिता देवी', true],
-  ['Sunita Devi', 'Gita Devi', false],
-  ['Sunita Devi', 'Anita Devi', false],
-  ['Sita Devi', 'Sima Devi', false],
-  ['Kavita Devi', 'Savita Devi', false],
-  ['Sunita Devi', 'Sunita Kumari', false],
-  ['Sunita Devi', 'Devi', false],
-  ['Sunita Devi', 'Devi Devi', false],
-  ['गीता देवी', 'सीता देवी', false],
-  ['', '', false],
-  ['', 'Sunita', false],
-])('isSimilarName(%j, %j) is %s', (a, b, expected) => {
-  expect(isSimilarName(a, b)).toBe(expected);
-  expect(isSimilarName(b, a)).toBe(expected);
-});
 
 it.each([
   ['sunita kumari devi', 'SD'],

@@ -1,7 +1,6 @@
-import {distance} from 'fastest-levenshtein';
 import {memoize} from './memoize';
 
-const REMEMBERED_NAMES = 20_000;
+export const REMEMBERED_NAMES = 20_000;
 
 const NON_ASCII = /[^ -~]/;
 const NOT_CLEAN_ASCII = /[^ -~]|^ | $| {2}/;
@@ -14,6 +13,7 @@ const LINE_BREAKS = /\r\n|[\n\r\u0085\u2028\u2029]/;
 const CONTROLS = /\p{Cc}/gu;
 // The joiners U+200C and U+200D are not here: Indic and Persian spelling needs them.
 const INVISIBLES = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const JOINERS = /\u200c|\u200d/g;
 
 // Unicode lays out every script's digits in order, in runs of ten.
 const asciiDigit = memoize((digit: string) => {
@@ -48,10 +48,10 @@ export const cleanParagraphs = (text: string): string =>
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
-/** What the parsers start from: clean text with ASCII digits and one kind of dash. */
+/** What the parsers start from: clean text with ASCII digits, one kind of dash and no joiners. */
 export const plainText = (text: string): string =>
   NOT_CLEAN_ASCII.test(text)
-    ? foldDigits(cleanText(text)).replace(/[\u2010-\u2015\u2212]/g, '-')
+    ? foldDigits(cleanText(text.replace(JOINERS, ''))).replace(/[\u2010-\u2015\u2212]/g, '-')
     : text;
 
 /** Letters that people swap for a plainer one, and that Unicode does not decompose. */
@@ -74,8 +74,8 @@ const PLAINER_LETTERS: Record<string, string> = {
   ک: 'ك',
 };
 const SWAPPED_LETTERS = new RegExp(`[${Object.keys(PLAINER_LETTERS).join('')}]`, 'g');
-// Latin accents, Arabic vowel marks, the nukta, joiners and apostrophes: all optional in typing.
-const OPTIONAL_MARKS = /[\u0300-\u036f\u064b-\u0655]|\u093c|\u200c|\u200d|[\u0640'`‘’ʼ]/g;
+// Latin accents, Arabic vowel marks, the nukta and apostrophes: all optional in typing.
+const OPTIONAL_MARKS = /[\u0300-\u036f\u064b-\u0655]|\u093c|[\u0640'`‘’ʼ]/g;
 const WORD_BREAKS = /[^\p{L}\p{M}\p{N}]+/gu;
 
 // Names repeat across a branch, so each word is folded once.
@@ -98,52 +98,6 @@ export function foldForSearch(text: string): string {
 }
 
 export const hasLetter = (text: string): boolean => LETTER.test(text);
-
-// Evens out the usual ways of spelling one sound in Latin letters.
-const soundOf = memoize(
-  (word: string) =>
-    word
-      .replace(/ee|y/g, 'i')
-      .replace(/oo|ou/g, 'u')
-      .replace(/ph/g, 'f')
-      .replace(/w/g, 'v')
-      .replace(/x/g, 'ks')
-      .replace(/([^aeiou])h|h$/g, '$1')
-      .replace(/(.)\1+/g, '$1'),
-  REMEMBERED_NAMES,
-);
-
-const soundsOf = memoize((name: string) => {
-  const words = foldForSearch(name).split(' ').map(soundOf);
-  return {words, joined: words.join('')};
-}, REMEMBERED_NAMES);
-
-// One letter tells short names apart (Sita, Sima), and so does the first (Kavita, Savita).
-function isSimilarWord(a: string, b: string): boolean {
-  if (a === b) return true;
-  if (a[0] !== b[0]) return false;
-  const length = Math.max(a.length, b.length);
-  return length > 4 && distance(a, b) <= (length > 8 ? 2 : 1);
-}
-
-function hasEveryWord(name: string[], words: string[]): boolean {
-  if (words.length < Math.min(name.length, 2) || words.length > name.length) return false;
-  const unmatched = name.slice();
-  for (const word of words) {
-    const index = unmatched.findIndex(other => isSimilarWord(word, other));
-    if (index < 0) return false;
-    unmatched.splice(index, 1);
-  }
-  return true;
-}
-
-/** Whether two full names may be one person's, whatever the spelling, order or middle name. */
-export function isSimilarName(a: string, b: string): boolean {
-  const first = soundsOf(a);
-  const second = soundsOf(b);
-  if (first.joined === second.joined) return first.joined !== '';
-  return hasEveryWord(first.words, second.words) || hasEveryWord(second.words, first.words);
-}
 
 /** The first letters of the first and last words. */
 export function initialsOf(name: string): string {

@@ -5,6 +5,7 @@ import {problemTexts} from '../problems/texts';
 import {
   blankOr,
   typedAmount,
+  typedBirthDate,
   typedCoordinates,
   typedDate,
   typedDecimal,
@@ -47,12 +48,24 @@ it.each([
 ])('reads the %s %j as %j', (field, text, expected) => {
   expect(read(fields[field], text)).toEqual(expected);
   expect(read(blankOr(fields[field]), text)).toEqual(expected);
+  for (const joiner of ['\u200c', '\u200d']) {
+    expect(read(fields[field], ['', ...text, ''].join(joiner))).toEqual(expected);
+  }
+});
+
+it.each([
+  ['5/3/84', '1984-03-05'],
+  ['5/3/55', '1955-03-05'],
+  ['5/3/28', '1928-03-05'],
+  ['5/1/27', '2027-01-05'],
+])('reads the birth date %s as %s', (text, date) => {
+  expect(read(typedBirthDate(branch, '2027-03-10'), text)).toBe(date);
 });
 
 describe.each(Object.entries(fields))('the %s field', (_, schema) => {
   it('requires a value unless it is optional', () => {
-    expect(read(schema, ' \u200b')).toBe('required');
-    expect(read(blankOr(schema), ' \u200b')).toBeUndefined();
+    expect(read(schema, ' \u200b\u200d')).toBe('required');
+    expect(read(blankOr(schema), ' \u200b\u200d')).toBeUndefined();
   });
 
   it('answers any text with a value or a message with no gaps', () => {

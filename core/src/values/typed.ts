@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import type {Branch} from '../branch/branch';
 import {parsedBy, type Parsed} from '../problems/problem';
+import {type IsoDate, partsOf} from './dates';
 import {parseCoordinates} from './geo';
 import {parseAmount} from './money';
 import {parseDecimal, parseInteger} from './numbers';
-import {parsePhone} from './phones';
-import {cleanText} from './text';
+import {parseTypedPhone} from './phones';
+import {plainText} from './text';
 import {parseTime, parseTypedDate} from './typedDates';
 
 type Country = Pick<Branch, 'country'>;
@@ -16,7 +17,12 @@ const typed = <Value>(parse: (text: string) => Parsed<Value>) =>
 
 export const typedDate = ({country}: Country) => typed(text => parseTypedDate(text, country));
 
-export const typedPhone = ({country}: Country) => typed(text => parsePhone(text, country));
+export const typedBirthDate = ({country}: Country, today: IsoDate) =>
+  typed(text => parseTypedDate(text, country, partsOf(today).year));
+
+/** `stored` is the number that the form opened with. */
+export const typedPhone = ({country}: Country, stored?: string) =>
+  typed(text => parseTypedPhone(text, country, stored));
 
 export const typedAmount = (branch: Pick<Branch, 'country' | 'currency'>) =>
   typed(text => parseAmount(text, branch));
@@ -33,5 +39,5 @@ export const typedCoordinates = () => typed(parseCoordinates);
 export const blankOr = <Value>(schema: z.ZodType<Value, string>) =>
   z
     .string()
-    .transform(text => (cleanText(text) ? text : undefined))
+    .transform(text => (plainText(text) ? text : undefined))
     .pipe(schema.optional());

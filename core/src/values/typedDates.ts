@@ -8,6 +8,8 @@ export {dateOrderOf, type DateOrder};
 
 const WIDTHS: Record<DateOrder, number[]> = {dmy: [2, 2, 4], mdy: [2, 2, 4], ymd: [4, 2, 2]};
 const EXAMPLE_DATE = '1990-03-25';
+/** Where POSIX ends the century of two-digit years. */
+const LAST_SHORT_YEAR = 2068;
 /** A year typed first is taken for a day and a month, until a fourth part shows what it is. */
 const SPLIT_YEAR = /^(19|20)\/(?=\d\d\/\d\d?\/)/;
 const TIME = /^(\d{1,2}?)(?: ?[:.,h -] ?(\d\d)(?::00)?|(\d\d))? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs)?$/;
@@ -17,16 +19,19 @@ const twoDigits = (value: number | string) => String(value).padStart(2, '0');
 const indexOfName = (names: string[], word: string) =>
   word.length < 3 ? -1 : names.findIndex(name => name.toLowerCase().startsWith(word));
 
-function dateFrom([first = '', second = '', third = '']: string[], order: DateOrder) {
-  if (order === 'ymd') return checkedDate(first, Number(second), Number(third));
+type DateParts = {year: string; month: number; day: number};
+
+function partsFrom([first = '', second = '', third = '']: string[], order: DateOrder): DateParts {
+  if (order === 'ymd') return {year: first, month: Number(second), day: Number(third)};
   const [day, month] = order === 'dmy' ? [first, second] : [second, first];
-  return checkedDate(third, Number(month), Number(day));
+  return {year: third, month: Number(month), day: Number(day)};
 }
 
-function checkedDate(yearDigits: string, month: number, day: number): Parsed<IsoDate> {
-  const year = Number(yearDigits);
-  if (yearDigits.length < 4) return refuse('shortYear');
-  if (year < FIRST_YEAR || year > LAST_YEAR) return refuse('noSuchYear', {year: yearDigits});
+function checkedDate({year: digits, month, day}: DateParts, lastYear: number): Parsed<IsoDate> {
+  const isShort = digits.length === 2;
+  if (digits.length < 4 && !isShort) return refuse('shortYear');
+  const year = isShort ? lastYear - ((lastYear - Number(digits)) % 100) : Number(digits);
+  if (year < FIRST_YEAR || year > LAST_YEAR) return refuse('noSuchYear', {year: digits});
   const monthName = calendarTexts.months[month - 1];
   if (!monthName) return refuse('noSuchMonth', {month});
   const days = daysInMonth(year, month);
@@ -34,32 +39,36 @@ function checkedDate(yearDigits: string, month: number, day: number): Parsed<Iso
   return accept(`${year}-${twoDigits(month)}-${twoDigits(day)}`);
 }
 
-function fromDigits(digits: string, order: DateOrder): Parsed<IsoDate> | undefined {
-  if (digits.length === 6) return refuse('shortYear');
-  if (digits.length !== 8) return undefined;
-  const inOrder = dateFrom(splitDigits(digits, WIDTHS[order]), order);
-  const yearFirst = dateFrom(splitDigits(digits, WIDTHS.ymd), 'ymd');
-  return !inOrder.ok && yearFirst.ok ? yearFirst : inOrder;
+function fromDigits(digits: string, order: DateOrder): DateParts[] {
+  if (digits.length === 6) return [partsFrom(splitDigits(digits, [2, 2, 2]), order)];
+  const orders: DateOrder[] = digits.length === 8 ? [order, 'ymd'] : [];
+  return orders.map(each => partsFrom(splitDigits(digits, WIDTHS[each]), each));
 }
 
-function fromNumbers(numbers: string[], order: DateOrder): Parsed<IsoDate> | undefined {
+/** The ways to read them, the likeliest first. */
+function fromNumbers(numbers: string[], order: DateOrder): DateParts[] {
   const [first = '', , third = ''] = numbers;
   if (numbers.length === 1) return fromDigits(first, order);
-  if (numbers.length !== 3) return undefined;
-  if (first.length === 4) return dateFrom(numbers, 'ymd');
+  if (numbers.length !== 3) return [];
+  if (first.length === 4) return [partsFrom(numbers, 'ymd')];
   // Where the year comes first, nothing says whether 05/01/1990 is in May or January.
-  return order === 'ymd' && third.length === 4 ? undefined : dateFrom(numbers, order);
+  return order === 'ymd' && third.length === 4 ? [] : [partsFrom(numbers, order)];
 }
 
-function fromMonthName(words: string[], numbers: string[]): Parsed<IsoDate> | undefined {
+function fromMonthName(words: string[], numbers: string[]): DateParts[] {
   const [first = '', second = ''] = numbers;
   const month = indexOfName(calendarTexts.months, words[0] ?? '') + 1;
-  if (month === 0 || words.length !== 1 || numbers.length !== 2) return undefined;
+  if (month === 0 || words.length !== 1 || numbers.length !== 2) return [];
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
-  return checkedDate(year, month, Number(day));
+  return [{year, month, day: Number(day)}];
 }
 
-export function parseTypedDate(text: string, country: string): Parsed<IsoDate> {
+/** A two-digit year is the latest up to `lastYear`, which for a date of birth is this year. */
+export function parseTypedDate(
+  text: string,
+  country: string,
+  lastYear = LAST_SHORT_YEAR,
+): Parsed<IsoDate> {
   const plain = plainText(text).toLowerCase();
   if (!plain) return refuse('required');
   const numbers = plain.match(/\d+/g) ?? [];
@@ -67,9 +76,14 @@ export function parseTypedDate(text: string, country: string): Parsed<IsoDate> {
     word =>
       !/^(st|nd|rd|th|of|[年月日])$/.test(word) && indexOfName(calendarTexts.weekdays, word) < 0,
   );
-  const parsed =
-    words.length > 0 ? fromMonthName(words, numbers) : fromNumbers(numbers, dateOrderOf(country));
-  return parsed ?? refuse('unreadableDate', {example: toTypedDate(EXAMPLE_DATE, country)});
+  const readings = (
+    words.length > 0 ? fromMonthName(words, numbers) : fromNumbers(numbers, dateOrderOf(country))
+  ).map(parts => checkedDate(parts, lastYear));
+  return (
+    readings.find(reading => reading.ok) ??
+    readings[0] ??
+    refuse('unreadableDate', {example: toTypedDate(EXAMPLE_DATE, country)})
+  );
 }
 
 /** The last part takes all that remains, so that a stray digit is refused and not dropped. */

@@ -47,7 +47,7 @@ export function toColumns(
     row[name] = record[name] === undefined ? null : codec.write(record[name]);
   }
   const {uniqueKey} = entityOf(entity);
-  if (uniqueKey) row.uniqueKey = deleted ? null : uniqueKey(record);
+  if (uniqueKey) row.uniqueKey = deleted ? null : (uniqueKey(record) ?? null);
   return row;
 }
 

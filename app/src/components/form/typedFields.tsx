@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
+import {partsOf} from '@field/core/values/dates';
 import {isUnusualPhone, parsePhone} from '@field/core/values/phones';
 import {
   dateOrderOf,
@@ -9,23 +10,22 @@ import {
 } from '@field/core/values/typedDates';
 import {Calendar} from '../../device/Calendar';
 import {useTranslation} from '../../locales/useTranslation';
-import {useBranch, useToday} from '../context/workspace';
+import {useBranch, useFormats, useToday} from '../context/workspace';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {TextField, type TextFieldProps} from './TextField';
 
-/** A date typed as digits in the branch's order. Its schema is `typedDate`. */
-export function DateField(props: TextFieldProps) {
+/** A date typed as digits in the branch's order. Its schema is `typedDate` or `typedBirthDate`. */
+export function DateField({isBirthDate, ...props}: TextFieldProps & {isBirthDate?: boolean}) {
   const {t} = useTranslation();
   const {country} = useBranch();
-  const today = useToday();
-  const {getValues, setValue} = useFormContext();
+  const [today, formats] = [useToday(), useFormats()];
+  const {setValue} = useFormContext();
   const [startAt, setStartAt] = useState<string>();
-
-  function openCalendar() {
-    const typed = parseTypedDate(getValues(props.name) ?? '', country);
-    setStartAt(typed.ok ? typed.value : today);
-  }
+  const text: string = useWatch({name: props.name}) ?? '';
+  const typed = parseTypedDate(text, country, isBirthDate ? partsOf(today).year : undefined);
+  // A date that was not typed in full is shown as it was understood, above all its century.
+  const inWords = typed.ok && text !== toTypedDate(typed.value, country) && formats.date(typed.value);
 
   function closeCalendar(date?: string) {
     setStartAt(undefined);
@@ -38,17 +38,18 @@ export function DateField(props: TextFieldProps) {
         icon="calendar"
         inputMode="numeric"
         placeholder={t(`common.datePattern.${dateOrderOf(country)}`)}
-        mask={text => maskTypedDate(text, country)}
+        mask={keys => maskTypedDate(keys, country)}
         trailing={
           Calendar && (
             <IconButton
               icon="calendar-search"
               label={t('common.openCalendar')}
-              onPress={openCalendar}
+              onPress={() => setStartAt(typed.ok ? typed.value : today)}
             />
           )
         }
         {...props}
+        hint={inWords || props.hint}
       />
       {Calendar && !!startAt && <Calendar date={startAt} onClose={closeCalendar} />}
     </>

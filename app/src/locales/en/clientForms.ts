@@ -14,6 +14,12 @@ export const clientForms = {
   cardNumber: 'Card number',
   kindOfCardExample: 'Ration card',
   doubtful: 'This is not the usual format. Check it against the card.',
+  masked: {
+    scanned: 'The scanned number ends in {{digits}}. Type all of it, or add another card.',
+    byBranch: 'Your branch keeps only the last 4 digits, so a client needs a second card.',
+    secondCard: 'Add a second card',
+    keep: 'Keep only the last 4 digits',
+  },
   retype: 'Type the number again',
   retypeHint: 'If the card really says this, type it again. It is saved as unverified.',
   unverified: 'Both match. It is saved as unverified.',

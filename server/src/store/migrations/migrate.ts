@@ -10,6 +10,7 @@ import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
 import {extendLoans} from './014-loans';
 import {describePhones} from './019-phones';
+import {indexMemberNumbers} from './011-member-numbers';
 import {addColumns} from './addColumns';
 import {addEntity} from './addEntity';
 
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
+  '011-member-numbers': indexMemberNumbers,
   '014-loans': extendLoans,
   '019-phones': describePhones,
   '010-branch-settings': addEntity('branchSettings', {

@@ -1,9 +1,12 @@
 import {useEffect} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {isKeptMasked} from '@field/core/clients/identifier';
 import {
   doubtAbout,
   type IdentifierSetting,
   rivalOfTyped,
+  scannedEndOf,
   type TypedIdentifier,
 } from '@field/core/clients/identifierForm';
 import {
@@ -11,11 +14,14 @@ import {
   foldIdentifier,
   groupIdentifier,
   IDENTIFIER_TYPES,
+  isAadhaar,
   isNumericIdentifier,
   judgeIdentifier,
+  maskedAadhaar,
   nationalIdName,
 } from '@field/core/values/identifiers';
 import {typedDate} from '@field/core/values/typed';
+import {Button} from '../../../components/Button';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {ChoiceChips} from '../../../components/form/choiceFields';
@@ -71,13 +77,30 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
       mask: (text: string) => (text.startsWith(typed[field]) ? grouped(text) : text),
       onFocusChange: (isFocused: boolean) => isFocused || set(field, grouped(typed[field])),
     }) as const;
+  const scannedEnd = scannedEndOf(typed);
+  const hints = [
+    isDoubtful && t('clientForms.doubtful'),
+    scannedEnd && t('clientForms.masked.scanned', {digits: scannedEnd}),
+    isKeptMasked(type, store.book, country) && value !== opened?.value && t('clientForms.masked.byBranch'),
+  ];
+  // The keypad has no X, so four digits are turned into a masked number by a button.
+  const end = value || scannedEnd;
+  const maskButton = isAadhaar(type, country) && /^\d{4}$/.test(end) && (
+    <Button
+      variant="link"
+      label={t('clientForms.masked.keep')}
+      onPress={() => set('value', grouped(maskedAadhaar(end)))}
+      style={styles.maskButton}
+    />
+  );
   return (
     <>
       <TextField
         {...typing('value')}
         required
         label={type === 'other' ? t('clientForms.cardNumber') : t('clientForms.number', {card})}
-        hint={isDoubtful ? t('clientForms.doubtful') : undefined}
+        hint={hints.filter(Boolean).join(' ')}
+        below={maskButton}
         autoFocus={autoFocus}
       />
       {holder && <ClientNotice title={t('clientForms.holder')} client={holder} canOpen={canOpen} />}
@@ -132,3 +155,5 @@ export function IdentifierFields(props: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({maskButton: {alignSelf: 'flex-start'}});

@@ -2,11 +2,11 @@ import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import {type FamilyMember, familyMemberSchema, RELATIONS} from '@field/core/clients/familyMember';
 import {labelField} from '@field/core/records/fields';
-import {blankOr, typedDate} from '@field/core/values/typed';
+import {blankOr, typedBirthDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {creation, revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
-import {useBranch} from '../../../components/context/workspace';
+import {useBranch, useToday} from '../../../components/context/workspace';
 import {ChoiceChips, SwitchField} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
@@ -16,11 +16,11 @@ import {useTranslation} from '../../../locales/useTranslation';
 
 const {shape} = familyMemberSchema;
 
-const schemaFor = (branch: Branch) =>
+const schemaFor = (branch: Branch, today: string) =>
   z.object({
     name: shape.name,
     relation: z.string().pipe(shape.relation),
-    dateOfBirth: blankOr(typedDate(branch)).transform(date => date ?? null),
+    dateOfBirth: blankOr(typedBirthDate(branch, today)).transform(date => date ?? null),
     occupation: blankOr(labelField).transform(text => text ?? null),
     isDependent: z.boolean(),
   });
@@ -30,12 +30,12 @@ type Props = {clientId: string; opened?: FamilyMember; onClose(): void};
 /** Adds a member, or edits the one that is `opened`. */
 export function MemberDialog({clientId, opened, onClose}: Props) {
   const {t} = useTranslation();
-  const [store, branch, edit] = [useStore(), useBranch(), useSaveEdit()];
+  const [store, branch, today, edit] = [useStore(), useBranch(), useToday(), useSaveEdit()];
   return (
     <FormDialog
       title={t(opened ? 'family.editTitle' : 'family.add')}
       tone="success"
-      schema={schemaFor(branch)}
+      schema={schemaFor(branch, today)}
       defaults={{
         name: opened?.name ?? '',
         relation: opened?.relation ?? '',
@@ -62,7 +62,7 @@ export function MemberDialog({clientId, opened, onClose}: Props) {
         options={RELATIONS.map(value => ({value, label: t(`words.relation.${value}`)}))}
         required
       />
-      <DateField name="dateOfBirth" label={t('family.dateOfBirth')} />
+      <DateField isBirthDate name="dateOfBirth" label={t('family.dateOfBirth')} />
       <TextField name="occupation" label={t('family.occupation')} icon="briefcase" />
       <SwitchField name="isDependent" label={t('family.isDependent')} />
       {edit.dialog}

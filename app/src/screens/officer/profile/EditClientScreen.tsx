@@ -3,6 +3,7 @@ import {personalForm, toTypedPersonal} from '@field/core/clients/personalForm';
 import type {Client} from '@field/core/clients/client';
 import {revision} from '@field/offline/store/edits';
 import {Card} from '../../../components/Card';
+import {useBook} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {GoneScreen} from '../../../components/GoneScreen';
@@ -20,7 +21,8 @@ export function EditClientScreen({route}: ScreenProps<'EditClient'>) {
 
 function PersonalForm({opened}: {opened: Client}) {
   const {t} = useTranslation();
-  const setting = {branch: useBranch(), today: useToday(), opened};
+  const book = useBook(present => present, []);
+  const setting = {branch: useBranch(), today: useToday(), opened, book};
   const form = useSchemaForm(personalForm(setting), toTypedPersonal(opened, setting));
   useWatch({control: form.control});
   return (

@@ -1,4 +1,5 @@
 import type {Client} from '@field/core/clients/client';
+import {hasOnlyMaskedNumbers} from '@field/core/clients/identifier';
 import {expiryState} from '@field/core/values/identifiers';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
@@ -16,16 +17,17 @@ export function MissingPrompts({client: {id: clientId, photoDocId}}: {client: Cl
   const {navigate} = useStack();
   const [today, {country}] = [useToday(), useBranch()];
   const {take, cameraScreen} = useClientPhoto(clientId);
-  const {unpinned, expired} = useBook(
+  const {unpinned, expired, lacksCard} = useBook(
     book => ({
       unpinned: addressesOf(book, clientId).find(each => each.isPrimary && each.lat === undefined),
+      lacksCard: hasOnlyMaskedNumbers(book, clientId),
       expired: identifiersOf(book, clientId).filter(
         ({expiry}) => expiryState(expiry, today) === 'expired',
       ),
     }),
     [clientId, today],
   );
-  if (photoDocId && !unpinned && expired.length === 0) return null;
+  if (photoDocId && !unpinned && !lacksCard && expired.length === 0) return null;
   return (
     <Column gap="none">
       <Text variant="detail">{t('profile.missing.title')}</Text>
@@ -36,6 +38,13 @@ export function MissingPrompts({client: {id: clientId, photoDocId}}: {client: Cl
             icon="crosshairs-gps"
             label={t('profile.missing.pin')}
             onPress={() => navigate('EditAddress', {clientId, addressId: unpinned.id})}
+          />
+        )}
+        {lacksCard && (
+          <Chip
+            icon="card-account-details"
+            label={t('clientForms.masked.secondCard')}
+            onPress={() => navigate('EditIdentifier', {clientId})}
           />
         )}
         {expired.map(identifier => (

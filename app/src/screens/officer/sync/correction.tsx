@@ -8,6 +8,7 @@ import {
 import {type Identifier, identifierKey} from '@field/core/clients/identifier';
 import type {Fields} from '@field/core/records/record';
 import {type PendingChange, failureOf, queuedFieldsOf} from '@field/offline/store/pendingChange';
+import {dayOf} from '@field/core/values/dates';
 import type {Store} from '@field/offline/store/store';
 import {confirm} from '../../../components/dialog/confirm';
 import {FormDialog} from '../../../components/form/FormDialog';
@@ -68,7 +69,8 @@ export function correctionOf(
     );
   }
 
-  const single = field && correctionInputFor({entity, field, record, book, branch});
+  const today = dayOf(store.now(), branch.timeZone);
+  const single = field && correctionInputFor({entity, field, record, book, branch, today});
   if (!field || !single) return undefined;
   return frame => (
     <FormDialog

@@ -6,11 +6,11 @@ import {dateField, kindOfField, unwrapField} from '@field/core/records/fields';
 import type {EntityName, Fields} from '@field/core/records/record';
 import {entityOf} from '@field/core/entities';
 import {toTypedDecimal} from '@field/core/values/numbers';
-import {blankOr, typedAmount, typedDate, typedDecimal} from '@field/core/values/typed';
+import {blankOr, typedAmount, typedBirthDate, typedDate, typedDecimal, typedPhone} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {SelectField} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
-import {DateField} from '../../../components/form/typedFields';
+import {DateField, PhoneField} from '../../../components/form/typedFields';
 import {fieldLabel, recordName} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
 
@@ -20,7 +20,7 @@ type CorrectionInput = {
   input: ReactElement;
 };
 
-type Subject = {entity: EntityName; field: string; record: Fields; book: Book; branch: Branch};
+type Subject = {entity: EntityName; field: string; record: Fields; book: Book; branch: Branch; today: string};
 
 /** The records that a refused reference could name instead. */
 function candidatesFor({field, record, book}: Subject) {
@@ -50,7 +50,7 @@ function candidatesFor({field, record, book}: Subject) {
 
 /** An input for the one field that the server refused, if it is of a kind that the officer can mend. */
 export function correctionInputFor(subject: Subject): CorrectionInput | undefined {
-  const {entity, field, record, branch} = subject;
+  const {entity, field, record, branch, today} = subject;
   const declared: z.ZodType | undefined = entityOf(entity).schema.shape[field];
   if (!declared) return undefined;
   const [value, plain] = [record[field], unwrapField(declared)];
@@ -61,12 +61,15 @@ export function correctionInputFor(subject: Subject): CorrectionInput | undefine
   if (options)
     return {schema: z.string(), typed, input: <SelectField {...props} options={options} />};
   if (plain === dateField) {
-    const schema = blankOr(typedDate(branch));
+    const isBirthDate = field === 'dateOfBirth';
     return {
-      schema,
+      schema: blankOr(isBirthDate ? typedBirthDate(branch, today) : typedDate(branch)),
       typed: typed && toTypedDate(typed, branch.country),
-      input: <DateField {...props} />,
+      input: <DateField {...props} isBirthDate={isBirthDate} />,
     };
+  }
+  if (kindOfField(declared) === 'phone') {
+    return {schema: blankOr(typedPhone(branch)), typed, input: <PhoneField {...props} />};
   }
   if (plain.type === 'number') {
     return {
