@@ -8,6 +8,9 @@ const IOS_TYPES = ['public.jpeg', 'public.png', 'com.adobe.pdf'];
 /** A second tap while the picker is opening is no failure. */
 const NOT_FAILURES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
+export const isPickerClosed = (error: unknown) =>
+  isErrorWithCode(error) && NOT_FAILURES.includes(error.code);
+
 export const pickDocument: PickDocument = async maxBytes => {
   try {
     const [chosen] = await pick({type: Platform.OS === 'ios' ? IOS_TYPES : DOCUMENT_MIMES});
@@ -36,7 +39,6 @@ export const pickDocument: PickDocument = async maxBytes => {
     }
     return {kind: 'picked', file};
   } catch (error) {
-    const isCancelled = isErrorWithCode(error) && NOT_FAILURES.includes(error.code);
-    return {kind: isCancelled ? 'cancelled' : 'unreadable'};
+    return {kind: isPickerClosed(error) ? 'cancelled' : 'unreadable'};
   }
 };
