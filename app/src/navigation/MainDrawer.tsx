@@ -1,25 +1,43 @@
-import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
-import {useWindowDimensions} from 'react-native';
+import {
+  createDrawerNavigator,
+  type DrawerContentComponentProps,
+  useDrawerStatus,
+} from '@react-navigation/drawer';
+import {Platform, useWindowDimensions} from 'react-native';
 import {colors} from '../components/theme';
+import {useIsDesk} from '../components/useIsDesk';
 import {useIsLargeText} from '../components/useIsLargeText';
 import {DrawerMenu} from '../screens/officer/home/DrawerMenu';
 import {Home} from '../screens/officer/home/Home';
 
 const Drawer = createDrawerNavigator();
 
-const drawerContent = ({navigation}: DrawerContentComponentProps) => (
-  <DrawerMenu onLeave={navigation.closeDrawer} />
-);
+function MenuInDrawer({navigation}: DrawerContentComponentProps) {
+  // A browser's Tab key would reach a closed drawer. A phone's must stay drawn, for the swipe.
+  if (useDrawerStatus() !== 'open' && Platform.OS === 'web') return null;
+  return (
+    <DrawerMenu
+      onOpen={route => {
+        navigation.closeDrawer();
+        navigation.navigate(route);
+      }}
+    />
+  );
+}
+
+const drawerContent = (props: DrawerContentComponentProps) => <MenuInDrawer {...props} />;
 
 export function MainDrawer() {
   const {width} = useWindowDimensions();
   const share = useIsLargeText() ? 0.85 : 0.72;
+  const isDesk = useIsDesk();
   return (
     <Drawer.Navigator
       drawerContent={drawerContent}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
+        swipeEnabled: !isDesk && Platform.OS !== 'web',
         overlayColor: colors.backdrop,
         drawerStyle: {
           // The drawer slides by this number, so a `maxWidth` would misplace it on a wide screen.

@@ -46,6 +46,7 @@ import {EditIdentifierScreen} from '../screens/officer/profile/EditIdentifierScr
 import {MoveClientScreen} from '../screens/officer/profile/MoveClientScreen';
 import {StuckChangeScreen} from '../screens/officer/sync/StuckChangeScreen';
 import {SyncScreen} from '../screens/officer/sync/SyncScreen';
+import {deskLayout} from './DeskFrame';
 import {MainDrawer} from './MainDrawer';
 
 /** Params hold ids, never record data. */
@@ -110,7 +111,7 @@ export function SignedInStack() {
         theme={navigationTheme}
         documentTitle={{enabled: false}}
         onStateChange={state => noteScreen(state?.routes.at(-1)?.name ?? '')}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator layout={deskLayout} screenOptions={{headerShown: false}}>
           <Stack.Screen name="Main" component={MainDrawer} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Clients" component={ClientsScreen} />

@@ -1,4 +1,5 @@
 export const home = {
+  title: 'Home',
   menu: 'Open menu',
   search: 'Search clients',
   account: 'Your account',

@@ -1,6 +1,5 @@
-import {useDrawerStatus} from '@react-navigation/drawer';
-import {type ComponentProps, useState} from 'react';
-import {Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
 import {useSession} from '../../../components/context/session';
@@ -8,19 +7,12 @@ import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {useOwnName, useProfile} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {Column, Row} from '../../../components/layout';
-import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteWithoutParams} from '../../../navigation/SignedInStack';
-import {useStack} from '../../../navigation/useStack';
 import {ChangePasswordDialog} from '../../signIn/ChangePasswordDialog';
-
-const Entry = (row: ComponentProps<typeof ListRow>) => (
-  <View style={styles.entry}>
-    <ListRow {...row} iconTone="plain" />
-  </View>
-);
+import {MenuEntry as Entry} from './MenuEntry';
 
 function ChangePasswordEntry() {
   const {t} = useTranslation();
@@ -37,15 +29,19 @@ function ChangePasswordEntry() {
   );
 }
 
-export function DrawerMenu({onLeave}: {onLeave(): void}) {
+type Props = {
+  /** Given where the menu stays open beside the screens: the route that was opened from Home. */
+  current?: string;
+  onOpen(route: RouteWithoutParams): void;
+};
+
+export function DrawerMenu({current, onOpen}: Props) {
   const {t} = useTranslation();
   const {role, branch} = useProfile();
   const name = useOwnName();
   const {top, bottom} = useSafeAreaInsets();
   const session = useSession();
-  const stack = useStack();
   const count = useSyncOverview().pendingChanges;
-  const isOpen = useDrawerStatus() === 'open';
 
   async function signOut() {
     const isSure = await confirm({
@@ -56,17 +52,11 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
     if (isSure) await session.signOut();
   }
 
-  const open = (route: RouteWithoutParams) => () => {
-    onLeave();
-    stack.navigate(route);
-  };
-
-  // A browser's Tab key would reach a closed drawer. A phone's must stay drawn, for the swipe.
-  if (!isOpen && Platform.OS === 'web') return null;
+  const open = (route: RouteWithoutParams) => () => onOpen(route);
 
   return (
     <ScrollView contentContainerStyle={{paddingBottom: bottom}}>
-      <Row style={[styles.person, {paddingTop: top + space.xl}]}>
+      <Row style={[styles.person, {paddingTop: top + space.lg}]}>
         <Avatar name={name} />
         <Column grow gap="none">
           <Text variant="heading">{name}</Text>
@@ -75,6 +65,13 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
           </Text>
         </Column>
       </Row>
+      {current && (
+        <>
+          <Entry title={t('home.title')} icon="view-dashboard" onPress={open('Main')} />
+          <Entry title={t('clients.title')} icon="account-group" onPress={open('Clients')} />
+          <Entry title={t('centers.title')} icon="home-group" onPress={open('Centers')} />
+        </>
+      )}
       {role === 'admin' && (
         <>
           <Entry title={t('officers.title')} icon="account-tie" onPress={open('Officers')} />
@@ -96,6 +93,5 @@ export function DrawerMenu({onLeave}: {onLeave(): void}) {
 }
 
 const styles = StyleSheet.create({
-  person: {padding: space.lg, paddingBottom: space.xl, backgroundColor: colors.neutralTint},
-  entry: {paddingHorizontal: space.lg, borderBottomWidth: 1, borderBottomColor: colors.divider},
+  person: {padding: space.lg, marginBottom: space.sm, backgroundColor: colors.neutralTint},
 });

@@ -14,6 +14,7 @@ import {Column, Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {LoansWaiting} from '../../admin/loanApplications/LoansWaiting';
@@ -67,17 +68,19 @@ export function Home() {
   const {store, syncer} = useWorkspace();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const [name = ''] = useOwnName().split(' ');
-  const isAdmin = useIsAdmin();
+  const [isAdmin, isDesk] = [useIsAdmin(), useIsDesk()];
 
   return (
     <Screen
       title={t('common.appName')}
       leading={
-        <IconButton
-          icon="menu"
-          label={t('home.menu')}
-          onPress={() => stack.dispatch(DrawerActions.openDrawer())}
-        />
+        !isDesk && (
+          <IconButton
+            icon="menu"
+            label={t('home.menu')}
+            onPress={() => stack.dispatch(DrawerActions.openDrawer())}
+          />
+        )
       }
       actions={
         <>
