@@ -24,6 +24,7 @@ function* indexingSteps({store, searchClients}: Workspace) {
   yield formatsFor(store.owner.branch).phone(
     book.all('client').find(({phone}) => phone)?.phone ?? '',
   );
+  yield* searchClients.warmUp(store.book);
   for (const entity of OF_A_CLIENT) yield book.find(entity, 'clientId', '');
   yield book.find('client', 'groupId', '');
   yield book.find('collectionSheet', 'centerId', '');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {emptyBook} from '../entities';
 import {lookAlikesOf, sharersOfPhone} from './lookAlikes';
-import {createClientSearch} from './search';
+import {applicantMatcher, createClientSearch, filterByName} from './search';
 import {suggestVillages} from './villages';
 
 function bookOf(...clients: Record<string, unknown>[]) {
@@ -24,7 +24,7 @@ describe('search', () => {
   const find = (query: string, filters = {}) => namesOf(createClientSearch()(book, query, filters));
 
   test.each([
-    ['nu', ['José  Ñúñez', 'Ma Nu', 'Anu Gurung']],
+    ['nu', ['Ma Nu', 'José  Ñúñez', 'Anu Gurung']],
     ['  NU   ma ', ['Ma Nu']],
     ['manu', ['Ma Nu']],
     ['nunez jose', ['José  Ñúñez']],
@@ -61,6 +61,91 @@ describe('search', () => {
   });
 });
 
+describe('search in a register', () => {
+  const book = bookOf(
+    {displayName: 'सोमरी देवी', relativeName: 'बुधन मांझी', memberNumber: 'RP-1/23'},
+    {displayName: 'Lakshmi Rao', phone: '+919876540034', memberNumber: '123'},
+    {displayName: 'Laxmi Rao', relativeName: 'Mohan Rao', memberNumber: '12'},
+    {displayName: 'चाँदनी Bano'},
+    {displayName: 'उषा कांता', relativeName: 'Laxmi Narayan'},
+    {displayName: 'फूलकुमारी Oraon'},
+  );
+  book.put('identifier', {id: 'i1', version: 1, clientId: 'c3', value: '999941050012'});
+  book.put('identifier', {id: 'i2', version: 1, clientId: 'c4', value: 'XXXXXXXX7058'});
+  book.put('address', {id: 'a1', version: 1, clientId: 'c1', village: 'Gaya Bazar'});
+  book.put('address', {id: 'a2', version: 1, clientId: 'c1', village: 'रामपुर'});
+  const search = createClientSearch();
+  const find = (query: string) =>
+    search(book, query)
+      .map(({id}) => id)
+      .join(' ');
+
+  test.each([
+    ['Somri', 'c0'],
+    ['devi somari', 'c0'],
+    ['Somri de', 'c0'],
+    ['Som', 'c0'],
+    ['Laxmi', 'c2 c1 c4'],
+    ['Lakshmi', 'c1 c2 c4'],
+    ['लक्ष्मी राव', 'c1 c2'],
+    ['Laks', 'c1'],
+    ['चांदनी', 'c3'],
+    ['Ushakanta', 'c4'],
+    ['Phool Kumari', 'c5'],
+    ['Budhan', 'c0'],
+    ['laxmi moh', 'c2'],
+    ['Rao Rampur', 'c1'],
+    ['gaya', 'c1'],
+    ['12', 'c2 c1'],
+    ['rp 1-23', 'c0'],
+    ['0012', 'c3'],
+    ['०\u200d०१२', 'c3'],
+    ['0034', 'c1'],
+    ['९८७\u200c६५', 'c1'],
+    ['xxxx xxxx 0012', 'c3'],
+    ['9999 4105 7058', 'c4'],
+    ['xxxx', ''],
+    ['Sima', ''],
+  ])('%s finds %s', (query, ids) => expect(find(query)).toBe(ids));
+
+  test('a changed village is followed, with or without a warm-up', () => {
+    for (const village of ['Dobhi', 'Konch']) {
+      book.put('address', {id: 'a3', version: 1, clientId: 'c0', village});
+      if (village === 'Dobhi') Array.from(search.warmUp(book));
+      expect(find(village)).toBe('c0');
+    }
+    expect(find('Dobhi')).toBe('');
+  });
+
+  test('a draft is found as a client would be', () => {
+    const draft = {
+      displayName: 'सोमरी',
+      phone: '098765-43210',
+      villages: ['Rampur'],
+      identifiers: ['9999 4105 0012'],
+    };
+    const queries = [
+      '',
+      'Somri',
+      '+91 98765 43210',
+      '919876543210',
+      '९८७६५४',
+      '050012',
+      'rampur',
+      'Gita',
+      '555',
+    ];
+    expect(queries.filter(query => !applicantMatcher(query, 'IN')(draft))).toEqual(['Gita', '555']);
+    expect(applicantMatcher('98765', 'IN')({...draft, phone: '987 65'})).toBe(true);
+  });
+
+  test('a list to choose from is searched across scripts too', () => {
+    for (const query of ['devi somri', 'som']) {
+      expect(filterByName(['सोमरी देवी', 'Gita Devi'], query, String)).toEqual(['सोमरी देवी']);
+    }
+  });
+});
+
 describe('look-alikes', () => {
   const book = bookOf(
     {displayName: 'Sunita Devi', dateOfBirth: '1992-03-14', phone: '+254712123456'},
@@ -72,6 +157,7 @@ describe('look-alikes', () => {
 
   test('need a similar name and a similar age', () => {
     expect(idsFor({})).toEqual(['c0']);
+    expect(idsFor({name: 'सुनीता देवी'})).toEqual(['c0']);
     expect(idsFor({dateOfBirth: '1996-07-06'})).toEqual([]);
     expect(idsFor({dateOfBirth: '1996-07-06', birthDateEstimated: true})).toEqual(['c0']);
   });

@@ -1,90 +1,130 @@
 import type {Book} from '../records/book';
-import type {Client} from './client';
 import {foldIdentifier} from '../values/identifiers';
-import {phoneQueryKey} from '../values/phones';
+import {parsePhone} from '../values/phones';
 import {foldForSearch} from '../values/text';
+import type {Address} from './address';
+import type {Client} from './client';
+import {type Findable, type Query, RANK, readQuery, type Terms, termsOf} from './searchTerms';
 
 export type ClientFilters = Partial<Pick<Client, 'centerId' | 'groupId' | 'status'>>;
 
-export type ClientSearch = (book: Book, query: string, filters?: ClientFilters) => Client[];
+/** `terms` wait until a query or the warm-up needs them, so that the plain list opens at once. */
+type Entry = {client: Client; sortKey: string; terms?: Terms};
 
-/** In `words` a space leads each word; `letters` has no spaces. */
-type Entry = {client: Client; words: string; letters: string; phone: string};
-
-const SHORTEST_NUMBER = 3;
-
-function entryOf(client: Client): Entry {
-  const name = foldForSearch(client.displayName);
-  const phone = client.phone ?? '';
-  return {client, words: ` ${name}`, letters: name.replaceAll(' ', ''), phone};
-}
+const CLIENTS_PER_STEP = 100;
 
 function byName(a: Entry, b: Entry): number {
-  if (a.words !== b.words) return a.words < b.words ? -1 : 1;
+  if (a.sortKey !== b.sortKey) return a.sortKey < b.sortKey ? -1 : 1;
   return a.client.id < b.client.id ? -1 : 1;
 }
 
-/** Unchanged records keep their entries and their order, which leaves the sort almost no work. */
-function updated(entries: Entry[], clients: readonly Client[]): Entry[] {
-  const fresh = new Set(clients);
-  const kept = entries.filter(entry => fresh.delete(entry.client));
-  for (const client of fresh) kept.push(entryOf(client));
-  return kept.sort(byName);
+function holdersOf(book: Book, {matchesIdentifier}: Query): Set<string> | undefined {
+  if (!matchesIdentifier) return undefined;
+  const cards = book.all('identifier').filter(matchesIdentifier);
+  return cards.length > 0 ? new Set(cards.map(({clientId}) => clientId)) : undefined;
 }
 
-function holdersOf(book: Book, query: string): Set<string> {
-  const holders = new Set<string>();
-  const number = foldIdentifier(query);
-  if (number.length < SHORTEST_NUMBER) return holders;
-  // Letters alone are more likely a name, so they must be the whole identifier.
-  const isPart = /\d/.test(number);
-  for (const {value, clientId} of book.all('identifier')) {
-    if (isPart ? value.includes(number) : value === number) holders.add(clientId);
-  }
-  return holders;
-}
+class ClientIndex {
+  private entries: Entry[] = [];
+  private villages = new Map<string, string>();
+  private clients?: readonly Client[];
+  private addresses?: readonly Address[];
 
-/** Whether a name holds every word of the query, in any order and however it is spaced. */
-export function nameMatcher(query: string): (name: string) => boolean {
-  const words = foldForSearch(query).split(' ');
-  return name => hasWords(foldForSearch(name).replaceAll(' ', ''), words);
-}
+  /** In the order of `RANK`, and then of name. */
+  find(book: Book, text: string, {centerId, groupId, status}: ClientFilters = {}): Client[] {
+    const query = readQuery(text);
+    this.followClients(book);
+    if (query) this.followAddresses(book);
+    const holders = query && holdersOf(book, query);
+    const ranked = Array.from({length: RANK.none}, (): Client[] => []);
 
-function hasWords(letters: string, words: string[]): boolean {
-  for (const word of words) if (!letters.includes(word)) return false;
-  return true;
-}
-
-/**
- * A search by name, identifier or phone, which keeps its index between calls. Results are in order
- * of name, except that those with the query only inside a word come last.
- */
-export function createClientSearch(): ClientSearch {
-  let indexed: readonly Client[] | undefined;
-  let entries: Entry[] = [];
-
-  return (book, query, {centerId, groupId, status} = {}) => {
-    const clients = book.all('client');
-    if (clients !== indexed) [indexed, entries] = [clients, updated(entries, clients)];
-    const words = [...new Set(foldForSearch(query).split(' '))];
-    const wordStart = ` ${words[0]}`;
-    const digits = phoneQueryKey(query);
-    const holders = holdersOf(book, query);
-    const hasHolders = holders.size > 0;
-    const best: Client[] = [];
-    const others: Client[] = [];
-
-    for (const entry of entries) {
+    for (const entry of this.entries) {
       const {client} = entry;
       if (centerId && client.centerId !== centerId) continue;
       if (groupId && client.groupId !== groupId) continue;
       if (status && client.status !== status) continue;
-      if ((digits && entry.phone.includes(digits)) || (hasHolders && holders.has(client.id))) {
-        best.push(client);
-      } else if (hasWords(entry.letters, words)) {
-        (entry.words.includes(wordStart) ? best : others).push(client);
-      }
+      const rank = query?.rankOf(entry.terms ?? this.index(entry), !!holders?.has(client.id));
+      if (rank !== RANK.none) ranked[rank ?? RANK.whole]?.push(client);
     }
-    return best.concat(others);
+    const found = ([] as Client[]).concat(...ranked.slice(0, RANK.soundsBegun));
+    return found.length > 0 ? found : (ranked[RANK.soundsBegun] ?? []);
+  }
+
+  /** Builds the index ahead of the first query, in steps that fit between two frames. */
+  *warmUp(book: Book) {
+    yield this.followClients(book);
+    yield this.followAddresses(book);
+    for (let start = 0; start < this.entries.length; start += CLIENTS_PER_STEP) {
+      const entries = this.entries.slice(start, start + CLIENTS_PER_STEP);
+      const missing = entries.filter(entry => !entry.terms);
+      if (missing.length > 0) yield missing.forEach(entry => this.index(entry));
+    }
+  }
+
+  private index(entry: Entry): Terms {
+    return (entry.terms = termsOf(entry.client, this.villages.get(entry.client.id) ?? ''));
+  }
+
+  /** Unchanged records keep their entries and their order, which leaves the sort almost no work. */
+  private followClients(book: Book) {
+    const clients = book.all('client');
+    if (clients === this.clients) return;
+    const fresh = new Set(clients);
+    const kept = this.entries.filter(entry => fresh.delete(entry.client));
+    for (const client of fresh) kept.push({client, sortKey: foldForSearch(client.displayName)});
+    [this.clients, this.entries] = [clients, kept.sort(byName)];
+  }
+
+  private followAddresses(book: Book) {
+    const addresses = book.all('address');
+    if (addresses === this.addresses) return;
+    const villages = new Map<string, string>();
+    for (const {clientId, village} of addresses) {
+      const others = villages.get(clientId);
+      villages.set(clientId, others ? `${others} ${village}` : village);
+    }
+    for (const entry of this.entries) {
+      const {id} = entry.client;
+      if (entry.terms && villages.get(id) !== this.villages.get(id)) entry.terms = undefined;
+    }
+    [this.addresses, this.villages] = [addresses, villages];
+  }
+}
+
+/** Finds clients by name, relative, village or any of their numbers. It keeps its index between calls. */
+export function createClientSearch() {
+  const index = new ClientIndex();
+  return Object.assign(index.find.bind(index), {warmUp: index.warmUp.bind(index)});
+}
+
+export type ClientSearch = ReturnType<typeof createClientSearch>;
+
+/** Someone who is not yet a client, with her details as they were typed. */
+export type Applicant = Findable & {villages: string[]; identifiers: string[]};
+
+/** Matches a draft, or an onboarding that the server has refused, as a client would be matched. */
+export function applicantMatcher(text: string, country: string) {
+  const query = readQuery(text);
+  return ({villages, identifiers, phone = '', ...names}: Applicant) => {
+    if (!query) return true;
+    const parsed = parsePhone(phone, country);
+    const person = {...names, phone: parsed.ok ? parsed.value : foldIdentifier(phone)};
+    const hasIdentifier = identifiers.some(each =>
+      query.matchesIdentifier?.({value: foldIdentifier(each)}),
+    );
+    return query.rankOf(termsOf(person, villages.join(' ')), hasIdentifier) < RANK.soundsBegun;
   };
+}
+
+/** For a short list of any kind: those whose name holds every word of the query, in any spelling. */
+export function filterByName<Item>(
+  items: readonly Item[],
+  text: string,
+  nameOf: (item: Item) => string,
+) {
+  const query = readQuery(text);
+  if (!query) return items;
+  const ranks = items.map(item => query.rankOf(termsOf({displayName: nameOf(item)}, ''), false));
+  const limit = ranks.some(rank => rank < RANK.soundsBegun) ? RANK.soundsBegun : RANK.none;
+  return items.filter((_, index) => Number(ranks[index]) < limit);
 }

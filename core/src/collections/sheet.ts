@@ -102,7 +102,7 @@ export function totalsOf(rows: readonly RowFigures[]) {
 export type SheetTotals = ReturnType<typeof totalsOf>;
 
 /** `position` counts a client's rows from 1. */
-type NamedRow<Row> = {row: Row; name?: string; position: number};
+type NamedRow<Row> = {row: Row; name?: string; relativeName?: string; position: number};
 
 /** A group or client that this phone no longer has comes without its name. */
 export type RowGroup<Row> = {id: string; name?: string; rows: NamedRow<Row>[]};
@@ -126,7 +126,12 @@ export function groupRows<Row extends {clientId: string; clientName?: string}>(
     groups.set(id, group);
     const earlier = group.rows.filter(each => each.row.clientId === row.clientId);
     const last = earlier[earlier.length - 1];
-    const named = {row, name: client?.displayName ?? row.clientName, position: earlier.length + 1};
+    const named = {
+      row,
+      name: client?.displayName ?? row.clientName,
+      relativeName: client?.relativeName,
+      position: earlier.length + 1,
+    };
     group.rows.splice(last ? group.rows.indexOf(last) + 1 : group.rows.length, 0, named);
   }
   for (const group of groups.values()) group.rows.sort(byName);

@@ -40,6 +40,7 @@ export function onboard(author: Recorder, {serial, place, groupId, today, random
   const clientId = author.startUnit().create('client', {
     firstName: random.pick(isWoman ? WOMEN : MEN),
     lastName,
+    relativeName: serial % 3 === 0 ? `${MEN[serial % MEN.length]} Lal` : undefined,
     gender: isWoman ? 'female' : 'male',
     dateOfBirth: yearsAgo(22, 62),
     birthDateEstimated: sometimes(0.12, () => true),

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {foldForSearch} from '@field/core/values/text';
+import {filterByName} from '@field/core/clients/search';
 import {useTranslation} from '../../locales/useTranslation';
 import {Divider} from '../Card';
 import {ListRow} from '../rows';
@@ -29,10 +29,7 @@ export function Chooser<Value extends string | number>(props: Props<Value>) {
   const {title, options, value, onChoose, onClose, emptyText} = props;
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const wanted = foldForSearch(query).split(' ');
-  const shown = options.filter(({label, detail = ''}) =>
-    wanted.every(word => foldForSearch(`${label} ${detail}`).includes(word)),
-  );
+  const shown = filterByName(options, query, ({label, detail = ''}) => `${label} ${detail}`);
 
   async function choose(option: Option<Value>) {
     await onChoose(option.value);

@@ -5,6 +5,7 @@ import {useToday} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {relativeText} from '../clients/relativeText';
 
 /** `canOpen` is false in a dialog, which would stay on top of the client's profile. */
 type Props = {title: string; client: Client; canOpen?: boolean};
@@ -15,7 +16,13 @@ export function ClientNotice({title, client, canOpen = true}: Props) {
   const [stack, today] = [useStack(), useToday()];
   const center = useRecord('center', client.centerId);
   const closed = client.status === 'closed' && t('words.status.closed');
-  const facts = [client.displayName, ageOn(client.dateOfBirth, today), center?.name, closed];
+  const facts = [
+    client.displayName,
+    relativeText(client),
+    ageOn(client.dateOfBirth, today),
+    center?.name,
+    closed,
+  ];
   const open = {
     label: t('common.open'),
     spokenLabel: t('clientForms.openClient', {name: client.displayName}),

@@ -17,6 +17,7 @@ import {NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {relativeText} from './relativeText';
 
 /** For a `List`'s `rowHeight`. */
 export const CLIENT_CARD_HEIGHT = 114;
@@ -35,20 +36,29 @@ function Standing({clientId}: {clientId: string}) {
 }
 
 /** Opens the client's profile. */
-export const ClientCard = memo(({client}: {client: Client}) => {
+export const ClientCard = memo(({client, onPress}: {client: Client; onPress?(): void}) => {
   const {t} = useTranslation();
   const [formats, stack] = [useFormats(), useStack()];
   const photo = useDocumentUri(client.photoDocId);
   const places = [useRecord('center', client.centerId), useRecord('group', client.groupId)];
   const phone = client.phone ? formats.phone(client.phone) : t('clients.noPhone');
   return (
-    <Touchable onPress={() => stack.push('Client', {clientId: client.id})} style={styles.fill}>
+    <Touchable
+      onPress={onPress ?? (() => stack.push('Client', {clientId: client.id}))}
+      style={styles.fill}>
       <Card style={styles.card}>
         <Avatar name={client.displayName} uri={photo} />
         <Column grow gap="none">
-          <Text variant="strong" numberOfLines={1}>
-            {client.displayName}
-          </Text>
+          <Row gap="sm">
+            <Text variant="strong" numberOfLines={1}>
+              {client.displayName}
+            </Text>
+            {!!client.relativeName && (
+              <Text variant="detail" numberOfLines={1} style={styles.relative}>
+                {relativeText(client)}
+              </Text>
+            )}
+          </Row>
           <IconLine singleLine icon="phone" text={phone} />
           <IconLine
             singleLine
@@ -69,5 +79,6 @@ export const ClientCard = memo(({client}: {client: Client}) => {
 const styles = StyleSheet.create({
   fill: {flexGrow: 1},
   card: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md},
+  relative: {flex: 1},
   standing: {marginTop: space.xs},
 });

@@ -1,35 +1,46 @@
 import {useMemo} from 'react';
-import {nameMatcher} from '@field/core/clients/search';
+import {applicantMatcher} from '@field/core/clients/search';
 import {type Client, displayNameOf} from '@field/core/clients/client';
+import {numberOf} from '@field/core/clients/identifierForm';
 import type {Draft} from '@field/offline/onboarding/drafts';
 import {isOnboarding, type LeftOut} from '@field/offline/store/leftOut';
 import {useBook} from '../../../components/context/storeHooks';
-import {useWorkspace} from '../../../components/context/workspace';
+import {useBranch, useWorkspace} from '../../../components/context/workspace';
 import {useDrafts} from '../onboarding/DraftCard';
 import {useLeftOut} from '../sync/useLeftOut';
 
 export type Filters = {centerId?: string; groupId?: string; status?: Client['status'] | 'draft'};
 
-function draftMatcher(query: string, {centerId, groupId, status = 'draft'}: Filters) {
-  const isNamed = nameMatcher(query);
-  return ({answers: {personal, identifiers, placement}}: Draft) =>
+type Matcher = ReturnType<typeof applicantMatcher>;
+
+function draftMatcher(isFound: Matcher, {centerId, groupId, status = 'draft'}: Filters) {
+  return ({answers: {personal, identifiers, address, placement}}: Draft) =>
     status === 'draft' &&
     (!centerId || placement.centerId === centerId) &&
     (!groupId || placement.groupId === groupId) &&
-    [displayNameOf(personal), personal.phone, ...identifiers.map(({value}) => value)].some(isNamed);
+    isFound({
+      ...personal,
+      displayName: displayNameOf(personal),
+      villages: [address.village],
+      identifiers: identifiers.map(numberOf),
+    });
 }
 
-function unregisteredMatcher(query: string, {centerId, groupId, status = 'pending'}: Filters) {
-  const isNamed = nameMatcher(query);
+function unregisteredMatcher(isFound: Matcher, {centerId, groupId, status = 'pending'}: Filters) {
   return ({pending}: LeftOut) => {
     const [client, ...parts] = pending.changes.map(({payload}) => payload);
-    const texts = [pending.subject.name, client?.phone, ...parts.map(part => part?.value)];
+    const textsOf = (field: string) => parts.map(part => String(part?.[field] ?? ''));
     return (
       isOnboarding(pending) &&
       status === 'pending' &&
       (!centerId || client?.centerId === centerId) &&
       (!groupId || client?.groupId === groupId) &&
-      texts.some(text => typeof text === 'string' && isNamed(text))
+      isFound({
+        ...client,
+        displayName: pending.subject.name ?? '',
+        villages: textsOf('village'),
+        identifiers: textsOf('value'),
+      })
     );
   };
 }
@@ -41,10 +52,12 @@ export function useClientList(query: string, filters: Filters) {
     book => (status === 'draft' ? [] : searchClients(book, query, {...filters, status})),
     [searchClients, query, filters],
   );
+  const {country} = useBranch();
+  const isFound = useMemo(() => applicantMatcher(query, country), [query, country]);
   const drafts = useMemo(
-    () => allDrafts.filter(draftMatcher(query, filters)),
-    [allDrafts, query, filters],
+    () => allDrafts.filter(draftMatcher(isFound, filters)),
+    [allDrafts, isFound, filters],
   );
-  const unregistered = useLeftOut().filter(unregisteredMatcher(query, filters));
+  const unregistered = useLeftOut().filter(unregisteredMatcher(isFound, filters));
   return {clients, drafts, unregistered};
 }

@@ -17,6 +17,7 @@ type Props = {
   editor: DraftEditor;
   index: number;
   name: string;
+  relativeName?: string;
   position: number;
   fontScale: number;
 };
@@ -28,85 +29,88 @@ const widthFor = ({length}: string, fontScale: number) =>
   FRAME_WIDTH +
   Math.min(length, MOST_DIGITS) * DIGIT_WIDTH * Math.min(fontScale, NARROW_TEXT_SCALE);
 
-export const EditableRow = memo(({editor, index, name, position, fontScale}: Props) => {
-  const {t} = useTranslation();
-  const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
-  const [focused, setFocused] = useState<AmountColumn>();
-  const note = useRowNote(editor, row);
-  if (!row) return null;
-  const figures = editor.check(row);
-  const rowName = position > 1 ? t('collections.row.further', {name, position}) : name;
+export const EditableRow = memo(
+  ({editor, index, name, relativeName, position, fontScale}: Props) => {
+    const {t} = useTranslation();
+    const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
+    const [focused, setFocused] = useState<AmountColumn>();
+    const note = useRowNote(editor, row);
+    if (!row) return null;
+    const figures = editor.check(row);
+    const rowName = position > 1 ? t('collections.row.further', {name, position}) : name;
 
-  const input = (column: AmountColumn) => {
-    if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
-    const isInvalid = figures.problems.some(({field}) => field === column);
+    const input = (column: AmountColumn) => {
+      if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
+      const isInvalid = figures.problems.some(({field}) => field === column);
+      return (
+        <TextInput
+          key={column}
+          aria-label={t(`collections.row.${column}`, {name: rowName})}
+          aria-invalid={isInvalid}
+          inputMode="decimal"
+          enterKeyHint="done"
+          autoComplete="off"
+          selectTextOnFocus
+          maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+          placeholder="0"
+          placeholderTextColor={colors.secondaryText}
+          value={row[column]}
+          onChangeText={text => editor.setAmount(index, column, text)}
+          onFocus={() => setFocused(column)}
+          onBlur={() => setFocused(current => (current === column ? undefined : current))}
+          style={[
+            boxStyles.box,
+            styles.input,
+            columnStyles[column],
+            {width: widthFor(row[column], fontScale)},
+            focused === column && boxStyles.focused,
+            isInvalid && boxStyles.invalid,
+          ]}
+        />
+      );
+    };
+
     return (
-      <TextInput
-        key={column}
-        aria-label={t(`collections.row.${column}`, {name: rowName})}
-        aria-invalid={isInvalid}
-        inputMode="decimal"
-        enterKeyHint="done"
-        autoComplete="off"
-        selectTextOnFocus
-        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
-        placeholder="0"
-        placeholderTextColor={colors.secondaryText}
-        value={row[column]}
-        onChangeText={text => editor.setAmount(index, column, text)}
-        onFocus={() => setFocused(column)}
-        onBlur={() => setFocused(current => (current === column ? undefined : current))}
-        style={[
-          boxStyles.box,
-          styles.input,
-          columnStyles[column],
-          {width: widthFor(row[column], fontScale)},
-          focused === column && boxStyles.focused,
-          isInvalid && boxStyles.invalid,
-        ]}
+      <RowLayout
+        name={rowName}
+        relativeName={relativeName}
+        asked={row}
+        figures={figures}
+        isInvalid={figures.problems.length > 0}
+        attendance={
+          position === 1 && (
+            <Checkbox
+              bare
+              label={t('collections.row.present', {name})}
+              value={row.attended}
+              onChange={attended => editor.setAttendance(row.clientId, attended)}
+            />
+          )
+        }
+        amounts={AMOUNT_COLUMNS.map(input)}
+        notes={
+          (!!note || figures.problems.length > 0) && (
+            <>
+              {!!note && (
+                <Text variant="detail" tone="warning">
+                  {note}
+                </Text>
+              )}
+              {figures.problems.map(problem => (
+                <Text key={problem.field} variant="detail" tone="danger" role="alert">
+                  {t('common.labelled', {
+                    label: t(`collections.${problem.field}`),
+                    value: problemText(problem),
+                  })}
+                </Text>
+              ))}
+            </>
+          )
+        }
       />
     );
-  };
-
-  return (
-    <RowLayout
-      name={rowName}
-      asked={row}
-      figures={figures}
-      isInvalid={figures.problems.length > 0}
-      attendance={
-        position === 1 && (
-          <Checkbox
-            bare
-            label={t('collections.row.present', {name})}
-            value={row.attended}
-            onChange={attended => editor.setAttendance(row.clientId, attended)}
-          />
-        )
-      }
-      amounts={AMOUNT_COLUMNS.map(input)}
-      notes={
-        (!!note || figures.problems.length > 0) && (
-          <>
-            {!!note && (
-              <Text variant="detail" tone="warning">
-                {note}
-              </Text>
-            )}
-            {figures.problems.map(problem => (
-              <Text key={problem.field} variant="detail" tone="danger" role="alert">
-                {t('common.labelled', {
-                  label: t(`collections.${problem.field}`),
-                  value: problemText(problem),
-                })}
-              </Text>
-            ))}
-          </>
-        )
-      }
-    />
-  );
-});
+  },
+);
 
 const styles = StyleSheet.create({
   input: {

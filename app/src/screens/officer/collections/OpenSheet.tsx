@@ -55,9 +55,20 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
         key={id}
         name={name}
         total={<GroupTotal editor={editor} indexes={rows.map(({row}) => row.index)} />}>
-        {shown.map(({row: {index}, position, name: client = t('collections.formerClient')}) => (
-          <EditableRow key={index} {...{editor, index, position, fontScale}} name={client} />
-        ))}
+        {shown.map(
+          ({
+            row: {index},
+            position,
+            relativeName,
+            name: client = t('collections.formerClient'),
+          }) => (
+            <EditableRow
+              key={index}
+              {...{editor, index, position, relativeName, fontScale}}
+              name={client}
+            />
+          ),
+        )}
       </GroupCard>
     );
   });

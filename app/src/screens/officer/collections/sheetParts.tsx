@@ -9,6 +9,7 @@ import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
+import {relativeText} from '../clients/relativeText';
 
 /** A long amount takes room from the name beside it, and is never cut. */
 export const columnStyles = StyleSheet.create({
@@ -68,6 +69,7 @@ type Asked = {loanAccountId?: string; arrearsAmount?: number; savingsDue?: numbe
 
 type RowProps = {
   name: string;
+  relativeName?: string;
   asked: Asked;
   figures: RowFigures;
   /** An amount that cannot be read is not short. */
@@ -78,7 +80,16 @@ type RowProps = {
 };
 
 /** One client's line, on an open or a submitted sheet. */
-export function RowLayout({name, asked, figures, isInvalid, attendance, amounts, notes}: RowProps) {
+export function RowLayout({
+  name,
+  relativeName,
+  asked,
+  figures,
+  isInvalid,
+  attendance,
+  amounts,
+  notes,
+}: RowProps) {
   const {t} = useTranslation();
   const bare = useBareAmount();
   const {loanAccountId, arrearsAmount = 0, savingsDue} = asked;
@@ -96,6 +107,11 @@ export function RowLayout({name, asked, figures, isInvalid, attendance, amounts,
         <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={styles.line}>
           {name}
         </Text>
+        {!!relativeName && (
+          <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+            {relativeText({relativeName})}
+          </Text>
+        )}
         <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
           {loanAccountId ? loanDue : t('collections.row.noLoan')}
         </Text>

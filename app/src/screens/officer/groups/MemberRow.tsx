@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {relativeText} from '../clients/relativeText';
 
 type Props = {client: Client; isLeader?: boolean; action?: ReactNode};
 
@@ -20,6 +21,7 @@ export function MemberRow({client, isLeader, action}: Props) {
     <ListRow
       leading={<Avatar name={client.displayName} size={40} />}
       title={client.displayName}
+      detail={relativeText(client)}
       action={action}
       onPress={() => stack.navigate('Client', {clientId: client.id})}>
       <Row wrap gap="xs" style={hasPill && styles.pills}>

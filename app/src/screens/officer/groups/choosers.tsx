@@ -5,6 +5,7 @@ import {revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
 import {Chooser} from '../../../components/dialog/Chooser';
 import {useTranslation} from '../../../locales/useTranslation';
+import {relativeText} from '../clients/relativeText';
 
 type Props = {group: Group; onClose(): void};
 
@@ -16,7 +17,11 @@ export function LeaderChooser({group, members, onClose}: Props & {members: Clien
       title={t('groups.chooseLeader')}
       options={members
         .filter(({status}) => status !== 'closed')
-        .map(({id, displayName}) => ({value: id, label: displayName}))}
+        .map(client => ({
+          value: client.id,
+          label: client.displayName,
+          detail: relativeText(client),
+        }))}
       value={group.leaderClientId}
       onChoose={async leaderClientId =>
         isSaved(await store.save([revision('group', group.id, {leaderClientId})]))
@@ -31,10 +36,11 @@ export function MemberChooser({group, onClose}: Props) {
   const store = useStore();
   const options = useBook(
     book =>
-      candidatesFor(book, group).map(({id, displayName, groupId}) => {
+      candidatesFor(book, group).map(({id, displayName, groupId, relativeName}) => {
         const present = book.get('group', groupId);
         const move = present?.leaderClientId === id ? 'groups.leadsOther' : 'groups.movesFrom';
-        const detail = present ? t(move, {name: present.name}) : t('groups.inNoGroup');
+        const place = present ? t(move, {name: present.name}) : t('groups.inNoGroup');
+        const detail = [relativeText({relativeName}), place].filter(Boolean).join('\n');
         return {value: id, label: displayName, detail};
       }),
     [group, t],
