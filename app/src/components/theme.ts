@@ -25,6 +25,11 @@ export const colors = {
   desk: '#D8DCE3',
 };
 
+export const chartColors = {repaid: colors.primary, saved: colors.signInButton};
+
+/** Arrears, by the days that they exceed. Older ones are darker, so hue is not all that differs. */
+export const ageColors = {0: '#E9A23B', 30: '#D9631E', 60: colors.danger, 90: '#7A1414'};
+
 export const radius = {control: 8, card: 12, dialog: 16, pill: 999};
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};

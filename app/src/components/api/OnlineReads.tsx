@@ -4,6 +4,7 @@ import {PersistQueryClientProvider, removeOldestQuery} from '@tanstack/react-que
 import {type ReactNode, useEffect, useMemo} from 'react';
 import {PROTOCOL} from '@field/core/protocol/version';
 import {DAY_MS} from '@field/core/values/dates';
+import {memoizeByObject} from '@field/core/values/memoize';
 import {openStorage} from '../../device/storage';
 import {useSessionState} from '../context/session';
 import {useWorkspace} from '../context/workspace';
@@ -18,6 +19,11 @@ function serialize(cache: object): string {
   if (text.length > MAX_CACHE_LENGTH) throw new RangeError('The oldest read must go.');
   return text;
 }
+
+/** An answer that can never be kept, such as a year's totals, must not push the others out. */
+const fitsCache = memoizeByObject(
+  (answer: object) => JSON.stringify(answer).length < MAX_CACHE_LENGTH,
+);
 
 /** Keeps what an officer has read online, in a cache of her own, for when she is offline. */
 export function OnlineReads({children}: {children: ReactNode}) {
@@ -57,7 +63,7 @@ export function OnlineReads({children}: {children: ReactNode}) {
         // Answers to another protocol may have another shape, and those to another role show too much.
         buster: `${PROTOCOL}/${profile.role}`,
         // A read that has just failed offline must keep its last answer.
-        dehydrateOptions: {shouldDehydrateQuery: query => query.state.data !== undefined},
+        dehydrateOptions: {shouldDehydrateQuery: ({state: {data}}) => !!data && fitsCache(data)},
       }}>
       {children}
     </PersistQueryClientProvider>
@@ -68,7 +74,7 @@ export function OnlineReads({children}: {children: ReactNode}) {
 export function useOnlineRead<Reply>(
   path: string,
   query?: Record<string, string | undefined>,
-  options?: {staleTime: number},
+  options?: {staleTime?: number; enabled?: boolean},
 ) {
   const {api} = useWorkspace();
   return useQuery({

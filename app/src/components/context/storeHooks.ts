@@ -32,6 +32,9 @@ export function useWhileShown<Value>(subscribe: Subscribe, read: () => Value): V
 
 export const useStore = () => useWorkspace().store;
 
+/** An instant of the phone's own clock, as the corrected clock would have had it. */
+export const useCorrectedTime = (instant: number) => instant + useStore().now() - Date.now();
+
 /** `read` must give the same value until something has changed. */
 export function useStoreValue<Value>(read: (store: Store) => Value): Value {
   const store = useStore();

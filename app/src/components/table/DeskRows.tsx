@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from '../../locales/useTranslation';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -8,6 +8,8 @@ import {colors, space, TOUCH_TARGET} from '../theme';
 import {Touchable} from '../Touchable';
 import type {Sorting, TableColumn} from './columns';
 import type {RowsProps} from './rowsProps';
+
+const ROOMY_WIDTH = 1260;
 
 type Sortable<Row> = {sorting?: Sorting; onSort(column: TableColumn<Row>): void};
 
@@ -92,8 +94,10 @@ function BodyRow<Row>({
 }
 
 export function DeskRows<Row>(props: RowsProps<Row> & Sortable<Row>) {
-  const {label, columns, rows, keyOf, onOpen, sorting, onSort} = props;
+  const {label, rows, keyOf, onOpen, sorting, onSort} = props;
   const {t} = useTranslation();
+  const hasRoom = useWindowDimensions().width >= ROOMY_WIDTH;
+  const columns = props.columns.filter(({needsRoom}) => hasRoom || !needsRoom);
   return (
     <Card role="table" aria-label={label} style={styles.table}>
       <View role="row" style={[styles.row, styles.shaded]}>

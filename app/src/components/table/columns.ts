@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {sumAmounts} from '@field/core/values/money';
 import {nameSortKey} from '@field/core/values/order';
 import type {Tone} from '../theme';
 
@@ -15,6 +16,8 @@ export type TableColumn<Row> = {
   isFigure?: boolean;
   /** Its share of the width; 1 by default. */
   share?: number;
+  /** Left out at a desk that is too narrow for every column. */
+  needsRoom?: boolean;
   /** Shown in a last row, for all pages together. */
   total?: string;
   /** On a phone the first column is the title, and the others are detail unless this says so. */
@@ -59,3 +62,12 @@ export const figureColumn = <Row>(
   isFigure: true,
   ...options,
 });
+
+/** Makes columns of amounts, each with the total of these rows. */
+export const summedColumns =
+  <Row>(rows: readonly Row[], format: (amount: number) => string) =>
+  (title: string, amountOf: (row: Row) => number, options?: Partial<TableColumn<Row>>) =>
+    figureColumn(title, amountOf, format, {
+      total: format(sumAmounts(rows.map(amountOf))),
+      ...options,
+    });

@@ -1,6 +1,7 @@
 export const link = {
   notLoaded: 'This could not be loaded',
   lastLoaded: 'Showing what was last loaded',
+  loadedAt: 'As of {{when}}',
   error: {
     unreachable: 'This needs a connection, and the server cannot be reached.',
     timeout: 'The connection is too slow. Try again where the signal is better.',

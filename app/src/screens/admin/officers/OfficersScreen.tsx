@@ -6,7 +6,7 @@ import {ReadState} from '../../../components/api/ReadState';
 import {Avatar} from '../../../components/Avatar';
 import {FloatingButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBook} from '../../../components/context/storeHooks';
+import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useProfile, useToday} from '../../../components/context/workspace';
 import {StatusPill} from '../../../components/Pill';
 import {whenText} from '../../../components/records/whenText';
@@ -17,6 +17,7 @@ import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../../officer/centers/meetingText';
 import {NewOfficerDialog, PasswordDialog} from './dialogs';
 import {MustUpdateNotice} from './MustUpdateNotice';
+import {isSyncOverdue} from './syncOverdue';
 import {useOfficers} from './useOfficers';
 
 const activeFirst = (a: OfficerSummary, b: OfficerSummary) =>
@@ -56,6 +57,7 @@ function OfficerCard({officer}: {officer: OfficerSummary}) {
   const {t} = useTranslation();
   const [profile, formats, today, stack] = [useProfile(), useFormats(), useToday(), useStack()];
   const {id, name, role, active, lastSyncAt} = officer;
+  const store = useStore();
   const count = useBook(book => openCentersOf(book, id).length, [id]);
   return (
     <Card dense>
@@ -68,6 +70,7 @@ function OfficerCard({officer}: {officer: OfficerSummary}) {
         onPress={() => stack.navigate('Officer', {officerId: id})}>
         <IconLine
           icon="sync"
+          tone={isSyncOverdue(officer, store.book, store.now()) ? 'warning' : undefined}
           text={
             lastSyncAt
               ? t('home.lastSync', {when: whenText(lastSyncAt, today, formats)})
