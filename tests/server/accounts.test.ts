@@ -1,4 +1,4 @@
-import {mustUpdate} from '@field/core/protocol/phones';
+import {mustUpdate, officersWhoMustUpdate} from '@field/core/protocol/phones';
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {NEW_PASSWORD_PATH} from '@field/server/auth/page';
 import {signInForm} from '@field/server/testing/signInForm';
@@ -69,6 +69,15 @@ describe("an officer's phones", () => {
     const headers = {authorization: `Bearer ${token}`, 'x-app-version': '0.2.0'};
     await (await fetch(`${url}/sync/pull`, {headers})).text();
     expect((await phones()).map(mustUpdate)).toEqual([false]);
+  });
+
+  test('an ended session of 0.1.0 stops counting once its officer has signed in again', async () => {
+    const {authorization} = await tryPassword(TEST_PASSWORD);
+    await branch.server.call(undefined, 'POST', '/auth/token', authorization);
+    branch.passDays(8);
+    expect([...officersWhoMustUpdate(await phones())]).toEqual([branch.server.officer.id]);
+    await syncedPhone();
+    expect([...officersWhoMustUpdate(await phones())]).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {sheetDrafts, submitSheet} from '@field/offline/lending/sheets';
 import {revision} from '@field/offline/store/edits';
+import {queueUpload, uploadTable} from '@field/offline/uploads/uploads';
 import {HAND_IN_MS, startSession} from '@field/server/auth/sessions';
 import {takeBackup} from '@field/server/testing/restorable';
 import {branchForEachTest, CENTER, idsOf, saved} from '../lending/branch';
@@ -140,6 +141,21 @@ test('a change that was in conflict is handed in too', async () => {
   await manage('deactivate');
   await syncer.sync();
   expect(await reviewList()).toMatchObject([{outline: {entity: 'client', op: 'update'}}]);
+});
+
+test('a lost phone hands in a file whose upload had failed', async () => {
+  const {syncer, store, uploader} = await phoneWithCash();
+  await syncer.sync();
+  const file = {name: 'card.jpg', mime: 'image/jpeg', sizeBytes: 14};
+  await store.save([queueUpload(file, {id: 'scan-of-asha', clientId: ASHA, kind: 'other'})]);
+  const upload = store.localTables.get(uploadTable, 'scan-of-asha');
+  await store.save([uploadTable.put({...upload, state: 'failed', epoch: store.pullState.epoch})]);
+  await manage('sign-out');
+  await syncer.sync();
+  const stop = uploader.start();
+  await uploader.wake().finally(stop);
+  await syncer.sync();
+  expect(await reviewList()).toMatchObject([{kind: 'lostPhone', outline: {documentId: upload.id}}]);
 });
 
 test('a phone that was off for longer than its session still hands in its cash', async () => {

@@ -37,3 +37,16 @@ export type PhoneList = z.output<typeof phoneListSchema>;
 /** Such a phone works out wrong dues for rounded or imported loans, holidays and monthly centers. */
 export const mustUpdate = ({appVersion, status, lockedAt}: PhoneSummary) =>
   appVersion === FIRST_APP_VERSION && status !== 'lost' && status !== 'signedOut' && !lockedAt;
+
+/** Release 0.1.0 is listed anew at each sign-in, so an ended session counts only if there is no other. */
+export function officersWhoMustUpdate(phones: readonly PhoneSummary[]): Set<string> {
+  const signedIn = phones.filter(({status}) => status === 'signedIn');
+  const isInUse = (phone: PhoneSummary) =>
+    signedIn.includes(phone) || signedIn.every(({officerId}) => officerId !== phone.officerId);
+  return new Set(
+    phones
+      .filter(mustUpdate)
+      .filter(isInUse)
+      .map(({officerId}) => officerId),
+  );
+}

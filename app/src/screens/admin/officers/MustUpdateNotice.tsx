@@ -1,4 +1,4 @@
-import {mustUpdate} from '@field/core/protocol/phones';
+import {officersWhoMustUpdate} from '@field/core/protocol/phones';
 import {byName} from '@field/core/values/order';
 import {useBook} from '../../../components/context/storeHooks';
 import {useIsAdmin} from '../../../components/context/workspace';
@@ -11,9 +11,9 @@ export const MustUpdateNotice = () => useIsAdmin() && <OutdatedOfficers />;
 
 function OutdatedOfficers() {
   const {t} = useTranslation();
-  const outdated = usePhones().data?.phones.filter(mustUpdate) ?? [];
+  const outdated = officersWhoMustUpdate(usePhones().data?.phones ?? []);
   const names = useBook(book => book.all('officer'), [])
-    .filter(({id, active}) => active && outdated.some(({officerId}) => officerId === id))
+    .filter(({id, active}) => active && outdated.has(id))
     .sort(byName)
     .map(({name}) => name)
     .join(', ');
