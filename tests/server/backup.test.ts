@@ -69,7 +69,11 @@ test("after last night's backup is restored, a phone brings back today's work", 
   await syncer.syncNow();
   expect(syncer.status.trouble).toBe('signIn');
   await expect(stolen.session.api.get('/officers')).rejects.toMatchObject({kind: 'signIn'});
-  expect(await restored.rows('client')).toHaveLength(1);
+  // Without a session, a phone hands in only what the server had taken before.
+  expect((await restored.rows('client')).map(row => row.id).sort()).toEqual([
+    'client-today',
+    'client-yesterday',
+  ]);
 
   await session.signIn();
   await syncUntilItHas(restored, 3);
