@@ -35,9 +35,11 @@ test.each([
   ['savingsAccount', 'create update', 'create update'],
   ['collectionSheet', 'create', 'create'],
   ['collectionEntry', 'create', 'create'],
-  ['ledgerLine', '', 'create'],
+  ['ledgerLine', 'create', 'create'],
   ['visit', 'create', 'create'],
   ['reviewItem', '', 'update'],
+  ['cashEntry', '', ''],
+  ['cashHandover', '', 'create update'],
 ])('%s: an officer may %j, and an administrator %j', (entity, ...allowed) => {
   const opsOf = role =>
     ALL.split(' ')

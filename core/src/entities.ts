@@ -2,6 +2,8 @@ import type {z} from 'zod';
 import {Book} from './records/book';
 import {address} from './clients/address';
 import {branchSettings} from './branch/branchSettings';
+import {cashEntry} from './cash/cashEntry';
+import {cashHandover} from './cash/cashHandover';
 import {center} from './centers/center';
 import {client} from './clients/client';
 import {collectionEntry} from './collections/collectionEntry';
@@ -39,6 +41,8 @@ const entities = {
   ledgerLine,
   visit,
   reviewItem,
+  cashEntry,
+  cashHandover,
 };
 
 type RecordsOf<Listed> = {

@@ -1,3 +1,4 @@
+import {receiptNumberOf} from '@field/core/cash/receiptNumber';
 import {ENTITY_NAMES} from '@field/core/entities';
 import {endSession, signInOn, startSession} from '@field/server/auth/sessions';
 import {TEST_PASSWORD} from '@field/server/testing/testServer';
@@ -97,6 +98,11 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
     ({records}) => [`/reports/sheets/${records.collectionSheet}/entries`],
   ],
   'GET /reports/collections': [ADMIN, () => ['/reports/collections?from=2027-01-01&to=2027-12-01']],
+  'GET /reports/cash': [ADMIN, () => ['/reports/cash']],
+  'GET /reports/receipts/{number}': [
+    ADMIN,
+    ({records}) => [`/reports/receipts/${receiptNumberOf(records.collectionEntry)}`],
+  ],
   'POST /documents': [
     {otherCenter: 404, otherBranch: 404},
     ({records}) => ['/documents', documentForm({clientId: records.client})],
@@ -137,9 +143,11 @@ const OFFICER_MAY = {
   savingsAccount: ['create', 'update'],
   collectionSheet: ['create'],
   collectionEntry: ['create'],
-  ledgerLine: [],
+  ledgerLine: ['create'],
   visit: ['create'],
   reviewItem: [],
+  cashEntry: [],
+  cashHandover: [],
 };
 
 test('the tables cover every route and entity', async () => {
@@ -225,7 +233,13 @@ test.each(Object.entries(ROUTES))('%s refuses outsiders', async (route, [refused
 });
 
 test("another branch's lists hold nothing of this one", async () => {
-  for (const route of ['GET /officers', 'GET /reports/collections', 'GET /sync/pull']) {
+  for (const route of [
+    'GET /officers',
+    'GET /reports/collections',
+    'GET /reports/cash',
+    'GET /reports/receipts/{number}',
+    'GET /sync/pull',
+  ]) {
     const [path] = ROUTES[route][1](branch);
     const mentionsOfficer = async (caller: string) =>
       JSON.stringify((await call(branch.server.url, callers[caller], 'GET', path)).body).includes(

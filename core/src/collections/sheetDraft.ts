@@ -9,7 +9,13 @@ import {parseAmount, sumAmounts, toTypedAmount} from '../values/money';
 import {wasDisbursed} from '../lending/dues';
 import {activeSavingsOf} from '../lending/savings';
 import {absentClients, generateRows, type RowFigures, type SheetRow, sheetRowSchema} from './sheet';
-import {loanDueAt, type PhoneFacts, type SheetSetting} from './sheetDues';
+import {
+  cashCountedBy,
+  loanDueAt,
+  type PhoneFacts,
+  type SheetSetting,
+  type UnpostedCash,
+} from './sheetDues';
 
 export const AMOUNT_COLUMNS = ['collected', 'savings'] as const;
 export type AmountColumn = (typeof AMOUNT_COLUMNS)[number];
@@ -113,6 +119,37 @@ export function paidSince(row: SheetRow, setting: SheetSetting): number {
   const loan = setting.book.get('loanAccount', row.loanAccountId);
   if (!loan || !wasDisbursed(loan)) return 0;
   return sumAmounts([row.dueAmount, -loanDueAt(loan, setting).dueAmount]);
+}
+
+/**
+ * A row that asks only for the rest, once this cash is paid outside the meeting. The setting's book
+ * does not have the payment yet. Amounts that the officer has typed stay as they are.
+ */
+export function afterPayment(
+  row: DraftRow,
+  cash: UnpostedCash,
+  setting: SheetSetting,
+  branch: Branch,
+): DraftRow {
+  const less = (amount: number, paid: number) => Math.max(0, sumAmounts([amount, -paid]));
+  const withCash = {...setting, unsubmitted: [...(setting.unsubmitted ?? []), cash]};
+  const repaid = less(paidSince(row, withCash), Math.max(0, paidSince(row, setting)));
+  const {loanAccountId, savingsAccountId} = row;
+  const rest = {
+    ...row,
+    dueAmount: less(row.dueAmount, repaid),
+    arrearsAmount: less(row.arrearsAmount, repaid),
+    outstanding: less(
+      row.outstanding,
+      cashCountedBy({loanAccountId}, setting.date, [{...cash, savingsAmount: 0}]),
+    ),
+    savingsDue: less(
+      row.savingsDue,
+      cashCountedBy({savingsAccountId}, setting.date, [{...cash, collectedAmount: 0}]),
+    ),
+    prefilled: prefilledOf(row, branch),
+  };
+  return withAttendance([rest], row.clientId, row.attended, branch)[0] ?? rest;
 }
 
 const readAmount = (text: string, branch: Branch): Parsed<number> =>

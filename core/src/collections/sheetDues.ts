@@ -64,7 +64,7 @@ export const cashCountedBy = (row: Accounts, date: IsoDate, unposted: readonly U
   );
 
 export function savingsDueAt(
-  {id, clientId, meetingAmount = 0}: SavingsAccount,
+  {id, clientId, meetingAmount = 0, lastDeposit}: SavingsAccount,
   setting: SheetSetting,
 ) {
   const taken = cashCountedBy(
@@ -72,5 +72,6 @@ export function savingsDueAt(
     setting.date,
     unpostedCashOf(clientId, setting),
   );
-  return Math.max(0, sumAmounts([meetingAmount, -taken]));
+  const deposited = lastDeposit?.date === setting.date ? lastDeposit.amount : 0;
+  return Math.max(0, sumAmounts([meetingAmount, -taken, -deposited]));
 }

@@ -64,6 +64,22 @@ export function postableAmounts(book: Book, row: CollectionEntry) {
   };
 }
 
+/** What is left of a row once those amounts are posted, and why it goes to review. */
+export function remainderOfRow(
+  row: CollectionEntry,
+  posted: ReturnType<typeof postableAmounts>,
+  book: Book,
+) {
+  const rest = {
+    collectedAmount: sumAmounts([row.collectedAmount, -posted.loanAmount]),
+    savingsAmount: sumAmounts([row.savingsAmount, -posted.savingsAmount]),
+  };
+  if (cashOf(rest) === 0) return undefined;
+  const isOverpaid =
+    rest.savingsAmount === 0 && book.get('loanAccount', row.loanAccountId)?.disbursedOn;
+  return {kind: isOverpaid ? 'overpayment' : 'staleRow', row: {...row, ...rest}} as const;
+}
+
 function servesClient({book, actor}: Context, clientId: string) {
   const client = book.get('client', clientId);
   if (!client || client.status === 'closed') return false;
@@ -76,7 +92,7 @@ function holdRow(kind: ReviewItem['kind'], change: Change, row: CollectionEntry,
 }
 
 /** Why none of a row's cash may be posted unseen, if so. */
-function doubtAbout(row: CollectionEntry, date: IsoDate, context: Context) {
+export function doubtAbout(row: CollectionEntry, date: IsoDate, context: Context) {
   const {book, actor, onServer} = context;
   if (!servesClient(context, row.clientId)) return 'staleRow';
   // Until the server has held it, the phone counts the cash, so that it is not asked for again.
@@ -95,7 +111,8 @@ export function postEntry(row: CollectionEntry, change: Change, context: Context
   const doubt = doubtAbout(row, sheet.meetingDate, context);
   if (doubt) return holdRow(doubt, change, row, context);
 
-  const {loanAmount, savingsAmount, savingsAccountId} = postableAmounts(book, row);
+  const postable = postableAmounts(book, row);
+  const {loanAmount, savingsAmount, savingsAccountId} = postable;
   if (loanAmount > 0 || savingsAmount > 0) {
     postLine(context, {
       id: row.id,
@@ -107,14 +124,8 @@ export function postEntry(row: CollectionEntry, change: Change, context: Context
       ...(savingsAmount > 0 && {savingsAccountId, savingsAmount}),
     });
   }
-  const rest = {
-    collectedAmount: sumAmounts([row.collectedAmount, -loanAmount]),
-    savingsAmount: sumAmounts([row.savingsAmount, -savingsAmount]),
-  };
-  if (cashOf(rest) === 0) return;
-  const isOverpaid =
-    rest.savingsAmount === 0 && book.get('loanAccount', row.loanAccountId)?.disbursedOn;
-  holdRow(isOverpaid ? 'overpayment' : 'staleRow', change, {...row, ...rest}, context);
+  const rest = remainderOfRow(row, postable, book);
+  if (rest) holdRow(rest.kind, change, rest.row, context);
 }
 
 /** Takes in a submitted row. That of a duplicate sheet is posted only if the first lacks its client. */

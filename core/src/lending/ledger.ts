@@ -8,6 +8,7 @@ import {dayOf, type IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
 import {balancesAfter, payableOn, recoveryIn} from './balances';
+import {referenceKeyOf} from './payment';
 import {savingsAccountFor} from './savings';
 
 export type NewLine = Omit<LedgerLine, 'version' | 'postedOn' | 'officerId'> & {officerId?: string};
@@ -32,6 +33,7 @@ export function writeLine(context: Context, line: NewLine): void {
     ...line,
     ...(savings && {savingsAccountId: savings.id}),
     ...(recoveredAmount && {recoveredAmount}),
+    ...(line.reference && {referenceKey: referenceKeyOf(line.reference)}),
     version: 1,
     postedOn: postingDay(context),
     sequence,
@@ -71,6 +73,11 @@ export function linesOfEntry(book: Book, entryId: string): LedgerLine[] {
 /** Asks by id first, which a phone can answer without reading its history. */
 export const isRowPosted = (book: Book, entryId: string): boolean =>
   book.get('ledgerLine', entryId) !== undefined && linesOfEntry(book, entryId).length > 0;
+
+export const reversalKey = (lineId: string) => `reverses:${lineId}`;
+
+export const isReversed = (book: Book, {id}: Pick<LedgerLine, 'id'>) =>
+  book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0;
 
 /** It keeps the original's date, center and officer, so that the day's totals come out right. */
 export const reversalOf = (

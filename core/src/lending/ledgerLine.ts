@@ -1,13 +1,30 @@
 import {z} from 'zod';
 import {isNonCash, NON_CASH_KINDS} from './balances';
-import {checkBalances, entryIdOf, type NewLine, reversalOf, writeLine} from './ledger';
+import {checkBalances, entryIdOf, type NewLine, reversalKey, reversalOf, writeLine} from './ledger';
+import {PAYMENT_METHODS} from './payment';
+import {
+  checkMethod,
+  checkNamesAccounts,
+  checkPaymentDate,
+  holdsExcess,
+  isOfficersPayment,
+  noteDeposit,
+  postOrHoldPayment,
+} from './paymentRules';
 import {checkRelief, withWriteOffAmount} from './relief';
 import {noteCorrection} from '../collections/sheetAmendments';
 import type {Problem} from '../problems/problem';
 import {dayOf} from '../values/dates';
 import {ofClient} from '../ownership';
 import {checkNotFuture, type Context, type Entity, type Step} from '../records/entity';
-import {amountField, dateField, idField, lineField, type Stored} from '../records/fields';
+import {
+  amountField,
+  dateField,
+  idField,
+  labelField,
+  lineField,
+  type Stored,
+} from '../records/fields';
 
 const LEDGER_KINDS = [
   'disbursement',
@@ -35,6 +52,9 @@ export const ledgerLineSchema = z.object({
   /** The reversed line whose right amounts this one posts. */
   correctsId: idField.optional(),
   reason: lineField.optional(),
+  /** Of a payment. One that has none is cash. */
+  method: z.enum(PAYMENT_METHODS).optional(),
+  reference: labelField.optional(),
 });
 
 /** `centerId` and `officerId` say whose collection totals the line counts towards. */
@@ -44,6 +64,9 @@ const derived = z.object({
   recoveredAmount: amountField.optional(),
   /** The entry whose cash this is, where the line does not have that entry's id. */
   heldFromId: idField.optional(),
+  referenceKey: z.string().optional(),
+  /** It is in no officer's cash in hand: an administrator posted it, or it is of cash from 0.1.0. */
+  isBranchCash: z.boolean().optional(),
   centerId: idField.optional(),
   officerId: idField,
   /** The day on which the server took it. */
@@ -107,15 +130,26 @@ function firstDayToCheck(
   return onServer || day < today ? day : undefined;
 }
 
-function check({record}: Step<LedgerLine>, context: Context): Problem | undefined {
+function check({change, record}: Step<LedgerLine>, context: Context): Problem | undefined {
   const {kind, reason} = record;
   if (kind === 'collection' || kind === 'disbursement') return {code: 'forbidden', field: 'kind'};
-  const needsReason = kind !== 'withdrawal' && kind !== 'opening';
+  const isOfficers = isOfficersPayment(change, context);
+  const needsReason = kind !== 'withdrawal' && kind !== 'opening' && !isOfficers;
   if (needsReason && !reason) return {code: 'required', field: 'reason'};
+  return (
+    (isOfficers ? checkPaymentDate(record, context) : undefined) ??
+    checkMethod(change, context.book) ??
+    (holdsExcess(change, context)
+      ? checkNamesAccounts({...change.payload})
+      : checkPosting(record, context))
+  );
+}
+
+function checkPosting(record: LedgerLine, context: Context): Problem | undefined {
   if (context.book.get('client', record.clientId)?.status === 'closed') {
     return {code: 'clientNotActive'};
   }
-  const checkKind = kind === 'reversal' ? checkReversal : checkMovement;
+  const checkKind = record.kind === 'reversal' ? checkReversal : checkMovement;
   const date = firstDayToCheck(record, context);
   return (
     checkKind(record, context) ??
@@ -125,17 +159,18 @@ function check({record}: Step<LedgerLine>, context: Context): Problem | undefine
 }
 
 /**
- * A correction stays the cash of the officer, center and sheet row that it mends. That of a line
- * which moved no cash keeps its kind, whichever it names.
+ * A correction stays the cash of the officer, center and sheet row that it mends, and keeps its
+ * method. That of a line which moved no cash keeps its kind, whichever it names.
  */
 function originOf(corrected: LedgerLine | undefined) {
   if (!corrected) return undefined;
-  const {centerId, officerId, kind} = corrected;
+  const {centerId, officerId, kind, method, reference} = corrected;
   const heldFromId = entryIdOf(corrected);
   return {
     centerId,
     officerId,
     ...(heldFromId && {heldFromId}),
+    ...(reference && {method, reference}),
     ...(isNonCash(corrected) && {kind}),
   };
 }
@@ -167,7 +202,18 @@ export const ledgerLine: Entity<LedgerLine> = {
   schema: ledgerLineSchema,
   derived,
   parent: ofClient,
-  rights: {admin: {create: true}},
+  rights: {
+    admin: {create: true},
+    officer: {
+      create: true,
+      createsOnly: {
+        kind: 'payment',
+        reversesId: undefined,
+        reversesKind: undefined,
+        correctsId: undefined,
+      },
+    },
+  },
   references: {
     clientId: 'client',
     loanAccountId: 'loanAccount',
@@ -176,9 +222,8 @@ export const ledgerLine: Entity<LedgerLine> = {
   uniqueKey: ({id, reversesId}) => (reversesId ? reversalKey(reversesId) : id),
   check,
   effects(step, context) {
-    post(step, context);
+    (holdsExcess(step.change, context) ? postOrHoldPayment : post)(step, context);
     noteCorrection(step.record, context);
+    noteDeposit(step.record.id, context.book);
   },
 };
-
-export const reversalKey = (lineId: string) => `reverses:${lineId}`;

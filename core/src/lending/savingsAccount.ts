@@ -3,7 +3,7 @@ import {openSavingsOf} from './savings';
 import {checkNoCashOnOpenSheet} from '../collections/unpostedCash';
 import {ofClient} from '../ownership';
 import {type Entity, forBothRoles} from '../records/entity';
-import {amountField, idField, instantField, type Stored} from '../records/fields';
+import {amountField, idField, instantField, jsonField, type Stored} from '../records/fields';
 
 export const savingsAccountSchema = z.object({
   clientId: idField,
@@ -16,6 +16,8 @@ const derived = z.object({
   balance: amountField,
   openedAt: instantField.optional(),
   lastSequence: z.int().optional(),
+  /** The latest day's deposits outside a meeting, which that day's sheet does not ask for again. */
+  lastDeposit: jsonField<{date: string; amount: number}>().optional(),
   /** One opened beside an active one is kept only as a tombstone that points its money there. */
   mergedInto: idField.optional(),
 });

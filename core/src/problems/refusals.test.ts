@@ -71,6 +71,9 @@ const line = (id, fields) =>
 const payment = fields => line('line-paid', {...ASHA, ...fields});
 const reversal = (id, reversesId) =>
   line(id, {clientId: ASHA.clientId, kind: 'reversal', reversesId});
+const BY_MOBILE = {loanAmount: 1, method: 'mobileMoney', reference: 'QK7'};
+const handover = fields =>
+  create('cashHandover', 'handover-1', {officerId: OFFICER.id, amount: 50, date: TODAY, ...fields});
 const decision = (id, status) => update('reviewItem', id, {status, reason: 'Checked'});
 
 /** Bina, who has no savings account, pays 200 more than she owes. */
@@ -335,6 +338,15 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
       const [row] = newDraft(book, BRANCH, CENTER, TODAY).rows;
       return checkRow({...row, collected: '1000.01'}, BRANCH).problems[0]?.code;
     },
+  ],
+  ['notToday', branch => branch.attempt([payment({date: NEXT_WEEK})], {actor: OFFICER}).code],
+  ['referenceWithCash', saving(payment({loanAmount: 1, reference: 'QK7'}))],
+  ['referenceUsed', saving(payment(BY_MOBILE), line('line-again', {...ASHA, ...BY_MOBILE}))],
+  ['nothingToPost', saving(handover({amount: 0})), 'a handover'],
+  ['inTheFuture', saving(handover({date: NEXT_WEEK})), 'a handover'],
+  [
+    'correctionNeedsNote',
+    saving(handover({note: 'Friday'}), update('cashHandover', 'handover-1', {amount: 5})),
   ],
   ['sheetClosed', saving(...sheetOf(TODAY, ASHA))],
   ['repeatedRow', saving(sheetOf(TODAY, ASHA, ASHA))],

@@ -1,3 +1,4 @@
+import {cashTexts} from './cashTexts';
 import {clientFormTexts} from './clientFormTexts';
 import {fileTexts} from './fileTexts';
 import {loanTexts} from './loanTexts';
@@ -8,6 +9,7 @@ import {valueTexts} from './valueTexts';
 export const problemTexts = {
   ...valueTexts,
   ...ruleTexts,
+  ...cashTexts,
   ...loanTexts,
   ...fileTexts,
   ...clientFormTexts,

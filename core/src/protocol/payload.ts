@@ -76,7 +76,12 @@ export function checkRights(
   role: Role,
   current: AnyRecord | undefined,
 ): Problem | undefined {
-  if (!entityOf(entity).rights[role]?.[op]) return {code: 'forbidden'};
+  const rights = entityOf(entity).rights[role];
+  if (!rights?.[op]) return {code: 'forbidden'};
+  if (op === 'create' && payload) {
+    const [field] = Object.keys(changedFields({...rights.createsOnly}, payload));
+    if (field) return {code: 'forbidden', field};
+  }
   if (op !== 'update') return undefined;
   const allowed = updatableFields(entity, role);
   const changed = Object.keys(changedFields(payload ?? {}, current ?? {}));

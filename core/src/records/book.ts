@@ -101,6 +101,10 @@ export class Book {
   }
 }
 
+/** A layer's own records of one entity, tombstones included. */
+export const writtenIn = <Name extends EntityName>(layer: Book, entity: Name) =>
+  [...(new Map(layer.ownRecords()).get(entity)?.values() ?? [])] as Records[Name][];
+
 /** A copy with these fields set, and without those given as `null` or `undefined`. */
 export function withFields(record: AnyRecord, fields: object): AnyRecord {
   const merged: AnyRecord = {...record};

@@ -36,6 +36,8 @@ export type Refusal = Problem & {rival?: AnyRecord};
 
 export type Rights<Data> = {
   create?: true;
+  /** The values that a new record must have, with `undefined` for fields that it must lack. */
+  createsOnly?: Fields;
   update?: readonly (keyof Data & string)[];
   delete?: true;
 };

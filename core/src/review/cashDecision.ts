@@ -1,14 +1,13 @@
 import type {Book} from '../records/book';
 import type {CollectionEntry} from '../collections/collectionEntry';
 import type {Context} from '../records/entity';
-import {type LedgerLine, reversalKey} from '../lending/ledgerLine';
 import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
 import {markCashInReview} from './cashInReview';
 import {owedBy} from '../lending/dues';
 import {activeSavingsOf} from '../lending/savings';
-import {linesOfEntry} from '../lending/ledger';
+import {isReversed, linesOfEntry} from '../lending/ledger';
 import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from '../collections/rowCash';
 import {
   amendmentsOf,
@@ -16,9 +15,6 @@ import {
   cashOfLines,
   rowAmendmentId,
 } from '../collections/sheetAmendments';
-
-const isReversed = (book: Book, {id}: LedgerLine) =>
-  book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0;
 
 export const standingLinesOf = (book: Book, row: CollectionEntry) =>
   linesOfEntry(book, row.id).filter(line => !isReversed(book, line));
@@ -54,6 +50,7 @@ export function checkCashDecision(
 ): Problem | undefined {
   const takesSecondSheet = item.kind === 'differingRow' && item.status === 'applied';
   if (item.countBoth && !takesSecondSheet) return {code: 'invalid', field: 'countBoth'};
+  if (item.stillOwed && item.status !== 'dismissed') return {code: 'invalid', field: 'stillOwed'};
   const [payer] = rowsCreatedBy(item.work);
   if (!onServer || !payer || item.kind !== 'differingRow') return undefined;
   const now = seenFieldsOf(book, payer);

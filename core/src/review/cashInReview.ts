@@ -15,6 +15,7 @@ import {
   sumCash,
   totalCashOf,
 } from '../collections/rowCash';
+import {asRow, paymentsCreatedBy} from '../lending/payment';
 import {openSavingsOf, savingsAccountFor} from '../lending/savings';
 import type {UnpostedCash} from '../collections/sheetDues';
 
@@ -39,7 +40,23 @@ function beyond(rows: CollectionEntry[], counted: Cash): CollectionEntry[] {
   }));
 }
 
-function sheetOf({work}: ReviewItem, sheetId: string, book: Book) {
+export const mayRepeatSheet = (item: ReviewItem) => holdsUnit(item) || item.kind === 'differingRow';
+
+/** The rows in some work, and its payments in the same shape. */
+export const cashRowsIn = (work?: readonly Change[]) => [
+  ...rowsCreatedBy(work),
+  ...paymentsCreatedBy(work).map(asRow),
+];
+
+const unposted = (row: CollectionEntry, date: string, book: Book): UnpostedCash => ({
+  date,
+  loanAccountId: row.loanAccountId,
+  savingsAccountId: savingsAccountFor(book, row.savingsAccountId)?.id,
+  collectedAmount: row.collectedAmount,
+  savingsAmount: row.savingsAmount,
+});
+
+export function sheetOfHeld({work}: ReviewItem, sheetId: string, book: Book) {
   const held = work?.find(each => each.entity === 'collectionSheet' && each.recordId === sheetId);
   return (held?.payload as CollectionSheet | undefined) ?? book.get('collectionSheet', sheetId);
 }
@@ -48,12 +65,15 @@ function heldFor(clientId: string, items: ReviewItem[], book: Book): UnpostedCas
   // Sheets of one meeting tell of the same cash, so only the one with the most counts.
   const claims = new Map<string, UnpostedCash[]>();
   for (const item of items) {
-    const rows = rowsCreatedBy(item.work?.filter(({payload}) => payload?.clientId === clientId));
+    const work = item.work?.filter(({payload}) => payload?.clientId === clientId);
+    const payments = paymentsCreatedBy(work).map(each => unposted(asRow(each), each.date, book));
+    claims.set(`payments:${item.id}`, payments);
+    const rows = rowsCreatedBy(work);
     for (const sheetId of new Set(rows.map(row => row.sheetId))) {
-      const sheet = sheetOf(item, sheetId, book);
+      const sheet = sheetOfHeld(item, sheetId, book);
       if (!sheet) continue;
       const {centerId, meetingDate: date} = sheet;
-      const mayRepeat = holdsUnit(item) || item.kind === 'differingRow';
+      const mayRepeat = mayRepeatSheet(item);
       const first = mayRepeat && sheetOn(book, centerId, date);
       const counted = sumCash(first ? rowsOfPayer(book, {sheetId: first.id, clientId}) : []);
       const claim = beyond(
@@ -61,13 +81,7 @@ function heldFor(clientId: string, items: ReviewItem[], book: Book): UnpostedCas
         counted,
       )
         .filter(row => cashOf(row) > 0)
-        .map(({loanAccountId, savingsAccountId, collectedAmount, savingsAmount}) => ({
-          date,
-          loanAccountId,
-          savingsAccountId: savingsAccountFor(book, savingsAccountId)?.id,
-          collectedAmount,
-          savingsAmount,
-        }));
+        .map(row => unposted(row, date, book));
       const key = mayRepeat ? sheetKey(centerId, date) : item.id;
       if (totalCashOf(claim) > totalCashOf(claims.get(key) ?? [])) claims.set(key, claim);
     }
@@ -80,7 +94,7 @@ function heldFor(clientId: string, items: ReviewItem[], book: Book): UnpostedCas
  * next finds it. Only the server has every review item.
  */
 export function markCashInReview(work: readonly Change[] | undefined, {book, onServer}: Context) {
-  const clientIds = new Set(rowsCreatedBy(work).map(row => row.clientId));
+  const clientIds = new Set(cashRowsIn(work).map(row => row.clientId));
   if (!onServer || clientIds.size === 0) return;
   const open = book.find('reviewItem', 'status', 'open').sort((a, b) => (a.id < b.id ? -1 : 1));
   for (const clientId of clientIds) {

@@ -7,7 +7,9 @@ import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
 import {figuresOf, postedCashOf, standingLinesOf} from './cashDecision';
 import {markCashInReview} from './cashInReview';
-import {checkBalances, postingDay, postLine, reversalOf} from '../lending/ledger';
+import {checkBalances, type NewLine, postingDay, postLine, reversalOf} from '../lending/ledger';
+import type {LedgerLine} from '../lending/ledgerLine';
+import {asRow, paymentsCreatedBy} from '../lending/payment';
 import {cashOf, type Payer, rowsCreatedBy, rowsOfPayer, sumCash} from '../collections/rowCash';
 import {openSavingsOf} from '../lending/savings';
 import {
@@ -21,17 +23,21 @@ import {postableAmounts, setRowsOfPayer, sharesAccount} from '../collections/she
 /** `rows` are those that the item holds, all of one payer. */
 type Decision = {item: ReviewItem; payer: Payer; rows: CollectionEntry[]; newId: NewId};
 
+type Origin = Pick<
+  NewLine,
+  'id' | 'kind' | 'date' | 'centerId' | 'heldFromId' | 'method' | 'reference'
+>;
+
 /** Held cash pays the loan as far as it is owed, and the rest goes into the client's savings. */
-function postCash(
+function postHeld(
   row: CollectionEntry,
-  lineId: string,
+  origin: Origin,
   {officerId, reason}: ReviewItem,
   context: Context,
 ): Problem | undefined {
   const {book} = context;
-  const sheet = book.get('collectionSheet', row.sheetId);
   const client = book.get('client', row.clientId);
-  if (!sheet || !client) return {code: 'notFound'};
+  if (!client) return {code: 'notFound'};
   if (cashOf(row) === 0) return undefined;
   const {loanAmount, savingsAccountId = openSavingsOf(book, client.id)?.id} = postableAmounts(
     book,
@@ -41,21 +47,37 @@ function postCash(
   if (client.status === 'closed' || (savingsAmount > 0 && !savingsAccountId)) {
     return {code: 'noAccountForCash'};
   }
-  const {meetingDate} = sheet;
-  const {disbursedOn = meetingDate} = book.get('loanAccount', row.loanAccountId) ?? {};
+  const {date} = origin;
+  const {disbursedOn = date} = book.get('loanAccount', row.loanAccountId) ?? {};
   postLine(context, {
-    id: lineId,
-    kind: 'collection',
+    ...origin,
     clientId: client.id,
-    centerId: sheet.centerId,
     officerId,
-    date: loanAmount > 0 && meetingDate < disbursedOn ? disbursedOn : meetingDate,
+    date: loanAmount > 0 && date < disbursedOn ? disbursedOn : date,
     reason,
-    ...(lineId !== row.id && {heldFromId: row.id}),
     ...(loanAmount > 0 && {loanAccountId: row.loanAccountId, loanAmount}),
     ...(savingsAmount > 0 && {savingsAccountId, savingsAmount}),
   });
   return undefined;
+}
+
+function postCash(
+  row: CollectionEntry,
+  id: string,
+  item: ReviewItem,
+  context: Context,
+): Problem | undefined {
+  const sheet = context.book.get('collectionSheet', row.sheetId);
+  if (!sheet) return {code: 'notFound'};
+  const {centerId, meetingDate: date} = sheet;
+  const origin = {id, centerId, date, ...(id !== row.id && {heldFromId: row.id})};
+  return postHeld(row, {...origin, kind: 'collection'}, item, context);
+}
+
+function postPayment(payment: LedgerLine, item: ReviewItem, context: Context) {
+  const {id, kind, date, method, reference} = payment;
+  const origin = {id, kind, date, ...(reference && {method, reference})};
+  return postHeld(asRow(payment), origin, item, context);
 }
 
 const postRows = (rows: CollectionEntry[], item: ReviewItem, context: Context) =>
@@ -128,6 +150,8 @@ export function applyHeldCash(
 ): Problem | undefined {
   const {book} = context;
   const {kind, reason, work} = item;
+  const [payment] = paymentsCreatedBy(work);
+  if (payment) return postPayment(payment, item, context);
   const rows = rowsCreatedBy(work).map(row => ({...row, postedOn: postingDay(context)}));
   const [payer] = rows;
   if (!payer) return undefined;

@@ -4,7 +4,11 @@ import type {Change} from '../records/change';
 import type {Context} from '../records/entity';
 import {holdForReview} from './reviewItem';
 import type {Problem} from '../problems/problem';
+import {isNewPayment} from '../lending/payment';
 import {clientIdOf, type HeldChange, type UnitKind} from './heldChanges';
+
+const mayLeaveCash = (change: Change) =>
+  change.entity === 'collectionEntry' || isNewPayment(change);
 
 /** Why a unit is refused although it, or with `isHeld` false a row of it, might go to review. */
 export function checkCanHold(
@@ -17,7 +21,7 @@ export function checkCanHold(
   if (decision) return {change: decision, problem: {code: 'forbidden'}};
   // A review item takes its change's id, which is unique only for one officer.
   const [taken] = unit.filter(
-    ({id, entity}) => (isHeld || entity === 'collectionEntry') && book.get('reviewItem', id),
+    change => (isHeld || mayLeaveCash(change)) && book.get('reviewItem', change.id),
   );
   return taken && {change: taken, problem: {code: 'idTaken'}};
 }
@@ -36,8 +40,8 @@ export function holdUnit(
 }
 
 /** Whether an applied change left some of its cash in review. */
-export const leftCashInReview = ({id, entity}: Change, book: Book) =>
-  entity === 'collectionEntry' && book.get('reviewItem', id) !== undefined;
+export const leftCashInReview = (change: Change, book: Book) =>
+  mayLeaveCash(change) && book.get('reviewItem', change.id) !== undefined;
 
 /** A row as an officer may pull it: the officer may have lost access to held work since. */
 export function withoutHeldChanges(row: Row): Row {

@@ -1,7 +1,6 @@
-import {Book} from '../records/book';
+import {Book, writtenIn} from '../records/book';
 import type {NewId} from '../records/ids';
 import type {Context} from '../records/entity';
-import type {EntityName, Records} from '../records/record';
 import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
 import {sumAmounts} from '../values/money';
@@ -23,9 +22,6 @@ export function previewOf(items: readonly ReviewItem[], newId: NewId, context: C
   }
   return preview;
 }
-
-const writtenIn = <Name extends EntityName>(layer: Book, entity: Name) =>
-  [...(new Map(layer.ownRecords()).get(entity)?.values() ?? [])] as Records[Name][];
 
 /** Where a held sheet's cash would go, by the preview of that sheet alone. */
 export function destinationsOf({work}: ReviewItem, {book}: Preview) {

@@ -47,7 +47,7 @@ export function release(item: ReviewItem, newId: NewId, decided: Context): Relea
   if (!holdsUnit(item)) return {steps: [], problem: applyHeldCash(item, newId, decided)};
   const {officerId: id, at} = item;
   const today = dayOf(at, decided.branch.timeZone);
-  return releaseUnit(item, {...decided, actor: {id, role: 'admin'}, at, today});
+  return releaseUnit(item, {...decided, actor: {id, role: 'admin'}, at, today, isReleased: true});
 }
 
 /**

@@ -34,6 +34,8 @@ export const reviewItemSchema = z.object({
   reason: lineField.optional(),
   /** Applies differing rows beside the first sheet's, and not in their place. */
   countBoth: z.boolean().optional(),
+  /** With a dismissal: whether the officer must still hand in the cash that is not posted. */
+  stillOwed: z.boolean().optional(),
   /** What the decision on differing rows was based on: the client's posted cash and balances. */
   seenPosted: amountField.optional(),
   seenOwed: amountField.optional(),
@@ -47,9 +49,11 @@ const derived = z.object({
   /** What is held. Only administrators receive it: its officer may have lost access since. */
   work: jsonField<HeldChange[]>().optional(),
   outline: jsonField<Outline>().optional(),
-  /** For a row of a sheet: which one, and how much of its cash is held. */
+  /** For a sheet's row or a payment: which one, and how much of its cash is held. */
   entryId: idField.optional(),
   heldAmount: amountField.optional(),
+  /** What the item adds to its officer's cash in hand. One that 0.1.0 stored has none. */
+  countedCash: amountField.optional(),
   decidedBy: idField.optional(),
   decidedAt: instantField.optional(),
 });

@@ -1,3 +1,4 @@
+import {receiptRecords} from '../reports/cash';
 import {collectionReport} from '../reports/collections';
 
 /**
@@ -7,4 +8,5 @@ import {collectionReport} from '../reports/collections';
 // prettier-ignore
 export const JOBS = {
   collectionReport,
+  receiptRecords,
 };

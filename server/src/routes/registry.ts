@@ -1,3 +1,4 @@
+import {cashRoutes} from './cash';
 import {documentRoutes} from './documents';
 import {historyRoutes} from './history';
 import {officerRoutes} from './officers';
@@ -24,4 +25,5 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   documentRoutes,
   trackRoutes,
   reportRoutes,
+  cashRoutes,
 ];

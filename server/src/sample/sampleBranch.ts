@@ -2,6 +2,7 @@ import type {Branch, Role} from '@field/core/branch/branch';
 import {createRandom, type Random} from '@field/core/testing/random';
 import {addDaysTo, DAY_MS, dayOf, type IsoDate, weekdayOf} from '@field/core/values/dates';
 import {addBranch, withBranchLock} from '../store/branches';
+import {selectCashReport} from '../reports/cash';
 import type {Database} from '../store/database';
 import {saveOfficer} from '../auth/saveOfficer';
 import {SampleAuthor, seededIds} from './author';
@@ -133,5 +134,11 @@ export async function addSampleBranch(
     }
     await pushAll(daysAgo(days), officer, colleague);
   }
+  for (const {officerId, cashInHand: amount} of (await selectCashReport(database.db, branch.id))
+    .officers) {
+    const date = addDaysTo(today, -1);
+    if (amount > 0) admin.startUnit().create('cashHandover', {officerId, amount, date});
+  }
+  await admin.push(daysAgo(1));
   return {branch, officers};
 }

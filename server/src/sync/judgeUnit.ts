@@ -7,6 +7,7 @@ import {checkRights, replacesOnlyWhatWasSeen} from '@field/core/protocol/payload
 import type {Context, Refusal} from '@field/core/records/entity';
 import type {AnyRecord, EntityName, Fields} from '@field/core/records/record';
 import {referencesIn} from '@field/core/records/entity';
+import {enterCash} from '@field/core/cash/enterCash';
 import {entityOf} from '@field/core/entities';
 import {isUnsubmittedSheet, type UnitKind} from '@field/core/review/heldChanges';
 import {checkCanHold, holdUnit, leftCashInReview} from '@field/core/review/hold';
@@ -179,5 +180,7 @@ export function judgeUnit(
   const today = dayOf(at, branch.timeZone);
   const book = new Book(before);
   const context = {book, branch, actor: caller, at, today, receivedAt, onServer: true};
-  return (mustHold ? hold : apply)(unit, context, pushContext);
+  const verdict = (mustHold ? hold : apply)(unit, context, pushContext);
+  if (!verdict.failure) enterCash(unit, before, context, seededIds);
+  return verdict;
 }

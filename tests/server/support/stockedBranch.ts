@@ -26,6 +26,7 @@ export const RECORDS = {
   visit: 'visit-one',
   // Opened by the overpayment in `entry-one`, whose change has this id.
   reviewItem: 'change-sheet-1',
+  cashHandover: 'record-stock',
 };
 
 export type StockedBranch = Awaited<ReturnType<typeof openStockedBranch>>;
@@ -108,6 +109,13 @@ export async function openStockedBranch() {
         ...pin,
       }),
       reviewItem: one('reviewItem', {status: 'open'}),
+      cashEntry: one('cashEntry', {officerId: server.officer.id, amount: 5}),
+      cashHandover: one('cashHandover', {
+        officerId: server.officer.id,
+        amount: 5,
+        date,
+        note: 'Friday',
+      }),
     };
   }
 
@@ -131,6 +139,14 @@ export async function openStockedBranch() {
     ),
   ];
   expectOk(await push(server.url, server.officer, changes));
-  expectOk(await push(server.url, server.admin, unitOf('settings', ...stock.branchSettings)));
+  expectOk(
+    await push(
+      server.url,
+      server.admin,
+      unitOf('settings', ...stock.branchSettings, ...stock.cashHandover),
+    ),
+  );
+  const entered = server.database.db.selectFrom('cashEntry').select('id');
+  records.cashEntry = (await entered.executeTakeFirstOrThrow()).id;
   return {server, today, records, fileKey: fileKey as string, creations};
 }

@@ -40,9 +40,11 @@ const NAMED_BY: Record<string, EntityName> = {
   mergedInto: 'collectionSheet',
   officerId: 'officer',
   productId: 'loanProduct',
+  receivedBy: 'officer',
   reversesId: 'ledgerLine',
   savingsAccountId: 'savingsAccount',
   sheetId: 'collectionSheet',
+  sourceId: 'ledgerLine',
 };
 
 const WORD_LISTS: Record<string, keyof typeof words> = {
@@ -52,6 +54,7 @@ const WORD_LISTS: Record<string, keyof typeof words> = {
   'visit.purpose': 'visitPurpose',
   frequency: 'frequency',
   gender: 'gender',
+  method: 'method',
   quotedFrequency: 'frequency',
   relation: 'relation',
   role: 'role',

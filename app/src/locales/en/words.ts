@@ -24,6 +24,7 @@ export const words = {
     online: 'Online',
     offline: 'Offline',
   },
+  method: {cash: 'Cash', mobileMoney: 'Mobile money'},
   role: {officer: 'Loan officer', admin: 'Administrator'},
   gender: {female: 'Female', male: 'Male', other: 'Other'},
   identifierType: {

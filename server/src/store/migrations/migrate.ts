@@ -9,6 +9,7 @@ import {createRecovery} from './006-recovery';
 import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
 import {extendLoans} from './014-loans';
+import {createCashBook} from './015-cash';
 import {indexForReports} from './017-report-indexes';
 import {describePhones} from './019-phones';
 import {indexMemberNumbers} from './011-member-numbers';
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
   '011-member-numbers': indexMemberNumbers,
   '014-loans': extendLoans,
+  '015-cash': createCashBook,
   '017-report-indexes': indexForReports,
   '019-phones': describePhones,
   '010-branch-settings': addEntity('branchSettings', {

@@ -1,6 +1,6 @@
 import type {CollectionEntry} from '@field/core/collections/collectionEntry';
 import type {CollectionSheet} from '@field/core/collections/collectionSheet';
-import {reversalKey} from '@field/core/lending/ledgerLine';
+import {isReversed} from '@field/core/lending/ledger';
 import type {SheetEntries} from '@field/core/collections/totals';
 import {sumCash, totalCashOf} from '@field/core/collections/rowCash';
 import {cashInHand, groupRows, totalsOf} from '@field/core/collections/sheet';
@@ -136,11 +136,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const {trouble, rows} =
     useBook(book => submissionOf({pendingChanges, book}, sheet), [pendingChanges, sheet]) ?? {};
   const unposted = sumAmounts(useDismissals(entries).map(item => item.heldAmount ?? 0));
-  const isCorrected = useBook(
-    book =>
-      entries.some(({id}) => book.find('ledgerLine', 'uniqueKey', reversalKey(id)).length > 0),
-    [entries],
-  );
+  const isCorrected = useBook(book => entries.some(row => isReversed(book, row)), [entries]);
   const submitter = useBook(book => recordName('officer', sheet.officerId, book), [sheet]);
   const {submittedAt = 0} = sheet;
   const isThisYear = partsOf(sheet.meetingDate).year === partsOf(useToday()).year;
