@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
-import {CAPTURE_DEADLINE_MS, type CameraPreviewProps} from './camera.types';
+import {CAPTURE_DEADLINE_MS, type CameraPreviewProps, SCAN_INTERVAL_MS} from './camera.types';
+import {codeInFrame} from './codeReader.web';
 import {randomFileName} from './fileNames';
 import {nullAfter} from './nullAfter';
 import {pickedFileOf} from './pickedFiles.web';
@@ -21,7 +22,13 @@ async function takePhoto(video: HTMLVideoElement | null) {
   return pickedFileOf(jpeg, randomFileName(jpeg.type));
 }
 
-export function CameraPreview({ref, accessibilityLabel, onError, style}: CameraPreviewProps) {
+export function CameraPreview({
+  ref,
+  accessibilityLabel,
+  onCode,
+  onError,
+  style,
+}: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);
   const reportError = useEffectEvent(onError);
   useImperativeHandle(ref, () => ({
@@ -43,6 +50,15 @@ export function CameraPreview({ref, accessibilityLabel, onError, style}: CameraP
       isShown = false;
       void opening.then(stream => stream?.getTracks().forEach(track => track.stop()));
     };
+  }, []);
+
+  const scanFrame = useEffectEvent(() => {
+    const code = onCode && video.current && codeInFrame(video.current);
+    if (code) onCode(code);
+  });
+  useEffect(() => {
+    const timer = setInterval(() => scanFrame(), SCAN_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, []);
 
   return (

@@ -1,5 +1,5 @@
 import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
-import {render} from '@testing-library/react-native';
+import {fireEvent, render} from '@testing-library/react-native';
 import {writeFileSync} from 'node:fs';
 import {createRef} from 'react';
 import {request} from 'react-native-permissions';
@@ -32,6 +32,20 @@ test('a capture gives the measured file', async () => {
   writeFileSync(`${CachesDirectoryPath}/shot.jpg`, 'jpeg');
   mockCapture.mockResolvedValue({uri, name: 'shot.jpg'});
   expect(await capture()).toEqual({uri, name: 'shot.jpg', mime: 'image/jpeg', sizeBytes: 4});
+});
+
+test('codes are looked for only when asked for, and reported as text', () => {
+  const onCode = jest.fn();
+  const preview = (props?: object) => (
+    <CameraPreview accessibilityLabel="Camera" onError={() => {}} {...props} />
+  );
+  const view = render(preview());
+  expect(view.UNSAFE_queryByProps({scanBarcode: true})).toBeNull();
+  view.rerender(preview({onCode}));
+  fireEvent(view.UNSAFE_getByProps({scanBarcode: true}), 'readCode', {
+    nativeEvent: {codeStringValue: 'ABC1234567'},
+  });
+  expect(onCode).toHaveBeenCalledWith('ABC1234567');
 });
 
 test('a failed capture gives nothing', async () => {

@@ -12,11 +12,14 @@ export interface CameraHandle {
 
 /** Mount the preview only once access is granted, or it stays black. */
 export interface CameraPreviewProps {
-  ref: Ref<CameraHandle>;
+  ref?: Ref<CameraHandle>;
+  /** Looks for codes, and reports each again and again while it is in view. */
+  onCode?: (text: string) => void;
   accessibilityLabel: string;
   /** The camera could not start, for instance because another app holds it. */
   onError: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
+export const SCAN_INTERVAL_MS = 300;
 export const CAPTURE_DEADLINE_MS = 10_000;

@@ -19,6 +19,7 @@ export {documents} from './en/documents';
 export {visits} from './en/visits';
 export {path} from './en/path';
 export {clientForms} from './en/clientForms';
+export {cardScan} from './en/cardScan';
 export {onboarding} from './en/onboarding';
 export {clients} from './en/clients';
 export {accounts} from './en/accounts';

@@ -1,4 +1,4 @@
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useFormContext} from 'react-hook-form';
 import {
   type Answers,
   BLANK_DRAFT_IDENTIFIER,
@@ -23,6 +23,13 @@ function IdentifierCards({wizard}: StepProps) {
   const {t} = useTranslation();
   const {folder} = useWorkspace();
   const rows = useFieldArray<Answers, 'identifiers'>({name: 'identifiers'});
+  const {clearErrors} = useFormContext();
+
+  function add() {
+    // A second card may be what an error asked for.
+    clearErrors();
+    rows.append({...BLANK_DRAFT_IDENTIFIER, type: 'voterId'}, {shouldFocus: false});
+  }
 
   async function remove(index: number) {
     const scan = wizard.keeper.draft.answers.identifiers[index]?.scan;
@@ -52,14 +59,7 @@ function IdentifierCards({wizard}: StepProps) {
         </Card>
       ))}
       {rows.fields.length < MAX_IDENTIFIERS && (
-        <Button
-          variant="link"
-          icon="plus"
-          label={t('onboarding.addIdentifier')}
-          onPress={() =>
-            rows.append({...BLANK_DRAFT_IDENTIFIER, type: 'voterId'}, {shouldFocus: false})
-          }
-        />
+        <Button variant="link" icon="plus" label={t('onboarding.addIdentifier')} onPress={add} />
       )}
     </>
   );

@@ -9,12 +9,14 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {LookAlikeNotices, useLookAlikes} from '../clientForms/LookAlikeNotices';
 import {PersonalFields} from '../clientForms/PersonalFields';
+import {ScanCardButton} from './ScanCardButton';
 import {StepForm, type StepProps} from './StepForm';
 
 export function PersonalStep({wizard}: StepProps) {
   const checkAndGoOn = useRef<() => void>(null);
   return (
     <StepForm wizard={wizard} onNext={() => checkAndGoOn.current?.()}>
+      <ScanCardButton wizard={wizard} />
       <Card>
         <PersonalFields
           path="personal"

@@ -1,3 +1,4 @@
+import {numberOf} from '@field/core/clients/identifierForm';
 import {textsForm} from '@field/core/clients/optionalTexts';
 import {birthDateOf} from '@field/core/clients/personalForm';
 import {addressTexts} from '@field/core/clients/address';
@@ -51,7 +52,8 @@ export function Recap({answers: {personal, identifiers, address}, onEdit}: Props
         value={lines(person, phone && wording.formats.phone(phone), ...labelled('client', texts))}
         trailing={editLink('personal', t('onboarding.step.personal'))}
       />
-      {identifiers.map(({type, label, value}, index) => {
+      {identifiers.map((typed, index) => {
+        const [{type, label}, value] = [typed, numberOf(typed)];
         const card = type === 'other' ? label : t(`words.identifierType.${type}`);
         return (
           !!value && (
