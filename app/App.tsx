@@ -5,6 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ConfirmHost} from './src/components/dialog/ConfirmHost';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {paperTheme} from './src/components/libraryThemes';
+import {Lockable} from './src/components/lock/Lockable';
 import {reportError} from './src/components/reportError';
 import {colors} from './src/components/theme';
 import {ToastHost} from './src/components/toast/ToastHost';
@@ -20,16 +21,18 @@ export function App() {
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
         <TranslationProvider>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar barStyle="dark-content" />
-            <ErrorBoundary onError={reportError}>
-              <SessionProvider>
-                <SessionGate />
-              </SessionProvider>
-            </ErrorBoundary>
-            <ConfirmHost />
-            <ToastHost />
-          </PaperProvider>
+          <Lockable>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar barStyle="dark-content" />
+              <ErrorBoundary onError={reportError}>
+                <SessionProvider>
+                  <SessionGate />
+                </SessionProvider>
+              </ErrorBoundary>
+              <ConfirmHost />
+              <ToastHost />
+            </PaperProvider>
+          </Lockable>
         </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

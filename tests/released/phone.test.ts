@@ -37,7 +37,7 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
   const server = await upgradedServer();
   const earlier = launch > 1 ? await upgradedPhone(server) : undefined;
   await earlier?.store.close();
-  const {session, store, device} = await upgradedPhone(server, earlier?.device);
+  const {session, store, readFile} = await upgradedPhone(server, earlier?.device);
   const {book, localTables} = store;
 
   expect(session.state).toMatchObject({status: 'active', profile: {name: 'Ravi'}});
@@ -65,7 +65,7 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
     },
     {step: 'personal', answers: {personal: {firstName: 'माला', dateOfBirth: '14/0'}}},
   ]);
-  expect(device.files.get(drafts[0].answers.photo.name)).toEqual(photoOf('Jaya'));
+  expect(await readFile(drafts[0].answers.photo.name)).toEqual(photoOf('Jaya'));
   expect(localTables.all(sheetDrafts)).toMatchObject([
     {
       centerName: 'Dobhi',
@@ -78,7 +78,9 @@ test.each([1, 2])('a phone store of 0.1.0 holds everything at launch %d', async 
   ]);
 
   const waiting = localTables.all(uploadTable).filter(isUnsent);
-  expect(waiting.map(({file}) => device.files.get(file.name))).toEqual([photoOf('Tara')]);
+  expect(await Promise.all(waiting.map(({file}) => readFile(file.name)))).toEqual([
+    photoOf('Tara'),
+  ]);
   expect(workingDayIn(store)).toMatchObject({date: TODAY});
   expect(pointsOn(localTables.all(chunkTable), TODAY)).toHaveLength(5);
   expect(unsentCount(localTables.all(chunkTable), store.pullState.epoch)).toBe(2);

@@ -75,6 +75,8 @@ const manage = (action: string): [object, Request] => [
 const ROUTES: Record<string, [refused: object, request: Request]> = {
   'POST /sync/push': [{}, () => ['/sync/push', {changes: []}]],
   'GET /sync/pull': [OWN, () => ['/sync/pull']],
+  'POST /store-key/wrap': [{}, () => ['/store-key/wrap', {key: `${'A'.repeat(43)}=`}]],
+  'POST /store-key/unwrap': [{}, () => ['/store-key/unwrap', {wrappedKeys: []}]],
   'GET /recovery': [ADMIN, () => ['/recovery']],
   'POST /recovery/proceed': [ADMIN, () => ['/recovery/proceed']],
   'POST /tracks': [

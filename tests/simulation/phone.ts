@@ -2,6 +2,9 @@ import {LinkError} from '@field/offline/http/linkError';
 import {Store} from '@field/offline/store/store';
 import {Syncer} from '@field/offline/sync/syncer';
 import {MemoryStorage} from '@field/offline/testing/memoryStorage';
+import {memoryVaultPorts} from '@field/offline/testing/memoryVault';
+import {Vault} from '@field/offline/vault/vault';
+import {unwrapStoreKey, wrapStoreKey} from '@field/server/auth/storeKeys';
 import {checkPullReply, checkPushReply} from './promises';
 import {BRANCH, type Person} from './server';
 import type {World} from './world';
@@ -12,6 +15,7 @@ export type Sabotage = 'idempotency' | 'after' | 'unit';
 /** A real store and syncer, on a link and a storage that fail as the world decides. */
 export class Phone {
   readonly storage = new MemoryStorage();
+  readonly vaultPorts = memoryVaultPorts(this.storage);
   store!: Store;
   isSyncing = false;
   private syncer!: Syncer;
@@ -21,13 +25,15 @@ export class Phone {
   constructor(
     private readonly world: World,
     readonly person: Person,
+    /** Encryption costs time, so only one phone has it. */
+    readonly isSealed: boolean,
   ) {}
 
   async launch() {
     const {world} = this;
     this.storage.beforeWrite = undefined;
     this.store = await Store.open({
-      storage: this.storage,
+      storage: this.isSealed ? await this.openVault() : this.storage,
       owner: {...this.person, branch: BRANCH},
       now: () => world.tick(),
       randomBytes: count => Uint8Array.from({length: count}, () => world.random.int(0, 255)),
@@ -40,6 +46,16 @@ export class Phone {
         this.overLink(() => world.server.handIn(checkpoint, request), false),
     };
     this.syncer = new Syncer(this.store, transport, error => (this.broken ??= error));
+  }
+
+  private async openVault() {
+    const {db} = this.world.server.database;
+    const officer = {id: this.person.id, branchId: BRANCH.id};
+    const vault = await Vault.open(this.vaultPorts, {
+      unwrap: wrappedKeys => unwrapStoreKey(db, officer, wrappedKeys),
+    });
+    await vault.keepRecoverable(key => wrapStoreKey(db, officer, key));
+    return vault.storage;
   }
 
   /** Returns whether the sync ran to its end. */

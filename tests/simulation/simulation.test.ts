@@ -15,6 +15,8 @@ test('the promises hold through every kind of trouble', async () => {
       'keepServer on duplicateSheet',
       'correct on duplicateIdentifier',
       'retry on a failure',
+      'lost key',
+      'lost key after a restore',
       'leftBehind applied',
       'differingRow applied',
       'differingRow counted too',

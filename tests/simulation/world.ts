@@ -20,7 +20,9 @@ type Saved = {phone: Phone; changes: Change[]; seen: Set<unknown>};
 export class World {
   readonly random: Random;
   readonly server = new SimulatedServer();
-  readonly phones = [STAFF.admin, STAFF.ravi, STAFF.ravi, STAFF.meera].map(p => new Phone(this, p));
+  readonly phones = [STAFF.admin, STAFF.ravi, STAFF.ravi, STAFF.meera].map(
+    (person, index) => new Phone(this, person, index === 1),
+  );
   readonly cash = new CashTally();
   readonly saved = new Map<number, Saved>();
   readonly discarded = new Set<number>();
@@ -139,6 +141,10 @@ export class World {
     await this.decide(phone);
     await phone.sync();
     phone.storage.beforeWrite = undefined;
+    if (isKilled && phone.isSealed) {
+      this.note(this.restores > 0 ? 'lost key after a restore' : 'lost key');
+      phone.vaultPorts.keychain.values.clear();
+    }
     if (isKilled) await phone.launch();
   }
 

@@ -95,7 +95,7 @@ test.each(['applied', 'dismissed'])(
     const again = (await openPhone(branch.server, branch.server.officer, storage)).store;
     expect([again.pendingChanges, ownReviews(again).unseen]).toEqual([[], []]);
     expect(noteOn(unseen[0], again).name).toBe('Rampur');
-    await again.dropConfirmed({isLost: true});
+    await again.dropConfirmed();
     expect(again.localTables.all(reviewNotes)).toEqual([]);
   },
 );

@@ -15,10 +15,11 @@ module.exports = {
   CachesDirectoryPath: folder('Caches'),
   DocumentDirectoryPath: folder('Documents'),
   ExternalDirectoryPath: folder('External'),
+  LibraryDirectoryPath: folder('Library'),
   exists: async file => fs.existsSync(file),
   mkdir: async file => fs.mkdirSync(file, {recursive: true}),
   readdir: async file => fs.readdirSync(file),
-  stat: async file => ({size: fs.statSync(file).size}),
+  stat: async file => fs.statSync(file),
   writeFile: async (file, content, encoding) => fs.writeFileSync(file, content, encoding),
   unlink: async file => fs.rmSync(file, {recursive: true}),
   async moveFile(from, to) {
@@ -27,11 +28,5 @@ module.exports = {
     }
     fs.renameSync(from, to);
   },
-  async read(file, length, position, encoding) {
-    const bytes = fs.readFileSync(file).subarray(position, position + length);
-    if (bytes.length === 0) {
-      throw new Error('Nothing to read.');
-    }
-    return bytes.toString(encoding);
-  },
+  readFile: async (file, encoding) => fs.readFileSync(file, encoding),
 };

@@ -1,3 +1,4 @@
+import {randomHex} from '@field/offline/vault/sealedFiles';
 import {randomBytes} from './random';
 
 const UNKNOWN_MIME = 'application/octet-stream';
@@ -19,8 +20,7 @@ export function fileName(id: string, mime: string): string {
 }
 
 export function randomFileName(mime: string): string {
-  const id = Array.from(randomBytes(16), byte => byte.toString(16).padStart(2, '0')).join('');
-  return fileName(id, mime);
+  return fileName(randomHex({randomBytes}), mime);
 }
 
 /** Only types that cannot run as a page. */

@@ -1,11 +1,16 @@
 import {CachesDirectoryPath, DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
-import {existsSync, readdirSync, writeFileSync} from 'node:fs';
-import {Platform} from 'react-native';
+import {memoryVaultPorts} from '@field/offline/testing/memoryVault';
+import {Vault} from '@field/offline/vault/vault';
+import {existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {AppState, Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import {cryptoPort} from './crypto';
+import {openFileBytes} from './fileBytes';
 import {fileName} from './fileNames';
 import {openFiles} from './files';
 import {pickedFileAt} from './pickedFiles';
 import {STALL_MS, uploadStallMs} from './superviseTransfer';
+import {removeTemporaryFiles} from './temporaryFiles';
 
 let mockOnRequest: (request: any) => void;
 jest.mock('react-native-blob-util', () => ({
@@ -35,7 +40,8 @@ const nextRequest = () => new Promise<any>(resolve => (mockOnRequest = resolve))
 
 let owners = 0;
 async function folderWith(content: string | Uint8Array) {
-  const files = openFiles(`officer ${++owners}`);
+  const ports = {...memoryVaultPorts(), crypto: cryptoPort, files: openFileBytes(`o${++owners}`)};
+  const files = openFiles((await Vault.open(ports, {unwrap: jest.fn()})).files);
   writeFileSync(`${CachesDirectoryPath}/my scan`, content);
   const uri = `file://${CachesDirectoryPath}/my%20scan`;
   const name = await files.keep(await pickedFileAt(uri, '../../evil.html', 'image/jpeg'));
@@ -44,30 +50,32 @@ async function folderWith(content: string | Uint8Array) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a kept file moves out of the cache, under a generated name, for one officer', async () => {
+test('a kept file moves out of the cache, sealed, under a generated name, for one officer', async () => {
   const {files, name} = await folderWith(Uint8Array.of(0xff, 0xd8, 0xff, 0xe0));
   expect(name).toMatch(/^[0-9a-f]{32}\.jpg$/);
   expect(readdirSync(CachesDirectoryPath)).toEqual([]);
   expect(await files.list()).toEqual([name]);
   expect(await files.size(name)).toBe(4);
-  expect([...(await files.firstBytes(name, 3))]).toEqual([0xff, 0xd8, 0xff]);
-  expect(await files.uriOf(name)).toContain(`file://${DocumentDirectoryPath}/files/`);
-  expect(await openFiles('../another').list()).toEqual([]);
+  expect(await files.uriOf(name)).toBe('data:image/jpeg;base64,/9j/4A==');
+  const folder = `${DocumentDirectoryPath}/files/o${owners}`;
+  expect(readdirSync(folder)).toEqual([expect.stringMatching(/^[0-9a-f]{32}$/)]);
+  expect(readFileSync(`${folder}/${readdirSync(folder)[0]}`, 'hex')).not.toContain('ffd8ffe0');
+  expect(await openFileBytes('../another').list()).toEqual([]);
 });
 
 test('a removed file is missing everywhere, and can be removed again', async () => {
   const {files, name} = await folderWith('photo');
   await files.remove(name);
   await files.remove(name);
-  expect(await files.size(name)).toBeNull();
-  expect(await files.uriOf(name)).toBeNull();
-  expect(await files.firstBytes(name, 8)).toHaveLength(0);
+  expect(await files.size(name)).toBeUndefined();
+  expect(await files.uriOf(name)).toBeUndefined();
+  expect(await openFileBytes(`o${owners}`).list()).toEqual([]);
   expect(await files.upload(name, UPLOAD)).toEqual({kind: 'missing'});
   expect(await files.openPdf(name)).toBe('missing');
 });
 
 test.each(['..', '../x.jpg', 'a/b', ''])('the name "%s" never becomes a path', async name => {
-  await expect(openFiles('asha').remove(name)).rejects.toThrow('never by a path');
+  await expect(openFileBytes('asha').remove(name)).rejects.toThrow('never by a path');
   expect(fileName(`${name}1`, 'text/html')).toMatch(/^[\w-]+\.bin$/);
 });
 
@@ -86,8 +94,11 @@ describe('an upload', () => {
 
   test('sends its fields before the file, and passes on a refusal', async () => {
     const {name, outcome, request} = await start();
+    const copy = request.parts[1].data.replace('wrapped:', '');
+    expect(readFileSync(copy, 'utf8')).toBe('photo');
     request.answer(413, 'too large');
     expect(await outcome).toEqual({kind: 'answered', status: 413, body: 'too large'});
+    expect(existsSync(copy)).toBe(false);
     expect(request).toMatchObject({followRedirect: false, headers: REQUEST.headers});
     expect(request.parts).toEqual([
       {name: 'id', data: 'd1'},
@@ -154,10 +165,24 @@ test.each([
   expect(existsSync(request.path)).toBe(false);
 });
 
-test('a phone with no PDF viewer says so', async () => {
+test('a PDF is plain only until the viewer has failed or the app is back', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const {files, name} = await folderWith('%PDF-');
   const view = jest.mocked(BlobUtil.android.actionViewIntent);
   view.mockResolvedValueOnce(true).mockRejectedValueOnce({code: 'ENOAPP'});
   expect([await files.openPdf(name), await files.openPdf(name)]).toEqual(['opened', 'noViewer']);
+  expect(view.mock.calls.map(([path]) => existsSync(path))).toEqual([true, false]);
+  jest.mocked(AppState.addEventListener).mock.calls[0][1]('active');
+  await jest.runAllTimersAsync();
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+});
+
+test('a launch removes the photos that a kill left in the cache', async () => {
+  mkdirSync(`${CachesDirectoryPath}/app/camera`, {recursive: true});
+  const paths = ['ckcap1.jpg', 'app/card.pdf', 'app/camera/1.jpg', 'app/Cache.db'].map(
+    path => `${CachesDirectoryPath}/${path}`,
+  );
+  for (const path of paths) writeFileSync(path, 'left');
+  await removeTemporaryFiles();
+  expect(paths.map(existsSync)).toEqual([false, false, false, true]);
 });

@@ -1,20 +1,14 @@
-import {
-  CachesDirectoryPath,
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  read,
-  readdir,
-  stat,
-} from '@dr.pogodin/react-native-fs';
-import {toByteArray} from 'base64-js';
+import type {FileBytes} from '@field/offline/vault/ports';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {checkedFileName, mimeOfName, pathSegment, randomFileName} from './fileNames';
+import {cryptoPort} from './crypto';
+import {readBytes, writeBytes} from './fileBytes';
+import {mimeOfName, randomFileName} from './fileNames';
 import type {FileFolder, TransferRequest, UploadRequest} from './files.types';
-import {pathOfUri, removePath} from './pickedFiles';
+import {onForeground} from './foreground';
+import {discardPicked, pathOfUri, removePath} from './pickedFiles';
 import {type ReportProgress, superviseTransfer, uploadStallMs} from './superviseTransfer';
+import {temporaryPath, withTemporaryPath} from './temporaryFiles';
 
 /** Following a redirect could carry the session token to another host. */
 const NO_REDIRECTS = {followRedirect: false};
@@ -56,73 +50,63 @@ function downloadTo(path: string, request: TransferRequest) {
   });
 }
 
-/** `owner` is any text that tells one server's officer from another. */
-export function openFiles(owner: string): FileFolder {
-  const folder = `${DocumentDirectoryPath}/files/${pathSegment(owner)}`;
-  const pathOf = (name: string) => `${folder}/${checkedFileName(name)}`;
-
-  async function size(name: string) {
-    return (await exists(pathOf(name))) ? (await stat(pathOf(name))).size : null;
+/** Neither viewer says when it is done, so the plain copy lasts until the app next returns to view. */
+async function viewPdf(path: string) {
+  const stop = onForeground(remove);
+  function remove() {
+    stop();
+    return removePath(path).catch(() => {});
   }
-
-  async function moveIn(source: string, name: string) {
-    await mkdir(folder, {NSURLIsExcludedFromBackupKey: true});
-    // iOS refuses to move onto an existing file.
-    await removePath(pathOf(name));
-    await moveFile(source, pathOf(name));
+  try {
+    await (Platform.OS === 'android'
+      ? BlobUtil.android.actionViewIntent(path, 'application/pdf')
+      : BlobUtil.ios.openDocument(path));
+    return 'opened';
+  } catch {
+    await remove();
+    return 'noViewer';
   }
-
-  return {
-    size,
-    list: async () => ((await exists(folder)) ? readdir(folder) : []),
-    remove: async name => removePath(pathOf(name)),
-    uriOf: async name => ((await exists(pathOf(name))) ? `file://${pathOf(name)}` : null),
-
-    async keep(file) {
-      const name = randomFileName(file.mime);
-      await moveIn(pathOfUri(file.uri), name);
-      return name;
-    },
-
-    async firstBytes(name, count) {
-      const length = Math.min(count, (await size(name)) ?? 0);
-      return length > 0
-        ? toByteArray(await read(pathOf(name), length, 0, 'base64'))
-        : new Uint8Array();
-    },
-
-    async upload(name, request) {
-      const sizeBytes = await size(name);
-      // Android would send a missing file as an empty part.
-      return sizeBytes ? uploadFrom(pathOf(name), name, sizeBytes, request) : {kind: 'missing'};
-    },
-
-    async download(name, request) {
-      // The library writes error pages and half-finished files too, so they land elsewhere first.
-      const partial = `${CachesDirectoryPath}/${randomFileName(mimeOfName(checkedFileName(name)))}`;
-      try {
-        const outcome = await downloadTo(partial, request);
-        if (outcome.kind === 'answered' && outcome.status === 200) {
-          await moveIn(partial, name);
-        }
-        return outcome;
-      } finally {
-        await removePath(partial);
-      }
-    },
-
-    async openPdf(name) {
-      if (!(await size(name))) {
-        return 'missing';
-      }
-      const opening =
-        Platform.OS === 'android'
-          ? BlobUtil.android.actionViewIntent(pathOf(name), 'application/pdf')
-          : BlobUtil.ios.openDocument(pathOf(name));
-      return opening.then(
-        () => 'opened',
-        () => 'noViewer',
-      );
-    },
-  };
 }
+
+/** Native transfers and viewers take paths, so they get short-lived plain copies. */
+export const openFiles = (files: FileBytes): FileFolder => ({
+  ...files,
+
+  async uriOf(name) {
+    const bytes = await files.read(name);
+    return bytes && `data:${mimeOfName(name)};base64,${cryptoPort.toText(bytes.buffer, 'base64')}`;
+  },
+
+  async keep(file) {
+    const name = randomFileName(file.mime);
+    await files.write(name, await readBytes(pathOfUri(file.uri)));
+    await discardPicked(file);
+    return name;
+  },
+
+  async upload(name, request) {
+    const bytes = await files.read(name);
+    if (!bytes?.length) return {kind: 'missing'};
+    return withTemporaryPath(name, async path => {
+      await writeBytes(path, bytes);
+      return uploadFrom(path, name, bytes.length, request);
+    });
+  },
+
+  download: (name, request) =>
+    withTemporaryPath(name, async path => {
+      const outcome = await downloadTo(path, request);
+      // The library writes error pages and half-finished files too.
+      if (outcome.kind === 'answered' && outcome.status === 200) {
+        await files.write(name, await readBytes(path));
+      }
+      return outcome;
+    }),
+
+  async openPdf(name) {
+    const [bytes, path] = [await files.read(name), temporaryPath(name)];
+    if (!bytes?.length) return 'missing';
+    await writeBytes(path, bytes);
+    return viewPdf(path);
+  },
+});

@@ -1,3 +1,5 @@
+import type {FileBytes} from '@field/offline/vault/ports';
+
 /** A temporary file from the camera or a picker. Keep it or discard it: it may not last. */
 export interface PickedFile {
   /** Can be shown in an `Image` until the file is kept or discarded. */
@@ -32,19 +34,12 @@ export type TransferOutcome =
   | {kind: 'answered'; status: number; body: string}
   | {kind: 'unreachable' | 'stalled' | 'cancelled'};
 
-/** One officer's private files. Names are relative, because iOS moves the app's folder. */
-export interface FileFolder {
+/** One officer's sealed files, and the ways in and out. */
+export interface FileFolder extends FileBytes {
   /** Moves the file in and resolves with its generated name. Rejects when storage is full. */
   keep(file: PickedFile): Promise<string>;
-  /** Null when there is no such file. */
-  size(name: string): Promise<number | null>;
-  /** Fewer than `count` when the file is shorter, and none when it is missing. */
-  firstBytes(name: string, count: number): Promise<Uint8Array>;
-  list(): Promise<string[]>;
-  /** Removing a missing file is no error. */
-  remove(name: string): Promise<void>;
-  /** For an `Image`; null when there is no such file. Never store it. */
-  uriOf(name: string): Promise<string | null>;
+  /** For an `Image`, from memory. Never store it. */
+  uriOf(name: string): Promise<string | undefined>;
   /** A multipart POST. `missing` means that the file is gone or empty. */
   upload(name: string, request: UploadRequest): Promise<TransferOutcome | {kind: 'missing'}>;
   /** Stores the file only when the answer is a complete 200. Get its name from `fileName`. */

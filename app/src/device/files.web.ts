@@ -1,5 +1,5 @@
-import {openDB, type DBSchema} from 'idb';
-import {checkedFileName, mimeOfName, randomFileName} from './fileNames';
+import type {FileBytes} from '@field/offline/vault/ports';
+import {mimeOfName, randomFileName} from './fileNames';
 import type {FileFolder, TransferRequest} from './files.types';
 import {blobOfPicked, discardPicked} from './pickedFiles.web';
 import {
@@ -8,10 +8,6 @@ import {
   type RunningTransfer,
   uploadStallMs,
 } from './superviseTransfer';
-
-interface FileDatabase extends DBSchema {
-  files: {key: string; value: Blob};
-}
 
 /** XMLHttpRequest, because `fetch` reports no upload progress. */
 function send(
@@ -34,39 +30,32 @@ function send(
   };
 }
 
-export function openFiles(owner: string): FileFolder {
-  const database = openDB<FileDatabase>(`files:${owner}`, 1, {
-    upgrade: created => void created.createObjectStore('files'),
-  });
+export function openFiles(files: FileBytes): FileFolder {
   const uris = new Map<string, string>();
 
-  const get = async (name: string) => (await database).get('files', checkedFileName(name));
+  async function get(name: string) {
+    const bytes = await files.read(name);
+    // The type follows our own name for the file, so that no content can pose as a page.
+    return bytes && new Blob([bytes], {type: mimeOfName(name)});
+  }
+
+  const put = async (name: string, content: Blob) =>
+    files.write(name, new Uint8Array(await content.arrayBuffer()));
 
   function forgetUri(name: string) {
     URL.revokeObjectURL(uris.get(name) ?? '');
     uris.delete(name);
   }
 
-  async function put(name: string, content: Blob) {
-    // The type follows our own name for the file, so that no content can pose as a page.
-    const blob = new Blob([await content.arrayBuffer()], {type: mimeOfName(name)});
-    await (await database).put('files', blob, checkedFileName(name));
-  }
-
   async function uriOf(name: string) {
-    const blob = await get(name);
-    if (!blob) {
-      return null;
-    }
-    const uri = uris.get(name) ?? URL.createObjectURL(blob);
-    uris.set(name, uri);
-    return uri;
+    const blob = uris.has(name) ? undefined : await get(name);
+    if (blob) uris.set(name, uris.get(name) ?? URL.createObjectURL(blob));
+    return uris.get(name);
   }
 
   return {
+    ...files,
     uriOf,
-    size: async name => (await get(name))?.size ?? null,
-    list: async () => (await database).getAllKeys('files'),
 
     async keep(file) {
       const name = randomFileName(file.mime);
@@ -75,13 +64,8 @@ export function openFiles(owner: string): FileFolder {
       return name;
     },
 
-    async firstBytes(name, count) {
-      const blob = (await get(name)) ?? new Blob();
-      return new Uint8Array(await blob.slice(0, count).arrayBuffer());
-    },
-
     async remove(name) {
-      await (await database).delete('files', checkedFileName(name));
+      await files.remove(name);
       forgetUri(name);
     },
 

@@ -1,10 +1,9 @@
-import {CachesDirectoryPath, mkdir, writeFile} from '@dr.pogodin/react-native-fs';
+import {mkdir, writeFile} from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
 import Share, {type ShareOptions} from 'react-native-share';
 import {removePath} from './pickedFiles';
 import type {SharedFile, ShareOutcome} from './share.types';
-
-const FOLDER = `${CachesDirectoryPath}/shared`;
+import {SHARED_FOLDER} from './temporaryFiles';
 
 const offer = (options: ShareOptions): Promise<ShareOutcome> =>
   Share.open({...options, failOnCancel: false}).then(
@@ -17,9 +16,9 @@ export const shareText = (message: string) => offer({message});
 
 /** The receiving app may read the file after the sheet has closed, so it stays until the next one. */
 async function writeShared({name, content}: SharedFile) {
-  const path = `${FOLDER}/${name.replace(/[\\/:*?"<>|#%]/g, '-')}`;
-  await removePath(FOLDER);
-  await mkdir(FOLDER);
+  const path = `${SHARED_FOLDER}/${name.replace(/[\\/:*?"<>|#%]/g, '-')}`;
+  await removePath(SHARED_FOLDER);
+  await mkdir(SHARED_FOLDER);
   await (typeof content === 'string'
     ? writeFile(path, content, 'utf8')
     : writeFile(path, fromByteArray(content), 'base64'));

@@ -1,21 +1,15 @@
 import type {TokenVault} from '@field/offline/session/ports';
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-  STORAGE_TYPE,
-} from 'react-native-keychain';
+import {keychain} from './keychain';
 import {openStorage} from './storage';
 
-const service = 'org.loanofficerfield.app.session';
+const ENTRY = 'session';
 const HAS_RUN = 'hasRun';
 
 /** iOS keeps keychain entries after an uninstall, so a new install starts by clearing them. */
 async function clearOnFirstRun() {
   const storage = openStorage('install');
   if (await storage.getItem(HAS_RUN)) return;
-  await resetGenericPassword({service});
+  await keychain.remove(ENTRY);
   await storage.setItem(HAS_RUN, 'yes');
 }
 
@@ -24,19 +18,9 @@ export const tokenVault: TokenVault = {
   usesCookie: false,
   async load() {
     await clearOnFirstRun();
-    const entry = await getGenericPassword({service});
-    return entry ? JSON.parse(entry.password) : undefined;
+    const text = await keychain.get(ENTRY);
+    return text && JSON.parse(text);
   },
-  async save(tokens) {
-    const isSaved = await setGenericPassword('tokens', JSON.stringify(tokens), {
-      service,
-      // Readable while the screen is locked, for a sync in the background, and never backed up.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!isSaved) throw new Error('The keychain did not store the tokens.');
-  },
-  async clear() {
-    await resetGenericPassword({service});
-  },
+  save: tokens => keychain.set(ENTRY, JSON.stringify(tokens)),
+  clear: () => keychain.remove(ENTRY),
 };

@@ -9,6 +9,7 @@ export {map} from './en/map';
 export {records} from './en/records';
 export {link} from './en/link';
 export {signIn} from './en/signIn';
+export {lock} from './en/lock';
 export {home} from './en/home';
 export {profile} from './en/profile';
 export {history} from './en/history';

@@ -1,6 +1,7 @@
 import {useSessionState} from '../components/context/session';
 import {WorkspaceContext} from '../components/context/workspace';
 import {OnlineReads} from '../components/api/OnlineReads';
+import {PinGate} from '../screens/lock/PinGate';
 import {OpeningScreen} from '../screens/signIn/OpeningScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
 import {useOpenWorkspace} from '../startup/useOpenWorkspace';
@@ -16,6 +17,7 @@ export function SessionGate() {
   }
   return (
     <WorkspaceContext value={workspace}>
+      {isAdmitted && <PinGate />}
       <OnlineReads>{isAdmitted ? <SignedInStack /> : <SignInScreen />}</OnlineReads>
     </WorkspaceContext>
   );

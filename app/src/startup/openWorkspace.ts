@@ -1,4 +1,5 @@
 import type {Profile} from '@field/core/branch/branch';
+import {settingsOf} from '@field/core/branch/branchSettings';
 import {createClientSearch} from '@field/core/clients/search';
 import {dayOf} from '@field/core/values/dates';
 import {syncTransport} from '@field/offline/http/syncTransport';
@@ -8,12 +9,15 @@ import {startSchedule} from '@field/offline/sync/schedule';
 import {Syncer} from '@field/offline/sync/syncer';
 import {Tracker} from '@field/offline/tracking/tracker';
 import {Uploader} from '@field/offline/uploads/uploader';
+import {keepKeyRecoverable, keyRecoveryOf} from '@field/offline/vault/keyRecovery';
+import {PinLock} from '@field/offline/vault/pinLock';
+import {Vault} from '@field/offline/vault/vault';
 import {watchConnectivity} from '../device/connectivity';
 import {setCrashOfficer} from '../device/crashReports';
+import {cryptoPort} from '../device/crypto';
 import {holdStore} from '../device/exclusiveTab';
 import {onForeground} from '../device/foreground';
 import {randomBytes} from '../device/random';
-import {openStorage} from '../device/storage';
 import type {Workspace} from '../components/context/workspace';
 import {createDownloads} from '../components/files/downloads';
 import {reportError} from '../components/reportError';
@@ -21,16 +25,33 @@ import {createSignal} from '../components/signal';
 import {openFiles} from '../device/files';
 import {keepIndexesBuilt} from './buildIndexes';
 import {followPosition, type TrackingProblem} from './followPosition';
+import {storeNameOf, vaultPortsOf} from './vaults';
 
 const DATE_CHECK_MS = 20_000;
+const IDLE_CHECK_MS = 5000;
 
 type OpenWorkspace = {workspace: Workspace; close(): Promise<void>};
 
-/** It becomes a file name, so anything but letters, digits and dashes is spelled out. */
-const safeName = (owner: string) =>
-  owner.replace(/[^A-Za-z0-9-]/g, character => `_${character.charCodeAt(0).toString(16)}`);
-
 type Options = {takeOver: boolean; onLost(): void};
+
+function isPinRequired({book, pullState: {cursor, lastSyncAt}}: Store) {
+  const hasSettings = cursor !== undefined || lastSyncAt !== undefined;
+  return hasSettings ? settingsOf(book).requiresPin : undefined;
+}
+
+async function openSealed(name: string, session: Session, owner: Profile) {
+  const vault = await Vault.open(vaultPortsOf(name), keyRecoveryOf(session));
+  const {storage} = vault;
+  const store = await Store.open({storage, owner, now: session.now, randomBytes});
+  const pinLock = await PinLock.open({
+    storage,
+    crypto: cryptoPort,
+    phoneTime: () => Date.now(),
+    isRequired: () => isPinRequired(store),
+    passwordAt: () => session.state.passwordAt,
+  });
+  return {vault, store, pinLock};
+}
 
 /**
  * Opens the officer's own store and starts sync, uploads, tracking and index building.
@@ -42,11 +63,10 @@ export async function openWorkspace(
   {takeOver, onLost}: Options,
 ): Promise<OpenWorkspace | undefined> {
   const {api, now, owner = ''} = session;
-  const name = safeName(owner);
+  const name = storeNameOf(owner);
   const hold = await holdStore(name, onLost, {takeOver});
   if (!hold) return undefined;
-  const storage = openStorage(name);
-  const store = await Store.open({storage, owner: profile, now, randomBytes}).catch(error => {
+  const {vault, store, pinLock} = await openSealed(name, session, profile).catch(error => {
     hold.release();
     throw error;
   });
@@ -56,13 +76,15 @@ export async function openWorkspace(
   const [hasNetwork, today] = [createSignal(true), createSignal(readDate())];
   const updateDate = () => today.set(readDate());
   const timer = setInterval(updateDate, DATE_CHECK_MS);
-  const folder = openFiles(name);
+  const idleTimer = setInterval(pinLock.check, IDLE_CHECK_MS);
+  const folder = openFiles(vault.files);
   const trackingProblem = createSignal<TrackingProblem | undefined>(undefined);
   const services = {store, syncer, api, onUnexpected: reportError};
   const workspace: Workspace = {
-    name,
     profile,
     api,
+    vault,
+    pinLock,
     store,
     syncer,
     hasNetwork,
@@ -79,6 +101,9 @@ export async function openWorkspace(
   const stops = [
     () => clearInterval(timer),
     () => setCrashOfficer(undefined),
+    () => clearInterval(idleTimer),
+    ...[store.subscribe, session.subscribe, onForeground].map(follow => follow(pinLock.check)),
+    keepKeyRecoverable(vault, services),
     startSchedule(store, syncer),
     syncer.subscribe(updateDate),
     session.subscribe(updateDate),

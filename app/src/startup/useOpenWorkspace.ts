@@ -1,16 +1,26 @@
 import {useEffect, useState} from 'react';
 import {StoreTooNew} from '@field/offline/store/format';
+import {KeyMissing} from '@field/offline/vault/vault';
 import {useSession, useSessionState} from '../components/context/session';
 import type {Workspace} from '../components/context/workspace';
 import {reportError} from '../components/reportError';
+import {removeTemporaryFiles} from '../device/temporaryFiles';
 import {openWorkspace} from './openWorkspace';
+import {clearSignedOutStores} from './vaults';
 
-export type Obstacle = 'otherTab' | 'tooNew' | 'failed';
+export type Obstacle = 'otherTab' | 'tooNew' | 'failed' | KeyMissing['reason'];
 
 type Opening = {owner?: string; workspace?: Workspace; obstacle?: Obstacle};
 
 /** A store is never opened before its last opening has finished writing. */
-let lastClosed: Promise<unknown> = Promise.resolve();
+let lastClosed: Promise<unknown> = removeTemporaryFiles().catch(reportError);
+
+function obstacleOf(error: unknown): Obstacle {
+  if (error instanceof StoreTooNew) return 'tooNew';
+  if (error instanceof KeyMissing) return error.reason;
+  reportError(error);
+  return 'failed';
+}
 
 /** Keeps the signed-in officer's workspace open, also while her session is locked or revoked. */
 export function useOpenWorkspace() {
@@ -20,10 +30,13 @@ export function useOpenWorkspace() {
   const owner = role && session.owner;
   const [opening, setOpening] = useState<Opening>({});
   const [attempts, setAttempts] = useState(0);
+  const {workspace, obstacle}: Opening = opening.owner === owner ? opening : {};
+  // A sign-in under way may bring another officer, or the right to ask for a missing key.
+  const mustWait = useSessionState().isSigningIn && !workspace;
 
   useEffect(() => {
     const {profile} = session.state;
-    if (!owner || !profile) return undefined;
+    if (!owner || !profile || mustWait) return undefined;
     let isWanted = true;
     const show = (outcome: Opening) => isWanted && setOpening({...outcome, owner});
     const opened = lastClosed
@@ -33,14 +46,11 @@ export function useOpenWorkspace() {
           show(open ? {workspace: open.workspace} : {obstacle: 'otherTab'});
           return open;
         },
-        (error: unknown) => {
-          if (!(error instanceof StoreTooNew)) reportError(error);
-          show({obstacle: error instanceof StoreTooNew ? 'tooNew' : 'failed'});
-        },
+        (error: unknown) => void show({obstacle: obstacleOf(error)}),
       );
     function close() {
       isWanted = false;
-      lastClosed = opened.then(open => open?.close());
+      lastClosed = Promise.all([lastClosed, opened.then(open => open?.close())]);
     }
     function onLost() {
       show({obstacle: 'otherTab'});
@@ -50,8 +60,11 @@ export function useOpenWorkspace() {
       close();
       setOpening({});
     };
-  }, [session, owner, role, attempts]);
+  }, [session, owner, role, attempts, mustWait]);
 
-  const {workspace, obstacle}: Opening = opening.owner === owner ? opening : {};
+  useEffect(() => {
+    lastClosed = lastClosed.then(() => clearSignedOutStores(session)).catch(reportError);
+  }, [session, owner]);
+
   return {workspace, obstacle, openHere: () => setAttempts(count => count + 1)};
 }

@@ -15,6 +15,8 @@ const recordSchema = z.object({
       ended: z.enum(['refused', 'deactivated', 'signedOut']).optional(),
     })
     .optional(),
+  /** The server's time at the last sign-in with a password. */
+  passwordAt: z.number().optional(),
   /** A browser signed out while offline, so its cookie is still good. */
   owesSignOut: z.boolean().optional(),
 });

@@ -78,6 +78,10 @@ export class Session {
     return signedIn && ownerOf(serverUrl, signedIn.profile);
   }
 
+  get refreshToken(): string | undefined {
+    return this.tokens?.refreshToken;
+  }
+
   /** The signed-in officer's API. It is hers alone: it never sends the next officer's token. */
   get api(): Api {
     return this.apiOf(this.owner ?? '');
@@ -99,7 +103,7 @@ export class Session {
       if (authorization) await this.exchange(serverUrl, authorization);
     });
 
-  /** Works offline, and leaves the records and the queue on the phone for that officer's next sign-in. */
+  /** Works offline, and leaves the queue on the phone for that officer's next sign-in. */
   signOut = async (): Promise<void> => {
     const refreshToken = this.tokens?.refreshToken;
     const {usesCookie} = this.ports.tokens;
@@ -142,7 +146,13 @@ export class Session {
     try {
       await this.ports.tokens.save(tokens);
       await this.commit(
-        {serverUrl, phoneId: grant.phoneId, signedIn: signedInBy(grant), owesSignOut: false},
+        {
+          serverUrl,
+          phoneId: grant.phoneId,
+          signedIn: signedInBy(grant),
+          passwordAt: grant.serverTime,
+          owesSignOut: false,
+        },
         tokens,
       );
     } catch {

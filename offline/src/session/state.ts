@@ -32,6 +32,8 @@ export type SessionState = SignInProgress & {
   /** Missing only when signed out. */
   profile?: Profile;
   revokedAs?: Revocation;
+  /** When a password was last given. A session begun under 0.1.0 has none. */
+  passwordAt?: number;
   /** Set after five days, as a warning: 2, then 1. */
   daysLeft?: number;
   /** The phone's clock has gone back since it was last read, so "today" cannot be trusted. */
@@ -41,10 +43,11 @@ export type SessionState = SignInProgress & {
 };
 
 export function stateOf(record: SessionRecord, progress: SignInProgress): SessionState {
-  const {serverUrl, clock, signedIn} = record;
+  const {serverUrl, clock, signedIn, passwordAt} = record;
   const common = {
     ...progress,
     serverUrl,
+    passwordAt,
     isClockWrong: isBehind(clock),
     otherTimeMs: otherTimeMsBy(clock),
   };

@@ -97,6 +97,10 @@ export class Queue {
       await this.write([], run, {[key]: JSON.stringify(kept)});
       this.keptKeys.push(key);
     }
+    await this.dropExpired(now);
+  }
+
+  async dropExpired(now: number): Promise<void> {
     const isExpired = (key: string) => Number(key.split(':')[1]) < now - KEEP_DAYS * DAY_MS;
     await this.disk.purge(this.keptKeys.filter(isExpired));
     this.keptKeys = this.keptKeys.filter(key => !isExpired(key));
@@ -131,12 +135,5 @@ export class Queue {
       for (const {seq} of revived) unwritten.delete(seq);
     }
     for (const run of inRuns([...unwritten.values()])) await this.write(run);
-  }
-
-  async dropKept(): Promise<void> {
-    for (const run of inRuns(this.keptKeys)) {
-      await this.disk.write(Object.fromEntries(run.map(key => [key, undefined])));
-    }
-    this.keptKeys = [];
   }
 }

@@ -240,12 +240,12 @@ export class Store {
     });
   }
 
-  /** For a phone whose access was revoked. Unsent work stays and, unless it is lost, what a restore needs. */
-  dropConfirmed({isLost}: {isLost: boolean}): Promise<void> {
+  /** For a phone whose access was revoked. Unsent work stays, and for 30 days what a restore needs. */
+  dropConfirmed(): Promise<void> {
     return this.inTurn(async () => {
       await this.confirmed.dropAll();
       this.refreshView();
-      if (isLost) await this.queue.dropKept();
+      await this.queue.dropExpired(this.now());
       await this.writeLocally(
         this.localTables.all(reviewNotes).map(({id}) => reviewNotes.remove(id)),
       );

@@ -157,7 +157,7 @@ export class Syncer {
   private async clearIfRevoked() {
     const revokedAs = this.transport.revokedAs?.();
     if (revokedAs && revokedAs !== this.clearedAs) {
-      await this.store.dropConfirmed({isLost: revokedAs === 'signedOut'});
+      await this.store.dropConfirmed();
       await queueLeftWork(this.store);
       this.report({phase: 'idle', trouble: 'revoked'});
     }
@@ -171,11 +171,10 @@ export class Syncer {
       this.onUnexpected(error);
       return 'unexpected';
     }
-    const {kind, code} = error;
+    const {kind} = error;
     if (kind === 'revoked' || kind === 'signIn')
       await this.recovery.handInWithoutSession().catch(ignore);
-    if (kind === 'revoked')
-      await this.store.dropConfirmed({isLost: code === 'signedOut'}).catch(ignore);
+    if (kind === 'revoked') await this.store.dropConfirmed().catch(ignore);
     // One more sync hands in the unsent work.
     if (this.transport.revokedAs?.() !== this.clearedAs) void this.sync();
     return kind;

@@ -20,6 +20,9 @@ export type Folder = {
   download(name: string, request: Request): Promise<Outcome>;
 };
 
+/** Starts the name of each file that the server can send again. */
+export const DOWNLOAD_PREFIX = 'download-';
+
 export type TransferApi = Pick<Api, 'serverUrl' | 'withToken'>;
 
 function jsonOf(body: string): {fileKey?: unknown} | undefined {

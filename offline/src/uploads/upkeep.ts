@@ -19,7 +19,11 @@ export function onboardingsIn(pendingChanges: readonly PendingChange[]): Map<str
 }
 
 /** What must happen to an upload in the light of the records: writes, `forget`, or nothing. */
-export function upkeepOf(upload: Upload, store: Store): StoreWrite[] | 'forget' | undefined {
+export function upkeepOf(
+  upload: Upload,
+  store: Store,
+  isRevoked: boolean,
+): StoreWrite[] | 'forget' | undefined {
   const {id, state, settledAt = Infinity} = upload;
   const {epoch, lastSyncAt, staleBefore} = store.pullState;
   const isExpired = settledAt < store.now() - KEEP_DAYS * DAY_MS;
@@ -27,6 +31,7 @@ export function upkeepOf(upload: Upload, store: Store): StoreWrite[] | 'forget' 
     if (store.book.get('document', id)) return [deletion('document', id)];
     return isExpired ? 'forget' : undefined;
   }
+  if (isRevoked && state === 'uploaded' && isExpired) return 'forget';
   // Until a pull has finished, a missing record means nothing.
   if (lastSyncAt === undefined || staleBefore !== undefined) return undefined;
 

@@ -130,6 +130,7 @@ export class Uploader {
 
   private async tidy() {
     const {store, syncer} = this.options;
+    const isRevoked = syncer.status.trouble === 'revoked';
     const onboardings = onboardingsIn(store.pendingChanges);
     const isGone = (id: string) => !onboardings.has(id) && !store.book.get('client', id);
     const discarded = new Set([...this.stuckClients].filter(isGone));
@@ -138,9 +139,7 @@ export class Uploader {
 
     for (const upload of store.localTables.all(uploadTable)) {
       const isDiscarded = isUnsent(upload) && discarded.has(upload.clientId);
-      // A phone that has lost its access keeps no copy of what the server has.
-      const isRevoked = upload.state === 'uploaded' && syncer.status.trouble === 'revoked';
-      const upkeep = isDiscarded || isRevoked ? 'forget' : upkeepOf(upload, store);
+      const upkeep = isDiscarded ? 'forget' : upkeepOf(upload, store, isRevoked);
       if (upkeep) await (upkeep === 'forget' ? this.forget(upload) : this.saveFor(upload, upkeep));
     }
   }

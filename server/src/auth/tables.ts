@@ -56,6 +56,7 @@ export type AuthTables = {
   account: AccountRow;
   session: SessionRow;
   sessionToken: {hash: string; sessionId: string; expiresAt: number};
+  upgradeSecret: {accountId: string; secret: string};
   signInTicket: TicketRow;
   signInAttempt: {id: string; usernameHash: string; addressHash: string; at: number};
 };

@@ -7,6 +7,7 @@ import {phoneRoutes} from './phones';
 import {recoveryRoutes} from './recovery';
 import {reportRoutes} from './reports';
 import type {Routes} from './routes';
+import {storeKeyRoutes} from './storeKeys';
 import {syncRoutes} from './sync';
 import {trackRoutes} from './tracks';
 
@@ -18,6 +19,7 @@ import {trackRoutes} from './tracks';
 export const SIGNED_IN_ROUTES: Routes[] = [
   syncRoutes,
   recoveryRoutes,
+  storeKeyRoutes,
   officerRoutes,
   phoneRoutes,
   ownPasswordRoutes,

@@ -29,8 +29,11 @@ export class SampleAuthor {
     return this;
   }
 
-  create<Name extends EntityName>(entity: Name, payload: Partial<Records[Name]>): string {
-    const recordId = this.newId();
+  create<Name extends EntityName>(
+    entity: Name,
+    payload: Partial<Records[Name]>,
+    recordId = this.newId(),
+  ): string {
     this.add({entity, recordId, op: 'create', payload, baseVersion: 0});
     return recordId;
   }

@@ -1,4 +1,5 @@
 import type {Branch, Role} from '@field/core/branch/branch';
+import {SETTINGS_ID} from '@field/core/branch/branchSettings';
 import {createRandom, type Random} from '@field/core/testing/random';
 import {addDaysTo, DAY_MS, dayOf, type IsoDate, weekdayOf} from '@field/core/values/dates';
 import {addBranch, withBranchLock} from '../store/branches';
@@ -139,6 +140,7 @@ export async function addSampleBranch(
     const date = addDaysTo(today, -1);
     if (amount > 0) admin.startUnit().create('cashHandover', {officerId, amount, date});
   }
+  admin.startUnit().create('branchSettings', {requiresPin: false}, SETTINGS_ID);
   await admin.push(daysAgo(1));
   return {branch, officers};
 }

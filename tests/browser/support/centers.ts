@@ -43,8 +43,7 @@ export async function signInAfresh(phone: Phone, username: string, oneTimePasswo
   await phone.page.getByLabel('New password', {exact: true}).fill(PASSWORD);
   await phone.page.getByLabel('Repeat new password').fill(PASSWORD);
   await phone.tap('Save and sign in');
-  await phone.see(/Last sync/);
-  await phone.page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await phone.finishSignIn();
 }
 
 /** Gives all of one officer's centers to another, on the server. */

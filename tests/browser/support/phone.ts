@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import {type BrowserContext, expect, type Page} from '@playwright/test';
 import {PASSWORD} from './server';
 
+export const PIN = '402817';
+
 const named = (name: string | RegExp) => ({name, exact: true});
 
 /** One browser context, used as an officer uses a phone. Locators see only the screen on top. */
@@ -58,8 +60,28 @@ export class Phone {
   /** Signs in through the server's page, and waits until the app would work offline. */
   async signIn(username: string, password = PASSWORD) {
     await this.enterPassword(username, password);
+    await this.finishSignIn();
+  }
+
+  /** Chooses a PIN, if the branch asks for one. */
+  async finishSignIn() {
+    await this.see(/Last sync|Choose a PIN/);
+    if (await this.text('Choose a PIN').isVisible()) await this.choosePin(PIN);
     await this.see(/Last sync/);
     await this.page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  }
+
+  /** Taps the digits, and waits until a whole PIN has been judged. */
+  async enterPin(digits: string) {
+    for (const digit of digits) await this.button(digit).click();
+    await expect(this.page.getByRole('img', {name: '6 of 6 digits entered'})).toBeHidden();
+  }
+
+  async choosePin(pin: string) {
+    for (const title of ['Choose a PIN', 'Enter it once more']) {
+      await this.see(title);
+      await this.enterPin(pin);
+    }
   }
 
   async signOut() {

@@ -3,6 +3,7 @@ import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
 import {HELD_WORK_LEGS} from './tourHeldWork';
+import {LOCK_LEGS} from './tourLock';
 import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
 import {PHONE_LEGS} from './tourPhones';
@@ -36,6 +37,7 @@ export const TOUR: Leg[] = [
   ...HELD_WORK_LEGS,
   ...OUTAGE_LEGS,
   ...SIGN_IN_LEGS,
+  ...LOCK_LEGS,
   ...PHONE_LEGS,
   ...STORAGE_LEGS,
 ];

@@ -1,23 +1,14 @@
+import {STORE_FORMAT} from '@field/offline/store/format';
 import type {Phone} from './phone';
+import {overwrite, storeName} from './storedBytes';
 import type {Leg} from './tour';
 import {see, steps} from './tourSteps';
 
 const reload = ({page}: Phone) => page.reload();
 
 /** Writes the version into the officer's store, as another release of the app would. */
-const storeFormat =
-  (format: string) =>
-  ({page}: Phone) =>
-    page.evaluate(async value => {
-      const names = (await indexedDB.databases()).map(({name}) => name!);
-      const opening = indexedDB.open(
-        names.find(name => !/^session$|^workbox|reads$|files/.test(name))!,
-      );
-      await new Promise(done => (opening.onsuccess = done));
-      const writing = opening.result.transaction('entries', 'readwrite');
-      writing.objectStore('entries').put(value, 'format');
-      await new Promise(done => (writing.oncomplete = done));
-    }, format);
+const storeFormat = (format: number) => async (phone: Phone) =>
+  overwrite(phone, await storeName(phone), {format: String(format)});
 
 /** From the next launch on, the storage fails at this call. */
 const failing =
@@ -33,12 +24,12 @@ const unopenable: Leg = {
   title: "the phone's storage cannot be opened",
   begin: openPhone => openPhone('ravi'),
   stops: [
-    ['store-too-new', 'Main', steps(storeFormat('99'), reload, see('Update the app'))],
+    ['store-too-new', 'Main', steps(storeFormat(99), reload, see('Update the app'))],
     [
       'store-failed',
       'Main',
       steps(
-        storeFormat('1'),
+        storeFormat(STORE_FORMAT),
         'Try again',
         see('0 pending changes'),
         failing('getAllKeys'),

@@ -83,7 +83,8 @@ async function serve(folder: string) {
       }
       return records;
     }
-    return {get, pull, push: (request: object) => send('POST', '/sync/push', request)};
+    const post = (path: string, body: object) => send('POST', path, body);
+    return {get, post, pull, push: (request: object) => post('/sync/push', request)};
   }
 
   return {url, now, signIn};

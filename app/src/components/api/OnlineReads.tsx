@@ -5,7 +5,7 @@ import {type ReactNode, useEffect, useMemo} from 'react';
 import {PROTOCOL} from '@field/core/protocol/version';
 import {DAY_MS} from '@field/core/values/dates';
 import {memoizeByObject} from '@field/core/values/memoize';
-import {openStorage} from '../../device/storage';
+import type {Vault} from '@field/offline/vault/vault';
 import {useSessionState} from '../context/session';
 import {useWorkspace} from '../context/workspace';
 
@@ -24,10 +24,18 @@ function serialize(cache: object): string {
 const fitsCache = memoizeByObject(
   (answer: object) => JSON.stringify(answer).length < MAX_CACHE_LENGTH,
 );
+function cacheIn(vault: Vault) {
+  const cache = vault.openCache();
+  return {
+    getItem: async (key: string) => (await (await cache).getMany([key]))[key],
+    setItem: async (key: string, value: string) => (await cache).setMany({[key]: value}),
+    removeItem: async (key: string) => (await cache).removeMany([key]),
+  };
+}
 
 /** Keeps what an officer has read online, in a cache of her own, for when she is offline. */
 export function OnlineReads({children}: {children: ReactNode}) {
-  const {name, profile, hasNetwork} = useWorkspace();
+  const {vault, profile, hasNetwork} = useWorkspace();
   const isRevoked = useSessionState().status === 'revoked';
   const {client, persister} = useMemo(
     () => ({
@@ -35,12 +43,12 @@ export function OnlineReads({children}: {children: ReactNode}) {
         defaultOptions: {queries: {gcTime: KEPT_MS, retry: false, networkMode: 'offlineFirst'}},
       }),
       persister: createAsyncStoragePersister({
-        storage: openStorage(`${name}-reads`),
+        storage: cacheIn(vault),
         serialize,
         retry: removeOldestQuery,
       }),
     }),
-    [name],
+    [vault],
   );
 
   useEffect(

@@ -8,6 +8,8 @@ import type {Store} from '@field/offline/store/store';
 import type {Syncer} from '@field/offline/sync/syncer';
 import type {Tracker} from '@field/offline/tracking/tracker';
 import type {Uploader} from '@field/offline/uploads/uploader';
+import type {PinLock} from '@field/offline/vault/pinLock';
+import type {Vault} from '@field/offline/vault/vault';
 import type {FileFolder} from '../../device/files.types';
 import {calendarNames} from '../../locales/calendarNames';
 import type {TrackingProblem} from '../../startup/followPosition';
@@ -17,10 +19,10 @@ import {useSessionState} from './session';
 
 /** All that belongs to the signed-in person on this phone. It keeps its identity until she leaves. */
 export type Workspace = {
-  /** Unique to the server and officer; it names her storage and her folder of files. */
-  name: string;
   profile: Profile;
   api: Api;
+  vault: Vault;
+  pinLock: PinLock;
   store: Store;
   syncer: Syncer;
   hasNetwork: Signal<boolean>;

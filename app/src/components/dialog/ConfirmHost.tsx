@@ -1,7 +1,7 @@
-import {useEffect, useId} from 'react';
 import {useTranslation} from '../../locales/useTranslation';
 import {createSignal, useSignal} from '../signal';
 import {Text} from '../Text';
+import {useIsTopmost} from '../useIsTopmost';
 import {openQuestion} from './confirm';
 import {DialogFrame} from './DialogFrame';
 
@@ -10,15 +10,8 @@ const hosts = createSignal<string[]>([]);
 /** Shows `confirm`'s question. iOS presents only from the topmost window, so the newest host asks. */
 export function ConfirmHost() {
   const {t} = useTranslation();
-  const id = useId();
   const question = useSignal(openQuestion);
-  const isTopmost = useSignal(hosts).at(-1) === id;
-
-  useEffect(() => {
-    hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter(host => host !== id));
-  }, [id]);
-
+  const isTopmost = useIsTopmost(hosts);
   if (!question || !isTopmost) return null;
   const {title, detail, confirmLabel, cancelLabel = t('common.cancel'), tone, answer} = question;
   return (

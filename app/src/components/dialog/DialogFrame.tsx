@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog} from 'react-native-paper';
 import {useTranslation} from '../../locales/useTranslation';
 import {Button, type ButtonProps, ButtonRow} from '../Button';
 import {Text} from '../Text';
 import {radius, space} from '../theme';
 import {ToastHost} from '../toast/ToastHost';
+import {Window} from './Window';
 
 export type DialogProps = {
   title: string;
@@ -27,12 +28,7 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
   const {title, onClose, children, cancel, action, scroll = true, dismissable = true} = props;
   const {t} = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => dismissable && onClose()}>
+    <Window transparent title={title} onClose={() => dismissable && onClose()}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <PaperDialog visible dismissable={dismissable} onDismiss={onClose} style={styles.dialog}>
@@ -63,7 +59,7 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
       </KeyboardAvoidingView>
       <ToastHost />
       {props.above}
-    </Modal>
+    </Window>
   );
 }
 

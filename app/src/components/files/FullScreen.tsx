@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '../../locales/useTranslation';
 import {ConfirmHost} from '../dialog/ConfirmHost';
+import {Window} from '../dialog/Window';
 import {Header} from '../Header';
 import {IconButton} from '../IconButton';
 import {colors, COLUMN_WIDTH} from '../theme';
@@ -16,11 +17,7 @@ export function FullScreen({title, onClose, actions, children}: Props) {
   const {bottom} = useSafeAreaInsets();
   const close = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Window title={title} onClose={onClose}>
       <View style={styles.desk}>
         <View style={[styles.page, {paddingBottom: bottom}]}>
           <Header title={title} leading={close} actions={actions} />
@@ -29,7 +26,7 @@ export function FullScreen({title, onClose, actions, children}: Props) {
       </View>
       <ToastHost />
       <ConfirmHost />
-    </Modal>
+    </Window>
   );
 }
 

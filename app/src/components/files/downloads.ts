@@ -1,15 +1,13 @@
 import type {Document} from '@field/core/clients/document';
 import {documentOrHeldFile, filesInReview} from '@field/core/review/heldChanges';
 import type {Store} from '@field/offline/store/store';
-import {fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
+import {DOWNLOAD_PREFIX, fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
 import {uploadTable} from '@field/offline/uploads/uploads';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {fileName} from '../../device/fileNames';
 import type {FileFolder} from '../../device/files.types';
 
-const PREFIX = 'download-';
-
-const downloadName = ({fileKey, mime}: Document) => fileName(PREFIX + fileKey, mime);
+const downloadName = ({fileKey, mime}: Document) => fileName(DOWNLOAD_PREFIX + fileKey, mime);
 
 export type Downloads = ReturnType<typeof createDownloads>;
 
@@ -39,7 +37,7 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
     (await findLocal(id)) ?? download(id, isWanted);
 
   async function removeStrays() {
-    const names = (await folder.list()).filter(name => name.startsWith(PREFIX));
+    const names = (await folder.list()).filter(name => name.startsWith(DOWNLOAD_PREFIX));
     if (names.length === 0) return;
     const wanted = new Set(
       [...store.book.all('document'), ...filesInReview(store.book)].map(downloadName),

@@ -25,7 +25,8 @@ export async function keepPicked(
   const {file} = outcome;
   const name = await folder.keep(file).catch(() => discardPicked(file));
   if (!name) return refuse({code: 'saveFailed'});
-  const checked = checkFile({...file, head: await folder.firstBytes(name, FILE_HEAD_BYTES)});
+  const bytes = (await folder.read(name)) ?? new Uint8Array();
+  const checked = checkFile({...file, head: bytes.subarray(0, FILE_HEAD_BYTES)});
   if (checked.ok && !(mustBePhoto && checked.value === 'application/pdf')) {
     return {name, mime: checked.value, sizeBytes: file.sizeBytes};
   }

@@ -7,6 +7,7 @@ import {pickPhoto, shrinkPhoto} from '../../device/photos';
 import type {PhotoShape} from '../../device/photos.types';
 import {useTranslation} from '../../locales/useTranslation';
 import {useWorkspace} from '../context/workspace';
+import {whileAway} from '../lock/screenLock';
 import {CameraScreen} from './CameraScreen';
 import {keepPicked} from './keepPicked';
 
@@ -27,18 +28,20 @@ export function usePhotoCapture() {
   };
 
   const keep = async (picking: Promise<PickOutcome>, shape: PhotoShape) =>
-    keepPicked(folder, await picking, {mustBePhoto: shape === 'portrait'});
+    keepPicked(folder, await whileAway(picking), {mustBePhoto: shape === 'portrait'});
   const pickFromGallery = (shape: PhotoShape) => keep(pickPhoto(shape, labels), shape);
   const pickFile = (shape: PhotoShape = 'scan') => keep(pickDocument(MAX_FILE_BYTES), shape);
 
   const takePhoto = (shape: PhotoShape) =>
-    new Promise<KeptFile | undefined>(resolve => {
-      function answer(file?: KeptFile) {
-        setRequest(undefined);
-        resolve(file);
-      }
-      setRequest({shape, answer});
-    });
+    whileAway(
+      new Promise<KeptFile | undefined>(resolve => {
+        function answer(file?: KeptFile) {
+          setRequest(undefined);
+          resolve(file);
+        }
+        setRequest({shape, answer});
+      }),
+    );
 
   const finish = (file?: KeptFile) => file && request?.answer(file);
   const cameraScreen = request && (

@@ -2,6 +2,7 @@ import {type ReactNode, useContext, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {Icon, type IconName} from '../Icon';
+import {noteActivity} from '../lock/screenLock';
 import {colors, fontSize, space, TOUCH_TARGET} from '../theme';
 import {boxStyles, FieldFrame, type FieldProps} from './FieldFrame';
 import {FormKeyboard} from './Form';
@@ -54,6 +55,8 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           aria-invalid={!!error}
           value={String(field.value ?? '')}
+          // A phone's keyboard is outside the app's views, which so see no touch.
+          onChange={noteActivity}
           onChangeText={text => field.onChange(mask ? mask(text) : text)}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}

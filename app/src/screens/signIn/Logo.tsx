@@ -2,8 +2,8 @@ import Svg, {Path} from 'react-native-svg';
 import {LOGO} from '@field/core/logo';
 import {colors} from '../../components/theme';
 
-export const Logo = () => (
-  <Svg aria-hidden width={88} height={88} viewBox={LOGO.viewBox}>
+export const Logo = ({size}: {size: number}) => (
+  <Svg aria-hidden width={size} height={size} viewBox={LOGO.viewBox}>
     <Path d={LOGO.leaves} fill={colors.signInButton} />
     <Path
       d={LOGO.stem}

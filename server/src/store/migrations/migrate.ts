@@ -11,6 +11,7 @@ import {extendLedger} from './008-ledger';
 import {extendLoans} from './014-loans';
 import {createCashBook} from './015-cash';
 import {indexForReports} from './017-report-indexes';
+import {createUpgradeSecrets} from './018-upgrade-secrets';
 import {describePhones} from './019-phones';
 import {indexMemberNumbers} from './011-member-numbers';
 import {addColumns} from './addColumns';
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '014-loans': extendLoans,
   '015-cash': createCashBook,
   '017-report-indexes': indexForReports,
+  '018-upgrade-secrets': createUpgradeSecrets,
   '019-phones': describePhones,
   '010-branch-settings': addEntity('branchSettings', {
     requiresPin: 'flag',

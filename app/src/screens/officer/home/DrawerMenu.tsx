@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {useState, useSyncExternalStore} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar} from '../../../components/Avatar';
 import {useSession} from '../../../components/context/session';
 import {useSyncOverview} from '../../../components/context/useSyncOverview';
-import {useOwnName, useProfile} from '../../../components/context/workspace';
+import {useOwnName, useProfile, useWorkspace} from '../../../components/context/workspace';
 import {confirm} from '../../../components/dialog/confirm';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
@@ -42,6 +42,8 @@ export function DrawerMenu({current, onOpen}: Props) {
   const {top, bottom} = useSafeAreaInsets();
   const session = useSession();
   const count = useSyncOverview().pendingChanges;
+  const {pinLock} = useWorkspace();
+  const hasPin = useSyncExternalStore(pinLock.subscribe, () => pinLock.status !== 'off');
 
   async function signOut() {
     const isSure = await confirm({
@@ -87,6 +89,7 @@ export function DrawerMenu({current, onOpen}: Props) {
       )}
       <ChangePasswordEntry />
       <Entry title={t('about.title')} icon="information" onPress={open('About')} />
+      {hasPin && <Entry title={t('lock.lockNow')} icon="lock" onPress={pinLock.lock} />}
       <Entry title={t('signIn.signOut.label')} icon="logout" onPress={signOut} />
     </ScrollView>
   );

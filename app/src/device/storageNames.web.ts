@@ -1,0 +1,2 @@
+export const listStorageNames = async (): Promise<string[]> =>
+  (await indexedDB.databases()).flatMap(({name}) => name ?? []);

@@ -1,0 +1,2 @@
+/** A browser holds plain files only in memory. */
+export async function removeTemporaryFiles(): Promise<void> {}

@@ -1,0 +1,37 @@
+export const lock = {
+  enter: 'Enter your PIN',
+  enterPresent: 'Enter your present PIN',
+  choose: 'Choose a PIN',
+  chooseDetail: 'Six digits keep your clients’ data safe if this phone is lost.',
+  repeat: 'Enter it once more',
+  repeatDetail: 'The app asks for it when it opens, and after five idle minutes.',
+  easyToGuess: 'That is too easy to guess. Choose another.',
+  differs: 'The two PINs differ. Start again.',
+  wrong: 'Wrong PIN.',
+  triesLeft_one: 'Wrong PIN. {{count}} more try, then you need your password.',
+  triesLeft_other: 'Wrong PIN. {{count}} more tries, then you need your password.',
+  wait: 'Too many wrong PINs. Try again in {{time}}.',
+  storage: 'The phone could not save this. Free some storage and try again.',
+  entered: '{{count}} of {{length}} digits entered',
+  deleteDigit: 'Delete last digit',
+  forgot: 'Forgot PIN?',
+  change: 'Change PIN',
+  backToPin: 'Back to PIN',
+  lockNow: 'Lock now',
+  password: {
+    title: 'Sign in with your password',
+    forgot: 'This needs a connection. You then choose a new PIN. Your unsynced work is kept.',
+    spent: 'There were too many wrong PINs.',
+  },
+  keyMissing: {
+    needsPassword:
+      'This phone does not have the key to your records. Your unsynced work is kept, and opens after you sign in with a connection.',
+    title: 'Your saved work cannot be opened',
+    unrecoverable:
+      'This phone has lost the key to your records, and the server has no copy. Tell your branch about any work that you had not synced.',
+    discard: 'Start again',
+    discardTitle: 'Delete what this phone holds?',
+    discardDetail: 'Unsynced work is lost for good. Everything else is downloaded again.',
+    discardConfirm: 'Delete and start again',
+  },
+} as const;
