@@ -1,4 +1,6 @@
 import type {z} from 'zod';
+import {holiday} from './centers/holiday';
+import {meetingChange} from './centers/meetingChange';
 import {Book} from './records/book';
 import {address} from './clients/address';
 import {branchSettings} from './branch/branchSettings';
@@ -27,7 +29,9 @@ const entities = {
   officer,
   branchSettings,
   loanProduct,
+  holiday,
   center,
+  meetingChange,
   group,
   client,
   identifier,

@@ -134,7 +134,9 @@ const OFFICER_MAY = {
   officer: [],
   branchSettings: [],
   loanProduct: [],
+  holiday: [],
   center: ['update'],
+  meetingChange: ['create', 'update', 'delete'],
   group: ['create', 'update', 'delete'],
   client: ['create', 'update'],
   identifier: ['create', 'update', 'delete'],
@@ -168,7 +170,7 @@ test.each(ENTITY_NAMES)('%s: only those who have it read and write it', async en
     const {body} = await call(url, callers[caller], 'GET', '/sync/pull');
     return body.records.find(row => row.entity === entity && row.id === recordId);
   };
-  const isBranchWide = ['officer', 'branchSettings', 'loanProduct'].includes(entity);
+  const isBranchWide = ['officer', 'branchSettings', 'loanProduct', 'holiday'].includes(entity);
   const {version, data} = await pulled('admin');
   expect(await pulled('officer')).toBeDefined();
   expect(Boolean(await pulled('otherCenter'))).toBe(isBranchWide);

@@ -35,3 +35,4 @@ export {ownPassword, phones} from './en/phones';
 export {stuck} from './en/stuck';
 export {recovery} from './en/recovery';
 export {settings} from './en/settings';
+export {groupMoves, holidays, meetings} from './en/meetings';

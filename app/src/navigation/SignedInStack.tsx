@@ -15,6 +15,8 @@ import {ScreenBanner} from '../components/Screen';
 import {followBackButton} from '../device/backButton';
 import {noteScreen} from '../device/crashReports';
 import {AboutScreen} from '../screens/about/AboutScreen';
+import {HolidayFormScreen} from '../screens/admin/holidays/HolidayFormScreen';
+import {HolidaysScreen} from '../screens/admin/holidays/HolidaysScreen';
 import {LoanApplicationsScreen} from '../screens/admin/loanApplications/LoanApplicationsScreen';
 import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
 import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
@@ -33,7 +35,10 @@ import {SheetScreen} from '../screens/officer/collections/SheetScreen';
 import {SheetsScreen} from '../screens/officer/collections/SheetsScreen';
 import {DecisionsScreen} from '../screens/officer/decisions/DecisionsScreen';
 import {GroupScreen} from '../screens/officer/groups/GroupScreen';
+import {MoveGroupsScreen} from '../screens/officer/groups/MoveGroupsScreen';
 import {HistoryScreen} from '../screens/officer/history/HistoryScreen';
+import {CenterCalendarScreen} from '../screens/officer/meetings/CenterCalendarScreen';
+import {MissedMeetingsScreen} from '../screens/officer/meetings/MissedMeetings';
 import {OnboardingScreen} from '../screens/officer/onboarding/OnboardingScreen';
 import {PathScreen} from '../screens/officer/path/PathScreen';
 import {ProductFormScreen} from '../screens/officer/products/ProductFormScreen';
@@ -67,7 +72,10 @@ export type RouteParams = {
   Centers: undefined;
   Center: {centerId: string};
   CenterForm: {centerId?: string};
+  CenterCalendar: {centerId: string};
+  MissedMeetings: {centerId?: string};
   Group: {groupId: string};
+  MoveGroups: {centerId: string; groupId?: string};
   LoanApplication: {clientId: string};
   Loan: {loanId: string};
   Savings: {accountId: string};
@@ -81,6 +89,8 @@ export type RouteParams = {
   Decisions: undefined;
   Officers: undefined;
   Officer: {officerId: string};
+  Holidays: undefined;
+  HolidayForm: {holidayId?: string};
   ProductForm: {productId?: string};
   LoanApplications: undefined;
   Reviews: undefined;
@@ -125,6 +135,9 @@ export function SignedInStack() {
           <Stack.Screen name="Centers" component={CentersScreen} />
           <Stack.Screen name="Center" component={CenterScreen} />
           <Stack.Screen name="CenterForm" component={CenterFormScreen} />
+          <Stack.Screen name="CenterCalendar" component={CenterCalendarScreen} />
+          <Stack.Screen name="MissedMeetings" component={MissedMeetingsScreen} />
+          <Stack.Screen name="MoveGroups" component={MoveGroupsScreen} />
           <Stack.Screen name="Group" component={GroupScreen} />
           <Stack.Screen name="LoanApplication" component={ApplicationScreen} />
           <Stack.Screen name="Loan" component={LoanScreen} />
@@ -141,6 +154,8 @@ export function SignedInStack() {
             <>
               <Stack.Screen name="Officers" component={OfficersScreen} />
               <Stack.Screen name="Officer" component={OfficerScreen} />
+              <Stack.Screen name="Holidays" component={HolidaysScreen} />
+              <Stack.Screen name="HolidayForm" component={HolidayFormScreen} />
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
               <Stack.Screen name="LoanApplications" component={LoanApplicationsScreen} />
               <Stack.Screen name="Reviews" component={ReviewListScreen} />

@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import {sheetOn} from '../collections/pastMeetings';
 import {parsedBy} from '../problems/problem';
-import {weekdayOf} from '../values/dates';
+import {addDaysTo, laterOf, weekdayOf} from '../values/dates';
 import {foldForSearch} from '../values/text';
 import {parseTime} from '../values/typedDates';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../records/entity';
 import {
   dateField,
+  fieldKinds,
   idField,
   labelField,
   lineField,
@@ -22,8 +24,13 @@ import {
   pinFields,
   type Stored,
 } from '../records/fields';
-
-export const MEETING_INTERVALS = [1, 2, 4] as const;
+import {
+  type DatedSchedule,
+  MEETING_INTERVALS,
+  SCHEDULE_DAYS,
+  schedulesOf,
+  WEEKS_OF_MONTH,
+} from './meetings';
 
 /** Optional texts. The center's form and screen follow this list. */
 export const centerTexts = z.object({
@@ -39,6 +46,7 @@ export const centerSchema = z.object({
   meetingWeekday: z.int('notAWeekday').min(1, 'notAWeekday').max(7, 'notAWeekday'),
   meetingTime: z.string().max(20).transform(parsedBy(parseTime)),
   meetingEveryWeeks: z.literal(MEETING_INTERVALS).optional(),
+  meetingWeekOfMonth: z.literal(WEEKS_OF_MONTH).optional(),
   firstMeetingOn: dateField.optional(),
   officerId: idField,
   closed: z.boolean().optional(),
@@ -46,15 +54,21 @@ export const centerSchema = z.object({
   ...pinFields,
 });
 
-/** `scheduledSince` is the day from which the present schedule holds. */
-const derived = z.object({branchId: idField, scheduledSince: dateField});
+const derived = z.object({
+  branchId: idField,
+  /** The day from which the present schedule holds. */
+  scheduledSince: dateField,
+  /** Oldest first. They keep the days on which earlier installments were collected. */
+  formerSchedules: z.custom<DatedSchedule[]>().register(fieldKinds, {kind: 'json'}).optional(),
+  reopenedOn: dateField.optional(),
+});
 
 export type Center = Stored<typeof centerSchema, typeof derived>;
 
-const SCHEDULE_DAYS = ['meetingWeekday', 'meetingEveryWeeks', 'firstMeetingOn'] as const;
-
-function checkSchedule({meetingEveryWeeks = 1, firstMeetingOn, meetingWeekday}: Center) {
+function checkSchedule(record: Center) {
+  const {meetingEveryWeeks = 1, meetingWeekOfMonth, firstMeetingOn, meetingWeekday} = record;
   if (meetingEveryWeeks === 1) return undefined;
+  if (meetingWeekOfMonth) return {code: 'monthlyOrByWeeks', field: 'meetingWeekOfMonth'} as const;
   const field = 'firstMeetingOn';
   if (!firstMeetingOn) return {code: 'required', field} as const;
   const isOnWeekday = weekdayOf(firstMeetingOn) === meetingWeekday;
@@ -73,6 +87,24 @@ function check({record, sets}: Step<Center>, {book}: Context): Refusal | undefin
     if (count > 0) return {code: 'centerHasClients', params: {open: count}};
   }
   return checkSchedule(record) ?? checkPin(record);
+}
+
+function effects({before, record, sets}: Step<Center>, {book, branch, today}: Context) {
+  const {id, closed, meetingEveryWeeks = 1, meetingWeekOfMonth} = record;
+  if (before?.closed && !closed) book.patch('center', id, {reopenedOn: today});
+  if (!sets(...SCHEDULE_DAYS)) return;
+  // A sheet that is already submitted asked by the former schedule.
+  const start = before && sheetOn(book, id, today) ? addDaysTo(today, 1) : today;
+  // Choosing one rhythm ends the other, also for an app that knows only the weekly one.
+  const endsMonthly = meetingEveryWeeks > 1 && !sets('meetingWeekOfMonth');
+  const endsWeekly = meetingWeekOfMonth !== undefined && !sets('meetingEveryWeeks');
+  book.patch('center', id, {
+    branchId: branch.id,
+    scheduledSince: laterOf(start, before?.scheduledSince),
+    formerSchedules: before && schedulesOf(before),
+    ...(endsMonthly && {meetingWeekOfMonth: undefined}),
+    ...(endsWeekly && {meetingEveryWeeks: undefined}),
+  });
 }
 
 export const center: Entity<Center> = {
@@ -95,9 +127,5 @@ export const center: Entity<Center> = {
   looseReferences: {officerId: 'officer'},
   uniqueKey: ({name}) => foldForSearch(name),
   check,
-  effects({record, sets}, {book, branch, today}) {
-    if (sets(...SCHEDULE_DAYS)) {
-      book.patch('center', record.id, {branchId: branch.id, scheduledSince: today});
-    }
-  },
+  effects,
 };

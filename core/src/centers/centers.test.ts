@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {emptyBook} from '../entities';
 import {addDaysTo} from '../values/dates';
-import {nextMeeting} from './meetings';
+import {nextRegularDay} from './meetings';
 import {clashesWith} from './assignment';
 import {filterCenters, listCenters, weekFrom} from './directory';
 import {pinForm} from './forms';
-import {comingMeetingDays, meetingDaysFor, rhythmOf} from './rescheduling';
+import {comingMeetingDays, meetingDaysFor, MONTHLY, rhythmOf} from './rescheduling';
 
 const WEDNESDAY = '2027-03-10';
 const NEXT_WEEK = {meetingEveryWeeks: 2, firstMeetingOn: '2027-03-17'};
@@ -46,7 +46,7 @@ test.each([
 });
 
 test('a week holds a fortnightly center only when it meets', () => {
-  const week = start => weekFrom(listed, start).map(day => names(day.meetings).join());
+  const week = start => weekFrom(book, listed, start).map(day => names(day.meetings).join());
   expect(week(WEDNESDAY)).toEqual(['Zeta,Ward 2,Ward 10', 'Dobhi', '', '', '', '', 'Chero']);
   expect(week('2027-03-17')[0]).toBe('Zeta,Bela,Ward 2,Ward 10');
 });
@@ -68,7 +68,7 @@ test('a center next meets on the day chosen, and keeps that schedule through lat
       const rhythm = {meetingWeekday, everyWeeks, turn: turn % everyWeeks};
       const days = meetingDaysFor(rhythm, WEDNESDAY);
       const schedule = {...days, meetingTime: '09:30'};
-      expect(nextMeeting(schedule, WEDNESDAY)).toBe(
+      expect(nextRegularDay(schedule, WEDNESDAY)).toBe(
         comingMeetingDays(rhythm, WEDNESDAY)[rhythm.turn],
       );
       const later = addDaysTo(WEDNESDAY, daysLater);
@@ -76,6 +76,16 @@ test('a center next meets on the day chosen, and keeps that schedule through lat
     }),
     {seed: 1},
   );
+});
+
+test.each([
+  [1, 2],
+  [4, -1],
+])("a monthly form's choice %d is week %d of the month, and opens as that", (turn, week) => {
+  const rhythm = {meetingWeekday: 2, everyWeeks: MONTHLY, turn};
+  const days = meetingDaysFor(rhythm, WEDNESDAY, {meetingWeekday: 3, ...NEXT_WEEK});
+  expect(days).toEqual({meetingWeekday: 2, meetingWeekOfMonth: week});
+  expect(rhythmOf(days, WEDNESDAY)).toEqual(rhythm);
 });
 
 test('a pin is taken, typed or removed, and never saved half done', () => {

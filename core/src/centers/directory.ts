@@ -1,20 +1,18 @@
+import {sheetOn} from '../collections/pastMeetings';
 import type {Book} from '../records/book';
+import {meetingOn, nextMeetingOf} from './calendar';
 import type {Center} from './center';
-import {addDaysTo, type IsoDate, weekdayOf} from '../values/dates';
-import {meetsOn, nextMeeting} from './meetings';
+import {addDaysTo, type IsoDate} from '../values/dates';
 import {foldForSearch} from '../values/text';
 import {openClientsOf} from './members';
 import {byName, compareText} from '../values/order';
 
-/** A closed center has no `nextOn`. */
-export type ListedCenter = {center: Center; nextOn?: IsoDate; openClients: number};
+/** A closed center has no `nextOn`. `isDone`: it meets today, and the sheet is submitted. */
+export type ListedCenter = {center: Center; nextOn?: IsoDate; isDone: boolean; openClients: number};
 
 export type CenterFilter = {query?: string; weekday?: number; officerId?: string};
 
 const NEVER = '9999-12-31';
-
-export const nextMeetingOf = (center: Center, today: IsoDate): IsoDate | undefined =>
-  center.closed ? undefined : nextMeeting(center, today);
 
 const byNextMeeting = (a: ListedCenter, b: ListedCenter) =>
   compareText(a.nextOn ?? NEVER, b.nextOn ?? NEVER) ||
@@ -25,11 +23,11 @@ const byNextMeeting = (a: ListedCenter, b: ListedCenter) =>
 export const listCenters = (book: Book, today: IsoDate): ListedCenter[] =>
   book
     .all('center')
-    .map(center => ({
-      center,
-      nextOn: nextMeetingOf(center, today),
-      openClients: openClientsOf(book, center.id).length,
-    }))
+    .map(center => {
+      const nextOn = nextMeetingOf(book, center, today);
+      const isDone = nextOn === today && !!sheetOn(book, center.id, today);
+      return {center, nextOn, isDone, openClients: openClientsOf(book, center.id).length};
+    })
     .sort(byNextMeeting);
 
 const searchTextOf = ({name, village, meetingPlace, contactName}: Center) =>
@@ -52,11 +50,15 @@ export function filterCenters(
 export type MeetingDay = {date: IsoDate; meetings: ListedCenter[]};
 
 /** Seven days, each with its meetings by time. */
-export const weekFrom = (listed: readonly ListedCenter[], start: IsoDate): MeetingDay[] =>
+export const weekFrom = (
+  book: Book,
+  listed: readonly ListedCenter[],
+  start: IsoDate,
+): MeetingDay[] =>
   Array.from({length: 7}, (_, offset) => {
     const date = addDaysTo(start, offset);
-    const meetings = filterCenters(listed, {weekday: weekdayOf(date)})
-      .filter(({center}) => meetsOn(center, date))
+    const meetings = listed
+      .filter(({center}) => meetingOn(book, center, date))
       .sort((a, b) => compareText(a.center.meetingTime, b.center.meetingTime));
     return {date, meetings};
   });

@@ -3,10 +3,11 @@ import type {Branch} from '../branch/branch';
 import {type Pin, pinColumns} from '../clients/addressForm';
 import {schemaByInput, unused} from '../clients/formSchema';
 import {textsForm, toTypedTexts} from '../clients/optionalTexts';
-import {type Center, centerTexts, MEETING_INTERVALS} from './center';
+import {type Center, centerTexts} from './center';
 import {labelField} from '../records/fields';
 import type {IsoDate} from '../values/dates';
 import {typedCoordinates, typedTime} from '../values/typed';
+import {MEETING_INTERVALS, WEEKS_OF_MONTH} from './meetings';
 import {meetingDaysFor, rhythmOf} from './rescheduling';
 
 /** `opened` is the center being edited. */
@@ -29,6 +30,7 @@ export const centerForm = ({branch, today, opened}: CenterSetting) =>
       return {
         ...fields,
         meetingEveryWeeks: MEETING_INTERVALS.find(each => each === days.meetingEveryWeeks) ?? null,
+        meetingWeekOfMonth: WEEKS_OF_MONTH.find(each => each === days.meetingWeekOfMonth) ?? null,
         firstMeetingOn: days.firstMeetingOn ?? null,
       };
     });

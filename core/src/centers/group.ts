@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {keepCollectionDays} from '../lending/lateness';
 import type {Book} from '../records/book';
 import type {Problem} from '../problems/problem';
 import {foldForSearch} from '../values/text';
 import {ofCenter} from '../ownership';
-import {type Entity, forBothRoles} from '../records/entity';
+import {type Context, type Entity, fieldsExcept, forBothRoles, type Step} from '../records/entity';
 import {idField, labelField, type Stored, TEXT_LIMITS} from '../records/fields';
 
 export const groupSchema = z.object({
@@ -38,12 +39,27 @@ function distinctName({id, centerId, name}: Group, book: Book): string {
   return free;
 }
 
+/** Takes whoever is a member by now, including one whom the mover's phone had not yet pulled. */
+function moveMembers({id, centerId}: Group, {book, at, today}: Context) {
+  for (const member of book.find('client', 'groupId', id)) {
+    if (member.centerId === centerId) continue;
+    keepCollectionDays(book, member.id, member.centerId, today);
+    book.patch('client', member.id, {centerId, updatedAt: at});
+  }
+}
+
+const isMove = ({before, sets}: Step<Group>) => !!before && sets('centerId');
+
 export const group: Entity<Group> = {
   schema: groupSchema,
   parent: ofCenter,
-  rights: forBothRoles<Group>({create: true, update: ['name', 'leaderClientId'], delete: true}),
+  rights: forBothRoles<Group>({create: true, update: fieldsExcept(groupSchema), delete: true}),
   references: {centerId: 'center', leaderClientId: 'client'},
-  check({record}, {book}) {
+  check(step, {book}) {
+    const {record} = step;
+    if (isMove(step) && book.get('center', record.centerId)?.closed) {
+      return {code: 'centerClosed', field: 'centerId'};
+    }
     if (record.deleted) {
       const hasMembers = book.find('client', 'groupId', record.id).length > 0;
       return hasMembers ? {code: 'groupNotEmpty'} : undefined;
@@ -53,8 +69,11 @@ export const group: Entity<Group> = {
     const canLead = leader?.groupId === record.id && leader.status !== 'closed';
     return canLead ? undefined : {code: 'leaderNotMember', field: 'leaderClientId'};
   },
-  effects({record, sets}, {book, onServer}) {
-    if (onServer && sets('name'))
+  effects(step, context) {
+    const [{record, sets}, {book, onServer}] = [step, context];
+    if (isMove(step)) moveMembers(record, context);
+    if (onServer && sets('name', 'centerId')) {
       book.patch('group', record.id, {name: distinctName(record, book)});
+    }
   },
 };

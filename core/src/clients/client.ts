@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {keepCollectionDays} from '../lending/lateness';
 import type {Book} from '../records/book';
 import {checkNoCashOnOpenSheet} from '../collections/unpostedCash';
 import type {UnpostedCash} from '../collections/sheetDues';
@@ -139,7 +140,8 @@ function check(step: Step<Client>, context: Context): Problem | undefined {
   );
 }
 
-function effects({before, record, sets}: Step<Client>, {book, actor, at}: Context) {
+function effects({before, record, sets}: Step<Client>, {book, actor, at, today}: Context) {
+  if (before && sets('centerId')) keepCollectionDays(book, record.id, before.centerId, today);
   const groupId = sets('centerId') && !sets('groupId') ? undefined : record.groupId;
   book.patch('client', record.id, {
     displayName: displayNameOf(record),

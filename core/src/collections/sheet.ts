@@ -6,7 +6,6 @@ import {sumAmounts} from '../values/money';
 import {compareNames} from '../values/order';
 import {runningLoansOf} from '../lending/dues';
 import {activeSavingsOf} from '../lending/savings';
-import {lastMeetingBefore} from './pastMeetings';
 import {loanDueAt, type PhoneFacts, savingsDueAt} from './sheetDues';
 
 /** What a sheet asks of one client, for a loan, a savings account or one of each. */
@@ -37,8 +36,6 @@ export function generateRows(
   skip?: ReadonlySet<string | undefined>,
 ): SheetRow[] {
   const setting = {...facts, book, date};
-  const center = book.get('center', centerId);
-  const previous = center && lastMeetingBefore(book, center, date);
   const wanted = <Account extends {id: string}>(accounts: Account[]) =>
     accounts.filter(({id}) => !skip?.has(id)).sort(byId);
   const rows: SheetRow[] = [];
@@ -57,7 +54,7 @@ export function generateRows(
         clientName,
         loanAccountId: loan?.id,
         savingsAccountId: savings?.id,
-        ...(loan ? loanDueAt(loan, setting, previous) : {dueAmount: 0, arrearsAmount: 0}),
+        ...(loan ? loanDueAt(loan, setting) : {dueAmount: 0, arrearsAmount: 0}),
         outstanding: loan?.outstanding ?? 0,
         savingsDue: savings ? savingsDueAt(savings, setting) : 0,
       });

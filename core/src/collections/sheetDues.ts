@@ -1,3 +1,4 @@
+import {askedOn} from '../lending/lateness';
 import type {Book} from '../records/book';
 import type {CollectionEntry} from './collectionEntry';
 import type {SavingsAccount} from '../lending/savingsAccount';
@@ -5,7 +6,6 @@ import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {cashInReviewOf} from '../review/cashInReview';
 import type {DisbursedLoan} from '../lending/dues';
-import {unpaidBy} from '../lending/schedule';
 
 /** Cash that a client has handed over, and that the ledger does not have yet. */
 export type UnpostedCash = Pick<
@@ -32,7 +32,7 @@ const unpostedCashOf = (clientId: string, {book, unsubmitted = []}: SheetSetting
  * What a loan asks at a meeting: all that was unpaid on that day, but no more than has stayed unpaid
  * ever since. Unposted cash counts as paid, so that nobody is asked for it twice.
  */
-export function loanDueAt(loan: DisbursedLoan, setting: SheetSetting, previousMeeting?: IsoDate) {
+export function loanDueAt(loan: DisbursedLoan, setting: SheetSetting) {
   const {book, date, today} = setting;
   const unposted = unpostedCashOf(loan.clientId, setting)
     .filter(cash => cash.loanAccountId === loan.id)
@@ -43,9 +43,9 @@ export function loanDueAt(loan: DisbursedLoan, setting: SheetSetting, previousMe
   const outstandingOn = (day: IsoDate) =>
     sumAmounts([loan.outstanding, -sumOf(unposted), sumOf(later.filter(each => each.date > day))]);
 
-  const days = [date, ...later.map(payment => payment.date)];
-  const dueAmount = Math.min(...days.map(day => unpaidBy(loan, day, outstandingOn(day))));
-  const arrears = previousMeeting ? unpaidBy(loan, previousMeeting, outstandingOn(date)) : 0;
+  const askedAt = (day: IsoDate) => askedOn(book, loan, day, outstandingOn(day));
+  const {due, arrears} = askedAt(date);
+  const dueAmount = Math.min(due, ...later.map(payment => askedAt(payment.date).due));
   return {dueAmount, arrearsAmount: Math.min(arrears, dueAmount)};
 }
 

@@ -1,11 +1,12 @@
+import {meetingOn} from '../centers/calendar';
 import type {Book} from '../records/book';
+import {latenessIn} from './lateness';
 import type {LoanAccount} from './loanAccount';
 import type {IsoDate} from '../values/dates';
-import {meetsOn} from '../centers/meetings';
 import {sumAmounts} from '../values/money';
-import {lastPassedMeeting, sheetOn} from '../collections/pastMeetings';
+import {sheetOn} from '../collections/pastMeetings';
 import {activeSavingsOf} from './savings';
-import {type RunningLoan, unpaidBy} from './schedule';
+import type {RunningLoan} from './schedule';
 import {loanDueAt, type UnpostedCash} from '../collections/sheetDues';
 
 export type DisbursedLoan = LoanAccount & RunningLoan;
@@ -17,15 +18,6 @@ const isRunning = (loan: LoanAccount): loan is DisbursedLoan => loan.status === 
 
 export const runningLoansOf = (book: Book, clientId: string) =>
   book.find('loanAccount', 'clientId', clientId).filter(isRunning);
-
-/** An installment is in arrears only once a meeting on or after its due date has passed. */
-export const arrearsAfter = (loan: RunningLoan, passedMeeting: IsoDate | undefined) =>
-  passedMeeting ? unpaidBy(loan, passedMeeting) : 0;
-
-export function passedMeetingOf(book: Book, loan: LoanAccount, today: IsoDate) {
-  const center = book.get('center', book.get('client', loan.clientId)?.centerId);
-  return center && lastPassedMeeting(book, center, today);
-}
 
 export const owedBy = (book: Book, clientId: string): number =>
   sumAmounts(runningLoansOf(book, clientId).map(loan => loan.outstanding));
@@ -43,19 +35,17 @@ export function dueToday(
   unsubmitted?: readonly UnpostedCash[],
 ): number {
   const center = book.get('center', centerId);
-  if (!center || !meetsOn(center, today) || sheetOn(book, centerId, today)) return 0;
+  if (!center || !meetingOn(book, center, today) || sheetOn(book, centerId, today)) return 0;
   const setting = {book, date: today, today, unsubmitted};
   return sumAmounts(loansAt(book, centerId).map(loan => loanDueAt(loan, setting).dueAmount));
 }
 
 export function centerFigures(book: Book, centerId: string, today: IsoDate) {
-  const center = book.get('center', centerId);
-  const passedMeeting = center && lastPassedMeeting(book, center, today);
   const loans = loansAt(book, centerId);
   const savings = membersOf(book, centerId).flatMap(({id}) => activeSavingsOf(book, id));
   return {
     outstanding: sumAmounts(loans.map(loan => loan.outstanding)),
-    arrears: sumAmounts(loans.map(loan => arrearsAfter(loan, passedMeeting))),
+    arrears: sumAmounts(loans.map(latenessIn(book, today)).map(({arrears}) => arrears)),
     savings: sumAmounts(savings.map(account => account.balance)),
   };
 }

@@ -5,11 +5,13 @@ import {type Entity} from '../records/entity';
 import {
   amountField,
   dateField,
+  fieldKinds,
   idField,
   labelField,
   lineField,
   type Stored,
 } from '../records/fields';
+import type {FormerCollections} from './lateness';
 import {checkLoan} from './loanChecks';
 import {loanEffects} from './loanEffects';
 import {feeField, rateField} from './loanProduct';
@@ -63,6 +65,7 @@ const derived = z.object({
   /** The line that paid the loan out, where that does not have the loan's id. */
   disbursementId: idField.optional(),
   lastSequence: z.int().optional(),
+  formerCollections: z.custom<FormerCollections>().register(fieldKinds, {kind: 'json'}).optional(),
 });
 
 export type LoanAccount = Stored<typeof loanAccountSchema, typeof derived>;

@@ -9,10 +9,10 @@ export type Installment = {number: number; dueOn: IsoDate; amount: number; unpai
 
 const PERIOD_DAYS = {weekly: 7, biweekly: 14};
 
-const dueDateOf = (start: IsoDate, frequency: Frequency, number: number) =>
+export const dueDateOf = ({disbursedOn, frequency}: RunningLoan, number: number) =>
   frequency === 'monthly'
-    ? addMonthsTo(start, number)
-    : addDaysTo(start, number * PERIOD_DAYS[frequency]);
+    ? addMonthsTo(disbursedOn, number)
+    : addDaysTo(disbursedOn, number * PERIOD_DAYS[frequency]);
 
 function periodsBetween(start: IsoDate, frequency: Frequency, date: IsoDate): number {
   if (frequency !== 'monthly') return Math.floor(daysBetween(start, date) / PERIOD_DAYS[frequency]);
@@ -37,16 +37,18 @@ function centsThrough(loan: LoanTerms, count: number): number {
 const unpaidCentsThrough = (loan: RunningLoan, count: number, outstanding = loan.outstanding) =>
   Math.max(0, centsThrough(loan, count) - centsOf(loan).total + toCents(outstanding));
 
-/** What has fallen due by this day and is unpaid: now, or when the loan owed `outstanding`. */
-export function unpaidBy(loan: RunningLoan, date: IsoDate, outstanding?: number): number {
-  const count = periodsBetween(loan.disbursedOn, loan.frequency, date);
-  return fromCents(unpaidCentsThrough(loan, count, outstanding));
-}
+/** What is unpaid of the first installments: now, or when the loan owed `outstanding`. */
+export const unpaidThrough = (loan: RunningLoan, count: number, outstanding?: number): number =>
+  fromCents(unpaidCentsThrough(loan, count, outstanding));
+
+/** The same, of the installments that have fallen due by this day. */
+export const unpaidBy = (loan: RunningLoan, date: IsoDate, outstanding?: number): number =>
+  unpaidThrough(loan, periodsBetween(loan.disbursedOn, loan.frequency, date), outstanding);
 
 export const scheduleOf = (loan: RunningLoan): Installment[] =>
   Array.from({length: loan.termCount}, (_, index) => ({
     number: index + 1,
-    dueOn: dueDateOf(loan.disbursedOn, loan.frequency, index + 1),
+    dueOn: dueDateOf(loan, index + 1),
     amount: fromCents(centsThrough(loan, index + 1) - centsThrough(loan, index)),
     unpaid: fromCents(unpaidCentsThrough(loan, index + 1) - unpaidCentsThrough(loan, index)),
   }));

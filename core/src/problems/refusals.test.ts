@@ -59,6 +59,8 @@ const picking = file => () =>
 
 const gita = fields => update('client', GITA.clientId, fields);
 const center = fields => update('center', CENTER, fields);
+const meetingChange = (fields?, id = 'change-first') =>
+  create('meetingChange', id, {centerId: CENTER, date: TODAY, reason: 'Flood', ...fields});
 const product = fields => update('loanProduct', PRODUCT, fields);
 const card = fields => update('identifier', 'card-of-gita', fields);
 const group = (fields?) =>
@@ -232,6 +234,24 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
 
   ['notAWeekday', saving(center({meetingWeekday: 8}))],
   ['firstMeetingOffDay', saving(center({meetingEveryWeeks: 2, firstMeetingOn: '2027-03-11'}))],
+  ['monthlyOrByWeeks', saving(center({meetingEveryWeeks: 2, meetingWeekOfMonth: 2}))],
+  ['noMeetingThatDay', saving(meetingChange({date: '2027-03-11'}))],
+  ['meetingHeld', saving(sheetOf(TODAY), meetingChange())],
+  ['meetingAlreadyChanged', saving(meetingChange(), meetingChange({}, 'change-second'))],
+  [
+    'tooLongAgo',
+    branch => branch.attempt([meetingChange()], {actor: OFFICER, today: '2027-03-18'}).code,
+  ],
+  ['movedNowhere', saving(meetingChange({movedTo: TODAY}))],
+  [
+    'movedToHoliday',
+    saving(
+      create('holiday', 'holiday-holi', {name: 'Holi', from: TODAY, to: NEXT_WEEK}),
+      meetingChange({movedTo: '2027-03-11'}),
+    ),
+  ],
+  ['movedToSheet', saving(sheetOf('2027-03-09'), meetingChange({movedTo: '2027-03-09'}))],
+  ['movedTooFar', saving(meetingChange({movedTo: NEXT_WEEK}))],
   ['pinNotTaken', () => lastCodeOf(pinForm, {source: 'here', pin: null, coordinates: ''})],
   ['centerNameTaken', saving(center({name: 'belaganj'}))],
   ['officerUnavailable', saving(center({officerId: 'officer-unknown'}))],

@@ -1,3 +1,4 @@
+import {calendarTexts} from './calendarTexts';
 import {cashTexts} from './cashTexts';
 import {clientFormTexts} from './clientFormTexts';
 import {fileTexts} from './fileTexts';
@@ -11,6 +12,7 @@ export const problemTexts = {
   ...ruleTexts,
   ...cashTexts,
   ...loanTexts,
+  ...calendarTexts,
   ...fileTexts,
   ...clientFormTexts,
 };

@@ -4,7 +4,7 @@ import {idField, instantField} from '../records/fields';
 /** The records whose changes make up a client's or a center's history. */
 export const HISTORY_OF = {
   client: ['client', 'identifier', 'address'],
-  center: ['center', 'group'],
+  center: ['center', 'group', 'meetingChange'],
 } as const;
 
 export type HistorySubject = keyof typeof HISTORY_OF;

@@ -88,6 +88,8 @@ export const addMonthsTo = (date: IsoDate, months: number): IsoDate =>
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 
+export const laterOf = (date: IsoDate, other = date): IsoDate => (other > date ? other : date);
+
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(utcMidnight(date)).getUTCDay() || 7;
 

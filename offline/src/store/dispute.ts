@@ -47,7 +47,7 @@ const CHOSEN_TOGETHER: Partial<Record<EntityName, string[][]>> = {
   address: [['lat', 'lng', 'accuracyM']],
   center: [
     ['lat', 'lng', 'accuracyM'],
-    ['meetingWeekday', 'meetingEveryWeeks', 'firstMeetingOn'],
+    ['meetingWeekday', 'meetingEveryWeeks', 'meetingWeekOfMonth', 'firstMeetingOn'],
   ],
   loanAccount: [['status', 'disbursedOn', 'rejectReason']],
   reviewItem: [['status', 'reason']],

@@ -1,9 +1,9 @@
+import {meetingOn} from '@field/core/centers/calendar';
 import type {Unsent} from '@field/core/protocol/phones';
 import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {unsubmittedSheets} from '@field/core/collections/unpostedCash';
 import {outlineOf} from '@field/core/review/heldChanges';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
-import {meetsOn} from '@field/core/centers/meetings';
 import {sumAmounts} from '@field/core/values/money';
 import {sheetDrafts} from '../lending/sheets';
 import {isMergedSheet, isUnaccepted, isStuck} from '../store/pendingChange';
@@ -103,7 +103,7 @@ function readyCentersOf({pullState, book}: Store, today: IsoDate): PhoneLacks['r
   // `todayReady` speaks of the server's date when it sent the page.
   const pulledOn = historyFrom && addDaysTo(historyFrom, POSTING_DAYS);
   const hasTodays = progress?.todayReady && pulledOn === today;
-  return hasTodays && centers.some(center => meetsOn(center, today)) ? 'today' : 'none';
+  return hasTodays && centers.some(center => meetingOn(book, center, today)) ? 'today' : 'none';
 }
 
 export function overviewOf(

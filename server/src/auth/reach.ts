@@ -5,7 +5,7 @@ import {selectInChunks} from '../store/chunks';
 import type {AssignmentRow, Db, FeedRow} from '../store/tables';
 import type {Caller} from './caller';
 import {LoadedBook} from '../store/loadedBook';
-import {centerScope, clientBundle} from '../feed/scopes';
+import {centerScope, MOVABLE, movableBundle} from '../feed/scopes';
 
 /** Whether a caller has a record now, once had it, or never did. */
 export type Reach = 'now' | 'former' | 'never';
@@ -61,33 +61,40 @@ export async function loadReach(
     named.flatMap(({entity, id}) => {
       const record = loaded.peek(entity, id);
       const home = record && ownershipOf(loaded, entity, record);
-      return home && !hasNow(caller, loaded, home) ? home : [];
+      return home && !hasNow(caller, loaded, home)
+        ? {...home, groupId: entity === 'group' ? id : undefined}
+        : [];
     }),
   );
   const assignments = elsewhere.length > 0 ? await assignmentsOf(db, caller) : [];
   const wasAdmin = elsewhere.length > 0 && (await roleChangedSeqOf(db, caller)) > 0;
-  const bundles = elsewhere.flatMap(({clientId}) => (clientId ? clientBundle(clientId) : []));
+  const bundles = elsewhere.flatMap(({clientId, groupId}) => {
+    if (groupId) return movableBundle('group', groupId);
+    return clientId ? movableBundle('client', clientId) : [];
+  });
   const stays = await selectInChunks(new Set(bundles), chunk =>
     db
       .selectFrom('feed')
       .selectAll()
       .where('branchId', '=', caller.branchId)
       .where('bundle', 'in', chunk)
-      .where('entity', '=', 'client')
+      .where('entity', 'in', MOVABLE)
       .execute(),
   );
-  const formerClients = new Set(stays.filter(stay => wasVisible(stay, assignments)).map(s => s.id));
+  const onceSeen = new Set(stays.filter(stay => wasVisible(stay, assignments)).map(s => s.bundle));
 
   const onceHad = (book: Book, {clientId, centerId}: Ownership) =>
     clientId
-      ? formerClients.has(clientId) || book.get('client', clientId)?.createdBy === caller.id
+      ? onceSeen.has(movableBundle('client', clientId)) ||
+        book.get('client', clientId)?.createdBy === caller.id
       : assignments.some(assignment => assignment.centerId === centerId);
 
   return (book, entity, record) => {
     const home = ownershipOf(book, entity, record);
     if (!home) return 'never';
     if (hasNow(caller, book, home)) return 'now';
-    return wasAdmin || onceHad(book, home) ? 'former' : 'never';
+    const isFormerGroup = entity === 'group' && onceSeen.has(movableBundle(entity, record.id));
+    return wasAdmin || isFormerGroup || onceHad(book, home) ? 'former' : 'never';
   };
 }
 

@@ -1,10 +1,10 @@
+import {nextMeetingOf} from '@field/core/centers/calendar';
 import {POSTING_DAYS, type PullReply, type Row} from '@field/core/protocol/sync';
 import {addDaysTo, dayOf, daysBetween, type IsoDate} from '@field/core/values/dates';
-import {nextMeeting} from '@field/core/centers/meetings';
 import {proofOfOfficers} from '../recovery/officerProofs';
 import {proofsFor} from '../recovery/pushLog';
 import type {Database} from '../store/database';
-import {selectRecords} from '../store/records';
+import {LoadedBook} from '../store/loadedBook';
 import type {BranchRow, Db, ScopeRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {BadCursor, type Cursor, decodeCursor, encodeCursor} from './cursor';
@@ -20,10 +20,13 @@ const TODAY_PAGE_SHARE = 0.2;
 /** Days until a scope is needed: the branch's own records at once, a center at its next meeting. */
 async function urgencyOf({db, caller}: Reader, unstarted: ScopeRow[], today: IsoDate) {
   const ids = unstarted.flatMap(({id}) => centerIdOf(id) ?? []);
-  const centers = await selectRecords(db, caller.branchId, 'center', 'id', ids);
-  const waits = new Map(
-    centers.map(center => [centerScope(center.id), daysBetween(today, nextMeeting(center, today))]),
-  );
+  const book = new LoadedBook(db, caller.branchId);
+  function waitFor(centerId: string) {
+    const center = book.get('center', centerId);
+    const nextOn = center && nextMeetingOf(book, center, today);
+    return nextOn ? daysBetween(today, nextOn) : Number.MAX_SAFE_INTEGER;
+  }
+  const waits = await book.readFully(() => new Map(ids.map(id => [centerScope(id), waitFor(id)])));
   return ({id}: ScopeRow) => waits.get(id) ?? (centerIdOf(id) ? -1 : -2);
 }
 

@@ -1,4 +1,5 @@
 import type {Ownership} from '@field/core/ownership';
+import type {EntityName} from '@field/core/records/record';
 
 export const BRANCH_SCOPE = 'branch';
 export const centerScope = (centerId: string) => `center:${centerId}`;
@@ -11,10 +12,20 @@ export function scopeOf({centerId, officerId}: Ownership): string {
   return officerId ? officerScope(officerId) : BRANCH_SCOPE;
 }
 
-export const clientBundle = (clientId: string) => `c${clientId}`;
+/** What can move from one center to another. Each takes its whole bundle along. */
+export const MOVABLE = ['group', 'client'] as const;
 
-/** Bundles sort so that a center and its groups come before its sheets, and those before clients. */
-export function bundleOf({centerId, clientId, sheetId}: Ownership, recordId: string): string {
-  if (clientId) return clientBundle(clientId);
+/** No id holds `!`, so a group never shares a sheet's bundle. */
+export const movableBundle = (entity: (typeof MOVABLE)[number], id: string) =>
+  entity === 'group' ? `b!${id}` : `c${id}`;
+
+/** Bundles sort so that a center comes first, and then its groups, its sheets and its clients. */
+export function bundleOf(
+  {centerId, clientId, sheetId}: Ownership,
+  entity: EntityName,
+  recordId: string,
+): string {
+  if (clientId) return movableBundle('client', clientId);
+  if (entity === 'group') return movableBundle(entity, recordId);
   return sheetId ? `b${sheetId}` : `a${centerId ?? recordId}`;
 }

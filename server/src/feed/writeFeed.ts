@@ -2,17 +2,19 @@ import {ownershipOf} from '@field/core/ownership';
 import {selectInChunks} from '../store/chunks';
 import type {FeedRow} from '../store/tables';
 import {upsert} from '../store/upsert';
-import {bundleOf, centerScope, clientBundle, scopeOf} from './scopes';
+import {bundleOf, centerScope, MOVABLE, movableBundle, scopeOf} from './scopes';
 import {ownRecordsOf, type Writing} from '../store/writing';
 
 const feedKey = ({entity, id, scope}: FeedRow) => `${entity}/${id}/${scope}`;
 
-/** Everything of a moved client leaves her old center's feed and enters the new one's. */
+/** Everything of a moved client or group leaves the old center's feed and enters the new one's. */
 async function feedOfMoves({db, branch, loaded, written}: Writing): Promise<FeedRow[]> {
   const destinations = new Map<string, string>();
-  for (const {id, centerId} of ownRecordsOf(written, 'client')) {
-    if (loaded.authorOf('client', id) && loaded.peek('client', id)?.centerId !== centerId) {
-      destinations.set(clientBundle(id), centerScope(String(centerId)));
+  for (const entity of MOVABLE) {
+    for (const {id, centerId} of ownRecordsOf(written, entity)) {
+      if (loaded.authorOf(entity, id) && loaded.peek(entity, id)?.centerId !== centerId) {
+        destinations.set(movableBundle(entity, id), centerScope(String(centerId)));
+      }
     }
   }
   const present = await selectInChunks(destinations.keys(), bundles =>
@@ -40,7 +42,7 @@ function feedOfRecords({branch: {id: branchId, seq}, written}: Writing): FeedRow
       return {
         branchId,
         scope: scopeOf(home),
-        bundle: bundleOf(home, id),
+        bundle: bundleOf(home, entity, id),
         entity,
         id,
         firstSeq: seq,

@@ -19,8 +19,9 @@ const appliedChanges = (db: Db, {branchId, entity, id}: Subject) =>
   db
     .selectFrom('change')
     .select(['id', 'entity', 'recordId', 'op', 'officerId', 'at', 'payload', 'former'])
-    .where('branchId', '=', branchId)
-    .where('subjectId', '=', id)
+    .where(eb =>
+      eb.or([eb.and({branchId, subjectId: id}), eb.and({branchId, formerSubjectId: id})]),
+    )
     .where('entity', 'in', HISTORY_OF[entity])
     .orderBy('seq', 'desc')
     .orderBy('position', 'desc')

@@ -78,6 +78,8 @@ export type ChangeRow = {
   held: Flag;
   /** The client or center in whose history an applied change shows. */
   subjectId: string | null;
+  /** The center that a group left, whose history shows the move too. */
+  formerSubjectId: string | null;
   at: number;
   /** `seq` and `position` give the order in which changes were applied. */
   seq: number;

@@ -45,15 +45,22 @@ export function repeated(result: Result, book: Book, reachOf: ReachOf, caller: C
 
 function historyOf({change, before, record}: AuthoredStep['step']) {
   const {entity, recordId, op, payload} = change;
-  const parent = entityOf(entity).parent(record);
+  const subjectOf = (state: typeof record) => {
+    const parent = entityOf(entity).parent(state);
+    return parent.entity === 'client' || parent.entity === 'center' ? parent.id : null;
+  };
+  const hasMoved = before && subjectOf(before) !== subjectOf(record);
+  // The center that it left cannot wind the record back from the present, so a move keeps it whole.
+  const kept = hasMoved ? record : payload;
   const former = before && (payload ? formerValues(payload, before) : before);
   return {
     entity,
     recordId,
     op,
-    payload: payload ? JSON.stringify(payload) : null,
+    payload: kept ? JSON.stringify(kept) : null,
     former: former ? JSON.stringify(former) : null,
-    subjectId: parent.entity === 'client' || parent.entity === 'center' ? parent.id : null,
+    subjectId: subjectOf(record),
+    formerSubjectId: hasMoved ? subjectOf(before) : null,
   };
 }
 
@@ -78,6 +85,7 @@ export async function saveAnswers(
     const row = rows.get(key) ?? {
       branchId, officerId, id, result: '', held: 0, at: now, seq, position: rows.size,
       entity: null, recordId: null, op: null, payload: null, former: null, subjectId: null,
+      formerSubjectId: null,
     };
     rows.set(key, row);
     return row;

@@ -58,7 +58,9 @@ function reachOfChange(
     const record = book.peek(to.entity, to.id);
     const reach = record ? pushContext.reachOf(book, to.entity, record) : 'now';
     if (reach === 'never') return reach;
-    if (reach === 'former' && !to.isLoose) worst = reach;
+    // Review could only dismiss a placement in a group that has left. The officer can correct it.
+    const isPlacement = entity === 'client' && to.entity === 'group';
+    if (reach === 'former' && !to.isLoose && !isPlacement) worst = reach;
   }
   return worst;
 }

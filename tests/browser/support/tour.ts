@@ -2,6 +2,7 @@ import type {BrowserContextOptions} from '@playwright/test';
 import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
+import {CALENDAR_LEGS} from './tourCalendar';
 import {HELD_WORK_LEGS} from './tourHeldWork';
 import {LOCK_LEGS} from './tourLock';
 import {OFFICER_LEGS} from './tourOfficer';
@@ -32,6 +33,7 @@ export type Leg = {
 export const TOUR: Leg[] = [
   ...OFFICER_LEGS,
   ...ADMIN_LEGS,
+  ...CALENDAR_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,
   ...HELD_WORK_LEGS,

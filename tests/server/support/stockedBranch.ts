@@ -11,7 +11,9 @@ const {clientId, loanAccountId, savingsAccountId} = idsOf('asha');
 export const RECORDS = {
   branchSettings: SETTINGS_ID,
   loanProduct: PRODUCT,
+  holiday: 'record-stock',
   center: CENTER,
+  meetingChange: 'meeting-one',
   group: 'group-one',
   client: clientId,
   identifier: 'card-of-asha',
@@ -70,6 +72,13 @@ export async function openStockedBranch() {
         ...{name, officerId: server.officer.id, meetingWeekday: 2, meetingTime: '9:30'},
         ...{contactName: 'Uma', contactPhone: '9876543210', notes: 'By the well', ...pin},
       }),
+      holiday: one('holiday', {name, from: date, to: date}),
+      meetingChange: one('meetingChange', {
+        centerId: CENTER,
+        date: addDaysTo(today(), 7 * days),
+        movedTo: addDaysTo(today(), 7 * days + 1),
+        reason: name,
+      }),
       group: one('group', {centerId: CENTER, name}),
       client: [...onboardingOf(id, CENTER, `N${days}K4821`)],
       identifier: one('identifier', {clientId, type: 'other', label: name, value: 'AB4821'}),
@@ -125,7 +134,7 @@ export async function openStockedBranch() {
   const [sheet, entry] = stock.collectionSheet;
   const overpaid = {...entry.payload, sheetId: records.collectionSheet, ...idsOf('gita')};
   const changes = [
-    ...(['group', 'familyMember', 'visit'] as const).flatMap(entity =>
+    ...(['meetingChange', 'group', 'familyMember', 'visit'] as const).flatMap(entity =>
       unitOf(entity, {...stock[entity][0], recordId: records[entity]}),
     ),
     ...unitOf(
@@ -143,7 +152,7 @@ export async function openStockedBranch() {
     await push(
       server.url,
       server.admin,
-      unitOf('settings', ...stock.branchSettings, ...stock.cashHandover),
+      unitOf('settings', ...stock.branchSettings, ...stock.cashHandover, ...stock.holiday),
     ),
   );
   const entered = server.database.db.selectFrom('cashEntry').select('id');

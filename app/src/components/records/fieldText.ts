@@ -85,8 +85,12 @@ function pinText({lat, lng, accuracyM}: Fields): string {
   return `${place} (${t('records.accuracy', {meters: Math.round(accuracyM)})})`;
 }
 
+export const weekOfMonthText = (week: number): string =>
+  t(`records.weekOfMonth.${week}`, {defaultValue: String(week)});
+
 function numberText(field: string, value: number, formats: Formats): string {
   if (field === 'meetingEveryWeeks') return t('records.everyWeeks', {count: value});
+  if (field === 'meetingWeekOfMonth') return weekOfMonthText(value);
   if (field === 'meetingWeekday') return formats.weekday(value);
   if (field === 'accuracyM') return t('records.accuracy', {meters: Math.round(value)});
   if (field === 'lat' || field === 'lng') return value.toFixed(6);

@@ -17,6 +17,13 @@ export const centers = {
   dayAndTime: '{{day}} {{time}}',
   meets_one: 'Meets every {{weekday}}, {{time}}',
   meets_other: 'Meets every {{count}} weeks on {{weekday}}, {{time}}',
+  meetsMonthly: {
+    '1': 'Meets on the first {{weekday}} of the month, {{time}}',
+    '2': 'Meets on the second {{weekday}} of the month, {{time}}',
+    '3': 'Meets on the third {{weekday}} of the month, {{time}}',
+    '4': 'Meets on the fourth {{weekday}} of the month, {{time}}',
+    '-1': 'Meets on the last {{weekday}} of the month, {{time}}',
+  },
   next: {today: 'Next: today', tomorrow: 'Next: tomorrow', later: 'Next: {{date}}'},
   none: {
     title: 'No centers yet',
@@ -110,6 +117,8 @@ export const centers = {
     every: 'How often',
     everyWeeks_one: 'Weekly',
     everyWeeks_other: 'Every {{count}} weeks',
+    monthly: 'Monthly',
+    weekOfMonth: 'Which {{weekday}} of the month',
     turn: 'Next meeting',
     placeHint: 'A landmark that a stranger could find',
     contactName: 'Contact person',

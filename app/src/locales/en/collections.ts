@@ -98,14 +98,5 @@ export const collections = {
     detail: 'This center is no longer yours, so the cash goes to the administrator for review.',
     action: 'Follow it in Sync',
   },
-  meetings: {
-    title: 'Recent meetings',
-    none: 'No meeting has been held yet.',
-    missed: 'Missed',
-    missedDetail: 'No sheet was submitted',
-    unsubmitted: 'Not submitted',
-    unsubmittedDetail: 'The sheet is still open on this phone',
-    held: '{{collected}} of {{due}} · {{present}} of {{count}} present',
-  },
   duePill: '{{amount}} due',
 } as const;

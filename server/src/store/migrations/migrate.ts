@@ -8,6 +8,7 @@ import {describeHeldCash} from './004-held-cash';
 import {createRecovery} from './006-recovery';
 import {countCashByClient} from './007-sheet-cash';
 import {extendLedger} from './008-ledger';
+import {createCalendar} from './013-calendar';
 import {extendLoans} from './014-loans';
 import {createCashBook} from './015-cash';
 import {indexForReports} from './017-report-indexes';
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
+  '013-calendar': createCalendar,
   '011-member-numbers': indexMemberNumbers,
   '014-loans': extendLoans,
   '015-cash': createCashBook,

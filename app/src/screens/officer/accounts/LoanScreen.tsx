@@ -1,12 +1,7 @@
 import {useState} from 'react';
+import {collectionScheduleOf, latenessOf} from '@field/core/lending/lateness';
 import {isLoanOpen, type LoanAccount} from '@field/core/lending/loanAccount';
-import {
-  arrearsAfter,
-  type DisbursedLoan,
-  passedMeetingOf,
-  wasDisbursed,
-} from '@field/core/lending/dues';
-import {scheduleOf} from '@field/core/lending/schedule';
+import {type DisbursedLoan, wasDisbursed} from '@field/core/lending/dues';
 import {Card, Divider} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
@@ -31,10 +26,7 @@ import {LoanCost} from './LoanCost';
 function Owed({loan}: {loan: DisbursedLoan}) {
   const {t} = useTranslation();
   const [{money}, today] = [useFormats(), useToday()];
-  const arrears = useBook(
-    book => arrearsAfter(loan, passedMeetingOf(book, loan, today)),
-    [loan, today],
-  );
+  const {arrears} = useBook(book => latenessOf(book, loan, today), [loan, today]);
   return (
     <>
       <FigureLine
@@ -84,13 +76,13 @@ function Summary({loan}: {loan: LoanAccount}) {
 function Schedule({loan}: {loan: DisbursedLoan}) {
   const {t} = useTranslation();
   const [{money, date}, today] = [useFormats(), useToday()];
-  const overdueBy = useBook(book => passedMeetingOf(book, loan, today), [loan, today]) ?? '';
+  const schedule = useBook(book => collectionScheduleOf(book, loan, today), [loan, today]);
   return (
     <Card divided>
-      {scheduleOf(loan).map(({number, dueOn, amount, unpaid}) => (
+      {schedule.map(({number, collectedOn, amount, unpaid, isOverdue}) => (
         <ListRow
           key={number}
-          title={t('accounts.loan.installmentOn', {number, date: date(dueOn)})}
+          title={t('accounts.loan.installmentOn', {number, date: date(collectedOn)})}
           detail={
             unpaid > 0 && unpaid < amount
               ? t('accounts.loan.partlyPaid', {amount: money(unpaid)})
@@ -99,9 +91,7 @@ function Schedule({loan}: {loan: DisbursedLoan}) {
           trailing={
             <Row gap="sm">
               {unpaid === 0 && <Pill tone="success" label={t('accounts.loan.paid')} />}
-              {unpaid > 0 && dueOn <= overdueBy && (
-                <Pill tone="danger" label={t('accounts.loan.overdue')} />
-              )}
+              {isOverdue && <Pill tone="danger" label={t('accounts.loan.overdue')} />}
               <Text>{money(amount)}</Text>
             </Row>
           }

@@ -47,6 +47,7 @@ function CenterEditor({opened}: {opened?: Center}) {
       ...fields,
       id: opened?.id,
       meetingEveryWeeks: fields.meetingEveryWeeks ?? undefined,
+      meetingWeekOfMonth: fields.meetingWeekOfMonth ?? undefined,
       firstMeetingOn: fields.firstMeetingOn ?? undefined,
     }).filter(other => !known.includes(other));
     if (clashes.length === 0) return true;

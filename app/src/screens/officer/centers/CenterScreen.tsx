@@ -1,7 +1,8 @@
-import {nextMeetingOf} from '@field/core/centers/directory';
+import {calendarOf, nextMeetingOf} from '@field/core/centers/calendar';
 import {centerRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/centers/center';
 import {BelowFold} from '../../../components/BelowFold';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {
@@ -16,15 +17,18 @@ import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {SyncBadge} from '../../../components/records/SyncBadge';
+import {IconLine} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
-import {CenterMeetings} from '../collections/CenterMeetings';
 import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';
 import {CenterSheetButton} from '../collections/CenterSheetButton';
 import {CenterGroups} from '../groups/CenterGroups';
+import {changeText} from '../meetings/changeText';
+import {MissedMeetingsNotice} from '../meetings/MissedMeetings';
+import {RecentMeetings} from '../meetings/RecentMeetings';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {VisitsSection} from '../visits/VisitsSection';
 import {CenterMembers} from './CenterMembers';
@@ -32,6 +36,8 @@ import {CenterNotices} from './CenterNotices';
 import {CenterPlace} from './CenterPlace';
 import {nextMeetingText, scheduleText} from './meetingText';
 import {useClosing} from './useClosing';
+
+const RECENT_MEETINGS = 4;
 
 export function CenterScreen({route}: ScreenProps<'Center'>) {
   const center = useRecord('center', route.params.centerId);
@@ -59,6 +65,11 @@ function CenterDetail({center}: {center: Center}) {
             label: t('centers.detail.history'),
             onPress: () => stack.navigate('History', {entity: 'center', id: centerId}),
           },
+          !center.closed && {
+            icon: 'account-arrow-right',
+            label: t('groupMoves.title'),
+            onPress: () => stack.navigate('MoveGroups', {centerId}),
+          },
           isAdmin &&
             !center.closed && {
               icon: 'calendar-remove',
@@ -73,15 +84,19 @@ function CenterDetail({center}: {center: Center}) {
 
   return (
     <Screen title={center.name} actions={actions} onRefresh={syncer.syncNow}>
-      <LeftOutNotices about={centerId} entities={['center', 'group', 'collectionSheet']} />
+      <LeftOutNotices
+        about={centerId}
+        entities={['center', 'group', 'meetingChange', 'collectionSheet']}
+      />
       <CenterNotices center={center} />
+      <MissedMeetingsNotice centerId={centerId} />
       <NextMeeting center={center} />
       <CenterMoneyTiles centerId={centerId} />
       <CenterPlace center={center} />
       <BelowFold>
         <CenterGroups center={center} groups={roster.groups} />
         <CenterMembers center={center} roster={roster} />
-        <CenterMeetings centerId={centerId} />
+        <RecentMeetings center={center} count={RECENT_MEETINGS} />
         <VisitsSection target={{centerId}} />
       </BelowFold>
     </Screen>
@@ -89,8 +104,16 @@ function CenterDetail({center}: {center: Center}) {
 }
 
 function NextMeeting({center}: {center: Center}) {
-  const [formats, today] = [useFormats(), useToday()];
-  const nextOn = nextMeetingOf(center, today);
+  const {t} = useTranslation();
+  const [formats, today, stack] = [useFormats(), useToday(), useStack()];
+  const nextOn = useBook(book => nextMeetingOf(book, center, today), [center, today]);
+  const changes = useBook(
+    book =>
+      calendarOf(book, center)
+        .between(today, nextOn ?? today)
+        .flatMap(meeting => changeText(meeting, formats) ?? []),
+    [center, today, nextOn, formats],
+  );
   if (!nextOn) return <SyncBadge id={center.id} />;
   return (
     <Card>
@@ -102,7 +125,16 @@ function NextMeeting({center}: {center: Center}) {
           <SyncBadge id={center.id} />
         </Column>
       </Row>
+      {changes.map(text => (
+        <IconLine key={text} icon="calendar-alert" tone="warning" text={text} />
+      ))}
       <CenterSheetButton centerId={center.id} />
+      <Button
+        variant="outline"
+        icon="calendar-month"
+        label={t('meetings.calendar')}
+        onPress={() => stack.navigate('CenterCalendar', {centerId: center.id})}
+      />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {clashesWith} from '@field/core/centers/assignment';
 import {type ListedCenter, type MeetingDay, weekFrom} from '@field/core/centers/directory';
@@ -25,7 +25,7 @@ export function WeekAtAGlance({listed}: {listed: readonly ListedCenter[]}) {
   const [formats, today] = [useFormats(), useToday()];
   const [weeksAhead, setWeeksAhead] = useState(0);
   const start = addDaysTo(today, 7 * weeksAhead);
-  const days = useMemo(() => weekFrom(listed, start), [listed, start]);
+  const days = useBook(book => weekFrom(book, listed, start), [listed, start]);
   const range = {from: formats.shortDate(start), to: formats.shortDate(addDaysTo(start, 6))};
   return (
     <Page>

@@ -1,7 +1,8 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import type {TypedCenter} from '@field/core/centers/forms';
-import {comingMeetingDays} from '@field/core/centers/rescheduling';
-import {type Center, MEETING_INTERVALS} from '@field/core/centers/center';
+import {MEETING_INTERVALS, nextRegularDay, WEEKS_OF_MONTH} from '@field/core/centers/meetings';
+import {comingMeetingDays, meetingDaysFor, MONTHLY} from '@field/core/centers/rescheduling';
+import type {Center} from '@field/core/centers/center';
 import type {IsoDate} from '@field/core/values/dates';
 import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
@@ -9,8 +10,10 @@ import {useFormats} from '../../../components/context/workspace';
 import {ChoiceChips, SelectField} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
 import {PhoneField} from '../../../components/form/typedFields';
+import {weekOfMonthText} from '../../../components/records/fieldText';
 import {useTranslation} from '../../../locales/useTranslation';
-import {dayText, WEEKDAYS} from './meetingText';
+import {MustUpdateNotice} from '../../admin/officers/MustUpdateNotice';
+import {dayText, nextMeetingText, WEEKDAYS} from './meetingText';
 import {useOfficerOptions} from './useOfficerOptions';
 
 /** What only the administrator sets. */
@@ -18,7 +21,7 @@ export function ScheduleFields({today, opened}: {today: IsoDate; opened?: Center
   const {t} = useTranslation();
   const formats = useFormats();
   const {setValue} = useFormContext<TypedCenter>();
-  const {meetingWeekday = 0, everyWeeks = 1, officerId} = useWatch<TypedCenter>();
+  const {meetingWeekday = 0, everyWeeks = 1, turn = 0, officerId} = useWatch<TypedCenter>();
   const [former, chosen] = [
     useRecord('officer', opened?.officerId),
     useRecord('officer', officerId),
@@ -58,12 +61,28 @@ export function ScheduleFields({today, opened}: {today: IsoDate; opened?: Center
       <ChoiceChips
         name="everyWeeks"
         label={t('centers.form.every')}
-        options={MEETING_INTERVALS.map(count => ({
-          value: count,
-          label: t('centers.form.everyWeeks', {count}),
-        }))}
+        options={[
+          ...MEETING_INTERVALS.map(count => ({
+            value: count,
+            label: t('centers.form.everyWeeks', {count}),
+          })),
+          {value: MONTHLY, label: t('centers.form.monthly')},
+        ]}
         onChange={() => setValue('turn', 0)}
       />
+      {everyWeeks === MONTHLY && meetingWeekday > 0 && (
+        <ChoiceChips
+          name="turn"
+          label={t('centers.form.weekOfMonth', {weekday: formats.weekday(meetingWeekday)})}
+          hint={nextMeetingText(
+            nextRegularDay(meetingDaysFor({meetingWeekday, everyWeeks, turn}, today), today),
+            today,
+            formats,
+          )}
+          options={WEEKS_OF_MONTH.map((week, value) => ({value, label: weekOfMonthText(week)}))}
+        />
+      )}
+      {everyWeeks === MONTHLY && <MustUpdateNotice />}
       {everyWeeks > 1 && meetingWeekday > 0 && (
         <ChoiceChips
           name="turn"

@@ -82,7 +82,13 @@ function CenterRow({listed}: {listed: ListedCenter}) {
     <ListRow
       title={center.name}
       detail={dotted(nextSlotText(listed, today, formats), t('centers.clients', {count}))}
-      trailing={due > 0 && <Pill label={t('collections.duePill', {amount: formats.money(due)})} />}
+      trailing={
+        listed.isDone ? (
+          <Pill tone="success" label={t('meetings.today.done')} />
+        ) : (
+          due > 0 && <Pill label={t('collections.duePill', {amount: formats.money(due)})} />
+        )
+      }
       onPress={() => stack.navigate('Center', {centerId: center.id})}
     />
   );

@@ -29,12 +29,13 @@ export const nextSlotText = ({center, nextOn}: ListedCenter, today: IsoDate, for
 export const nextMeetingText = (date: IsoDate, today: IsoDate, formats: Formats) =>
   t(`centers.next.${nearDay(date, today) ?? 'later'}`, {date: formats.longDate(date)});
 
-export const scheduleText = (center: Center, formats: Formats) =>
-  t('centers.meets', {
-    count: center.meetingEveryWeeks ?? 1,
-    weekday: formats.weekday(center.meetingWeekday),
-    time: center.meetingTime,
-  });
+export function scheduleText(center: Center, formats: Formats): string {
+  const {meetingWeekOfMonth: week, meetingEveryWeeks: count = 1, meetingTime: time} = center;
+  const weekday = formats.weekday(center.meetingWeekday);
+  return week
+    ? t(`centers.meetsMonthly.${week}`, {weekday, time})
+    : t('centers.meets', {count, weekday, time});
+}
 
 export const clashText = (officer: string, others: readonly Center[]) =>
   t('centers.clash.detail', {

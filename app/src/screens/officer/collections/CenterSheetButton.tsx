@@ -1,5 +1,5 @@
+import {meetingOn} from '@field/core/centers/calendar';
 import {sheetOn} from '@field/core/collections/pastMeetings';
-import {meetsOn} from '@field/core/centers/meetings';
 import {Button} from '../../../components/Button';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
@@ -12,7 +12,8 @@ export function CenterSheetButton({centerId}: {centerId: string}) {
   const [today, stack] = [useToday(), useStack()];
   const center = useRecord('center', centerId);
   const isSubmitted = useStoreValue(({book}) => Boolean(sheetOn(book, centerId, today)));
-  if (!isSubmitted && !(center && !center.closed && meetsOn(center, today))) return null;
+  const meetsToday = useStoreValue(({book}) => Boolean(center && meetingOn(book, center, today)));
+  if (!isSubmitted && !meetsToday) return null;
   return (
     <Button
       variant={isSubmitted ? 'outline' : 'filled'}

@@ -8,7 +8,7 @@ import type {RouteParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 
 /** Points to each sheet that was begun and not submitted or, `beside` one, to its center's others. */
-export function UnsubmittedSheets({beside}: {beside?: RouteParams['Sheet']}) {
+export function UnsubmittedSheets({beside}: {beside?: Partial<RouteParams['Sheet']>}) {
   const {t} = useTranslation();
   const [branch, {money, shortDate}, stack] = [useBranch(), useFormats(), useStack()];
   const drafts = useLocalTable(sheetDrafts).filter(

@@ -1,4 +1,5 @@
 import type {Branch} from '@field/core/branch/branch';
+import {meetingOn} from '@field/core/centers/calendar';
 import type {Book} from '@field/core/records/book';
 import {type CollectionSheet, sheetKey} from '@field/core/collections/collectionSheet';
 import {dueToday} from '@field/core/lending/dues';
@@ -7,7 +8,6 @@ import {totalsOf} from '@field/core/collections/sheet';
 import {checkRow, type SheetDraft} from '@field/core/collections/sheetDraft';
 import {unsubmittedCash} from '@field/core/collections/unpostedCash';
 import type {IsoDate} from '@field/core/values/dates';
-import {meetsOn} from '@field/core/centers/meetings';
 import type {LeftOutSheet} from '@field/offline/lending/leftOutSheets';
 
 export type ListedSheet = Pick<
@@ -26,7 +26,7 @@ export function unstartedMeetings(book: Book, drafts: readonly SheetDraft[], tod
   const begun = new Set(drafts.map(draft => draft.id));
   return book
     .all('center')
-    .filter(center => !center.closed && meetsOn(center, today))
+    .filter(center => meetingOn(book, center, today))
     .filter(({id}) => !begun.has(sheetKey(id, today)) && !sheetOn(book, id, today))
     .sort((a, b) => (a.meetingTime < b.meetingTime ? -1 : 1));
 }

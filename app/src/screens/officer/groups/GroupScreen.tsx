@@ -61,6 +61,11 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
       <IconButton icon="pencil" label={t('groups.rename')} onPress={() => setDialog('name')} />
       <OverflowMenu
         choices={[
+          {
+            icon: 'account-arrow-right',
+            label: t('groupMoves.one'),
+            onPress: () => stack.navigate('MoveGroups', {centerId, groupId}),
+          },
           {icon: 'delete', tone: 'danger', label: t('groups.delete'), onPress: deleteGroup},
         ]}
       />

@@ -39,6 +39,16 @@ function subjectOf({entity, record}: HistoryEntry, wording: Wording): string {
   return entityLabel(entity);
 }
 
+function titleOf(entry: HistoryEntry, wording: Wording): string {
+  const {entity, op, record} = entry;
+  if (entity !== 'meetingChange')
+    return translate(`history.${op}`, {what: subjectOf(entry, wording)});
+  const outcome = op === 'delete' ? 'restored' : record.movedTo ? 'moved' : 'calledOff';
+  return translate(`meetings.history.${outcome}`, {
+    day: fieldText(entity, 'date', record.date, wording),
+  });
+}
+
 /** An added or deleted record lists its facts, but for those that its title or screen gives. */
 function factsOf({entity, op, record, former}: HistoryEntry, wording: Wording): Difference[] {
   if (op === 'update') {
@@ -49,6 +59,7 @@ function factsOf({entity, op, record, former}: HistoryEntry, wording: Wording): 
     'label',
     'clientId',
     ...(entity === 'group' ? ['centerId', 'name'] : []),
+    ...(entity === 'meetingChange' ? ['centerId', 'date'] : []),
   ];
   return differencesBetween(entity, [{}, record], wording).filter(
     ({field}) => !implied.includes(field),
@@ -64,7 +75,7 @@ export function HistoryCard({entry, state}: Props) {
   const wording = {...useWording(), isUnmasked};
   const {entity, op, officerId, at} = entry;
   const facts = factsOf(entry, wording);
-  const title = t(`history.${op}`, {what: subjectOf(entry, wording)});
+  const title = titleOf(entry, wording);
   const mark =
     state === 'queued' ? (
       <Pill label={t('records.unsynced')} tone="neutral" />

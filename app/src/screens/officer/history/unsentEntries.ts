@@ -14,7 +14,7 @@ export function unsentEntries(store: Store, subject: HistorySubject, id: string)
       const present = op === 'update' ? store.book.peek(entity, recordId) : undefined;
       const record = {...present, ...(payload ?? former[index])};
       const ownerId = entity === subject ? recordId : Reflect.get(record, `${subject}Id`);
-      if (ownerId !== id) return [];
+      if (ownerId !== id && former[index]?.[`${subject}Id`] !== id) return [];
       const replaced = (op === 'update' && former[index]) || undefined;
       const officerId = store.owner.id;
       return [{id: change.id, entity, op, officerId, at, record, former: replaced, state}];

@@ -77,6 +77,7 @@ export function DrawerMenu({current, onOpen}: Props) {
       {role === 'admin' && (
         <>
           <Entry title={t('officers.title')} icon="account-tie" onPress={open('Officers')} />
+          <Entry title={t('holidays.title')} icon="calendar-star" onPress={open('Holidays')} />
           <Entry
             title={t('backOffice.applications.title')}
             icon="clipboard-check"

@@ -26,6 +26,8 @@ import {ClientsTile} from '../clients/ClientsTile';
 import {SheetsTile} from '../collections/SheetsScreen';
 import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
 import {UnseenDecisions} from '../decisions/UnseenDecisions';
+import {DayProgress} from '../meetings/DayProgress';
+import {MissedMeetingsNotice} from '../meetings/MissedMeetings';
 import {DraftsSection} from '../onboarding/DraftsSection';
 import {DayToggle, PathTile} from '../path/homeParts';
 import {ProductsTile} from '../products/ProductsScreen';
@@ -114,6 +116,7 @@ export function Home() {
       <ClockQuestion />
       <DownloadProgress />
       <UnsubmittedSheets />
+      <MissedMeetingsNotice />
       <Card dense>
         <SyncSummary onPress={() => stack.navigate('Sync')} />
         {isAdmin && <RecoveryWaiting />}
@@ -121,6 +124,7 @@ export function Home() {
         <UnseenDecisions />
         {isAdmin ? <LoansWaiting /> : <ChangedTermsRows />}
         <DayToggle />
+        <DayProgress />
       </Card>
       <Row wrap>
         <ClientsTile />

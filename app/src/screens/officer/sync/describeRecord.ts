@@ -12,6 +12,7 @@ const TELLING_FIELDS: Partial<Record<EntityName, string[]>> = {
   identifier: ['type', 'label', 'value'],
   ledgerLine: ['kind', 'loanAmount', 'savingsAmount', 'date'],
   loanAccount: ['productId', 'principal'],
+  meetingChange: ['date', 'reason'],
   visit: ['purpose', 'at'],
 };
 
