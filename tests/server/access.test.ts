@@ -99,6 +99,8 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
     OF_A_CENTER,
     ({records}) => [`/reports/sheets/${records.collectionSheet}/entries`],
   ],
+  'GET /reports/portfolio': [ADMIN, () => ['/reports/portfolio']],
+  'GET /reports/weeks': [ADMIN, () => ['/reports/weeks']],
   'GET /reports/collections': [ADMIN, () => ['/reports/collections?from=2027-01-01&to=2027-12-01']],
   'GET /reports/cash': [ADMIN, () => ['/reports/cash']],
   'GET /reports/receipts/{number}': [

@@ -42,7 +42,9 @@ export type CollectionReport = z.output<typeof collectionReportSchema>;
 export const GROUPINGS = ['date', 'officerId', 'centerId'] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
-export const addUp = (totals: readonly CollectionTotal[]) => ({
+export const addUp = (
+  totals: readonly Pick<CollectionTotal, 'collectedTotal' | 'savingsTotal'>[],
+) => ({
   collectedTotal: sumAmounts(totals.map(total => total.collectedTotal)),
   savingsTotal: sumAmounts(totals.map(total => total.savingsTotal)),
 });

@@ -1,5 +1,6 @@
 import {receiptRecords} from '../reports/cash';
-import {collectionReport} from '../reports/collections';
+import {collectionReport, weeklyReport} from '../reports/collections';
+import {portfolioReport} from '../reports/portfolio';
 
 /**
  * Work that is too long for the process that answers requests. A job takes a database of its own
@@ -8,5 +9,7 @@ import {collectionReport} from '../reports/collections';
 // prettier-ignore
 export const JOBS = {
   collectionReport,
+  weeklyReport,
+  portfolioReport,
   receiptRecords,
 };

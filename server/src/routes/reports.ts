@@ -5,6 +5,8 @@ import {
   periodSchema,
   sheetEntriesSchema,
 } from '@field/core/collections/totals';
+import {portfolioReportSchema} from '@field/core/reports/portfolio';
+import {weeklyReportSchema} from '@field/core/reports/weeks';
 import {z} from 'zod';
 import {ApiError} from '../http/errors';
 import {selectRecords} from '../store/records';
@@ -15,7 +17,7 @@ import {sendJson} from './sendJson';
 
 const params = z.object({id: idField});
 
-export const reportRoutes: Routes = (api, {database: {db}, runJob}) => {
+export const reportRoutes: Routes = (api, {database: {db}, now, runJob}) => {
   async function requireReach(caller: Caller, name: RecordName) {
     const {reach} = await reachRecord(db, caller, name);
     if (reach !== 'now') throw new ApiError(404, 'notFound', 'Your centers have no such record.');
@@ -53,6 +55,32 @@ export const reportRoutes: Routes = (api, {database: {db}, runJob}) => {
         entries: await selectRecords(db, caller.branchId, 'collectionEntry', 'sheetId', [id]),
       };
     },
+  );
+
+  api.get(
+    '/reports/portfolio',
+    {
+      config: {adminOnly: true},
+      schema: {
+        summary: "The branch's loans, arrears, savings and dues as of today, and each center's",
+        response: {200: portfolioReportSchema},
+      },
+    },
+    ({caller: {branchId}}, reply) =>
+      sendJson(reply, runJob('portfolioReport', {branchId, now: now()})),
+  );
+
+  api.get(
+    '/reports/weeks',
+    {
+      config: {adminOnly: true},
+      schema: {
+        summary: 'Repayments and deposits in each of the last twelve weeks',
+        response: {200: weeklyReportSchema},
+      },
+    },
+    ({caller: {branchId}}, reply) =>
+      sendJson(reply, runJob('weeklyReport', {branchId, now: now()})),
   );
 
   api.get(
