@@ -3,11 +3,11 @@ import type {Book} from '@field/core/records/book';
 import type {Random} from '@field/core/testing/random';
 
 /** What a client handed over once, in cents. A mistyped one is on a sheet, but was never paid. */
-type Payment = {clientId: string; cents: number; isMistyped: boolean};
+type Payment = {clientId: string; occasion: string; cents: number; isMistyped: boolean};
 
 const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 
-const centsIn = (record: any) =>
+export const centsIn = (record: any) =>
   Math.round(
     100 * ((record.collectedAmount ?? record.loanAmount ?? 0) + (record.savingsAmount ?? 0)),
   );
@@ -19,6 +19,7 @@ const MAY_BE_COPIES = ['differingRow', 'leftBehind', 'deactivated'];
 export class CashTally {
   private readonly byMeeting = new Map<string, Payment[]>();
   private readonly byRow = new Map<string, Payment>();
+  private readonly atDoor = new Map<string, Payment>();
 
   /** What a device enters for a client: a payment that another has entered, a new one or a slip. */
   paymentAt(meeting: string, clientId: string, random: Random): Payment {
@@ -28,13 +29,21 @@ export class CashTally {
     if (real.length > 0 && random.chance(0.5)) return random.pick(real);
     // Nobody could tell two equal payments at one meeting from a copy, so their cents differ.
     const cents = random.pick([0, 2000, 12_000, 12_000, 17_000]) + ((2 ** earlier.length) >> 1);
-    const payment = {clientId, cents, isMistyped: random.chance(0.25)};
+    const payment = {clientId, occasion: key, cents, isMistyped: random.chance(0.25)};
     this.byMeeting.set(key, [...earlier, payment]);
     return payment;
   }
 
   enter(rowId: string, payment: Payment) {
     this.byRow.set(rowId, payment);
+  }
+
+  enterAtDoor(id: string, clientId: string, amounts: object) {
+    this.atDoor.set(id, {clientId, occasion: id, cents: centsIn(amounts), isMistyped: false});
+  }
+
+  cashBehind(recordId: string) {
+    return this.byRow.get(recordId) ?? this.atDoor.get(recordId);
   }
 
   /** What an administrator learns by asking the client about two sheets that differ. */

@@ -54,12 +54,18 @@ export function decideItem({id, kind, work}: any, {book, random, cash}: Desk) {
     status: random.chance(0.75) ? 'applied' : 'dismissed',
     reason: 'Checked',
   } as const;
-  if (kind !== 'differingRow') return [revision('reviewItem', id, decision)];
+  // Nobody could say that cash is still owed which may be a copy of another sheet's.
+  const mayBeCopy = kind === 'differingRow' || work[0].entity === 'collectionSheet';
+  const stillOwed = random.pick([null, false, !mayBeCopy]);
+  const deciding = fields => [
+    revision('reviewItem', id, {...fields, ...(fields.status === 'dismissed' && {stillOwed})}),
+  ];
+  if (kind !== 'differingRow') return deciding(decision);
   const [row] = rowsCreatedBy(work);
   const counted = rowsOfPayer(book, row).map(each => each.id);
   if (counted.length === 0) return undefined;
   const trueSheet = cash.askClient(row.id, counted);
   const status = trueSheet === 'first' ? 'dismissed' : decision.status;
   const countBoth = (status === 'applied' && trueSheet === 'both') || undefined;
-  return [revision('reviewItem', id, {...decision, status, countBoth, ...seenFieldsOf(book, row)})];
+  return deciding({...decision, status, countBoth, ...seenFieldsOf(book, row)});
 }

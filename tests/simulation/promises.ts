@@ -5,7 +5,9 @@ import {isLoanOpen} from '@field/core/lending/loanAccount';
 import {ENTITY_NAMES} from '@field/core/entities';
 import {groupBy} from '@field/core/values/groupBy';
 import {sumAmounts} from '@field/core/values/money';
+import {cashToday} from '@field/offline/cash/cashInHand';
 import {dependantsOf, isStuck} from '@field/offline/store/pendingChange';
+import {checkCashInHand} from './officerTally';
 import type {Phone} from './phone';
 import type {Person} from './server';
 import {claimsIn} from './syncedClaims';
@@ -202,6 +204,7 @@ export async function checkAfterStep(world: World) {
   checkBalances(book, 'on the server');
   checkSavedWork(world, book, history);
   world.cash.check(book, history);
+  checkCashInHand(world.cash, await world.server.inspect());
   for (const {store} of world.phones) {
     assert.equal(store.unreadable.size, 0, 'Every stored value is readable');
     if (store.pullState.staleBefore === undefined) checkBalances(store.book, 'on a phone');
@@ -220,7 +223,10 @@ export function checkNothingHeldUp({store: {pendingChanges}}: Phone) {
 }
 
 export async function checkConverged(world: World, phone: Phone) {
-  checkShows(phone, (await world.server.inspect()).book, 'Convergence:');
+  const {book, cash} = await world.server.inspect();
+  checkShows(phone, book, 'Convergence:');
+  const {cashInHand} = cash.officers.find(({officerId}) => officerId === phone.person.id);
+  assert.equal(cashToday(phone.store).inHand, cashInHand, 'Convergence: cash in hand');
 }
 
 function checkShows({store, person}: Phone, book: Book, promise: string) {

@@ -5,6 +5,7 @@ import {noteDelivered} from '@field/server/recovery/pushLog';
 import {handIn, holderOf, stillLacking} from '@field/server/recovery/recovery';
 import {retakePushes} from '@field/server/recovery/retakePushes';
 import {addBranch, withBranchLock} from '@field/server/store/branches';
+import {selectCashReport} from '@field/server/reports/cash';
 import {fromColumns} from '@field/server/store/columns';
 import {type Database, openDatabase} from '@field/server/store/database';
 import {pullChanges} from '@field/server/feed/pull';
@@ -37,7 +38,7 @@ export class SimulatedServer {
   /** The `at` of each action that was answered `ok` in this timeline. */
   accepted = new Set<number>();
   private database!: Database;
-  private seen?: {book: Book; history: any[]};
+  private seen?: {book: Book; history: any[]; heldAt: Map<string, number>; cash: {officers: any[]}};
 
   async start() {
     this.database = await openDatabase({file: ':memory:'});
@@ -106,7 +107,14 @@ export class SimulatedServer {
       }
     }
     const history = await db.selectFrom('change').selectAll().where('op', 'is not', null).execute();
-    return (this.seen = {book, history});
+    const held = await db
+      .selectFrom('change')
+      .select(['id', 'seq'])
+      .where('held', '=', 1)
+      .execute();
+    const heldAt = new Map(held.map(({id, seq}) => [id, seq]));
+    const {id: branchId} = await db.selectFrom('branch').select('id').executeTakeFirstOrThrow();
+    return (this.seen = {book, history, heldAt, cash: await selectCashReport(db, branchId)});
   }
 
   async backUp() {

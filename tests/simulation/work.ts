@@ -1,8 +1,10 @@
 import type {Book} from '@field/core/records/book';
+import {holdsCash} from '@field/core/review/heldChanges';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo} from '@field/core/values/dates';
 import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';
 import type {CashTally} from './cashTally';
+import {correctPayment, countHandover, takeAtDoor} from './cashWork';
 import {decideItem, enterMeeting} from './meetingWork';
 import {STAFF} from './server';
 
@@ -109,6 +111,8 @@ const retype = (entity: any) =>
 
 export const submitSheet = on('center', enterMeeting);
 
+const payAtDoor = on('client', takeAtDoor, isActive);
+
 const deleteAddress = on('address', (address, {book}) => {
   const heir = book.find('address', 'clientId', address.clientId).find(({id}) => id !== address.id);
   return (
@@ -130,6 +134,9 @@ export const OFFICER_TASKS: Task[] = [
   submitSheet,
   submitSheet,
   submitSheet,
+  payAtDoor,
+  payAtDoor,
+  payAtDoor,
   moveClient,
   deleteAddress,
   ...['client', 'client', 'client', 'address', 'familyMember', 'center'].map(retype),
@@ -153,7 +160,7 @@ const decideReview = on('reviewItem', decideItem, ({status}) => status === 'open
 export const decideCash = on(
   'reviewItem',
   decideItem,
-  ({status, work}) => status === 'open' && work.some(({entity}) => entity === 'collectionEntry'),
+  item => item.status === 'open' && holdsCash(item),
 );
 
 export const ADMIN_TASKS: Task[] = [
@@ -163,6 +170,8 @@ export const ADMIN_TASKS: Task[] = [
   decideReview,
   decideReview,
   decideCash,
+  on('officer', countHandover),
+  on('ledgerLine', correctPayment, ({loanAmount}) => loanAmount > 0),
   retype('client'),
   on('center', ({id, officerId}) => [
     revision('center', id, {

@@ -36,3 +36,4 @@ export {stuck} from './en/stuck';
 export {recovery} from './en/recovery';
 export {settings} from './en/settings';
 export {groupMoves, holidays, meetings} from './en/meetings';
+export {cashToday, handover, overdue, payment, receipt} from './en/cashDay';

@@ -17,6 +17,9 @@ import {noteScreen} from '../device/crashReports';
 import {AboutScreen} from '../screens/about/AboutScreen';
 import {HolidayFormScreen} from '../screens/admin/holidays/HolidayFormScreen';
 import {HolidaysScreen} from '../screens/admin/holidays/HolidaysScreen';
+import {FindReceiptScreen} from '../screens/admin/cash/FindReceiptScreen';
+import {HandoverScreen} from '../screens/admin/cash/HandoverScreen';
+import {OfficerCashScreen} from '../screens/admin/cash/OfficerCashScreen';
 import {LoanApplicationsScreen} from '../screens/admin/loanApplications/LoanApplicationsScreen';
 import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
 import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
@@ -27,6 +30,9 @@ import {TotalsScreen} from '../screens/admin/totals/TotalsScreen';
 import {ApplicationScreen} from '../screens/officer/accounts/ApplicationScreen';
 import {LoanScreen} from '../screens/officer/accounts/LoanScreen';
 import {SavingsScreen} from '../screens/officer/accounts/SavingsScreen';
+import {CashTodayScreen} from '../screens/officer/cash/CashTodayScreen';
+import {OverdueScreen} from '../screens/officer/cash/OverdueScreen';
+import {ReceiptScreen} from '../screens/officer/cash/ReceiptScreen';
 import {CenterFormScreen} from '../screens/officer/centers/CenterFormScreen';
 import {CenterScreen} from '../screens/officer/centers/CenterScreen';
 import {CentersScreen} from '../screens/officer/centers/CentersScreen';
@@ -81,6 +87,10 @@ export type RouteParams = {
   Savings: {accountId: string};
   Sheets: undefined;
   Sheet: {centerId: string; date: string};
+  Overdue: undefined;
+  CashToday: undefined;
+  /** Of a payment or a sheet's row. */
+  Receipt: {id: string};
   Products: undefined;
   Product: {productId: string};
   Path: undefined;
@@ -95,6 +105,9 @@ export type RouteParams = {
   LoanApplications: undefined;
   Reviews: undefined;
   Totals: undefined;
+  Handover: undefined;
+  OfficerCash: {officerId: string};
+  FindReceipt: undefined;
   Recovery: undefined;
   Settings: undefined;
 };
@@ -144,6 +157,9 @@ export function SignedInStack() {
           <Stack.Screen name="Savings" component={SavingsScreen} />
           <Stack.Screen name="Sheets" component={SheetsScreen} />
           <Stack.Screen name="Sheet" component={SheetScreen} />
+          <Stack.Screen name="Overdue" component={OverdueScreen} />
+          <Stack.Screen name="CashToday" component={CashTodayScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="Products" component={ProductsScreen} />
           <Stack.Screen name="Product" component={ProductScreen} />
           <Stack.Screen name="Path" component={PathScreen} />
@@ -160,6 +176,9 @@ export function SignedInStack() {
               <Stack.Screen name="LoanApplications" component={LoanApplicationsScreen} />
               <Stack.Screen name="Reviews" component={ReviewListScreen} />
               <Stack.Screen name="Totals" component={TotalsScreen} />
+              <Stack.Screen name="Handover" component={HandoverScreen} />
+              <Stack.Screen name="OfficerCash" component={OfficerCashScreen} />
+              <Stack.Screen name="FindReceipt" component={FindReceiptScreen} />
               <Stack.Screen name="Recovery" component={RecoveryScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>

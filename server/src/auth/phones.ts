@@ -66,16 +66,16 @@ export async function signOutAllPhones(db: Db, officerId: string, now: number) {
   await db.updateTable('session').set({lost: 1}).where('officerId', '=', officerId).execute();
 }
 
-type Sync = {appVersion: string; unsent: Unsent};
+type Sync = {appVersion: string; unsent: Unsent; hasNews: boolean};
 
-/** Times are kept to the minute, so that most pulls write nothing. */
+/** A pull that brings nothing is timed only to the minute, so that most pulls write nothing. */
 export async function noteSync(
   db: Db,
   {caller, sessionId}: Bearer,
   {appVersion, ...sync}: Sync,
   now: number,
 ) {
-  const staleAt = now - SYNC_TIME_PRECISION_MS;
+  const staleAt = sync.hasNews ? now : now - SYNC_TIME_PRECISION_MS;
   const unsent = appVersion === FIRST_APP_VERSION ? null : JSON.stringify(sync.unsent);
   await db.transaction().execute(async transaction => {
     await transaction

@@ -65,7 +65,8 @@ export const syncRoutes: Routes = (api, services) => {
         throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
       });
       if (bearer && !page.more) {
-        await noteSync(database.db, bearer, {appVersion: appVersionOf(headers), unsent}, now());
+        const sync = {appVersion: appVersionOf(headers), unsent, hasNews: page.records.length > 0};
+        await noteSync(database.db, bearer, sync, now());
       }
       return page;
     },

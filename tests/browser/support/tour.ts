@@ -3,6 +3,7 @@ import type {Phone} from './phone';
 import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
 import {CALENDAR_LEGS} from './tourCalendar';
+import {CASH_LEGS} from './tourCash';
 import {HELD_WORK_LEGS} from './tourHeldWork';
 import {LOCK_LEGS} from './tourLock';
 import {OFFICER_LEGS} from './tourOfficer';
@@ -33,6 +34,7 @@ export type Leg = {
 export const TOUR: Leg[] = [
   ...OFFICER_LEGS,
   ...ADMIN_LEGS,
+  ...CASH_LEGS,
   ...CALENDAR_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,

@@ -16,6 +16,7 @@ export type TextFieldProps = FieldProps &
     | 'autoFocus'
     | 'multiline'
     | 'enterKeyHint'
+    | 'selectTextOnFocus'
     | 'secureTextEntry'
   > & {
     icon?: IconName;

@@ -1,5 +1,6 @@
 import {Book} from '@field/core/records/book';
 import type {ReviewItem} from '@field/core/review/reviewItem';
+import {cashRowsIn} from '@field/core/review/cashInReview';
 import {postedCashOf} from '@field/core/review/cashDecision';
 import type {ClientLedger, SheetEntries} from '@field/core/collections/totals';
 import {
@@ -100,7 +101,7 @@ export function HeldRowCard({item}: {item: ReviewItem}) {
   const store = useStore();
   const {historyFrom = ''} = store.pullState;
   const book = useBook(() => bookAfterDecisions(store), []);
-  const [payer] = rowsCreatedBy(item.work);
+  const [payer] = cashRowsIn(item.work);
   const sheet = book.get('collectionSheet', payer?.sheetId);
   if (!payer || !book.get('client', payer.clientId)) {
     return (

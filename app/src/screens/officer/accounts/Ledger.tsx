@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {POSTING_DAYS} from '@field/core/protocol/sync';
+import {entryIdOf} from '@field/core/lending/ledger';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
 import type {ClientLedger} from '@field/core/collections/totals';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
@@ -8,12 +9,13 @@ import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBook, useSyncState, useStore} from '../../../components/context/storeHooks';
+import {useBook, useRecord, useSyncState, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
+import {useStack} from '../../../navigation/useStack';
 import {CorrectionDialog} from './CorrectionDialog';
 
 type Source = {side: AccountSide['side']; readOnline?: LedgerLine[]};
@@ -22,11 +24,16 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
   const {t} = useTranslation();
   const [formats, isAdmin] = [useFormats(), useIsAdmin()];
   const [isCorrecting, setCorrecting] = useState(false);
+  const stack = useStack();
+  const payment = useRecord('ledgerLine', line.kind === 'payment' ? line.id : undefined);
+  const row = useRecord('collectionEntry', entryIdOf(line));
+  const receipted = payment ?? row;
   const isUnsynced = useSyncState(line.id) === 'unsynced';
   const isPayout = (line.reversesKind ?? line.kind) === 'disbursement';
   const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
   const notes = [
     t(`accounts.ledger.kind.${line.kind}`),
+    line.reference,
     line.reason,
     isReversed && t('accounts.ledger.reversed'),
     isUnsynced && t('accounts.ledger.notSynced'),
@@ -37,6 +44,7 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
     <>
       <ListRow
         title={shown.date}
+        onPress={receipted && (() => stack.navigate('Receipt', {id: receipted.id}))}
         detail={notes.filter(Boolean).join(' · ')}
         trailing={
           <Text variant="strong" tone={isReversed || isPayout ? 'neutral' : tone}>

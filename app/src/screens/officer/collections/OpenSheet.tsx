@@ -1,4 +1,5 @@
-import {memo, useMemo, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {memo, useCallback, useRef, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {sheetOn} from '@field/core/collections/pastMeetings';
 import {cashInHand, groupRows} from '@field/core/collections/sheet';
@@ -74,12 +75,27 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
   });
 });
 
+/** A payment taken from a row's profile changes the draft, which is then read again. */
+function useDraftEditor(centerId: string, date: string) {
+  const store = useStore();
+  const [editor, setEditor] = useState(() => createDraftEditor(store, centerId, date));
+  const savesSeen = useRef(store.queuedCount);
+  useFocusEffect(
+    useCallback(() => {
+      if (savesSeen.current === store.queuedCount) return;
+      savesSeen.current = store.queuedCount;
+      setEditor(createDraftEditor(store, centerId, date));
+    }, [store, centerId, date]),
+  );
+  return editor;
+}
+
 type Props = RouteParams['Sheet'] & {title: string; isArriving: boolean};
 
 export function OpenSheet({title, isArriving, centerId, date}: Props) {
   const {t} = useTranslation();
   const [store, stack] = [useStore(), useStack()];
-  const [editor] = useState(() => createDraftEditor(store, centerId, date));
+  const editor = useDraftEditor(centerId, date);
   const {id, rows} = editor.draft.get();
   const isDuplicate = useStoreValue(({book}) => Boolean(sheetOn(book, centerId, date)));
 

@@ -2,7 +2,7 @@ import type {CollectionEntry} from '@field/core/collections/collectionEntry';
 import type {CollectionSheet} from '@field/core/collections/collectionSheet';
 import {isReversed} from '@field/core/lending/ledger';
 import type {SheetEntries} from '@field/core/collections/totals';
-import {sumCash, totalCashOf} from '@field/core/collections/rowCash';
+import {cashOf, sumCash, totalCashOf} from '@field/core/collections/rowCash';
 import {cashInHand, groupRows, totalsOf} from '@field/core/collections/sheet';
 import {dayOf, partsOf} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
@@ -10,7 +10,7 @@ import {submissionOf} from '@field/offline/lending/sheets';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {usePendingChanges, useBook} from '../../../components/context/storeHooks';
+import {usePendingChanges, useBook, useRecord} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -21,6 +21,7 @@ import {IconLine} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
+import {Touchable} from '../../../components/Touchable';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {ColumnHeads, columnStyles, GroupCard, RowLayout, useBareAmount} from './sheetParts';
@@ -38,6 +39,42 @@ const useDismissals = (entries: CollectionEntry[]) =>
         .filter(item => entries.some(({id}) => id === item.entryId)),
     [entries],
   );
+
+/** They open the row's receipt, for as long as the phone holds the row. */
+function PostedAmounts({row, name}: {row: CollectionEntry; name: string}) {
+  const {t} = useTranslation();
+  const [stack, bare, isOnPhone] = [
+    useStack(),
+    useBareAmount(),
+    useRecord('collectionEntry', row.id),
+  ];
+  const [collected, savings] = [bare(row.collectedAmount), bare(row.savingsAmount)];
+  const amounts = (
+    <Row gap="sm">
+      <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.collected}>
+        {row.loanAccountId && collected}
+      </Text>
+      <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.savings}>
+        {row.savingsAccountId && savings}
+      </Text>
+    </Row>
+  );
+  if (!isOnPhone || cashOf(row) === 0) return amounts;
+  return (
+    <Touchable
+      aria-label={t('receipt.ofRow', {name, collected, savings})}
+      onPress={() => stack.navigate('Receipt', {id: row.id})}>
+      {amounts}
+      <Text
+        variant="caption"
+        tone="primary"
+        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+        style={columnStyles.savings}>
+        {t('receipt.title')}
+      </Text>
+    </Touchable>
+  );
+}
 
 function PostedRows({entries, ownRows = []}: RowsProps) {
   const {t} = useTranslation();
@@ -88,16 +125,7 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
             />
           </Row>
         }
-        amounts={
-          <>
-            <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.collected}>
-              {row.loanAccountId && bare(row.collectedAmount)}
-            </Text>
-            <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.savings}>
-              {row.savingsAccountId && bare(row.savingsAmount)}
-            </Text>
-          </>
-        }
+        amounts={<PostedAmounts row={row} name={name} />}
         notes={
           notes.length > 0 && (
             <Text variant="detail" tone="warning">

@@ -4,11 +4,14 @@ import {type RowFigures, shortfallOf} from '@field/core/collections/sheet';
 import type {IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {Card} from '../../../components/Card';
+import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {Column, Row} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
+import {Touchable} from '../../../components/Touchable';
 import {useTranslation} from '../../../locales/useTranslation';
+import {useStack} from '../../../navigation/useStack';
 import {relativeText} from '../clients/relativeText';
 
 /** A long amount takes room from the name beside it, and is never cut. */
@@ -93,6 +96,7 @@ export function RowLayout({
   const {t} = useTranslation();
   const bare = useBareAmount();
   const {loanAccountId, arrearsAmount = 0, savingsDue} = asked;
+  const [stack, loan] = [useStack(), useRecord('loanAccount', loanAccountId)];
   const installment = sumAmounts([figures.dueAmount, -arrearsAmount]);
   const withArrears = installment > 0 ? 'dueWithArrears' : 'arrearsOnly';
   const loanDue = t(`collections.row.${arrearsAmount > 0 ? withArrears : 'due'}`, {
@@ -103,7 +107,9 @@ export function RowLayout({
   return (
     <View style={styles.row}>
       <View style={styles.attendance}>{attendance}</View>
-      <View style={styles.client}>
+      <Touchable
+        style={styles.client}
+        onPress={() => stack.push('Client', {clientId: figures.clientId})}>
         <Text variant="strong" maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={styles.line}>
           {name}
         </Text>
@@ -115,6 +121,11 @@ export function RowLayout({
         <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
           {loanAccountId ? loanDue : t('collections.row.noLoan')}
         </Text>
+        {loan && (
+          <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+            {t('payment.owes', {amount: bare(loan.outstanding)})}
+          </Text>
+        )}
         {!!savingsDue && (
           <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {t('collections.row.savingsDue', {amount: bare(savingsDue)})}
@@ -129,7 +140,7 @@ export function RowLayout({
             {t('collections.row.short', {amount: bare(short)})}
           </Text>
         )}
-      </View>
+      </Touchable>
       {amounts}
       {!!notes && <View style={styles.line}>{notes}</View>}
     </View>
@@ -157,6 +168,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
     columnGap: space.sm,
   },
   line: {width: '100%'},

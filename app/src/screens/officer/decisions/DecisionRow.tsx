@@ -39,6 +39,11 @@ export function DecisionRow({item}: {item: ReviewItem}) {
       <Text variant="label" tone={tone}>
         {t(`decisions.verdict.${verdictOf(item)}`, {reason})}
       </Text>
+      {item.stillOwed !== undefined && (
+        <Text variant="detail" tone="plain">
+          {t(`cashToday.stillOwed.${item.stillOwed ? 'owed' : 'notOwed'}`)}
+        </Text>
+      )}
       <Text variant="detail">
         {decidedAt
           ? t('decisions.byAt', {name, when: whenText(decidedAt, today, formats)})

@@ -16,7 +16,7 @@ import {DifferingRows} from '../sync/DifferingRows';
 export function HeldChangeRow({pending}: {pending: PendingChange}) {
   const {t} = useTranslation();
   const items = useBook(book => reviewItemsOf(pending, book), [pending]);
-  const heldRows = items.filter(item => !holdsUnit(item));
+  const heldRows = items.filter(item => !holdsUnit(item) && item.outline?.entity !== 'ledgerLine');
   const count = heldRows.filter(isOpen).length;
   const isSecondSheet = heldRows.some(({kind}) => kind === 'differingRow');
   const isRestPosted = count > 0 && heldRows.every(({status}) => status !== 'dismissed');

@@ -85,6 +85,12 @@ export function DrawerMenu({current, onOpen}: Props) {
           />
           <Entry title={t('reviews.title')} icon="inbox-arrow-down" onPress={open('Reviews')} />
           <Entry title={t('backOffice.totals.title')} icon="chart-bar" onPress={open('Totals')} />
+          <Entry title={t('handover.title')} icon="wallet" onPress={open('Handover')} />
+          <Entry
+            title={t('receipt.find.title')}
+            icon="receipt-text"
+            onPress={open('FindReceipt')}
+          />
           <Entry title={t('settings.title')} icon="cog" onPress={open('Settings')} />
         </>
       )}

@@ -21,6 +21,8 @@ import {LoansWaiting} from '../../admin/loanApplications/LoansWaiting';
 import {RecoveryWaiting} from '../../admin/recovery/RecoveryWaiting';
 import {ReviewsWaiting} from '../../admin/reviews/ReviewsWaiting';
 import {ChangedTermsRows} from '../accounts/ChangedTerms';
+import {CashTile} from '../cash/CashTodayScreen';
+import {OverdueTile} from '../cash/OverdueScreen';
 import {CentersTile, MyCenters} from '../centers/homeParts';
 import {ClientsTile} from '../clients/ClientsTile';
 import {SheetsTile} from '../collections/SheetsScreen';
@@ -130,6 +132,8 @@ export function Home() {
         <ClientsTile />
         <CentersTile />
         <SheetsTile />
+        <CashTile />
+        <OverdueTile />
         <ProductsTile />
         <PathTile />
         <SyncTile />

@@ -15,6 +15,7 @@ import {NARROW_TEXT_SCALE} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTranslation} from '../../../locales/useTranslation';
+import {PaymentButton} from '../cash/PaymentButton';
 import {useVerdictToast} from '../sync/useVerdictToast';
 import {useClientPhoto} from './useClientPhoto';
 
@@ -48,6 +49,7 @@ export function ClientSummary({client}: {client: Client}) {
           <StatusPill status={client.status} />
           <SyncLink id={client.id} />
           {isLargeText && activate}
+          <PaymentButton client={client} />
         </Row>
       </Column>
     </Row>

@@ -4,6 +4,7 @@ import type {CollectionEntry} from '@field/core/collections/collectionEntry';
 import type {EntityName} from '@field/core/records/record';
 import {cashOf} from '@field/core/collections/rowCash';
 import type {Formats} from '@field/core/values/formats';
+import {paymentsCreatedBy, totalOf} from '@field/core/lending/payment';
 import {sumAmounts} from '@field/core/values/money';
 import type {IconName} from '../../../components/Icon';
 import {entityLabel, fieldLabel} from '../../../components/records/fieldText';
@@ -33,6 +34,9 @@ export const payerOf = ({clientId, clientName}: CollectionEntry, book: Book) =>
 
 export const cashIn = (changes: readonly Change[]) => sumAmounts(rowsIn(changes).map(cashOf));
 
+export const paidText = (total: number, {method}: {method?: string}, {money}: Formats) =>
+  method === 'mobileMoney' ? t('payment.byMobileMoney', {amount: money(total)}) : money(total);
+
 /** A unit of changes in an officer's words. `name` is whom or what it is about. */
 export function describe(
   changes: readonly Change[],
@@ -53,6 +57,14 @@ export function describe(
       icon,
       title: t('sync.action.sheet', {name}),
       detail: t('sync.action.sheetDetail', {date, cash}),
+    };
+  }
+  const [payment] = entity === 'ledgerLine' ? paymentsCreatedBy(changes) : [];
+  if (payment) {
+    return {
+      icon,
+      title: t('payment.title', {name}),
+      detail: paidText(totalOf(payment), payment, formats),
     };
   }
   if (entity === 'client' && op === 'create') {

@@ -1,6 +1,8 @@
 import {applyChange} from '@field/core/records/apply';
 import {Book} from '@field/core/records/book';
 import type {Change} from '@field/core/records/change';
+import {paymentsCreatedBy} from '@field/core/lending/payment';
+import {cashRowsIn} from '@field/core/review/cashInReview';
 import type {ReviewItem} from '@field/core/review/reviewItem';
 import {type HeldChange, holdsUnit, outlineOf} from '@field/core/review/heldChanges';
 import type {Formats} from '@field/core/values/formats';
@@ -11,7 +13,7 @@ import {contextOn} from '@field/offline/store/replay';
 import type {Store} from '@field/offline/store/store';
 import type {IconName} from '../../../components/Icon';
 import {t} from '../../../locales/i18n';
-import {describe, payerOf, rowsIn} from './describe';
+import {describe, paidText, payerOf} from './describe';
 
 type Description = {
   title: string;
@@ -38,7 +40,7 @@ function nameIn(change: HeldChange, store: Store): string | undefined {
 function factsOf(item: ReviewItem, store: Store): Omit<ReviewNote, 'id'> {
   const [first] = item.work ?? [];
   if (!first) return noteOn(item, store);
-  const [row] = rowsIn([first]);
+  const [row] = cashRowsIn([first]);
   if (!row) return {name: nameIn(first, store), outline: outlineOf(item.work)};
   const book = bookWithHeldRecords(store);
   const sheet = book.get('collectionSheet', row.sheetId);
@@ -53,11 +55,12 @@ function factsOf(item: ReviewItem, store: Store): Omit<ReviewNote, 'id'> {
 export function describeHeld(item: ReviewItem, store: Store, formats: Formats): Description {
   const {name, outline = item.outline, ...facts} = factsOf(item, store);
   const meetingDate = facts.meetingDate ?? outline?.payload.meetingDate;
+  const [payment] = paymentsCreatedBy(item.work);
   const meeting = meetingDate
     ? t('reviews.meeting', {date: formats.date(String(meetingDate))})
-    : undefined;
+    : payment && t('payment.on', {date: formats.date(payment.date)});
   const held = item.heldAmount ?? outline?.cash;
-  const amount = held === undefined ? undefined : formats.money(held);
+  const amount = held === undefined ? undefined : paidText(held, payment ?? {}, formats);
   if (holdsUnit(item)) {
     if (!outline) return {icon: 'inbox-arrow-down', title: t('reviews.work')};
     const {icon, title, detail} = describe([outline as Change], name, formats);
