@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {type Overdue, overdueClients} from '@field/core/cash/overdue';
 import type {Client} from '@field/core/clients/client';
 import type {Book} from '@field/core/records/book';
-import {pinOf} from '@field/core/values/geo';
+import {pinOf} from '@field/core/clients/addressForm';
 import {sumAmounts} from '@field/core/values/money';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
