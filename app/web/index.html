@@ -9,6 +9,7 @@
     <title>Loan Officer Field</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./print.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -172,6 +172,7 @@ test('the administrator adds, edits and deactivates a product, which an officer 
   await tapText(admin, 'Dairy loan');
   await admin.tap('Edit product');
   await admin.field('Fee, % of the amount').fill('2');
+  await admin.field('Round installments up to').fill('₹10');
   await admin.tap('Save');
   await admin.tap('Deactivate');
   await admin.page.getByRole('dialog').getByRole('button', {name: 'Deactivate'}).click();
@@ -188,5 +189,9 @@ test('the administrator adds, edits and deactivates a product, which an officer 
     'Inactive',
   ])
     await officer.see(text);
+  await seeFigure(officer, 'Installment: ₹210.00');
+  await seeFigure(officer, 'Last installment: ₹181.15');
+  await officer.field('Term, in installments').fill('40');
+  await officer.see('the installments repay this loan before its last one');
   await expect(officer.button('Edit product')).toBeHidden();
 });

@@ -24,6 +24,7 @@ export {cardScan} from './en/cardScan';
 export {onboarding} from './en/onboarding';
 export {clients} from './en/clients';
 export {accounts} from './en/accounts';
+export {loans} from './en/loans';
 export {backOffice} from './en/backOffice';
 export {collections} from './en/collections';
 export {cash} from './en/cash';

@@ -28,6 +28,7 @@ import {ReviewListScreen} from '../screens/admin/reviews/ReviewListScreen';
 import {SettingsScreen} from '../screens/admin/settings/SettingsScreen';
 import {TotalsScreen} from '../screens/admin/totals/TotalsScreen';
 import {ApplicationScreen} from '../screens/officer/accounts/ApplicationScreen';
+import {LoanCardScreen} from '../screens/officer/accounts/LoanCardScreen';
 import {LoanScreen} from '../screens/officer/accounts/LoanScreen';
 import {SavingsScreen} from '../screens/officer/accounts/SavingsScreen';
 import {CashTodayScreen} from '../screens/officer/cash/CashTodayScreen';
@@ -82,6 +83,7 @@ export type RouteParams = {
   MissedMeetings: {centerId?: string};
   Group: {groupId: string};
   MoveGroups: {centerId: string; groupId?: string};
+  LoanCard: {loanId: string};
   LoanApplication: {clientId: string};
   Loan: {loanId: string};
   Savings: {accountId: string};
@@ -154,6 +156,7 @@ export function SignedInStack() {
           <Stack.Screen name="Group" component={GroupScreen} />
           <Stack.Screen name="LoanApplication" component={ApplicationScreen} />
           <Stack.Screen name="Loan" component={LoanScreen} />
+          <Stack.Screen name="LoanCard" component={LoanCardScreen} />
           <Stack.Screen name="Savings" component={SavingsScreen} />
           <Stack.Screen name="Sheets" component={SheetsScreen} />
           <Stack.Screen name="Sheet" component={SheetScreen} />

@@ -22,7 +22,7 @@ import {
   repaidOn,
 } from './balances';
 import {splitsOf} from './split';
-import {statementOf} from './statement';
+import {paymentsOf, statementOf} from './statement';
 import {interestOf, MAX_TERM, totalRepayable} from './terms';
 
 const {clientId, loanAccountId} = idsOf('devi');
@@ -167,6 +167,15 @@ describe('a written-off loan', () => {
     post('payment', 50);
     expect([reverse(3), reverse(1).code]).toEqual([undefined, 'loanWrittenOff']);
     expect([loan().status, loan().recovered]).toEqual(['closed', undefined]);
+  });
+
+  test('lists the payments that stand, and sums those whose lines are not at hand', () => {
+    post('payment', 50);
+    post('payment', 60);
+    post('payment', 70, {date: LAST_WEEK});
+    reverse(3);
+    const {payments, earlier} = paymentsOf(loan(), lines().slice(2));
+    expect([earlier, ...payments.map(line => line.loanAmount)]).toEqual([110, 70, 60]);
   });
 
   test('runs again once the write-off is reversed, with its recoveries as repayments', () => {

@@ -15,11 +15,10 @@ const NEXT_STATUSES: Partial<Record<LoanAccount['status'], unknown[]>> = {
 
 const BROUGHT_OVER_FIELDS = ['loanNumber', 'agreedInstallment', 'totalInterest'] as const;
 
-export function checkWithinProduct(
+export function checkWithinLimits(
   {principal, termCount}: Pick<LoanAccount, 'principal' | 'termCount'>,
-  {active, minAmount, maxAmount, minTerm, maxTerm}: LoanProduct,
+  {minAmount, maxAmount, minTerm, maxTerm}: LoanProduct,
 ): Problem | undefined {
-  if (!active) return {code: 'productInactive', field: 'productId'};
   if (principal < minAmount || principal > maxAmount) {
     return {code: 'amountOutOfRange', field: 'principal', params: {min: minAmount, max: maxAmount}};
   }
@@ -48,7 +47,8 @@ function checkApplication(
   const field = BROUGHT_OVER_FIELDS.find(each => sets(each));
   if (field) return {code: 'forbidden', field};
   const product = book.get('loanProduct', record.productId);
-  return product && (checkWithinProduct(record, product) ?? checkRounding(record));
+  if (!product?.active) return {code: 'productInactive', field: 'productId'};
+  return checkWithinLimits(record, product) ?? checkRounding(record);
 }
 
 /** A running loan was granted under the rules of its day, so it need not fit its product's limits. */

@@ -46,9 +46,15 @@ export const unpaidBy = (loan: RunningLoan, date: IsoDate, outstanding?: number)
   unpaidThrough(loan, periodsBetween(loan.disbursedOn, loan.frequency, date), outstanding);
 
 export const scheduleOf = (loan: RunningLoan): Installment[] =>
-  Array.from({length: loan.termCount}, (_, index) => ({
+  installmentsOf(loan).map((amount, index) => ({
     number: index + 1,
     dueOn: dueDateOf(loan, index + 1),
-    amount: fromCents(centsThrough(loan, index + 1) - centsThrough(loan, index)),
+    amount,
     unpaid: fromCents(unpaidCentsThrough(loan, index + 1) - unpaidCentsThrough(loan, index)),
   }));
+
+/** The amounts alone, which a loan has before it is disbursed. */
+export const installmentsOf = (terms: LoanTerms): number[] =>
+  Array.from({length: terms.termCount}, (_, index) =>
+    fromCents(centsThrough(terms, index + 1) - centsThrough(terms, index)),
+  );

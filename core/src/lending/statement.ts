@@ -3,7 +3,7 @@ import type {LoanAccount} from './loanAccount';
 import type {SavingsAccount} from './savingsAccount';
 import {sumAmounts} from '../values/money';
 import {compareText} from '../values/order';
-import {balancesBefore} from './balances';
+import {balancesBefore, repaidOn} from './balances';
 
 /** A line can move a loan and a savings account at once. A statement shows one side. */
 export type AccountSide =
@@ -52,4 +52,17 @@ export function statementOf(lines: readonly LedgerLine[], of: AccountSide): Stat
           : sumAmounts([balance, -amount]);
       return {line, amount, balance, isReversed: reversed.has(line.id)};
     });
+}
+
+const PAYING_KINDS = ['collection', 'payment', 'opening'];
+
+/** A loan's payments that stand, oldest first, and the sum of the earlier ones that `lines` lacks. */
+export function paymentsOf(loan: LoanAccount, lines: readonly LedgerLine[]) {
+  const payments = statementOf(lines, {side: 'loan', account: loan})
+    .filter(({line, isReversed}) => !isReversed && PAYING_KINDS.includes(line.kind))
+    .map(({line}) => line)
+    .reverse()
+    .sort((a, b) => compareText(a.date, b.date));
+  const listed = sumAmounts(payments.map(line => line.loanAmount ?? 0));
+  return {payments, earlier: sumAmounts([repaidOn(loan), loan.recovered ?? 0, -listed])};
 }

@@ -4,6 +4,7 @@ import {formatsFor} from './formats';
 import {
   MAX_AMOUNT,
   fromCents,
+  hasCents,
   hasWholeCents,
   parseAmount,
   sumAmounts,
@@ -101,4 +102,11 @@ describe('cents', () => {
     fc.assert(fc.property(anyCents, cents => hasWholeCents(fromCents(cents))));
     expect([1.005, 0.1 + 0.2, NaN, Infinity].filter(hasWholeCents)).toEqual([]);
   });
+});
+
+test('the Ugandan shilling has no cents, and the rupee has', () => {
+  expect(['UGX', 'INR'].map(currency => hasCents({country: 'UG', currency}))).toEqual([
+    false,
+    true,
+  ]);
 });

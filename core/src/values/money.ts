@@ -48,6 +48,10 @@ const symbolsIn = memoize((country: string) =>
 export const currencySymbol = ({country, currency}: MoneyConvention): string =>
   symbolsIn(country)(currency);
 
+export const hasCents = ({currency}: MoneyConvention): boolean =>
+  new Intl.NumberFormat('en', {style: 'currency', currency}).resolvedOptions()
+    .maximumFractionDigits !== 0;
+
 // The dot of "Rs.50" ends an abbreviation, but that of "₹.50" is a decimal mark.
 const signPattern = (sign: string) =>
   sign.replace(/[$.]/g, '\\$&').replace(/\s/g, ' ') + (/[a-z]$/i.test(sign) ? '\\.?' : '');

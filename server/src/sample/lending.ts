@@ -33,6 +33,7 @@ export function addProducts(admin: SampleAuthor): string {
       annualRatePct: 20,
       frequency: 'biweekly',
       feePct: 1.5,
+      roundingStep: 10,
       minAmount: 5000,
       maxAmount: 40_000,
       minTerm: 6,
@@ -70,7 +71,9 @@ export function applyForLoan(officer: SampleAuthor, {clientId, productId, weeks,
     termCount: Math.min(104, weeks + random.int(12, 44)),
   };
   const purpose = random.pick(PURPOSES);
-  const id = officer.startUnit().create('loanAccount', {clientId, productId, purpose, ...terms});
+  const id = officer
+    .startUnit()
+    .create('loanAccount', {clientId, productId, purpose, householdIncome: 18_000, ...terms});
   return {id, installment: installmentOf({...terms, ...GROUP_LOAN}), arrears: 0};
 }
 

@@ -6,6 +6,7 @@ import {CALENDAR_LEGS} from './tourCalendar';
 import {CASH_LEGS} from './tourCash';
 import {HELD_WORK_LEGS} from './tourHeldWork';
 import {LOCK_LEGS} from './tourLock';
+import {LOAN_LEGS} from './tourLoans';
 import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
 import {PHONE_LEGS} from './tourPhones';
@@ -35,6 +36,7 @@ export const TOUR: Leg[] = [
   ...OFFICER_LEGS,
   ...ADMIN_LEGS,
   ...CASH_LEGS,
+  ...LOAN_LEGS,
   ...CALENDAR_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,

@@ -29,5 +29,6 @@ export const products = {
     minTerm: 'Fewest installments',
     maxTerm: 'Most installments',
     feePct: 'Fee, % of the amount',
+    roundingStep: 'Round installments up to',
   },
 } as const;

@@ -18,7 +18,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {PostingDialog} from '../../officer/accounts/PostingDialog';
 import {ApprovalDialog} from './ApprovalDialog';
 
-/** What the administrator can do next with an open loan. */
+/** What the administrator can do next with a loan that is open or written off. */
 export function LoanDecisions({loan}: {loan: LoanAccount}) {
   const {t} = useTranslation();
   const [store, branch, today, {money, date}] = [useStore(), useBranch(), useToday(), useFormats()];
@@ -26,7 +26,9 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
   const onClose = () => setDialog(undefined);
   const update = (fields: Input<'loanAccount'>) =>
     store.save([revision('loanAccount', loan.id, fields)]);
-  const paymentTitle = t('accounts.loan.recordPayment');
+  const paymentTitle = t(
+    loan.writtenOff ? 'loans.writeOff.recover' : 'accounts.loan.recordPayment',
+  );
 
   const approve = () =>
     differingQuoteOf(loan) ? setDialog('approve') : update({status: 'approved'}).then(isSaved);
@@ -52,7 +54,7 @@ export function LoanDecisions({loan}: {loan: LoanAccount}) {
 
   return (
     <>
-      {loan.status === 'disbursed' ? (
+      {loan.disbursedOn ? (
         <Button tone="success" label={paymentTitle} onPress={() => setDialog('payment')} />
       ) : (
         <ButtonRow>

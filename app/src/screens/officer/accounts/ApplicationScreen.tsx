@@ -2,9 +2,8 @@ import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import {lineField} from '@field/core/records/fields';
-import {checkWithinProduct} from '@field/core/lending/loanChecks';
 import {quoteOf} from '@field/core/lending/quote';
-import {typedAmount, typedInteger} from '@field/core/values/typed';
+import {blankOr, typedAmount} from '@field/core/values/typed';
 import {creation} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -18,28 +17,46 @@ import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {productsInOrder, productText} from '../products/productText';
 import {LoanCost} from './LoanCost';
+import {SizeFields, sizeSchema, typedTerms} from './loanSize';
+import {MonthlyBurden} from './MonthlyBurden';
 
-const sizeSchema = (branch: Branch) =>
-  z.object({principal: typedAmount(branch), termCount: typedInteger()});
+function householdSchema(branch: Branch) {
+  const amount = blankOr(typedAmount(branch));
+  return z.object({householdIncome: amount, otherRepayments: amount});
+}
+
+const BLANK = {
+  productId: '',
+  principal: '',
+  termCount: '',
+  purpose: '',
+  householdIncome: '',
+  otherRepayments: '',
+};
 
 export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'LoanApplication'>) {
   const {t} = useTranslation();
   const [store, branch, formats] = [useStore(), useBranch(), useFormats()];
   const client = useRecord('client', params.clientId);
   const offered = useBook(book => productsInOrder(book).filter(each => each.active), []);
-  const schema = sizeSchema(branch).extend({productId: z.string().min(1), purpose: lineField});
-  const form = useSchemaForm(schema, {productId: '', principal: '', termCount: '', purpose: ''});
+  const schema = sizeSchema(branch).extend({
+    productId: z.string().min(1),
+    purpose: lineField,
+    ...householdSchema(branch).shape,
+  });
+  const form = useSchemaForm(schema, BLANK);
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const typed = useWatch({control: form.control});
   const product = useRecord('loanProduct', typed.productId);
   const limits = product && productText(product, formats);
-  const size = sizeSchema(branch).safeParse(typed).data;
-  const terms = product && size && !checkWithinProduct(size, product) && {...product, ...size};
+  const {terms, problem} = typedTerms(typed, product, branch);
+  const household = householdSchema(branch).safeParse(typed).data;
 
   const save = form.submit(async fields => {
     const outcome = await store.save(newId => [
@@ -70,30 +87,30 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
               detail: productText(each, formats).amounts,
             }))}
           />
-          <AmountField
-            name="principal"
-            label={t('accounts.amount')}
-            hint={limits?.amounts}
-            required
-          />
-          <TextField
-            name="termCount"
-            label={t('accounts.loan.termField')}
-            icon="calendar-range"
-            inputMode="numeric"
-            hint={limits?.terms}
-            required
-          />
+          <SizeFields product={product} required />
         </Card>
         <Card>
           {terms ? (
             <LoanCost terms={terms} stressInstallment />
           ) : (
-            <Text variant="detail">{t('accounts.loan.pickFirst')}</Text>
+            <Text variant="detail">
+              {problem && !form.formState.isSubmitted
+                ? problemText(problem)
+                : t('accounts.loan.pickFirst')}
+            </Text>
           )}
         </Card>
         <Card>
           <TextField name="purpose" label={t('accounts.loan.purpose')} icon="text" required />
+          <AmountField name="householdIncome" label={t('records.field.householdIncome')} />
+          <AmountField
+            name="otherRepayments"
+            label={t('records.field.otherRepayments')}
+            hint={t('loans.household.otherHint')}
+          />
+          {terms && !!household?.householdIncome && (
+            <MonthlyBurden proposal={{...params, ...terms, ...household}} />
+          )}
         </Card>
       </Form>
     </Screen>

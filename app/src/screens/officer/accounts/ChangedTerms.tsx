@@ -8,9 +8,11 @@ import {FieldComparison} from '../../../components/records/FieldComparison';
 import {ListRow} from '../../../components/rows';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {costFigures} from './LoanCost';
+import {costFigures} from './loanText';
 
 type Props = {loan: LoanAccount};
+
+const COMPARED = ['term', 'rate', 'fee', 'apr'];
 
 /** The installment as quoted and as it is, and whatever else differs. */
 export function QuoteComparison({loan}: Props) {
@@ -18,13 +20,14 @@ export function QuoteComparison({loan}: Props) {
   const formats = useFormats();
   const quoted = costFigures({...loan, ...differingQuoteOf(loan)}, formats);
   const differences = costFigures(loan, formats)
-    .map(({value, ...figure}, index) => ({
+    .map(({value, ...figure}) => ({
       ...figure,
-      left: quoted[index]?.value ?? value,
+      left: quoted.find(({field}) => field === figure.field)?.value ?? value,
       right: value,
     }))
     .filter(
-      ({field, left, right}) => field === 'installment' || (field !== 'total' && left !== right),
+      ({field, left, right}) =>
+        field === 'installment' || (COMPARED.includes(field) && left !== right),
     );
   const titles: [string, string] = [t('accounts.quote.quoted'), t('accounts.quote.changed')];
   return <FieldComparison differences={differences} titles={titles} />;

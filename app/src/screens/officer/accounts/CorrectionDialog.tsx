@@ -4,17 +4,17 @@ import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import {lineField} from '@field/core/records/fields';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
-import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {sumAmounts, toTypedAmount} from '@field/core/values/money';
 import {typedAmount} from '@field/core/values/typed';
 import {accountsFor, correctLine} from '@field/offline/lending/corrections';
 import {useStore} from '../../../components/context/storeHooks';
 import {useBranch, useFormats} from '../../../components/context/workspace';
-import {FormDialog} from '../../../components/form/FormDialog';
+import {FormDialog, ReasonDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {AmountField} from '../../../components/form/typedFields';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
+import {loanName} from './loanText';
 
 function amountsSchema(branch: Branch) {
   const amount = typedAmount(branch);
@@ -48,16 +48,25 @@ type Props = {line: LedgerLine; readOnline?: LedgerLine[]; onClose(): void};
 
 export function CorrectionDialog({line, readOnline, onClose}: Props) {
   const {t} = useTranslation();
-  const [store, branch, {money, date}] = [useStore(), useBranch(), useFormats()];
+  const [store, branch, formats] = [useStore(), useBranch(), useFormats()];
   // A sync must not move a field from under what is typed in it.
   const [{loan, otherLoans, savings}] = useState(() => accountsFor(store.book, line));
   const typed = (amount = 0) => toTypedAmount(Math.abs(amount), branch);
-  const nameOf = ({productId, principal, appliedOn, disbursedOn = appliedOn}: LoanAccount) =>
-    t('accounts.ledger.loanName', {
-      product: store.book.get('loanProduct', productId)?.name ?? t('accounts.loan.title'),
-      principal: money(principal),
-      date: date(disbursedOn),
-    });
+  if (line.kind === 'writeOff') {
+    return (
+      <ReasonDialog
+        title={t('loans.writeOff.reverseTitle')}
+        detail={t('loans.writeOff.reverseDetail')}
+        confirmLabel={t('loans.writeOff.reverse')}
+        tone="warning"
+        onClose={onClose}
+        onSave={reason =>
+          correctLine({store}, line, {loanAmount: 0, savingsAmount: 0, reason}, readOnline)
+        }
+      />
+    );
+  }
+  const loanLabel = t(line.kind === 'waiver' ? 'loans.waive.amount' : 'accounts.ledger.rightLoan');
   return (
     <FormDialog
       title={t('accounts.ledger.correctTitle')}
@@ -72,7 +81,7 @@ export function CorrectionDialog({line, readOnline, onClose}: Props) {
       }}
       onClose={onClose}
       onSave={right => correctLine({store}, line, right, readOnline)}>
-      {loan && <AmountField name="loanAmount" label={t('accounts.ledger.rightLoan')} required />}
+      {loan && <AmountField name="loanAmount" label={loanLabel} required />}
       {savings && (
         <AmountField name="savingsAmount" label={t('accounts.ledger.rightSavings')} required />
       )}
@@ -80,8 +89,8 @@ export function CorrectionDialog({line, readOnline, onClose}: Props) {
         <AmountField
           key={other.id}
           name={`otherLoans.${other.id}`}
-          label={t('accounts.ledger.otherLoan', {loan: nameOf(other)})}
-          hint={t('accounts.loan.owes', {outstanding: money(other.outstanding)})}
+          label={t('accounts.ledger.otherLoan', {loan: loanName(store.book, other, formats)})}
+          hint={t('accounts.loan.owes', {outstanding: formats.money(other.outstanding)})}
           required
         />
       ))}

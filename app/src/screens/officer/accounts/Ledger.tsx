@@ -1,15 +1,13 @@
 import {useState} from 'react';
+import {countedKindOf, isNonCash} from '@field/core/lending/balances';
 import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {entryIdOf} from '@field/core/lending/ledger';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
-import type {ClientLedger} from '@field/core/collections/totals';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
-import {olderLinesOf} from '@field/offline/lending/corrections';
-import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {useBook, useRecord, useSyncState, useStore} from '../../../components/context/storeHooks';
+import {useRecord, useSyncState} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
@@ -17,6 +15,8 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {CorrectionDialog} from './CorrectionDialog';
+import {lineKindText} from './loanText';
+import {useRecentLines, useWholeLedger} from './useWholeLedger';
 
 type Source = {side: AccountSide['side']; readOnline?: LedgerLine[]};
 
@@ -29,10 +29,10 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
   const row = useRecord('collectionEntry', entryIdOf(line));
   const receipted = payment ?? row;
   const isUnsynced = useSyncState(line.id) === 'unsynced';
-  const isPayout = (line.reversesKind ?? line.kind) === 'disbursement';
+  const isPayout = countedKindOf(line) === 'disbursement';
   const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
   const notes = [
-    t(`accounts.ledger.kind.${line.kind}`),
+    lineKindText(line),
     line.reference,
     line.reason,
     isReversed && t('accounts.ledger.reversed'),
@@ -47,7 +47,9 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
         onPress={receipted && (() => stack.navigate('Receipt', {id: receipted.id}))}
         detail={notes.filter(Boolean).join(' · ')}
         trailing={
-          <Text variant="strong" tone={isReversed || isPayout ? 'neutral' : tone}>
+          <Text
+            variant="strong"
+            tone={isReversed || isPayout || isNonCash(line) ? 'neutral' : tone}>
             {shown.amount}
           </Text>
         }
@@ -97,12 +99,10 @@ function Lines({lines, empty, ...source}: Source & {lines: StatementLine[]; empt
   );
 }
 
-function WholeLedger({of, recent}: {of: AccountSide; recent: LedgerLine[]}) {
+function WholeLedger({of}: {of: AccountSide}) {
   const {t} = useTranslation();
-  const store = useStore();
-  const read = useOnlineRead<ClientLedger>(`/reports/clients/${of.account.clientId}/ledger`);
-  const older = olderLinesOf(store, read.data?.lines ?? []);
-  const lines = statementOf([...older, ...recent], of);
+  const {read, older, lines: whole} = useWholeLedger(of.account.clientId);
+  const lines = statementOf(whole, of);
   return (
     <>
       {(lines.length > 0 || read.data) && (
@@ -123,8 +123,8 @@ export function Ledger(of: AccountSide) {
   const {t} = useTranslation();
   const {id, clientId} = of.account;
   const [wantsOlder, setWantsOlder] = useState(false);
-  const recent = useBook(book => book.find('ledgerLine', 'clientId', clientId), [clientId]);
-  if (wantsOlder) return <WholeLedger of={of} recent={recent} />;
+  const recent = useRecentLines(clientId);
+  if (wantsOlder) return <WholeLedger of={of} />;
   // A loan's first line, its disbursement, has the loan's id.
   const isWhole = recent.some(line => line.id === id && line.kind === 'disbursement');
   const empty = isWhole

@@ -2,12 +2,12 @@ import type {LoanAccount} from '@field/core/lending/loanAccount';
 import {mustTellClient} from '@field/core/lending/quote';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
-import {StatusPill} from '../../../components/Pill';
 import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {LoanPill} from './LoanPill';
 
 /** With a `title`, such as the client's name, the product goes on a line under it. */
 export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
@@ -28,7 +28,7 @@ export function LoanRow({loan, title}: {loan: LoanAccount; title?: string}) {
     <ListRow
       title={title ?? product}
       detail={detail}
-      trailing={<StatusPill status={loan.status} />}
+      trailing={<LoanPill loan={loan} />}
       onPress={() => stack.navigate('Loan', {loanId: loan.id})}>
       {!!title && <Text variant="detail">{product}</Text>}
       <SyncBadge id={loan.id} />

@@ -13,7 +13,11 @@ import {TextField} from '../../../components/form/TextField';
 import {AmountField, DateField} from '../../../components/form/typedFields';
 import {useTranslation} from '../../../locales/useTranslation';
 
-type PostingProps = AccountSide & {title: string; kind: 'payment' | 'withdrawal'; onClose(): void};
+type PostingProps = AccountSide & {
+  title: string;
+  kind: 'payment' | 'withdrawal' | 'opening';
+  onClose(): void;
+};
 
 /** The administrator posts money that moved outside a sheet. */
 export function PostingDialog({title, kind, side, account, onClose}: PostingProps) {

@@ -19,11 +19,17 @@ import {Ledger} from './Ledger';
 import {PostingDialog} from './PostingDialog';
 import {SavingsDialog} from './SavingsDialog';
 
+const POSTING_TITLES = {
+  payment: 'accounts.savings.recordDeposit',
+  withdrawal: 'accounts.savings.recordWithdrawal',
+  opening: 'loans.opening.savings',
+} as const;
+
 export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
   const {t} = useTranslation();
   const [{money}, isAdmin, store] = [useFormats(), useIsAdmin(), useStore()];
   const account = useRecord('savingsAccount', params.accountId);
-  const [dialog, setDialog] = useState<'amount' | 'payment' | 'withdrawal'>();
+  const [dialog, setDialog] = useState<'amount' | keyof typeof POSTING_TITLES>();
   const title = t('accounts.savings.title');
   if (!account) return <GoneScreen entity="client" />;
   const {id, clientId, status, balance, meetingAmount = 0} = account;
@@ -51,6 +57,11 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
                 label: t('accounts.savings.changeAmount'),
                 icon: 'pencil',
                 onPress: () => setDialog('amount'),
+              },
+              isAdmin && {
+                label: t(POSTING_TITLES.opening),
+                icon: 'history',
+                onPress: () => setDialog('opening'),
               },
               {
                 label: t('accounts.savings.close'),
@@ -103,11 +114,7 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
       ) : (
         dialog && (
           <PostingDialog
-            title={t(
-              dialog === 'payment'
-                ? 'accounts.savings.recordDeposit'
-                : 'accounts.savings.recordWithdrawal',
-            )}
+            title={t(POSTING_TITLES[dialog])}
             kind={dialog}
             side="savings"
             account={account}

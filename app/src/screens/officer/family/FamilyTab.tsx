@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {type FamilyMember, RELATIONS} from '@field/core/clients/familyMember';
-import {ageOn} from '@field/core/values/dates';
-import {byName} from '@field/core/values/order';
+import {type FamilyMember} from '@field/core/clients/familyMember';
 import {deletion} from '@field/offline/store/edits';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
@@ -18,17 +16,12 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useRemoval} from '../profile/useRemoval';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {MemberDialog} from './MemberDialog';
-
-const byRelation = (a: FamilyMember, b: FamilyMember) =>
-  RELATIONS.indexOf(a.relation) - RELATIONS.indexOf(b.relation) || byName(a, b);
+import {familyOf, memberFacts} from './members';
 
 export function FamilyTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();
   const [form, setForm] = useState<{opened?: FamilyMember}>();
-  const members = useBook(
-    book => book.find('familyMember', 'clientId', clientId).sort(byRelation),
-    [clientId],
-  );
+  const members = useBook(book => familyOf(book, clientId), [clientId]);
   return (
     <Page>
       <LeftOutNotices about={clientId} entities={['familyMember']} />
@@ -55,13 +48,7 @@ export function FamilyTab({clientId}: {clientId: string}) {
 function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
   const {t} = useTranslation();
   const [askAndRemove, today] = [useRemoval(), useToday()];
-  const {id, name, dateOfBirth} = member;
-  const facts = [
-    t(`words.relation.${member.relation}`),
-    dateOfBirth && t('family.age', {count: ageOn(dateOfBirth, today)}),
-    member.occupation,
-    member.isDependent && t('family.dependent'),
-  ];
+  const {id, name} = member;
 
   const remove = () =>
     askAndRemove([deletion('familyMember', id)], {
@@ -74,7 +61,7 @@ function MemberRow({member, onEdit}: {member: FamilyMember; onEdit(): void}) {
     <ListRow
       leading={<Avatar name={name} size={40} />}
       title={name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={memberFacts(member, today)}
       action={
         <Row gap="none">
           <IconButton

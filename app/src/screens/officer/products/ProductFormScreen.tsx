@@ -1,10 +1,11 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import {type LoanProduct, loanProductSchema} from '@field/core/lending/loanProduct';
 import {FREQUENCIES} from '@field/core/lending/terms';
-import {toTypedAmount} from '@field/core/values/money';
-import {typedAmount, typedDecimal, typedInteger} from '@field/core/values/typed';
+import {hasCents, toTypedAmount} from '@field/core/values/money';
+import {blankOr, typedAmount, typedDecimal, typedInteger} from '@field/core/values/typed';
 import {creation, revision} from '@field/offline/store/edits';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -20,6 +21,7 @@ import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
+import {MustUpdateNotice} from '../../admin/officers/MustUpdateNotice';
 
 const {shape} = loanProductSchema;
 
@@ -33,6 +35,7 @@ const schemaFor = (branch: Branch) =>
     minTerm: typedInteger().pipe(shape.minTerm),
     maxTerm: typedInteger().pipe(shape.maxTerm),
     feePct: typedDecimal(branch).pipe(shape.feePct.unwrap()),
+    roundingStep: blankOr(typedAmount(branch)).transform(step => step || undefined),
   });
 
 function typedValuesOf(product: LoanProduct | undefined, branch: Branch) {
@@ -46,6 +49,7 @@ function typedValuesOf(product: LoanProduct | undefined, branch: Branch) {
     minTerm: typed(product?.minTerm),
     maxTerm: typed(product?.maxTerm),
     feePct: typed(product?.feePct ?? 0),
+    roundingStep: typed(product || hasCents(branch) ? product?.roundingStep : 1),
   };
 }
 
@@ -55,6 +59,7 @@ export function ProductFormScreen({route: {params}}: ScreenProps<'ProductForm'>)
   const [opened] = useState(() => store.book.get('loanProduct', params.productId));
   const form = useSchemaForm(schemaFor(branch), typedValuesOf(opened, branch));
   const leave = useLeaveGuard(form.formState.isDirty);
+  const rounds = useWatch({control: form.control, name: 'roundingStep'}) !== '';
   const save = form.submit(async fields => {
     const outcome = await store.save(newId => [
       opened
@@ -89,8 +94,14 @@ export function ProductFormScreen({route: {params}}: ScreenProps<'ProductForm'>)
           <TextField {...field('minTerm')} icon="calendar-range" inputMode="numeric" />
           <TextField {...field('maxTerm')} icon="calendar-range" inputMode="numeric" />
           <AmountField {...field('feePct')} icon="cash-minus" />
+          <AmountField
+            {...field('roundingStep')}
+            required={false}
+            hint={t('loans.rounding.hint')}
+          />
         </Form>
       </Card>
+      {rounds && <MustUpdateNotice />}
     </Screen>
   );
 }

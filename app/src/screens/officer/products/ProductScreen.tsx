@@ -12,6 +12,7 @@ import {Screen} from '../../../components/Screen';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
+import {CostCalculator} from './CostCalculator';
 import {productText} from './productText';
 
 export function ProductScreen({navigation, route: {params}}: ScreenProps<'Product'>) {
@@ -71,7 +72,15 @@ export function ProductScreen({navigation, route: {params}}: ScreenProps<'Produc
           label={t('products.fee')}
           value={feePct ? t('products.feeValue', {fee: formats.number(feePct)}) : t('common.none')}
         />
+        {!!product.roundingStep && (
+          <FactRow
+            icon="cash-multiple"
+            label={t('loans.rounding.label')}
+            value={t('loans.rounding.value', {step: formats.money(product.roundingStep)})}
+          />
+        )}
       </Card>
+      <CostCalculator product={product} />
       {isAdmin && (
         <Button
           variant="outline"
