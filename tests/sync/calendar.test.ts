@@ -3,6 +3,8 @@ import {centerRoster} from '@field/core/centers/members';
 import {addDaysTo, dayOf} from '@field/core/values/dates';
 import {creation, deletion, revision} from '@field/offline/store/edits';
 import {failureOf} from '@field/offline/store/pendingChange';
+import {pullChanges} from '@field/server/feed/pull';
+import {recoverFormerSchedules} from '@field/server/store/migrations/formerSchedules';
 import {type Rig, startBranch} from './rig';
 
 let rig: Rig;
@@ -43,6 +45,69 @@ test("a holiday reaches every phone, and a meeting's change only its center's", 
     {entity: 'meetingChange', op: 'delete', record: {date: second.date}},
     {entity: 'meetingChange', op: 'create', record: {movedTo, reason: 'Wedding'}},
   ]);
+});
+
+/** The officer's pages from this cursor, each as small as the server can make it. */
+async function smallestPages(cursor?: string) {
+  const {database, officer, branch, clock} = rig.server;
+  const caller = {id: officer.id, role: 'officer', branchId: branch.id, active: true} as const;
+  const page = await pullChanges(database, caller, cursor, clock.now, {pageRows: 1});
+  return page.more ? [page, ...(await smallestPages(page.cursor))] : [page];
+}
+
+describe("with a Friday center beside today's", () => {
+  const [WEDNESDAY, FRIDAY] = ['2027-03-10', '2027-03-12'];
+  beforeEach(() =>
+    rig.admin.save([
+      revision('center', rig.otherCenterId, {officerId: rig.server.officer.id, meetingWeekday: 5}),
+    ]),
+  );
+
+  test('the first download starts with the one that really meets today', async () => {
+    const {admin, centerId, otherCenterId} = rig;
+    await admin.save(id => [
+      creation('meetingChange', id(), {centerId, date: WEDNESDAY, reason: 'Flood'}),
+      creation('meetingChange', id(), {
+        centerId: otherCenterId,
+        date: FRIDAY,
+        movedTo: WEDNESDAY,
+        reason: 'Fair',
+      }),
+    ]);
+    await admin.sync();
+    const rows = (await smallestPages()).flatMap(page => page.records);
+    expect(rows.filter(row => row.entity === 'center')).toMatchObject([
+      {id: otherCenterId},
+      {id: centerId},
+    ]);
+  });
+
+  test('a group that moves between them is never removed, however the pages fall', async () => {
+    const {admin, centerId, otherCenterId} = rig;
+    await admin.save([creation('group', 'group-lotus', {centerId, name: 'Lotus'})]);
+    await admin.sync();
+    for (const destination of [otherCenterId, centerId]) {
+      const {cursor} = (await smallestPages()).at(-1);
+      await admin.save([revision('group', 'group-lotus', {centerId: destination})]);
+      await admin.sync();
+      const pages = await smallestPages(cursor);
+      expect(pages.flatMap(page => page.removed)).toEqual([]);
+      expect(pages[0].records).toMatchObject([{data: {centerId: destination}}]);
+    }
+  });
+
+  test('an upgrade finds its former schedule in the history', async () => {
+    await rig.admin.sync();
+    const {db} = rig.server.database;
+    const stored = () =>
+      db.selectFrom('center').select('formerSchedules').orderBy('meetingWeekday').execute();
+    await db.updateTable('center').set({formerSchedules: null}).execute();
+    await recoverFormerSchedules(db);
+    expect((await stored()).map(row => JSON.parse(row.formerSchedules))).toEqual([
+      null,
+      [{meetingWeekday: 3, since: WEDNESDAY}],
+    ]);
+  });
 });
 
 describe("a group that moves to a colleague's center", () => {

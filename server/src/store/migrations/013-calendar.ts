@@ -1,6 +1,7 @@
 import {type Kysely, sql} from 'kysely';
 import {addColumns} from './addColumns';
 import {addEntity} from './addEntity';
+import {recoverFormerSchedules} from './formerSchedules';
 
 export async function createCalendar(db: Kysely<unknown>) {
   await addEntity('holiday', {name: 'text', from: 'text', to: 'text'})(db);
@@ -20,6 +21,7 @@ export async function createCalendar(db: Kysely<unknown>) {
     .columns(['branchId', 'formerSubjectId'])
     .where('formerSubjectId', 'is not', null)
     .execute();
+  await recoverFormerSchedules(db);
   // A group can now leave its center, so it gets a bundle of its own.
   await sql`update "feed" set "bundle" = 'b!' || "id" where "entity" = 'group'`.execute(db);
 }
