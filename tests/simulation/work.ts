@@ -3,6 +3,7 @@ import {holdsCash} from '@field/core/review/heldChanges';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo} from '@field/core/values/dates';
 import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';
+import {changeMeeting, declareHoliday, gatherGroup, moveGroup, reschedule} from './calendarWork';
 import type {CashTally} from './cashTally';
 import {correctPayment, countHandover, takeAtDoor} from './cashWork';
 import {decideItem, enterMeeting} from './meetingWork';
@@ -127,7 +128,16 @@ const moveClient = on('client', ({id}, desk) => [
   revision('client', id, {centerId: any(desk, desk.book.all('center'))?.id}),
 ]);
 
+const CALENDAR_TASKS = [
+  on('center', changeMeeting),
+  on('meetingChange', ({id}) => [deletion('meetingChange', id)]),
+  on('group', moveGroup),
+];
+
+export const formGroup = on('center', gatherGroup);
+
 export const OFFICER_TASKS: Task[] = [
+  ...CALENDAR_TASKS,
   onboard,
   activate,
   openAccounts,
@@ -164,6 +174,10 @@ export const decideCash = on(
 );
 
 export const ADMIN_TASKS: Task[] = [
+  ...CALENDAR_TASKS,
+  declareHoliday,
+  on('holiday', ({id}) => [deletion('holiday', id)]),
+  on('center', reschedule),
   advanceLoan,
   moveClient,
   submitSheet,

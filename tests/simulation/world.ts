@@ -105,6 +105,7 @@ export class World {
     for (const task of [onboard, activate, openAccounts, advanceLoan, advanceLoan]) {
       for (let times = 0; times < 3; times++) await this.perform(admin, task);
     }
+    await this.perform(admin, work.formGroup);
     for (const phone of this.phones) await phone.sync();
     // Before any hears of the others, the phones open the same accounts and enter the same meetings.
     for (const phone of this.phones) {
