@@ -141,6 +141,8 @@ export async function addSampleBranch(
     if (amount > 0) admin.startUnit().create('cashHandover', {officerId, amount, date});
   }
   admin.startUnit().create('branchSettings', {requiresPin: false}, SETTINGS_ID);
+  const fair = addDaysTo(today, 42);
+  admin.startUnit().create('holiday', {name: 'District fair', from: fair, to: addDaysTo(fair, 1)});
   await admin.push(daysAgo(1));
   return {branch, officers};
 }

@@ -19,6 +19,8 @@ const ICONS: Partial<Record<EntityName, IconName>> = {
   familyMember: 'account-group',
   group: 'account-group',
   center: 'home-group',
+  holiday: 'calendar-star',
+  meetingChange: 'calendar-edit',
   document: 'file-document',
   visit: 'walk',
   reviewItem: 'clipboard-check',
