@@ -19,7 +19,9 @@ const utcMidnight = memoize((date: IsoDate) => Date.parse(date), 5000);
 
 const utcDate = (date: IsoDate) => new UTCDateMini(utcMidnight(date));
 
-const utcDay = (instant: number): IsoDate => new Date(instant).toISOString().slice(0, 10);
+const nthUtcDay = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10), 5000);
+
+const utcDay = (instant: number): IsoDate => nthUtcDay(Math.floor(instant / DAY_MS));
 
 export const partsOf = (date: IsoDate) => ({
   year: Number(date.slice(0, 4)),
