@@ -3,6 +3,7 @@ import {resolve} from 'node:path';
 import {expect, test} from './support/fixtures';
 import {openSheet, submitSheet} from './support/lending';
 import {
+  branchToday,
   fillPersonal,
   fillWizard,
   newcomer,
@@ -44,7 +45,7 @@ test('a whole day leaves nothing readable, and a lost key loses none of it', asy
   openPhone,
   server,
 }) => {
-  const today = moveClockTo(server, '06:00');
+  const today = branchToday();
   const restore = await server.backUp();
   const phone = await openPhone('ravi', {...WITH_CAMERA_AND_GPS, geolocation: placeAfter(0)});
   await phone.open('Path');

@@ -2,6 +2,7 @@ import {STORE_KEY_PATHS} from '@field/core/protocol/storeKey';
 import {StoreTooNew} from '@field/offline/store/format';
 import {nodeCrypto} from '@field/offline/testing/memoryVault';
 import {newKey} from '@field/offline/vault/cipher';
+import {superviseKey} from '@field/offline/vault/keyRecovery';
 import {clearSignedOutStore} from '@field/offline/vault/signedOut';
 import {readWrapping} from '@field/offline/vault/storeKey';
 import {discardVault, Vault} from '@field/offline/vault/vault';
@@ -133,6 +134,29 @@ test('a sign-out keeps a key that the server has never wrapped', async () => {
   const device = releasedDevice(server);
   await clearSignedOutStore(device.ports);
   await signInAndSend(server, device);
+});
+
+test('a phone signed out as lost has its key only until its work is handed in', async () => {
+  const server = await upgradedServer();
+  const phone = await upgradedPhone(server);
+  const {session, syncer, device} = phone;
+  const {check, stop} = superviseKey(phone.vault, phone);
+  const hasKey = () => check().then(() => device.ports.keychain.values.has('key.officer'));
+  await check();
+  const work = await phone.store.pendingAndKept();
+  await (await server.signIn('priya')).post(`/officers/${phone.store.owner.id}/sign-out`, {});
+  await expect(session.api.get('/sync/pull')).rejects.toMatchObject({kind: 'revoked'});
+  expect(await hasKey()).toBe(true);
+
+  await phone.sendAll().catch(error => expect(error).toMatchObject({kind: 'revoked'}));
+  expect(await hasKey()).toBe(false);
+  await expect(upgradedPhone(server, device)).rejects.toMatchObject({reason: 'needsPassword'});
+
+  await session.signIn();
+  await syncer.sync();
+  expect(await hasKey()).toBe(true);
+  expect(await phone.store.pendingAndKept()).toContainEqual(work[0]);
+  stop();
 });
 
 test('a key is given to no other officer, and to no session that has been renewed', async () => {

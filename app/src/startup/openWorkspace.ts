@@ -9,7 +9,7 @@ import {startSchedule} from '@field/offline/sync/schedule';
 import {Syncer} from '@field/offline/sync/syncer';
 import {Tracker} from '@field/offline/tracking/tracker';
 import {Uploader} from '@field/offline/uploads/uploader';
-import {keepKeyRecoverable, keyRecoveryOf} from '@field/offline/vault/keyRecovery';
+import {keyRecoveryOf, superviseKey} from '@field/offline/vault/keyRecovery';
 import {PinLock} from '@field/offline/vault/pinLock';
 import {Vault} from '@field/offline/vault/vault';
 import {watchConnectivity} from '../device/connectivity';
@@ -103,7 +103,7 @@ export async function openWorkspace(
     () => setCrashOfficer(undefined),
     () => clearInterval(idleTimer),
     ...[store.subscribe, session.subscribe, onForeground].map(follow => follow(pinLock.check)),
-    keepKeyRecoverable(vault, services),
+    superviseKey(vault, {session, store, syncer}).stop,
     startSchedule(store, syncer),
     syncer.subscribe(updateDate),
     session.subscribe(updateDate),

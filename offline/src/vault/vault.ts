@@ -55,7 +55,7 @@ export class Vault {
     const recovered = await Vault.openWith(ports, await recovery.unwrap(wrappedKeys));
     if (!recovered) throw new KeyMissing('unrecoverable');
     // If the keychain is still broken, the work can be sent all the same.
-    await keychain.set(entryOf(ports), recovered.key).catch(() => {});
+    await recovered.keepKey().catch(() => {});
     return recovered;
   }
 
@@ -84,6 +84,8 @@ export class Vault {
     const wrappedKeys = [...known.wrappedKeys, ...(await wrap(this.key))];
     await writeWrapping(storage, {wrappedKeys, epoch: epoch ?? ''});
   }
+
+  keepKey = () => this.ports.keychain.set(entryOf(this.ports), this.key);
 
   /** Drops the cache, and takes the key off the device unless the server could not give it back. */
   async giveUpKey(): Promise<void> {

@@ -32,7 +32,7 @@ const locked: Leg = {
     [
       'pin-wait',
       'Main',
-      steps(enter('9999'), ...Array(4).fill(enter('999999')), see('Try again in 0:')),
+      steps(enter('9999'), ...Array(4).fill(enter('999999')), see('Try again in 1 minute')),
     ],
     ['pin-forgot', 'Main', steps('Forgot PIN?', see('You then choose a new PIN'))],
     [

@@ -9,15 +9,12 @@ type Props = Pick<ComponentProps<typeof PinPad>, 'title' | 'detail' | 'children'
   pinLock: PinLock;
 };
 
-const clockText = (seconds: number) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
 export function EnterPin({pinLock, ...pad}: Props) {
   const {t} = useTranslation();
   const [wrongTries, setWrongTries] = useState(0);
   const [, tick] = useReducer((count: number) => count + 1, 0);
-  const seconds = Math.ceil(pinLock.waitMs / 1000);
-  const isWaiting = seconds > 0;
+  const minutes = Math.ceil(pinLock.waitMs / 60_000);
+  const isWaiting = minutes > 0;
 
   useEffect(() => {
     if (!isWaiting) return undefined;
@@ -27,7 +24,7 @@ export function EnterPin({pinLock, ...pad}: Props) {
 
   function warning() {
     const count = pinLock.triesLeft;
-    if (isWaiting) return t('lock.wait', {time: clockText(seconds)});
+    if (isWaiting) return t('lock.wait', {count: minutes});
     if (count <= COUNT_DOWN_FROM_TRIES) return t('lock.triesLeft', {count});
     return wrongTries > 0 ? t('lock.wrong') : undefined;
   }

@@ -16,7 +16,7 @@ const KEY = {width: 88, height: 60};
 type Props = {
   title: string;
   detail: string;
-  /** Takes the place of `detail` until the next digit. */
+  /** Takes the place of `detail`. */
   warning?: string;
   disabled?: boolean;
   /** It may reject when the phone cannot store something. */
@@ -31,7 +31,8 @@ export function PinPad({title, detail, disabled, onEntered, children, ...props}:
   const typed = useRef('');
   const [count, setCount] = useState(0);
   const [hasFailed, setFailed] = useState(false);
-  const warning = count === 0 && (hasFailed ? t('lock.storage') : props.warning);
+  // Gone during the check, so that a screen reader says the same warning again.
+  const warning = count < PIN_LENGTH && (hasFailed ? t('lock.storage') : props.warning);
 
   function type(digits: string) {
     typed.current = digits;
