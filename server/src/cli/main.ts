@@ -2,6 +2,8 @@ import {Command} from 'commander';
 import {backupCommand, restoreCommand} from './backup';
 import {branchCommand} from './branch';
 import {demoCommand} from './demo';
+import {exportCommand} from './export';
+import {importCommand} from './import';
 import {jobsCommand} from './jobs';
 import {serveCommand} from './serve';
 import {tokenCommand} from './token';
@@ -17,6 +19,8 @@ new Command('loan-officer-field')
   .addCommand(branchCommand)
   .addCommand(userCommand)
   .addCommand(tokenCommand)
+  .addCommand(importCommand)
+  .addCommand(exportCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(jobsCommand, {hidden: true})

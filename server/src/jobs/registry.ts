@@ -1,3 +1,5 @@
+import {exportFile} from '../register/exportFile';
+import {importFile, problemFile} from '../register/importJobs';
 import {receiptRecords} from '../reports/cash';
 import {collectionReport, weeklyReport} from '../reports/collections';
 import {portfolioReport} from '../reports/portfolio';
@@ -8,6 +10,9 @@ import {portfolioReport} from '../reports/portfolio';
  */
 // prettier-ignore
 export const JOBS = {
+  importFile,
+  problemFile,
+  exportFile,
   collectionReport,
   weeklyReport,
   portfolioReport,
