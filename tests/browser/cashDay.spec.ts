@@ -27,7 +27,7 @@ test("an officer's offline day adds up, through to the handover", async ({openPh
     phone.taps = 0;
     await phone.tap('Take payment');
     await typeIn(phone, 'Loan repayment', '40');
-    await phone.tap('Save payment');
+    await phone.tap('Save');
     expect(phone.taps).toBe(2);
     await seeFigure(phone, 'Still owed: ₹960.00');
     await phone.tap('Go back');
@@ -46,7 +46,7 @@ test("an officer's offline day adds up, through to the handover", async ({openPh
     await tapAndType(phone, 'Savings deposit', '20');
     await phone.choose('Mobile money');
     await typeIn(phone, 'Reference', 'QK7AB12');
-    await phone.tap('Save payment');
+    await phone.tap('Save');
     expect(phone.taps).toBe(4);
     await seeFigure(phone, 'Total paid: ₹120.00');
     await phone.tap('Go back');
@@ -57,14 +57,14 @@ test("an officer's offline day adds up, through to the handover", async ({openPh
     await phone.tap('Take payment from Bela Zed');
     await phone.choose('Mobile money');
     await typeIn(phone, 'Reference', 'qk7 ab12');
-    await phone.tap('Save payment');
+    await phone.tap('Save');
     await phone.see('Another payment has this reference');
     await phone.choose('Cash');
     await tapAndType(phone, 'Loan repayment', '1001');
-    await phone.tap('Save payment');
+    await phone.tap('Save');
     await phone.see('This is more than the 1,000.00 that is owed.');
     await tapAndType(phone, 'Loan repayment', '100');
-    await phone.button('Save payment').click({clickCount: 3});
+    await phone.button('Save').click({clickCount: 3});
     await phone.tap('Share');
     await phone.see('The receipt is copied');
     return phone.page.evaluate(() => navigator.clipboard.readText());

@@ -1,11 +1,19 @@
 import {readdirSync} from 'node:fs';
 import {buildSync} from 'esbuild';
 
-const tests = ['.', 'centers', 'clients', 'collections', 'lending', 'problems', 'review'].flatMap(
-  folder =>
-    readdirSync(`core/src/${folder}`)
-      .filter(name => name.endsWith('.test.ts'))
-      .map(name => `import './core/src/${folder}/${name}';`),
+const tests = [
+  '.',
+  'cash',
+  'centers',
+  'clients',
+  'collections',
+  'lending',
+  'problems',
+  'review',
+].flatMap(folder =>
+  readdirSync(`core/src/${folder}`)
+    .filter(name => name.endsWith('.test.ts'))
+    .map(name => `import './core/src/${folder}/${name}';`),
 );
 
 buildSync({

@@ -3,7 +3,7 @@ import {fileURLToPath} from 'node:url';
 // Paths are from the repository's root, where `npm run test:mutation` starts Stryker.
 export default {
   mutate: [
-    'core/src/{lending,collections,review}/*.ts',
+    'core/src/{cash,lending,collections,review}/*.ts',
     'core/src/clients/{client,identifier,address,familyMember,document}.ts',
     'core/src/{centers/center,centers/group,paths/visit}.ts',
     '!**/*.test.ts',

@@ -12,7 +12,6 @@ export const payment = {
   reference: 'Reference',
   referenceHint: 'From the confirmation message',
   total: 'Total',
-  save: 'Save payment',
   inReview: '{{amount}} from this client is in review. Do not collect it again.',
   onOpenSheet: 'An open sheet lists this client. It will ask only for the rest.',
   byMobileMoney: '{{amount}} by mobile money',

@@ -5,6 +5,7 @@ import type {Client} from '@field/core/clients/client';
 import type {Book} from '@field/core/records/book';
 import {pinOf} from '@field/core/clients/addressForm';
 import {sumAmounts} from '@field/core/values/money';
+import {useIsPastFirstFrame} from '../../../components/BelowFold';
 import {Button} from '../../../components/Button';
 import {CallButton} from '../../../components/CallButton';
 import {Card} from '../../../components/Card';
@@ -91,9 +92,9 @@ function OverdueCard({client, arrears, daysLate, start}: Overdue & {start(task: 
   );
 }
 
-function useOverdue() {
+function useOverdue(isWanted = true) {
   const today = useToday();
-  return useBook(book => overdueClients(book, today), [today]);
+  return useBook(book => (isWanted ? overdueClients(book, today) : []), [today, isWanted]);
 }
 
 export function OverdueScreen() {
@@ -137,12 +138,14 @@ export function OverdueScreen() {
 
 export function OverdueTile() {
   const {t} = useTranslation();
-  const [stack, {length}] = [useStack(), useOverdue()];
+  // Every loan is read, which must not hold up Home's first frame.
+  const isCounted = useIsPastFirstFrame();
+  const [stack, {length}] = [useStack(), useOverdue(isCounted)];
   return (
     <HomeTile
       icon="calendar-alert"
       label={t('overdue.title')}
-      value={length}
+      value={isCounted ? length : ' '}
       tone={length > 0 ? 'warning' : undefined}
       onPress={() => stack.navigate('Overdue')}
     />

@@ -130,7 +130,6 @@ export function PaymentDialog({client, onClose}: {client: Client; onClose(): voi
     <FormDialog
       title={t('payment.title', {name: client.displayName})}
       detail={isOnOpenSheet ? t('payment.onOpenSheet') : undefined}
-      confirmLabel={t('payment.save')}
       tone="success"
       schema={paymentForm(branch)}
       defaults={defaults}
