@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {
   addLakeside,
+  atLakeside,
   fillApplication,
   openAccounts,
   openSheet,
@@ -118,6 +119,23 @@ test('a corrected repayment shows in the history and in the totals', async ({ope
   await officer.sync();
   await openSheet(officer, 'Lakeside');
   await officer.see('An amount was corrected later');
+});
+
+test('an officer shares a loan card offline, with the cash that she has just taken', async ({
+  openPhone,
+}) => {
+  const officer = await atLakeside(openPhone);
+  await officer.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await submitSheet(officer);
+  await officer.backToHome();
+  await openAccounts(officer, 'Amina Zed');
+  await tapText(officer, 'Free loan');
+  await officer.tap('Loan card');
+  await officer.tap('Share');
+  await officer.see('The loan card is copied');
+  expect(await officer.page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Name: Amina Zed.*Outstanding: ₹900.00.*\(Paid\): ₹100.00.*Payments so far\n[^\n]*₹100.00/s,
+  );
 });
 
 test('a savings account takes deposits and withdrawals up to its balance', async ({openPhone}) => {

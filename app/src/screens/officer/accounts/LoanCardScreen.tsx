@@ -31,6 +31,11 @@ function LoanCard({loan}: {loan: DisbursedLoan}) {
   const {complaintsContact} = useBook(settingsOf, []);
   const stack = useStack();
   const mustAddContact = useIsAdmin() && !complaintsContact;
+  const share = () =>
+    offerText(cardAsText(card), {
+      copied: t('loans.card.copied'),
+      failed: t('loans.card.notShared'),
+    });
   return (
     <Screen
       title={card.title}
@@ -41,7 +46,7 @@ function LoanCard({loan}: {loan: DisbursedLoan}) {
             variant={printer && 'outline'}
             icon="share-variant"
             label={t('loans.card.share')}
-            onPress={() => offerText(cardAsText(card))}
+            onPress={share}
           />
           {printer && (
             <Button grow icon="printer" label={t('loans.card.print')} onPress={printer.print} />

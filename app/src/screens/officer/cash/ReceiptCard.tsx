@@ -5,12 +5,12 @@ import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
+import {offerText} from '../../../components/offerText';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {toast} from '../../../components/toast/toast';
 import {composeSms} from '../../../device/dialer';
-import {shareText} from '../../../device/share';
 import {useTranslation} from '../../../locales/useTranslation';
 
 /** The screen and the message say the same. */
@@ -61,11 +61,8 @@ export function ReceiptButtons({receipt}: {receipt: Receipt}) {
   const facts = lines.map(({label, value}) => t('common.labelled', {label, value}));
   const text = [heading, ...facts, warning].filter(Boolean).join('\n');
 
-  async function share() {
-    const outcome = await shareText(text);
-    if (outcome === 'copied') toast.success(t('receipt.copied'));
-    if (outcome === 'failed') toast.error(t('receipt.notShared'));
-  }
+  const share = () =>
+    offerText(text, {copied: t('receipt.copied'), failed: t('receipt.notShared')});
 
   async function sendSms() {
     if (!(await composeSms(phone, text))) toast.error(t('receipt.noSms'));
