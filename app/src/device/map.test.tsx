@@ -14,14 +14,14 @@ const LINE = [
   {lat: 25.1, lng: 83},
 ];
 
-test('frames the line and the pins', () => {
+test('frames the lines, each by itself, and the pins', () => {
   const pins = [{id: 'v1', lat: 25.2, lng: 83, title: 'Meena'}];
-  render(<NativeMap line={LINE} pins={pins} accessibilityLabel="Path" />);
+  render(<NativeMap lines={[LINE, LINE.slice(1), LINE]} pins={pins} accessibilityLabel="Path" />);
   const map = screen.getByLabelText('Path');
   expect(map.props.initialRegion.latitude).toBeCloseTo(25.1);
   expect(map.props.initialRegion.latitudeDelta).toBeGreaterThan(0.2);
   expect(map.props.initialRegion.longitudeDelta).toBeGreaterThan(0);
-  expect(map.children.map((child: any) => child.type)).toEqual(['Polyline', 'Marker']);
+  expect(map.children.map((child: any) => child.type)).toEqual(['Polyline', 'Polyline', 'Marker']);
 });
 
 test('Android without a key mounts no map, which would crash', () => {
@@ -29,6 +29,6 @@ test('Android without a key mounts no map, which would crash', () => {
     jest.replaceProperty(require('react-native').Platform, 'OS', 'android');
     const android = require('./map');
     expect(android.isMapAvailable).toBe(false);
-    expect(android.NativeMap({line: LINE, pins: []})).toBeNull();
+    expect(android.NativeMap({lines: [LINE], pins: []})).toBeNull();
   });
 });

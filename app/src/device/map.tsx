@@ -18,8 +18,8 @@ function extent(degrees: number[]) {
   return [(least + most) / 2, Math.max((most - least) * MARGIN, MIN_SPAN_DEGREES)] as const;
 }
 
-export function NativeMap({line, pins, accessibilityLabel, style}: NativeMapProps) {
-  const points = [...line, ...pins];
+export function NativeMap({lines, pins, accessibilityLabel, style}: NativeMapProps) {
+  const points = [...lines.flat(), ...pins];
   if (!isMapAvailable || points.length === 0) {
     return null;
   }
@@ -34,13 +34,16 @@ export function NativeMap({line, pins, accessibilityLabel, style}: NativeMapProp
       pitchEnabled={false}
       rotateEnabled={false}
       style={style}>
-      {line.length > 1 && (
-        <Polyline
-          coordinates={line.map(toCoordinate)}
-          strokeColor={colors.primary}
-          strokeWidth={4}
-        />
-      )}
+      {lines
+        .filter(line => line.length > 1)
+        .map((line, index) => (
+          <Polyline
+            key={index}
+            coordinates={line.map(toCoordinate)}
+            strokeColor={colors.primary}
+            strokeWidth={4}
+          />
+        ))}
       {pins.map(pin => (
         <Marker key={pin.id} coordinate={toCoordinate(pin)} title={pin.title} />
       ))}

@@ -12,7 +12,7 @@ export interface MapPin extends MapPoint {
 
 /** The view opens on everything given. Change its `key` to frame another day's path. */
 export interface NativeMapProps {
-  line: readonly MapPoint[];
+  lines: readonly (readonly MapPoint[])[];
   pins: readonly MapPin[];
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;

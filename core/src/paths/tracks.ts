@@ -14,6 +14,8 @@ export const trackPointSchema = z.object({
   lng: pinFields.lng.unwrap(),
   accuracyM: pinFields.accuracyM.unwrap(),
   at: instantField,
+  /** When Start Day was tapped. Points of different starts are never joined. */
+  startedAt: instantField.optional(),
 });
 
 export type TrackPoint = z.output<typeof trackPointSchema>;

@@ -64,6 +64,18 @@ test('a position that arrives after Stop Day is not stored', async () => {
   expect([stored(), gps.isFollowed]).toEqual([[0], false]);
 });
 
+test('the way between Stop Day and Start Day is not counted, and a kill is no stop', async () => {
+  await fix(0, 0);
+  close();
+  await launch(phone.storage);
+  await fix(900, 1000);
+  await tracker.stopDay();
+  await tracker.startDay();
+  await fix(240, 11_000);
+  await sendPoints(phone.store, phone.api);
+  expect(await served()).toMatchObject({distanceKm: 1, points: {length: 3}});
+});
+
 test("stops at the branch's midnight although no timer has fired", async () => {
   server.clock.now = atClock('23:59:59');
   await fix(0, 0);

@@ -68,6 +68,7 @@ export class Tracker {
 
   async stopDay(): Promise<Outcome> {
     const {store, syncer} = this.options;
+    if (!workingDayIn(store)) return {ok: true, recordIds: []};
     this.release();
     const outcome = await store.save([dayTable.remove(CURRENT)]);
     void syncer.sync();
@@ -95,9 +96,9 @@ export class Tracker {
   private async take({lat, lng, accuracyM}: Fix) {
     const {store} = this.options;
     if (!this.stopFollowing) return;
-    const dayDate = todayIn(store);
-    if (workingDayIn(store)?.date !== dayDate) return this.check();
-    const position = {lat, lng, accuracyM, at: store.now()};
+    const [day, dayDate] = [workingDayIn(store), todayIn(store)];
+    if (day?.date !== dayDate) return this.check();
+    const position = {lat, lng, accuracyM, at: store.now(), startedAt: day.startedAt};
     const open = () => store.localTables.get(chunkTable, this.openChunkId);
     const isWanted = () => isWorthKeeping(position, open()?.points.at(-1));
     if (!isWanted()) return;

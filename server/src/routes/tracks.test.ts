@@ -28,6 +28,11 @@ test('batches may repeat and come in any order, and rough points are dropped', a
   });
 });
 
+test('an impossible fix is stored, and is not counted', async () => {
+  await send([...points, {...points[0], id: 'point-zero', lat: 0, lng: 0, at: TEST_START + 1}]);
+  expect((await read(server.admin)).body).toMatchObject({distanceKm: 1.001, points: {length: 11}});
+});
+
 test("a path is its officer's and her administrator's alone", async () => {
   expect((await send([{...points[0], officerId: server.colleague.id}])).status).toBe(403);
   expect((await read(server.officer)).status).toBe(200);

@@ -94,7 +94,10 @@ export type Tables = Record<EntityName, RecordRow> &
     feed: FeedRow;
     assignment: AssignmentRow;
     change: ChangeRow;
-    trackPoint: Required<TrackPoint> & {branchId: string};
+    trackPoint: Required<Omit<TrackPoint, 'startedAt'>> & {
+      branchId: string;
+      startedAt: number | null;
+    };
   };
 
 export type Db = Kysely<Tables>;

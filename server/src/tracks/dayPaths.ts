@@ -1,14 +1,23 @@
 import type {Visit} from '@field/core/paths/visit';
 import {type DayPath, isAccurate, type TrackPoint} from '@field/core/paths/tracks';
+import {travelOf} from '@field/core/paths/travel';
 import {addDaysTo, type IsoDate, startOfDay} from '@field/core/values/dates';
-import {pathKm} from '@field/core/values/geo';
 import {chunksOf} from '../store/chunks';
 import type {Db} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {LoadedBook} from '../store/loadedBook';
 import {loadReach} from '../auth/reach';
 
-const COLUMNS = ['id', 'officerId', 'dayDate', 'lat', 'lng', 'accuracyM', 'at'] as const;
+const COLUMNS = [
+  'id',
+  'officerId',
+  'dayDate',
+  'lat',
+  'lng',
+  'accuracyM',
+  'at',
+  'startedAt',
+] as const;
 
 /** A point that is already stored stays as it is, so a batch is safe to repeat. */
 export async function savePoints(
@@ -16,7 +25,9 @@ export async function savePoints(
   {id: officerId, branchId}: Pick<Caller, 'id' | 'branchId'>,
   points: readonly TrackPoint[],
 ) {
-  const rows = points.filter(isAccurate).map(point => ({...point, officerId, branchId}));
+  const rows = points
+    .filter(isAccurate)
+    .map(point => ({...point, startedAt: point.startedAt ?? null, officerId, branchId}));
   for (const chunk of chunksOf(rows, COLUMNS.length + 1)) {
     await db
       .insertInto('trackPoint')
@@ -57,7 +68,7 @@ export async function dayPathOf(
   officerId: string,
   date: IsoDate,
 ): Promise<DayPath> {
-  const points = await db
+  const rows = await db
     .selectFrom('trackPoint')
     .select(COLUMNS)
     .where('branchId', '=', caller.branchId)
@@ -66,6 +77,7 @@ export async function dayPathOf(
     .orderBy('at')
     .orderBy('id')
     .execute();
-  const distanceKm = Number(pathKm(points).toFixed(3));
+  const points = rows.map(row => ({...row, startedAt: row.startedAt ?? undefined}));
+  const distanceKm = Number(travelOf(points).km.toFixed(3));
   return {points, visits: await visitsOn(db, caller, officerId, date), distanceKm};
 }

@@ -20,14 +20,12 @@ function gridOf(width: number, height: number) {
   return columns.concat(steps(height).map(y => `M0 ${y}H${width}`)).join('');
 }
 
-/** The line and pins to scale, for where there are no map tiles. */
-export function PlainCanvas({line, pins, accessibilityLabel, style}: NativeMapProps) {
+/** The lines and pins to scale, for where there are no map tiles. */
+export function PlainCanvas({lines, pins, accessibilityLabel, style}: NativeMapProps) {
   const {t} = useTranslation();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
-  const [first, ...rest] = [...line, ...pins];
+  const [first, ...rest] = [...lines.flat(), ...pins];
   const frame = first && width > 0 && canvasFrame([first, ...rest], width, height);
-  const drawn = frame ? line.map(frame.place) : [];
-  const [start, end] = [drawn[0], drawn.at(-1)];
   return (
     <View
       accessible
@@ -39,17 +37,9 @@ export function PlainCanvas({line, pins, accessibilityLabel, style}: NativeMapPr
         <>
           <Svg width={width} height={height}>
             <Path d={gridOf(width, height)} stroke={colors.divider} />
-            {drawn.length > 1 && (
-              <Polyline
-                points={drawn.map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
-                fill="none"
-                stroke={colors.primary}
-                strokeWidth={4}
-                strokeLinejoin="round"
-              />
-            )}
-            {start && <Dot {...start} fill={colors.success} />}
-            {end && <Dot {...end} fill={colors.primary} />}
+            {lines.map((line, index) => (
+              <Line key={index} places={line.map(frame.place)} />
+            ))}
             {pins.map(pin => {
               const {x, y} = frame.place(pin);
               return (
@@ -77,7 +67,28 @@ export function PlainCanvas({line, pins, accessibilityLabel, style}: NativeMapPr
   );
 }
 
-const Dot = ({x, y, fill}: {x: number; y: number; fill: string}) => (
+type Place = {x: number; y: number};
+
+function Line({places}: {places: Place[]}) {
+  const [start, end] = [places[0], places.at(-1)];
+  return (
+    <>
+      {places.length > 1 && (
+        <Polyline
+          points={places.map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={4}
+          strokeLinejoin="round"
+        />
+      )}
+      {start && <Dot {...start} fill={colors.success} />}
+      {end && <Dot {...end} fill={colors.primary} />}
+    </>
+  );
+}
+
+const Dot = ({x, y, fill}: Place & {fill: string}) => (
   <Circle cx={x} cy={y} r={7} fill={fill} stroke={colors.card} strokeWidth={2} />
 );
 

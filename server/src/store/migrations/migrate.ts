@@ -15,6 +15,7 @@ import {indexForReports} from './017-report-indexes';
 import {createUpgradeSecrets} from './018-upgrade-secrets';
 import {describePhones} from './019-phones';
 import {indexMemberNumbers} from './011-member-numbers';
+import {describePathsAndDocuments} from './012-paths-and-documents';
 import {addColumns} from './addColumns';
 import {addEntity} from './addEntity';
 
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
   '013-calendar': createCalendar,
   '011-member-numbers': indexMemberNumbers,
+  '012-paths-and-documents': describePathsAndDocuments,
   '014-loans': extendLoans,
   '015-cash': createCashBook,
   '017-report-indexes': indexForReports,

@@ -42,7 +42,7 @@ export function DrawerMenu({current, onOpen}: Props) {
   const {top, bottom} = useSafeAreaInsets();
   const session = useSession();
   const count = useSyncOverview().pendingChanges;
-  const {pinLock} = useWorkspace();
+  const {pinLock, tracker} = useWorkspace();
   const hasPin = useSyncExternalStore(pinLock.subscribe, () => pinLock.status !== 'off');
 
   async function signOut() {
@@ -51,7 +51,9 @@ export function DrawerMenu({current, onOpen}: Props) {
       detail: count > 0 ? t('signIn.signOut.kept', {count}) : t('signIn.signOut.detail'),
       confirmLabel: t('signIn.signOut.label'),
     });
-    if (isSure) await session.signOut();
+    if (!isSure) return;
+    await tracker.stopDay();
+    await session.signOut();
   }
 
   const open = (route: RouteWithoutParams) => () => onOpen(route);

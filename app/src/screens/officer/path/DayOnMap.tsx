@@ -18,7 +18,7 @@ import {mergedByTime, useDayPath} from './useDayPath';
 export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) {
   const {t} = useTranslation();
   const {book, formats} = useWording();
-  const {read, points, distance, isVisible} = useDayPath(officerId, date);
+  const {read, points, lines, distance, isVisible} = useDayPath(officerId, date);
   const isOwnToday = useToday() === date && isVisible;
   const unsent = unsentCount(
     useLocalTable(chunkTable).filter(chunk => isVisible && chunk.dayDate === date),
@@ -49,7 +49,7 @@ export function DayOnMap({officerId, date}: {officerId: string; date: IsoDate}) 
       </StatRow>
       {first || pins.length > 0 ? (
         <Card>
-          <PlaceMap line={points} pins={pins} height={300} label={t('path.map', {km: distance})} />
+          <PlaceMap lines={lines} pins={pins} height={300} label={t('path.map', {km: distance})} />
           {first && last && (
             <IconLine
               icon="clock-outline"

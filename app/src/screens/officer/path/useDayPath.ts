@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {byTime, type DayPath} from '@field/core/paths/tracks';
+import {travelOf} from '@field/core/paths/travel';
 import type {IsoDate} from '@field/core/values/dates';
-import {pathKm} from '@field/core/values/geo';
 import {chunkTable, pointsOn} from '@field/offline/tracking/points';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {useLocalTable} from '../../../components/context/storeHooks';
@@ -18,10 +18,10 @@ export function useDayPath(officerId: string, date: IsoDate, options?: {staleTim
   const isVisible = useProfile().id === officerId;
   const read = useOnlineRead<DayPath>('/tracks', {officerId, date}, options);
   const served = read.data?.points;
-  const {points, km} = useMemo(() => {
+  const {points, lines, km} = useMemo(() => {
     const all = mergedByTime([...(served ?? []), ...(isVisible ? pointsOn(chunks, date) : [])]);
-    return {points: all, km: pathKm(all)};
+    return {points: all, ...travelOf(all)};
   }, [served, isVisible, chunks, date]);
   const distance = t('path.km', {km: formats.number(Math.round(km * 10) / 10)});
-  return {read, points, distance, isVisible};
+  return {read, points, lines, distance, isVisible};
 }
