@@ -50,6 +50,11 @@ function moveMembers({id, centerId}: Group, {book, at, today}: Context) {
 
 const isMove = ({before, sets}: Step<Group>) => !!before && sets('centerId');
 
+function hasUnfitLeader({id, leaderClientId}: Group, book: Book): boolean {
+  const leader = book.get('client', leaderClientId);
+  return !!leaderClientId && (leader?.groupId !== id || leader.status === 'closed');
+}
+
 export const group: Entity<Group> = {
   schema: groupSchema,
   parent: ofCenter,
@@ -64,13 +69,16 @@ export const group: Entity<Group> = {
       const hasMembers = book.find('client', 'groupId', record.id).length > 0;
       return hasMembers ? {code: 'groupNotEmpty'} : undefined;
     }
-    if (!record.leaderClientId) return undefined;
-    const leader = book.get('client', record.leaderClientId);
-    const canLead = leader?.groupId === record.id && leader.status !== 'closed';
-    return canLead ? undefined : {code: 'leaderNotMember', field: 'leaderClientId'};
+    return hasUnfitLeader(record, book)
+      ? {code: 'leaderNotMember', field: 'leaderClientId'}
+      : undefined;
   },
   effects(step, context) {
-    const [{record, sets}, {book, onServer}] = [step, context];
+    const [{change, before, record, sets}, {book, onServer}] = [step, context];
+    // Its members left before it was deleted, so it comes back without its leader.
+    if (change.op === 'update' && !before && hasUnfitLeader(record, book)) {
+      book.patch('group', record.id, {leaderClientId: undefined});
+    }
     if (isMove(step)) moveMembers(record, context);
     if (onServer && sets('name', 'centerId')) {
       book.patch('group', record.id, {name: distinctName(record, book)});
