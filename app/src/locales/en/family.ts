@@ -14,6 +14,13 @@ export const family = {
   dependent: 'Dependent',
   age_one: '{{count}} year old',
   age_other: '{{count}} years old',
+  unlikely: {
+    title: 'Is {{name}} really {{age}}?',
+    detail:
+      'The client is {{age}}, and the relation is “{{relation}}”. Check that and the date of birth.',
+    keep: 'Yes, save',
+    correct: 'Correct it',
+  },
   confirmDelete: 'Delete {{name}}?',
   confirmDeleteDetail: 'This removes them from the family list.',
   deleted: 'Family member deleted',
