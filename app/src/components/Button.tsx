@@ -51,11 +51,6 @@ export function Button(props: ButtonProps) {
 /** Holds buttons that `grow`: side by side, and one above the other when their labels are too wide. */
 export const ButtonRow = (props: ViewProps) => <View {...props} style={styles.row} />;
 
-/** The main action of a hub or list. Hand it to `Screen` as `floating`. */
-export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
-  return <Button {...props} tone="success" style={styles.floating} />;
-}
-
 const styles = StyleSheet.create({
   button: {flexDirection: 'row', alignItems: 'center', gap: space.sm, borderRadius: radius.control},
   filled: {paddingHorizontal: space.lg, paddingVertical: space.xs},
@@ -69,10 +64,4 @@ const styles = StyleSheet.create({
   linkText: {fontWeight: '500'},
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: '3%', rowGap: space.sm},
   grow: {flexGrow: 1, flexShrink: 1, minWidth: '48.4%'},
-  floating: {
-    minHeight: 56,
-    paddingHorizontal: 20,
-    borderRadius: radius.pill,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
-  },
 });

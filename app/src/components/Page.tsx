@@ -11,7 +11,7 @@ import {
 import {space} from './theme';
 import {useAction, type Action} from './useAction';
 
-/** Room at the end of scrolling content, for the home bar and a floating button. */
+/** Room at the end of scrolling content, for the home bar. */
 export const BottomClearance = createContext(0);
 
 /** Scrolls a part of the page into view. */

@@ -10,8 +10,6 @@ import type {Action} from './useAction';
 /** What every screen shows under its header: the connection's state, once signed in. */
 export const ScreenBanner = createContext<ReactNode>(null);
 
-const FLOATING_CLEARANCE = 72;
-
 type Props = HeaderProps & {
   children: ReactNode;
   /** False when the content scrolls by itself, as a `List` or tabs do. */
@@ -20,20 +18,18 @@ type Props = HeaderProps & {
   toolbar?: ReactNode;
   /** Stays under the header, on white: a profile's summary or a wizard's steps. */
   summary?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** The main action. It stays at the bottom, above the keyboard, and covers no content. */
   footer?: ReactNode;
   /** Takes the width of a desk, as a `Table` needs. */
   wide?: boolean;
-  floating?: ReactNode;
   banner?: boolean;
   onRefresh?: Action;
 };
 
 export function Screen(props: Props) {
-  const {children, scroll = true, toolbar, summary, footer, floating, banner = true} = props;
+  const {children, scroll = true, toolbar, summary, footer, banner = true} = props;
   const {bottom, left, right} = useSafeAreaInsets();
   const bannerNode = useContext(ScreenBanner);
-  const inset = footer ? 0 : bottom;
   const column = props.wide ? styles.wideColumn : styles.column;
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
@@ -53,7 +49,7 @@ export function Screen(props: Props) {
         </Column>
       )}
       <View style={[styles.body, !scroll && column]}>
-        <BottomClearance value={inset + (floating ? FLOATING_CLEARANCE : 0)}>
+        <BottomClearance value={footer ? 0 : bottom}>
           {scroll ? (
             <Page onRefresh={props.onRefresh} style={column}>
               {children}
@@ -62,7 +58,6 @@ export function Screen(props: Props) {
             children
           )}
         </BottomClearance>
-        {!!floating && <View style={[styles.floating, {bottom: inset}]}>{floating}</View>}
       </View>
       {!!footer && (
         <View style={[styles.white, styles.ruled]}>
@@ -86,6 +81,5 @@ const styles = StyleSheet.create({
   ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
   summary: {paddingHorizontal: space.lg, paddingVertical: space.md},
   toolbar: {paddingHorizontal: space.lg, paddingTop: space.md},
-  floating: {position: 'absolute', right: space.lg, marginBottom: space.lg},
   footer: {paddingHorizontal: space.lg, paddingTop: space.md},
 });

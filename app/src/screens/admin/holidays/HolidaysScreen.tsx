@@ -1,6 +1,6 @@
 import type {Holiday} from '@field/core/centers/holiday';
 import {compareText} from '@field/core/values/order';
-import {FloatingButton} from '../../../components/Button';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
@@ -44,8 +44,9 @@ export function HolidaysScreen() {
     <Screen
       title={t('holidays.title')}
       scroll={false}
-      floating={
-        <FloatingButton
+      footer={
+        <Button
+          tone="success"
           icon="plus"
           label={t('holidays.add')}
           onPress={() => stack.navigate('HolidayForm', {})}

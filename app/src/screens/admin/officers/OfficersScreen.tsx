@@ -4,7 +4,7 @@ import {byName} from '@field/core/values/order';
 import type {IssuedPassword, OfficerSummary} from '@field/core/protocol/signIn';
 import {ReadState} from '../../../components/api/ReadState';
 import {Avatar} from '../../../components/Avatar';
-import {FloatingButton} from '../../../components/Button';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {useFormats, useProfile, useToday} from '../../../components/context/workspace';
@@ -32,8 +32,9 @@ export function OfficersScreen() {
     <Screen
       title={t('officers.title')}
       onRefresh={() => read.refetch()}
-      floating={
-        <FloatingButton
+      footer={
+        <Button
+          tone="success"
           icon="account-plus"
           label={t('officers.add')}
           onPress={() => setAdding(true)}

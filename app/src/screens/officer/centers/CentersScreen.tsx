@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {type CenterFilter, filterCenters} from '@field/core/centers/directory';
 import {byName} from '@field/core/values/order';
-import {FloatingButton} from '../../../components/Button';
+import {Button} from '../../../components/Button';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin, useWorkspace} from '../../../components/context/workspace';
@@ -89,9 +89,10 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
       title={t('centers.title')}
       scroll={false}
       toolbar={listed.length > 0 && toolbar}
-      floating={
+      footer={
         isAdmin && (
-          <FloatingButton
+          <Button
+            tone="success"
             icon="plus"
             label={t('centers.newCenter')}
             onPress={() => navigation.navigate('CenterForm', {})}

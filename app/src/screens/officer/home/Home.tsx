@@ -1,5 +1,6 @@
 import {DrawerActions} from '@react-navigation/native';
-import {FloatingButton} from '../../../components/Button';
+import {callingName} from '@field/core/values/callingName';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useSessionState} from '../../../components/context/session';
 import {
@@ -71,7 +72,7 @@ export function Home() {
   const {t} = useTranslation();
   const {store, syncer} = useWorkspace();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
-  const [name = ''] = useOwnName().split(' ');
+  const name = callingName(useOwnName());
   const [isAdmin, isDesk] = [useIsAdmin(), useIsDesk()];
 
   return (
@@ -100,8 +101,9 @@ export function Home() {
           />
         </>
       }
-      floating={
-        <FloatingButton
+      footer={
+        <Button
+          tone="success"
           icon="account-plus"
           label={t('home.newClient')}
           onPress={() => stack.navigate('Onboarding')}

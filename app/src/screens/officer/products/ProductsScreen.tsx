@@ -1,4 +1,4 @@
-import {FloatingButton} from '../../../components/Button';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useRecords} from '../../../components/context/storeHooks';
 import {useFormats, useIsAdmin} from '../../../components/context/workspace';
@@ -21,9 +21,10 @@ export function ProductsScreen() {
     <Screen
       title={t('products.title')}
       scroll={false}
-      floating={
+      footer={
         isAdmin && (
-          <FloatingButton
+          <Button
+            tone="success"
             icon="plus"
             label={t('products.add')}
             onPress={() => stack.navigate('ProductForm', {})}
