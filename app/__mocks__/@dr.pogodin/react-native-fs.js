@@ -28,5 +28,7 @@ module.exports = {
     }
     fs.renameSync(from, to);
   },
+  read: async (file, length, position, encoding) =>
+    fs.readFileSync(file).toString(encoding, position, position + length),
   readFile: async (file, encoding) => fs.readFileSync(file, encoding),
 };

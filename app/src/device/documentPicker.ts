@@ -17,10 +17,6 @@ export const pickDocument: PickDocument = async maxBytes => {
     const mime = chosen.type ?? '';
     const fileName = randomFileName(mime);
     const name = chosen.name ?? fileName;
-    // Some Android file managers ignore the requested types.
-    if (!chosen.hasRequestedType) {
-      return {kind: 'unreadable'};
-    }
     if ((chosen.size ?? 0) > maxBytes) {
       return {kind: 'tooLarge', name};
     }

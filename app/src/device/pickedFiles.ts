@@ -1,4 +1,5 @@
-import {exists, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {exists, read, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {cryptoPort} from './crypto';
 import type {PickedFile} from './files.types';
 
 export function pathOfUri(uri: string): string {
@@ -16,6 +17,16 @@ export async function pickedFileAt(uri: string, name: string, mime: string): Pro
   const path = pathOfUri(uri);
   const {size} = await stat(path);
   return {uri: `file://${encodeURI(path)}`, name, mime, sizeBytes: size};
+}
+
+/** Fewer than `count` when the file is shorter. */
+export async function firstBytesOf(
+  {uri, sizeBytes}: PickedFile,
+  count: number,
+): Promise<Uint8Array> {
+  const length = Math.min(count, sizeBytes);
+  if (length === 0) return new Uint8Array();
+  return cryptoPort.toBytes(await read(pathOfUri(uri), length, 0, 'base64'), 'base64');
 }
 
 /** Deletes a picked file that will not be kept. */

@@ -16,6 +16,9 @@ export function blobOfPicked(file: PickedFile): Blob {
   return blob;
 }
 
+export const firstBytesOf = async (file: PickedFile, count: number): Promise<Uint8Array> =>
+  new Uint8Array(await blobOfPicked(file).slice(0, count).arrayBuffer());
+
 export async function discardPicked(file: PickedFile): Promise<void> {
   blobs.delete(file.uri);
   URL.revokeObjectURL(file.uri);

@@ -2,20 +2,28 @@ import {z} from 'zod';
 import type {Book} from '../records/book';
 import {ofClient} from '../ownership';
 import {type Entity, forBothRoles} from '../records/entity';
-import {idField, type Stored} from '../records/fields';
+import {idField, instantField, labelField, type Stored, TEXT_LIMITS} from '../records/fields';
 
 export const DOCUMENT_KINDS = ['photo', 'idScan', 'agreement', 'other'] as const;
 
 export const documentSchema = z.object({
   clientId: idField,
   kind: z.enum(DOCUMENT_KINDS),
+  name: labelField.optional(),
   fileKey: z.string(),
   mime: z.string(),
   sizeBytes: z.int(),
   uploadState: z.literal('uploaded').default('uploaded'),
 });
 
-export type Document = Stored<typeof documentSchema>;
+/** Who added it, and when. */
+const derived = z.object({officerId: idField.optional(), at: instantField.optional()});
+
+export type Document = Stored<typeof documentSchema, typeof derived>;
+
+/** A file's name, without its extension, as a document's. */
+export const documentNameOf = (fileName = '') =>
+  labelField.safeParse(fileName.replace(/\.\w{3,4}$/, '').slice(0, TEXT_LIMITS.name)).data;
 
 /** The fields of other records that name a document. */
 export const DOCUMENT_FIELDS = ['photoDocId', 'scanDocId'];
@@ -32,10 +40,12 @@ export function detachDocument({id, clientId}: Document, book: Book) {
 /** An upload creates the record, so that it never names a file that the server lacks. */
 export const clientDocument: Entity<Document> = {
   schema: documentSchema,
+  derived,
   parent: ofClient,
   rights: forBothRoles<Document>({delete: true}),
   references: {clientId: 'client'},
-  effects({record}, {book}) {
+  effects({record}, {book, actor, at}) {
     if (record.deleted) detachDocument(record, book);
+    else book.patch('document', record.id, {officerId: actor.id, at});
   },
 };

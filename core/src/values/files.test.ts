@@ -12,7 +12,8 @@ test.each([
   ['RIFF\n\0\0\0WEBP', '', 'image/webp'],
   ['%PDF-1.7', 'application/octet-stream', 'application/pdf'],
   ['RIFF\n\0\0\0WAVE', 'image/webp', 'fileNotAsClaimed'],
-  ['%PDF-1.7', 'text/html', 'fileNotAsClaimed'],
+  ['%PDF-1.7', 'text/html', 'application/pdf'],
+  ['\x89PNG\r\n\x1a\n', 'image/jpeg', 'image/png'],
   ['GIF89a', 'image/gif', 'fileType'],
   ['', 'image/png', 'fileEmpty'],
 ])('%j claimed as "%s" is %s', (start, mime, expected) => {

@@ -16,7 +16,6 @@ const SIGNATURES = {
 export type FileMime = keyof typeof SIGNATURES;
 
 const FILE_MIMES = Object.keys(SIGNATURES) as FileMime[];
-const NO_CLAIM = ['', 'application/octet-stream'];
 const LONGEST_NAME = 80;
 
 type FileFacts = {name: string; mime: string; sizeBytes: number; head: Uint8Array};
@@ -24,16 +23,18 @@ type FileFacts = {name: string; mime: string; sizeBytes: number; head: Uint8Arra
 export const fileTooLarge = (name: string) =>
   ({code: 'fileTooLarge', params: {name: name.slice(-LONGEST_NAME), max: MAX_FILE_MB}}) as const;
 
-/** The file's true type, or why it is refused. */
+export function mimeOfContent(head: Uint8Array): FileMime | undefined {
+  const start = String.fromCharCode(...head.subarray(0, FILE_HEAD_BYTES));
+  return FILE_MIMES.find(each => SIGNATURES[each].test(start));
+}
+
+/** The file's type by its content, or why it is refused. The claimed type only words the refusal. */
 export function checkFile({name, mime, sizeBytes, head}: FileFacts): Parsed<FileMime> {
   const params = {name: name.slice(-LONGEST_NAME)};
   if (sizeBytes === 0) return refuse('fileEmpty', params);
   if (sizeBytes > MAX_FILE_BYTES) return {ok: false, problem: fileTooLarge(name)};
-  const start = String.fromCharCode(...head.subarray(0, FILE_HEAD_BYTES));
-  const actual = FILE_MIMES.find(each => SIGNATURES[each].test(start));
+  const actual = mimeOfContent(head);
+  if (actual) return accept(actual);
   const claimed = mime.toLowerCase().replace('image/jpg', 'image/jpeg');
-  const isKnownClaim = Object.hasOwn(SIGNATURES, claimed);
-  if (!actual) return refuse(isKnownClaim ? 'fileNotAsClaimed' : 'fileType', params);
-  const fits = NO_CLAIM.includes(claimed) || claimed === actual;
-  return fits ? accept(actual) : refuse('fileNotAsClaimed', params);
+  return refuse(Object.hasOwn(SIGNATURES, claimed) ? 'fileNotAsClaimed' : 'fileType', params);
 }

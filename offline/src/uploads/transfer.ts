@@ -47,11 +47,19 @@ type Sending = {after?: string; signal: AbortSignal; onProgress(fraction: number
 export const sendUpload = (
   api: TransferApi,
   folder: Folder,
-  {id, clientId, kind, file}: Upload,
+  {id, clientId, kind, name, at, file}: Upload,
   {after, ...control}: Sending,
 ) =>
   api.withToken(async token => {
-    const fields = {id, clientId, kind, keepsProofs: 'true', ...(after && {after})};
+    const fields = {
+      id,
+      clientId,
+      kind,
+      keepsProofs: 'true',
+      ...(name && {name}),
+      ...(at && {at: String(at)}),
+      ...(after && {after}),
+    };
     const request = {
       url: `${api.serverUrl}/documents`,
       headers: requestHeaders(token),

@@ -96,6 +96,37 @@ test('a photo waits for its client, survives a kill, and leaves the phone after 
   expect([upload(), onPhone.size]).toEqual([undefined, 0]);
 });
 
+test('a document says when, by whom and as what it was added, before and after its upload', async () => {
+  const at = phone.store.now();
+  const file = {...FILE, originalName: 'राशन  card.JPG'};
+  const described = [{name: 'राशन card', at, officerId: server.officer.id}];
+  server.switches.offline = true;
+  await phone.store.save([
+    queueUpload(file, {id: 'document-1', clientId: 'client-1', kind: 'idScan', at}),
+  ]);
+  await settle();
+  expect(documentsOf(phone.store, 'client-1')).toMatchObject(described);
+  server.clock.now += DAY_MS;
+  server.switches.offline = false;
+  await settle();
+  expect(phone.store.confirmedBook.all('document')).toMatchObject(described);
+});
+
+test('an uploaded document that is deleted offline is gone at once, and after a kill', async () => {
+  await phone.store.save([queued()]);
+  await settle();
+  server.switches.offline = true;
+  await phone.store.save(() => documentRemoval(phone.store, 'document-1'));
+  expect(documentsOf(phone.store, 'client-1')).toEqual([]);
+  stop();
+  await launch();
+  await settle();
+  expect(documentsOf(phone.store, 'client-1')).toEqual([]);
+  server.switches.offline = false;
+  await settle();
+  expect(await server.files.list()).toEqual([]);
+});
+
 test('time offline uses up no retry', async () => {
   server.switches.offline = true;
   await phone.store.save([queued()]);

@@ -1,4 +1,4 @@
-import {DOCUMENT_KINDS} from '@field/core/clients/document';
+import {DOCUMENT_KINDS, documentNameOf} from '@field/core/clients/document';
 import {z} from 'zod';
 import {deletion, revision} from '../store/edits';
 import {defineLocalTable, type LocalWrite} from '../store/localTables';
@@ -6,18 +6,33 @@ import type {StoreWrite, Store} from '../store/store';
 
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
-export const keptFileSchema = z.object({name: z.string(), mime: z.string(), sizeBytes: z.number()});
+export const keptFileSchema = z.object({
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+  /** What it was called in storage, if it came from there. */
+  originalName: z.string().optional(),
+});
 
 /** A checked file in the officer's private folder. It is plain data, so a draft can hold it. */
 export type KeptFile = z.output<typeof keptFileSchema>;
 
 /** `id` becomes the document's, so `photoDocId` and `scanDocId` can name it at once. */
-export type UploadTarget = {id: string; clientId: string; kind: DocumentKind};
+export type UploadTarget = {
+  id: string;
+  clientId: string;
+  kind: DocumentKind;
+  name?: string;
+  at?: number;
+};
 
 const uploadSchema = z.object({
   id: z.string(),
   clientId: z.string(),
   kind: z.enum(DOCUMENT_KINDS),
+  name: z.string().optional(),
+  /** When the officer added it. */
+  at: z.number().optional(),
   file: keptFileSchema,
   /** `withdrawn`: the officer deleted it, but the server may have it already. */
   state: z.enum(['local', 'uploaded', 'failed', 'withdrawn']),
@@ -40,8 +55,10 @@ export const canRetry = ({state, refusal}: Upload) =>
   state === 'failed' && refusal?.code !== 'fileLost';
 
 /** Put this in the `store.save` that refers to the file, so that both are saved or neither. */
-export const queueUpload = (file: KeptFile, {id, clientId, kind}: UploadTarget): LocalWrite =>
-  uploadTable.put({id, clientId, kind, file, state: 'local'});
+export const queueUpload = (
+  file: KeptFile,
+  {id, clientId, kind, at, name = documentNameOf(file.originalName)}: UploadTarget,
+): LocalWrite => uploadTable.put({id, clientId, kind, name, at, file, state: 'local'});
 
 /** What `store.save` needs to delete a document, whether or not it was uploaded. */
 export function documentRemoval({book, localTables, now}: Store, id: string): StoreWrite[] {
@@ -63,12 +80,21 @@ export function documentRemoval({book, localTables, now}: Store, id: string): St
 export type ClientDocument = UploadTarget & {
   mime: string;
   sizeBytes: number;
+  officerId?: string;
   /** Absent once the record has been pulled. */
   upload?: Upload;
 };
 
-/** A client's documents: those still on their way first, then the server's. */
-export function documentsOf({book, localTables}: Store, clientId: string): ClientDocument[] {
+export const asDocument = (upload: Upload, officerId: string): ClientDocument => ({
+  ...upload.file,
+  ...upload,
+  name: upload.name,
+  officerId,
+  upload,
+});
+
+/** A client's documents, with those still on their way, the latest first. */
+export function documentsOf({book, localTables, owner}: Store, clientId: string): ClientDocument[] {
   const isDismissed = (id: string) =>
     book.find('reviewItem', 'status', 'dismissed').some(({outline}) => outline?.documentId === id);
   const isWithdrawn = (id: string) => localTables.get(uploadTable, id)?.state === 'withdrawn';
@@ -76,8 +102,8 @@ export function documentsOf({book, localTables}: Store, clientId: string): Clien
     .all(uploadTable)
     .filter(({id, ...upload}) => upload.clientId === clientId && !book.peek('document', id))
     .filter(upload => !upload.isPulled && !isDismissed(upload.id))
-    .map(upload => ({...upload.file, id: upload.id, clientId, kind: upload.kind, upload}));
-  return [...onTheirWay, ...book.find('document', 'clientId', clientId)].filter(
-    ({id}) => !isWithdrawn(id),
-  );
+    .map(upload => asDocument(upload, owner.id));
+  return [...onTheirWay, ...book.find('document', 'clientId', clientId)]
+    .filter(({id}) => !isWithdrawn(id))
+    .sort((a, b) => (b.at ?? 0) - (a.at ?? 0));
 }

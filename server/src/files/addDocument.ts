@@ -12,7 +12,7 @@ import {pushChanges} from '../sync/push';
 import {reachRecord} from '../auth/reach';
 import {removeDismissed} from './removeUnwanted';
 
-export type NewDocument = Pick<Document, 'id' | 'clientId' | 'kind' | 'mime'> & {
+export type NewDocument = Pick<Document, 'id' | 'clientId' | 'kind' | 'mime' | 'name' | 'at'> & {
   bytes: Buffer;
   /** The change that created the client, for when it is still in the review list. */
   after?: string;
@@ -34,7 +34,7 @@ async function admit(db: Db, caller: Caller, {clientId, after}: NewDocument): Pr
 /** Stores the bytes, then the record that names them. Safe to repeat. Returns the file's key. */
 export async function addDocument(services: Services, caller: Caller, given: NewDocument) {
   const {database, files, now} = services;
-  const {id, clientId, kind, mime, bytes, keepsProofs} = given;
+  const {id, clientId, kind, mime, name, at, bytes, keepsProofs} = given;
   const after = await admit(database.db, caller, given);
   // The key follows from the content too, so nothing can ever be written over another file.
   const fileKey = digest(`${caller.branchId}/${id}/${clientId}`, bytes);
@@ -48,8 +48,12 @@ export async function addDocument(services: Services, caller: Caller, given: New
   await noteFileReturned(database.db, caller.branchId, id);
 
   const change: Change = {
-    ...{id: digest(`document/${id}`), entity: 'document', recordId: id, op: 'create'},
-    ...{payload: {clientId, kind, fileKey, mime, sizeBytes: bytes.length}, baseVersion: 0, after},
+    ...{id: digest(`document/${id}`), entity: 'document', recordId: id, op: 'create', at},
+    ...{
+      payload: {clientId, kind, name, fileKey, mime, sizeBytes: bytes.length},
+      baseVersion: 0,
+      after,
+    },
   };
   const {results} = await pushChanges(
     database,

@@ -58,6 +58,11 @@ test('a file comes back as it was sent, as a download, and its name is no path',
   ]);
 });
 
+test('a file is stored and served as what it holds, whatever it claims', async () => {
+  const {fileKey} = await upload({type: 'text/html', name: 'card.html'});
+  expect((await download(fileKey)).headers.get('content-type')).toBe('image/jpeg');
+});
+
 test('repeats store one file, and other content under the same id replaces nothing', async () => {
   const other = Buffer.concat([JPEG_BYTES, JPEG_BYTES]);
   const [first, second] = await Promise.all([
@@ -74,7 +79,6 @@ test.each([
   ['fileEmpty', 400, {bytes: Buffer.alloc(0)}],
   ['fileTooLarge', 413, {bytes: Buffer.concat([JPEG_BYTES], MAX_FILE_BYTES + 1)}],
   ['fileNotAsClaimed', 400, {bytes: '<html>Hello</html>'}],
-  ['fileNotAsClaimed', 400, {type: 'application/pdf'}],
   ['fileType', 400, {bytes: '<svg/>', type: 'image/svg+xml'}],
 ])('%s is refused by name', async (code, status, given) => {
   expect(await upload(given)).toEqual({status, code, error: expect.stringContaining('card.jpg')});

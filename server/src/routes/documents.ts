@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import multipart from '@fastify/multipart';
-import {DOCUMENT_KINDS} from '@field/core/clients/document';
-import {idField} from '@field/core/records/fields';
+import {DOCUMENT_KINDS, documentSchema} from '@field/core/clients/document';
+import {idField, instantField} from '@field/core/records/fields';
 import {heldFileOf} from '@field/core/review/heldChanges';
 import {checkFile, fileTooLarge, MAX_FILE_BYTES} from '@field/core/values/files';
 import type {FastifyRequest} from 'fastify';
@@ -22,6 +22,8 @@ const fieldsSchema = z.object({
   id: idField.default(() => randomUUID()),
   clientId: idField,
   kind: z.enum(DOCUMENT_KINDS),
+  name: documentSchema.shape.name,
+  at: z.coerce.number().pipe(instantField).optional(),
   after: idField.optional(),
   keepsProofs: z.stringbool().optional(),
 });
@@ -81,7 +83,7 @@ export const documentRoutes: Routes = (api, services) => {
       schema: {
         summary: "Upload a client's document",
         description:
-          'multipart/form-data with `clientId`, `kind` and `file`: a JPEG, PNG, WebP or PDF of at most 10 MB. With an `id`, a repeat stores one file.',
+          'multipart/form-data with `clientId`, `kind` and `file`: a JPEG, PNG, WebP or PDF of at most 10 MB. With an `id`, a repeat stores one file. `name` labels it, and `at` says when it was added.',
         response: {200: z.object({id: z.string(), fileKey: z.string()})},
       },
       config: {openToDeactivated: true, openToLost: true},

@@ -2,10 +2,12 @@ import type {ClientDocument} from '@field/offline/uploads/uploads';
 import {problemText} from '../../locales/problemText';
 import {useTranslation} from '../../locales/useTranslation';
 import {Button} from '../Button';
-import {useFormats, useWorkspace} from '../context/workspace';
+import {useWorkspace} from '../context/workspace';
 import {Column, Row} from '../layout';
 import {StatusPill} from '../Pill';
 import {ProgressBar} from '../progress';
+import {fieldText, recordName} from '../records/fieldText';
+import {useWording} from '../records/useWording';
 import {ListRow} from '../rows';
 import {Text} from '../Text';
 import type {Action} from '../useAction';
@@ -18,9 +20,10 @@ const MB = KB * KB;
 type Props = {item: ClientDocument; title: string; onPress?: Action};
 
 /** A document with its upload state, and the ways out when its upload has failed. */
-export function DocumentRow({item: {id, mime, sizeBytes, upload}, title, onPress}: Props) {
+export function DocumentRow({item, title, onPress}: Props) {
+  const {id, mime, sizeBytes, at, officerId, upload} = item;
   const {t} = useTranslation();
-  const formats = useFormats();
+  const {book, formats} = useWording();
   const {uploader} = useWorkspace();
   const remove = useDocumentRemoval();
   const progress = useUploadProgress(id);
@@ -36,10 +39,15 @@ export function DocumentRow({item: {id, mime, sizeBytes, upload}, title, onPress
     <Column gap="none">
       <ListRow
         title={title}
-        detail={size}
+        detail={at ? fieldText('document', 'at', at, {book, formats}) : undefined}
         leading={<LocalImage source={id} mime={mime} size={44} />}
         trailing={<StatusPill status={progress === undefined ? resting : 'uploading'} />}
         onPress={onPress}>
+        <Text variant="detail">
+          {officerId
+            ? t('files.addedBy', {officer: recordName('officer', officerId, book), size})
+            : size}
+        </Text>
         {progress !== undefined && (
           <ProgressBar share={progress} label={t('files.uploads.progress')} />
         )}

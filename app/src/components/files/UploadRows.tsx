@@ -1,7 +1,8 @@
-import type {Upload} from '@field/offline/uploads/uploads';
+import {asDocument, type Upload} from '@field/offline/uploads/uploads';
 import {useTranslation} from '../../locales/useTranslation';
 import {Card} from '../Card';
 import {useRecord} from '../context/storeHooks';
+import {useProfile} from '../context/workspace';
 import {Section} from '../Section';
 import {DocumentRow} from './DocumentRow';
 import {usePendingUploads} from './uploadHooks';
@@ -27,5 +28,5 @@ function UploadRow({upload}: {upload: Upload}) {
   const client = useRecord('client', upload.clientId)?.displayName;
   const kind = t(`words.documentKind.${upload.kind}`);
   const title = client ? t('files.uploads.row', {kind, client}) : kind;
-  return <DocumentRow title={title} item={{...upload, ...upload.file, upload}} />;
+  return <DocumentRow title={title} item={asDocument(upload, useProfile().id)} />;
 }

@@ -1,5 +1,7 @@
 import type {Document} from '@field/core/clients/document';
 import {documentOrHeldFile, filesInReview} from '@field/core/review/heldChanges';
+import {mimeOfContent} from '@field/core/values/files';
+import {LinkError} from '@field/offline/http/linkError';
 import type {Store} from '@field/offline/store/store';
 import {DOWNLOAD_PREFIX, fetchDocument, type TransferApi} from '@field/offline/uploads/transfer';
 import {uploadTable} from '@field/offline/uploads/uploads';
@@ -13,14 +15,14 @@ export type Downloads = ReturnType<typeof createDownloads>;
 
 /** Finds a document's file on the phone, or downloads it once and keeps it. */
 export function createDownloads(store: Store, api: TransferApi, folder: FileFolder) {
+  const isDownloaded = async (record: Document) =>
+    (await folder.size(downloadName(record))) === record.sizeBytes;
+
   async function findLocal(id: string): Promise<string | undefined> {
+    const own = store.localTables.get(uploadTable, id)?.file.name;
+    if (own && (await folder.size(own))) return own;
     const record = documentOrHeldFile(store.book, id);
-    const names = [
-      store.localTables.get(uploadTable, id)?.file.name,
-      record && downloadName(record),
-    ];
-    for (const name of names) if (name && (await folder.size(name))) return name;
-    return undefined;
+    return record && (await isDownloaded(record)) ? downloadName(record) : undefined;
   }
 
   // One at a time, to leave a thin link to sync. One that has scrolled out of view is skipped.
@@ -28,8 +30,13 @@ export function createDownloads(store: Store, api: TransferApi, folder: FileFold
     const record = documentOrHeldFile(store.book, id);
     if (!record || !isWanted()) return undefined;
     const name = downloadName(record);
-    if (!(await folder.size(name))) await fetchDocument(api, folder, record.fileKey, name);
-    return name;
+    if (await isDownloaded(record)) return name;
+    await fetchDocument(api, folder, record.fileKey, name);
+    // A captive portal answers 200 too.
+    const bytes = await folder.read(name);
+    if (bytes?.length === record.sizeBytes && mimeOfContent(bytes) === record.mime) return name;
+    await folder.remove(name);
+    throw new LinkError('unreachable');
   }, 1);
 
   /** The file's name in the folder. */

@@ -1,21 +1,27 @@
 import type {Problem} from '@field/core/problems/problem';
-import {checkFile, FILE_HEAD_BYTES, fileTooLarge} from '@field/core/values/files';
+import {checkFile, FILE_HEAD_BYTES, fileTooLarge, mimeOfContent} from '@field/core/values/files';
 import type {KeptFile} from '@field/offline/uploads/uploads';
+import {pickDocument} from '../../device/documentPicker';
 import type {FileFolder, PickOutcome} from '../../device/files.types';
-import {discardPicked} from '../../device/pickedFiles';
+import {shrinkPhoto} from '../../device/photos';
+import type {CropLabels, PhotoShape} from '../../device/photos.types';
+import {discardPicked, firstBytesOf} from '../../device/pickedFiles';
 import {t} from '../../locales/i18n';
 import {problemText} from '../../locales/problemText';
 import {toast} from '../toast/toast';
+
+/** Shrinking a smaller photo would save little, and a larger one could use up a cheap phone's memory. */
+const SHRUNK_BYTES = {above: 300 * 1024, upTo: 30 * 1024 * 1024};
 
 function refuse(reason: Problem | string): undefined {
   toast.error(typeof reason === 'string' ? reason : problemText(reason));
 }
 
-/** Moves what was picked into private storage and checks it, or says why not. */
+/** Checks what was picked and moves it into private storage, or says why not. */
 export async function keepPicked(
   folder: FileFolder,
   outcome: PickOutcome,
-  {mustBePhoto}: {mustBePhoto: boolean},
+  shape: PhotoShape,
 ): Promise<KeptFile | undefined> {
   if (outcome.kind === 'tooLarge') return refuse(fileTooLarge(outcome.name));
   if (outcome.kind === 'denied') return refuse(t('files.galleryDenied'));
@@ -23,13 +29,29 @@ export async function keepPicked(
   if (outcome.kind !== 'picked') return undefined;
 
   const {file} = outcome;
-  const name = await folder.keep(file).catch(() => discardPicked(file));
-  if (!name) return refuse({code: 'saveFailed'});
-  const bytes = (await folder.read(name)) ?? new Uint8Array();
-  const checked = checkFile({...file, head: bytes.subarray(0, FILE_HEAD_BYTES)});
-  if (checked.ok && !(mustBePhoto && checked.value === 'application/pdf')) {
-    return {name, mime: checked.value, sizeBytes: file.sizeBytes};
+  const checked = checkFile({...file, head: await firstBytesOf(file, FILE_HEAD_BYTES)});
+  if (!checked.ok || (shape === 'portrait' && checked.value === 'application/pdf')) {
+    await discardPicked(file);
+    return refuse(checked.ok ? t('files.notAPhoto', {name: file.name}) : checked.problem);
   }
-  await folder.remove(name);
-  return refuse(checked.ok ? t('files.notAPhoto', {name: file.name}) : checked.problem);
+  const mime = checked.value;
+  const name = await folder.keep({...file, mime}).catch(() => discardPicked(file));
+  return name ? {name, mime, sizeBytes: file.sizeBytes} : refuse({code: 'saveFailed'});
+}
+
+/** Lets the officer choose a file from storage. A large photo is shrunk as one from the camera is. */
+export async function keepChosenFile(
+  folder: FileFolder,
+  shape: PhotoShape,
+  labels: CropLabels,
+): Promise<KeptFile | undefined> {
+  const chosen = await pickDocument(SHRUNK_BYTES.upTo);
+  if (chosen.kind !== 'picked') return keepPicked(folder, chosen, shape);
+  const {file} = chosen;
+  const isLargePhoto =
+    file.sizeBytes > SHRUNK_BYTES.above &&
+    mimeOfContent(await firstBytesOf(file, FILE_HEAD_BYTES))?.startsWith('image/');
+  const small = isLargePhoto ? await shrinkPhoto(file, shape, labels) : chosen;
+  const kept = await keepPicked(folder, small, shape);
+  return kept && {...kept, originalName: file.name};
 }

@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {MAX_FILE_BYTES} from '@field/core/values/files';
 import type {KeptFile} from '@field/offline/uploads/uploads';
-import {pickDocument} from '../../device/documentPicker';
 import type {PickOutcome} from '../../device/files.types';
 import {pickPhoto, shrinkPhoto} from '../../device/photos';
 import type {PhotoShape} from '../../device/photos.types';
@@ -9,7 +7,7 @@ import {useTranslation} from '../../locales/useTranslation';
 import {useWorkspace} from '../context/workspace';
 import {whileAway} from '../lock/screenLock';
 import {CameraScreen} from './CameraScreen';
-import {keepPicked} from './keepPicked';
+import {keepChosenFile, keepPicked} from './keepPicked';
 
 type Request = {shape: PhotoShape; answer(file?: KeptFile): void};
 
@@ -28,9 +26,9 @@ export function usePhotoCapture() {
   };
 
   const keep = async (picking: Promise<PickOutcome>, shape: PhotoShape) =>
-    keepPicked(folder, await whileAway(picking), {mustBePhoto: shape === 'portrait'});
+    keepPicked(folder, await whileAway(picking), shape);
   const pickFromGallery = (shape: PhotoShape) => keep(pickPhoto(shape, labels), shape);
-  const pickFile = (shape: PhotoShape = 'scan') => keep(pickDocument(MAX_FILE_BYTES), shape);
+  const pickFile = (shape: PhotoShape = 'scan') => keepChosenFile(folder, shape, labels);
 
   const takePhoto = (shape: PhotoShape) =>
     whileAway(

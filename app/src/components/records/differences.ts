@@ -1,9 +1,17 @@
+import {DOCUMENT_FIELDS} from '@field/core/clients/document';
 import type {EntityName, Fields} from '@field/core/records/record';
 import {entityOf} from '@field/core/entities';
+import {t} from '../../locales/i18n';
 import {fieldLabel, fieldText, PIN_FIELDS, type Wording} from './fieldText';
 
 /** One fact as two versions of a record have it. */
-export type Difference = {field: string; label: string; left: string; right: string};
+export type Difference = {
+  field: string;
+  label: string;
+  left: string;
+  right: string;
+  isAnotherFile?: true;
+};
 
 /** The field that speaks for a fact of several: a pin, or a birth date and its being estimated. */
 function leadingField(field: string): string {
@@ -28,5 +36,9 @@ export function differencesBetween(
     label: fieldLabel(entity, field),
     left: fieldText(entity, field, left[field], {...wording, record: left}),
     right: fieldText(entity, field, right[field], {...wording, record: right}),
+    // Both would read "Attached".
+    ...(DOCUMENT_FIELDS.includes(field) &&
+      !!left[field] &&
+      !!right[field] && {right: t('files.another'), isAnotherFile: true}),
   }));
 }

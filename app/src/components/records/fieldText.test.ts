@@ -65,3 +65,12 @@ test("today and yesterday are the branch's", () => {
     '6 Jan 2027, 01:30',
   ]);
 });
+
+test('a replaced scan reads differently from the one before, and from a first one', () => {
+  const from = (before: object) =>
+    differencesBetween('identifier', [{...before}, {scanDocId: 'second'}], wording);
+  expect([...from({}), ...from({scanDocId: 'first'})]).toMatchObject([
+    {left: 'Not set', right: 'Attached'},
+    {left: 'Attached', right: 'A different file', isAnotherFile: true},
+  ]);
+});

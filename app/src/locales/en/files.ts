@@ -18,6 +18,8 @@ export const files = {
   unreadable: 'That file could not be read. Choose a JPEG, PNG or PDF file.',
   notAPhoto: '“{{name}}” is not a photo. Choose a JPEG or PNG file.',
   size: {kb: '{{size}} KB', mb: '{{size}} MB'},
+  addedBy: '{{officer}} · {{size}}',
+  another: 'A different file',
   viewer: {
     notHere: 'This file is not on the phone yet',
     connect: 'Connect to download it. After that it opens offline too.',

@@ -8,6 +8,7 @@ export const history = {
   update: '{{what}} changed',
   delete: '{{what}} deleted',
   group: 'Group {{name}}',
+  replaced: 'Replaced',
   was: 'Was: {{value}}',
   showNumber: 'Show number',
   hideNumber: 'Hide number',

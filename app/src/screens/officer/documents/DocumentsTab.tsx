@@ -3,6 +3,7 @@ import {MAX_FILE_MB} from '@field/core/values/files';
 import {type ClientDocument, documentsOf, uploadTable} from '@field/offline/uploads/uploads';
 import {Card} from '../../../components/Card';
 import {useBook, useLocalTable, useStore} from '../../../components/context/storeHooks';
+import {useBranch} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
 import {DocumentRow} from '../../../components/files/DocumentRow';
 import {FileViewer} from '../../../components/files/FileViewer';
@@ -11,6 +12,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Page} from '../../../components/Page';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
+import {identifierName, identifiersOf} from '../profile/clientParts';
 import {AddDocumentDialog} from './AddDocumentDialog';
 
 export function DocumentsTab({clientId}: {clientId: string}) {
@@ -20,6 +22,15 @@ export function DocumentsTab({clientId}: {clientId: string}) {
   const [shown, setShown] = useState<ClientDocument>();
   const [isAdding, setAdding] = useState(false);
   const close = () => setShown(undefined);
+  const {country} = useBranch();
+
+  function titleOf({id, kind, name}: ClientDocument) {
+    const card = identifiersOf(store.book, clientId).find(({scanDocId}) => scanDocId === id);
+    const kindName = t(`words.documentKind.${kind}`);
+    const ownName = card ? identifierName(card, country) : name;
+    return ownName ? t('documents.named', {kind: kindName, name: ownName}) : kindName;
+  }
+
   return (
     <Page>
       <Section
@@ -37,7 +48,7 @@ export function DocumentsTab({clientId}: {clientId: string}) {
               <DocumentRow
                 key={item.id}
                 item={item}
-                title={t(`words.documentKind.${item.kind}`)}
+                title={titleOf(item)}
                 onPress={() => setShown(item)}
               />
             ))}
@@ -48,7 +59,7 @@ export function DocumentsTab({clientId}: {clientId: string}) {
       {shown && (
         <FileViewer
           source={shown.id}
-          title={t(`words.documentKind.${shown.kind}`)}
+          title={titleOf(shown)}
           onClose={close}
           action={
             <IconButton

@@ -94,14 +94,14 @@ export function HistoryCard({entry, state}: Props) {
         trailing={mark}
       />
       <Column gap={op === 'update' ? 'sm' : 'xs'} style={styles.facts}>
-        {facts.map(({field, label, left, right}) =>
+        {facts.map(({field, label, left, right, isAnotherFile}) =>
           op !== 'update' ? (
             <FactLine key={field} label={label} value={right} />
           ) : (
             <Column key={field} gap="none" accessible>
               <Text variant="detail">{label}</Text>
-              <Text>{right}</Text>
-              <Text variant="detail">{t('history.was', {value: left})}</Text>
+              <Text>{isAnotherFile ? t('history.replaced') : right}</Text>
+              {!isAnotherFile && <Text variant="detail">{t('history.was', {value: left})}</Text>}
             </Column>
           ),
         )}

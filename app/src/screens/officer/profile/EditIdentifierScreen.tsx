@@ -64,7 +64,7 @@ export function EditIdentifierScreen({route}: ScreenProps<'EditIdentifier'>) {
       opened
         ? revision('identifier', own.id, fields, {opened})
         : creation('identifier', own.id, {...fields, clientId}),
-      ...(scan ? [queueUpload(scan, {id, clientId, kind: 'idScan'})] : []),
+      ...(scan ? [queueUpload(scan, {id, clientId, kind: 'idScan', at: store.now()})] : []),
     );
   }
 

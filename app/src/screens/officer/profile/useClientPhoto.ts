@@ -18,7 +18,7 @@ export function useClientPhoto(clientId: string) {
       const id = newId();
       return [
         revision('client', clientId, {photoDocId: id}),
-        queueUpload(file, {id, clientId, kind: 'photo'}),
+        queueUpload(file, {id, clientId, kind: 'photo', at: store.now()}),
       ];
     });
     if (isSaved(outcome)) toast.success(t('profile.photo.saved'));

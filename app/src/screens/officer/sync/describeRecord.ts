@@ -7,7 +7,7 @@ import {fieldText, type Wording} from '../../../components/records/fieldText';
 const TELLING_FIELDS: Partial<Record<EntityName, string[]>> = {
   address: ['type', 'line', 'village'],
   collectionEntry: ['clientId'],
-  document: ['kind'],
+  document: ['kind', 'name', 'at'],
   familyMember: ['name', 'relation'],
   identifier: ['type', 'label', 'value'],
   ledgerLine: ['kind', 'loanAmount', 'savingsAmount', 'date'],
