@@ -38,7 +38,7 @@ test.each([
   ['collectionSheet', 'create', 'create'],
   ['collectionEntry', 'create', 'create'],
   ['ledgerLine', 'create', 'create'],
-  ['visit', 'create', 'create'],
+  ['visit', ALL, ALL],
   ['reviewItem', '', 'update'],
   ['cashEntry', '', ''],
   ['cashHandover', '', 'create update'],

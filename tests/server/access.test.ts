@@ -150,7 +150,7 @@ const OFFICER_MAY = {
   collectionSheet: ['create'],
   collectionEntry: ['create'],
   ledgerLine: ['create'],
-  visit: ['create'],
+  visit: ['create', 'update', 'delete'],
   reviewItem: [],
   cashEntry: [],
   cashHandover: [],

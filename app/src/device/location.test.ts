@@ -135,3 +135,20 @@ test('a watch stopped at once never starts', async () => {
   await pass();
   expect(Geolocation.watchPosition).not.toHaveBeenCalled();
 });
+
+describe('a search that waits for a slow GPS', () => {
+  test('takes the first fix after its deadline, however rough', async () => {
+    const search = currentPosition({waitsUntil: new AbortController().signal});
+    await pass(45_000);
+    await sendFix(80);
+    expect(await search).toMatchObject({fix: {accuracyM: 80}});
+  });
+
+  test.each([undefined, 45_000])('turns the GPS off when it is ended after %s ms', async ms => {
+    const waiting = new AbortController();
+    const search = currentPosition({waitsUntil: waiting.signal});
+    if (ms) await pass(ms);
+    waiting.abort();
+    expect(await search).toEqual({kind: 'noSignal'});
+  });
+});

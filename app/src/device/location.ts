@@ -44,14 +44,20 @@ function subscribe(listener: Listener) {
   };
 }
 
-/**
- * The first fix within 50 m, or else the best one by the deadline. It never rejects, and prompts
- * for permission only with `ask`.
- */
+type Search = {
+  /** Whether it may prompt for permission. */
+  ask?: boolean;
+  deadlineMs?: number;
+  /** With no fix at all by the deadline, it waits for the first. This signal ends it at any time. */
+  waitsUntil?: AbortSignal;
+};
+
+/** The first fix within 50 m, or else the best one by the deadline. It never rejects. */
 export async function currentPosition({
   ask = false,
   deadlineMs = 10_000,
-} = {}): Promise<PositionOutcome> {
+  waitsUntil,
+}: Search = {}): Promise<PositionOutcome> {
   const permission = await locationPermission(ask);
   if (permission !== 'granted') {
     return {kind: permission};
@@ -61,17 +67,28 @@ export async function currentPosition({
     return {kind: 'located', fix: best};
   }
 
+  if (waitsUntil?.aborted) {
+    return {kind: 'noSignal'};
+  }
+
   return new Promise(resolve => {
-    const deadline = setTimeout(() => finish('noSignal'), deadlineMs);
+    let goodEnoughM = GOOD_ENOUGH_M;
+    const deadline = setTimeout(() => {
+      goodEnoughM = Infinity;
+      if (best || !waitsUntil) finish();
+    }, deadlineMs);
+    const giveUp = () => finish();
+    waitsUntil?.addEventListener('abort', giveUp);
     function finish(problem: LocationProblem = 'noSignal') {
       clearTimeout(deadline);
+      waitsUntil?.removeEventListener('abort', giveUp);
       unsubscribe();
       resolve(best ? {kind: 'located', fix: best} : {kind: problem});
     }
     function listener(outcome: PositionOutcome) {
       if (outcome.kind === 'located') {
         best = best && best.accuracyM < outcome.fix.accuracyM ? best : outcome.fix;
-        if (best.accuracyM <= GOOD_ENOUGH_M) {
+        if (best.accuracyM <= goodEnoughM) {
           finish();
         }
       } else if (outcome.kind !== 'noSignal') {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {checkPin, type Entity, forBothRoles} from '../records/entity';
+import {checkPin, type Context, type Entity, forBothRoles, type Step} from '../records/entity';
 import {idField, instantField, noteField, pinFields, type Stored} from '../records/fields';
+import {dayOf} from '../values/dates';
 
 export const VISIT_PURPOSES = ['onboarding', 'collection', 'followUp'] as const;
 
@@ -17,6 +18,17 @@ const derived = z.object({officerId: idField});
 
 export type Visit = Stored<typeof visitSchema, typeof derived>;
 
+export const canDeleteVisit = (
+  {officerId, at}: Visit,
+  {actor, today, branch}: Pick<Context, 'actor' | 'today' | 'branch'>,
+) => officerId === actor.id && dayOf(at, branch.timeZone) === today;
+
+/** A visit shows where its officer was. She may add a position that came late, but not move it. */
+function isAllowed({change, before, record}: Step<Visit>, context: Context) {
+  if (change.op === 'delete') return canDeleteVisit(record, context);
+  return record.officerId === context.actor.id && before?.lat === undefined;
+}
+
 export const visit: Entity<Visit> = {
   schema: visitSchema,
   derived,
@@ -24,8 +36,11 @@ export const visit: Entity<Visit> = {
     if (clientId) return {entity: 'client', id: clientId};
     return centerId ? {entity: 'center', id: centerId} : {entity: 'officer', id: officerId};
   },
-  rights: forBothRoles<Visit>({create: true}),
+  rights: forBothRoles<Visit>({create: true, update: ['lat', 'lng', 'accuracyM'], delete: true}),
   references: {clientId: 'client', centerId: 'center'},
-  check: ({record}) => checkPin(record),
-  effects: ({record}, {book, actor}) => book.patch('visit', record.id, {officerId: actor.id}),
+  check: (step, context) =>
+    isAllowed(step, context) ? checkPin(step.record) : {code: 'forbidden'},
+  effects({change, record}, {book, actor}) {
+    if (change.op === 'create') book.patch('visit', record.id, {officerId: actor.id});
+  },
 };

@@ -74,3 +74,37 @@ test('a draft that is discarded during its first write stays discarded', async (
   await store.close();
   expect(await namesAfterKill()).toEqual([]);
 });
+
+test('a space, a gender or the switch to an age makes no draft', async () => {
+  const {keeper, namesAfterKill} = await setUp();
+  keeper.answer({
+    personal: {...BLANK_PERSONAL, firstName: ' ', gender: 'female', birthDateEstimated: true},
+  });
+  await keeper.flush();
+  expect(await namesAfterKill()).toEqual([]);
+});
+
+test.each([
+  ['', []],
+  ['A', ['A']],
+])('closing a draft that was cut back to "%s" leaves %j', async (rest, names) => {
+  const {keeper, type, namesAfterKill} = await setUp();
+  type('Asha');
+  await keeper.flush();
+  type(rest);
+  await keeper.dropIfBlank();
+  expect(await namesAfterKill()).toEqual(names);
+});
+
+test('a late pin joins a resumed draft, and undoes nothing that was typed there', async () => {
+  const {store, keeper, type} = await setUp();
+  const stored = () => store.localTables.get(draftTable, 'd')!;
+  type('Asha');
+  await keeper.flush();
+  new DraftKeeper(store, stored(), () => {}).answer({
+    personal: {...BLANK_PERSONAL, firstName: 'Usha'},
+  });
+  const pin = {lat: 24.8, lng: 85};
+  await keeper.pinStored(pin);
+  expect(stored().answers).toMatchObject({personal: {firstName: 'Usha'}, address: {pin}});
+});

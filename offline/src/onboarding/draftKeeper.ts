@@ -1,6 +1,7 @@
+import type {Pin} from '@field/core/clients/addressForm';
 import {createAutoSaver} from '../store/autoSaver';
 import type {Outcome, Store} from '../store/store';
-import {type Answers, type Draft, draftTable, type StepName} from './drafts';
+import {type Answers, type Draft, draftTable, isBlank, type StepName} from './drafts';
 
 const contentsOf = ({step, answers}: Draft) => JSON.stringify([step, answers]);
 
@@ -10,17 +11,17 @@ export class DraftKeeper {
   readonly flush: () => Promise<boolean>;
 
   constructor(
-    store: Store,
+    private readonly store: Store,
     public draft: Draft,
     onWritten: (outcome: Outcome) => void,
   ) {
-    const read = () => store.localTables.get(draftTable, draft.id);
-    const storedAtOpen = read();
+    const storedAtOpen = this.stored;
     let wasStored = storedAtOpen !== undefined;
     const plan = () => {
-      const stored = read();
+      const {stored} = this;
       // Once it has been submitted or discarded, a late change must not bring it back.
       if (wasStored && !stored) return [];
+      if (!stored && isBlank(this.draft)) return [];
       const unchanged = stored && stored !== storedAtOpen ? stored : draft;
       if (contentsOf(this.draft) === contentsOf(unchanged)) return [];
       return [draftTable.put({...this.draft, savedAt: store.now()})];
@@ -29,6 +30,27 @@ export class DraftKeeper {
       wasStored ||= outcome.ok;
       onWritten(outcome);
     });
+  }
+
+  private get stored() {
+    return this.store.localTables.get(draftTable, this.draft.id);
+  }
+
+  /** Changes only the pin, since another keeper may have resumed the draft by now. */
+  pinStored(pin: Pin): Promise<Outcome> {
+    return this.store.save(() => {
+      const {stored} = this;
+      if (!stored) return [];
+      const answers = {...stored.answers, address: {...stored.answers.address, pin}};
+      return [draftTable.put({...stored, answers})];
+    });
+  }
+
+  /** For when the wizard closes: all that was typed may have been erased again. */
+  dropIfBlank(): Promise<Outcome> {
+    return this.store.save(() =>
+      this.stored && isBlank(this.stored) ? [draftTable.remove(this.draft.id)] : [],
+    );
   }
 
   moveTo(step: StepName): void {

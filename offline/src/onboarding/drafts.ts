@@ -83,3 +83,17 @@ export function firstAnswers(book: Book, start: DraftStart): Answers {
 
 export const filesOf = ({photo, identifiers}: Answers): KeptFile[] =>
   [photo, ...identifiers.map(({scan}) => scan)].filter(file => file !== null);
+
+const CHOSEN_OR_PREFILLED = ['gender', 'type', 'village', 'district'];
+
+/** Whether it holds nothing that the officer typed, photographed or pinned. */
+export function isBlank({answers}: Draft): boolean {
+  const {personal, identifiers, address} = answers;
+  const hasText = [personal, ...identifiers, address]
+    .flatMap(part => Object.entries<unknown>(part))
+    .some(
+      ([field, value]) =>
+        !CHOSEN_OR_PREFILLED.includes(field) && typeof value === 'string' && value.trim(),
+    );
+  return !hasText && !address.pin && filesOf(answers).length === 0;
+}

@@ -38,7 +38,7 @@ export const stepForm = (step: StepName, setting: FormSetting) =>
 export const firstFaultyStep = (answers: Answers, setting: FormSetting) =>
   STEPS.find(step => !stepForm(step, setting).safeParse(answers).success);
 
-/** Where the officer is, if known. Otherwise the visit takes the address's pin. */
+/** A draft may be submitted far from the house, so `position` counts only if the address has no pin. */
 type Visit = {at: number; position?: Pin};
 
 /**
@@ -57,7 +57,7 @@ export function submissionOf(draft: Draft, setting: FormSetting, visit: Visit, n
   function attach(file: KeptFile | null | undefined, kind: DocumentKind) {
     if (!file) return undefined;
     const id = newId();
-    uploads.push(queueUpload(file, {id, clientId, kind}));
+    uploads.push(queueUpload(file, {id, clientId, kind, at: visit.at}));
     return id;
   }
 
@@ -76,7 +76,7 @@ export function submissionOf(draft: Draft, setting: FormSetting, visit: Visit, n
       centerId: placement.centerId,
       purpose: 'onboarding',
       at: visit.at,
-      ...pinColumns(visit.position ?? answers.address.pin),
+      ...pinColumns(answers.address.pin ?? visit.position ?? null),
     }),
     ...uploads,
     draftTable.consume(draft.id),

@@ -39,6 +39,11 @@ export const clientForms = {
     approximate: 'Only a rough location is allowed. Allow the precise one, or go on without a pin.',
     switchedOff: 'Location is switched off. You can go on without a pin.',
     noSignal: 'No GPS signal. Step into the open and try again, or go on without a pin.',
+    late: {
+      coming: 'Saved. Stay here a moment: the pin is added when your position is found.',
+      added: 'The address of {{name}} is now pinned.',
+      missed: 'Your position was not found, so the address of {{name}} was not pinned.',
+    },
     settings: 'Open settings',
     byHand: 'Allow location for this app in the settings.',
   },

@@ -9,10 +9,13 @@ export const visits = {
   by: '{{date}}, {{time}} · {{officer}}',
   noPosition: 'No location',
   showAll: 'Show all {{count}}',
+  delete: 'Delete the visit of {{time}}',
+  confirmDelete: 'Delete this visit?',
+  confirmDeleteDetail: 'It leaves the list of visits and your path.',
+  deleted: 'Visit deleted',
   position: {
-    finding: 'Finding your location…',
+    finding: 'Finding your location… You can save now: it is added when found.',
     located: 'Location found, to ±{{meters}}\u00a0m',
-    noSignal: 'No GPS signal. The visit is saved without a location.',
     off: 'Location is off or not allowed. The visit is saved without it.',
   },
 } as const;

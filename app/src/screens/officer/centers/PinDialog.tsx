@@ -8,6 +8,7 @@ import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
+import {usePinSearch} from '../../../components/position/pinSearch';
 import {useTranslation} from '../../../locales/useTranslation';
 import {PinField} from '../clientForms/PinField';
 
@@ -39,8 +40,9 @@ export function PinDialog({center, onClose}: {center: Center; onClose(): void}) 
 function PinSource() {
   const {t} = useTranslation();
   const source = useWatch<TypedPin>({name: 'source'});
+  const search = usePinSearch();
   if (source === 'none') return null;
-  if (source === 'here') return <PinField name="pin" />;
+  if (source === 'here') return <PinField name="pin" search={search} />;
   return (
     <TextField
       required

@@ -1,10 +1,11 @@
-import type {Pin, TypedAddress} from '@field/core/clients/addressForm';
+import type {TypedAddress} from '@field/core/clients/addressForm';
 import {suggestVillages} from '@field/core/clients/villages';
 import {ADDRESS_TYPES} from '@field/core/clients/address';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useBook} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
+import type {PinSearch} from '../../../components/position/pinSearch';
 import {useTranslation} from '../../../locales/useTranslation';
 import {PinField} from './PinField';
 import {useSection} from './useSection';
@@ -30,10 +31,10 @@ function VillageSuggestions({path}: {path?: string}) {
   );
 }
 
-type Props = {path?: string; autoFocus?: 'village' | 'line'; onPinned?: (pin: Pin) => void};
+type Props = {path?: string; autoFocus?: 'village' | 'line'; pinSearch: PinSearch};
 
 /** Its schema is `addressForm`. `path` is where its values sit, if not at the top of the form. */
-export function AddressFields({path, autoFocus, onPinned}: Props) {
+export function AddressFields({path, autoFocus, pinSearch}: Props) {
   const {t} = useTranslation();
   const {nameOf} = useSection<TypedAddress>(path);
   const text = (field: Exclude<keyof TypedAddress, 'type' | 'pin'>) =>
@@ -51,7 +52,7 @@ export function AddressFields({path, autoFocus, onPinned}: Props) {
         label={t('records.field.type')}
         options={ADDRESS_TYPES.map(value => ({value, label: t(`words.addressType.${value}`)}))}
       />
-      <PinField name={nameOf('pin')} onPinned={onPinned} />
+      <PinField name={nameOf('pin')} search={pinSearch} />
       <TextField
         {...text('village')}
         required

@@ -5,39 +5,32 @@ import {toTypedCoordinates} from '@field/core/values/geo';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
+import {type PinSearch, useSearchEnd} from '../../../components/position/pinSearch';
 import {IconLine, ListRow} from '../../../components/rows';
 import {toast} from '../../../components/toast/toast';
-import {useAction} from '../../../components/useAction';
-import {currentPosition} from '../../../device/location';
 import type {LocationProblem} from '../../../device/location.types';
 import {openSettings} from '../../../device/settings';
 import {useTranslation} from '../../../locales/useTranslation';
 
 const ROUGH_M = 100;
 
-type Props = {
-  name: string;
-  /** Also called when the position comes after the form has closed. */
-  onPinned?: (pin: Pin) => void;
-};
-
 /** Takes the phone's position in one tap. Its value is a `Pin` or `null`, and it never blocks. */
-export function PinField({name, onPinned}: Props) {
+export function PinField({name, search}: {name: string; search: PinSearch}) {
   const {t} = useTranslation();
   const {field} = useController({name});
   const [problem, setProblem] = useState<LocationProblem>();
   const pin: Pin | null = field.value;
   const meters = pin?.accuracyM;
-
-  const take = useAction(async () => {
-    setProblem(undefined);
-    const outcome = await currentPosition({ask: true});
-    if (outcome.kind !== 'located') return setProblem(outcome.kind);
-    const {lat, lng, accuracyM} = outcome.fix;
-    const taken = {lat, lng, accuracyM: Math.ceil(accuracyM)};
-    field.onChange(taken);
-    onPinned?.(taken);
+  const isSearching = !!search.coming;
+  useSearchEnd(search.coming, outcome => {
+    setProblem(outcome.problem);
+    if (outcome.pin) field.onChange(outcome.pin);
   });
+
+  function take() {
+    setProblem(undefined);
+    search.start();
+  }
 
   async function toSettings() {
     const hasOpened = await openSettings(problem === 'switchedOff' ? 'location' : 'app');
@@ -47,7 +40,7 @@ export function PinField({name, onPinned}: Props) {
   const warning = problem ?? (meters && meters > ROUGH_M ? 'rough' : undefined);
   return (
     <Column gap="xs" aria-live="polite">
-      {pin && !take.busy ? (
+      {pin && !isSearching ? (
         <ListRow
           icon="map-marker-check"
           iconTone="success"
@@ -59,7 +52,7 @@ export function PinField({name, onPinned}: Props) {
                 icon="crosshairs-gps"
                 tone="primary"
                 label={t('clientForms.pin.again')}
-                onPress={take.run}
+                onPress={take}
               />
               <IconButton
                 icon="close"
@@ -74,9 +67,9 @@ export function PinField({name, onPinned}: Props) {
         <Button
           variant="outline"
           icon="crosshairs-gps"
-          label={t(take.busy ? 'clientForms.pin.taking' : 'clientForms.pin.take')}
-          busy={take.busy}
-          onPress={take.run}
+          label={t(isSearching ? 'clientForms.pin.taking' : 'clientForms.pin.take')}
+          busy={isSearching}
+          onPress={take}
         />
       )}
       {warning && <IconLine icon="alert" tone="warning" text={t(`clientForms.pin.${warning}`)} />}

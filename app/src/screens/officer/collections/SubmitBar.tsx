@@ -9,7 +9,7 @@ import {Column} from '../../../components/layout';
 import {useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE} from '../../../components/theme';
-import {usePositionAtHand} from '../../../components/usePositionAtHand';
+import {usePositionAtHand} from '../../../components/position/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {DraftEditor} from './draftEditor';
 import {RecapDialog} from './RecapDialog';
@@ -19,7 +19,7 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
   const {t} = useTranslation();
   const [store, {money}, bare] = [useStore(), useFormats(), useBareAmount()];
   const draft = useSignal(editor.draft);
-  const positionAtHand = usePositionAtHand();
+  const position = usePositionAtHand();
   const [isRecapShown, setRecapShown] = useState(false);
   const totals = editor.totals(draft.rows);
   const invalid = draft.rows.filter(row => editor.check(row).problems.length > 0);
@@ -58,7 +58,9 @@ export function SubmitBar({editor}: {editor: DraftEditor}) {
       {isRecapShown && (
         <RecapDialog
           editor={editor}
-          onConfirm={() => submitSheet(store, draft, positionAtHand()).then(isSaved)}
+          onConfirm={() =>
+            submitSheet(store, draft, position.fix).then(position.followSave).then(isSaved)
+          }
           onClose={() => setRecapShown(false)}
         />
       )}

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {displayNameOf} from '@field/core/clients/client';
-import {type Draft, draftTable, filesOf} from '@field/offline/onboarding/drafts';
+import {type Draft, draftTable, filesOf, isBlank} from '@field/offline/onboarding/drafts';
 import {Card} from '../../../components/Card';
 import {isSaved, useLocalTable, useStore} from '../../../components/context/storeHooks';
 import {useWorkspace} from '../../../components/context/workspace';
@@ -16,7 +16,10 @@ import {stepCount} from './StepBar';
 /** The latest first. */
 export function useDrafts(): Draft[] {
   const drafts = useLocalTable(draftTable);
-  return useMemo(() => [...drafts].sort((a, b) => b.savedAt - a.savedAt), [drafts]);
+  return useMemo(
+    () => drafts.filter(draft => !isBlank(draft)).sort((a, b) => b.savedAt - a.savedAt),
+    [drafts],
+  );
 }
 
 export function DraftCard({draft}: {draft: Draft}) {

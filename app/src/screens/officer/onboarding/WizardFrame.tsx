@@ -5,38 +5,37 @@ import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {space} from '../../../components/theme';
-import type {Action} from '../../../components/useAction';
 import {useTranslation} from '../../../locales/useTranslation';
 import {StepBar} from './StepBar';
 import type {Wizard} from './useWizard';
 
 const DOUBLE_TAP_MS = 400;
 
-/** Submit appears where Next was, so the second half of a double tap must miss it. */
-function SubmitButton({onPress}: {onPress: Action}) {
+/** A step's buttons appear where the last step's were, so the second half of a double tap must miss them. */
+function StepButtons({wizard: {step, arrival, back, submitStep}}: {wizard: Wizard}) {
   const {t} = useTranslation();
-  const [hasSettled, setSettled] = useState(false);
+  const [settledStep, setSettledStep] = useState<Wizard['step']>();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettledStep(step), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [step]);
+  const shared = {grow: true, disabled: settledStep !== step};
+  const forward =
+    step === 'placement'
+      ? ({label: t('common.submit'), tone: 'success'} as const)
+      : {label: arrival === 'inOrder' ? t('common.next') : t('common.done')};
   return (
-    <Button
-      grow
-      tone="success"
-      label={t('common.submit')}
-      disabled={!hasSettled}
-      onPress={onPress}
-    />
+    <ButtonRow>
+      {back && <Button {...shared} variant="outline" label={t('common.back')} onPress={back} />}
+      <Button {...shared} {...forward} onPress={() => submitStep.current?.()} />
+    </ButtonRow>
   );
 }
 
 /** What stays in place from step to step. */
 export function WizardFrame({wizard, children}: {wizard: Wizard; children: ReactNode}) {
   const {t} = useTranslation();
-  const {step, arrival, saveState, back, submitStep} = wizard;
-  const goOn = () => submitStep.current?.();
-  const forward = arrival === 'inOrder' ? t('common.next') : t('common.done');
+  const {step, saveState} = wizard;
   return (
     <Screen
       title={t('onboarding.title')}
@@ -54,16 +53,7 @@ export function WizardFrame({wizard, children}: {wizard: Wizard; children: React
         )
       }
       summary={<StepBar step={step} />}
-      footer={
-        <ButtonRow>
-          {back && <Button grow variant="outline" label={t('common.back')} onPress={back} />}
-          {step === 'placement' ? (
-            <SubmitButton onPress={goOn} />
-          ) : (
-            <Button grow label={forward} onPress={goOn} />
-          )}
-        </ButtonRow>
-      }>
+      footer={<StepButtons wizard={wizard} />}>
       {children}
     </Screen>
   );

@@ -13,12 +13,14 @@ import {firstFaultyStep, submissionOf} from '@field/offline/onboarding/submissio
 import type {Outcome, Store} from '@field/offline/store/store';
 import {useStore} from '../../../components/context/storeHooks';
 import {useBranch, useToday} from '../../../components/context/workspace';
+import {pinWhenFound} from '../../../components/position/pinSearch';
+import {usePositionAtHand} from '../../../components/position/usePositionAtHand';
 import {toast} from '../../../components/toast/toast';
 import type {Action} from '../../../components/useAction';
-import {usePositionAtHand} from '../../../components/usePositionAtHand';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteParams} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
+import {useDraftPin} from './useDraftPin';
 
 /** `edit` comes from the recap and returns to it; `fault` also shows the step's errors at once. */
 type Arrival = 'inOrder' | 'edit' | 'fault';
@@ -51,7 +53,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
       }),
   );
   const [place, setPlace] = useState({step: keeper.draft.step, arrival: 'inOrder' as Arrival});
-  const positionAtHand = usePositionAtHand();
+  const [position, pinSearch] = [usePositionAtHand(), useDraftPin(keeper)];
   const submitStep = useRef<Action>(null);
   const isFinished = useRef(false);
   const index = STEPS.indexOf(place.step);
@@ -60,6 +62,8 @@ export function useWizard(params: RouteParams['Onboarding']) {
   useEffect(() => {
     if (saveState === 'failed') toast.error(t('problems.saveFailed'));
   }, [saveState, t]);
+
+  useEffect(() => () => void keeper.dropIfBlank(), [keeper]);
 
   function goTo(step: StepName, arrival: Arrival = 'inOrder') {
     keeper.moveTo(step);
@@ -79,13 +83,15 @@ export function useWizard(params: RouteParams['Onboarding']) {
     if (!store.localTables.get(draftTable, draft.id)) {
       return {ok: false, problems: [{code: 'saveFailed'}]};
     }
-    const visit = {at: store.now(), position: positionAtHand()};
+    const visit = {at: store.now(), position: position.fix};
     const parts = submissionOf(draft, setting, visit, store.newIds());
-    const outcome = await store.save(parts);
+    const outcome = position.followSave(await store.save(parts));
     const client = outcome.ok && store.book.get('client', outcome.recordIds[0]);
     if (client) {
       isFinished.current = true;
       stack.replace('Client', {clientId: client.id, isNew: true});
+      if (pinSearch.coming)
+        void pinWhenFound(pinSearch.coming, store, client.id, outcome.recordIds);
     }
     return outcome;
   }
@@ -93,6 +99,7 @@ export function useWizard(params: RouteParams['Onboarding']) {
   return {
     ...place,
     keeper,
+    pinSearch,
     /** Checks the shown step's form, and goes on if it is sound. */
     submitStep,
     isFinished,

@@ -6,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
 import {SwitchField} from '../../../components/form/choiceFields';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {pinWhenFound, usePinSearch} from '../../../components/position/pinSearch';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {AddressFields} from '../clientForms/AddressFields';
@@ -21,6 +22,7 @@ export function EditAddressScreen({route}: ScreenProps<'EditAddress'>) {
   const store = useStore();
   const opened = useOpened('address', addressId);
   const [newId] = useState(() => store.newIds()());
+  const pinSearch = usePinSearch();
   const hasBusiness = addressesOf(store.book, clientId).some(({type}) => type === 'business');
   const form = useSchemaForm(schema, {
     address: opened
@@ -38,9 +40,10 @@ export function EditAddressScreen({route}: ScreenProps<'EditAddress'>) {
             ? revision('address', opened.id, {...address, isPrimary}, {opened})
             : creation('address', newId, {...address, isPrimary, clientId}),
         )
-      }>
+      }
+      onSaved={ids => pinSearch.coming && pinWhenFound(pinSearch.coming, store, clientId, ids)}>
       <Card>
-        <AddressFields path="address" />
+        <AddressFields path="address" pinSearch={pinSearch} />
       </Card>
       {!opened?.isPrimary && (
         <Card dense>

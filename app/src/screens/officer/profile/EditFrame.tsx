@@ -14,6 +14,7 @@ type Props<Typed extends FieldValues, Clean> = {
   title: string;
   form: SchemaForm<Typed, Clean>;
   onSave(values: Clean, save: SaveEdit): Promise<Outcome>;
+  onSaved?(recordIds: string[]): unknown;
   children: ReactNode;
 };
 
@@ -27,6 +28,7 @@ export function EditFrame<Typed extends FieldValues, Clean>(props: Props<Typed, 
     const outcome = await onSave(values, save);
     if (!outcome.ok) return form.showProblems(outcome.problems);
     toast.success(t('common.saved'));
+    props.onSaved?.(outcome.recordIds);
     leave();
   });
   return (

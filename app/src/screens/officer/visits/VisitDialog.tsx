@@ -1,4 +1,3 @@
-import {useEffect, useRef, useState} from 'react';
 import {z} from 'zod';
 import {noteField} from '@field/core/records/fields';
 import {type Visit, VISIT_PURPOSES, visitSchema} from '@field/core/paths/visit';
@@ -8,51 +7,31 @@ import {useStore} from '../../../components/context/storeHooks';
 import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
+import {usePositionAtHand} from '../../../components/position/usePositionAtHand';
 import {IconLine} from '../../../components/rows';
 import {toast} from '../../../components/toast/toast';
-import {currentPosition} from '../../../device/location';
-import type {PositionOutcome} from '../../../device/location.types';
-import {nullAfter} from '../../../device/nullAfter';
 import {useTranslation} from '../../../locales/useTranslation';
-
-/** How long Save waits for a position that has not come yet. */
-const LAST_CHANCE_MS = 3000;
 
 const schema = z.object({purpose: visitSchema.shape.purpose, note: blankOr(noteField)});
 
 export type VisitTarget = {clientId: string} | {centerId: string};
 
-/** Looks for a position while the officer types. The lack of one never blocks the visit. */
+/** Looks for a position while the officer types. Save never waits for it. */
 export function VisitDialog({target, onClose}: {target: VisitTarget; onClose(): void}) {
   const {t} = useTranslation();
   const store = useStore();
-  const search = useRef<Promise<PositionOutcome>>(undefined);
-  const [position, setPosition] = useState<PositionOutcome>();
-  useEffect(() => {
-    search.current = currentPosition({ask: true});
-    void search.current.then(setPosition);
-  }, []);
+  const position = usePositionAtHand({ask: true, deadlineMs: 10_000});
 
   async function save(fields: Pick<Visit, 'purpose' | 'note'>) {
-    const found = search.current && (await nullAfter(LAST_CHANCE_MS, search.current));
-    const visit = {
-      ...fields,
-      ...target,
-      ...(found?.kind === 'located' && found.fix),
-      at: store.now(),
-    };
+    const visit = {...fields, ...target, ...position.fix, at: store.now()};
     const outcome = await store.save(newId => [creation('visit', newId(), visit)]);
     if (outcome.ok) toast.success(t('visits.recorded'));
-    return outcome;
+    return position.followSave(outcome);
   }
 
-  function positionText() {
-    if (!position) return t('visits.position.finding');
-    if (position.kind === 'located') {
-      return t('visits.position.located', {meters: Math.round(position.fix.accuracyM)});
-    }
-    return t(position.kind === 'noSignal' ? 'visits.position.noSignal' : 'visits.position.off');
-  }
+  const positionText = position.fix
+    ? t('visits.position.located', {meters: Math.round(position.fix.accuracyM)})
+    : t(position.outcome ? 'visits.position.off' : 'visits.position.finding');
 
   return (
     <FormDialog
@@ -69,7 +48,7 @@ export function VisitDialog({target, onClose}: {target: VisitTarget; onClose(): 
         required
       />
       <TextField name="note" label={t('visits.note')} multiline />
-      <IconLine icon="crosshairs-gps" text={positionText()} />
+      <IconLine icon="crosshairs-gps" text={positionText} />
     </FormDialog>
   );
 }
