@@ -18,7 +18,7 @@ test('a client scanned offline takes no keys but those of her phone and number',
   await phone.tap('New client');
   await phone.tap('Scan the card');
   await choosePictureOf(phone, denseSecureCode());
-  await phone.see('Filled in from the card');
+  await phone.see('Card read');
   await phone.field('Phone').pressSequentially(PHONE);
   await next(phone, 2);
   await phone.see('ends in 7058');

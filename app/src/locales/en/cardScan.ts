@@ -6,7 +6,7 @@ export const cardScan = {
   noCamera: 'You can close this and type the details.',
   noCode: 'No QR code was found in this picture. Try a sharper one.',
   unusable: 'This code has no card details or number. Try the card’s other code, or type them.',
-  filled: {title: 'Filled in from the card', detail: 'Check each step with the client.'},
+  filled: {title: 'Card read', detail: 'Check each step.'},
   replace: {
     title: 'Use the card of {{name}}?',
     detail: 'It replaces the name, age and address that are entered here.',

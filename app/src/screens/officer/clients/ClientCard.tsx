@@ -41,6 +41,7 @@ export const ClientCard = memo(({client, onPress}: {client: Client; onPress?(): 
   const [formats, stack] = [useFormats(), useStack()];
   const photo = useDocumentUri(client.photoDocId);
   const places = [useRecord('center', client.centerId), useRecord('group', client.groupId)];
+  const relative = relativeText(client);
   const phone = client.phone ? formats.phone(client.phone) : t('clients.noPhone');
   return (
     <Touchable
@@ -49,17 +50,14 @@ export const ClientCard = memo(({client, onPress}: {client: Client; onPress?(): 
       <Card style={styles.card}>
         <Avatar name={client.displayName} uri={photo} />
         <Column grow gap="none">
-          <Row gap="sm">
-            <Text variant="strong" numberOfLines={1}>
-              {client.displayName}
-            </Text>
-            {!!client.relativeName && (
-              <Text variant="detail" numberOfLines={1} style={styles.relative}>
-                {relativeText(client)}
-              </Text>
-            )}
-          </Row>
-          <IconLine singleLine icon="phone" text={phone} />
+          <Text variant="strong" numberOfLines={1}>
+            {client.displayName}
+          </Text>
+          <IconLine
+            singleLine
+            icon={relative ? 'account-multiple' : 'phone'}
+            text={relative ?? phone}
+          />
           <IconLine
             singleLine
             icon="map-marker"
@@ -79,6 +77,5 @@ export const ClientCard = memo(({client, onPress}: {client: Client; onPress?(): 
 const styles = StyleSheet.create({
   fill: {flexGrow: 1},
   card: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md},
-  relative: {flex: 1},
   standing: {marginTop: space.xs},
 });

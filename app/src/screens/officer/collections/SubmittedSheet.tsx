@@ -93,7 +93,11 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
     return differs && row === posted.at(-1) ? sumCash(own) : undefined;
   }
 
-  function postedRow(row: CollectionEntry, name: string = t('collections.formerClient')) {
+  function postedRow(
+    row: CollectionEntry,
+    name: string = t('collections.formerClient'),
+    relativeName?: string,
+  ) {
     const own = ownCashUnder(row);
     const dismissal = dismissals.find(({entryId}) => entryId === row.id);
     const notes = [
@@ -112,6 +116,7 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
       <RowLayout
         key={row.id}
         name={name}
+        relativeName={relativeName}
         asked={row}
         figures={row}
         attendance={
@@ -144,7 +149,7 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
           key={id}
           name={name}
           total={money(cashInHand(totalsOf(rows.map(({row}) => row))))}>
-          {rows.map(each => postedRow(each.row, each.name))}
+          {rows.map(each => postedRow(each.row, each.name, each.relativeName))}
         </GroupCard>
       ))}
     </>
