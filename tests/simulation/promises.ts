@@ -87,9 +87,22 @@ export async function checkPushReply(world: World, person: Person, changes: any[
 function checkBalances(book: Book, where: string) {
   const total = (index: any, id: string, field: string) =>
     sumAmounts(book.find('ledgerLine', index, id).map((line: any) => line[field] ?? 0));
-  for (const {id, outstanding} of book.all('loanAccount')) {
-    const difference = sumAmounts([outstanding, total('loanAccountId', id, 'loanAmount')]);
+  for (const {id, outstanding, recovered = 0, waived = 0, writtenOff = 0} of book.all(
+    'loanAccount',
+  )) {
+    const difference = sumAmounts([
+      outstanding,
+      -recovered,
+      total('loanAccountId', id, 'loanAmount'),
+    ]);
     assert(difference === 0, `Exactly once: a loan differs from its ledger ${where}`);
+    const relief = book
+      .find('ledgerLine', 'loanAccountId', id)
+      .filter(({kind, reversesKind = kind}) => ['waiver', 'writeOff'].includes(reversesKind));
+    assert(
+      sumAmounts([-waived, -writtenOff, ...relief.map(line => line.loanAmount)]) === 0,
+      `Exactly once: waivers and write-offs differ from their ledger ${where}`,
+    );
   }
   for (const {id, balance} of book.all('savingsAccount')) {
     const saved = total('savingsAccountId', id, 'savingsAmount');
@@ -140,6 +153,11 @@ function breachesIn(book: Book): string[] {
     demand(entity, `Each ${entity} is unique`, record => !book.rivalOf(entity, record));
   }
   demand('loanAccount', 'No loan is overpaid', loan => !(loan.outstanding < 0));
+  demand(
+    'loanAccount',
+    'A written-off loan stays closed',
+    loan => !loan.writtenOff || loan.status === 'closed',
+  );
   demand('savingsAccount', 'No savings are overdrawn', account => account.balance >= 0);
   demand('collectionSheet', 'A sheet sums its rows', ({id, collectedTotal}) => {
     const rows = book.find('collectionEntry', 'sheetId', id);

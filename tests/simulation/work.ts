@@ -1,3 +1,4 @@
+import {payableOn} from '@field/core/lending/balances';
 import type {Book} from '@field/core/records/book';
 import {holdsCash} from '@field/core/review/heldChanges';
 import type {Random} from '@field/core/testing/random';
@@ -173,6 +174,18 @@ export const decideCash = on(
   item => item.status === 'open' && holdsCash(item),
 );
 
+const postOnLoan = (kind: any, amountOf: (loan: any, desk: Desk) => number | undefined) =>
+  on('loanAccount', (loan, desk) => [
+    creation('ledgerLine', desk.newId(), {
+      clientId: loan.clientId,
+      kind,
+      loanAccountId: loan.id,
+      loanAmount: amountOf(loan, desk),
+      date: desk.today,
+      reason: 'Settled',
+    }),
+  ]);
+
 export const ADMIN_TASKS: Task[] = [
   ...CALENDAR_TASKS,
   declareHoliday,
@@ -210,16 +223,11 @@ export const ADMIN_TASKS: Task[] = [
       date: today,
     }),
   ]),
-  on('loanAccount', ({id, clientId, outstanding}, {newId, today}) => [
-    creation('ledgerLine', newId(), {
-      clientId,
-      kind: 'payment',
-      loanAccountId: id,
-      loanAmount: outstanding,
-      date: today,
-      reason: 'Paid off',
-    }),
-  ]),
+  postOnLoan('payment', payableOn),
+  postOnLoan('waiver', () => 30),
+  postOnLoan('writeOff', ({outstanding}, {random}) =>
+    random.chance(0.5) ? outstanding : undefined,
+  ),
   on('center', ({id, closed}) => [revision('center', id, {closed: closed ? null : true})]),
 ];
 
