@@ -12,6 +12,7 @@ const DESK = {width: 1280, height: 800};
 
 /** The stops that the README and the guides show. */
 const IN_DOCS = new Set([
+  ...['import-columns', 'import-preview'],
   ...['home', 'onboarding', 'profile', 'center', 'sheet', 'sync', 'path', 'overdue', 'receipt'],
   ...['officer', 'center-form', 'application', 'reviews', 'totals'],
 ]);

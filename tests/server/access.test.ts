@@ -71,6 +71,12 @@ const manage = (action: string): [object, Request] => [
   ({server}) => [`/officers/${server.colleague.id}/${action}`],
 ];
 
+function registerForm() {
+  const form = new FormData();
+  form.append('file', new Blob(['Member no.,Name\n17,Gita Devi']));
+  return form;
+}
+
 /** Whom each route refuses, beside those with no session, and a request that the branch may make. */
 const ROUTES: Record<string, [refused: object, request: Request]> = {
   'POST /sync/push': [{}, () => ['/sync/push', {changes: []}]],
@@ -113,6 +119,11 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
   ],
   'GET /documents/{fileKey}': [OF_A_CENTER, ({fileKey}) => [`/documents/${fileKey}`]],
   'DELETE /documents/{fileKey}': [OF_A_CENTER, ({fileKey}) => [`/documents/${fileKey}`]],
+  'POST /register/preview': [ADMIN, () => ['/register/preview', registerForm()]],
+  'POST /register/import': [ADMIN, () => ['/register/import', registerForm()]],
+  'POST /register/problems': [ADMIN, () => ['/register/problems', registerForm()]],
+  'GET /register/size': [ADMIN, () => ['/register/size']],
+  'GET /register/export': [ADMIN, () => ['/register/export?format=csv&wholeIds=true']],
   'GET /officers': [ADMIN, () => ['/officers']],
   'POST /officers': [ADMIN, () => ['/officers', {name: 'Uma', username: 'uma'}]],
   'GET /phones': [ADMIN, () => ['/phones']],

@@ -38,3 +38,4 @@ export {recovery} from './en/recovery';
 export {settings} from './en/settings';
 export {groupMoves, holidays, meetings} from './en/meetings';
 export {cashToday, handover, overdue, payment, receipt} from './en/cashDay';
+export {register} from './en/register';

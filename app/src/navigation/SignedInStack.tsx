@@ -24,6 +24,8 @@ import {LoanApplicationsScreen} from '../screens/admin/loanApplications/LoanAppl
 import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
 import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
 import {RecoveryScreen} from '../screens/admin/recovery/RecoveryScreen';
+import {ExportScreen} from '../screens/admin/register/ExportScreen';
+import {ImportScreen} from '../screens/admin/register/ImportScreen';
 import {ReviewListScreen} from '../screens/admin/reviews/ReviewListScreen';
 import {SettingsScreen} from '../screens/admin/settings/SettingsScreen';
 import {TotalsScreen} from '../screens/admin/totals/TotalsScreen';
@@ -110,6 +112,8 @@ export type RouteParams = {
   Handover: undefined;
   OfficerCash: {officerId: string};
   FindReceipt: undefined;
+  Import: undefined;
+  Export: undefined;
   Recovery: undefined;
   Settings: undefined;
 };
@@ -182,6 +186,8 @@ export function SignedInStack() {
               <Stack.Screen name="Handover" component={HandoverScreen} />
               <Stack.Screen name="OfficerCash" component={OfficerCashScreen} />
               <Stack.Screen name="FindReceipt" component={FindReceiptScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="Export" component={ExportScreen} />
               <Stack.Screen name="Recovery" component={RecoveryScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>

@@ -50,6 +50,8 @@ export const clientSchema = z.object({
   ...clientTexts.shape,
   status: z.enum(CLIENT_STATUSES).default('pending'),
   closeReason: lineField.optional(),
+  /** For a client who comes from an earlier register. The age limits hold on this day. */
+  joinedOn: dateField.optional(),
   centerId: idField,
   groupId: idField.optional(),
   photoDocId: idField.optional(),
@@ -126,11 +128,19 @@ function checkPlacement(record: Client, book: Book): Problem | undefined {
   return isInOwnCenter ? undefined : {code: 'groupOfOtherCenter', field: 'groupId'};
 }
 
+const checkJoining = ({joinedOn}: Client, {actor, today}: Context): Problem | undefined =>
+  actor.role === 'admin'
+    ? checkNotFuture(joinedOn, today, 'joinedOn')
+    : {code: 'forbidden', field: 'joinedOn'};
+
 function check(step: Step<Client>, context: Context): Problem | undefined {
   const {book, today} = context;
   const {before, record, sets} = step;
   return (
-    (sets('dateOfBirth') ? checkAge(record.dateOfBirth, today) : undefined) ??
+    (sets('joinedOn') ? checkJoining(record, context) : undefined) ??
+    (sets('dateOfBirth', 'joinedOn')
+      ? checkAge(record.dateOfBirth, record.joinedOn ?? today)
+      : undefined) ??
     (sets('memberNumber') ? checkMemberNumber(record, book) : undefined) ??
     (sets('status', 'closeReason') ? checkStatus(step, context) : undefined) ??
     (sets('centerId', 'groupId', 'status') ? checkPlacement(record, book) : undefined) ??

@@ -90,7 +90,7 @@ function clientCells(client: Client, {book, today, onboardingDays}: RegisterSett
     dateOfBirth: dateCell(dateOfBirth),
     age: ageOn(dateOfBirth, today),
     birthDateEstimated: client.birthDateEstimated ? 'Yes' : undefined,
-    joinedOn: dateCell(onboardingDays.get(id)),
+    joinedOn: dateCell(client.joinedOn ?? onboardingDays.get(id)),
     status: capitalized(client.status),
     group: book.get('group', client.groupId)?.name,
   };

@@ -5,6 +5,7 @@ import {officerRoutes} from './officers';
 import {ownPasswordRoutes} from './ownPassword';
 import {phoneRoutes} from './phones';
 import {recoveryRoutes} from './recovery';
+import {registerRoutes} from './register';
 import {reportRoutes} from './reports';
 import type {Routes} from './routes';
 import {storeKeyRoutes} from './storeKeys';
@@ -26,6 +27,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   historyRoutes,
   documentRoutes,
   trackRoutes,
+  registerRoutes,
   reportRoutes,
   cashRoutes,
 ];

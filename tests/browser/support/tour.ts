@@ -11,6 +11,7 @@ import {OFFICER_LEGS} from './tourOfficer';
 import {OUTAGE_LEGS} from './tourOutages';
 import {PHONE_LEGS} from './tourPhones';
 import {REFUSAL_LEGS} from './tourRefusals';
+import {REGISTER_LEGS} from './tourRegister';
 import {SIGN_IN_LEGS} from './tourSignIn';
 import {STORAGE_LEGS} from './tourStorage';
 import {TROUBLE_LEGS} from './tourTrouble';
@@ -35,6 +36,7 @@ export type Leg = {
 export const TOUR: Leg[] = [
   ...OFFICER_LEGS,
   ...ADMIN_LEGS,
+  ...REGISTER_LEGS,
   ...CASH_LEGS,
   ...LOAN_LEGS,
   ...CALENDAR_LEGS,

@@ -36,7 +36,7 @@ export const centers = {
     officer: 'Add an officer',
     officerDetail: 'Each signs in with a one-time password from you.',
     center: 'Add a center',
-    centerDetail: 'Give it a meeting day and an officer. Clients come next.',
+    centerDetail: 'Start here if the branch has no register yet.',
   },
   week: {
     title: 'Week view',

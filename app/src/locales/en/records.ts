@@ -90,6 +90,7 @@ export const records = {
     isBranchCash: 'Paid to the branch',
     isDependent: 'Dependent',
     isPrimary: 'Primary',
+    joinedOn: 'Joined on',
     kind: 'Kind',
     label: 'Kind of card',
     landmark: 'Landmark',

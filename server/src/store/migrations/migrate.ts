@@ -36,6 +36,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '015-cash': createCashBook,
   '017-report-indexes': indexForReports,
   '018-upgrade-secrets': createUpgradeSecrets,
+  '016-joined-on': addColumns({client: {joinedOn: 'text'}}),
   '019-phones': describePhones,
   '010-branch-settings': addEntity('branchSettings', {
     requiresPin: 'flag',

@@ -12,6 +12,7 @@ import {Section} from '../../../components/Section';
 import {HomeTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {BranchSetUp} from '../../admin/register/BranchSetUp';
 import {dotted, nextSlotText} from './meetingText';
 import {useListedCenters} from './useListedCenters';
 
@@ -91,30 +92,5 @@ function CenterRow({listed}: {listed: ListedCenter}) {
       }
       onPress={() => stack.navigate('Center', {centerId: center.id})}
     />
-  );
-}
-
-function BranchSetUp() {
-  const {t} = useTranslation();
-  const stack = useStack();
-  const hasOfficer = useRecords('officer').some(({role, active}) => role === 'officer' && active);
-  return (
-    <Section title={t('centers.setUp.title')}>
-      <Card divided>
-        <ListRow
-          icon={hasOfficer ? 'check-circle' : 'numeric-1-circle'}
-          iconTone={hasOfficer ? 'success' : 'primary'}
-          title={t('centers.setUp.officer')}
-          detail={t('centers.setUp.officerDetail')}
-          onPress={() => stack.navigate('Officers')}
-        />
-        <ListRow
-          icon="numeric-2-circle"
-          title={t('centers.setUp.center')}
-          detail={t('centers.setUp.centerDetail')}
-          onPress={() => stack.navigate('CenterForm', {})}
-        />
-      </Card>
-    </Section>
   );
 }

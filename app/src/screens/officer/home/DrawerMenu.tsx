@@ -93,6 +93,8 @@ export function DrawerMenu({current, onOpen}: Props) {
             icon="receipt-text"
             onPress={open('FindReceipt')}
           />
+          <Entry title={t('register.import.title')} icon="file-import" onPress={open('Import')} />
+          <Entry title={t('register.export.title')} icon="file-export" onPress={open('Export')} />
           <Entry title={t('settings.title')} icon="cog" onPress={open('Settings')} />
         </>
       )}
