@@ -63,7 +63,7 @@ export function Screen(props: Props) {
         <View style={[styles.white, styles.ruled]}>
           <Column
             gap="sm"
-            style={[column, styles.footer, {paddingBottom: Math.max(space.md, bottom)}]}>
+            style={[styles.column, styles.footer, {paddingBottom: Math.max(space.md, bottom)}]}>
             {footer}
           </Column>
         </View>

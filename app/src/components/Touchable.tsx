@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
-import {Pressable, StyleSheet, type ViewProps} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import {Pressable, StyleSheet, type View, type ViewProps} from 'react-native';
 import {TOUCH_TARGET} from './theme';
 import {useAction, type Action} from './useAction';
 
 type Props = Omit<ViewProps, 'children'> & {
+  ref?: Ref<View>;
   onPress: Action;
   disabled?: boolean;
   children: ReactNode | ((busy: boolean) => ReactNode);

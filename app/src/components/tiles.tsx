@@ -7,6 +7,7 @@ import {Text} from './Text';
 import {NARROW_TEXT_SCALE, space, type Tone} from './theme';
 import {Touchable} from './Touchable';
 import type {Action} from './useAction';
+import {useIsDesk} from './useIsDesk';
 import {useIsLargeText} from './useIsLargeText';
 
 type Figure = {label: string; value: string | number; tone?: Tone};
@@ -38,8 +39,9 @@ type HomeTileProps = Figure & {icon: IconName; onPress: Action};
 /** One of the two-column doors on Home. */
 export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTileProps) {
   const iconSize = useIsLargeText() ? 24 : 34;
+  const isDesk = useIsDesk();
   return (
-    <Touchable onPress={onPress} style={styles.door}>
+    <Touchable onPress={onPress} style={[styles.door, isDesk && styles.deskDoor]}>
       <Card style={styles.doorCard}>
         <Icon name={icon} size={iconSize} tone="primary" />
         <Column grow gap="none">
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   door: {flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch'},
+  deskDoor: {flexBasis: '22%'},
   doorCard: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: space.md},
 });

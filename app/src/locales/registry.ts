@@ -39,3 +39,4 @@ export {settings} from './en/settings';
 export {groupMoves, holidays, meetings} from './en/meetings';
 export {cashToday, handover, overdue, payment, receipt} from './en/cashDay';
 export {register} from './en/register';
+export {reports} from './en/reports';

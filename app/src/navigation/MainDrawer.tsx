@@ -3,6 +3,7 @@ import {
   type DrawerContentComponentProps,
   useDrawerStatus,
 } from '@react-navigation/drawer';
+import {CommonActions} from '@react-navigation/native';
 import {Platform, useWindowDimensions} from 'react-native';
 import {colors} from '../components/theme';
 import {useIsDesk} from '../components/useIsDesk';
@@ -19,7 +20,7 @@ function MenuInDrawer({navigation}: DrawerContentComponentProps) {
     <DrawerMenu
       onOpen={route => {
         navigation.closeDrawer();
-        navigation.navigate(route);
+        navigation.dispatch(CommonActions.navigate(route));
       }}
     />
   );
@@ -36,10 +37,11 @@ export function MainDrawer() {
       drawerContent={drawerContent}
       screenOptions={{
         headerShown: false,
-        drawerType: 'front',
-        swipeEnabled: !isDesk && Platform.OS !== 'web',
+        // At a desk `DeskFrame` has the menu, so this one is hidden, with no swipe or backdrop.
+        drawerType: isDesk ? 'permanent' : 'front',
         overlayColor: colors.backdrop,
         drawerStyle: {
+          display: isDesk ? 'none' : 'flex',
           // The drawer slides by this number, so a `maxWidth` would misplace it on a wide screen.
           width: Math.min(share * width, 340),
           borderTopRightRadius: 0,

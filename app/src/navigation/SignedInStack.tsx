@@ -8,6 +8,7 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import {useEffect} from 'react';
+import type {Period} from '@field/core/collections/totals';
 import {ConnectionBanner} from '../components/ConnectionBanner';
 import {useIsAdmin} from '../components/context/workspace';
 import {navigationTheme} from '../components/libraryThemes';
@@ -60,6 +61,11 @@ import {EditIdentifierScreen} from '../screens/officer/profile/EditIdentifierScr
 import {MoveClientScreen} from '../screens/officer/profile/MoveClientScreen';
 import {StuckChangeScreen} from '../screens/officer/sync/StuckChangeScreen';
 import {SyncScreen} from '../screens/officer/sync/SyncScreen';
+import {ArrearsScreen} from '../screens/reports/ArrearsScreen';
+import {DueTodayScreen} from '../screens/reports/DueTodayScreen';
+import {PortfolioScreen} from '../screens/reports/PortfolioScreen';
+import {SavingsHeldScreen} from '../screens/reports/SavingsHeldScreen';
+import type {Scope} from '../screens/reports/scope';
 import {deskLayout} from './DeskFrame';
 import {MainDrawer} from './MainDrawer';
 
@@ -82,7 +88,7 @@ export type RouteParams = {
   Center: {centerId: string};
   CenterForm: {centerId?: string};
   CenterCalendar: {centerId: string};
-  MissedMeetings: {centerId?: string};
+  MissedMeetings: {centerId?: string} | undefined;
   Group: {groupId: string};
   MoveGroups: {centerId: string; groupId?: string};
   LoanCard: {loanId: string};
@@ -108,7 +114,11 @@ export type RouteParams = {
   ProductForm: {productId?: string};
   LoanApplications: undefined;
   Reviews: undefined;
-  Totals: undefined;
+  Totals: Period | undefined;
+  Portfolio: Scope | undefined;
+  Arrears: Scope | undefined;
+  SavingsHeld: Scope | undefined;
+  DueToday: Scope | undefined;
   Handover: undefined;
   OfficerCash: {officerId: string};
   FindReceipt: undefined;
@@ -173,6 +183,8 @@ export function SignedInStack() {
           <Stack.Screen name="Sync" component={SyncScreen} />
           <Stack.Screen name="StuckChange" component={StuckChangeScreen} />
           <Stack.Screen name="Decisions" component={DecisionsScreen} />
+          <Stack.Screen name="Portfolio" component={PortfolioScreen} />
+          <Stack.Screen name="Arrears" component={ArrearsScreen} />
           {isAdmin && (
             <>
               <Stack.Screen name="Officers" component={OfficersScreen} />
@@ -182,6 +194,8 @@ export function SignedInStack() {
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
               <Stack.Screen name="LoanApplications" component={LoanApplicationsScreen} />
               <Stack.Screen name="Reviews" component={ReviewListScreen} />
+              <Stack.Screen name="SavingsHeld" component={SavingsHeldScreen} />
+              <Stack.Screen name="DueToday" component={DueTodayScreen} />
               <Stack.Screen name="Totals" component={TotalsScreen} />
               <Stack.Screen name="Handover" component={HandoverScreen} />
               <Stack.Screen name="OfficerCash" component={OfficerCashScreen} />

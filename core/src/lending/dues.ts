@@ -1,11 +1,9 @@
 import {meetingOn} from '../centers/calendar';
 import type {Book} from '../records/book';
-import {latenessIn} from './lateness';
 import type {LoanAccount} from './loanAccount';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 import {sheetOn} from '../collections/pastMeetings';
-import {activeSavingsOf} from './savings';
 import type {RunningLoan} from './schedule';
 import {loanDueAt, type UnpostedCash} from '../collections/sheetDues';
 
@@ -38,14 +36,4 @@ export function dueToday(
   if (!center || !meetingOn(book, center, today) || sheetOn(book, centerId, today)) return 0;
   const setting = {book, date: today, today, unsubmitted};
   return sumAmounts(loansAt(book, centerId).map(loan => loanDueAt(loan, setting).dueAmount));
-}
-
-export function centerFigures(book: Book, centerId: string, today: IsoDate) {
-  const loans = loansAt(book, centerId);
-  const savings = membersOf(book, centerId).flatMap(({id}) => activeSavingsOf(book, id));
-  return {
-    outstanding: sumAmounts(loans.map(loan => loan.outstanding)),
-    arrears: sumAmounts(loans.map(latenessIn(book, today)).map(({arrears}) => arrears)),
-    savings: sumAmounts(savings.map(account => account.balance)),
-  };
 }

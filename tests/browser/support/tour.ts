@@ -12,6 +12,7 @@ import {OUTAGE_LEGS} from './tourOutages';
 import {PHONE_LEGS} from './tourPhones';
 import {REFUSAL_LEGS} from './tourRefusals';
 import {REGISTER_LEGS} from './tourRegister';
+import {REPORT_LEGS} from './tourReports';
 import {SIGN_IN_LEGS} from './tourSignIn';
 import {STORAGE_LEGS} from './tourStorage';
 import {TROUBLE_LEGS} from './tourTrouble';
@@ -37,6 +38,7 @@ export const TOUR: Leg[] = [
   ...OFFICER_LEGS,
   ...ADMIN_LEGS,
   ...REGISTER_LEGS,
+  ...REPORT_LEGS,
   ...CASH_LEGS,
   ...LOAN_LEGS,
   ...CALENDAR_LEGS,

@@ -59,7 +59,7 @@ const lending: Leg = {
     [
       'totals',
       'Totals',
-      steps(dismiss, drawer('Collection totals'), chip('30 days'), see('repaid')),
+      steps(dismiss, drawer('Collection totals'), chip('30 days'), see('Repayments')),
     ],
     ['totals-empty', 'Totals', steps(chip('Today'), see('Nothing was collected'))],
     ['totals-period', 'Totals', chip('Other')],

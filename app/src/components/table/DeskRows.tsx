@@ -1,4 +1,5 @@
-import {type ReactNode, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useRef, useState} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from '../../locales/useTranslation';
 import {Card} from '../Card';
@@ -62,7 +63,17 @@ function BodyRow<Row>({
   columns,
   onOpen,
 }: Pick<RowsProps<Row>, 'columns' | 'onOpen'> & {row: Row}) {
-  const open = onOpen && (() => onOpen(row));
+  const [navigation, button] = [useNavigation(), useRef<View>(null)];
+
+  function openAndReturnFocus() {
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      button.current?.focus();
+    });
+    onOpen?.(row);
+  }
+
+  const open = onOpen && openAndReturnFocus;
   const cells = columns.map((column, index) => {
     const onPress = index === 0 ? open : undefined;
     const content = column.cell?.(row) ?? (
@@ -76,7 +87,7 @@ function BodyRow<Row>({
     return (
       <View key={column.title} role="cell" style={cellStyle(column)}>
         {onPress ? (
-          <Touchable onPress={onPress} style={styles.control}>
+          <Touchable ref={button} onPress={onPress} style={styles.control}>
             {content}
           </Touchable>
         ) : (

@@ -9,7 +9,7 @@ import {Touchable} from '../Touchable';
 import type {TableColumn} from './columns';
 import type {RowsProps} from './rowsProps';
 
-type Cell = Pick<TableColumn<unknown>, 'title' | 'isFigure' | 'onPhone'> & {
+type Cell = Pick<TableColumn<unknown>, 'title' | 'isFigure' | 'needsRoom' | 'onPhone'> & {
   text?: string;
   tone?: Tone;
 };
@@ -17,7 +17,7 @@ type Cell = Pick<TableColumn<unknown>, 'title' | 'isFigure' | 'onPhone'> & {
 function PhoneRow({cells: [first, ...others], onPress}: {cells: Cell[]; onPress?(): void}) {
   const {t} = useTranslation();
   const trailing = others.find(cell => cell.onPhone === 'trailing');
-  const details = others.filter(cell => cell.text && !cell.onPhone);
+  const details = others.filter(cell => cell.text && !cell.onPhone && !cell.needsRoom);
   const names = details.flatMap(cell => (cell.isFigure ? [] : cell.text)).join(' · ');
   const labelled = ({title, text = ''}: Cell) => t('common.labelled', {label: title, value: text});
   const content = (

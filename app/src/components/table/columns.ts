@@ -16,7 +16,7 @@ export type TableColumn<Row> = {
   isFigure?: boolean;
   /** Its share of the width; 1 by default. */
   share?: number;
-  /** Left out at a desk that is too narrow for every column. */
+  /** Left out on a phone, and at a desk that is too narrow for every column. */
   needsRoom?: boolean;
   /** Shown in a last row, for all pages together. */
   total?: string;

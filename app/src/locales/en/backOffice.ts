@@ -43,7 +43,7 @@ export const backOffice = {
     repayments: 'Repayments',
     savings: 'Savings',
     total: 'Total',
-    parts: '{{collected}} repaid\n{{savings}} saved',
+    column: {date: 'Day', officerId: 'Officer', centerId: 'Center'},
     note: 'Synced cash, less reversals. Cash in review counts once it is applied.',
     late: {
       title: 'Entered late',

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {Divider} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/rows';
@@ -12,7 +13,11 @@ export function WaitingRow({route, ...row}: Props) {
   return (
     <>
       <Divider />
-      <ListRow {...row} iconTone="warning" onPress={() => stack.navigate(route)} />
+      <ListRow
+        {...row}
+        iconTone="warning"
+        onPress={() => stack.dispatch(CommonActions.navigate(route))}
+      />
     </>
   );
 }

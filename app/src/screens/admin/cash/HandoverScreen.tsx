@@ -10,7 +10,10 @@ import {FigureLine} from '../../../components/FigureLine';
 import {whenText} from '../../../components/records/whenText';
 import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
+import {figureColumn} from '../../../components/table/columns';
+import {Table} from '../../../components/table/Table';
 import {Text} from '../../../components/Text';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {usePhoneSync} from './usePhoneSync';
@@ -19,7 +22,7 @@ import {usePhoneSync} from './usePhoneSync';
 export function HandoverScreen() {
   const {t} = useTranslation();
   const [{store, syncer}, formats, today] = [useWorkspace(), useFormats(), useToday()];
-  const [stack, syncOf] = [useStack(), usePhoneSync()];
+  const [stack, syncOf, isDesk] = [useStack(), usePhoneSync(), useIsDesk()];
   const officers = useBook(
     book =>
       book
@@ -38,6 +41,34 @@ export function HandoverScreen() {
   }
 
   const total = formats.money(sumAmounts(officers.map(each => each.inHand)));
+  if (isDesk && officers.length > 0) {
+    return (
+      <Screen wide title={t('handover.title')} onRefresh={syncer.syncNow}>
+        <Table<(typeof officers)[number]>
+          label={t('handover.title')}
+          rows={officers}
+          keyOf={({id}) => id}
+          onOpen={({id}) => stack.navigate('OfficerCash', {officerId: id})}
+          columns={[
+            {title: t('reports.officer'), text: ({name}) => name},
+            {
+              title: t('reports.cash.lastHandover'),
+              text: ({id}) => lastHandoverOf(id),
+              sortBy: ({id}) => handoversOf(store.book, id)[0]?.at ?? 0,
+              share: 1.5,
+            },
+            {
+              title: t('reports.phone'),
+              text: ({id}) => syncOf(id)?.text ?? '',
+              tone: ({id}) => (syncOf(id)?.isBehind ? 'warning' : undefined),
+              share: 2,
+            },
+            figureColumn(t('reports.cash.inHand'), ({inHand}) => inHand, formats.money, {total}),
+          ]}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('handover.title')}

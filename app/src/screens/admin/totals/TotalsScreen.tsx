@@ -11,16 +11,18 @@ import {
 import {cashInHand} from '@field/core/collections/sheet';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {ReadState} from '../../../components/api/ReadState';
-import {Card, Divider} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
-import {useFormats, useToday} from '../../../components/context/workspace';
+import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
-import {FigureLine} from '../../../components/FigureLine';
-import {ListRow} from '../../../components/rows';
+import {FigureCard, FigureCards} from '../../../components/FigureCard';
 import {Screen} from '../../../components/Screen';
+import {summedColumns} from '../../../components/table/columns';
+import {Table} from '../../../components/table/Table';
 import {Text} from '../../../components/Text';
 import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
+import type {ScreenProps} from '../../../navigation/SignedInStack';
+import {useFigureFormats} from '../../reports/useFigureFormats';
 import {EnteredLate} from './EnteredLate';
 import {lastDays, PeriodPicker} from './PeriodPicker';
 
@@ -33,7 +35,7 @@ type Props = {
 
 function Totals({totals, period, grouping, onGroup}: Props) {
   const {t} = useTranslation();
-  const [{money, date}, {book}] = [useFormats(), useStore()];
+  const [{money, cardMoney, date}, {book}] = [useFigureFormats(), useStore()];
   if (totals.length === 0) {
     return (
       <EmptyState
@@ -43,6 +45,8 @@ function Totals({totals, period, grouping, onGroup}: Props) {
       />
     );
   }
+  const groups = totalsBy(totals, grouping);
+  const summed = summedColumns(groups, money);
   const all = addUp(totals);
   const nameOf = (key: string) =>
     grouping === 'date'
@@ -50,51 +54,57 @@ function Totals({totals, period, grouping, onGroup}: Props) {
       : (book.get(grouping === 'officerId' ? 'officer' : 'center', key)?.name ?? key);
   return (
     <>
-      <Card>
-        <Text variant="strong">
-          {t('backOffice.totals.range', {from: date(period.from), to: date(period.to)})}
-        </Text>
-        <FigureLine label={t('backOffice.totals.repayments')} value={money(all.collectedTotal)} />
-        <FigureLine label={t('backOffice.totals.savings')} value={money(all.savingsTotal)} />
-        <Divider />
-        <FigureLine
-          isTotal
+      <Text variant="heading">
+        {t('backOffice.totals.range', {from: date(period.from), to: date(period.to)})}
+      </Text>
+      <FigureCards>
+        <FigureCard
+          label={t('backOffice.totals.repayments')}
+          value={cardMoney(all.collectedTotal)}
+        />
+        <FigureCard label={t('backOffice.totals.savings')} value={cardMoney(all.savingsTotal)} />
+        <FigureCard
           tone="success"
           label={t('backOffice.totals.total')}
           value={money(cashInHand(all))}
         />
-        <Text variant="detail">{t('backOffice.totals.note')}</Text>
-      </Card>
+      </FigureCards>
+      <Text variant="detail">{t('backOffice.totals.note')}</Text>
       <RadioChips
         label={t('backOffice.totals.groupBy')}
         options={GROUPINGS.map(value => ({value, label: t(`backOffice.totals.by.${value}`)}))}
         value={grouping}
         onChange={onGroup}
       />
-      <Card divided>
-        {totalsBy(totals, grouping).map(group => (
-          <ListRow
-            key={group.key}
-            title={nameOf(group.key)}
-            detail={t('backOffice.totals.parts', {
-              collected: money(group.collectedTotal),
-              savings: money(group.savingsTotal),
-            })}
-            trailing={<Text variant="strong">{money(cashInHand(group))}</Text>}
-          />
-        ))}
-      </Card>
+      <Table
+        label={t('backOffice.totals.title')}
+        subject={grouping}
+        rows={groups}
+        keyOf={({key}) => key}
+        columns={[
+          {
+            title: t(`backOffice.totals.column.${grouping}`),
+            text: ({key}) => nameOf(key),
+            sortBy: grouping === 'date' ? ({key}) => key : undefined,
+          },
+          summed(t('backOffice.totals.repayments'), group => group.collectedTotal),
+          summed(t('backOffice.totals.savings'), group => group.savingsTotal),
+          summed(t('backOffice.totals.total'), cashInHand, {onPhone: 'trailing'}),
+        ]}
+      />
     </>
   );
 }
 
-export function TotalsScreen() {
+export function TotalsScreen({route}: ScreenProps<'Totals'>) {
   const {t} = useTranslation();
-  const [period, setPeriod] = useState(lastDays(7, useToday()));
+  const today = useToday();
+  const [period, setPeriod] = useState(route.params ?? lastDays(7, today));
   const [grouping, setGrouping] = useState<Grouping>('date');
   const read = useOnlineRead<CollectionReport>('/reports/collections', period);
   return (
     <Screen
+      wide
       title={t('backOffice.totals.title')}
       toolbar={<PeriodPicker period={period} onChange={setPeriod} />}
       onRefresh={() => read.refetch()}>

@@ -1,6 +1,7 @@
 import {calendarOf, nextMeetingOf} from '@field/core/centers/calendar';
 import {centerRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/centers/center';
+import {centerStanding} from '@field/core/reports/portfolio';
 import {BelowFold} from '../../../components/BelowFold';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -23,6 +24,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
+import {CenterStanding} from '../../reports/CenterStanding';
 import {CenterMoneyTiles} from '../collections/CenterMoneyTiles';
 import {CenterSheetButton} from '../collections/CenterSheetButton';
 import {CenterGroups} from '../groups/CenterGroups';
@@ -49,6 +51,8 @@ function CenterDetail({center}: {center: Center}) {
   const [stack, isAdmin, {syncer}] = [useStack(), useIsAdmin(), useWorkspace()];
   const centerId = center.id;
   const roster = useBook(book => centerRoster(book, centerId), [centerId]);
+  const today = useToday();
+  const standing = useBook(book => centerStanding(book, center, today), [center, today]);
   const {close} = useClosing(center);
 
   const actions = (
@@ -91,9 +95,10 @@ function CenterDetail({center}: {center: Center}) {
       <CenterNotices center={center} />
       <MissedMeetingsNotice centerId={centerId} />
       <NextMeeting center={center} />
-      <CenterMoneyTiles centerId={centerId} />
+      <CenterMoneyTiles standing={standing} />
       <CenterPlace center={center} />
       <BelowFold>
+        <CenterStanding center={center} standing={standing} />
         <CenterGroups center={center} groups={roster.groups} />
         <CenterMembers center={center} roster={roster} />
         <RecentMeetings center={center} count={RECENT_MEETINGS} />

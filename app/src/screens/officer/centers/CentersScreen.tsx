@@ -8,11 +8,14 @@ import {useFormats, useIsAdmin, useWorkspace} from '../../../components/context/
 import {EmptyRecords} from '../../../components/EmptyRecords';
 import {FilterChip} from '../../../components/FilterChip';
 import {List} from '../../../components/List';
+import {Page} from '../../../components/Page';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {CenterCard} from './CenterCard';
+import {CenterTable} from './CenterTable';
 import {WEEKDAYS} from './meetingText';
 import {useListedCenters} from './useListedCenters';
 import {WeekAtAGlance} from './WeekAtAGlance';
@@ -21,6 +24,7 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
   const {t} = useTranslation();
   const [formats, isAdmin, {syncer}] = [useFormats(), useIsAdmin(), useWorkspace()];
   const [listed, officers] = [useListedCenters(), useRecords('officer')];
+  const isDesk = useIsDesk();
   const [filter, setFilter] = useState<CenterFilter>({});
   const [showsWeek, setShowsWeek] = useState(false);
   const shown = useMemo(() => filterCenters(listed, filter), [listed, filter]);
@@ -86,6 +90,7 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
 
   return (
     <Screen
+      wide={!showsWeek}
       title={t('centers.title')}
       scroll={false}
       toolbar={listed.length > 0 && toolbar}
@@ -101,6 +106,10 @@ export function CentersScreen({navigation}: ScreenProps<'Centers'>) {
       }>
       {showsWeek && shown.length > 0 ? (
         <WeekAtAGlance listed={shown} />
+      ) : isDesk && shown.length > 0 ? (
+        <Page onRefresh={syncer.syncNow}>
+          <CenterTable listed={shown} subject={JSON.stringify(filter)} />
+        </Page>
       ) : (
         <List
           items={shown}

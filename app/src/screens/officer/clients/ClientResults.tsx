@@ -5,11 +5,14 @@ import {useWorkspace} from '../../../components/context/workspace';
 import {EmptyRecords} from '../../../components/EmptyRecords';
 import {Column} from '../../../components/layout';
 import {List} from '../../../components/List';
+import {Page} from '../../../components/Page';
 import {type Signal, useSignal} from '../../../components/signal';
 import {Text} from '../../../components/Text';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
 import {DraftCard} from '../onboarding/DraftCard';
 import {CLIENT_CARD_HEIGHT, ClientCard} from './ClientCard';
+import {ClientTable} from './ClientTable';
 import {UnregisteredCard} from './UnregisteredCard';
 import {type Filters, useClientList} from './useClientList';
 
@@ -29,7 +32,7 @@ type Props = {
 export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Props) {
   const {t} = useTranslation();
   const query = useSignal(typed);
-  const {syncer} = useWorkspace();
+  const [{syncer}, isDesk] = [useWorkspace(), useIsDesk()];
   const {clients, drafts, unregistered} = useClientList(query, filters);
   const hasUnfinished = drafts.length + unregistered.length > 0;
   const hasClients = useRecords('client').length > 0;
@@ -76,9 +79,18 @@ export function ClientResults({typed, filters, onFilter, onShowAll, onAdd}: Prop
     </Text>
   );
 
+  const subject = [query, centerId, groupId, status].join();
+  if (isDesk && clients.length > 0) {
+    return (
+      <Page onRefresh={syncer.syncNow}>
+        {hasUnfinished && unfinished}
+        <ClientTable {...{clients, subject}} />
+      </Page>
+    );
+  }
   return (
     <List
-      subject={[query, centerId, groupId, status].join()}
+      subject={subject}
       items={clients}
       keyOf={client => client.id}
       renderItem={cardOf}

@@ -42,6 +42,7 @@ export function ClientsScreen({navigation, route: {params}}: ScreenProps<'Client
 
   return (
     <Screen
+      wide
       title={t('clients.title')}
       scroll={false}
       actions={<IconButton icon="account-plus" label={t('home.newClient')} onPress={add} />}

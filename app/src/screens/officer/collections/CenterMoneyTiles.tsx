@@ -1,16 +1,12 @@
-import {centerFigures} from '@field/core/lending/dues';
-import {useBook} from '../../../components/context/storeHooks';
-import {useFormats, useToday} from '../../../components/context/workspace';
+import type {Standing} from '@field/core/reports/portfolio';
+import {useFormats} from '../../../components/context/workspace';
 import {StatRow, StatTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 
-export function CenterMoneyTiles({centerId}: {centerId: string}) {
+export function CenterMoneyTiles({standing}: {standing: Standing}) {
   const {t} = useTranslation();
-  const [{shortMoney}, today] = [useFormats(), useToday()];
-  const {outstanding, arrears, savings} = useBook(
-    book => centerFigures(book, centerId, today),
-    [centerId, today],
-  );
+  const {shortMoney} = useFormats();
+  const {outstanding, arrears, savings} = standing;
   return (
     <StatRow>
       <StatTile label={t('collections.outstanding')} value={shortMoney(outstanding)} />

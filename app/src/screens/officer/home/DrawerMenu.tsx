@@ -12,7 +12,7 @@ import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteWithoutParams} from '../../../navigation/SignedInStack';
 import {ChangePasswordDialog} from '../../signIn/ChangePasswordDialog';
-import {MenuEntry as Entry} from './MenuEntry';
+import {MenuEntry as Entry, MenuGap} from './MenuEntry';
 
 function ChangePasswordEntry() {
   const {t} = useTranslation();
@@ -56,7 +56,10 @@ export function DrawerMenu({current, onOpen}: Props) {
     await session.signOut();
   }
 
-  const open = (route: RouteWithoutParams) => () => onOpen(route);
+  const to = (route: RouteWithoutParams) => ({
+    isCurrent: route === current,
+    onPress: () => onOpen(route),
+  });
 
   return (
     <ScrollView contentContainerStyle={{paddingBottom: bottom}}>
@@ -71,35 +74,35 @@ export function DrawerMenu({current, onOpen}: Props) {
       </Row>
       {current && (
         <>
-          <Entry title={t('home.title')} icon="view-dashboard" onPress={open('Main')} />
-          <Entry title={t('clients.title')} icon="account-group" onPress={open('Clients')} />
-          <Entry title={t('centers.title')} icon="home-group" onPress={open('Centers')} />
+          <Entry title={t('home.title')} icon="view-dashboard" {...to('Main')} />
+          <Entry title={t('clients.title')} icon="account-group" {...to('Clients')} />
+          <Entry title={t('centers.title')} icon="home-group" {...to('Centers')} />
+          <MenuGap />
         </>
       )}
       {role === 'admin' && (
         <>
-          <Entry title={t('officers.title')} icon="account-tie" onPress={open('Officers')} />
-          <Entry title={t('holidays.title')} icon="calendar-star" onPress={open('Holidays')} />
           <Entry
             title={t('backOffice.applications.title')}
             icon="clipboard-check"
-            onPress={open('LoanApplications')}
+            {...to('LoanApplications')}
           />
-          <Entry title={t('reviews.title')} icon="inbox-arrow-down" onPress={open('Reviews')} />
-          <Entry title={t('backOffice.totals.title')} icon="chart-bar" onPress={open('Totals')} />
-          <Entry title={t('handover.title')} icon="wallet" onPress={open('Handover')} />
-          <Entry
-            title={t('receipt.find.title')}
-            icon="receipt-text"
-            onPress={open('FindReceipt')}
-          />
-          <Entry title={t('register.import.title')} icon="file-import" onPress={open('Import')} />
-          <Entry title={t('register.export.title')} icon="file-export" onPress={open('Export')} />
-          <Entry title={t('settings.title')} icon="cog" onPress={open('Settings')} />
+          <Entry title={t('reviews.title')} icon="inbox-arrow-down" {...to('Reviews')} />
+          <Entry title={t('reports.arrears.title')} icon="clock-alert" {...to('Arrears')} />
+          <Entry title={t('backOffice.totals.title')} icon="chart-bar" {...to('Totals')} />
+          <Entry title={t('handover.title')} icon="wallet" {...to('Handover')} />
+          <Entry title={t('receipt.find.title')} icon="receipt-text" {...to('FindReceipt')} />
+          <MenuGap />
+          <Entry title={t('officers.title')} icon="account-tie" {...to('Officers')} />
+          <Entry title={t('holidays.title')} icon="calendar-star" {...to('Holidays')} />
+          <Entry title={t('register.import.title')} icon="file-import" {...to('Import')} />
+          <Entry title={t('register.export.title')} icon="file-export" {...to('Export')} />
+          <Entry title={t('settings.title')} icon="cog" {...to('Settings')} />
+          <MenuGap />
         </>
       )}
       <ChangePasswordEntry />
-      <Entry title={t('about.title')} icon="information" onPress={open('About')} />
+      <Entry title={t('about.title')} icon="information" {...to('About')} />
       {hasPin && <Entry title={t('lock.lockNow')} icon="lock" onPress={pinLock.lock} />}
       <Entry title={t('signIn.signOut.label')} icon="logout" onPress={signOut} />
     </ScrollView>

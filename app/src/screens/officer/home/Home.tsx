@@ -18,9 +18,9 @@ import {Text} from '../../../components/Text';
 import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {LoansWaiting} from '../../admin/loanApplications/LoansWaiting';
+import {BranchOverview} from '../../admin/home/BranchOverview';
+import {MustUpdateNotice} from '../../admin/officers/MustUpdateNotice';
 import {RecoveryWaiting} from '../../admin/recovery/RecoveryWaiting';
-import {ReviewsWaiting} from '../../admin/reviews/ReviewsWaiting';
 import {ChangedTermsRows} from '../accounts/ChangedTerms';
 import {CashTile} from '../cash/CashTodayScreen';
 import {OverdueTile} from '../cash/OverdueScreen';
@@ -74,9 +74,15 @@ export function Home() {
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const name = callingName(useOwnName());
   const [isAdmin, isDesk] = [useIsAdmin(), useIsDesk()];
+  const newClient = {
+    icon: 'account-plus',
+    label: t('home.newClient'),
+    onPress: () => stack.navigate('Onboarding'),
+  } as const;
 
   return (
     <Screen
+      wide={isAdmin}
       title={t('common.appName')}
       leading={
         !isDesk && (
@@ -94,21 +100,18 @@ export function Home() {
             label={t('home.search')}
             onPress={() => stack.navigate('Clients', {focusSearch: true})}
           />
-          <IconButton
-            icon="account-circle"
-            label={t('home.account')}
-            onPress={() => stack.navigate('About')}
-          />
+          {isAdmin ? (
+            <IconButton {...newClient} />
+          ) : (
+            <IconButton
+              icon="account-circle"
+              label={t('home.account')}
+              onPress={() => stack.navigate('About')}
+            />
+          )}
         </>
       }
-      footer={
-        <Button
-          tone="success"
-          icon="account-plus"
-          label={t('home.newClient')}
-          onPress={() => stack.navigate('Onboarding')}
-        />
-      }
+      footer={!isAdmin && <Button tone="success" {...newClient} />}
       onRefresh={syncer.syncNow}>
       <Column gap="none">
         <Text variant="display">
@@ -120,13 +123,13 @@ export function Home() {
       <ClockQuestion />
       <DownloadProgress />
       <UnsubmittedSheets />
-      <MissedMeetingsNotice />
+      <MustUpdateNotice />
+      {isAdmin ? <BranchOverview /> : <MissedMeetingsNotice />}
       <Card dense>
         <SyncSummary onPress={() => stack.navigate('Sync')} />
         {isAdmin && <RecoveryWaiting />}
-        {isAdmin && <ReviewsWaiting />}
         <UnseenDecisions />
-        {isAdmin ? <LoansWaiting /> : <ChangedTermsRows />}
+        {!isAdmin && <ChangedTermsRows />}
         <DayToggle />
         <DayProgress />
       </Card>
@@ -135,7 +138,7 @@ export function Home() {
         <CentersTile />
         <SheetsTile />
         <CashTile />
-        <OverdueTile />
+        {!isAdmin && <OverdueTile />}
         <ProductsTile />
         <PathTile />
         <SyncTile />

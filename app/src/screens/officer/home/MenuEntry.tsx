@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {colors, radius, space} from '../../../components/theme';
@@ -21,6 +21,8 @@ export function MenuEntry({title, icon, isCurrent, onPress}: Props) {
   );
 }
 
+export const MenuGap = () => <View style={styles.gap} />;
+
 const styles = StyleSheet.create({
   entry: {
     flexDirection: 'row',
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
   },
+  gap: {height: 1, marginVertical: space.xs, backgroundColor: colors.divider},
   current: {backgroundColor: colors.primaryTint},
 });

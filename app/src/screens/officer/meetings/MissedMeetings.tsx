@@ -16,7 +16,7 @@ import {dotted} from '../centers/meetingText';
 import {keyOfEntry, MeetingRow} from './MeetingRow';
 
 /** Of one center or of all. A meeting whose sheet is open on this phone has a notice of its own. */
-function useMissedMeetings(centerId?: string) {
+export function useMissedMeetings(centerId?: string) {
   const [today, drafts] = [useToday(), useLocalTable(sheetDrafts)];
   const missed = useBook(
     book => {
@@ -66,7 +66,7 @@ const keyOfMissed = (missed: Missed) => `${missed.center.id} ${keyOfEntry(missed
 
 export function MissedMeetingsScreen({route: {params}}: ScreenProps<'MissedMeetings'>) {
   const {t} = useTranslation();
-  const missed = useMissedMeetings(params.centerId);
+  const missed = useMissedMeetings(params?.centerId);
   return (
     <Screen title={t('meetings.missed.title')} scroll={false}>
       <List
