@@ -22,6 +22,7 @@ import {officer} from './branch/officer';
 import type {AnyRecord, EntityName} from './records/record';
 import {reviewItem} from './review/reviewItem';
 import {savingsAccount} from './lending/savingsAccount';
+import {transferRequest} from './clients/transferRequest';
 import {visit} from './paths/visit';
 
 /** Parents come before their children. */
@@ -44,6 +45,7 @@ const entities = {
   collectionEntry,
   ledgerLine,
   visit,
+  transferRequest,
   reviewItem,
   cashEntry,
   cashHandover,

@@ -162,6 +162,7 @@ const OFFICER_MAY = {
   collectionEntry: ['create'],
   ledgerLine: ['create'],
   visit: ['create', 'update', 'delete'],
+  transferRequest: ['create'],
   reviewItem: [],
   cashEntry: [],
   cashHandover: [],

@@ -77,6 +77,18 @@ const STORIES = {
     await syncInTurn(admin, officer);
   },
 
+  async 'a duplicate is merged, and a late edit of her address is applied'() {
+    const {admin, officer} = branch;
+    await officer.save(...onboarding());
+    await syncInTurn(officer, admin);
+    await officer.save(revision('address', 'client-new-home', {landmark: 'Well'}));
+    await admin.save(revision('client', 'client-new', {mergedIntoId: ASHA}));
+    await syncInTurn(admin, officer, admin);
+    const [{id}] = admin.store.book.find('reviewItem', 'status', 'open');
+    await admin.save(revision('reviewItem', id, {status: 'applied', reason: 'Hers'}));
+    await syncInTurn(admin, officer);
+  },
+
   async "the administrator corrects the officer's phone number"() {
     const {admin, officer} = branch;
     await officer.save(revision('client', ASHA, {phone: '9876543210'}));

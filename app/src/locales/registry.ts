@@ -21,6 +21,7 @@ export {visits} from './en/visits';
 export {path} from './en/path';
 export {clientForms} from './en/clientForms';
 export {cardScan} from './en/cardScan';
+export {merge, transfers} from './en/duplicates';
 export {onboarding} from './en/onboarding';
 export {clients} from './en/clients';
 export {accounts} from './en/accounts';

@@ -22,6 +22,7 @@ import {FindReceiptScreen} from '../screens/admin/cash/FindReceiptScreen';
 import {HandoverScreen} from '../screens/admin/cash/HandoverScreen';
 import {OfficerCashScreen} from '../screens/admin/cash/OfficerCashScreen';
 import {LoanApplicationsScreen} from '../screens/admin/loanApplications/LoanApplicationsScreen';
+import {MergeScreen} from '../screens/admin/merge/MergeScreen';
 import {OfficerScreen} from '../screens/admin/officers/OfficerScreen';
 import {OfficersScreen} from '../screens/admin/officers/OfficersScreen';
 import {RecoveryScreen} from '../screens/admin/recovery/RecoveryScreen';
@@ -119,6 +120,7 @@ export type RouteParams = {
   Arrears: Scope | undefined;
   SavingsHeld: Scope | undefined;
   DueToday: Scope | undefined;
+  Merge: {clientId: string; otherId?: string};
   Handover: undefined;
   OfficerCash: {officerId: string};
   FindReceipt: undefined;
@@ -193,6 +195,7 @@ export function SignedInStack() {
               <Stack.Screen name="HolidayForm" component={HolidayFormScreen} />
               <Stack.Screen name="ProductForm" component={ProductFormScreen} />
               <Stack.Screen name="LoanApplications" component={LoanApplicationsScreen} />
+              <Stack.Screen name="Merge" component={MergeScreen} />
               <Stack.Screen name="Reviews" component={ReviewListScreen} />
               <Stack.Screen name="SavingsHeld" component={SavingsHeldScreen} />
               <Stack.Screen name="DueToday" component={DueTodayScreen} />

@@ -4,6 +4,7 @@ import type {Problem} from '../problems/problem';
 import {ofClient} from '../ownership';
 import {checkPin, type Entity, fieldsExcept, forBothRoles} from '../records/entity';
 import {idField, labelField, lineField, pinFields, type Stored} from '../records/fields';
+import {mergeOrigin} from './merge';
 
 export const ADDRESS_TYPES = ['home', 'business'] as const;
 
@@ -24,7 +25,7 @@ export const addressSchema = z.object({
   ...pinFields,
 });
 
-export type Address = Stored<typeof addressSchema>;
+export type Address = Stored<typeof addressSchema, typeof mergeOrigin>;
 
 /** `effects` never leaves two primaries, so one is enough to look for. */
 export function checkPrimaryAddress(book: Book, clientId: string): Problem | undefined {
@@ -35,6 +36,7 @@ export function checkPrimaryAddress(book: Book, clientId: string): Problem | und
 
 export const address: Entity<Address> = {
   schema: addressSchema,
+  derived: mergeOrigin,
   parent: ofClient,
   rights: forBothRoles<Address>({
     create: true,

@@ -12,7 +12,6 @@ import {
   type Context,
   type Entity,
   fieldsExcept,
-  forBothRoles,
   type Step,
 } from '../records/entity';
 import {
@@ -27,6 +26,7 @@ import {
   type Stored,
 } from '../records/fields';
 import {checkHasIdentifier} from './identifier';
+import {checkMerge, mergeInto} from './merge';
 import {isLoanOpen} from '../lending/loanAccount';
 
 export const GENDERS = ['female', 'male', 'other'] as const;
@@ -55,6 +55,8 @@ export const clientSchema = z.object({
   centerId: idField,
   groupId: idField.optional(),
   photoDocId: idField.optional(),
+  /** Set on a duplicate, once and for good: the client who stays. */
+  mergedIntoId: idField.optional(),
 });
 
 const derived = z.object({
@@ -136,7 +138,11 @@ const checkJoining = ({joinedOn}: Client, {actor, today}: Context): Problem | un
 function check(step: Step<Client>, context: Context): Problem | undefined {
   const {book, today} = context;
   const {before, record, sets} = step;
+  if (before?.mergedIntoId) return {code: 'alreadyMerged'};
   return (
+    (record.mergedIntoId
+      ? (checkMerge(step, book) ?? checkCanClose(record.id, context))
+      : undefined) ??
     (sets('joinedOn') ? checkJoining(record, context) : undefined) ??
     (sets('dateOfBirth', 'joinedOn')
       ? checkAge(record.dateOfBirth, record.joinedOn ?? today)
@@ -160,7 +166,9 @@ function effects({before, record, sets}: Step<Client>, {book, actor, at, today}:
     groupId,
     closeReason: record.status === 'closed' ? record.closeReason : undefined,
   });
-  const hasLeftGroup = groupId !== before?.groupId || record.status === 'closed';
+  if (record.mergedIntoId) mergeInto(record.mergedIntoId, record, book);
+  const hasLeftGroup =
+    groupId !== before?.groupId || book.get('client', record.id)?.status === 'closed';
   const formerGroup = hasLeftGroup ? book.get('group', before?.groupId) : undefined;
   if (formerGroup?.leaderClientId === record.id) {
     book.patch('group', formerGroup.id, {leaderClientId: undefined});
@@ -171,8 +179,11 @@ export const client: Entity<Client> = {
   schema: clientSchema,
   derived,
   parent: ({id}) => ({entity: 'client', id}),
-  rights: forBothRoles<Client>({create: true, update: fieldsExcept(clientSchema)}),
-  references: {centerId: 'center', groupId: 'group'},
+  rights: {
+    officer: {create: true, update: fieldsExcept(clientSchema, 'mergedIntoId')},
+    admin: {create: true, update: fieldsExcept(clientSchema)},
+  },
+  references: {centerId: 'center', groupId: 'group', mergedIntoId: 'client'},
   looseReferences: {photoDocId: 'document'},
   uniqueKey: ({memberNumber}) => memberNumber && memberNumberKey(memberNumber),
   check,

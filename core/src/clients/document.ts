@@ -3,6 +3,7 @@ import type {Book} from '../records/book';
 import {ofClient} from '../ownership';
 import {type Entity, forBothRoles} from '../records/entity';
 import {idField, instantField, labelField, type Stored, TEXT_LIMITS} from '../records/fields';
+import {mergeOrigin} from './merge';
 
 export const DOCUMENT_KINDS = ['photo', 'idScan', 'agreement', 'other'] as const;
 
@@ -17,7 +18,7 @@ export const documentSchema = z.object({
 });
 
 /** Who added it, and when. */
-const derived = z.object({officerId: idField.optional(), at: instantField.optional()});
+const derived = mergeOrigin.extend({officerId: idField.optional(), at: instantField.optional()});
 
 export type Document = Stored<typeof documentSchema, typeof derived>;
 

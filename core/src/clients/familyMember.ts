@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {ofClient} from '../ownership';
 import {checkNotFuture, type Entity, fieldsExcept, forBothRoles} from '../records/entity';
 import {dateField, idField, labelField, nameField, type Stored} from '../records/fields';
+import {mergeOrigin} from './merge';
 
 export const RELATIONS = ['spouse', 'child', 'parent', 'sibling', 'other'] as const;
 
@@ -14,10 +15,11 @@ export const familyMemberSchema = z.object({
   isDependent: z.boolean().default(false),
 });
 
-export type FamilyMember = Stored<typeof familyMemberSchema>;
+export type FamilyMember = Stored<typeof familyMemberSchema, typeof mergeOrigin>;
 
 export const familyMember: Entity<FamilyMember> = {
   schema: familyMemberSchema,
+  derived: mergeOrigin,
   parent: ofClient,
   rights: forBothRoles<FamilyMember>({
     create: true,

@@ -14,6 +14,7 @@ import {
 import {ofClient} from '../ownership';
 import {type Entity, fieldsExcept, forBothRoles} from '../records/entity';
 import {dateField, idField, labelField, type Stored, TEXT_LIMITS} from '../records/fields';
+import {mergeOrigin} from './merge';
 
 export const identifierSchema = z.object({
   clientId: idField,
@@ -28,7 +29,7 @@ export const identifierSchema = z.object({
  * The form has a failing national ID retyped. The server marks it by itself, so no sender can pass
  * one off as sound, and no onboarding is lost to a difference between two versions of the check.
  */
-const derived = z.object({unverified: z.boolean().optional()});
+const derived = mergeOrigin.extend({unverified: z.boolean().optional()});
 
 export type Identifier = Stored<typeof identifierSchema, typeof derived>;
 
@@ -83,7 +84,10 @@ export const identifier: Entity<Identifier> = {
     if (rival) return {code: 'duplicateIdentifier', field: 'value', rival};
     // A phone that sent the whole number did not know of the setting, so it asked for no second card.
     const mayLackCard = !sets('type', 'value') || isRedacted;
-    return checkIdentifierLabel(record) ?? (mayLackCard ? undefined : checkHasWholeNumber(book, clientId));
+    return (
+      checkIdentifierLabel(record) ??
+      (mayLackCard ? undefined : checkHasWholeNumber(book, clientId))
+    );
   },
   effects({record, sets}, {book, branch}) {
     if (!sets('type', 'label', 'value')) return;

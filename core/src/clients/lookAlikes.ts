@@ -27,13 +27,26 @@ export function lookAlikesOf(book: Book, person: Person): Client[] {
     Math.abs(Date.parse(dateOfBirth) - Date.parse(person.dateOfBirth));
   return book
     .all('client')
-    .filter(({id, displayName, dateOfBirth, birthDateEstimated}) => {
+    .filter(({id, displayName, dateOfBirth, birthDateEstimated, mergedIntoId}) => {
       const isOfAge = birthDateEstimated || person.birthDateEstimated ? isRoughlyClose : isClose;
-      return isOfAge(dateOfBirth) && id !== person.id && isSimilarName(displayName, person.name);
+      return (
+        isOfAge(dateOfBirth) &&
+        id !== person.id &&
+        !mergedIntoId &&
+        isSimilarName(displayName, person.name)
+      );
     })
     .sort((a, b) => gap(a) - gap(b));
 }
 
 /** The other clients who gave this number, which is in international form. */
 export const sharersOfPhone = (book: Book, phone: string, ownId?: string): Client[] =>
-  book.find('client', 'phone', phone).filter(client => client.id !== ownId);
+  book.find('client', 'phone', phone).filter(client => client.id !== ownId && !client.mergedIntoId);
+
+/** Whom to offer for a merge: those alike in name and age, and then those with the same phone. */
+export const likelyDuplicatesOf = (book: Book, client: Client): Client[] => [
+  ...new Set([
+    ...lookAlikesOf(book, {...client, name: client.displayName}),
+    ...sharersOfPhone(book, client.phone ?? '', client.id),
+  ]),
+];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {emptyBook} from '../entities';
-import {lookAlikesOf, sharersOfPhone} from './lookAlikes';
+import {likelyDuplicatesOf, lookAlikesOf, sharersOfPhone} from './lookAlikes';
 import {applicantMatcher, createClientSearch, filterByName} from './search';
 import {suggestVillages} from './villages';
 
@@ -151,6 +151,12 @@ describe('look-alikes', () => {
     {displayName: 'Sunita Devi', dateOfBirth: '1992-03-14', phone: '+254712123456'},
     {displayName: 'Sunita Devi', dateOfBirth: '1968-03-14'},
     {displayName: 'Savita Devi', dateOfBirth: '1992-03-14'},
+    {
+      displayName: 'Sunita Devi',
+      dateOfBirth: '1992-03-14',
+      phone: '+254712123456',
+      mergedIntoId: 'c0',
+    },
   );
   const idsFor = (person: object) =>
     lookAlikesOf(book, {name: 'Suneeta Devi', dateOfBirth: '1992-09-01', ...person}).map(c => c.id);
@@ -160,6 +166,11 @@ describe('look-alikes', () => {
     expect(idsFor({name: 'सुनीता देवी'})).toEqual(['c0']);
     expect(idsFor({dateOfBirth: '1996-07-06'})).toEqual([]);
     expect(idsFor({dateOfBirth: '1996-07-06', birthDateEstimated: true})).toEqual(['c0']);
+  });
+
+  test('for a merge they come before those who only share the phone', () => {
+    const savita = {...book.get('client', 'c2'), id: 'new', phone: '+254712123456'};
+    expect(likelyDuplicatesOf(book, savita).map(({id}) => id)).toEqual(['c2', 'c0']);
   });
 
   test('a client never resembles herself', () => {

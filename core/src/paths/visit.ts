@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {checkPin, type Context, type Entity, forBothRoles, type Step} from '../records/entity';
 import {idField, instantField, noteField, pinFields, type Stored} from '../records/fields';
 import {dayOf} from '../values/dates';
+import {mergeOrigin} from '../clients/merge';
 
 export const VISIT_PURPOSES = ['onboarding', 'collection', 'followUp'] as const;
 
@@ -14,7 +15,7 @@ export const visitSchema = z.object({
   ...pinFields,
 });
 
-const derived = z.object({officerId: idField});
+const derived = mergeOrigin.extend({officerId: idField});
 
 export type Visit = Stored<typeof visitSchema, typeof derived>;
 

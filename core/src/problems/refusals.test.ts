@@ -151,6 +151,21 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
     'memberNumberTaken',
     saving(update('client', ASHA.clientId, {memberNumber: '7'}), gita({memberNumber: '7'})),
   ],
+  ['alreadyMerged', saving(gita({mergedIntoId: ASHA.clientId}), gita({status: 'active'}))],
+  ['mergeWithSelf', saving(gita({mergedIntoId: GITA.clientId}))],
+  ['duplicateHasLedger', saving(update('client', ASHA.clientId, {mergedIntoId: GITA.clientId}))],
+  [
+    'transferNotMade',
+    branch => {
+      branch.book.put('transferRequest', {
+        id: 'request-1',
+        version: 1,
+        status: 'open',
+        centerId: CENTER,
+      });
+      return saving(update('transferRequest', 'request-1', {status: 'granted'}))(branch);
+    },
+  ],
   ['needsSecondCard', saving(card({type: 'nationalId', value: 'XXXX XXXX 2346'}))],
   ['identifierLength', typingCards({value: '5678', retyped: '5678'})],
   ['differsFromCard', typingCards({value: '234123412346', lastDigits: '7058'})],

@@ -33,6 +33,10 @@ export const ruleTexts = {
   memberNumberTaken: 'Another client of this branch has this member number.',
   needsLabel: 'Say what kind of card this is, such as "Ration card".',
   duplicateIdentifier: 'This number is already registered in this branch.',
+  alreadyMerged: 'This record has been merged into another. Use the one that stayed.',
+  mergeWithSelf: 'Choose two different records to merge.',
+  duplicateHasLedger: 'It has money on record, which cannot move. Keep that record instead.',
+  transferNotMade: 'The client who holds this number must move to that center too.',
   needsAddress: 'A client must keep at least one address. Add another first.',
   needsPrimaryAddress: 'One address must be primary. Make another one primary first.',
 

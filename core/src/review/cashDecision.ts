@@ -1,5 +1,6 @@
 import type {Book} from '../records/book';
 import type {CollectionEntry} from '../collections/collectionEntry';
+import {survivorOf} from '../clients/merge';
 import type {Context} from '../records/entity';
 import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
@@ -26,8 +27,10 @@ export const postedCashOf = (book: Book, payer: Payer) =>
 /** The figures by which an administrator decides a client's held cash. */
 export const figuresOf = (book: Book, payer: Payer) => ({
   posted: cashOf(postedCashOf(book, payer)),
-  owed: owedBy(book, payer.clientId),
-  saved: sumAmounts(activeSavingsOf(book, payer.clientId).map(({balance}) => balance)),
+  owed: owedBy(book, survivorOf(book, payer.clientId)),
+  saved: sumAmounts(
+    activeSavingsOf(book, survivorOf(book, payer.clientId)).map(({balance}) => balance),
+  ),
 });
 
 /** The fields in which a decision tells the server what the administrator saw. */

@@ -1,5 +1,6 @@
 import type {Book} from '../records/book';
 import {DOCUMENT_FIELDS} from '../clients/document';
+import {openTransferRequests} from '../clients/transferRequest';
 import type {ReviewItem} from './reviewItem';
 import {compareText} from '../values/order';
 import {closureOf, dependenciesOf} from './dependencies';
@@ -57,6 +58,12 @@ export function reviewGroups(book: Book): ReviewGroup[] {
   ] as ReviewGroup[];
   return groups.sort(([a], [b]) => a.at - b.at || compareText(a.id, b.id));
 }
+
+/** All that waits in the review list. */
+export const mattersToReview = (book: Book) => [
+  ...reviewGroups(book),
+  ...openTransferRequests(book),
+];
 
 /** The chosen items of a group, and all that must share their verdict, in order. */
 export function decidedTogether(chosen: ReviewGroup, verdict: Verdict, book: Book): ReviewItem[] {

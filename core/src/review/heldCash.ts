@@ -1,6 +1,7 @@
 import {Book} from '../records/book';
 import type {NewId} from '../records/ids';
 import type {CollectionEntry} from '../collections/collectionEntry';
+import {survivorOf} from '../clients/merge';
 import type {Context} from '../records/entity';
 import type {ReviewItem} from './reviewItem';
 import type {Problem} from '../problems/problem';
@@ -36,12 +37,12 @@ function postHeld(
   context: Context,
 ): Problem | undefined {
   const {book} = context;
-  const client = book.get('client', row.clientId);
+  const client = book.get('client', survivorOf(book, row.clientId));
   if (!client) return {code: 'notFound'};
   if (cashOf(row) === 0) return undefined;
   const {loanAmount, savingsAccountId = openSavingsOf(book, client.id)?.id} = postableAmounts(
     book,
-    row,
+    {...row, clientId: client.id},
   );
   const savingsAmount = sumAmounts([cashOf(row), -loanAmount]);
   if (client.status === 'closed' || (savingsAmount > 0 && !savingsAccountId)) {

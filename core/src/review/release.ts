@@ -3,6 +3,7 @@ import type {Book} from '../records/book';
 import type {Change} from '../records/change';
 import type {NewId} from '../records/ids';
 import {DOCUMENT_FIELDS} from '../clients/document';
+import {forSurvivor} from '../clients/merge';
 import type {Context} from '../records/entity';
 import type {ReviewItem} from './reviewItem';
 import {applyHeldCash} from './heldCash';
@@ -28,7 +29,7 @@ function withoutDismissedFiles({payload}: Change, officerId: string, book: Book)
 /** The administrator has seen the records as they are now, so versions are not compared. */
 function releaseUnit({officerId, work = []}: ReviewItem, context: Context): Release {
   const steps: AppliedStep[] = [];
-  for (const held of work) {
+  for (const held of work.map(change => forSurvivor(change, context.book))) {
     const current = context.book.peek(held.entity, held.recordId);
     if (!current && held.op === 'update') return {steps, problem: {code: 'notFound'}};
     // A create of what exists is passed over, and that must not happen to cash.

@@ -1,15 +1,16 @@
 import {type PullReply, type Row, toRow} from '@field/core/protocol/sync';
 import {recordKey} from '@field/core/records/change';
 import type {EntityName} from '@field/core/records/record';
+import {MERGED_PARTS} from '@field/core/clients/merge';
 import {ENTITY_NAMES} from '@field/core/entities';
 import {withoutHeldChanges} from '@field/core/review/hold';
 import {selectInChunks} from '../store/chunks';
 import {fromColumns} from '../store/columns';
-import {selectRows} from '../store/records';
+import {selectRecords, selectRows} from '../store/records';
 import type {AssignmentRow, Db, FeedRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {wasVisible} from '../auth/reach';
-import {centerIdOf} from './scopes';
+import {centerIdOf, movableBundle} from './scopes';
 
 export type Reader = {
   db: Db;
@@ -56,6 +57,24 @@ async function rowsOf({db, caller}: Reader, entries: Map<string, Entry>): Promis
   return [...entries.keys()].flatMap(key => rows.get(key) ?? []);
 }
 
+/** The bundles to which a merge may have taken some of these records. */
+async function bundlesAfterMerges({db, caller}: Reader, departed: Entry[]): Promise<string[]> {
+  const bundles: string[] = [];
+  for (const entity of MERGED_PARTS) {
+    const ids = departed.flatMap(entry => (entry.gone && entry.entity === entity ? entry.id : []));
+    for (const {clientId, mergedFrom} of await selectRecords(
+      db,
+      caller.branchId,
+      entity,
+      'id',
+      ids,
+    )) {
+      if (clientId && mergedFrom) bundles.push(movableBundle('client', clientId));
+    }
+  }
+  return bundles;
+}
+
 /** Turns feed entries into records to hold or to remove, by the caller's access now. */
 export async function contentOf(
   reader: Reader,
@@ -67,14 +86,16 @@ export async function contentOf(
 
   // A client who moved to another of her centers is sent whole, so that she never vanishes.
   const origins = new Map(departed.map(entry => [entry.bundle, entry.scope]));
-  const now = await selectInChunks(origins.keys(), bundles =>
+  const searched = new Set([...origins.keys(), ...(await bundlesAfterMerges(reader, departed))]);
+  const now = await selectInChunks(searched, bundles =>
     feedOf(reader).where('bundle', 'in', bundles).where('gone', '=', 0).execute(),
   );
   const left = new Set(departed.map(entry => recordKey(entry.entity, entry.id)));
   const moved = now.filter(
     entry =>
       isPresent(entry) &&
-      (origins.get(entry.bundle) !== entry.scope || left.has(recordKey(entry.entity, entry.id))),
+      ((origins.get(entry.bundle) ?? entry.scope) !== entry.scope ||
+        left.has(recordKey(entry.entity, entry.id))),
   );
 
   const keyed = (list: Entry[]) =>

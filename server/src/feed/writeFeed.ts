@@ -5,7 +5,7 @@ import {upsert} from '../store/upsert';
 import {bundleOf, centerScope, MOVABLE, movableBundle, scopeOf} from './scopes';
 import {ownRecordsOf, type Writing} from '../store/writing';
 
-const feedKey = ({entity, id, scope}: FeedRow) => `${entity}/${id}/${scope}`;
+const feedKey = ({bundle, entity, id, scope}: FeedRow) => `${bundle}/${entity}/${id}/${scope}`;
 
 /** Everything of a moved client or group leaves the old center's feed and enters the new one's. */
 async function feedOfMoves({db, branch, loaded, written}: Writing): Promise<FeedRow[]> {
@@ -17,7 +17,11 @@ async function feedOfMoves({db, branch, loaded, written}: Writing): Promise<Feed
       }
     }
   }
-  const present = await selectInChunks(destinations.keys(), bundles =>
+  // What a merge took from a duplicate leaves her bundle.
+  const merged = [...ownRecordsOf(written, 'client')].flatMap(({id, mergedIntoId}) =>
+    mergedIntoId ? movableBundle('client', id) : [],
+  );
+  const present = await selectInChunks(new Set([...destinations.keys(), ...merged]), bundles =>
     db
       .selectFrom('feed')
       .selectAll()
@@ -27,10 +31,14 @@ async function feedOfMoves({db, branch, loaded, written}: Writing): Promise<Feed
       .execute(),
   );
   const {seq} = branch;
-  return present.flatMap(row => [
-    {...row, seq, gone: 1},
-    {...row, seq, firstSeq: seq, scope: destinations.get(row.bundle) ?? row.scope},
-  ]);
+  const tables = new Map(written.ownRecords());
+  return present.flatMap(row => {
+    const [departure, scope] = [{...row, seq, gone: 1} as const, destinations.get(row.bundle)];
+    const clientId = tables.get(row.entity)?.get(row.id)?.clientId;
+    if (typeof clientId === 'string' && movableBundle('client', clientId) !== row.bundle)
+      return [departure];
+    return scope ? [departure, {...row, seq, firstSeq: seq, scope}] : [];
+  });
 }
 
 function feedOfRecords({branch: {id: branchId, seq}, written}: Writing): FeedRow[] {

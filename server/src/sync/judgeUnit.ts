@@ -8,6 +8,7 @@ import type {Context, Refusal} from '@field/core/records/entity';
 import type {AnyRecord, EntityName, Fields} from '@field/core/records/record';
 import {referencesIn} from '@field/core/records/entity';
 import {enterCash} from '@field/core/cash/enterCash';
+import {duplicateBehind, formerOwnerOf} from '@field/core/clients/merge';
 import {entityOf} from '@field/core/entities';
 import {isUnsubmittedSheet, type UnitKind} from '@field/core/review/heldChanges';
 import {checkCanHold, holdUnit, leftCashInReview} from '@field/core/review/hold';
@@ -45,14 +46,13 @@ export type Verdict =
       isHeld: boolean;
     };
 
-function reachOfChange(
-  {entity, recordId, payload}: TimedChange,
-  book: Book,
-  pushContext: PushContext,
-): Reach {
+function reachOfChange(change: TimedChange, book: Book, pushContext: PushContext): Reach {
+  const {entity, recordId, payload} = change;
+  const formerOwner = formerOwnerOf(change, book);
+  const hadRecord = formerOwner && pushContext.reachOf(book, 'client', formerOwner) !== 'never';
   let worst: Reach = 'now';
   for (const to of [
-    {entity, id: recordId, isLoose: false},
+    ...(hadRecord ? [] : [{entity, id: recordId, isLoose: false}]),
     ...referencesIn(entityOf(entity), payload),
   ]) {
     const record = book.peek(to.entity, to.id);
@@ -174,7 +174,7 @@ export function judgeUnit(
     const current = before.peek(change.entity, change.recordId);
     const problem = pushContext.isTrusted ? undefined : checkRights(change, caller.role, current);
     if (problem) return {failure: rejected(change.id, problem)};
-    mustHold ||= reach === 'former';
+    mustHold ||= reach === 'former' || duplicateBehind(change, before) !== undefined;
   }
   const unfit = checkCanHold(unit, mustHold, before);
   if (unfit) return {failure: rejected(unfit.change.id, unfit.problem)};

@@ -4,6 +4,7 @@ import type {SampleServer} from './server';
 import {ADMIN_LEGS} from './tourAdmin';
 import {CALENDAR_LEGS} from './tourCalendar';
 import {CASH_LEGS} from './tourCash';
+import {CARD_LEGS} from './tourCards';
 import {HELD_WORK_LEGS} from './tourHeldWork';
 import {LOCK_LEGS} from './tourLock';
 import {LOAN_LEGS} from './tourLoans';
@@ -41,6 +42,7 @@ export const TOUR: Leg[] = [
   ...REPORT_LEGS,
   ...CASH_LEGS,
   ...LOAN_LEGS,
+  ...CARD_LEGS,
   ...CALENDAR_LEGS,
   ...TROUBLE_LEGS,
   ...REFUSAL_LEGS,

@@ -26,6 +26,7 @@ export const RECORDS = {
   collectionEntry: 'entry-one',
   ledgerLine: 'entry-one',
   visit: 'visit-one',
+  transferRequest: 'transfer-one',
   // Opened by the overpayment in `entry-one`, whose change has this id.
   reviewItem: 'change-sheet-1',
   cashHandover: 'record-stock',
@@ -117,6 +118,13 @@ export async function openStockedBranch() {
         note: 'Well',
         ...pin,
       }),
+      transferRequest: one('transferRequest', {
+        type: 'other',
+        label: name,
+        value: 'AB4821',
+        name,
+        centerId: CENTER,
+      }),
       reviewItem: one('reviewItem', {status: 'open'}),
       cashEntry: one('cashEntry', {officerId: server.officer.id, amount: 5}),
       cashHandover: one('cashHandover', {
@@ -134,8 +142,8 @@ export async function openStockedBranch() {
   const [sheet, entry] = stock.collectionSheet;
   const overpaid = {...entry.payload, sheetId: records.collectionSheet, ...idsOf('gita')};
   const changes = [
-    ...(['meetingChange', 'group', 'familyMember', 'visit'] as const).flatMap(entity =>
-      unitOf(entity, {...stock[entity][0], recordId: records[entity]}),
+    ...(['meetingChange', 'group', 'familyMember', 'visit', 'transferRequest'] as const).flatMap(
+      entity => unitOf(entity, {...stock[entity][0], recordId: records[entity]}),
     ),
     ...unitOf(
       'sheet',

@@ -38,6 +38,7 @@ const NAMED_BY: Record<string, EntityName> = {
   leaderClientId: 'client',
   loanAccountId: 'loanAccount',
   mergedInto: 'collectionSheet',
+  mergedIntoId: 'client',
   officerId: 'officer',
   productId: 'loanProduct',
   receivedBy: 'officer',
@@ -127,7 +128,7 @@ export function fieldText(
   if (named) return recordName(named, text, book);
   if (FILE_FIELDS.includes(field)) return t('records.attached');
   if (field === 'branchId') return fieldLabel(entity, field);
-  if (entity === 'identifier' && field === 'value') {
+  if (field === 'value') {
     return isUnmasked ? text : maskIdentifier('other', text, '');
   }
   if (field === 'dateOfBirth' && record?.birthDateEstimated) {

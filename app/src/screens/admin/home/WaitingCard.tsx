@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import type {OfficerList} from '@field/core/protocol/signIn';
-import {reviewGroups} from '@field/core/review/groups';
+import {mattersToReview} from '@field/core/review/groups';
 import {useReadAfterSync} from '../../../components/api/useReadAfterSync';
 import {Card, Divider} from '../../../components/Card';
 import {useBook, useCorrectedTime, useStore} from '../../../components/context/storeHooks';
@@ -59,7 +59,7 @@ export function WaitingCard() {
   const {t} = useTranslation();
   const [store, isDownloading] = [useStore(), useIsDownloading()];
   const loans = useBook(waitingLoans, []).length;
-  const reviews = useBook(book => reviewGroups(book).length, []);
+  const reviews = useBook(book => mattersToReview(book).length, []);
   const {data, dataUpdatedAt} = useReadAfterSync<OfficerList>('/officers');
   const readAt = useCorrectedTime(dataUpdatedAt);
   const silent = data?.officers.filter(officer =>

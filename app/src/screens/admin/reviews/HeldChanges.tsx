@@ -1,5 +1,6 @@
 import {withFields} from '@field/core/records/book';
 import type {Change} from '@field/core/records/change';
+import {forSurvivor} from '@field/core/clients/merge';
 import {heldFileOf} from '@field/core/review/heldChanges';
 import {bookWithHeldRecords} from '@field/offline/review/preview';
 import {useStore} from '../../../components/context/storeHooks';
@@ -19,7 +20,7 @@ export function HeldChanges({change, isTitled}: {change: Change; isTitled: boole
   const {t} = useTranslation();
   const book = bookWithHeldRecords(useStore());
   const wording = {...useWording(), book};
-  const {entity, recordId, op, payload} = change;
+  const {entity, recordId, op, payload} = forSurvivor(change, book);
   const file = heldFileOf({work: [change]});
   if (file) return <HeldFile file={file} />;
   const current = book.get(entity, recordId) ?? {id: recordId, version: 0};

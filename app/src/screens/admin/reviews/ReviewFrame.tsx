@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {survivorFor} from '@field/core/clients/merge';
 import {partsOf, type ReviewGroup} from '@field/core/review/groups';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -32,6 +33,10 @@ export function ReviewFrame({items, why, choices, clientId, children}: Props) {
   const [deciding, setDeciding] = useState<Deciding>();
   const [first = items[0]] = partsOf(items);
   const {title, meeting, amount} = describeHeld(first, store, formats);
+  const survivor = survivorFor(
+    items.flatMap(({work = []}) => work),
+    book,
+  );
   const from = t('reviews.from', {
     name: recordName('officer', first.officerId, book),
     when: whenText(first.at, today, formats),
@@ -44,7 +49,14 @@ export function ReviewFrame({items, why, choices, clientId, children}: Props) {
         {!!meeting && <IconLine icon="calendar" text={meeting} />}
         <IconLine icon="account" text={from} />
       </Column>
-      <Text>{why}</Text>
+      <Text>
+        {survivor
+          ? t('merge.lateWork', {
+              name: survivor.displayName,
+              center: recordName('center', survivor.centerId, book),
+            })
+          : why}
+      </Text>
       <MissingRecords items={items} />
       {children}
       <ButtonRow>

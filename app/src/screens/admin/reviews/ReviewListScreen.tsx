@@ -1,4 +1,5 @@
-import {type ReviewGroup, reviewGroups} from '@field/core/review/groups';
+import type {TransferRequest} from '@field/core/clients/transferRequest';
+import {mattersToReview, type ReviewGroup} from '@field/core/review/groups';
 import {holdsUnit} from '@field/core/review/heldChanges';
 import {isStuck} from '@field/offline/store/pendingChange';
 import {usePendingChanges, useBook} from '../../../components/context/storeHooks';
@@ -12,15 +13,19 @@ import {useStack} from '../../../navigation/useStack';
 import {DecisionsLink} from '../../officer/decisions/DecisionsLink';
 import {HeldRowCard} from './HeldRowCard';
 import {HeldUnitsCard} from './HeldUnitsCard';
+import {TransferCard} from './TransferCard';
 
 const renderGroup = (group: ReviewGroup) =>
   holdsUnit(group[0]) ? <HeldUnitsCard group={group} /> : <HeldRowCard item={group[0]} />;
+
+const renderCard = (matter: ReviewGroup | TransferRequest) =>
+  Array.isArray(matter) ? renderGroup(matter) : <TransferCard request={matter} />;
 
 export function ReviewListScreen() {
   const {t} = useTranslation();
   const {syncer} = useWorkspace();
   const stack = useStack();
-  const groups = useBook(reviewGroups, []);
+  const matters = useBook(mattersToReview, []);
   const isRefused = usePendingChanges().some(
     pending => isStuck(pending) && pending.changes[0]?.entity === 'reviewItem',
   );
@@ -40,9 +45,9 @@ export function ReviewListScreen() {
         )
       }>
       <List
-        items={groups}
-        keyOf={([first]) => first.id}
-        renderItem={renderGroup}
+        items={matters}
+        keyOf={matter => (Array.isArray(matter) ? matter[0] : matter).id}
+        renderItem={renderCard}
         footer={<DecisionsLink />}
         onRefresh={syncer.sync}
         empty={

@@ -22,6 +22,7 @@ import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {LeaderChooser, MemberChooser} from './choosers';
 import {GroupNameDialog} from './GroupNameDialog';
 import {MemberRow} from './MemberRow';
+import {PendingMembers} from './PendingMembers';
 
 export function GroupScreen({route: {params}}: ScreenProps<'Group'>) {
   const group = useRecord('group', params.groupId);
@@ -110,6 +111,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
         />
       </Card>
       <SyncBadge id={groupId} />
+      <PendingMembers members={members} />
       <Section title={t('groups.membersTitle')}>
         <Card divided>
           {members.map(client => (

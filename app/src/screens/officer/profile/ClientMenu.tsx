@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {Client} from '@field/core/clients/client';
 import {revision} from '@field/offline/store/edits';
 import {useStore} from '../../../components/context/storeHooks';
+import {useIsAdmin} from '../../../components/context/workspace';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {ReasonDialog} from '../../../components/form/FormDialog';
 import {OverflowMenu} from '../../../components/OverflowMenu';
@@ -14,6 +15,7 @@ import {useVerdictToast} from '../sync/useVerdictToast';
 export function ClientMenu({client}: {client: Client}) {
   const {t} = useTranslation();
   const {navigate} = useStack();
+  const isAdmin = useIsAdmin();
   const [isClosing, setClosing] = useState(false);
   const clientId = client.id;
   return (
@@ -34,6 +36,11 @@ export function ClientMenu({client}: {client: Client}) {
             icon: 'history',
             label: t('history.title'),
             onPress: () => navigate('History', {entity: 'client', id: clientId}),
+          },
+          isAdmin && {
+            icon: 'merge',
+            label: t('merge.title'),
+            onPress: () => navigate('Merge', {clientId}),
           },
           client.status !== 'closed' && {
             icon: 'account-cancel',

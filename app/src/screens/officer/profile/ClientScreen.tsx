@@ -9,12 +9,14 @@ import {LeftOutScreen} from '../sync/LeftOutScreen';
 import {useLeftOut} from '../sync/useLeftOut';
 import {ClientMenu} from './ClientMenu';
 import {ClientSummary} from './ClientSummary';
+import {MergedClient} from './MergedClient';
 import {ProfileTabs} from './ProfileTabs';
 
 export function ClientScreen({route}: ScreenProps<'Client'>) {
   const {t} = useTranslation();
   const client = useRecord('client', route.params.clientId);
   if (!client) return <AbsentClient clientId={route.params.clientId} />;
+  if (client.mergedIntoId) return <MergedClient client={client} />;
   return (
     <Screen
       key={client.id}

@@ -1,5 +1,7 @@
 import type {Conflict} from '@field/core/protocol/sync';
 import type {Change} from '@field/core/records/change';
+import type {Card} from '@field/core/clients/identifier';
+import {holderOf} from '@field/core/clients/transferRequest';
 import type {Fields} from '@field/core/records/record';
 import {
   type PendingChange,
@@ -8,7 +10,7 @@ import {
 } from '@field/offline/store/pendingChange';
 import {type Dispute, isOverFields} from '@field/offline/store/dispute';
 import {Button} from '../../../components/Button';
-import {usePendingChanges, useRecord} from '../../../components/context/storeHooks';
+import {usePendingChanges, useBook, useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
 import {differencesBetween} from '../../../components/records/differences';
@@ -23,6 +25,7 @@ import {useStack} from '../../../navigation/useStack';
 import {rowsIn} from './describe';
 import {differencesIn} from './describeChoices';
 import {DifferingRows} from './DifferingRows';
+import {TransferOffer} from './TransferOffer';
 
 type Props = {pending: PendingChange; change: Change; result: Conflict; dispute?: Dispute};
 
@@ -105,7 +108,9 @@ function NumberConflict({pending, change, result}: Props) {
   const [wording, stack] = [useWording(), useStack()];
   const mine: Fields = {...useRecord('identifier', change.recordId), ...change.payload};
   const {value = mine.value} = queuedFieldsOf(change, pending, usePendingChanges());
-  const holder = useRecord('client', result.record && String(result.record.data.clientId));
+  const named = useRecord('client', result.record && String(result.record.data.clientId));
+  const transferred = useBook(book => holderOf(book, mine as Card), [change]);
+  const holder = named ?? transferred;
   const card = {
     type: fieldText('identifier', 'type', mine.type, wording),
     number: fieldText('identifier', 'value', mine.value, wording),
@@ -118,6 +123,7 @@ function NumberConflict({pending, change, result}: Props) {
           : t('sync.conflict.registered', card)}
       </Text>
       {value !== mine.value && <Text variant="detail">{t('sync.conflict.numberMended')}</Text>}
+      <TransferOffer card={mine as Card} refused={pending} isHolderKnown={!!holder} />
       {holder && (
         <Button
           variant="link"

@@ -23,6 +23,7 @@ const ICONS: Partial<Record<EntityName, IconName>> = {
   meetingChange: 'calendar-edit',
   document: 'file-document',
   visit: 'walk',
+  transferRequest: 'account-switch',
   reviewItem: 'clipboard-check',
 };
 
