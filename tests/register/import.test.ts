@@ -177,3 +177,24 @@ test('names that the branch does not know are matched by the administrator', asy
   };
   expect((await branch.import(file, choices)).totals).toMatchObject(TOTALS);
 });
+
+test('a merged duplicate is neither exported nor imported again', async () => {
+  const duplicate = PHULWA.replace('0071', '0099')
+    .replace('ZZC2200714', '')
+    .replace(/Weekly 52.*/, ',,,,,');
+  const file = [HEADER, PHULWA, duplicate].join('\n');
+  await branch.import(file);
+  const book = await branch.book();
+  const [[kept], [merged]] = ['0071', '0099'].map(number =>
+    book.find('client', 'memberNumber', number),
+  );
+  await branch.push(server.admin, {
+    op: 'update',
+    entity: 'client',
+    recordId: merged.id,
+    baseVersion: merged.version,
+    payload: {mergedIntoId: kept.id},
+  });
+  expect(await branch.import(file)).toMatchObject({totals: NOTHING, problems: []});
+  expect(await branch.exportedRows('kind=register')).toHaveLength(1);
+});

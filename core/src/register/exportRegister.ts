@@ -139,6 +139,7 @@ export function registerTable(setting: RegisterSetting): Table {
   }, Infinity);
   const rows = book
     .all('client')
+    .filter(client => !client.mergedIntoId)
     .map(client => {
       const about = {
         ...clientCells(client, setting),

@@ -37,6 +37,11 @@ const isSamePerson = ({client}: Member, stored: Client) =>
       isSimilarName(client.relativeName, stored.relativeName ?? client.relativeName)
     : client.dateOfBirth === stored.dateOfBirth);
 
+function afterMerges(client: Client, book: Book): Client {
+  const kept = book.get('client', client.mergedIntoId);
+  return kept ? afterMerges(kept, book) : client;
+}
+
 /** The client that a member already is, if any. `importedId` is the id that an import would give. */
 export function knownAs(
   member: Member,
@@ -45,7 +50,7 @@ export function knownAs(
 ): {client?: Client; problem?: RegisterProblem} {
   const holders = holdersOf(member, book);
   const imported = book.get('client', importedId);
-  if (imported) return {client: imported};
+  if (imported) return {client: afterMerges(imported, book)};
   let client: Client | undefined;
   for (const [column, holder] of holders) {
     if (!holder) continue;

@@ -212,3 +212,12 @@ test.each([
   const {centers} = read(['Meets every', 'Next meeting'], [], [every, next]);
   expect(centers.get('silao').made).toMatchObject(made);
 });
+
+test('a repeated header may differ in a column that is left out', () => {
+  const {notes, problems} = readGrid([
+    ['Member no.', 'Name', 'Page 1'],
+    ['17', 'Gita Devi'],
+    ['MEMBER NO', 'Name', 'Page 2'],
+  ]);
+  expect([notes, problems]).toEqual([[{code: 'headerRow', row: 3}], []]);
+});
