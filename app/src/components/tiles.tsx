@@ -32,9 +32,9 @@ export function StatTile({label, value, tone = 'primary'}: Figure) {
 }
 
 /** A longer one, such as "2 to decide", is set smaller to stay on one line. */
-const SHORT_VALUE = 8;
+export const SHORT_VALUE = 8;
 
-type HomeTileProps = Figure & {icon: IconName; onPress: Action};
+type HomeTileProps = Figure & {icon?: IconName; onPress: Action};
 
 /** One of the two-column doors on Home. */
 export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTileProps) {
@@ -43,7 +43,7 @@ export function HomeTile({icon, label, value, tone = 'primary', onPress}: HomeTi
   return (
     <Touchable onPress={onPress} style={[styles.door, isDesk && styles.deskDoor]}>
       <Card style={styles.doorCard}>
-        <Icon name={icon} size={iconSize} tone="primary" />
+        {icon && <Icon name={icon} size={iconSize} tone="primary" />}
         <Column grow gap="none">
           <Text variant="detail" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
             {label}

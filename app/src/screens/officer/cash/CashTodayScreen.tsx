@@ -3,7 +3,7 @@ import {useFormats, useWorkspace} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
-import {HomeTile} from '../../../components/tiles';
+import {HomeTile, SHORT_VALUE} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
@@ -32,7 +32,8 @@ export function CashTile() {
   const [{money}, stack, {inHand}] = [useFormats(), useStack(), useCashDay()];
   return (
     <HomeTile
-      icon="wallet"
+      // A long amount takes the icon's room, since it cannot wrap.
+      icon={money(inHand).length > SHORT_VALUE ? undefined : 'wallet'}
       label={t('cashToday.title')}
       value={money(inHand)}
       onPress={() => stack.navigate('CashToday')}
