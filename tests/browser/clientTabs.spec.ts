@@ -17,10 +17,14 @@ test('a family member is added, edited and deleted', async ({openPhone, server})
   await phone.tap('Save');
   await phone.see('Choose one.');
   await phone.see(/February/);
-  await phone.choose('Parent');
-  await phone.field('Date of birth').fill('28021960');
+  await phone.choose('Child');
+  await phone.field('Date of birth').fill('28021940');
   await phone.tap('Save');
-  await expect.poll(onServer).toMatchObject([{dateOfBirth: '1960-02-28', occupation: 'Weaver'}]);
+  await phone.see(/Is Ma Nu really \d+ years old/);
+  await phone.tap('Correct it');
+  await phone.choose('Parent');
+  await phone.tap('Save');
+  await expect.poll(onServer).toMatchObject([{dateOfBirth: '1940-02-28', occupation: 'Weaver'}]);
   await phone.checkAccessibility();
 
   await phone.tap('Edit Ma Nu');

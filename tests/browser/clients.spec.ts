@@ -53,3 +53,16 @@ test.describe('no clients', () => {
     await expect(phone.field('First name')).toBeFocused();
   });
 });
+
+test('New client covers nothing, on Home or in the list', async ({openPhone}) => {
+  const phone = await openPhone('ravi', {viewport: {width: 360, height: 640}});
+  const coversContent = () =>
+    phone.button('New client').evaluate(button => {
+      const {x, y, width, height} = button.getBoundingClientRect();
+      const beneath = document.elementsFromPoint(x + width / 2, y + height / 2);
+      return beneath.some(element => getComputedStyle(element).overflowY === 'auto');
+    });
+  expect(await coversContent()).toBe(false);
+  await phone.open('Clients');
+  expect(await coversContent()).toBe(false);
+});

@@ -33,3 +33,22 @@ test('the day goes on after a kill, ends at Stop Day, and reaches the administra
   await desk.tap('Show');
   await desk.see('0.3 km');
 });
+
+test('signing out ends the day, and the way to the next start is neither drawn nor counted', async ({
+  openPhone,
+  server,
+}) => {
+  moveClockTo(server, '06:00');
+  const phone = await openPhone('ravi', WITH_LOCATION);
+  await startAndWalk(phone, 200);
+  await phone.signOut();
+  await phone.context.setGeolocation(placeAfter(600));
+  await phone.signIn('ravi');
+  await phone.tap('Start Day');
+  await phone.open('Path');
+  const map = phone.page.getByRole('img', {name: /^Path of/});
+  await expect(map.locator('circle')).toHaveCount(4);
+  await phone.context.setGeolocation(placeAfter(700));
+  await phone.see(/^0.3 km$/);
+  await expect(map.locator('polyline')).toHaveCount(2);
+});

@@ -5,6 +5,7 @@ import {errorText} from '../../locales/errorText';
 type Message = {type: 'success' | 'error'; text: string};
 
 const SHOWN_MS = {success: 2500, error: 7000};
+const READING_MS_PER_LETTER = 60;
 
 let showing: Message | undefined;
 
@@ -13,9 +14,11 @@ function show(message: Message) {
   Toast.show({
     type: message.type,
     text1: message.text,
-    visibilityTime: SHOWN_MS[message.type],
+    visibilityTime: Math.max(SHOWN_MS[message.type], message.text.length * READING_MS_PER_LETTER),
     onHide: () => {
       if (showing === message) showing = undefined;
+      // When a phone wakes, an old toast's timer can fire just after the next toast, and hide it.
+      else carryToastOver();
     },
   });
 }
