@@ -159,16 +159,17 @@ function check(step: Step<Client>, context: Context): Problem | undefined {
 function effects({before, record, sets}: Step<Client>, {book, actor, at, today}: Context) {
   if (before && sets('centerId')) keepCollectionDays(book, record.id, before.centerId, today);
   const groupId = sets('centerId') && !sets('groupId') ? undefined : record.groupId;
+  const status = record.mergedIntoId ? 'closed' : record.status;
   book.patch('client', record.id, {
+    status,
     displayName: displayNameOf(record),
     createdBy: before?.createdBy ?? actor.id,
     updatedAt: at,
     groupId,
-    closeReason: record.status === 'closed' ? record.closeReason : undefined,
+    closeReason: status === 'closed' ? record.closeReason : undefined,
   });
   if (record.mergedIntoId) mergeInto(record.mergedIntoId, record, book);
-  const hasLeftGroup =
-    groupId !== before?.groupId || book.get('client', record.id)?.status === 'closed';
+  const hasLeftGroup = groupId !== before?.groupId || status === 'closed';
   const formerGroup = hasLeftGroup ? book.get('group', before?.groupId) : undefined;
   if (formerGroup?.leaderClientId === record.id) {
     book.patch('group', formerGroup.id, {leaderClientId: undefined});

@@ -43,6 +43,17 @@ test('all her parts move, and she is closed and stops leading', () => {
   expect(book.get('group', 'group-lotus')).not.toHaveProperty('leaderClientId');
 });
 
+test('a merge keeps its reason, and excuses no other rule', () => {
+  const withFields = (fields: object) => [update('client', GITA, {mergedIntoId: ASHA, ...fields})];
+  branch.save([update('client', ASHA, {memberNumber: '7'})]);
+  expect(branch.attempt(withFields({memberNumber: '7'})).code).toBe('memberNumberTaken');
+  branch.save(withFields({closeReason: 'Duplicate'}));
+  expect(branch.book.get('client', GITA)).toMatchObject({
+    status: 'closed',
+    closeReason: 'Duplicate',
+  });
+});
+
 test('the client who stays keeps her own photo', () => {
   for (const id of [ASHA, GITA]) branch.save([update('client', id, {photoDocId: `photo-${id}`})]);
   branch.save(merging(GITA, ASHA));

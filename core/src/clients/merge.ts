@@ -35,7 +35,7 @@ export function checkMerge({before, record}: Step<Client>, book: Book): Problem 
   return hasLedgerLines(book, record.id) ? {code: 'duplicateHasLedger'} : undefined;
 }
 
-/** Closes the duplicate. The client who stays keeps her own details, primary address and photo. */
+/** The client who stays keeps her own details, primary address and photo. */
 export function mergeInto(survivorId: string, {id, photoDocId}: Client, book: Book) {
   const survivor = book.get('client', survivorId);
   if (!survivor) return;
@@ -50,7 +50,7 @@ export function mergeInto(survivorId: string, {id, photoDocId}: Client, book: Bo
     }
   }
   if (photoDocId && !survivor.photoDocId) book.patch('client', survivorId, {photoDocId});
-  book.patch('client', id, {status: 'closed', photoDocId: undefined});
+  book.patch('client', id, {photoDocId: undefined});
 }
 
 /** A sheet's row names its client loosely, and its cash is held by itself. */
