@@ -8,10 +8,13 @@ import {settle, SMALL_PHONE, TOUR, walk} from '../browser/support/tour';
 
 const ROOT = resolve(__dirname, '../..');
 const PHONE = {width: 390, height: 844};
-const DESK = {width: 1280, height: 800};
+const DESK = {width: 1366, height: 768};
+
+const SHOWN_AT_DESK = ['branch-figures', 'arrears'];
 
 /** The stops that the README and the guides show. */
 const IN_DOCS = new Set([
+  ...SHOWN_AT_DESK,
   ...['import-columns', 'import-preview'],
   ...['home', 'onboarding', 'profile', 'center', 'sheet', 'sync', 'path', 'overdue', 'receipt'],
   ...['officer', 'center-form', 'application', 'reviews', 'totals'],
@@ -23,7 +26,10 @@ async function saveForDocs(phone: Phone, name: string) {
     .text(/^Saved$/)
     .and(phone.page.locator('[role=status] *'))
     .waitFor({state: 'hidden'});
+  if (SHOWN_AT_DESK.includes(name)) await phone.page.setViewportSize(DESK);
+  await settle(phone);
   const image = UPNG.decode(await phone.page.screenshot());
+  await phone.page.setViewportSize(PHONE);
   const paletted = UPNG.encode(UPNG.toRGBA8(image), image.width, image.height, 256);
   writeFileSync(`${ROOT}/docs/screens/${name}.png`, Buffer.from(paletted));
 }
