@@ -77,6 +77,13 @@ export const register = {
     questionDetail:
       '{{clients}} and {{loans}}, with {{outstanding}} outstanding and {{savings}} saved. An import cannot be undone, but each balance can be corrected.',
   },
+  table: {
+    problems: 'Problems',
+    row: 'Row',
+    column: 'Column',
+    problem: 'Problem',
+    late: 'Loans in arrears',
+  },
   problems: {
     title_one: '{{count, number}} row has a problem',
     title_other: '{{count, number}} rows have problems',

@@ -4,7 +4,9 @@ import {useWorkspace} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
+import {ProblemTable} from './importTables';
 import {downloadProblems, type Upload} from './registerApi';
 
 const MOST_SHOWN = 10;
@@ -20,7 +22,7 @@ export function ProblemRow({row, column, error}: ImportReport['problems'][number
 
 export function ImportProblems({report, upload}: {report: ImportReport; upload: Upload}) {
   const {t} = useTranslation();
-  const {api} = useWorkspace();
+  const [{api}, isDesk] = [useWorkspace(), useIsDesk()];
   if (report.badRows === 0) return null;
   return (
     <>
@@ -34,12 +36,16 @@ export function ImportProblems({report, upload}: {report: ImportReport; upload: 
           onPress: () => downloadProblems(api, upload),
         }}
       />
-      <Card divided>
-        {report.problems.slice(0, MOST_SHOWN).map((problem, index) => (
-          <ProblemRow key={index} {...problem} />
-        ))}
-      </Card>
-      {report.problems.length > MOST_SHOWN && (
+      {isDesk ? (
+        <ProblemTable problems={report.problems} />
+      ) : (
+        <Card divided>
+          {report.problems.slice(0, MOST_SHOWN).map((problem, index) => (
+            <ProblemRow key={index} {...problem} />
+          ))}
+        </Card>
+      )}
+      {!isDesk && report.problems.length > MOST_SHOWN && (
         <Text variant="detail">{t('register.problems.more')}</Text>
       )}
     </>

@@ -8,7 +8,9 @@ import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {StatRow, StatTile} from '../../../components/tiles';
+import {useIsDesk} from '../../../components/useIsDesk';
 import {useTranslation} from '../../../locales/useTranslation';
+import {ImportedCenters} from './importTables';
 
 const CENTERS_AT_FIRST = 20;
 /** A note lists its rows, and some concern thousands. */
@@ -42,7 +44,7 @@ export function TotalsRecap({title, totals}: {title: string; totals: ImportTotal
 
 export function RecapDetails({report: {totals, centers, notes}}: {report: ImportReport}) {
   const {t} = useTranslation();
-  const {money} = useFormats();
+  const [{money}, isDesk] = [useFormats(), useIsDesk()];
   const [shown, setShown] = useState(CENTERS_AT_FIRST);
   const showAll = {
     label: t('register.preview.showAll', {count: centers.length}),
@@ -70,28 +72,32 @@ export function RecapDetails({report: {totals, centers, notes}}: {report: Import
       {centers.length > 0 && (
         <Section
           title={t('register.preview.byCenter')}
-          link={centers.length > shown ? showAll : undefined}>
-          <Card divided>
-            {centers
-              .slice(0, shown)
-              .map(({name, clients, loans, loansInArrears, outstanding, savings}) => (
-                <ListRow
-                  key={name}
-                  title={name}
-                  detail={[
-                    t('register.preview.centerClients', {count: clients}),
-                    t('register.preview.centerLoans', {count: loans}),
-                    t('register.preview.centerLate', {count: loansInArrears}),
-                  ].join(' · ')}>
-                  <Text variant="detail" tone="plain">
-                    {t('register.preview.centerMoney', {
-                      outstanding: money(outstanding),
-                      savings: money(savings),
-                    })}
-                  </Text>
-                </ListRow>
-              ))}
-          </Card>
+          link={!isDesk && centers.length > shown ? showAll : undefined}>
+          {isDesk ? (
+            <ImportedCenters centers={centers} />
+          ) : (
+            <Card divided>
+              {centers
+                .slice(0, shown)
+                .map(({name, clients, loans, loansInArrears, outstanding, savings}) => (
+                  <ListRow
+                    key={name}
+                    title={name}
+                    detail={[
+                      t('register.preview.centerClients', {count: clients}),
+                      t('register.preview.centerLoans', {count: loans}),
+                      t('register.preview.centerLate', {count: loansInArrears}),
+                    ].join(' · ')}>
+                    <Text variant="detail" tone="plain">
+                      {t('register.preview.centerMoney', {
+                        outstanding: money(outstanding),
+                        savings: money(savings),
+                      })}
+                    </Text>
+                  </ListRow>
+                ))}
+            </Card>
+          )}
         </Section>
       )}
     </>

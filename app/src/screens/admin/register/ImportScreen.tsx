@@ -84,7 +84,7 @@ export function ImportScreen() {
       </ButtonRow>
     );
     return (
-      <Screen key={step.name} title={title} footer={footer}>
+      <Screen wide key={step.name} title={title} footer={footer}>
         {step.result.isWritten && (
           <>
             <Notice
@@ -132,7 +132,7 @@ export function ImportScreen() {
       </ButtonRow>
     );
     return (
-      <Screen key={step.name} title={title} footer={footer}>
+      <Screen wide key={step.name} title={title} footer={footer}>
         <MustUpdateNotice />
         {!!step.failure && (
           <Notice
