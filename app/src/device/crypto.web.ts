@@ -15,9 +15,28 @@ declare global {
 
 const [encoder, decoder] = [new TextEncoder(), new TextDecoder()];
 
+function through(transform: GenericTransformStream, data: BufferSource) {
+  const source = new ReadableStream({
+    start(controller) {
+      controller.enqueue(data);
+      controller.close();
+    },
+  });
+  return source.pipeThrough(transform);
+}
+
+async function deflate(text: string) {
+  const deflated = through(new CompressionStream('deflate-raw'), encoder.encode(text));
+  return new Uint8Array(await new Response(deflated).arrayBuffer());
+}
+
+const inflate = (buffer: ArrayBuffer) =>
+  new Response(through(new DecompressionStream('deflate-raw'), buffer)).text();
+
 export const cryptoPort: CryptoPort = {
   subtle: crypto.subtle,
   randomBytes,
+  compression: {deflate, inflate},
   toBytes: (text, encoding) =>
     encoding === 'utf8' ? encoder.encode(text) : Uint8Array.fromBase64(text),
   toText: (buffer, encoding) =>

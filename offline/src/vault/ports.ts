@@ -28,6 +28,11 @@ export type CryptoPort = {
   randomBytes: RandomBytes;
   toBytes(text: string, encoding: Encoding): Bytes;
   toText(buffer: ArrayBuffer, encoding: Encoding): string;
+  /** A browser has it. Inflating a long text is quicker than reading and decrypting it whole. */
+  compression?: {
+    deflate(text: string): Promise<Bytes>;
+    inflate(buffer: ArrayBuffer): Promise<string>;
+  };
 };
 
 /** Small secrets by name. `get` rejects for an entry that the system can no longer decrypt. */

@@ -13,6 +13,8 @@ const MAX_STORED_LENGTH = 1_500_000;
 const HAS_REST = '~';
 /** Few, so that converting needs little free space. */
 const KEYS_PER_CONVERSION = 10;
+/** Each value that is being opened is in memory several times over. */
+const OPENED_AT_ONCE = 4;
 
 const valueKey = (slot: number) => `v${slot}`;
 const restKey = (slot: number) => `r${slot}`;
@@ -62,14 +64,14 @@ export class SealedStorage implements KeyValueStorage {
         return slot === undefined ? key : valueKey(slot);
       };
       const texts = await this.stored.getMany(keys.map(storedKeyOf));
-      const entries = keys.map(async key => {
+      const entryOf = limitAsync(async (key: string) => {
         const [slot, text = null] = [this.slots.get(key), texts[storedKeyOf(key)]];
         if (slot === undefined || text === null) return [key, text] as const;
         const entry = await this.openSlot(slot, text);
         if (entry[0] !== key) throw new Error('A slot holds the value of another key.');
         return entry;
-      });
-      return Object.fromEntries(await Promise.all(entries));
+      }, OPENED_AT_ONCE);
+      return Object.fromEntries(await Promise.all(keys.map(key => entryOf(key))));
     });
 
   setMany = (entries: Record<string, string>) =>
