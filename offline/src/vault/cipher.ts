@@ -2,7 +2,7 @@ import {NONCE_BYTES} from '@field/core/protocol/storeKey';
 import type {Bytes, CryptoPort} from './ports';
 
 const KEY_BYTES = 32;
-const DEFLATE_FROM_LENGTH = 50_000;
+const DEFLATE_FROM_LENGTH = 20_000;
 /** Starts a sealed text that was deflated first. Base64 has no such character. */
 const DEFLATED = '*';
 
