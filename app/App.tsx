@@ -12,7 +12,6 @@ import {ToastHost} from './src/components/toast/ToastHost';
 import {startCrashReports} from './src/device/crashReports';
 import {TranslationProvider} from './src/locales/useTranslation';
 import {SessionGate} from './src/navigation/SessionGate';
-import {SessionProvider} from './src/startup/SessionProvider';
 
 startCrashReports();
 
@@ -25,9 +24,7 @@ export function App() {
             <PaperProvider theme={paperTheme}>
               <StatusBar barStyle="dark-content" />
               <ErrorBoundary onError={reportError}>
-                <SessionProvider>
-                  <SessionGate />
-                </SessionProvider>
+                <SessionGate />
               </ErrorBoundary>
               <ConfirmHost />
               <ToastHost />

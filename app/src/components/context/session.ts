@@ -5,7 +5,7 @@ export const SessionContext = createContext<Session | undefined>(undefined);
 
 export function useSession(): Session {
   const session = useContext(SessionContext);
-  if (!session) throw new Error('This needs a SessionProvider.');
+  if (!session) throw new Error('This needs an open session.');
   return session;
 }
 

@@ -4,7 +4,7 @@ import {useSession} from '../../components/context/session';
 import {EmptyState} from '../../components/EmptyState';
 import {colors} from '../../components/theme';
 import {useTranslation} from '../../locales/useTranslation';
-import type {Obstacle} from '../../startup/useOpenWorkspace';
+import type {Obstacle} from '../../startup/keepWorkspaceOpen';
 import {storeNameOf, vaultPortsOf} from '../../startup/vaults';
 import {KeyLostScreen} from '../lock/KeyLostScreen';
 import {PasswordNeeded} from '../lock/PasswordNeeded';
