@@ -4,4 +4,5 @@ export interface BuildSettings {
   hasMapsKey: boolean;
   /** Empty when crash reports are off. */
   sentryDsn: string;
+  buildNumber: string;
 }

@@ -4,4 +4,5 @@ export const buildSettings: BuildSettings = {
   serverUrl: window.location.origin,
   hasMapsKey: false,
   sentryDsn: import.meta.env.FIELD_SENTRY_DSN ?? '',
+  buildNumber: 'web',
 };

@@ -11,3 +11,5 @@ export async function requestCamera(): Promise<CameraAccess> {
     return isRefused ? 'blocked' : 'unavailable';
   }
 }
+
+export const isCameraAllowed = async () => (await requestCamera()) === 'granted';

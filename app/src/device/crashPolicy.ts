@@ -1,4 +1,6 @@
 import type {Breadcrumb, ErrorEvent, Exception} from '@sentry/browser';
+import {version} from '../../package.json';
+import {buildSettings} from './buildSettings';
 
 export const SCREEN_CRUMB = 'screen';
 
@@ -22,10 +24,10 @@ const bareException = ({type, mechanism, stacktrace}: Exception): Exception => (
 
 /** Builds the report anew from what is allowed, so that nothing the SDK adds can carry client data. */
 function bareEvent(event: ErrorEvent): ErrorEvent {
-  const {event_id, timestamp, platform, level, release, environment, sdk, debug_meta} = event;
+  const {event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta} = event;
   return {
     ...{type: undefined, event_id, timestamp, platform, level, release, environment},
-    ...{sdk, debug_meta},
+    ...{dist, sdk, debug_meta},
     user: {id: event.user?.id},
     exception: {values: event.exception?.values?.map(bareException)},
     breadcrumbs: event.breadcrumbs,
@@ -33,6 +35,9 @@ function bareEvent(event: ErrorEvent): ErrorEvent {
 }
 
 export const crashPolicy = {
+  // Sentry finds a build's source map by these two.
+  release: `loan-officer-field@${version}`,
+  dist: buildSettings.buildNumber,
   beforeSend: bareEvent,
   beforeBreadcrumb: (crumb: Breadcrumb) => (crumb.category === SCREEN_CRUMB ? crumb : null),
   sendDefaultPii: false,

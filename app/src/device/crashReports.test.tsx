@@ -70,6 +70,7 @@ describe('with a DSN', () => {
 
     const event = JSON.parse(received[0]!.split('\n')[2]!);
     expect(event.user).toEqual({id: 'officer-1'});
+    expect(event).toMatchObject({release: expect.stringMatching(/@\d+\.\d+/), dist: '1'});
     expect(event.breadcrumbs).toMatchObject([{category: 'screen', message: 'Client'}]);
     expect(event.exception.values.map(({type}: any) => type)).toContain('TypeError');
     expect(received.join()).toContain('"function":"Profile"');

@@ -1,7 +1,7 @@
 import type {Branch} from '../branch/branch';
 import {accept, refuse, type Parsed} from '../problems/problem';
 import {decimalMarkOf} from './conventions';
-import {memoize} from './memoize';
+import {CURRENCY_SIGNS} from './currencySigns';
 import {readNumeral, valueOf} from './numbers';
 import {plainText} from './text';
 
@@ -33,20 +33,8 @@ export function sumAmounts(amounts: readonly number[]): number {
   return fromCents(cents);
 }
 
-const symbolsIn = memoize((country: string) =>
-  memoize((currency: string) =>
-    new Intl.NumberFormat(`en-${country}`, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-    })
-      .format(0)
-      .replace(/\s*0[.,0]*\s*/, ''),
-  ),
-);
-
-export const currencySymbol = ({country, currency}: MoneyConvention): string =>
-  symbolsIn(country)(currency);
+export const currencySymbol = ({currency}: MoneyConvention): string =>
+  CURRENCY_SIGNS[currency] ?? currency;
 
 export const hasCents = ({currency}: MoneyConvention): boolean =>
   new Intl.NumberFormat('en', {style: 'currency', currency}).resolvedOptions()

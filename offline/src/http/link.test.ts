@@ -34,3 +34,13 @@ test('silence is a timeout, and a cut connection is unreachable', async () => {
   expect(await failureFrom(() => {}, 20)).toBe('timeout');
   expect(await failureFrom(request => request.socket.destroy())).toBe('unreachable');
 });
+
+test('a network error that comes once the time is up is a timeout, as on Android', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+  const kind = await failureFrom(request => {
+    clock.mockReturnValue(30_000);
+    request.socket.destroy();
+  });
+  clock.mockRestore();
+  expect(kind).toBe('timeout');
+});

@@ -43,10 +43,11 @@ export function linkErrorOf(status: number, body: unknown): LinkError {
   return failure(code || status === PAYLOAD_TOO_LARGE ? 'refused' : 'unreachable');
 }
 
-function failedToConnect(error: unknown): never {
+/** Android reports its own timeout as a plain network error, so the time that passed counts too. */
+function failedToConnect(error: unknown, deadline: number): never {
   if (!isAxiosError(error)) throw error;
   const isGivenUp = error.code === 'ETIMEDOUT' || error.code === 'ERR_CANCELED';
-  throw new LinkError(isGivenUp ? 'timeout' : 'unreachable');
+  throw new LinkError(isGivenUp || Date.now() >= deadline ? 'timeout' : 'unreachable');
 }
 
 /** Makes single calls, and knows nothing of sessions. Every failure is a `LinkError`. */
@@ -83,6 +84,8 @@ export function createLink({gzipBody, onServerTime}: LinkOptions) {
     const abort = new AbortController();
     const watch = new SilenceWatch(() => abort.abort());
     underWay.add(watch);
+    const timeout = call.timeoutMs ?? TIMEOUT_MS;
+    const deadline = Date.now() + timeout;
     const response = await http
       .request({
         url: serverUrl + call.path,
@@ -90,11 +93,11 @@ export function createLink({gzipBody, onServerTime}: LinkOptions) {
         params: call.query,
         data: content?.body,
         headers: {...content?.headers, ...requestHeaders(token)},
-        timeout: call.timeoutMs ?? TIMEOUT_MS,
+        timeout,
         signal: abort.signal,
         onDownloadProgress: () => underWay.has(watch) && watch.noteProgress(),
       })
-      .catch(failedToConnect)
+      .catch(error => failedToConnect(error, deadline))
       .finally(() => {
         underWay.delete(watch);
         watch.stop();

@@ -21,12 +21,14 @@ export type TokenVault = {
   clear(): Promise<void>;
 };
 
+type Returned = (Authorization & {serverUrl?: string}) | undefined;
+
 /** Shows the server's sign-in page. */
 export type SignInPage = {
   /** Gives nothing when the user backs out, and in a browser, which leaves the app for the page. */
   open(serverUrl: string): Promise<Authorization | undefined>;
-  /** What a browser has brought back from the page, once. */
-  takeReturned(): Authorization | undefined;
+  /** What has come back from the page to an app that was ended meanwhile, once. */
+  takeReturned(): Returned | Promise<Returned>;
 };
 
 export type SessionPorts = {

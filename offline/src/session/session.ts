@@ -49,8 +49,11 @@ export class Session {
     // A keychain that has lost its key costs an online sign-in, and nothing else.
     const tokens = tokensSchema.safeParse(await ports.tokens.load().catch(ignore)).data;
     if (tokens && tokens.owner === session.owner) session.tokens = tokens;
-    const returned = ports.signInPage.takeReturned();
-    if (returned) void session.attempt(() => session.exchange(session.record.serverUrl, returned));
+    const returned = await ports.signInPage.takeReturned();
+    if (returned) {
+      const {serverUrl = session.record.serverUrl, ...authorization} = returned;
+      void session.attempt(() => session.exchange(serverUrl, authorization));
+    }
     void session.check();
     return session;
   }

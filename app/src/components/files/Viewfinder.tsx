@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {requestCamera} from '../../device/camera';
+import {isCameraAllowed, requestCamera} from '../../device/camera';
 import type {CameraAccess, CameraPreviewProps} from '../../device/camera.types';
 import {CameraPreview} from '../../device/CameraPreview';
 import {onForeground} from '../../device/foreground';
@@ -15,8 +15,11 @@ export function useCameraPermission() {
   const [access, setAccess] = useState<CameraAccess>();
   const ask = () => requestCamera().then(setAccess);
   useEffect(() => void ask(), []);
-  // The officer may be coming back from the settings. A plain refusal is not asked again unbidden.
-  useEffect(() => (access === 'blocked' ? onForeground(ask) : undefined), [access]);
+  useEffect(() => {
+    if (access !== 'blocked' && access !== 'denied') return undefined;
+    // The officer may be coming back from the settings.
+    return onForeground(async () => (await isCameraAllowed()) && setAccess('granted'));
+  }, [access]);
   return {access, ask, onError: () => setAccess('unavailable')};
 }
 
