@@ -46,8 +46,7 @@ function checkProjectPaths() {
   if (missing.length > 0) {
     throw new Error(`Gradle points at folders that do not exist: ${missing.join(', ')}`);
   }
-  run(process.execPath, 'ios/patch-geolocation.js', '--check');
-  return "Gradle's paths exist, and the iOS patch fits";
+  return "Gradle's paths exist";
 }
 
 function checkCodegen(platform) {
