@@ -4,7 +4,7 @@ import type {EntityName, Fields} from '../records/record';
 import type {Problem} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
-import {lastInstallmentOf, type LoanTerms, type Pricing, totalRepayable} from './terms';
+import {lastInstallmentOf, type LoanTerms, type Pricing, pricingOf, totalRepayable} from './terms';
 
 type Creation = Pick<Change, 'entity' | 'recordId'> & {op: 'create'; payload: Fields};
 
@@ -43,12 +43,15 @@ export function bringOverLoan(
   product: Pricing & {id: string},
   newId: NewId,
 ): Creation[] {
-  const fields = {...loan, productId: product.id, status: 'disbursed', broughtOverOn: asOf};
+  const fields = {productId: product.id, status: 'disbursed', broughtOverOn: asOf, ...loan};
   const account = creation('loanAccount', newId(), fields);
-  const loanAmount = sumAmounts([totalRepayable({...product, ...loan}), -outstanding]);
+  const loanAmount = sumAmounts([
+    totalRepayable(Object.assign(pricingOf(product), loan)),
+    -outstanding,
+  ]);
   if (loanAmount === 0) return [account];
   const line = {clientId: loan.clientId, loanAccountId: account.recordId, loanAmount};
-  return [account, creation('ledgerLine', newId(), {...line, kind: 'opening', date: asOf})];
+  return [account, creation('ledgerLine', newId(), {kind: 'opening', date: asOf, ...line})];
 }
 
 /** The changes that enter a savings account, and an opening line for its balance. */
@@ -59,5 +62,5 @@ export function bringOverSavings(
   const account = creation('savingsAccount', newId(), {clientId, meetingAmount});
   if (balance === 0) return [account];
   const line = {clientId, savingsAccountId: account.recordId, savingsAmount: balance};
-  return [account, creation('ledgerLine', newId(), {...line, kind: 'opening', date: asOf})];
+  return [account, creation('ledgerLine', newId(), {kind: 'opening', date: asOf, ...line})];
 }

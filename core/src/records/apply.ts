@@ -26,7 +26,10 @@ export function applyChange(change: Change, context: Context): AppliedStep | und
   const start = op === 'create' ? {id, version: 0} : op === 'update' ? current : before;
   if (!start) return undefined;
   const version = op === 'create' ? 1 : change.baseVersion + 1;
-  const record = withFields(start, {...payload, version, deleted: op === 'delete' || undefined});
+  const record = withFields(
+    start,
+    Object.assign({}, payload, {version, deleted: op === 'delete' || undefined}),
+  );
   book.put(entity, record);
   const step = stepOf(change, before, record);
   const {effects, redact} = book.entityOf(entity);

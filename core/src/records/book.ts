@@ -107,7 +107,8 @@ export const writtenIn = <Name extends EntityName>(layer: Book, entity: Name) =>
 
 /** A copy with these fields set, and without those given as `null` or `undefined`. */
 export function withFields(record: AnyRecord, fields: object): AnyRecord {
-  const merged: AnyRecord = {...record};
+  // V8 is slow to add fields to a copy that a spread has made.
+  const merged: AnyRecord = Object.assign({}, record);
   for (const [field, value] of Object.entries(fields)) {
     if (value !== null && value !== undefined) merged[field] = value;
     else if (field in merged) delete merged[field];

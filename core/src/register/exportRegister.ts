@@ -66,7 +66,7 @@ function cardCells(
     if (type === 'other' || cells[type] || isCut) others.push({type, label, value});
     else cells[type] = value;
   }
-  return {...cells, otherIds: otherCardsText(others) || undefined};
+  return {otherIds: otherCardsText(others) || undefined, ...cells};
 }
 
 function clientCells(client: Client, {book, today, onboardingDays}: RegisterSetting): Cells {
@@ -74,17 +74,15 @@ function clientCells(client: Client, {book, today, onboardingDays}: RegisterSett
   const {line, village, district, postalCode} =
     book.find('address', 'clientId', id).find(address => address.isPrimary) ?? {};
   return {
-    ...{
-      memberNumber,
-      firstName,
-      lastName,
-      relativeName,
-      phone,
-      line,
-      village,
-      district,
-      postalCode,
-    },
+    memberNumber,
+    firstName,
+    lastName,
+    relativeName,
+    phone,
+    line,
+    village,
+    district,
+    postalCode,
     name: client.displayName,
     gender: capitalized(client.gender),
     dateOfBirth: dateCell(dateOfBirth),
@@ -102,7 +100,9 @@ function loanCells(loan: DisbursedLoan, book: Book): Cells {
   const {loanNumber, principal, termCount, installment, outstanding, frequency} = loan;
   const product = book.get('loanProduct', loan.productId);
   return {
-    ...{loanNumber, principal, outstanding},
+    loanNumber,
+    principal,
+    outstanding,
     product: product?.name,
     // With its unit, an import cannot take the term for one of the product as it is now.
     termCount:
@@ -130,10 +130,12 @@ function loanRowsOf({id}: Client, book: Book): Cells[] {
     );
 }
 
+const cellIn = (parts: Cells[], column: Column) => parts.find(part => column in part)?.[column];
+
 /** Every client, with a row for each running loan, in the columns that an import reads. */
 export function registerTable(setting: RegisterSetting): Table {
   const {book} = setting;
-  const cellsOfCenter = memoize((id: string) => {
+  const cellsOfCenter = memoize((id: string): Cells => {
     const center = book.get('center', id);
     return center ? centerCells(center, setting) : {};
   }, Infinity);
@@ -141,41 +143,38 @@ export function registerTable(setting: RegisterSetting): Table {
     .all('client')
     .filter(client => !client.mergedIntoId)
     .map(client => {
-      const about = {
-        ...clientCells(client, setting),
-        ...cardCells(client, setting),
-        ...cellsOfCenter(client.centerId),
-      };
+      const about = Object.assign(clientCells(client, setting), cardCells(client, setting));
+      const center = cellsOfCenter(client.centerId);
       const order = [
-        about.center,
+        center.center,
         about.group,
         about.memberNumber,
         about.name,
         client.dateOfBirth,
       ].join('\n');
-      return {client, about, order};
+      return {client, about, center, order};
     })
     .sort((a, b) => compareText(a.order, b.order))
-    .flatMap(({client, about}): Cells[] => {
-      const [first, ...later] = loanRowsOf(client, book);
+    .flatMap(({client, about, center}): Cells[][] => {
+      const [first = {}, ...later] = loanRowsOf(client, book);
       const [savings] = activeSavingsOf(book, client.id);
       return [
-        {
-          ...about,
-          ...first,
-          savingsBalance: savings?.balance,
-          meetingAmount: savings?.meetingAmount || undefined,
-        },
-        ...later.map(loan => ({...about, ...loan})),
+        [
+          about,
+          center,
+          first,
+          {savingsBalance: savings?.balance, meetingAmount: savings?.meetingAmount || undefined},
+        ],
+        ...later.map(loan => [about, center, loan]),
       ];
     });
   const columns = COLUMNS.filter(
-    column => TEMPLATE_COLUMNS.includes(column) || rows.some(row => row[column]),
+    column => TEMPLATE_COLUMNS.includes(column) || rows.some(parts => cellIn(parts, column)),
   );
   return {
     name: 'Register',
     headers: columns.map(column => HEADERS[column]),
-    rows: rows.map(row => columns.map(column => row[column])),
+    rows: rows.map(parts => columns.map(column => cellIn(parts, column))),
   };
 }
 

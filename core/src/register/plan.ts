@@ -62,18 +62,18 @@ const creation = (
 function accountSteps(
   {about}: Member,
   {loans, lacksSavings}: Pick<Member, 'loans'> & {lacksSavings: boolean},
-  account: {clientId: string; asOf: string},
+  {clientId, asOf}: {clientId: string; asOf: string},
   newId: NewId,
 ): Step[] {
   const steps = loans.flatMap(({row, product, terms}) =>
-    bringOverLoan({...account, ...terms}, product, newId).map((step): Step => ({...step, row})),
+    bringOverLoan({clientId, asOf, ...terms}, product, newId).map((step): Step => ({row, ...step})),
   );
   const {savingsBalance, status = 'active'} = about;
   const meetingAmount = about.meetingAmount || undefined;
   const saves =
     status === 'active' ? (savingsBalance ?? meetingAmount) !== undefined : savingsBalance;
   if (!saves || !lacksSavings) return steps;
-  const savings = {...account, balance: savingsBalance ?? 0, meetingAmount};
+  const savings = {clientId, asOf, balance: savingsBalance ?? 0, meetingAmount};
   return [...steps, ...bringOverSavings(savings, newId)];
 }
 

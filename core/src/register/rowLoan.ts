@@ -75,7 +75,7 @@ export function loanOf({number: row, values}: ReadRow, setting: LoanSetting): Ou
   if (disbursedOn > asOf) return refused('disbursedOn', 'afterAsOf', {asOf});
 
   const terms = {principal, termCount, totalInterest};
-  const {outstanding, problem, note} = balanceOf(values, {...terms, annualRatePct, frequency});
+  const {outstanding, problem, note} = balanceOf(values, {annualRatePct, frequency, ...terms});
   if (problem) return {problem: {...problem, row}};
   if (outstanding === undefined) return refused(balanceColumn, 'noBalance');
   if (outstanding === 0) return {note: {code: 'repaidLoan', row}};
@@ -84,7 +84,7 @@ export function loanOf({number: row, values}: ReadRow, setting: LoanSetting): Ou
     loan: {
       row,
       product,
-      terms: {...terms, disbursedOn, outstanding, loanNumber, agreedInstallment},
+      terms: {disbursedOn, outstanding, loanNumber, agreedInstallment, ...terms},
     },
     note: note && {...note, row},
   };

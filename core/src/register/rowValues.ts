@@ -158,7 +158,7 @@ export function readRows(rows: SheetRow[], layout: Layout, setting: Setting) {
     cells.length > headed && (cells.length > shortest || cells.slice(headed).some(Boolean));
 
   function readRow({number, cells}: SheetRow): ReadRow {
-    const values = {...given};
+    const values = Object.assign({}, given);
     const row: ReadRow = {number, values: values as Values, hasLoan: false, problems: []};
     for (const {column, source, read} of columns) {
       const cell = read(cells[source]);

@@ -37,16 +37,14 @@ type BlamedItem = Item & Blame;
 /** A member's plan, read as a push reads its changes. */
 type Work = {member: Member; places: BlamedItem[]; own: BlamedItem[]};
 
-/** Without `adds`, there is nothing to write. */
-export type Outcome = Work & {adds?: ImportTotals; notes: Note[]; problem?: RegisterProblem};
-
-const withoutWork = (member: Member, notes: Note[], problem?: RegisterProblem): Outcome => ({
-  member,
-  places: [],
-  own: [],
-  notes,
-  problem,
-});
+export type Outcome = {
+  member: Member;
+  notes: Note[];
+  problem?: RegisterProblem;
+  adds?: ImportTotals;
+  /** What is still to be written. As JSON, a member's own changes take a fraction of the memory. */
+  unwritten?: {unit: string; places: BlamedItem[]; ownJson: Buffer};
+};
 
 function itemOf(step: Step, first: Step, {branch, now}: ImportRun): BlamedItem {
   const {id, unit, change, problem} = readItem(changeOf(step, first), branch, now);
@@ -148,17 +146,17 @@ export async function judgeBatch(
     const latenessOf = latenessIn(written, dayOf(run.now, run.branch.timeZone));
     return judged.map(({work, problem, changes}): Outcome => {
       const {member, places, own, notes} = work;
-      if (problem || own.length === 0) return withoutWork(member, notes, problem);
+      if (problem || own.length === 0) return {member, notes, problem};
       const unverified = changes
         .filter(
           ({entity, recordId}) =>
             entity === 'identifier' && written.get(entity, recordId)?.unverified,
         )
         .map((): Note => ({code: 'unverifiedId', row: member.rows[0]}));
+      const unwritten = {unit: own[0]?.id ?? '', places, ownJson: Buffer.from(JSON.stringify(own))};
       return {
         member,
-        places,
-        own,
+        unwritten,
         adds: totalsOf(changes, written, latenessOf),
         notes: [...notes, ...unverified],
       };
@@ -170,9 +168,16 @@ export async function judgeBatch(
  * Pushes judged members in one transaction, where the rules judge them again. A center that an
  * earlier batch has made is a repeated change, and is answered as one.
  */
-export async function writeBatch(batch: Outcome[], run: ImportRun): Promise<Outcome[]> {
+export async function writeBatch(judged: Outcome[], run: ImportRun): Promise<Outcome[]> {
   const {db, caller, now} = run;
-  await giveWay();
+  const othersTurn = giveWay();
+  const batch = judged.flatMap(outcome => {
+    const {member, unwritten} = outcome;
+    if (!unwritten) return [];
+    const own: BlamedItem[] = JSON.parse(unwritten.ownJson.toString());
+    return {outcome, member, places: unwritten.places, own};
+  });
+  await othersTurn;
   const {results, taken} = await withBranchLock(
     db,
     caller.branchId,
@@ -185,6 +190,8 @@ export async function writeBatch(batch: Outcome[], run: ImportRun): Promise<Outc
   const refusalOf = refusalsIn(results);
   const takenUnits = new Set(taken.map(({unit}) => unit[0]?.unit));
   return batch.map(work =>
-    takenUnits.has(work.own[0]?.unit) ? work : withoutWork(work.member, [], refusalOf(work)),
+    takenUnits.has(work.own[0]?.unit)
+      ? work.outcome
+      : {member: work.member, notes: [], problem: refusalOf(work)},
   );
 }

@@ -59,7 +59,7 @@ export async function importRegister(db: Db, request: ImportRequest, onProgress?
 
   const [idle, adding] = partition(judged, ({adds}) => !adds);
   // In the order of their ids, a batch's records share a few pages of each index.
-  adding.sort((a, b) => compareText(a.own[0]?.id ?? '', b.own[0]?.id ?? ''));
+  adding.sort((a, b) => compareText(a.unwritten?.unit ?? '', b.unwritten?.unit ?? ''));
   const written = await inBatches('Importing', adding, batch => writeBatch(batch, run));
   return {report: reportOn(opened, written.concat(idle), true), opened};
 }
