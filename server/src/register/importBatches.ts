@@ -28,7 +28,7 @@ import {type Item, readItem} from '../sync/readChanges';
 import {ImportBook} from './importBook';
 
 /** Small enough that a phone's push waits only a moment for the branch's lock. */
-export const MEMBERS_PER_BATCH = 150;
+export const MEMBERS_PER_BATCH = 100;
 
 export type ImportRun = PlanSetting & {db: Db; caller: Caller; now: number};
 
@@ -174,6 +174,7 @@ export async function writeBatch(judged: Outcome[], run: ImportRun): Promise<Out
   const batch = judged.flatMap(outcome => {
     const {member, unwritten} = outcome;
     if (!unwritten) return [];
+    outcome.unwritten = undefined;
     const own: BlamedItem[] = JSON.parse(unwritten.ownJson.toString());
     return {outcome, member, places: unwritten.places, own};
   });
