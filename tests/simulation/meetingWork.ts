@@ -58,7 +58,11 @@ export function decideItem({id, kind, work}: any, {book, random, cash}: Desk) {
   const mayBeCopy = kind === 'differingRow' || work[0].entity === 'collectionSheet';
   const stillOwed = random.pick([null, false, !mayBeCopy]);
   const deciding = fields => [
-    revision('reviewItem', id, {...fields, ...(fields.status === 'dismissed' && {stillOwed})}),
+    revision('reviewItem', id, {
+      ...fields,
+      seenKind: kind,
+      ...(fields.status === 'dismissed' && {stillOwed}),
+    }),
   ];
   if (kind !== 'differingRow') return deciding(decision);
   const [row] = rowsCreatedBy(work);

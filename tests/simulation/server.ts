@@ -1,13 +1,15 @@
+import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import type {Book} from '@field/core/records/book';
 import {emptyBook, ENTITY_NAMES} from '@field/core/entities';
-import {tableNames} from '@field/server/backup/everyTable';
 import {noteDelivered} from '@field/server/recovery/pushLog';
 import {handIn, holderOf, stillLacking} from '@field/server/recovery/recovery';
 import {retakePushes} from '@field/server/recovery/retakePushes';
 import {addBranch, withBranchLock} from '@field/server/store/branches';
 import {selectCashReport} from '@field/server/reports/cash';
 import {fromColumns} from '@field/server/store/columns';
-import {type Database, openDatabase} from '@field/server/store/database';
+import {connectDatabase, type Database, openDatabase} from '@field/server/store/database';
 import {pullChanges} from '@field/server/feed/pull';
 import {pushChanges} from '@field/server/sync/push';
 import {saveOfficer} from '@field/server/auth/saveOfficer';
@@ -32,6 +34,9 @@ export type Person = (typeof STAFF)[keyof typeof STAFF];
 const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 const callerOf = (person: Person) => ({...person, branchId: BRANCH.id, active: true});
 
+/** Migrations run once, and every seed starts from a copy. */
+let staffedBranch: Buffer | undefined;
+
 /** The real push and pull on an in-memory database, with a view of its tables for the checks. */
 export class SimulatedServer {
   epoch = '';
@@ -41,6 +46,7 @@ export class SimulatedServer {
   private seen?: {book: Book; history: any[]; heldAt: Map<string, number>; cash: {officers: any[]}};
 
   async start() {
+    if (staffedBranch) return this.serve(staffedBranch);
     this.database = await openDatabase({file: ':memory:'});
     await addBranch(this.database.db, BRANCH, BRANCH.id);
     await this.newEpoch('e');
@@ -54,15 +60,17 @@ export class SimulatedServer {
         ),
       );
     }
+    staffedBranch = (await this.backUp()).image;
   }
 
   stop = () => this.database.db.destroy();
 
   async push(person: Person, request: any, now: number) {
     const reply = await pushChanges(this.database, callerOf(person), overTheWire(request), now);
-    this.seen = undefined;
     reply.results.forEach((result, index) => {
-      if (result.status === 'ok') this.accepted.add(request.changes[index].at);
+      if (result.status !== 'ok') return;
+      this.accepted.add(request.changes[index].at);
+      this.seen = undefined;
     });
     return overTheWire(reply);
   }
@@ -118,25 +126,24 @@ export class SimulatedServer {
   }
 
   async backUp() {
-    const tables = [];
-    for (const table of (await tableNames(this.database.db, 'sqlite')) as 'branch'[]) {
-      tables.push({table, rows: await this.database.db.selectFrom(table).selectAll().execute()});
-    }
-    return {tables, accepted: new Set(this.accepted)};
+    const folder = mkdtempSync(join(tmpdir(), 'field-'));
+    await sql`vacuum into ${join(folder, 'copy')}`.execute(this.database.db);
+    const image = readFileSync(join(folder, 'copy'));
+    rmSync(folder, {recursive: true});
+    return {image, accepted: new Set(this.accepted)};
   }
 
-  async restore({tables, accepted}: Awaited<ReturnType<SimulatedServer['backUp']>>) {
+  async restore({image, accepted}: Awaited<ReturnType<SimulatedServer['backUp']>>) {
     await this.stop();
-    this.database = await openDatabase({file: ':memory:'});
-    await this.database.db.transaction().execute(async db => {
-      await sql`pragma defer_foreign_keys = on`.execute(db);
-      for (const {table, rows} of tables) {
-        if (rows.length > 0) await db.insertInto(table).values(rows).execute();
-      }
-    });
-    await this.newEpoch(`${this.epoch}e`);
+    await this.serve(image);
     this.accepted = new Set(accepted);
     this.seen = undefined;
+  }
+
+  /** SQLite opens a file's bytes as a database in memory. */
+  private async serve(image: Buffer) {
+    this.database = await connectDatabase({file: image as any});
+    await this.newEpoch(`${this.epoch}e`);
   }
 
   private async newEpoch(epoch: string) {

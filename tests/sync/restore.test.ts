@@ -255,3 +255,23 @@ test('only what the server vouched for is taken, and only from the holder of a c
   expect(await books()).toEqual(restored);
   expect((await handIn(checkpoint, {changes})).body.isRecovering).toBe(false);
 });
+
+test('a decision does not return onto cash that is now held for another reason', async () => {
+  const {admin, officer, server, phoneOf, post} = branch;
+  const desk = await phoneOf(server.admin);
+  await admin.save(post('bina', {loanAmount: 950}));
+  await officer.submit();
+  await syncInTurn(admin, officer, admin);
+  const [{id, kind: seenKind}] = admin.store.book.find('reviewItem', 'status', 'open');
+  await admin.save(revision('reviewItem', id, {status: 'dismissed', reason: 'Returned', seenKind}));
+  await admin.sync();
+
+  await restoreBackup();
+  await desk.submit({bina: {collected: '30'}});
+  await syncInTurn(desk, admin, officer, admin, desk);
+  expect(desk.store.book.get('reviewItem', id)).toMatchObject({
+    kind: 'differingRow',
+    status: 'open',
+  });
+  expect(admin.store.pendingChanges).toMatchObject([{results: [{code: 'staleFigures'}]}]);
+});

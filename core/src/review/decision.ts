@@ -12,6 +12,7 @@ export function checkDecision({before, record}: Step<ReviewItem>, book: Book): P
     before?.version === 1 && before.status === 'dismissed' && record.status === 'dismissed';
   if (before?.status !== 'open' && !confirmsDismissal) return {code: 'alreadyDecided'};
   if (record.status === 'open') return {code: 'required', field: 'status'};
+  if ((record.seenKind ?? record.kind) !== record.kind) return {code: 'staleFigures'};
   const isBlocked =
     record.status === 'applied' &&
     dependenciesOf(record.officerId, book).blockersOf(record).length > 0;

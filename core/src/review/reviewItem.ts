@@ -36,6 +36,8 @@ export const reviewItemSchema = z.object({
   countBoth: z.boolean().optional(),
   /** With a dismissal: whether the officer must still hand in the cash that is not posted. */
   stillOwed: z.boolean().optional(),
+  /** What was decided. After a restore, the same rows may be held for another reason. */
+  seenKind: z.enum(REVIEW_KINDS).optional(),
   /** What the decision on differing rows was based on: the client's posted cash and balances. */
   seenPosted: amountField.optional(),
   seenOwed: amountField.optional(),

@@ -83,11 +83,11 @@ export class Syncer {
 
   /** Work saved during a long download goes up between its pages. */
   private async run(): Promise<undefined> {
+    this.report({phase: 'pushing'});
     await this.clearIfRevoked();
     const sentIds = new Set<string>();
     for (let isDone = false; !isDone;) {
       if (this.store.recovery.isRecovering) {
-        this.report({phase: 'pushing', sending: NOTHING});
         await this.recovery.finish();
         sentIds.clear();
       }

@@ -166,6 +166,7 @@ export const records = {
     savingsTotal: 'Savings',
     scanDocId: 'Scan',
     scheduledSince: 'Schedule holds from',
+    seenKind: 'Reason for review',
     seenOwed: 'Owed',
     seenPosted: 'Posted',
     seenSaved: 'Saved',

@@ -28,7 +28,9 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '006-recovery': createRecovery,
   '007-sheet-cash': countCashByClient,
   '008-ledger': extendLedger,
-  '009-review-decisions': addColumns({reviewItem: {outline: 'text', decidedAt: 'int'}}),
+  '009-review-decisions': addColumns({
+    reviewItem: {outline: 'text', decidedAt: 'int', seenKind: 'text'},
+  }),
   '013-calendar': createCalendar,
   '011-member-numbers': indexMemberNumbers,
   '012-paths-and-documents': describePathsAndDocuments,

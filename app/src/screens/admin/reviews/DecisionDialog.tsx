@@ -55,7 +55,13 @@ export function DecisionDialog({choice, items, onClose}: Deciding & {onClose(): 
         store.save(
           items.map(item => {
             const stillOwed = stakeOf(item) > 0 ? owes === 'yes' : undefined;
-            return revision('reviewItem', item.id, {...fields, status, reason, stillOwed});
+            return revision('reviewItem', item.id, {
+              ...fields,
+              status,
+              reason,
+              stillOwed,
+              seenKind: item.kind,
+            });
           }),
         )
       }
