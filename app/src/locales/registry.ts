@@ -4,6 +4,7 @@ export {calendarTexts as calendar} from '@field/core/values/calendarNames';
 export {common} from './en/common';
 export {words} from './en/words';
 export {about} from './en/about';
+export {phoneCheck} from './en/phoneCheck';
 export {files} from './en/files';
 export {map} from './en/map';
 export {records} from './en/records';

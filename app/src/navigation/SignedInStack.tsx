@@ -16,6 +16,7 @@ import {ScreenBanner} from '../components/Screen';
 import {followBackButton} from '../device/backButton';
 import {noteScreen} from '../device/crashReports';
 import {AboutScreen} from '../screens/about/AboutScreen';
+import {PhoneCheckScreen} from '../screens/about/PhoneCheckScreen';
 import {HolidayFormScreen} from '../screens/admin/holidays/HolidayFormScreen';
 import {HolidaysScreen} from '../screens/admin/holidays/HolidaysScreen';
 import {FindReceiptScreen} from '../screens/admin/cash/FindReceiptScreen';
@@ -74,6 +75,7 @@ import {MainDrawer} from './MainDrawer';
 export type RouteParams = {
   Main: undefined;
   About: undefined;
+  PhoneCheck: undefined;
   Clients:
     {centerId?: string; groupId?: string; status?: 'draft'; focusSearch?: boolean} | undefined;
   Onboarding:
@@ -155,6 +157,7 @@ export function SignedInStack() {
         <Stack.Navigator layout={deskLayout} screenOptions={{headerShown: false}}>
           <Stack.Screen name="Main" component={MainDrawer} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="PhoneCheck" component={PhoneCheckScreen} />
           <Stack.Screen name="Clients" component={ClientsScreen} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           <Stack.Screen name="Client" component={ClientScreen} />

@@ -179,6 +179,7 @@ const day: Leg = {
     ['path-date', 'Path', steps('Date:')],
     ['menu', 'Main', steps(dismiss, home, 'Open menu')],
     ['about', 'About', steps('About')],
+    ['phone-check', 'PhoneCheck', steps('Check this phone', see(/to finish$|attention$/))],
     ['products', 'Products', steps(home, 'Products')],
     ['product', 'Product', steps('Starter loan')],
     ['centers', 'Centers', steps(home, 'Centers')],

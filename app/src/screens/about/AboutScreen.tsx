@@ -1,11 +1,12 @@
 import {version} from '../../../package.json';
 import {Card} from '../../components/Card';
 import {useOwnName, useProfile} from '../../components/context/workspace';
-import {FactRow} from '../../components/rows';
+import {FactRow, ListRow} from '../../components/rows';
 import {Screen} from '../../components/Screen';
 import {useTranslation} from '../../locales/useTranslation';
+import type {ScreenProps} from '../../navigation/SignedInStack';
 
-export function AboutScreen() {
+export function AboutScreen({navigation}: ScreenProps<'About'>) {
   const {t} = useTranslation();
   const {role, branch} = useProfile();
   const name = useOwnName();
@@ -19,6 +20,14 @@ export function AboutScreen() {
       </Card>
       <Card dense>
         <FactRow icon="sprout" label={t('common.appName')} value={t('about.version', {version})} />
+      </Card>
+      <Card dense>
+        <ListRow
+          icon="cellphone-check"
+          title={t('phoneCheck.title')}
+          detail={t('phoneCheck.intro')}
+          onPress={() => navigation.navigate('PhoneCheck')}
+        />
       </Card>
     </Screen>
   );
