@@ -266,8 +266,8 @@ test('a decision does not return onto cash that is now held for another reason',
   await admin.save(revision('reviewItem', id, {status: 'dismissed', reason: 'Returned', seenKind}));
   await admin.sync();
 
-  await restoreBackup();
   await desk.submit({bina: {collected: '30'}});
+  await restoreBackup();
   await syncInTurn(desk, admin, officer, admin, desk);
   expect(desk.store.book.get('reviewItem', id)).toMatchObject({
     kind: 'differingRow',
