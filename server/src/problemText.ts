@@ -1,19 +1,15 @@
+import {ENGLISH} from '@field/core/locales/languages';
+import {translatorOf} from '@field/core/locales/translator';
 import type {Problem, ProblemParams} from '@field/core/problems/problem';
-import {problemTexts} from '@field/core/problems/texts';
-import {type RegisterCode, registerTexts} from '@field/core/register/texts';
-import {createInstance} from 'i18next';
+import {isProblemCode} from '@field/core/problems/texts';
+import type {RegisterCode} from '@field/core/register/texts';
 
-const i18n = createInstance();
-void i18n.init({
-  lng: 'en',
-  resources: {en: {translation: {...problemTexts, ...registerTexts}}},
-  initAsync: false,
-  // The text goes into JSON, never into a page.
-  interpolation: {escapeValue: false},
-});
-
-export const textOfCode = (code: RegisterCode, params?: ProblemParams): string =>
-  i18n.t(code, {replace: params});
+export function textOfCode(code: RegisterCode, params?: ProblemParams, language = ENGLISH): string {
+  const t = translatorOf(language);
+  return t(isProblemCode(code) ? `problems.${code}` : `registerProblems.${code}`, {
+    replace: params,
+  });
+}
 
 /** A problem in English, led by its field. */
 export function problemText({code, field, params}: Problem): string {

@@ -1,5 +1,5 @@
 import {weekdayOf} from '@field/core/values/dates';
-import {calendarTexts} from '@field/core/values/calendarNames';
+import {catalogOf} from '@field/core/locales/languages';
 import {
   fillCenter,
   inDialog,
@@ -33,7 +33,7 @@ test('an officer finds a center and keeps its place, offline', async ({openPhone
   await expect(cards).toHaveText([/Amwa/]);
   await phone.tap('Clear search');
   await phone.tap('Day');
-  await phone.tap(calendarTexts.weekdays[later - 1]);
+  await phone.tap(catalogOf('en').calendar.weekdays[later]);
   await expect(cards).toHaveText([/Amwa/]);
   await phone.choose('Week view', 'checkbox');
   await phone.checkAccessibility();
@@ -136,7 +136,7 @@ test('the administrator is told of bad input, clashes and open clients', async (
     admin,
     'rampur  east',
     ravi.name,
-    calendarTexts.shortWeekdays[rampur.meetingWeekday - 1],
+    catalogOf('en').calendar.shortWeekdays[rampur.meetingWeekday],
     '25:00',
   );
   await admin.tap('Save');

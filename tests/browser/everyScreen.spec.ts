@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {expect, test} from './support/fixtures';
+import {cutTexts, showIn, textOutsideCatalogs, TRANSLATIONS} from './support/languages';
 import {LARGE_TEXT, scaleText} from './support/largeText';
 import type {Phone} from './support/phone';
 import {TOUR, walk} from './support/tour';
@@ -23,7 +24,7 @@ const layoutFaults = ({page}: Phone) =>
       return [...element.childNodes]
         .filter(node => node instanceof Text)
         .flatMap(node =>
-          [...node.data.matchAll(/[\p{L}\d]+(?:[.,]\d+)*/gu)].filter(({0: word, index}) => {
+          [...node.data.matchAll(/[\p{L}\p{M}\d]+(?:[.,]\d+)*/gu)].filter(({0: word, index}) => {
             range.setStart(node, index);
             range.setEnd(node, index + word.length);
             return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
@@ -60,6 +61,13 @@ for (const leg of TOUR) {
         await scaleText(phone, LARGE_TEXT);
         expect.soft(await layoutFaults(phone), `${name}, in large text`).toEqual([]);
         await scaleText(phone, 1);
+        expect.soft(await textOutsideCatalogs(phone, server), `${name}, untranslated`).toEqual([]);
+        for (const language of TRANSLATIONS) {
+          await showIn(phone, language);
+          expect.soft(await layoutFaults(phone), `${name}, in ${language}`).toEqual([]);
+          expect.soft(await cutTexts(phone, server), `${name}, cut in ${language}`).toEqual([]);
+        }
+        await showIn(phone, 'en');
       }),
     );
   });

@@ -2,6 +2,7 @@ import {writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import UPNG from 'upng-js';
 import {test} from '../browser/support/fixtures';
+import {showIn, TRANSLATIONS} from '../browser/support/languages';
 import {LARGE_TEXT, scaleText} from '../browser/support/largeText';
 import type {Phone} from '../browser/support/phone';
 import {settle, SMALL_PHONE, TOUR, walk} from '../browser/support/tour';
@@ -43,6 +44,8 @@ async function saveEveryView(phone: Phone, name: string) {
   await scaleText(phone, LARGE_TEXT);
   await save('large-text');
   await scaleText(phone, 1);
+  for (const language of TRANSLATIONS) if (await showIn(phone, language)) await save(language);
+  await showIn(phone, 'en');
   for (const [view, size] of Object.entries({phone: PHONE, desk: DESK})) {
     await page.setViewportSize(size);
     await settle(phone);

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {words} from '../locales/en/words';
+import type {Catalog} from '@field/core/locales/languages';
 import {useTranslation} from '../locales/useTranslation';
 import {Text} from './Text';
 import {NARROW_TEXT_SCALE, radius, space, type Tone, tones} from './theme';
@@ -18,7 +18,7 @@ export function Pill({label, tone = 'primary'}: {label: string; tone?: Tone}) {
   );
 }
 
-type Status = keyof typeof words.status;
+type Status = keyof Catalog['words']['status'];
 
 const STATUS_TONES: Record<Status, Tone> = {
   draft: 'neutral',

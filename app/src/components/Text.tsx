@@ -12,9 +12,10 @@ export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
   );
 }
 
+// Devanagari's vowel signs need a line of 4/3 of the size.
 const variants = StyleSheet.create({
-  display: {fontSize: fontSize.display, lineHeight: 30, fontWeight: '700'},
-  title: {fontSize: fontSize.title, lineHeight: 26, fontWeight: '700'},
+  display: {fontSize: fontSize.display, lineHeight: 32, fontWeight: '700'},
+  title: {fontSize: fontSize.title, lineHeight: 27, fontWeight: '700'},
   heading: {fontSize: fontSize.heading, lineHeight: 24, fontWeight: '700'},
   strong: {fontSize: fontSize.body, lineHeight: 22, fontWeight: '700'},
   body: {fontSize: fontSize.body, lineHeight: 22},

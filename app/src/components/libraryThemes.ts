@@ -15,7 +15,7 @@ export const paperTheme: MD3Theme = {
     onSurfaceVariant: colors.secondaryText,
     outline: colors.outline,
     backdrop: colors.backdrop,
-    elevation: {...MD3LightTheme.colors.elevation, level2: colors.card, level3: colors.card},
+    elevation: {...MD3LightTheme.colors.elevation, level2: colors.card},
   },
 };
 

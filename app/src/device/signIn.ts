@@ -1,3 +1,4 @@
+import {i18n} from '@field/core/locales/translator';
 import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {SignInPage} from '@field/offline/session/ports';
 import {randomHex} from '@field/offline/vault/sealedFiles';
@@ -31,7 +32,7 @@ export const signInPage: SignInPage = {
           authorizationEndpoint: serverUrl + AUTH_PATHS.page,
           tokenEndpoint: serverUrl + AUTH_PATHS.token,
         },
-        additionalParameters: {state},
+        additionalParameters: {state, ui_locales: i18n.language},
         skipCodeExchange: true,
         useNonce: false,
         // The page sets no cookie, and this spares the user iOS's question about sharing them.

@@ -1,3 +1,4 @@
+import {i18n} from '@field/core/locales/translator';
 import {AUTH_PATHS, OAUTH_CLIENT_ID} from '@field/core/protocol/signIn';
 import type {SignInPage} from '@field/offline/session/ports';
 import {fromByteArray} from 'base64-js';
@@ -26,6 +27,7 @@ export const signInPage: SignInPage = {
       state,
       code_challenge: base64url(new Uint8Array(digest)),
       code_challenge_method: 'S256',
+      ui_locales: i18n.language,
     });
     window.location.assign(`${serverUrl}${AUTH_PATHS.page}?${query}`);
     return undefined;

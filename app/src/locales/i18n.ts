@@ -1,25 +1,17 @@
 import './pluralRules';
-import {createInstance} from 'i18next';
-import {initReactI18next} from 'react-i18next';
-import * as english from './registry';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: {translation: typeof english};
-  }
-}
-
-const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: {en: {translation: {...english}}},
-  initAsync: false,
-  // There is one namespace, so no key need be searched for another.
-  nsSeparator: false,
-  // React never reads text as markup.
-  interpolation: {escapeValue: false},
-});
+import type {Branch} from '@field/core/branch/branch';
+import {i18n} from '@field/core/locales/translator';
+import {formatsFor} from '@field/core/values/formats';
 
 /** For plain functions. Components take theirs from `useTranslation`. */
 export const t = i18n.getFixedT(null, 'translation');
+
+/** `{{count, number}}` then follows the branch's country, as amounts do, and not the language. */
+export function groupNumbersAs(branch: Branch): void {
+  const {amount, number} = formatsFor(branch, t);
+  i18n.services.formatter?.add(
+    'number',
+    (value: number, _language, options: Intl.NumberFormatOptions) =>
+      options.minimumFractionDigits ? amount(value) : number(value),
+  );
+}

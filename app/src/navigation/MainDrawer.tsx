@@ -8,6 +8,7 @@ import {Platform, useWindowDimensions} from 'react-native';
 import {colors} from '../components/theme';
 import {useIsDesk} from '../components/useIsDesk';
 import {useIsLargeText} from '../components/useIsLargeText';
+import {useTranslation} from '../locales/useTranslation';
 import {DrawerMenu} from '../screens/officer/home/DrawerMenu';
 import {Home} from '../screens/officer/home/Home';
 
@@ -29,6 +30,7 @@ function MenuInDrawer({navigation}: DrawerContentComponentProps) {
 const drawerContent = (props: DrawerContentComponentProps) => <MenuInDrawer {...props} />;
 
 export function MainDrawer() {
+  const {t} = useTranslation();
   const {width} = useWindowDimensions();
   const share = useIsLargeText() ? 0.85 : 0.72;
   const isDesk = useIsDesk();
@@ -40,6 +42,7 @@ export function MainDrawer() {
         // At a desk `DeskFrame` has the menu, so this one is hidden, with no swipe or backdrop.
         drawerType: isDesk ? 'permanent' : 'front',
         overlayColor: colors.backdrop,
+        overlayAccessibilityLabel: t('common.closeMenu'),
         drawerStyle: {
           display: isDesk ? 'none' : 'flex',
           // The drawer slides by this number, so a `maxWidth` would misplace it on a wide screen.

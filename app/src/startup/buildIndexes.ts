@@ -1,7 +1,9 @@
 import {lookAlikesOf, sharersOfPhone} from '@field/core/clients/lookAlikes';
 import {suggestVillages} from '@field/core/clients/villages';
+import {translatorOf} from '@field/core/locales/translator';
 import {formatsFor} from '@field/core/values/formats';
 import type {Workspace} from '../components/context/workspace';
+import {currentLanguage} from '../locales/languageChoice';
 
 /** Leaves the screen time to finish drawing. */
 const START_MS = 100;
@@ -21,7 +23,7 @@ function* indexingSteps({store, searchClients}: Workspace) {
   const {confirmedBook: book} = store;
   const [someone] = searchClients(store.book, '');
   if (!someone) return;
-  yield formatsFor(store.owner.branch).phone(
+  yield formatsFor(store.owner.branch, translatorOf(currentLanguage())).phone(
     book.all('client').find(({phone}) => phone)?.phone ?? '',
   );
   yield* searchClients.warmUp(store.book);

@@ -1,3 +1,4 @@
+import {i18n} from '@field/core/locales/translator';
 import {isAccurate} from '@field/core/paths/tracks';
 import {onForeground} from '../device/foreground';
 import {watchPosition} from '../device/location';
@@ -30,7 +31,10 @@ export function followPosition(
   // Android starts the service only while the app is in view and location is granted.
   const stopRetrying = onForeground(() => hasNoService && void showNotice());
   const stopWatching = watchPosition(take, onProblem);
+  const reword = () => void showNotice();
+  i18n.on('languageChanged', reword);
   return () => {
+    i18n.off('languageChanged', reword);
     stopRetrying();
     stopWatching();
     onProblem(undefined);

@@ -23,6 +23,7 @@ import {createDownloads} from '../components/files/downloads';
 import {reportError} from '../components/reportError';
 import {createSignal} from '../components/signal';
 import {openFiles} from '../device/files';
+import {groupNumbersAs} from '../locales/i18n';
 import {keepIndexesBuilt} from './buildIndexes';
 import {followPosition, type TrackingProblem} from './followPosition';
 import {storeNameOf, vaultPortsOf} from './vaults';
@@ -71,6 +72,7 @@ export async function openWorkspace(
     throw error;
   });
   setCrashOfficer(profile.id);
+  groupNumbersAs(profile.branch);
   const syncer = new Syncer(store, syncTransport(api), reportError);
   const readDate = () => dayOf(now(), profile.branch.timeZone);
   const [hasNetwork, today] = [createSignal(true), createSignal(readDate())];

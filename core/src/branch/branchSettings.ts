@@ -11,6 +11,11 @@ export const branchSettingsSchema = z.object({
   masksAadhaar: z.boolean().default(false),
   /** Printed on loan cards. */
   complaintsContact: lineField.optional(),
+  /** Of receipts and loan cards. Any language's tag fits, since phones may know more than the server. */
+  receiptLanguage: z
+    .string()
+    .regex(/^[a-z]{2,3}(-[A-Za-z]{2,4})?$/)
+    .optional(),
 });
 
 export type BranchSettings = Stored<typeof branchSettingsSchema>;

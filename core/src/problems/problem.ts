@@ -4,7 +4,7 @@ import type {ProblemCode} from './texts';
 export const problemParamsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
 export type ProblemParams = z.output<typeof problemParamsSchema>;
 
-/** Why input is refused. Screens and the server both word it from `problemTexts`. */
+/** Why input is refused. Screens and the server both word it from the catalogs. */
 export type Problem = {code: ProblemCode; field?: string; params?: ProblemParams};
 
 export type Parsed<T> = {ok: true; value: T} | {ok: false; problem: Problem};

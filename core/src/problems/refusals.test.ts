@@ -32,7 +32,7 @@ import {parseInteger} from '../values/numbers';
 import {parseTypedPhone} from '../values/phones';
 import {parseTypedDate} from '../values/typedDates';
 import {problemFromIssue} from './fromIssue';
-import {problemTexts} from './texts';
+import {catalogOf} from '../locales/languages';
 
 const [ASHA, BINA, DEVI, GITA] = ['asha', 'bina', 'devi', 'gita'].map(idsOf);
 
@@ -417,7 +417,7 @@ const ROWS: [code: string, provoke: (branch: MemoryBranch) => unknown, name?: st
 
 test('every code has a row, here or in tests/sync/refusals.test.ts', () => {
   const provoked = [...new Set(ROWS.map(([code]) => code)), ...OUTSIDE_CODES];
-  expect(provoked.sort()).toEqual(Object.keys(problemTexts).sort());
+  expect(provoked.sort()).toEqual(Object.keys(catalogOf('en').problems).sort());
 });
 
 for (const [code, provoke, name] of ROWS) {

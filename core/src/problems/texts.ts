@@ -1,23 +1,7 @@
-import {calendarTexts} from './calendarTexts';
-import {cashTexts} from './cashTexts';
-import {clientFormTexts} from './clientFormTexts';
-import {fileTexts} from './fileTexts';
-import {loanTexts} from './loanTexts';
-import {ruleTexts} from './ruleTexts';
-import {valueTexts} from './valueTexts';
+import {type Catalog, catalogOf, ENGLISH} from '../locales/languages';
 
-/** English for every problem code, as i18next resources shared by the app and the server. */
-export const problemTexts = {
-  ...valueTexts,
-  ...ruleTexts,
-  ...cashTexts,
-  ...loanTexts,
-  ...calendarTexts,
-  ...fileTexts,
-  ...clientFormTexts,
-};
-
-export type ProblemCode = keyof typeof problemTexts;
+/** A problem's code is the key of its text. */
+export type ProblemCode = keyof Catalog['problems'];
 
 export const isProblemCode = (code: string): code is ProblemCode =>
-  Object.hasOwn(problemTexts, code);
+  Object.hasOwn(catalogOf(ENGLISH).problems, code);

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {problemParamsSchema} from '../problems/problem';
 
 /** Raise it whenever a field, entity or route is added, so that an older server drops nothing. */
 export const PROTOCOL = 2;
@@ -10,7 +11,11 @@ export const FIRST_PROTOCOL = 1;
 export const PROTOCOL_HEADER = 'x-protocol';
 export const APP_VERSION_HEADER = 'x-app-version';
 
-export const failureSchema = z.object({code: z.string(), error: z.string()});
+export const failureSchema = z.object({
+  code: z.string(),
+  error: z.string(),
+  params: problemParamsSchema.optional().describe('The values that `error` is worded from.'),
+});
 
 export type VersionMismatch = 'appTooOld' | 'appTooNew';
 

@@ -1,5 +1,4 @@
 import {accept} from '../problems/problem';
-import {calendarTexts} from '../values/calendarNames';
 import {foldForSearch} from '../values/text';
 import {choiceReader, type Reader} from './cells';
 import {textOf} from './sheet';
@@ -39,6 +38,17 @@ export const WEEK_NAMES = new Map<NonNullable<MeetingDay['week']>, string[]>([
   [-1, ['Last']],
 ]);
 
+/** As the template and exports write them, in every language. */
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
 const OTHER_WEEKDAY_NAMES = [
   'Mon, सोमवार, সোমবার, Jumatatu',
   'Tue, Tues, मंगलवार, মঙ্গলবার, Jumanne',
@@ -50,10 +60,7 @@ const OTHER_WEEKDAY_NAMES = [
 ];
 
 const readWeekday = choiceReader(
-  calendarTexts.weekdays.map((name, index) => [
-    index + 1,
-    `${name}, ${OTHER_WEEKDAY_NAMES[index]}`,
-  ]),
+  WEEKDAY_NAMES.map((name, index) => [index + 1, `${name}, ${OTHER_WEEKDAY_NAMES[index]}`]),
 );
 
 export const readMeetingDay: Reader<MeetingDay> = cell => {

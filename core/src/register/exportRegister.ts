@@ -8,12 +8,11 @@ import {type DisbursedLoan, runningLoansOf} from '../lending/dues';
 import {activeSavingsOf} from '../lending/savings';
 import {interestOf} from '../lending/terms';
 import type {Book} from '../records/book';
-import {calendarTexts} from '../values/calendarNames';
 import {ageOn, type IsoDate} from '../values/dates';
 import {judgeIdentifier, maskIdentifier} from '../values/identifiers';
 import {memoize} from '../values/memoize';
 import {compareText} from '../values/order';
-import {WEEK_NAMES} from './choices';
+import {WEEK_NAMES, WEEKDAY_NAMES} from './choices';
 import {type Column, COLUMNS, HEADERS, TEMPLATE_COLUMNS} from './columns';
 import {type Card, otherCardsText} from './identifierCells';
 import {memberCard} from './member';
@@ -35,7 +34,7 @@ const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(
 
 function centerCells(center: Center, {usernames, today}: RegisterSetting): Cells {
   const {meetingWeekday, meetingWeekOfMonth: week, meetingEveryWeeks: weeks = 1} = center;
-  const weekday = calendarTexts.weekdays[meetingWeekday - 1];
+  const weekday = WEEKDAY_NAMES[meetingWeekday - 1];
   return {
     center: center.name,
     meetingWeekday: week ? `${WEEK_NAMES.get(week)?.[0]} ${weekday}` : weekday,

@@ -16,6 +16,7 @@ import {type Member, memberCard} from './member';
 import {comparable, identityKeysOf} from './people';
 import type {Register} from './register';
 import type {Finding, Note, RegisterProblem} from './texts';
+import {CLOSED_BY_IMPORT} from './wire';
 
 /** The cell to name if a change is refused. */
 export type Blame = {row?: number; column?: Column};
@@ -43,8 +44,6 @@ export type PlanSetting = {
 
 /** A center's members begin their ids alike, so that writing in the order of ids keeps them together. */
 const CENTER_PREFIX_LENGTH = 3;
-
-const CLOSE_REASON = 'Closed in the imported register';
 
 const creation = (
   entity: EntityName,
@@ -173,7 +172,7 @@ export function planMember(found: Found, {register, idsFor}: PlanSetting): Plan 
   ];
   const {status = 'active'} = about;
   if (status !== 'pending') {
-    const payload = {status, ...(status === 'closed' && {closeReason: CLOSE_REASON})};
+    const payload = {status, ...(status === 'closed' && {closeReason: CLOSED_BY_IMPORT})};
     own.push({op: 'update', entity: 'client', recordId: clientId, payload});
   }
   own.push(...accountSteps(member, {loans, lacksSavings: true}, {clientId, asOf}, newId));

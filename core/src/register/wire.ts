@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LANGUAGES} from '../locales/languages';
 import {dateField, idField, TEXT_LIMITS} from '../records/fields';
 import {COLUMNS} from './columns';
 import {REGISTER_LIMITS} from './sheet';
@@ -13,6 +14,9 @@ export const SPREADSHEET_TYPES: Record<SpreadsheetFormat, string> = {
 
 export const EXPORT_KINDS = ['register', 'ledger', 'arrears', 'template'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+/** Stored as a client's `closeReason`. The app shows it in the reader's language. */
+export const CLOSED_BY_IMPORT = 'Closed in the imported register';
 
 const column = z.enum(COLUMNS);
 const text = z.string().max(TEXT_LIMITS.line);
@@ -33,6 +37,10 @@ export const importChoicesSchema = z.object({
   officers: nameMatches.optional(),
   products: nameMatches.optional(),
   skipBadRows: z.boolean().optional(),
+  language: z
+    .enum(LANGUAGES)
+    .optional()
+    .describe('Of the problems and notes. Without it, English.'),
 });
 
 export type ImportChoices = z.output<typeof importChoicesSchema>;

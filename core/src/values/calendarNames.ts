@@ -1,17 +1,32 @@
-const MONTHS = [
-  ...['January', 'February', 'March', 'April', 'May', 'June', 'July', 'August'],
-  ...['September', 'October', 'November', 'December'],
-];
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+import {once} from 'es-toolkit/function/once';
+import {type Catalog, catalogOf, LANGUAGES} from '../locales/languages';
+import {foldForSearch} from './text';
 
-const shortened = (names: string[]) => names.map(name => name.slice(0, 3));
+type NameList = keyof Catalog['calendar'];
 
-/** English for dates, as i18next resources. Weeks begin on Monday. */
-export const calendarTexts = {
-  months: MONTHS,
-  shortMonths: shortened(MONTHS),
-  weekdays: WEEKDAYS,
-  shortWeekdays: shortened(WEEKDAYS),
-};
+const SHORTEST_ABBREVIATION = 3;
 
-export type CalendarNames = typeof calendarTexts;
+/** Hindi writes a nasal as a half letter or as a dot, and a vowel long or short: सितम्बर, सितंबर. */
+const fold = (name: string) =>
+  foldForSearch(name.replace(/[मन]्/g, 'ं').replace(/ू/g, 'ु').replace(/ी/g, 'ि').replace('क्तु', 'क्टु'));
+
+/** Finds the number of a name in any language. A start that fits two names fits none. */
+function finderIn(...lists: NameList[]) {
+  const allNames = once(() =>
+    LANGUAGES.flatMap(language =>
+      lists.flatMap(list => Object.entries(catalogOf(language).calendar[list])),
+    ).map(([number, name]) => ({number: Number(number), name: fold(name)})),
+  );
+  return (word: string): number | undefined => {
+    const typed = fold(word);
+    const [first, ...others] = allNames().filter(({name}) =>
+      typed.length < SHORTEST_ABBREVIATION ? name === typed : name.startsWith(typed),
+    );
+    return others.every(({number}) => number === first?.number) ? first?.number : undefined;
+  };
+}
+
+export const monthNamed = finderIn('months', 'shortMonths');
+
+/** 1 is Monday. */
+export const weekdayNamed = finderIn('weekdays', 'shortWeekdays');

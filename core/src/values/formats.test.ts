@@ -1,8 +1,18 @@
+import {translatorOf} from '../locales/translator';
 import {formatsFor} from './formats';
 
-const india = formatsFor({country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'});
-const kenya = formatsFor({country: 'KE', currency: 'KES', timeZone: 'Africa/Nairobi'});
-const colombia = formatsFor({country: 'CO', currency: 'COP', timeZone: 'America/Bogota'});
+const india = formatsFor(
+  {country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'},
+  translatorOf('en'),
+);
+const kenya = formatsFor(
+  {country: 'KE', currency: 'KES', timeZone: 'Africa/Nairobi'},
+  translatorOf('en'),
+);
+const colombia = formatsFor(
+  {country: 'CO', currency: 'COP', timeZone: 'America/Bogota'},
+  translatorOf('en'),
+);
 
 it('shows money by the branch’s convention', () => {
   expect(india.money(120_000.5)).toBe('₹1,20,000.50');
@@ -38,5 +48,7 @@ it('shows days, times and phones', () => {
 });
 
 it('is built once for a branch', () => {
-  expect(formatsFor({country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'})).toBe(india);
+  expect(
+    formatsFor({country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'}, translatorOf('en')),
+  ).toBe(india);
 });

@@ -1,5 +1,5 @@
 import type {Branch} from '../branch/branch';
-import {type CalendarNames, calendarTexts} from './calendarNames';
+import type {Translator} from '../locales/translator';
 import {countsInLakhs, decimalMarkOf} from './conventions';
 import {clockTimeOf, dayOf, partsOf, weekdayOf, type IsoDate} from './dates';
 import {memoize} from './memoize';
@@ -7,18 +7,18 @@ import {currencySymbol} from './money';
 import {formatPhone} from './phones';
 
 type Place = Pick<Branch, 'country' | 'currency' | 'timeZone'>;
-type Unit = [size: number, suffix: string];
+type Unit = [size: number, name: 'thousands' | 'lakhs' | 'millions' | 'crores' | 'billions'];
 
 // Hermes has no compact notation.
 const THOUSANDS: Unit[] = [
-  [1e9, 'B'],
-  [1e6, 'M'],
-  [1e3, 'K'],
+  [1e9, 'billions'],
+  [1e6, 'millions'],
+  [1e3, 'thousands'],
 ];
 const LAKHS: Unit[] = [
-  [1e7, 'Cr'],
-  [1e5, 'L'],
-  [1e3, 'K'],
+  [1e7, 'crores'],
+  [1e5, 'lakhs'],
+  [1e3, 'thousands'],
 ];
 
 function numberLocale(country: string): string {
@@ -26,7 +26,7 @@ function numberLocale(country: string): string {
   return decimalMarkOf(country) === ',' ? 'de-DE' : 'en-US';
 }
 
-function numberFormats(place: Place) {
+function numberFormats(place: Place, t: Translator) {
   const withDecimals = (minimumFractionDigits: number) => {
     const options = {minimumFractionDigits, maximumFractionDigits: 2};
     const format = new Intl.NumberFormat(numberLocale(place.country), options);
@@ -46,7 +46,7 @@ function numberFormats(place: Place) {
     if (!unit) return Number.isInteger(value) ? number(value) : amount(value);
     const scaled = size / unit[0];
     const rounded = scaled < 100 ? Math.round(scaled * 10) / 10 : Math.round(scaled);
-    return number(Math.sign(value) * rounded) + unit[1];
+    return t(`formats.${unit[1]}`, {figure: number(Math.sign(value) * rounded)});
   }
 
   return {
@@ -56,37 +56,46 @@ function numberFormats(place: Place) {
     /** 1,20,000.00 */
     amount: (value: number) => amount(value),
     /** ₹1.2L */
-    shortMoney: (value: number) => withSymbol(short(value)),
+    shortMoney: memoize((value: number) => withSymbol(short(value))),
     /** 1,20,000, with up to two decimals. */
     number: (value: number) => number(value),
   };
 }
 
-function dayAndMonth(date: IsoDate, monthNames: string[]): string {
-  const {day, month} = partsOf(date);
-  return `${day} ${monthNames[month - 1]}`;
-}
-
-function dateFormats({months, shortMonths, weekdays, shortWeekdays}: CalendarNames) {
-  const weekday = (day: number): string => weekdays[day - 1] ?? '';
+function dateFormats(t: Translator) {
+  const names = t('calendar', {returnObjects: true});
+  const nameIn = (list: Record<number, string>) => (number: number) => list[number] ?? '';
+  const weekday = nameIn(names.weekdays);
+  const format = (pattern: 'date' | 'shortDate' | 'longDate', months: Record<number, string>) =>
+    memoize((date: IsoDate): string => {
+      const {day, month, year} = partsOf(date);
+      return t(`formats.${pattern}`, {
+        day,
+        month: months[month],
+        year,
+        weekday: weekday(weekdayOf(date)),
+      });
+    });
   return {
     /** 5 Jan 2027 */
-    date: (date: IsoDate) => `${dayAndMonth(date, shortMonths)} ${partsOf(date).year}`,
+    date: format('date', names.shortMonths),
     /** 6 Jan */
-    shortDate: (date: IsoDate) => dayAndMonth(date, shortMonths),
+    shortDate: format('shortDate', names.shortMonths),
     /** Wednesday, 6 January */
-    longDate: (date: IsoDate) => `${weekday(weekdayOf(date))}, ${dayAndMonth(date, months)}`,
+    longDate: format('longDate', names.months),
     /** 1 is Monday. */
     weekday,
-    shortWeekday: (day: number): string => shortWeekdays[day - 1] ?? '',
+    shortWeekday: nameIn(names.shortWeekdays),
   };
 }
 
-function makeFormats(key: string, names: CalendarNames) {
+function makeFormats(key: string, t: Translator) {
   const [country = '', currency = '', timeZone = ''] = key.split(' ');
   return {
-    ...numberFormats({country, currency, timeZone}),
-    ...dateFormats(names),
+    /** For words that go with these values. */
+    t,
+    ...numberFormats({country, currency, timeZone}, t),
+    ...dateFormats(t),
     /** The branch's date at an instant. */
     day: (instant: number) => dayOf(instant, timeZone),
     /** 14:30, on the branch's clock. */
@@ -97,10 +106,8 @@ function makeFormats(key: string, names: CalendarNames) {
 
 export type Formats = ReturnType<typeof makeFormats>;
 
-const formatsIn = memoize((names: CalendarNames) =>
-  memoize((key: string) => makeFormats(key, names)),
-);
+const formatsIn = memoize((t: Translator) => memoize((key: string) => makeFormats(key, t)));
 
-/** How a branch shows values. The same object comes back for the same settings. */
-export const formatsFor = ({country, currency, timeZone}: Place, names = calendarTexts): Formats =>
-  formatsIn(names)(`${country} ${currency} ${timeZone}`);
+/** How a branch shows values in one language. The same object comes back for the same settings. */
+export const formatsFor = ({country, currency, timeZone}: Place, t: Translator): Formats =>
+  formatsIn(t)(`${country} ${currency} ${timeZone}`);

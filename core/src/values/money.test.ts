@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {outcome} from '../testing/outcome';
+import {translatorOf} from '../locales/translator';
 import {formatsFor} from './formats';
 import {
   MAX_AMOUNT,
@@ -80,7 +81,7 @@ describe('parseAmount', () => {
     fc.assert(
       fc.property(anyCents, fc.constantFrom(india, kenya, colombia, senegal), (cents, branch) => {
         const amount = fromCents(cents);
-        const {money} = formatsFor(branch);
+        const {money} = formatsFor(branch, translatorOf('en'));
         expect(outcome(parseAmount(toTypedAmount(amount, branch), branch))).toBe(amount);
         expect(outcome(parseAmount(money(amount), branch))).toBe(amount);
       }),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {z} from 'zod';
 import {problemFromIssue} from '../problems/fromIssue';
-import {problemTexts} from '../problems/texts';
+import {catalogOf} from '../locales/languages';
 import {
   blankOr,
   typedAmount,
@@ -79,7 +79,7 @@ describe.each(Object.entries(fields))('the %s field', (_, schema) => {
         }
         const {code, params = {}} = problemFromIssue(result.error.issues[0]);
         expect(code).not.toBe('invalid');
-        for (const [, name] of problemTexts[code].matchAll(/{{(\w+)}}/g)) {
+        for (const [, name] of catalogOf('en').problems[code].matchAll(/{{(\w+)}}/g)) {
           expect(params[name]).toBeDefined();
         }
       }),

@@ -2,6 +2,9 @@ import fc from 'fast-check';
 import {outcome} from '../testing/outcome';
 import {addDaysTo} from './dates';
 import {maskTypedDate, parseTime, parseTypedDate, toTypedDate} from './typedDates';
+import {LANGUAGES} from '../locales/languages';
+import {translatorOf} from '../locales/translator';
+import {formatsFor} from './formats';
 
 fc.configureGlobal({seed: 1, numRuns: 300});
 
@@ -33,10 +36,10 @@ describe('parseTypedDate', () => {
     ['00/02/1990', 'IN', 'noSuchDay'],
     ['03/25/1990', 'IN', 'noSuchMonth'],
     ['5/3/84', 'IN', '1984-03-05'],
-['5/3/30', 'IN', '2030-03-05'],
-['29/2/00', 'IN', '2000-02-29'],
-['5/3/9', 'IN', 'shortYear'],
-['05/03/199', 'IN', 'shortYear'],
+    ['5/3/30', 'IN', '2030-03-05'],
+    ['29/2/00', 'IN', '2000-02-29'],
+    ['5/3/9', 'IN', 'shortYear'],
+    ['05/03/199', 'IN', 'shortYear'],
     ['050390', 'IN', '1990-03-05'],
     ['5 Mar 90', 'IN', '1990-03-05'],
     ['05/03/1090', 'IN', 'noSuchYear'],
@@ -52,7 +55,7 @@ describe('parseTypedDate', () => {
 
   it('names 31 February', () => {
     expect(parseTypedDate('31021990', 'IN')).toMatchObject({
-      problem: {code: 'noSuchDay', params: {day: 31, month: 'February', year: 1990, days: 28}},
+      problem: {code: 'noSuchDay', params: {day: 31, month: 2, year: 1990, days: 28}},
     });
   });
 });
@@ -119,3 +122,29 @@ it.each([
   ['morning', 'notATime'],
   ['', 'required'],
 ])('parseTime(%j) is %s', (text, expected) => expect(outcome(parseTime(text))).toBe(expected));
+
+describe('month names in every language', () => {
+  it.each([
+    ['5 जनवरी 1990', '1990-01-05'],
+    ['५ फरवरी १९९०', '1990-02-05'],
+    ['5 मई 1990', '1990-05-05'],
+    ['5 सितम्बर 1990', '1990-09-05'],
+    ['5 अक्तूबर 1990', '1990-10-05'],
+    ['सोमवार, 5 नवम्बर 1990', '1990-11-05'],
+    ['5 Machi 1990', '1990-03-05'],
+    ['tarehe 5 mei 1990', '1990-05-05'],
+    ['Jumapili 5 Ago 1990', '1990-08-05'],
+  ])('reads %s', (text, value) => {
+    expect(parseTypedDate(text, 'IN')).toEqual({ok: true, value});
+  });
+
+  it.each(LANGUAGES)('reads back each date that is shown in %s', language => {
+    const branch = {country: 'KE', currency: 'KES', timeZone: 'Africa/Nairobi'};
+    const {date, longDate} = formatsFor(branch, translatorOf(language));
+    for (let month = 1; month <= 12; month++) {
+      const value = `1990-${String(month).padStart(2, '0')}-17`;
+      for (const text of [date(value), `${longDate(value)} 1990`])
+        expect([text, parseTypedDate(text, 'KE')]).toEqual([text, {ok: true, value}]);
+    }
+  });
+});

@@ -1,5 +1,5 @@
 import {accept, refuse, type Parsed} from '../problems/problem';
-import {calendarTexts} from './calendarNames';
+import {monthNamed, weekdayNamed} from './calendarNames';
 import {dateOrderOf, type DateOrder} from './conventions';
 import {FIRST_YEAR, LAST_YEAR, daysInMonth, type IsoDate} from './dates';
 import {hasLetter, plainText} from './text';
@@ -16,9 +16,6 @@ const TIME = /^(\d{1,2}?)(?: ?[:.,h -] ?(\d\d)(?::00)?|(\d\d))? ?(?:([ap])\.? ?(
 
 const twoDigits = (value: number | string) => String(value).padStart(2, '0');
 
-const indexOfName = (names: string[], word: string) =>
-  word.length < 3 ? -1 : names.findIndex(name => name.toLowerCase().startsWith(word));
-
 type DateParts = {year: string; month: number; day: number};
 
 function partsFrom([first = '', second = '', third = '']: string[], order: DateOrder): DateParts {
@@ -32,10 +29,9 @@ function checkedDate({year: digits, month, day}: DateParts, lastYear: number): P
   if (digits.length < 4 && !isShort) return refuse('shortYear');
   const year = isShort ? lastYear - ((lastYear - Number(digits)) % 100) : Number(digits);
   if (year < FIRST_YEAR || year > LAST_YEAR) return refuse('noSuchYear', {year: digits});
-  const monthName = calendarTexts.months[month - 1];
-  if (!monthName) return refuse('noSuchMonth', {month});
+  if (month < 1 || month > 12) return refuse('noSuchMonth', {month});
   const days = daysInMonth(year, month);
-  if (day < 1 || day > days) return refuse('noSuchDay', {day, month: monthName, year, days});
+  if (day < 1 || day > days) return refuse('noSuchDay', {day, month, year, days});
   return accept(`${year}-${twoDigits(month)}-${twoDigits(day)}`);
 }
 
@@ -57,8 +53,8 @@ function fromNumbers(numbers: string[], order: DateOrder): DateParts[] {
 
 function fromMonthName(words: string[], numbers: string[]): DateParts[] {
   const [first = '', second = ''] = numbers;
-  const month = indexOfName(calendarTexts.months, words[0] ?? '') + 1;
-  if (month === 0 || words.length !== 1 || numbers.length !== 2) return [];
+  const month = monthNamed(words[0] ?? '');
+  if (!month || words.length !== 1 || numbers.length !== 2) return [];
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
   return [{year, month, day: Number(day)}];
 }
@@ -72,9 +68,9 @@ export function parseTypedDate(
   const plain = plainText(text).toLowerCase();
   if (!plain) return refuse('required');
   const numbers = plain.match(/\d+/g) ?? [];
-  const words = (plain.match(/\p{L}+/gu) ?? []).filter(
+  const words = (plain.match(/\p{L}[\p{L}\p{M}]*/gu) ?? []).filter(
     word =>
-      !/^(st|nd|rd|th|of|[年月日])$/.test(word) && indexOfName(calendarTexts.weekdays, word) < 0,
+      !/^(st|nd|rd|th|of|tarehe|[年月日])$/.test(word) && (monthNamed(word) ?? !weekdayNamed(word)),
   );
   const readings = (
     words.length > 0 ? fromMonthName(words, numbers) : fromNumbers(numbers, dateOrderOf(country))

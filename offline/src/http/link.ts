@@ -34,8 +34,8 @@ const PAYLOAD_TOO_LARGE = 413;
 
 /** What an unsuccessful reply means. Uploads and downloads that bypass the link use it too. */
 export function linkErrorOf(status: number, body: unknown): LinkError {
-  const {code, error} = failureSchema.safeParse(body).data ?? {};
-  const failure = (kind: LinkError['kind']) => new LinkError(kind, error, status, code);
+  const {code, error, params} = failureSchema.safeParse(body).data ?? {};
+  const failure = (kind: LinkError['kind']) => new LinkError(kind, error, status, code, params);
   if (status >= 500 || status === 408 || status === 429) return failure('busy');
   if (code === 'deactivated' || code === 'signedOut') return failure('revoked');
   if (isVersionMismatch(code)) return failure(code);

@@ -1,3 +1,4 @@
+import type {ProblemParams} from '@field/core/problems/problem';
 import type {VersionMismatch} from '@field/core/protocol/version';
 
 export type LinkErrorKind =
@@ -18,6 +19,9 @@ export type LinkErrorKind =
 /** The `code` of a `revoked` failure. */
 export type Revocation = 'deactivated' | 'signedOut';
 
+/** What is kept of a `refused` failure. `message` is the server's English. */
+export type ServerRefusal = Pick<LinkError, 'status' | 'code' | 'params' | 'message'>;
+
 /** Every way in which a call to the server can fail. */
 export class LinkError extends Error {
   constructor(
@@ -25,6 +29,7 @@ export class LinkError extends Error {
     message: string = kind,
     readonly status?: number,
     readonly code?: string,
+    readonly params?: ProblemParams,
   ) {
     super(message);
   }

@@ -2,6 +2,7 @@ import type {Conflict, Rejected, Result, Row} from '@field/core/protocol/sync';
 import type {Change} from '@field/core/records/change';
 import type {Fields} from '@field/core/records/record';
 import {memoizeByObject} from '@field/core/values/memoize';
+import type {ServerRefusal} from '../http/linkError';
 
 /** Whom a pending change is about, by the name at that time: the record may since have left the phone. */
 export type Subject = {name?: string; clientId?: string; centerId?: string};
@@ -21,7 +22,7 @@ export type PendingChange = {
   /** The server's answers, one for each change. */
   results?: Result[];
   /** Set when the whole request was refused, so that the server may never have seen these ids. */
-  refusal?: {status?: number; message: string};
+  refusal?: ServerRefusal;
   /** The confirmed records already show its outcome, so it is no longer replayed. */
   isPulled?: true;
   /** It was queued again for a restored server. */

@@ -112,7 +112,8 @@ export class Syncer {
       if (isTooMuch) this.batchChanges = Math.max(MIN_BATCH_CHANGES, changes.length >> 1);
       if (error.kind !== 'refused') throw error;
       if (error.status === 413 && changes.length > MIN_BATCH_CHANGES && batch.length > 1) return;
-      return store.takeRefusal(batch, {status: error.status, message: error.message});
+      const {status, code, params, message} = error;
+      return store.takeRefusal(batch, {status, code, params, message});
     }
     const isWhole = changes.every(({id}, index) => reply.results[index]?.id === id);
     if (!isWhole) throw new LinkError('unreachable', 'The reply does not answer the request.');

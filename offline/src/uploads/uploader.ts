@@ -186,11 +186,12 @@ export class Uploader {
     }
   }
 
-  private async takeFailure(upload: Upload, {kind, code, message}: LinkError) {
+  private async takeFailure(upload: Upload, {kind, code, params, message}: LinkError) {
     const {syncer, retryDelaysMs = RETRY_DELAYS_MS} = this.options;
     const {id} = upload;
     // Even an unknown client's file is kept: after a restore, another phone may yet bring her back.
-    if (kind === 'refused') return this.finish(upload, {state: 'failed', refusal: {code, message}});
+    if (kind === 'refused')
+      return this.finish(upload, {state: 'failed', refusal: {code, params, message}});
     // If a sync cannot get through either, the phone is offline, which uses up no retry.
     await syncer.sync();
     if (this.isStopped || isCutOff(syncer.status)) return;

@@ -1,5 +1,6 @@
 import {DOCUMENT_KINDS, documentNameOf} from '@field/core/clients/document';
 import {z} from 'zod';
+import {problemParamsSchema} from '@field/core/problems/problem';
 import {deletion, revision} from '../store/edits';
 import {defineLocalTable, type LocalWrite} from '../store/localTables';
 import type {StoreWrite, Store} from '../store/store';
@@ -37,7 +38,13 @@ const uploadSchema = z.object({
   /** `withdrawn`: the officer deleted it, but the server may have it already. */
   state: z.enum(['local', 'uploaded', 'failed', 'withdrawn']),
   /** With `failed`: the server's reason, if it gave one. */
-  refusal: z.object({code: z.string().optional(), message: z.string()}).optional(),
+  refusal: z
+    .object({
+      code: z.string().optional(),
+      params: problemParamsSchema.optional(),
+      message: z.string(),
+    })
+    .optional(),
   /** When it left the state `local`, and the server's epoch then. */
   settledAt: z.number().optional(),
   epoch: z.string().optional(),

@@ -1,3 +1,4 @@
+import type {Language} from '@field/core/locales/languages';
 import {LOGO} from '@field/core/logo';
 import {PASSWORD_LENGTH} from '@field/core/protocol/passwords';
 import {AUTH_PATHS} from '@field/core/protocol/signIn';
@@ -28,30 +29,38 @@ const LOGO_SVG = `<svg width="88" height="88" viewBox="${LOGO.viewBox}" aria-hid
 <path fill="#10B981" d="${LOGO.leaves}"/>
 <path fill="none" stroke="#10B981" stroke-width="4" stroke-linecap="round" d="${LOGO.stem}"/></svg>`;
 
-const text = (key: PageText) =>
-  escapeHtml(pageText(key, {...PASSWORD_LENGTH, minutes: THROTTLE_MINUTES}));
+/** The OAuth request, which names the page's language. */
+type Carried = Record<string, string> & {ui_locales: Language};
 
-const page = (heading: PageText, body: string) => `<!doctype html>
-<html lang="en"><head><meta charset="utf-8">
+function partsIn(language: Language) {
+  const text = (key: PageText) =>
+    escapeHtml(pageText(key, {...PASSWORD_LENGTH, minutes: THROTTLE_MINUTES}, language));
+
+  const page = (heading: PageText, body: string) => `<!doctype html>
+<html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <link rel="icon" href="data:,"><title>${text(heading)}</title><style>${STYLE}</style></head>
 <body><main>${LOGO_SVG}<h1>${text(heading)}</h1>${body}</main></body></html>`;
 
-const alert = (problem?: PageText) => (problem ? `<p role="alert">${text(problem)}</p>` : '');
+  const alert = (problem?: PageText) => (problem ? `<p role="alert">${text(problem)}</p>` : '');
 
-const field = (name: PageText, attributes: string) =>
-  `<label for="${name}">${text(name)}</label>
+  const field = (name: PageText, attributes: string) =>
+    `<label for="${name}">${text(name)}</label>
 <input id="${name}" name="${name}" required ${attributes}>`;
 
-function form(action: string, carried: Record<string, string>, fields: string[], button: PageText) {
-  const hidden = Object.entries(carried).map(
-    ([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`,
-  );
-  return `<form method="post" action="${action}">${[...hidden, ...fields].join('')}
+  function form(action: string, carried: Carried, fields: string[], button: PageText) {
+    const hidden = Object.entries(carried).map(
+      ([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`,
+    );
+    return `<form method="post" action="${action}">${[...hidden, ...fields].join('')}
 <button>${text(button)}</button></form>`;
+  }
+
+  return {text, page, alert, field, form};
 }
 
-export function signInPage(carried: Record<string, string>, username = '', problem?: PageText) {
+export function signInPage(carried: Carried, username = '', problem?: PageText) {
+  const {text, page, alert, field, form} = partsIn(carried.ui_locales);
   const fields = [
     field(
       'username',
@@ -67,7 +76,8 @@ ${form(AUTH_PATHS.page, carried, fields, 'signIn')}<p>${text('forgotten')}</p>`,
   );
 }
 
-export function newPasswordPage(carried: Record<string, string>, problem?: PageText) {
+export function newPasswordPage(carried: Carried, problem?: PageText) {
+  const {text, page, alert, field, form} = partsIn(carried.ui_locales);
   const attributes = `type="password" autocomplete="new-password" minlength="${PASSWORD_LENGTH.min}"`;
   const fields = [
     field('newPassword', `${attributes} autofocus`),
@@ -80,4 +90,7 @@ ${form(NEW_PASSWORD_PATH, carried, fields, 'savePassword')}`,
   );
 }
 
-export const badLinkPage = () => page('appName', alert('badLink'));
+export function badLinkPage(language: Language) {
+  const {page, alert} = partsIn(language);
+  return page('appName', alert('badLink'));
+}

@@ -1,4 +1,5 @@
 import formbody from '@fastify/formbody';
+import type {Language} from '@field/core/locales/languages';
 import {isAcceptablePassword, normalizePassword} from '@field/core/protocol/passwords';
 import {AUTH_PATHS, OAUTH_CLIENT_ID, PHONE_REDIRECT} from '@field/core/protocol/signIn';
 import type {FastifyReply, FastifyRequest} from 'fastify';
@@ -6,7 +7,7 @@ import {z} from 'zod';
 import type {Routes} from '../routes/routes';
 import {accountOf, findAccount, setPassword} from './accounts';
 import {badLinkPage, NEW_PASSWORD_PATH, newPasswordPage, signInPage} from './page';
-import type {PageText} from './pageTexts';
+import {languageAmong, type PageText} from './pageTexts';
 import {asOneTimePassword, isPasswordOf} from './passwords';
 import {isActiveOfficer} from './profiles';
 import type {AccountRow, TicketRow} from './tables';
@@ -23,7 +24,9 @@ const linkSchema = z.object({
 });
 
 /** The OAuth request, which each form carries along. */
-type Link = z.output<typeof linkSchema>;
+type Link = z.output<typeof linkSchema> & {ui_locales: Language};
+
+const languageSchema = z.object({ui_locales: z.string()});
 
 const typed = z.string().catch('');
 const signInForm = z.object({username: typed, password: typed});
@@ -38,10 +41,15 @@ type Step = (link: Link, request: FastifyRequest, reply: FastifyReply) => Promis
 
 /** A code goes only to the phone app, or to the browser build on this same origin. */
 const withLink = (step: Step) => (request: FastifyRequest, reply: FastifyReply) => {
-  const link = linkSchema.safeParse(request.body ?? request.query).data;
+  const given = request.body ?? request.query;
+  const link = linkSchema.safeParse(given).data;
+  const asked = languageSchema.safeParse(given).data?.ui_locales;
+  const language = languageAmong(asked ?? request.headers['accept-language']);
   const registered = [PHONE_REDIRECT, `${request.protocol}://${request.host}/`];
   const isValid = link && registered.includes(link.redirect_uri);
-  return isValid ? step(link, request, reply) : show(reply, 400, badLinkPage());
+  return isValid
+    ? step({...link, ui_locales: language}, request, reply)
+    : show(reply, 400, badLinkPage(language));
 };
 
 async function faultOfPassword({passwordHash}: AccountRow, password: string, repeated: string) {

@@ -73,6 +73,18 @@ describe('the sign-in page', () => {
     expect(posted.status).toBe(status === 200 ? 303 : 400);
   });
 
+  test.each([
+    [{ui_locales: 'hi'}, 'sw', 'hi', 'यूज़रनेम'],
+    [{}, 'fr-FR,sw-KE;q=0.8,en;q=0.5', 'sw', 'Jina la mtumiaji'],
+    [{ui_locales: '"><b>'}, 'fr', 'en', 'Username'],
+  ])('with %j and a browser in %s, is in %s', async (asked, accepted, language, label) => {
+    const query = new URLSearchParams({...signInForm(server.url).link, ...asked});
+    const headers = {'accept-language': accepted};
+    const page = await (await fetch(`${server.url}/auth/authorize?${query}`, {headers})).text();
+    expect(page).toContain(`<html lang="${language}">`);
+    expect(page).toContain(label);
+  });
+
   test('throttles guesses at one account, parallel ones too, for a while', async () => {
     const guesses = await Promise.all(
       Array.from({length: ATTEMPT_LIMITS.pair + 5}, () => submit('ravi', 'x')),

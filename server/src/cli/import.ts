@@ -153,7 +153,11 @@ export const importCommand = new Command('import')
       console.log(JSON.stringify({clients, loans, outstanding, savings, problems}));
       for (const note of notes) console.error(note);
     } else {
-      console.log([...notes, ...problems.map(problemLine), summaryOf(outcome, options)].join('\n'));
+      console.log(
+        [...notes, ...problems.map(each => problemLine(each)), summaryOf(outcome, options)].join(
+          '\n',
+        ),
+      );
     }
     if (!outcome.totals) process.exitCode = 1;
     if (!options.dryRun && clients + loans + savingsAccounts > 0) adviseBackup('import');

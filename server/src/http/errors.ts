@@ -1,22 +1,23 @@
 import {problemFromIssue} from '@field/core/problems/fromIssue';
-import type {Problem} from '@field/core/problems/problem';
+import type {Problem, ProblemParams} from '@field/core/problems/problem';
 import type {FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler} from 'fastify';
 import type {z} from 'zod';
 import {problemText} from '../problemText';
 
-/** Thrown from a route, it is answered as `{code, error}`. */
+/** Thrown from a route, it is answered as `{code, error, params}`. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly params?: ProblemParams,
   ) {
     super(message);
   }
 }
 
 export const refusal = (status: number, problem: Problem) =>
-  new ApiError(status, problem.code, problemText(problem));
+  new ApiError(status, problem.code, problemText(problem), problem.params);
 
 /** Parses with a zod schema, or refuses in the words that the app's forms use. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
@@ -51,7 +52,7 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const {statusCode, code, message} = asApiError(error, request);
+  const {statusCode, code, message, params} = asApiError(error, request);
   if (statusCode >= 500) request.log.error({err: error}, 'A request failed');
-  void reply.code(statusCode).type('application/json').send({code, error: message});
+  void reply.code(statusCode).type('application/json').send({code, error: message, params});
 }

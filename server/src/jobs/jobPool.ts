@@ -8,8 +8,8 @@ const MAX_WAITING = 30;
 
 /** An error crosses between processes without its class. */
 function rethrow(error: Error & Partial<ApiError>): never {
-  const {statusCode, code, message} = error;
-  throw statusCode && code ? new ApiError(statusCode, code, message) : error;
+  const {statusCode, code, message, params} = error;
+  throw statusCode && code ? new ApiError(statusCode, code, message, params) : error;
 }
 
 /**

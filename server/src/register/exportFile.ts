@@ -71,8 +71,10 @@ async function ledger(request: Export): Promise<Table> {
     .select(eb => [eb.fn.countAll<number>().as('count'), eb.fn.min('postedOn').as('firstPostedOn')])
     .executeTakeFirstOrThrow();
   const max = LEDGER_LINES[request.format];
-  if (count > max)
-    throw new ApiError(400, 'ledgerTooLong', textOfCode('ledgerTooLong', {lines: count, max}));
+  if (count > max) {
+    const params = {lines: count, max};
+    throw new ApiError(400, 'ledgerTooLong', textOfCode('ledgerTooLong', params), params);
+  }
 
   const rows = count
     ? await lines.selectAll().where('postedOn', '>=', firstPostedOn).$castTo<RecordRow>().execute()

@@ -13,7 +13,9 @@ const PROBLEMS_IN_REPLY = 100;
 const run = ({db}: Database, request: ImportRequest) =>
   importRegister(db, request).catch((error: unknown) => {
     if (!(error instanceof UnreadableRegister)) throw error;
-    throw new ApiError(400, error.problem.code, problemLine(wordProblem(error.problem)));
+    const {code, params, row} = error.problem;
+    const text = problemLine(wordProblem(error.problem));
+    throw new ApiError(400, code, text, row ? {...params, inRow: row} : params);
   });
 
 export async function importFile(database: Database, request: ImportRequest): Promise<string> {

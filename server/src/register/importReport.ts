@@ -1,3 +1,4 @@
+import type {Language} from '@field/core/locales/languages';
 import {centerKey} from '@field/core/register/centerDetails';
 import {HEADERS, SETTABLE_COLUMNS} from '@field/core/register/columns';
 import type {Layout} from '@field/core/register/layout';
@@ -21,16 +22,20 @@ const labelAt = ({header}: Layout, source: number) => header.labels[source] || c
 export function wordProblem(
   problem: RegisterProblem,
   layout?: Layout,
+  language?: Language,
 ): ImportReport['problems'][number] {
   const {row = null, column, code, params} = problem;
   const source = problem.source ?? (column && layout?.sources.get(column));
   const label =
     layout && source !== undefined ? labelAt(layout, source) : column && HEADERS[column];
-  return {row, column: label ?? null, error: textOfCode(code, params)};
+  return {row, column: label ?? null, error: textOfCode(code, params, language)};
 }
 
-export function problemLine({row, column, error}: ImportReport['problems'][number]): string {
-  const place = [row && textOfCode('row', {row}), column].filter(Boolean).join(', ');
+export function problemLine(
+  {row, column, error}: ImportReport['problems'][number],
+  language?: Language,
+): string {
+  const place = [row && textOfCode('row', {row}, language), column].filter(Boolean).join(', ');
   return place ? `${place}: ${error}` : error;
 }
 
@@ -45,15 +50,21 @@ function rangesOf(rows: number[]): string {
   return ranges.map(range => range.join('-')).join(', ');
 }
 
-const wordNotes = (notes: Note[]): string[] =>
+const wordNotes = (notes: Note[], language?: Language): string[] =>
   [...groupBy(notes, ({code, params}) => code + JSON.stringify(params)).values()].flatMap(alike => {
     const rows = uniq(alike.flatMap(({row}) => row ?? [])).sort((a, b) => a - b);
-    const [text = ''] = alike.slice(0, 1).map(({code, params}) => textOfCode(code, params));
+    const [text = ''] = alike
+      .slice(0, 1)
+      .map(({code, params}) => textOfCode(code, params, language));
     if (rows.length === 0) return text;
-    return textOfCode(rows.length === 1 ? 'inRow' : 'inRows', {text, rows: rangesOf(rows)});
+    return textOfCode(
+      rows.length === 1 ? 'inRow' : 'inRows',
+      {text, rows: rangesOf(rows)},
+      language,
+    );
   });
 
-function columnsOf({layout, register}: OpenRegister): ImportReport['columns'] {
+function columnsOf({layout, register, language}: OpenRegister): ImportReport['columns'] {
   const columnAt = new Map([...layout.sources].map(([column, source]) => [source, column]));
   const firstRows = register.memberRows.slice(0, SAMPLES.rowsSearched);
   return layout.header.labels.flatMap((label, index) => {
@@ -65,7 +76,7 @@ function columnsOf({layout, register}: OpenRegister): ImportReport['columns'] {
       header: labelAt(layout, index),
       column: columnAt.get(index) ?? null,
       samples: uniq(values.filter(Boolean)).slice(0, SAMPLES.count),
-      error: problem && wordProblem(problem).error,
+      error: problem && wordProblem(problem, layout, language).error,
     };
   });
 }
@@ -75,7 +86,7 @@ export function reportOn(
   outcomes: Outcome[],
   isWritten: boolean,
 ): ImportReport {
-  const {sheets, sheet, layout, register} = opened;
+  const {sheets, sheet, layout, register, language} = opened;
   const {fileProblems} = register;
   const rowProblems = register.rowProblems
     .concat(
@@ -115,7 +126,7 @@ export function reportOn(
       column
         ? {
             column,
-            error: textOfCode(code, params),
+            error: textOfCode(code, params, language),
             canSet: code !== 'missingOwnColumn' && SETTABLE_COLUMNS.includes(column),
           }
         : [],
@@ -127,8 +138,10 @@ export function reportOn(
     centers,
     goodRows: good.reduce((count, {member}) => count + member.rows.length, 0),
     badRows: new Set(rowProblems.map(({row}) => row)).size,
-    problems: fileProblems.concat(rowProblems).map(problem => wordProblem(problem, layout)),
-    notes: wordNotes(notes),
+    problems: fileProblems
+      .concat(rowProblems)
+      .map(problem => wordProblem(problem, layout, language)),
+    notes: wordNotes(notes, language),
     isWritten,
   };
 }

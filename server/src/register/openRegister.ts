@@ -41,7 +41,8 @@ export async function openRegister(bytes: Buffer, choices: ImportChoices, state:
   if (!header) throw new UnreadableRegister({code: 'noHeader'});
   const layout = matchColumns(header, choices.map);
   const register = readRegister(sheet.rows, layout, state, choices);
-  return {sheets: sheets.map(({name}) => name), sheet: sheet.name, layout, register};
+  const {language} = choices;
+  return {sheets: sheets.map(({name}) => name), sheet: sheet.name, layout, register, language};
 }
 
 export type OpenRegister = Awaited<ReturnType<typeof openRegister>>;

@@ -9,7 +9,10 @@ import type {OpenRegister} from './openRegister';
 const PROBLEM_HEADER = 'Problem';
 
 /** The rows that were not taken, under the file's own headers, to be mended and imported. */
-export function problemRows({layout, register}: OpenRegister, report: ImportReport): Table {
+export function problemRows(
+  {layout, register, language}: OpenRegister,
+  report: ImportReport,
+): Table {
   const problemsByRow = groupBy(report.problems, ({row}) => row);
   const {labels} = layout.header;
   const isKept = (_: unknown, index: number) => labels[index] !== PROBLEM_HEADER;
@@ -26,7 +29,7 @@ export function problemRows({layout, register}: OpenRegister, report: ImportRepo
   }
 
   const rows = register.memberRows.flatMap(({number, cells}) => {
-    const texts = problemsByRow.get(number)?.map(problemLine);
+    const texts = problemsByRow.get(number)?.map(problem => problemLine(problem, language));
     return texts ? [[texts.join(' '), ...withPlainDates(cells).filter(isKept)]] : [];
   });
   return {name: 'Problems', headers: [PROBLEM_HEADER, ...labels.filter(isKept)], rows};

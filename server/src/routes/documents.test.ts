@@ -81,7 +81,12 @@ test.each([
   ['fileNotAsClaimed', 400, {bytes: '<html>Hello</html>'}],
   ['fileType', 400, {bytes: '<svg/>', type: 'image/svg+xml'}],
 ])('%s is refused by name', async (code, status, given) => {
-  expect(await upload(given)).toEqual({status, code, error: expect.stringContaining('card.jpg')});
+  expect(await upload(given)).toMatchObject({
+    status,
+    code,
+    error: expect.stringContaining('card.jpg'),
+    params: {name: 'card.jpg'},
+  });
   expect(await server.files.list()).toEqual([]);
 });
 

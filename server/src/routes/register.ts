@@ -51,6 +51,7 @@ async function readUpload(request: FastifyRequest) {
       413,
       'registerTooLarge',
       textOfCode('registerTooLarge', {max: REGISTER_LIMITS.fileMb}),
+      {max: REGISTER_LIMITS.fileMb},
     );
   }
   return {caller: request.caller, bytes, choices: parseOrRefuse(importChoicesSchema, choices)};

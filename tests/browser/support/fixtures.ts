@@ -32,6 +32,10 @@ export const test = base.extend<Fixtures>({
       context.on('weberror', error => crashes.push(error.error()));
       const phone = new Phone(context, await context.newPage());
       phones.push(phone);
+      await context.exposeFunction('noteTyped', text => void phone.typed.add(text));
+      await context.addInitScript(
+        "addEventListener('input', ({target}) => noteTyped(target.value))",
+      );
       await phone.page.goto('/');
       if (username) await phone.signIn(username);
       return phone;

@@ -11,6 +11,9 @@ export class Phone {
   /** Counts `tap`, `choose` and `open`. */
   taps = 0;
 
+  /** Every value that a field has been given. */
+  typed = new Set<string>();
+
   constructor(
     readonly context: BrowserContext,
     readonly page: Page,

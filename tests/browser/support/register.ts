@@ -1,4 +1,4 @@
-import {calendarTexts} from '@field/core/values/calendarNames';
+import {catalogOf} from '@field/core/locales/languages';
 import {addDaysTo, dayOf, weekdayOf} from '@field/core/values/dates';
 import {toTypedDate} from '@field/core/values/typedDates';
 import type {Phone} from './phone';
@@ -6,7 +6,7 @@ import type {Phone} from './phone';
 /** A center that meets today, ten weeks after its loans were paid out. Anjum's birth year is mistyped. */
 export function registerAsKept(product: string): string {
   const today = dayOf(Date.now(), 'Asia/Kolkata');
-  const center = `Silao Bazar,${calendarTexts.shortWeekdays[weekdayOf(today) - 1]},10.00 am,R. Kumar,Jasmine`;
+  const center = `Silao Bazar,${catalogOf('en').calendar.shortWeekdays[weekdayOf(today)]},10.00 am,R. Kumar,Jasmine`;
   const lent = (amount: string) =>
     `${product},"${amount}/-",52,${toTypedDate(addDaysTo(today, -70), 'IN')}`;
   return `Nalanda Mahila Samiti: member and loan register

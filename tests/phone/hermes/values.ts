@@ -1,4 +1,5 @@
 import {readCardCode} from '@field/core/clients/cardCode';
+import {translatorOf} from '@field/core/locales/translator';
 import {AADHAAR_NUMBER, secureCode, XML_CODE} from '@field/core/testing/aadhaarCodes';
 import {addMonthsTo, startOfDay} from '@field/core/values/dates';
 import {formatsFor} from '@field/core/values/formats';
@@ -29,6 +30,7 @@ const TYPED = [
     AADHAAR_NUMBER,
   ],
   ...['05031990', '5/3/90', '29-02-2023', '5 March 1990', '9.30 pm', '0930', '24.7955, 84.9994'],
+  ...['५ सितम्बर १९९०', '5 Machi 1990'],
   ...['सुनीता  देवी', 'রহিমা খাতুন', 'Ñandú  O’Neil', 'Zoe\u0308\u200b', 'İpek', 'ＡＢ１２', '🙂'],
 ];
 
@@ -45,6 +47,6 @@ export const parsedValues = () => ({
     ]),
   ]),
   cards: [secureCode(), XML_CODE, '123'].map(code => readCardCode(code, 'IN', '2027-01-06')),
-  money: PLACES.map(place => formatsFor(place).money(120000.5)),
+  money: PLACES.map(place => formatsFor(place, translatorOf('en')).money(120000.5)),
   days: PLACES.map(({timeZone}) => startOfDay(addMonthsTo('2028-01-31', 1), timeZone)),
 });

@@ -11,7 +11,7 @@ import type {Uploader} from '@field/offline/uploads/uploader';
 import type {PinLock} from '@field/offline/vault/pinLock';
 import type {Vault} from '@field/offline/vault/vault';
 import type {FileFolder} from '../../device/files.types';
-import {calendarNames} from '../../locales/calendarNames';
+import {useTranslation} from '../../locales/useTranslation';
 import type {TrackingProblem} from '../../startup/followPosition';
 import type {Downloads} from '../files/downloads';
 import {type Signal, useSignal} from '../signal';
@@ -52,7 +52,7 @@ export const useIsAdmin = () => useProfile().role === 'admin';
 
 export const useBranch = () => useProfile().branch;
 
-export const useFormats = () => formatsFor(useBranch(), calendarNames);
+export const useFormats = () => formatsFor(useBranch(), useTranslation().t);
 
 /** The branch's date, by the corrected clock. */
 export const useToday = () => useSignal(useWorkspace().today);

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {Dialog as PaperDialog} from 'react-native-paper';
+import {Modal as PaperModal} from 'react-native-paper';
 import {useTranslation} from '../../locales/useTranslation';
 import {Button, type ButtonProps, ButtonRow} from '../Button';
 import {Text} from '../Text';
-import {radius, space} from '../theme';
+import {colors, radius, space} from '../theme';
 import {ToastHost} from '../toast/ToastHost';
 import {Window} from './Window';
 
@@ -31,7 +31,12 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
     <Window transparent title={title} onClose={() => dismissable && onClose()}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <PaperDialog visible dismissable={dismissable} onDismiss={onClose} style={styles.dialog}>
+          <PaperModal
+            visible
+            dismissable={dismissable}
+            onDismiss={onClose}
+            overlayAccessibilityLabel={t('common.closeDialog')}
+            contentContainerStyle={styles.dialog}>
             <Text variant="title" role="heading" style={styles.title}>
               {title}
             </Text>
@@ -54,7 +59,7 @@ export function DialogFrame(props: DialogProps & {above?: ReactNode}) {
                 {action && <Button grow {...action} />}
               </ButtonRow>
             </View>
-          </PaperDialog>
+          </PaperModal>
         </View>
       </KeyboardAvoidingView>
       <ToastHost />
@@ -70,8 +75,8 @@ const styles = StyleSheet.create({
     width: '90%',
     maxWidth: 440,
     maxHeight: '90%',
-    marginHorizontal: 0,
-    marginVertical: 0,
+    justifyContent: 'flex-start',
+    backgroundColor: colors.card,
     borderRadius: radius.dialog,
   },
   title: {flexShrink: 0, marginTop: 20, marginBottom: space.sm, paddingHorizontal: 20},

@@ -1,5 +1,5 @@
 import type {ClientDocument} from '@field/offline/uploads/uploads';
-import {problemText} from '../../locales/problemText';
+import {refusalText} from '../../locales/errorText';
 import {useTranslation} from '../../locales/useTranslation';
 import {Button} from '../Button';
 import {useWorkspace} from '../context/workspace';
@@ -55,9 +55,7 @@ export function DocumentRow({item, title, onPress}: Props) {
       {resting === 'failed' && (
         <>
           <Text variant="detail" tone="danger">
-            {isLost
-              ? problemText({code: 'fileLost'})
-              : (refusal?.message ?? t('files.uploads.gaveUp'))}
+            {refusal ? refusalText(refusal) : t('files.uploads.gaveUp')}
           </Text>
           <Row gap="lg">
             {!isLost && (

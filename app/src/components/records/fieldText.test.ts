@@ -1,13 +1,17 @@
 import {emptyBook, ENTITY_NAMES, storedFieldsOf} from '@field/core/entities';
 import {formatsFor} from '@field/core/values/formats';
-import {records} from '../../locales/en/records';
+import {catalogOf} from '@field/core/locales/languages';
+import {translatorOf} from '@field/core/locales/translator';
 import {differencesBetween} from './differences';
 import {fieldText} from './fieldText';
 import {whenText} from './whenText';
 
 const book = emptyBook();
 book.put('group', {id: 'group-lotus', version: 2, name: 'Lotus', deleted: true});
-const formats = formatsFor({country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'});
+const formats = formatsFor(
+  {country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'},
+  translatorOf('en'),
+);
 const wording = {book, formats};
 const LATE_EVENING_UTC = Date.UTC(2027, 0, 5, 20, 0);
 
@@ -16,7 +20,9 @@ const fields = ENTITY_NAMES.flatMap(entity =>
 );
 
 test('every stored field has a label', () => {
-  expect(fields.map(({field}) => field).filter(field => !(field in records.field))).toEqual([]);
+  expect(
+    fields.map(({field}) => field).filter(field => !(field in catalogOf('en').records.field)),
+  ).toEqual([]);
 });
 
 test('no field shows an id', () => {

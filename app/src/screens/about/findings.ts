@@ -1,16 +1,16 @@
+import type {Catalog} from '@field/core/locales/languages';
 import {version} from '../../../package.json';
 import {buildSettings} from '../../device/buildSettings';
 import {deviceName} from '../../device/deviceName';
 import {phoneState} from '../../device/phoneState';
 import type {SettingsPage} from '../../device/settings.types';
-import type {phoneCheck} from '../../locales/en/phoneCheck';
 import {t} from '../../locales/i18n';
 
-export type CheckName = keyof typeof phoneCheck.name;
-export type Verdict = keyof typeof phoneCheck.verdict;
+export type CheckName = keyof Catalog['phoneCheck']['name'];
+export type Verdict = keyof Catalog['phoneCheck']['verdict'];
 
 /** `cause` is a library's own error, for whoever reads the report. */
-export type Finding = {code: keyof typeof phoneCheck.finding; value?: number; cause?: string};
+export type Finding = {code: keyof Catalog['phoneCheck']['finding']; value?: number; cause?: string};
 
 /** It has no finding while it is under way. */
 export type CheckResult = {name: CheckName; finding?: Finding};

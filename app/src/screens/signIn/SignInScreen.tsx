@@ -1,11 +1,33 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSession, useSessionState} from '../../components/context/session';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {openOtherServer} from '../../device/otherServer';
 import {useTranslation} from '../../locales/useTranslation';
+import {LanguageDialog} from './LanguageDialog';
 import {ServerDialog} from './ServerDialog';
 import {Explanation, LinkText, MainButton, SignInFrame, Warning} from './signInParts';
+
+/** Its icon shows the way to someone who cannot read the present language. */
+function LanguageLink() {
+  const {t} = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('common.labelled', {label: t('language.title'), value: t('language.name')});
+  return (
+    <>
+      <Touchable aria-label={label} onPress={() => setOpen(true)}>
+        <Row gap="sm" style={styles.language}>
+          <Icon name="translate" size={20} tone="inverse" />
+          <LinkText text={t('language.name')} />
+        </Row>
+      </Touchable>
+      {isOpen && <LanguageDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 export function SignInScreen() {
   const {t} = useTranslation();
@@ -38,6 +60,7 @@ export function SignInScreen() {
           <LinkText text={t(serverUrl ? 'common.change' : 'signIn.server.label')} />
         </Text>
       </Touchable>
+      <LanguageLink />
       {isChanging && (
         <ServerDialog
           serverUrl={serverUrl}
@@ -48,3 +71,5 @@ export function SignInScreen() {
     </SignInFrame>
   );
 }
+
+const styles = StyleSheet.create({language: {justifyContent: 'center'}});

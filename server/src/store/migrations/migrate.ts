@@ -62,6 +62,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '018-upgrade-secrets': createUpgradeSecrets,
   '016-joined-on': addColumns({client: {joinedOn: 'text'}}),
   '019-phones': describePhones,
+  '020-receipt-language': addColumns({branchSettings: {receiptLanguage: 'text'}}),
   '010-branch-settings': addEntity('branchSettings', {
     requiresPin: 'flag',
     masksAadhaar: 'flag',

@@ -1,4 +1,4 @@
-import {COLUMNS, HEADERS, isColumn} from '@field/core/register/columns';
+import {COLUMNS, isColumn} from '@field/core/register/columns';
 import type {ImportReport} from '@field/core/register/wire';
 import {uniq} from 'es-toolkit/array/uniq';
 import {Card} from '../../../components/Card';
@@ -32,7 +32,7 @@ export function ColumnRow({source, choices, choose}: RowProps) {
         value: error ? undefined : (column ?? ''),
         options: uniq([...likeliest, '', ...COLUMNS]).map(value => ({
           value,
-          label: isColumn(value) ? HEADERS[value] : t('register.columns.leaveOut'),
+          label: isColumn(value) ? t(`registerColumns.${value}`) : t('register.columns.leaveOut'),
         })),
         onChoose: value =>
           choose({map: [...others, {header: index, column: isColumn(value) ? value : null}]}),
@@ -45,7 +45,7 @@ export function ColumnRow({source, choices, choose}: RowProps) {
         <IconLine
           icon={column ? 'arrow-right' : 'minus-circle-outline'}
           tone={column ? 'success' : undefined}
-          text={column ? HEADERS[column] : t('register.columns.leftOut')}
+          text={column ? t(`registerColumns.${column}`) : t('register.columns.leftOut')}
         />
       )}
     </ChoiceRow>

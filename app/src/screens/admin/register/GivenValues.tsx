@@ -1,5 +1,5 @@
 import {TEXT_LIMITS} from '@field/core/records/fields';
-import {type Column, HEADERS, isColumn, SETTABLE_COLUMNS} from '@field/core/register/columns';
+import {type Column, isColumn, SETTABLE_COLUMNS} from '@field/core/register/columns';
 import {useState} from 'react';
 import {z} from 'zod';
 import {Card} from '../../../components/Card';
@@ -28,19 +28,20 @@ function ValueDialog({column, choices: {set}, choose, onClose}: Props & {onClose
         choose({set: {...set, [column]: value || undefined}});
         return {ok: true};
       }}>
-      <TextField name="value" label={HEADERS[column]} icon="text" autoFocus />
+      <TextField name="value" label={t(`registerColumns.${column}`)} icon="text" autoFocus />
     </FormDialog>
   );
 }
 
 export function ValueRow({error, ...props}: Props & {error?: string}) {
+  const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <ListRow
         icon={error ? 'help-circle' : undefined}
         iconTone="warning"
-        title={HEADERS[props.column]}
+        title={t(`registerColumns.${props.column}`)}
         detail={error ?? props.choices.set?.[props.column]}
         tone={error ? 'warning' : 'success'}
         onPress={() => setOpen(true)}
@@ -68,7 +69,7 @@ export function GivenValues({report, ...matching}: Matching) {
           title={t('register.columns.giveValue')}
           chooser={{
             title: t('register.columns.giveValue'),
-            options: SETTABLE_COLUMNS.map(value => ({value, label: HEADERS[value]})),
+            options: SETTABLE_COLUMNS.map(value => ({value, label: t(`registerColumns.${value}`)})),
             onChoose: setAdding,
           }}
         />

@@ -1,4 +1,3 @@
-import {HEADERS} from '@field/core/register/columns';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {useState} from 'react';
@@ -64,7 +63,7 @@ function Questions({report, ...matching}: Matching) {
               icon="help-circle"
               iconTone="warning"
               tone="warning"
-              title={HEADERS[column]}
+              title={t(`registerColumns.${column}`)}
               detail={error}
             />
           ),

@@ -11,6 +11,7 @@ import {linkErrorOf} from '@field/offline/http/link';
 import {LinkError} from '@field/offline/http/linkError';
 import {shareFile} from '../../../device/share';
 import type {PickedSpreadsheet} from '../../../device/spreadsheetPicker.types';
+import {currentLanguage} from '../../../locales/languageChoice';
 
 export type Upload = {file: PickedSpreadsheet; choices: ImportChoices};
 
@@ -18,7 +19,7 @@ export type Upload = {file: PickedSpreadsheet; choices: ImportChoices};
 const transfer = (api: Api, path: string, upload?: Upload) =>
   api.withToken(async token => {
     const form = new FormData();
-    form.append('choices', JSON.stringify(upload?.choices ?? {}));
+    form.append('choices', JSON.stringify({...upload?.choices, language: currentLanguage()}));
     upload?.file.addTo(form);
     const response = await fetch(`${api.serverUrl}/register/${path}`, {
       headers: requestHeaders(token),

@@ -7,7 +7,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useStore} from '../../../components/context/storeHooks';
 import {useBranch} from '../../../components/context/workspace';
-import {SwitchField} from '../../../components/form/choiceFields';
+import {SelectField, SwitchField} from '../../../components/form/choiceFields';
 import {Form} from '../../../components/form/Form';
 import {TextField} from '../../../components/form/TextField';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
@@ -15,20 +15,32 @@ import {Column} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {languageOptions} from '../../../locales/languageChoice';
 import {useTranslation} from '../../../locales/useTranslation';
 
 const schema = z.object({
   requiresPin: z.boolean(),
   masksAadhaar: z.boolean(),
   complaintsContact: clearable(branchSettingsSchema.shape.complaintsContact.unwrap()),
+  receiptLanguage: clearable(branchSettingsSchema.shape.receiptLanguage.unwrap()),
 });
 
 export function SettingsScreen() {
   const {t} = useTranslation();
   const [store, {country}] = [useStore(), useBranch()];
   const [opened] = useState(() => store.book.get('branchSettings', SETTINGS_ID));
-  const {requiresPin, masksAadhaar, complaintsContact = ''} = settingsOf(store.book);
-  const form = useSchemaForm(schema, {requiresPin, masksAadhaar, complaintsContact});
+  const {
+    requiresPin,
+    masksAadhaar,
+    complaintsContact = '',
+    receiptLanguage = '',
+  } = settingsOf(store.book);
+  const form = useSchemaForm(schema, {
+    requiresPin,
+    masksAadhaar,
+    complaintsContact,
+    receiptLanguage,
+  });
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = form.submit(async fields => {
     const outcome = await store.save([
@@ -53,6 +65,12 @@ export function SettingsScreen() {
             icon="phone"
             label={t('records.field.complaintsContact')}
             hint={t('settings.complaintsContact')}
+          />
+          <SelectField
+            name="receiptLanguage"
+            icon="translate"
+            label={t('records.field.receiptLanguage')}
+            options={[...languageOptions(), {value: '', label: t('settings.officersLanguage')}]}
           />
         </Form>
       </Card>

@@ -32,7 +32,7 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
   const isPayout = countedKindOf(line) === 'disbursement';
   const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
   const notes = [
-    lineKindText(line),
+    lineKindText(line, formats),
     line.reference,
     line.reason,
     isReversed && t('accounts.ledger.reversed'),

@@ -3,12 +3,13 @@ import {type DisbursedLoan, wasDisbursed} from '@field/core/lending/dues';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
-import {useBranch, useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {useBranch, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
 import {GoneScreen} from '../../../components/GoneScreen';
 import {Column} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {offerText} from '../../../components/offerText';
+import {useClientFormats} from '../../../components/records/useClientFormats';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {printer} from '../../../device/printer';
@@ -21,7 +22,7 @@ import {useWholeLedger} from './useWholeLedger';
 function LoanCard({loan}: {loan: DisbursedLoan}) {
   const {t} = useTranslation();
   const branch = useBranch();
-  const formats = useFormats();
+  const formats = useClientFormats();
   const today = useToday();
   const {lines: ledger} = useWholeLedger(loan.clientId);
   const card = useBook(
@@ -32,13 +33,13 @@ function LoanCard({loan}: {loan: DisbursedLoan}) {
   const stack = useStack();
   const mustAddContact = useIsAdmin() && !complaintsContact;
   const share = () =>
-    offerText(cardAsText(card), {
+    offerText(cardAsText(card, formats), {
       copied: t('loans.card.copied'),
       failed: t('loans.card.notShared'),
     });
   return (
     <Screen
-      title={card.title}
+      title={t('loans.card.title')}
       footer={
         <ButtonRow>
           <Button
@@ -64,7 +65,7 @@ function LoanCard({loan}: {loan: DisbursedLoan}) {
           <Card>
             <Column gap="sm">
               {lines.map((line, index) => (
-                <FigureLine key={index} label={labelWithNote(line)} value={line.value} />
+                <FigureLine key={index} label={labelWithNote(line, formats)} value={line.value} />
               ))}
             </Column>
           </Card>

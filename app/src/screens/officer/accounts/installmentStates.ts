@@ -5,7 +5,6 @@ import {collectionScheduleOf} from '@field/core/lending/lateness';
 import type {IsoDate} from '@field/core/values/dates';
 import type {Formats} from '@field/core/values/formats';
 import {sumAmounts} from '@field/core/values/money';
-import {t} from '../../../locales/i18n';
 
 export type InstallmentState = 'paid' | 'waived' | 'writtenOff' | 'overdue';
 
@@ -21,7 +20,7 @@ export function installmentStates(
   book: Book,
   loan: DisbursedLoan,
   today: IsoDate,
-  {money, date}: Formats,
+  {t, money, date}: Formats,
 ) {
   let dueSoFar = 0;
   return collectionScheduleOf(book, loan, today).map(installment => {

@@ -10,7 +10,6 @@ import type {IsoDate} from '@field/core/values/dates';
 import type {Formats} from '@field/core/values/formats';
 import {factsIn} from '../../../components/records/fieldText';
 import type {Printable} from '../../../device/printer.types';
-import {t} from '../../../locales/i18n';
 import {costFigures, lineKindText} from './loanText';
 import {installmentStates} from './installmentStates';
 
@@ -23,7 +22,7 @@ function standingLines(loan: DisbursedLoan, setting: Setting): Lines {
   const {
     book,
     today,
-    formats: {money},
+    formats: {t, money},
   } = setting;
   const {arrears} = latenessOf(book, loan, today);
   return [
@@ -37,19 +36,16 @@ function standingLines(loan: DisbursedLoan, setting: Setting): Lines {
 const scheduleLines = (loan: DisbursedLoan, {book, today, formats}: Setting): Lines =>
   installmentStates(book, loan, today, formats).map(({title, state, detail, amount}) => ({
     label: title,
-    note: [state && t(`accounts.loan.state.${state}`), detail].filter(Boolean).join(', '),
+    note: [state && formats.t(`accounts.loan.state.${state}`), detail].filter(Boolean).join(', '),
     value: amount,
   }));
 
-function paymentLines(
-  loan: DisbursedLoan,
-  lines: readonly LedgerLine[],
-  {money, date}: Formats,
-): Lines {
+function paymentLines(loan: DisbursedLoan, lines: readonly LedgerLine[], formats: Formats): Lines {
+  const {t, money, date} = formats;
   const {payments, earlier} = paymentsOf(loan, lines);
   const listed = payments.map(line => ({
     label: date(line.date),
-    note: line.kind === 'opening' || line.recoveredAmount ? lineKindText(line) : undefined,
+    note: line.kind === 'opening' || line.recoveredAmount ? lineKindText(line, formats) : undefined,
     value: money(line.loanAmount ?? 0),
   }));
   if (earlier !== 0) return [{label: t('loans.card.earlier'), value: money(earlier)}, ...listed];
@@ -63,6 +59,7 @@ export function loanCardOf(
   setting: Setting,
 ): Printable {
   const {book, branch, formats, today} = setting;
+  const {t} = formats;
   const client = book.get('client', loan.clientId) ?? {};
   const terms = [
     ...factsIn('loanAccount', loan, ['productId', 'loanNumber', 'disbursedOn'], setting),
@@ -90,15 +87,17 @@ export function loanCardOf(
   };
 }
 
-export const labelWithNote = ({label, note}: Lines[number]) =>
+export const labelWithNote = ({label, note}: Lines[number], {t}: Formats) =>
   note ? t('loans.card.noted', {label, note}) : label;
 
-export const cardAsText = ({title, subtitle, sections}: Printable) =>
+export const cardAsText = ({title, subtitle, sections}: Printable, formats: Formats) =>
   [
     [title, subtitle],
     ...sections.map(section => [
       section.title,
-      ...section.lines.map(line => t('records.fact', {label: labelWithNote(line)}) + line.value),
+      ...section.lines.map(line =>
+        formats.t('common.labelled', {label: labelWithNote(line, formats), value: line.value}),
+      ),
     ]),
   ]
     .map(paragraph => paragraph.join('\n'))

@@ -12,16 +12,15 @@ import {
   totalRepayable,
 } from '@field/core/lending/terms';
 import type {Formats} from '@field/core/values/formats';
-import {t} from '../../../locales/i18n';
 
-export const loanName = (book: Book, loan: LoanAccount, {money, date}: Formats) =>
+export const loanName = (book: Book, loan: LoanAccount, {t, money, date}: Formats) =>
   t('accounts.ledger.loanName', {
     product: book.get('loanProduct', loan.productId)?.name ?? t('accounts.loan.title'),
     principal: money(loan.principal),
     date: date(loan.disbursedOn ?? loan.appliedOn),
   });
 
-export const lineKindText = ({kind, recoveredAmount = 0}: LedgerLine) =>
+export const lineKindText = ({kind, recoveredAmount = 0}: LedgerLine, {t}: Formats) =>
   t(`accounts.ledger.kind.${recoveredAmount > 0 ? 'recovery' : kind}`);
 
 const COST_FIGURES = [
@@ -36,7 +35,7 @@ const COST_FIGURES = [
 ] as const;
 
 /** What a loan costs. One that has its own interest does not show its product's rate. */
-export function costFigures(terms: LoanTerms & Pricing, {money, number}: Formats) {
+export function costFigures(terms: LoanTerms & Pricing, {t, money, number}: Formats) {
   const installment = installmentOf(terms);
   const last = installmentsOf(terms).at(-1) ?? installment;
   const apr = aprOf(terms);

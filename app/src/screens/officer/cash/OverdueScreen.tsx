@@ -39,7 +39,7 @@ const pinsOf = (book: Book, clientId: string) =>
 
 function DoorDialog({client, onClose}: {client: Client; onClose(): void}) {
   const {t} = useTranslation();
-  const pins = useBook(book => pinsOf(book, client.id), [client.id]);
+  const pins = useBook(book => pinsOf(book, client.id), [client.id, t]);
   return (
     <Dialog title={client.displayName} onClose={onClose} cancel={{label: t('common.close')}}>
       <PlaceMap pins={pins} height={200} />

@@ -7,6 +7,7 @@ import {useBranch} from '../../../components/context/workspace';
 import {FigureLine} from '../../../components/FigureLine';
 import {offerText} from '../../../components/offerText';
 import {recordName} from '../../../components/records/fieldText';
+import {useClientFormats} from '../../../components/records/useClientFormats';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {toast} from '../../../components/toast/toast';
@@ -15,12 +16,12 @@ import {useTranslation} from '../../../locales/useTranslation';
 
 /** The screen and the message say the same. */
 function useReceiptWords(receipt: Receipt) {
-  const {t} = useTranslation();
-  const [{book, formats}, branch] = [useWording(), useBranch()];
+  const [{book}, formats, branch] = [useWording(), useClientFormats(), useBranch()];
+  const {t} = formats;
   const {standing, method = 'cash'} = receipt;
   const ifAny = (amount?: number) => (amount ? formats.money(amount) : '');
   const lines = [
-    {label: t('receipt.client'), value: recordName('client', receipt.clientId, book)},
+    {label: t('receipt.client'), value: recordName('client', receipt.clientId, book, t)},
     {label: t('receipt.date'), value: formats.date(receipt.date)},
     {label: t('payment.loanAmount'), value: ifAny(receipt.loanAmount)},
     {label: t('payment.savingsAmount'), value: ifAny(receipt.savingsAmount)},
@@ -29,14 +30,13 @@ function useReceiptWords(receipt: Receipt) {
     {label: t('payment.method'), value: t(`words.method.${method}`)},
     {label: t('payment.reference'), value: receipt.reference ?? ''},
     {label: t('receipt.stillOwed'), value: formats.money(receipt.stillOwed)},
-    {label: t('receipt.officer'), value: recordName('officer', receipt.officerId, book)},
+    {label: t('receipt.officer'), value: recordName('officer', receipt.officerId, book, t)},
     {label: t('receipt.branch'), value: branch.name},
-  ];
-  return {
-    heading: t('receipt.numbered', {number: groupedReceiptNumber(receipt.number)}),
-    lines: lines.filter(line => line.value),
-    warning: standing === 'posted' ? '' : t(`receipt.standing.${standing}`),
-  };
+  ].filter(line => line.value);
+  const heading = t('receipt.numbered', {number: groupedReceiptNumber(receipt.number)});
+  const warning = standing === 'posted' ? '' : t(`receipt.standing.${standing}`);
+  const facts = lines.map(({label, value}) => t('common.labelled', {label, value}));
+  return {heading, lines, warning, text: [heading, ...facts, warning].filter(Boolean).join('\n')};
 }
 
 export function ReceiptCard({receipt}: {receipt: Receipt}) {
@@ -56,10 +56,8 @@ export function ReceiptCard({receipt}: {receipt: Receipt}) {
 
 export function ReceiptButtons({receipt}: {receipt: Receipt}) {
   const {t} = useTranslation();
-  const {heading, lines, warning} = useReceiptWords(receipt);
+  const {text} = useReceiptWords(receipt);
   const {phone = ''} = useRecord('client', receipt.clientId) ?? {};
-  const facts = lines.map(({label, value}) => t('common.labelled', {label, value}));
-  const text = [heading, ...facts, warning].filter(Boolean).join('\n');
 
   const share = () =>
     offerText(text, {copied: t('receipt.copied'), failed: t('receipt.notShared')});

@@ -18,7 +18,6 @@ import {
   isNumericIdentifier,
   judgeIdentifier,
   maskedAadhaar,
-  nationalIdName,
 } from '@field/core/values/identifiers';
 import {typedDate} from '@field/core/values/typed';
 import {Button} from '../../../components/Button';
@@ -28,6 +27,7 @@ import {ChoiceChips} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
 import {DateField} from '../../../components/form/typedFields';
 import {IconLine} from '../../../components/rows';
+import {nationalIdLabel} from '../../../components/records/fieldText';
 import {useTranslation} from '../../../locales/useTranslation';
 import {ClientNotice} from './ClientNotice';
 import {useSection} from './useSection';
@@ -65,7 +65,7 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
   }, [type, label, isConfirmed, nameToRecheck, trigger]);
 
   const card =
-    (type === 'nationalId' && nationalIdName(country)) || t(`words.identifierType.${type}`);
+    (type === 'nationalId' && nationalIdLabel(country)) || t(`words.identifierType.${type}`);
   const grouped = (text: string) => groupIdentifier(type, text, country);
   const typing = (field: 'value' | 'retyped') =>
     ({
@@ -81,7 +81,9 @@ function NumberFields({path, opened, autoFocus, canOpen}: Props) {
   const hints = [
     isDoubtful && t('clientForms.doubtful'),
     scannedEnd && t('clientForms.masked.scanned', {digits: scannedEnd}),
-    isKeptMasked(type, store.book, country) && value !== opened?.value && t('clientForms.masked.byBranch'),
+    isKeptMasked(type, store.book, country) &&
+      value !== opened?.value &&
+      t('clientForms.masked.byBranch'),
   ];
   // The keypad has no X, so four digits are turned into a masked number by a button.
   const end = value || scannedEnd;

@@ -12,7 +12,19 @@ import {colors, space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import type {RouteWithoutParams} from '../../../navigation/SignedInStack';
 import {ChangePasswordDialog} from '../../signIn/ChangePasswordDialog';
+import {LanguageDialog} from '../../signIn/LanguageDialog';
 import {MenuEntry as Entry, MenuGap} from './MenuEntry';
+
+function LanguageEntry() {
+  const {t} = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Entry title={t('language.title')} icon="translate" onPress={() => setOpen(true)} />
+      {isOpen && <LanguageDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 function ChangePasswordEntry() {
   const {t} = useTranslation();
@@ -101,6 +113,7 @@ export function DrawerMenu({current, onOpen}: Props) {
           <MenuGap />
         </>
       )}
+      <LanguageEntry />
       <ChangePasswordEntry />
       <Entry title={t('about.title')} icon="information" {...to('About')} />
       {hasPin && <Entry title={t('lock.lockNow')} icon="lock" onPress={pinLock.lock} />}

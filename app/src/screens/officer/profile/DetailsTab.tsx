@@ -9,7 +9,7 @@ import {useFormats, useToday} from '../../../components/context/workspace';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {Page} from '../../../components/Page';
-import {factsIn, fieldLabel} from '../../../components/records/fieldText';
+import {factsIn, fieldLabel, fieldText} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
 import {FactRow} from '../../../components/rows';
@@ -31,6 +31,7 @@ export function DetailsTab({clientId}: {clientId: string}) {
   const {t} = useTranslation();
   const {navigate} = useStack();
   const [today, formats] = [useToday(), useFormats()];
+  const wording = useWording();
   const client = useRecord('client', clientId);
   const identifiers = useBook(book => identifiersOf(book, clientId), [clientId]);
   if (!client) return null;
@@ -41,7 +42,7 @@ export function DetailsTab({clientId}: {clientId: string}) {
         <Notice
           tone="primary"
           title={fieldLabel('client', 'closeReason')}
-          detail={client.closeReason}
+          detail={fieldText('client', 'closeReason', client.closeReason, wording)}
         />
       ) : (
         <MissingPrompts client={client} />

@@ -1,7 +1,8 @@
 import type {Book} from '@field/core/records/book';
 import {type Address, ADDRESS_TYPES} from '@field/core/clients/address';
 import type {Identifier} from '@field/core/clients/identifier';
-import {IDENTIFIER_TYPES, nationalIdName} from '@field/core/values/identifiers';
+import {IDENTIFIER_TYPES} from '@field/core/values/identifiers';
+import {nationalIdLabel} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
 
 /** An order that no edit but one of type changes, so that a card stays under the thumb. */
@@ -19,7 +20,7 @@ export const addressesOf = (book: Book, clientId: string) =>
 /** "National ID (Aadhaar)", "Passport" or "Ration card". */
 export function identifierName({type, label}: Identifier, country: string): string {
   const typeName = t(`words.identifierType.${type}`);
-  const name = type === 'nationalId' && nationalIdName(country);
+  const name = type === 'nationalId' && nationalIdLabel(country);
   return name ? t('profile.identifiers.named', {type: typeName, name}) : (label ?? typeName);
 }
 

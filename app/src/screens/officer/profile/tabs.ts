@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
+import type {Catalog} from '@field/core/locales/languages';
 import type {IconName} from '../../../components/Icon';
-import type {profile} from '../../../locales/en/profile';
 import {AccountsTab} from '../accounts/AccountsTab';
 import {DocumentsTab} from '../documents/DocumentsTab';
 import {FamilyTab} from '../family/FamilyTab';
@@ -9,7 +9,7 @@ import {AddressesTab} from './AddressesTab';
 import {DetailsTab} from './DetailsTab';
 
 export type Tab = {
-  name: keyof typeof profile.tabs;
+  name: keyof Catalog['profile']['tabs'];
   icon: IconName;
   /** Brings its own `Page` or `List`. */
   Content: ComponentType<{clientId: string}>;

@@ -12,6 +12,7 @@ import {FactLine} from '../../../components/records/FactLine';
 import {entityLabel, fieldLabel, recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
+import {refusalText} from '../../../locales/errorText';
 import {t as translate} from '../../../locales/i18n';
 import {problemText} from '../../../locales/problemText';
 import {ConflictDetail} from './ConflictDetail';
@@ -32,7 +33,7 @@ function rejectionText(
   if (isRevived && code === 'notFound') return translate('sync.failure.notBackYet');
   if (entity === 'reviewItem' && code === 'notFound') return translate('sync.failure.reviewOrphan');
   // A newer server may know a rule that this app does not.
-  if (!isProblemCode(code)) return error;
+  if (!isProblemCode(code)) return refusalText({code, params, message: error});
   const problem =
     code === 'notFound' ? translate('sync.failure.gone') : problemText({code, params});
   if (LAST_ONE_CODES.includes(code)) return `${translate('stuck.lastOne')} ${problem}`;
@@ -80,7 +81,7 @@ export function StuckCard({pending}: {pending: PendingChange}) {
         {change && result?.status === 'rejected' && (
           <Text>{rejectionText(change.entity, result, pending)}</Text>
         )}
-        {pending.refusal && <Text>{pending.refusal.message}</Text>}
+        {pending.refusal && <Text>{refusalText(pending.refusal)}</Text>}
       </Column>
       <Divider />
       <StuckChoices {...{pending, dispute, title}} />
