@@ -1,3 +1,9 @@
+import {overdueClients} from '@field/core/cash/overdue';
+import {listCenters} from '@field/core/centers/directory';
+import {missedMeetings} from '@field/core/collections/pastMeetings';
+import {dueToday} from '@field/core/lending/dues';
+import {addDaysTo, dayOf} from '@field/core/values/dates';
+import {cashToday} from '@field/offline/cash/cashInHand';
 import {openPhone} from '../sync/rig';
 import {idsOf, openBranch} from './branch';
 
@@ -42,6 +48,17 @@ test('a launch counts an unsent sheet without reading the history', async () => 
   expect(owedOn(phone)).toBe(900);
   expect(phone.store.confirmedBook.runDeferredLoad()).toBe(true);
   expect(linesOf(phone)).toHaveLength(2);
+});
+
+test("Home's figures need no history", async () => {
+  const {store} = await openPhone(server, server.officer, await storageWithUnsentSheet());
+  const [{book}, day] = [store, addDaysTo(dayOf(store.now(), store.owner.branch.timeZone), 21)];
+  const load = jest.spyOn(store.confirmedBook, 'runDeferredLoad');
+  expect(cashToday(store).inHand).toBeGreaterThan(0);
+  expect(overdueClients(book, day)).not.toEqual([]);
+  expect(missedMeetings(book, book.all('center'), day)).not.toEqual([]);
+  expect(listCenters(book, day).map(({center}) => dueToday(book, center.id, day))).not.toEqual([]);
+  expect(load).not.toHaveBeenCalled();
 });
 
 test('a launch counts once a queued sheet that the unread history already holds', async () => {

@@ -2,7 +2,7 @@ import {isVersionMismatch} from '@field/core/protocol/version';
 import type {Call, Link} from './link';
 import {LinkError, type Revocation} from './linkError';
 
-type Options = Pick<Call, 'timeoutMs'>;
+type Options = Pick<Call, 'timeoutMs' | 'headers'>;
 
 /** The one way to the server, as one officer. Every failure is a `LinkError`. */
 export type Api = {

@@ -20,6 +20,7 @@ export type Call = {
   path: string;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
+  headers?: Record<string, string>;
   timeoutMs?: number;
   /** Fails as `appTooNew` if the reply is from a server of an earlier protocol. */
   needsProtocol?: boolean;
@@ -92,7 +93,7 @@ export function createLink({gzipBody, onServerTime}: LinkOptions) {
         method: call.method,
         params: call.query,
         data: content?.body,
-        headers: {...content?.headers, ...requestHeaders(token)},
+        headers: {...content?.headers, ...call.headers, ...requestHeaders(token)},
         timeout,
         signal: abort.signal,
         onDownloadProgress: () => underWay.has(watch) && watch.noteProgress(),

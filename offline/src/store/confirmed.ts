@@ -8,6 +8,7 @@ import {
   currentOf,
   postingsOf,
   mentionsIn,
+  parseSegment,
   rowCountOf,
   type Segment,
   segmentOfPage,
@@ -91,8 +92,8 @@ export class Confirmed {
     if (staleBefore !== undefined) this.fresh = new ConfirmedBook();
     let readable = 0;
     await disk.readTexts(this.segmentKeys, (text, key) => {
-      if (key.startsWith(CURRENT)) this.take(JSON.parse(text), numberOf(key));
-      else this.takePostings(numberOf(key), () => JSON.parse(text), mentionsIn(text));
+      if (key.startsWith(CURRENT)) this.take(parseSegment(text), numberOf(key));
+      else this.takePostings(numberOf(key), () => parseSegment(text), mentionsIn(text));
       readable++;
     });
     this.dropOldPostings();

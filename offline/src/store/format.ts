@@ -7,7 +7,7 @@ const FIRST_SEALED_FORMAT = 2;
 
 /** Entry `n` takes a store from format `n + 1` to the next, and must be safe to run twice. */
 const MIGRATIONS: ((disk: Disk) => Promise<void>)[] = [
-  // Format 2 has the same values. The vault seals them, beneath the disk.
+  // Format 2 reads the same values, and also packed postings. The vault seals them, beneath the disk.
   async () => {},
 ];
 

@@ -14,6 +14,8 @@ import {BRANCH_SCOPE, centerIdOf, centerScope, officerScope} from './scopes';
 
 /** About 60 kB gzipped, or ten seconds at 50 kbit/s. */
 export const PAGE_ROWS = 2000;
+/** Packing halves a row's bytes. */
+export const PACKED_PAGE_ROWS = 2 * PAGE_ROWS;
 /** The page that completes today's centers takes little else, so that work can start. */
 const TODAY_PAGE_SHARE = 0.2;
 

@@ -1,3 +1,4 @@
+import {pack} from '@field/core/protocol/packing';
 import {unsentSchema} from '@field/core/protocol/phones';
 import {
   changeSchema,
@@ -5,16 +6,18 @@ import {
   pullRequestSchema,
   pushReplySchema,
   pushRequestSchema,
+  type Row,
 } from '@field/core/protocol/sync';
 import {SYNC_LIMITS} from '@field/core/records/change';
 import {z} from 'zod';
 import {noteSync} from '../auth/phones';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
 import {ApiError} from '../http/errors';
+import {unpackChanges, usesPacking} from '../http/packing';
 import {appVersionOf} from '../http/protocol';
 import {noteDelivered} from '../recovery/pushLog';
 import {BadCursor} from '../feed/cursor';
-import {pullChanges} from '../feed/pull';
+import {PACKED_PAGE_ROWS, PAGE_ROWS, pullChanges} from '../feed/pull';
 import {pushChanges} from '../sync/push';
 import {type Routes, serializerCompiler} from './routes';
 
@@ -35,6 +38,7 @@ export const syncRoutes: Routes = (api, services) => {
     {
       schema: {summary: 'Apply changes in order', body: pushBody, response: {200: pushReplySchema}},
       config: {openToDeactivated: true, openToLost: true},
+      preValidation: unpackChanges,
       serializerCompiler,
     },
     async ({caller, log, body, protocolVersion: protocol}) => {
@@ -58,9 +62,10 @@ export const syncRoutes: Routes = (api, services) => {
     },
     async ({caller, bearer, headers, query: {since, kept, ...unsent}}) => {
       if (kept) await noteDelivered(database.db, caller.branchId, kept.split('.'));
-      const keepsProofs = kept !== undefined;
+      const isPacked = usesPacking(headers);
       const page = await pullChanges(database, caller, since || undefined, now(), {
-        keepsProofs,
+        keepsProofs: kept !== undefined,
+        pageRows: isPacked ? PACKED_PAGE_ROWS : PAGE_ROWS,
       }).catch(error => {
         throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;
       });
@@ -68,7 +73,8 @@ export const syncRoutes: Routes = (api, services) => {
         const sync = {appVersion: appVersionOf(headers), unsent, hasNews: page.records.length > 0};
         await noteSync(database.db, bearer, sync, now());
       }
-      return page;
+      // The schema describes the default.
+      return isPacked ? {...page, records: pack(page.records) as Row[]} : page;
     },
   );
 };

@@ -1,0 +1,153 @@
+/** Says that a push's changes may be packed, and asks that a pull's records be. */
+export const PACKING_HEADER = 'x-packing';
+export const PACKING = 'columns';
+
+/** A shorter list is smaller as it is. */
+export const PACK_FROM_ROWS = 20;
+
+/** A number that its column explains, or any other value, as it is, in brackets. */
+type Cell = number | [unknown];
+
+/** Each number is a step through the shared texts, from the column's previous text. */
+type TextColumn = {steps: Cell[]};
+
+/** Each number names a shape: the fields that an object has, which take their columns' next values. */
+type ObjectColumn = {objects: Cell[]; shapes: number[][]; fields: string[]; columns: Column[]};
+
+type Column = readonly unknown[] | TextColumn | ObjectColumn;
+
+/** A list of JSON values: as it is, or as columns with each text written once. See docs/sync.md. */
+export type Packed = readonly unknown[] | {texts: string[]; rows: Column};
+
+export class MalformedPacking extends Error {}
+
+export class PackingTooLarge extends Error {}
+
+type Fields = Record<string, unknown>;
+
+const isObject = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const isText = (value: unknown) => typeof value === 'string';
+
+/** An object with such a field stays whole, for a JSON parser and its guards to deal with. */
+const reachesPrototype = (field: string) => field === '__proto__' || field === 'constructor';
+
+/** Numbers the keys in the order in which they are first met. */
+function numberIn(numbers: Map<string, number>, key: string): number {
+  let number = numbers.get(key);
+  if (number === undefined) numbers.set(key, (number = numbers.size));
+  return number;
+}
+
+export function pack(rows: readonly unknown[]): Packed {
+  if (rows.length < PACK_FROM_ROWS) return rows;
+  const texts = new Map<string, number>();
+
+  function textColumn(values: readonly unknown[]): TextColumn {
+    let previous = 0;
+    const steps = values.map((value): Cell => {
+      if (typeof value !== 'string') return [value];
+      const step = numberIn(texts, value) - previous;
+      previous += step;
+      return step;
+    });
+    return {steps};
+  }
+
+  function objectColumn(values: readonly unknown[]): ObjectColumn {
+    const [fields, shapeNumbers] = [new Map<string, number>(), new Map<string, number>()];
+    const shapes: number[][] = [];
+    const columns: unknown[][] = [];
+    const objects = values.map((value): Cell => {
+      if (!isObject(value)) return [value];
+      const names = Object.keys(value).filter(name => value[name] !== undefined);
+      const key = JSON.stringify(names);
+      if (!shapeNumbers.has(key) && names.some(reachesPrototype)) return [value];
+      const number = numberIn(shapeNumbers, key);
+      const shape = (shapes[number] ??= names.map(name => numberIn(fields, name)));
+      for (let index = 0; index < shape.length; index++) {
+        (columns[shape[index] as number] ??= []).push(value[names[index] as string]);
+      }
+      return number;
+    });
+    return {objects, shapes, fields: [...fields.keys()], columns: columns.map(columnOf)};
+  }
+
+  function columnOf(values: readonly unknown[]): Column {
+    const first = values.find(value => isText(value) || isObject(value));
+    if (first === undefined) return values;
+    return isText(first) ? textColumn(values) : objectColumn(values);
+  }
+
+  const column = columnOf(rows);
+  return {texts: [...texts.keys()], rows: column};
+}
+
+function malformed(): never {
+  throw new MalformedPacking();
+}
+
+const listIn = (value: unknown): unknown[] => (Array.isArray(value) ? value : malformed());
+
+function textsIn(value: unknown): string[] {
+  const list = listIn(value);
+  return list.every(isText) ? list : malformed();
+}
+
+const valueIn = (cell: unknown) => (listIn(cell).length === 1 ? listIn(cell)[0] : malformed());
+
+/**
+ * Checks all but the nesting, in time proportional to its input. Texts and field names count at each
+ * use against `maxLength`, since a short input can repeat a long one without end.
+ */
+export function unpack<Row = unknown>(packed: unknown, maxLength = Infinity): Row[] {
+  if (!isObject(packed)) return listIn(packed) as Row[];
+  const texts = textsIn(packed.texts);
+  let length = 0;
+
+  function readTexts(steps: unknown[]) {
+    let position = 0;
+    return steps.map(cell => {
+      if (typeof cell !== 'number') return valueIn(cell);
+      const text = texts[(position += cell)] ?? malformed();
+      length += text.length;
+      return text;
+    });
+  }
+
+  function readObjects(column: Fields) {
+    const columns = listIn(column.columns);
+    const fields = textsIn(column.fields).map((name, index) =>
+      reachesPrototype(name) ? malformed() : {name, values: read(columns[index]), next: 0},
+    );
+    const shapes = listIn(column.shapes).map(shape =>
+      listIn(shape).map(index => (typeof index === 'number' && fields[index]) || malformed()),
+    );
+    const objects = listIn(column.objects).map(cell => {
+      if (typeof cell !== 'number') return valueIn(cell);
+      const shape = shapes[cell] ?? malformed();
+      const object: Fields = {};
+      for (let index = 0; index < shape.length; index++) {
+        const field = shape[index] as (typeof shape)[number];
+        if (field.next === field.values.length) malformed();
+        object[field.name] = field.values[field.next++];
+      }
+      return object;
+    });
+    for (const {name, values, next} of fields) {
+      if (next < values.length) malformed();
+      length += name.length * next;
+    }
+    return objects;
+  }
+
+  function read(column: unknown): unknown[] {
+    if (!isObject(column)) return listIn(column);
+    const values = 'steps' in column ? readTexts(listIn(column.steps)) : readObjects(column);
+    if (length > maxLength) throw new PackingTooLarge();
+    return values;
+  }
+
+  return read(packed.rows) as Row[];
+}
