@@ -1,76 +1,42 @@
-import {applyChange, checkUnit} from '../records/apply';
-import {Book} from '../records/book';
-import {parsePayload} from '../protocol/payload';
-import {holdUnit} from '../review/hold';
-import {releaseApplied} from '../review/release';
 import {
   ADMIN,
-  BRANCH,
   create,
-  idsOf,
   LAST_WEEK,
-  MemoryBranch,
+  NEXT_WEEK,
   OFFICER,
   sheetOf,
   TODAY,
   update,
 } from '../testing/memoryBranch';
-import {cashDayOf, cashLinesOf} from './cashDay';
-import {enterCash} from './enterCash';
+import {
+  ASHA,
+  BINA,
+  cash,
+  MemoryServer,
+  payment,
+  reversal,
+  sheetAgain,
+} from '../testing/memoryServer';
+import {cashDayOf, cashLinesOf, handoversOf} from './cashDay';
 import {receiptOf, receiptsNumbered} from './receipt';
 import {receiptNumberOf} from './receiptNumber';
 
-const ASHA = idsOf('asha');
-const BINA = {...idsOf('bina'), savingsAccountId: undefined};
 const ROW = `row-${TODAY}-0`;
 const MOBILE = {method: 'mobileMoney', reference: 'QK7AB12'};
 
-let branch: MemoryBranch;
-let count = 0;
-const newId = () => `made-id-${++count}`;
-beforeEach(() => void (branch = new MemoryBranch()));
+let branch: MemoryServer;
+beforeEach(() => void (branch = new MemoryServer()));
 
-/** As the server takes a unit. */
-function take(actor, edits, {isHeld = false, today = TODAY} = {}) {
-  const context = branch.context({actor, today, book: new Book(branch.book)});
-  const unit = [edits].flat().map(edit => ({
-    ...{...edit, id: newId(), baseVersion: edit.op === 'create' ? 0 : 1},
-    payload: parsePayload(edit, BRANCH).payload,
-  }));
-  if (isHeld) holdUnit('leftBehind', unit, context);
-  else {
-    const steps = unit.map(change => applyChange(change, context));
-    expect(
-      checkUnit(steps, context) ?? releaseApplied(unit, context, () => newId).refused,
-    ).toBeUndefined();
-  }
-  enterCash(unit, branch.book, context, () => newId);
-  branch.book.absorb(context.book);
-}
-
+const take = (actor, edits, {isHeld = false, ...setting} = {}) =>
+  isHeld ? branch.hold(branch.newId(), edits, {actor}) : branch.take(edits, {actor, ...setting});
 const day = (who = OFFICER) => cashDayOf(cashLinesOf(branch.book, who.id), TODAY);
 const inHand = (who?) => day(who).inHand;
-const payment = (fields, id = 'payment-1') =>
-  create('ledgerLine', id, {...ASHA, kind: 'payment', date: TODAY, ...fields});
 const correction = (id, loanAmount) => [
-  create('ledgerLine', `${id}-undone`, {
-    clientId: ASHA.clientId,
-    kind: 'reversal',
-    date: TODAY,
-    reversesId: id,
-    reason: 'Slip',
-  }),
+  reversal(id),
   payment({correctsId: id, loanAmount, reason: 'Slip'}, `${id}-right`),
 ];
-const secondSheet = (...rows) =>
-  sheetOf(TODAY, ...rows).map(edit => ({
-    ...edit,
-    recordId: `${edit.recordId}b`,
-    payload: {...edit.payload, sheetId: `sheet-${TODAY}b`},
-  }));
-const openItem = () => branch.book.find('reviewItem', 'status', 'open')[0];
-const decide = (status, fields?) =>
-  take(ADMIN, update('reviewItem', openItem().id, {status, reason: 'Checked', ...fields}));
+const secondSheet = (...rows) => sheetAgain('b', ...rows);
+const decide = (status, fields?) => expect(branch.decide(status, fields)).toBeUndefined();
 
 test('a day lists sheets, payments and handovers after what was carried over', () => {
   take(OFFICER, payment({savingsAmount: 0.1, date: LAST_WEEK}, 'payment-0'), {today: LAST_WEEK});
@@ -207,4 +173,82 @@ test('a receipt keeps what was owed after it, and is found by its number even wh
     {total: 5, officerId: OFFICER.id, standing: 'inReview'},
   ]);
   expect(found(ASHA.loanAccountId)).toEqual([]);
+});
+
+test('an entry says what caused it, and one that changes nothing is left out', () => {
+  take(OFFICER, sheetOf(TODAY, {...ASHA, ...cash(1200)}, {...BINA, ...cash(1050)}), {at: 5});
+  const [{id}] = branch.openItems;
+  decide('dismissed', {stillOwed: false});
+  decide('dismissed', {stillOwed: true});
+  take(ADMIN, correction(ROW, 900), {at: 9});
+  expect(
+    day().lines.map(line => [line.kind, line.sourceId, line.amount, line.uncountedAmount]),
+  ).toEqual([
+    ['sheet', `sheet-${TODAY}`, 2250, undefined],
+    ['correction', `${ROW}-undone`, -100, undefined],
+    ['decision', id, -200, undefined],
+  ]);
+});
+
+test('a copy of a sheet is entered at 0, so that its phone stops counting it', () => {
+  take(ADMIN, sheetOf(TODAY, {...ASHA, ...cash(100)}));
+  take(OFFICER, secondSheet({...ASHA, ...cash(100)}));
+  expect(day().lines).toMatchObject([{amount: 0, uncountedAmount: 100}]);
+});
+
+test('a sheet that opens an account first is still entered as the sheet', () => {
+  const account = create('savingsAccount', 'savings-bina', {clientId: BINA.clientId});
+  take(OFFICER, [account, ...sheetOf(TODAY, {...ASHA, ...cash(100)})]);
+  take(OFFICER, update('client', ASHA.clientId, {lastName: 'Devi'}), {isHeld: true});
+  expect(day().lines).toMatchObject([{sourceId: `sheet-${TODAY}`, amount: 100}]);
+});
+
+test("deciding what 0.1.0 held leaves out that officer's cash from that client, and no other", () => {
+  const colleague = {id: 'officer-meena', role: 'officer'};
+  branch.hold('item-old', sheetOf(TODAY, {...ASHA, ...cash(1100)}));
+  branch.book.patch('reviewItem', 'item-old', {countedCash: undefined});
+  branch.book.forget('cashEntry', branch.book.all('cashEntry')[0].id);
+  branch.hold('item-bina', payment({...BINA, loanAmount: 30}, 'payment-2'));
+  branch.hold('item-asha', payment({savingsAmount: 7}, 'payment-3'), {actor: colleague});
+  take(
+    ADMIN,
+    branch.openItems.map(({id}) => update('reviewItem', id, {status: 'applied', reason: 'Seen'})),
+  );
+  expect(branch.openItems).toMatchObject([{heldAmount: 100}]);
+  expect([inHand(), inHand(colleague)]).toEqual([30, 7]);
+});
+
+describe('a handover', () => {
+  const handover = (fields?, id = 'handover-1') =>
+    create('cashHandover', id, {officerId: OFFICER.id, amount: 50, date: TODAY, ...fields});
+  const NEEDS_NOTE = {code: 'correctionNeedsNote', field: 'note'};
+
+  test.each([
+    [{amount: 0}, 'nothingToPost', 'amount'],
+    [{date: NEXT_WEEK}, 'inTheFuture', 'date'],
+    [{officerId: 'officer-nobody'}, 'notFound', 'officerId'],
+  ])('with %j is refused as %s', (fields, code, field) => {
+    expect(branch.attempt([handover(fields)])).toEqual({code, field});
+  });
+
+  test.each([
+    [{amount: 40}, NEEDS_NOTE],
+    [{amount: 40, note: null}, NEEDS_NOTE],
+    [{amount: 0, note: 'Counted again'}, undefined],
+    [{note: 'Counted again'}, undefined],
+    [{amount: 50}, undefined],
+  ])('corrected with %j is answered %j', (fields, refusal) => {
+    branch.save([handover({note: 'In coins'})]);
+    expect(branch.attempt([update('cashHandover', 'handover-1', fields)])).toEqual(refusal);
+  });
+
+  test('keeps its time and receiver through a correction, and the latest is listed first', () => {
+    for (const at of [2, 3, 1]) branch.save([handover({}, `handover-${at}`)], {at});
+    branch.save([update('cashHandover', 'handover-1', {note: 'In coins'})], {
+      actor: {...ADMIN, id: 'admin-other'},
+    });
+    expect(handoversOf(branch.book, OFFICER.id)).toMatchObject(
+      [3, 2, 1].map(at => ({at, receivedBy: ADMIN.id})),
+    );
+  });
 });

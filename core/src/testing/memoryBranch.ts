@@ -78,6 +78,9 @@ export function sheetOf(meetingDate: string, ...rows: Fields[]): Edit[] {
   ];
 }
 
+/** Records are immutable, so every branch starts from the same ones. */
+let startingBook: Book | undefined;
+
 /**
  * The rules over a book in memory, with no server or store. Asha and Bina each owe 1,000 at 100 a
  * week, first due `TODAY`. Asha and Devi save 20 a week. Gita is active and has no account.
@@ -87,6 +90,16 @@ export class MemoryBranch {
   private changeCount = 0;
 
   constructor() {
+    if (!startingBook) {
+      this.populate();
+      this.changeCount = 0;
+      startingBook = emptyBook();
+      startingBook.absorb(this.book);
+    }
+    this.book.absorb(startingBook);
+  }
+
+  private populate() {
     for (const {id, role} of [ADMIN, OFFICER]) {
       this.book.put('officer', {id, role, version: 1, name: id, active: true});
     }
