@@ -25,6 +25,7 @@ import {
   phoneField,
   type Stored,
 } from '../records/fields';
+import {cashRowsIn} from '../review/cashInReview';
 import {checkHasIdentifier} from './identifier';
 import {checkMerge, mergeInto} from './merge';
 import {isLoanOpen} from '../lending/loanAccount';
@@ -102,8 +103,8 @@ function checkCanClose(clientId: string, context: Context): Problem | undefined 
   if (savings.some(account => account.balance > 0)) return {code: 'savingsRemain'};
   const hasCashHeld = book
     .find('reviewItem', 'status', 'open')
-    .flatMap(({work = []}) => work)
-    .some(({entity, payload}) => entity === 'collectionEntry' && payload?.clientId === clientId);
+    .flatMap(({work}) => cashRowsIn(work))
+    .some(row => row.clientId === clientId);
   return hasCashHeld
     ? {code: 'cashInReview'}
     : checkNoCashOnOpenSheet('clientId', clientId, context);

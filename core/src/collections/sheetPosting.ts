@@ -75,8 +75,9 @@ export function remainderOfRow(
     savingsAmount: sumAmounts([row.savingsAmount, -posted.savingsAmount]),
   };
   if (cashOf(rest) === 0) return undefined;
+  const loan = book.get('loanAccount', row.loanAccountId);
   const isOverpaid =
-    rest.savingsAmount === 0 && book.get('loanAccount', row.loanAccountId)?.disbursedOn;
+    rest.savingsAmount === 0 && loan?.clientId === row.clientId && loan.disbursedOn;
   return {kind: isOverpaid ? 'overpayment' : 'staleRow', row: {...row, ...rest}} as const;
 }
 

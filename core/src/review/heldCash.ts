@@ -133,13 +133,16 @@ function replace({item, payer, rows, newId}: Decision, context: Context) {
   const lines = replaced
     .flatMap(row => standingLinesOf(book, row))
     .sort((a, b) => (a.id < b.id ? -1 : 1));
-  for (const line of lines) postLine(context, reversalOf(line, {id: newId(), reason: item.reason}));
+  // As posted, since a closed savings account's reversal comes out of the account that followed it.
+  const reversals = lines
+    .map(line => postLine(context, reversalOf(line, {id: newId(), reason: item.reason})))
+    .flatMap(id => book.get('ledgerLine', id) ?? []);
   setRowsOfPayer(book, payer, counted, [
     ...counted.filter(row => !replaced.includes(row)),
     ...added,
   ]);
   return (
-    postRows(added, item, context) ?? lines.map(line => checkBalances(book, line)).find(Boolean)
+    postRows(added, item, context) ?? reversals.map(line => checkBalances(book, line)).find(Boolean)
   );
 }
 
