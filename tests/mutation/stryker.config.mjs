@@ -4,20 +4,21 @@ import {fileURLToPath} from 'node:url';
 export default {
   mutate: [
     'core/src/{cash,lending,collections,review}/*.ts',
-    'core/src/clients/{client,identifier,address,familyMember,document}.ts',
-    'core/src/{centers/center,centers/group,paths/visit}.ts',
+    'core/src/clients/{client,identifier,address,familyMember,document,merge,transferRequest}.ts',
+    'core/src/centers/{center,group,holiday,meetingChange}.ts',
+    'core/src/{branch/branchSettings,branch/officer,paths/visit}.ts',
     '!**/*.test.ts',
   ],
   ignorePatterns: ['/**', '!/core/src/**', '!/tests/mutation/*.mjs'],
-  // Jest loads every module anew for each mutant. Mocha keeps one bundle of the same tests loaded.
   buildCommand: 'node tests/mutation/bundle.mjs',
-  testRunner: 'mocha',
-  mochaOptions: {
-    spec: ['core-tests.cjs'],
-    require: [fileURLToPath(new URL('jestGlobals.cjs', import.meta.url))],
-  },
+  plugins: [fileURLToPath(new URL('runner.mjs', import.meta.url))],
+  testRunner: 'bundle',
   coverageAnalysis: 'perTest',
-  concurrency: 2,
+  disableTypeChecks: false,
+  symlinkNodeModules: false,
+  concurrency: 3,
+  // A mutant that times out counts as killed, so a busy machine must not cause that.
+  timeoutMS: 60_000,
   thresholds: {high: 95, low: 90, break: 90},
   reporters: ['clear-text', 'html'],
   clearTextReporter: {logTests: false, reportTests: false},

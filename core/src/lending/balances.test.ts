@@ -191,7 +191,7 @@ describe('a written-off loan', () => {
   });
 });
 
-test("principal, interest, waivers and write-offs add up to each loan's total", () => {
+test("property: principal, interest, waivers and write-offs add up to each loan's total", () => {
   const kinds = fc.constantFrom('payment', 'payment', 'opening', 'waiver', 'writeOff', 'reversal');
   const steps = fc.array(fc.tuple(kinds, fc.integer({min: 1, max: 105})), {
     maxLength: 14,

@@ -74,7 +74,7 @@ describe('ids', () => {
 });
 
 describe('savings are negative on no day', () => {
-  test('a line is refused exactly when some day would end below zero', () => {
+  test('property: a line is refused exactly when some day would end below zero', () => {
     const random = createRandom(14);
     const posted = [];
     for (let step = 0; step < 200; step++) {

@@ -18,7 +18,7 @@ import {installmentOf, lastInstallmentOf, totalRepayable} from './terms';
 const amountsOf = terms =>
   scheduleOf({...terms, disbursedOn: TODAY, outstanding: 0}).map(({amount}) => amount);
 
-test('every rounded schedule sums to its total, and is refused only if its last installment is nothing', () => {
+test('property: every rounded schedule sums to its total, and is refused only if its last installment is nothing', () => {
   const steps = fc.constantFrom(0.05, 1, 10, 50, 500);
   const property = fc.property(anyLoanTerms, steps, (plain, roundingStep) => {
     const terms = {...plain, roundingStep};

@@ -48,7 +48,7 @@ test('payments settle the oldest installment first', () => {
   expect(unpaidBy(loan, '2027-03-06')).toBe(98);
 });
 
-test('every schedule sums to its total, has no negative part, and agrees with the dues', () => {
+test('property: every schedule sums to its total, has no negative part, and agrees with the dues', () => {
   const property = fc.property(
     anyLoanTerms,
     fc.nat(1500),
