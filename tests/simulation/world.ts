@@ -215,7 +215,10 @@ export class World {
     ) {
       assert(round < 12, 'The queues empty');
       for (const phone of this.phones) {
+        const {queuedCount} = phone.store;
         assert(await phone.sync(), 'A sync over a good link runs to its end');
+        // A pull can end a conflict and so free what waited. The app's schedule then syncs again.
+        if (phone.store.queuedCount > queuedCount) await phone.sync();
         checkNothingHeldUp(phone);
         while (phone.store.pendingChanges.some(isStuck)) await this.decide(phone, round > 1);
       }
