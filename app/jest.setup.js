@@ -11,4 +11,4 @@ jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: tru
 jest.mock('react-native-get-random-values', () => ({}));
 
 // The app chooses its language as it starts, and most tests do not start it.
-void require('@field/core/locales/translator').i18n.changeLanguage('en');
+require('@field/core/locales/translator').i18n.changeLanguage('en');

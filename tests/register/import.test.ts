@@ -198,3 +198,10 @@ test('a merged duplicate is neither exported nor imported again', async () => {
   expect(await branch.import(file)).toMatchObject({totals: NOTHING, problems: []});
   expect(await branch.exportedRows('kind=register')).toHaveLength(1);
 });
+
+test('a report is worded in the language that is asked for', async () => {
+  const file = AS_KEPT.replace('1981', '1781');
+  const {notes, problems} = await branch.preview(file, {language: 'sw'});
+  expect(notes).toContain('Safu zilizoachwa: Sl.');
+  expect(problems[0].error).toMatch(/^Mwaka 1781 hauwezi/);
+});

@@ -72,9 +72,9 @@ test('only the catalog that is used is parsed', () => {
     const parsed = jest.fn();
     jest.doMock('./en.json', parsed);
     jest.doMock('./sw.json', parsed);
-    require('../entities');
-    require('../values/typed');
-    expect(require('./translator').translatorOf('hi')('centers.title')).toBe('केंद्र');
+    jest.requireActual('../entities');
+    jest.requireActual('../values/typed');
+    expect(jest.requireActual('./translator').translatorOf('hi')('centers.title')).toBe('केंद्र');
     expect(parsed).not.toHaveBeenCalled();
     jest.dontMock('./en.json').dontMock('./sw.json');
   });

@@ -5,6 +5,7 @@ import {TRANSLATIONS} from '../support/languages';
 import {addLakeside, BORROWERS, seeFigure, tapText} from '../support/lending';
 import {bornAged, cardOf, newcomer} from '../support/onboarding';
 import {PASSWORD} from '../support/server';
+import {settle} from '../support/tour';
 
 const asha = newcomer(0, {first: 'Asha', last: 'Oraon'});
 
@@ -96,6 +97,8 @@ test("a chosen language holds offline, and receipts keep the branch's", async ({
 
   const phone = await openPhone(undefined, {locale: 'fr'});
   await phone.tap('Language: English');
+  await settle(phone);
+  await phone.checkAccessibility();
   await phone.tap('Kiswahili');
   await signIn(phone, swahili);
   await phone.context.setOffline(true);

@@ -1,5 +1,6 @@
 import {ENTITY_NAMES} from '@field/core/entities';
 import {catalogOf, LANGUAGES} from '@field/core/locales/languages';
+import {XML_CODE} from '@field/core/testing/aadhaarCodes';
 import type {Phone} from './phone';
 import type {SampleServer} from './server';
 
@@ -17,6 +18,9 @@ const pseudoCatalog = JSON.stringify(catalogOf('en'), (_key, text) =>
 );
 
 const INITIALS_OR_PASSWORD = /^([A-Z]{2}|\w{4}(-\w{4})+)$/;
+
+/** What the tour's cards and phones say of themselves. */
+const FROM_HARDWARE = [...XML_CODE.match(/"[^"]*"/g), 'ABC1234567', 'Xiaomi Redmi 9A'];
 
 const wordsIn = (text: string) => text.match(/[A-Za-z]{2,}/g) ?? [];
 
@@ -54,7 +58,9 @@ async function wordsOfUsers(phone: Phone, {database, branch, users, url}: Sample
   const sentences = stored.filter(value => /^[^[{].* /.test(value));
   return new Set([
     ...names,
-    ...wordsIn([...sentences, ...phone.typed, ...Object.keys(users), url].join(' ')),
+    ...wordsIn(
+      [...sentences, ...phone.typed, ...FROM_HARDWARE, ...Object.keys(users), url].join(' '),
+    ),
   ]);
 }
 
@@ -62,12 +68,14 @@ async function wordsOfUsers(phone: Phone, {database, branch, users, url}: Sample
 export async function textOutsideCatalogs(phone: Phone, server: SampleServer) {
   if (!(await showIn(phone, PSEUDO, pseudoCatalog))) return [];
   const texts = await phone.page.evaluate(() => {
-    // A toast, a field's error or a question was worded when it arose, and so in English.
+    // A toast, a field's error, a question or the server's report was worded when it arose, and so in English.
     function isOfAMoment(element: any) {
       const key = Object.keys(element).find(name => name.startsWith('__reactFiber'));
-      for (let fiber = key && element[key]; fiber; fiber = fiber.return)
-        if (fiber.memoizedState?.memoizedState?.confirmLabel || fiber.memoizedProps?.choice?.label)
+      for (let fiber = key && element[key]; fiber; fiber = fiber.return) {
+        const {choice, report} = fiber.memoizedProps ?? {};
+        if (fiber.memoizedState?.memoizedState?.confirmLabel || choice?.label || report?.problems)
           return true;
+      }
       return !!element.closest('[role=alert], [role=status]');
     }
     return [...document.body.querySelectorAll('*')]

@@ -11,7 +11,7 @@ export class Phone {
   /** Counts `tap`, `choose` and `open`. */
   taps = 0;
 
-  /** Every value that a field has been given. */
+  /** Every value that a field has been given, and what a chosen file holds. */
   typed = new Set<string>();
 
   constructor(

@@ -19,6 +19,7 @@ Sl,Centre,Recovery Day,Time,CO Name,JLG,Member Code,MEMBER NAME ,W/O,Sex,D.O.B,V
 }
 
 export async function chooseRegister(phone: Phone, button: string, text: string) {
+  phone.typed.add(`nalanda.csv ${text}`);
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap(button);
   await (

@@ -46,7 +46,7 @@ export const CASH_LEGS: Leg[] = [
       [
         'receipt',
         'Receipt',
-        steps(chip('Cash'), 'Save payment', async phone => {
+        steps(chip('Cash'), tap('Save'), async phone => {
           receiptHeading = await phone.text(/^Receipt \d/).innerText();
         }),
       ],

@@ -34,7 +34,11 @@ const poorPhone: Leg = {
           context.route('**/documents**', route =>
             route.fulfill({
               status: 413,
-              json: {code: 'fileTooLarge', error: 'This file is too large.'},
+              json: {
+                code: 'fileTooLarge',
+                error: 'This file is too large.',
+                params: {name: '1', max: 10},
+              },
             }),
           ),
         openBorrower,

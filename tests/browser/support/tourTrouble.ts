@@ -62,7 +62,7 @@ const twoSheets: Leg = {
       steps(
         async (_, server) => (server.switches.failing = true),
         drawer('Officers'),
-        see(/server has a problem/),
+        see('Showing what was last loaded'),
       ),
     ],
     [

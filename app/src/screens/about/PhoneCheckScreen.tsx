@@ -1,16 +1,17 @@
 import {useState} from 'react';
+import type {Translator} from '@field/core/locales/translator';
 import {Button, ButtonRow} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {offerText} from '../../components/offerText';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {t} from '../../locales/i18n';
+import {useTranslation} from '../../locales/useTranslation';
 import {CheckRow} from './CheckRow';
 import {type CheckResult, MEANINGS, reportOf} from './findings';
 import {TestPhoto} from './TestPhoto';
 import {usePhoneChecks} from './usePhoneChecks';
 
-function summaryOf(results: CheckResult[]) {
+function summaryOf(results: CheckResult[], t: Translator) {
   const verdicts = results.map(({finding}) => finding && MEANINGS[finding.code].verdict);
   const count = verdicts.filter(verdict => verdict === 'warning' || verdict === 'fault').length;
   if (verdicts.includes(undefined)) return t('phoneCheck.checking');
@@ -19,6 +20,7 @@ function summaryOf(results: CheckResult[]) {
 }
 
 export function PhoneCheckScreen() {
+  const {t} = useTranslation();
   const {results, note, checkAgain} = usePhoneChecks();
   const [isCameraOpen, setCameraOpen] = useState(false);
   const share = () =>
@@ -36,7 +38,7 @@ export function PhoneCheckScreen() {
         </ButtonRow>
       }>
       <Text variant="heading" aria-live="polite">
-        {summaryOf(results)}
+        {summaryOf(results, t)}
       </Text>
       <Card divided>
         {results.map(result => (

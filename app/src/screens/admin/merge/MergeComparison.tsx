@@ -33,7 +33,10 @@ export function MergeComparison({first, second}: {first: Client; second: Client}
   const merging = [
     revision('client', duplicate.id, {mergedIntoId: survivor.id, closeReason: t('merge.reason')}),
   ];
-  const facts = useBook(() => comparedFacts(first, second, wording, country), [first, second]);
+  const facts = useBook(
+    () => comparedFacts(first, second, wording, country),
+    [first, second, wording],
+  );
   const [obstacle] = useBook(() => (survivorId ? store.problemsWith(merging) : []), [survivorId]);
   const nameOf = ({displayName: name, centerId}: Client) =>
     t('merge.inCenter', {name, center: recordName('center', centerId, wording.book)});
