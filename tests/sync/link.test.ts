@@ -58,9 +58,9 @@ test('an idle sync is one request', async () => {
 
 test('a long queue goes up in batches, and a large center comes down in pages of whole clients', async () => {
   const {server, phone, centerId} = rig;
-  for (let count = 0; count < 750; count++) await phone.onboard(centerId);
+  for (let count = 0; count < 1400; count++) await phone.onboard(centerId);
   await phone.sync();
-  expect(phone.requests.filter(request => request === 'push')).toHaveLength(5);
+  expect(phone.requests.filter(request => request === 'push')).toHaveLength(9);
 
   const fresh = await openPhone(server, server.officer);
   const stop = fresh.store.subscribe(() => (server.switches.offline = true));
@@ -69,7 +69,7 @@ test('a long queue goes up in batches, and a large center comes down in pages of
   const {book, pullState} = fresh.store;
   const arrived = book.all('client').length;
   expect(arrived).toBeGreaterThan(0);
-  expect(arrived).toBeLessThan(750);
+  expect(arrived).toBeLessThan(1400);
   expect([book.all('identifier').length, book.all('address').length]).toEqual([arrived, arrived]);
   expect(pullState.progress).toEqual({done: 0, total: 1, todayReady: false});
 
@@ -77,7 +77,7 @@ test('a long queue goes up in batches, and a large center comes down in pages of
   const resumed = await openPhone(server, server.officer, fresh.storage);
   await resumed.sync();
   expect(resumed.requests).toEqual(['pull']);
-  expect(resumed.store.book.all('client')).toHaveLength(750);
+  expect(resumed.store.book.all('client')).toHaveLength(1400);
 });
 
 test('retries back off, and never wait longer than half a minute', () => {

@@ -26,7 +26,8 @@ test("a day's work goes up packed, and reaches another phone as it was saved", a
   await second.sync();
   expect(second.store.book.all('client')).toHaveLength(10);
   for (const {entity, recordId, payload} of unpack<any>(pushed.changes)) {
-    expect(second.store.book.get(entity, recordId)).toMatchObject(payload);
+    const {isPrimary: _setByTheServer, ...typed} = payload;
+    expect(second.store.book.get(entity, recordId)).toMatchObject(typed);
   }
 });
 

@@ -1,6 +1,6 @@
 import {DAY_MS} from '@field/core/values/dates';
 import {revision} from '@field/offline/store/edits';
-import {StoreTooNew} from '@field/offline/store/format';
+import {STORE_FORMAT, StoreTooNew} from '@field/offline/store/format';
 import {defineLocalTable} from '@field/offline/store/localTables';
 import {z} from 'zod';
 import {openPhone, type Rig, startBranch} from './rig';
@@ -66,7 +66,7 @@ test('a damaged cursor costs one download and no work', async () => {
 });
 
 test('a store from a newer app is left alone', async () => {
-  rig.phone.storage.values.set('format', '2');
+  rig.phone.storage.values.set('format', String(STORE_FORMAT + 1));
   await expect(relaunch()).rejects.toThrow(StoreTooNew);
 });
 
