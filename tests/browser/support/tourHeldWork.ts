@@ -139,8 +139,9 @@ const afterRestore: Leg = {
     ] as const) {
       await phone.restart();
       await see('Last sync')(phone, server);
+      await phone.goOffline();
       await editZoya(phone, 'Phone', number);
-      await steps(home, see('0 pending changes'))(phone, server);
+      await steps(online, see('0 pending changes'))(phone, server);
     }
     await officer.goOffline();
     await restore();

@@ -5,17 +5,17 @@ import {createRecords} from './001-records';
 import {createAccounts} from './002-accounts';
 import {createTracks} from './003-tracks';
 import {describeHeldCash} from './004-held-cash';
-import {createRecovery} from './006-recovery';
-import {countCashByClient} from './007-sheet-cash';
-import {extendLedger} from './008-ledger';
-import {createCalendar} from './013-calendar';
-import {extendLoans} from './014-loans';
-import {createCashBook} from './015-cash';
-import {indexForReports} from './017-report-indexes';
-import {createUpgradeSecrets} from './018-upgrade-secrets';
-import {describePhones} from './019-phones';
+import {createRecovery} from './005-recovery';
+import {countCashByClient} from './006-sheet-cash';
+import {extendLedger} from './007-ledger';
 import {indexMemberNumbers} from './011-member-numbers';
-import {describePathsAndDocuments} from './012-paths-and-documents';
+import {describePathsAndDocuments} from './014-paths-and-documents';
+import {createCalendar} from './015-calendar';
+import {extendLoans} from './016-loans';
+import {createCashBook} from './017-cash';
+import {indexForReports} from './019-report-indexes';
+import {createUpgradeSecrets} from './020-upgrade-secrets';
+import {describePhones} from './021-phones';
 import {addColumns} from './addColumns';
 import {addEntity} from './addEntity';
 
@@ -25,16 +25,23 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '002-accounts': createAccounts,
   '003-tracks': createTracks,
   '004-held-cash': describeHeldCash,
-  '006-recovery': createRecovery,
-  '007-sheet-cash': countCashByClient,
-  '008-ledger': extendLedger,
-  '009-review-decisions': addColumns({
+  '005-recovery': createRecovery,
+  '006-sheet-cash': countCashByClient,
+  '007-ledger': extendLedger,
+  '008-review-decisions': addColumns({
     reviewItem: {outline: 'text', decidedAt: 'int', seenKind: 'text'},
   }),
-  '013-calendar': createCalendar,
+  '009-branch-settings': addEntity('branchSettings', {
+    requiresPin: 'flag',
+    masksAadhaar: 'flag',
+    complaintsContact: 'text?',
+  }),
+  '010-register-fields': addColumns({
+    client: {relativeName: 'text', memberNumber: 'text'},
+    address: {postalCode: 'text'},
+  }),
   '011-member-numbers': indexMemberNumbers,
-  '012-paths-and-documents': describePathsAndDocuments,
-  '011-merges': addColumns({
+  '012-merges': addColumns({
     client: {mergedIntoId: 'text'},
     identifier: {mergedFrom: 'text'},
     address: {mergedFrom: 'text'},
@@ -42,7 +49,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
     document: {mergedFrom: 'text'},
     visit: {mergedFrom: 'text'},
   }),
-  '011-transfers': addEntity(
+  '013-transfers': addEntity(
     'transferRequest',
     {
       type: 'text',
@@ -56,22 +63,15 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
     },
     {references: {centerId: 'center', officerId: 'officer'}},
   ),
-  '014-loans': extendLoans,
-  '015-cash': createCashBook,
-  '017-report-indexes': indexForReports,
-  '018-upgrade-secrets': createUpgradeSecrets,
-  '016-joined-on': addColumns({client: {joinedOn: 'text'}}),
-  '019-phones': describePhones,
-  '020-receipt-language': addColumns({branchSettings: {receiptLanguage: 'text'}}),
-  '010-branch-settings': addEntity('branchSettings', {
-    requiresPin: 'flag',
-    masksAadhaar: 'flag',
-    complaintsContact: 'text?',
-  }),
-  '010-register-fields': addColumns({
-    client: {relativeName: 'text', memberNumber: 'text'},
-    address: {postalCode: 'text'},
-  }),
+  '014-paths-and-documents': describePathsAndDocuments,
+  '015-calendar': createCalendar,
+  '016-loans': extendLoans,
+  '017-cash': createCashBook,
+  '018-joined-on': addColumns({client: {joinedOn: 'text'}}),
+  '019-report-indexes': indexForReports,
+  '020-upgrade-secrets': createUpgradeSecrets,
+  '021-phones': describePhones,
+  '022-receipt-language': addColumns({branchSettings: {receiptLanguage: 'text'}}),
 };
 
 /** Goes to the latest version, or stops at `upTo` if this release knows it. */
