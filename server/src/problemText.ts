@@ -6,8 +6,9 @@ import type {RegisterCode} from '@field/core/register/texts';
 
 export function textOfCode(code: RegisterCode, params?: ProblemParams, language = ENGLISH): string {
   const t = translatorOf(language);
+  // A text within a text takes its options from `replace`.
   return t(isProblemCode(code) ? `problems.${code}` : `registerProblems.${code}`, {
-    replace: params,
+    replace: {...params, lng: language},
   });
 }
 

@@ -9,6 +9,7 @@ beforeAll(() => i18n.changeLanguage('sw'));
 test.each([
   ['ownAccount', undefined, 'Huwezi kuzima akaunti yako mwenyewe.'],
   ['tooLong', {max: 80}, 'Usizidishe herufi 80.'],
+  ['noSuchDay', {day: 31, month: 2, year: 1990, days: 28}, '31 Februari 1990'],
   ['noMembers', {inRow: 2}, 'Mstari 2: Jedwali hili halina wanachama.'],
   ['fileTooLarge', undefined, 'Seva imekataa. Liambie tawi lako: In English.'],
   ['ofALaterRelease', undefined, 'Seva imekataa. Liambie tawi lako: In English.'],
