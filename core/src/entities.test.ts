@@ -1,3 +1,4 @@
+import {settingsOf} from './branch/branchSettings';
 import {ownershipOf} from './ownership';
 import {checkRights, parsePayload, updatableFields} from './protocol/payload';
 import {
@@ -8,16 +9,19 @@ import {
   MemoryBranch,
   OFFICER,
   OTHER_CENTER,
+  PRODUCT,
   sheetOf,
   TODAY,
   update,
 } from './testing/memoryBranch';
+import {MemoryServer} from './testing/memoryServer';
 import {kindOfField} from './records/fields';
 import {referencesIn} from './records/entity';
 import {ENTITY_NAMES, storedFieldsOf, entityOf} from './entities';
 
 const ASHA = idsOf('asha');
 const {clientId} = ASHA;
+const sheetId = `sheet-${TODAY}`;
 const ALL = 'create update delete';
 
 test.each([
@@ -72,6 +76,7 @@ test.each([
   ['address', ['clientId']],
   ['familyMember', ['clientId']],
   ['savingsAccount', ['clientId']],
+  ['visit', ['clientId', 'centerId', 'purpose', 'at', 'note']],
 ])('%s: an officer changes every field but %j', (entity, fixed) => {
   const allowed = updatableFields(entity, 'officer');
   expect(
@@ -85,6 +90,7 @@ test.each([
   ['familyMember', 'relation', ['spouse', 'child', 'parent', 'sibling', 'other']],
   ['document', 'kind', ['photo', 'idScan', 'agreement', 'other']],
   ['document', 'uploadState', ['uploaded']],
+  ['collectionSheet', 'status', ['open', 'submitted', 'synced']],
   ['visit', 'purpose', ['onboarding', 'collection', 'followUp']],
 ])('%s: %s is one of %j', (entity, field, choices) => {
   const {problems} = parsePayload({entity, op: 'update', payload: {[field]: 'none'}}, BRANCH);
@@ -104,7 +110,15 @@ const OF_A_CLIENT = [
 
 test.each([
   ...OF_A_CLIENT.map(entity => [entity, 'clientId', 'client']),
-  ...['group', 'client', 'collectionSheet', 'visit'].map(entity => [entity, 'centerId', 'center']),
+  ...['group', 'client', 'collectionSheet', 'visit', 'meetingChange', 'transferRequest'].map(
+    entity => [entity, 'centerId', 'center'],
+  ),
+  ...['ledgerLine', 'collectionEntry'].flatMap(entity =>
+    ['loanAccount', 'savingsAccount'].map(account => [entity, `${account}Id`, account]),
+  ),
+  ['collectionEntry', 'sheetId', 'collectionSheet'],
+  ['collectionEntry', 'clientId', 'client'],
+  ['loanAccount', 'productId', 'loanProduct'],
   ['center', 'officerId', 'officer'],
   ['group', 'leaderClientId', 'client'],
   ['client', 'groupId', 'group'],
@@ -121,15 +135,33 @@ test.each([
   ['group', {centerId: CENTER}, {centerId: CENTER}],
   ['client', {id: clientId, centerId: OTHER_CENTER}, {clientId, centerId: OTHER_CENTER}],
   ['visit', {centerId: CENTER, officerId: OFFICER.id}, {centerId: CENTER}],
-  ['visit', {officerId: OFFICER.id}, {officerId: OFFICER.id}],
+  ...['visit', 'transferRequest', 'reviewItem', 'cashEntry', 'cashHandover'].map(entity => [
+    entity,
+    {officerId: OFFICER.id},
+    {officerId: OFFICER.id},
+  ]),
+  ['collectionSheet', {id: sheetId, centerId: CENTER}, {sheetId, centerId: CENTER}],
+  ['collectionEntry', {sheetId}, {sheetId, centerId: CENTER}],
 ])('%s with %j belongs to %j', (entity, record, home) => {
-  expect(ownershipOf(new MemoryBranch().book, entity, record)).toEqual(home);
+  const branch = new MemoryBranch();
+  branch.save(sheetOf(TODAY));
+  expect(ownershipOf(branch.book, entity, record)).toEqual(home);
 });
 
 test('every field that the rules write is declared, so the server stores it', () => {
-  const branch = new MemoryBranch();
-  branch.save([
+  const branch = new MemoryServer();
+  branch.take([
     ...sheetOf(TODAY, {...ASHA, collectedAmount: 1200, savingsAmount: 20}),
+    create('holiday', 'holiday-one', {name: 'Holi', from: '2027-03-22', to: '2027-03-22'}),
+    create('cashHandover', 'handover-one', {officerId: OFFICER.id, amount: 5, date: TODAY}),
+    create('transferRequest', 'request-one', {
+      type: 'passport',
+      value: 'P1234567',
+      name: 'Hema',
+      centerId: CENTER,
+    }),
+    update('loanProduct', PRODUCT, {feePct: 2}),
+    update('client', idsOf('gita').clientId, {mergedIntoId: clientId, closeReason: 'Twice'}),
     create('visit', 'visit-one', {purpose: 'collection', at: 1}),
     update('identifier', 'card-of-asha', {type: 'nationalId'}),
   ]);
@@ -148,4 +180,13 @@ test('an amount is known as money, also where it is optional or has a default', 
     'money',
     undefined,
   ]);
+});
+
+test('a branch has one record of settings, and asks for a PIN until that says otherwise', () => {
+  const branch = new MemoryBranch();
+  const save = id => branch.attempt([create('branchSettings', id, {requiresPin: false})]);
+  expect(save('other-settings')).toMatchObject({code: 'notAChoice', field: 'recordId'});
+  expect(settingsOf(branch.book).requiresPin).toBe(true);
+  save('branch-settings');
+  expect(settingsOf(branch.book).requiresPin).toBe(false);
 });

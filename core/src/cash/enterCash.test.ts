@@ -142,6 +142,21 @@ test.each([
   expect([inHand(ADMIN), inHand()]).toEqual(expected);
 });
 
+test("a decision that reverses a colleague's cash is a correction in the colleague's book", () => {
+  take(ADMIN, sheetOf(TODAY, {...ASHA, ...cash(100)}));
+  take(OFFICER, secondSheet({...ASHA, ...cash(130)}));
+  decide('applied');
+  expect([ADMIN, OFFICER].map(who => day(who).lines.at(-1).kind)).toEqual([
+    'correction',
+    'decision',
+  ]);
+});
+
+test('a payment in cash is counted whole', () => {
+  take(OFFICER, payment({loanAmount: 70}));
+  expect(day().lines.map(line => [line.amount, line.uncountedAmount])).toEqual([[70, undefined]]);
+});
+
 test('a held sheet counts only the clients whom no earlier sheet of its meeting has', () => {
   take(ADMIN, sheetOf(TODAY, {...ASHA, collectedAmount: 100}));
   take(OFFICER, secondSheet({...ASHA, collectedAmount: 100}, {...BINA, collectedAmount: 50}), {

@@ -85,17 +85,32 @@ test.each([
   expect([loan().status, lines().length]).toEqual([status, lineCount]);
 });
 
+const MISFIT = {
+  code: 'installmentMisfit',
+  field: 'agreedInstallment',
+  params: {total: 9000, term: 4},
+};
+
 test.each([
-  [{termCount: 4, agreedInstallment: 3000}, 'installmentMisfit'],
+  [{termCount: 4, agreedInstallment: 3000}, MISFIT],
   [{termCount: 4, agreedInstallment: 2999.99}, undefined],
-  [{termCount: 4, agreedInstallment: 1800}, 'installmentMisfit'],
+  [{termCount: 4, agreedInstallment: 1800}, MISFIT],
   [{termCount: 4, agreedInstallment: 1800.01}, undefined],
-  [{principal: 0, outstanding: 0}, 'tooSmall'],
-  [{disbursedOn: undefined}, 'required'],
-  [{disbursedOn: TODAY}, 'inTheFuture'],
-  [{asOf: NEXT_WEEK, outstanding: 9000}, 'inTheFuture'],
-])('%j is answered %s', (fields, code) => {
-  expect(bring(fields)?.code).toBe(code);
+  [
+    {principal: 0, outstanding: 0},
+    {code: 'tooSmall', field: 'principal', params: {min: 1}},
+  ],
+  [{principal: 1, outstanding: 1}, undefined],
+  [{disbursedOn: undefined}, {code: 'required', field: 'disbursedOn'}],
+  [{disbursedOn: TODAY}, {code: 'inTheFuture', field: 'disbursedOn'}],
+  [
+    {asOf: NEXT_WEEK, outstanding: 9000},
+    {code: 'inTheFuture', field: 'broughtOverOn'},
+  ],
+  [{approvedTerms: 'quoted'}, {code: 'statusOrder', field: 'status'}],
+  [{undoReason: 'Wrong day'}, {code: 'statusOrder', field: 'status'}],
+])('%j is answered %j', (fields, refusal) => {
+  expect(bring(fields)).toEqual(refusal);
 });
 
 test('only an administrator brings a loan over, and only as disbursed', () => {

@@ -113,3 +113,22 @@ test('each undoing reverses the disbursement that stands, on its day and with it
     undefined,
   ]);
 });
+
+test.each([
+  [{principal: 500, termCount: 4}, undefined],
+  [{principal: 5000, termCount: 20}, undefined],
+  [
+    {principal: 5000.01},
+    {code: 'amountOutOfRange', field: 'principal', params: {min: 500, max: 5000}},
+  ],
+  [{termCount: 3}, {code: 'termOutOfRange', field: 'termCount', params: {min: 4, max: 20}}],
+])("an application for %j, by its product's limits, is answered %j", (fields, refusal) => {
+  expect(apply(fields)).toEqual(refusal);
+});
+
+test('an approval keeps its author when a colleague pays the loan out', () => {
+  apply();
+  branch.save([update('loanAccount', LOAN, APPROVAL)], {actor: {id: 'admin-other', role: 'admin'}});
+  advance(DISBURSEMENT);
+  expect(branch.book.get('loanAccount', LOAN).approvedBy).toBe('admin-other');
+});

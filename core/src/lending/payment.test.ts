@@ -124,3 +124,31 @@ test('the overdue list adds up each client, the longest late first', () => {
     ['asha', 60, 2],
   ]);
 });
+
+test("a payment in review does not block another's reference", () => {
+  branch.save(mobile('QK7', 'payment-1', {loanAmount: 1200}), SERVER);
+  expect(branch.attempt(mobile('QK8', 'payment-2'), SERVER)).toBeUndefined();
+});
+
+const NOT_HERS = {savingsAmount: 5, savingsAccountId: idsOf('devi').savingsAccountId};
+
+test.each([
+  [{}, [ASHA.loanAccountId, undefined], []],
+  [{loanAmount: 0, savingsAmount: 5}, [undefined, ASHA.savingsAccountId], []],
+  [NOT_HERS, [ASHA.loanAccountId, undefined], [5]],
+  [{...NOT_HERS, loanAmount: 0}, undefined, [5]],
+])('a payment with %j posts to %j, and holds %j', (fields, accounts, held) => {
+  branch.save(payment(fields), SERVER);
+  const line = branch.book.get('ledgerLine', 'payment-1');
+  expect(line && [line.loanAccountId, line.savingsAccountId]).toEqual(accounts);
+  expect(branch.book.all('reviewItem').map(item => item.heldAmount)).toEqual(held);
+});
+
+test.each([{date: LAST_WEEK, reason: 'Forgotten'}, {kind: 'withdrawal'}])(
+  "today's deposit still counts after a line with %j",
+  fields => {
+    branch.save(payment({savingsAmount: 15}), SERVER);
+    branch.save(payment({loanAmount: 0, savingsAmount: 3, ...fields}, 'payment-2'));
+    expect(ashasRow().savingsDue).toBe(5);
+  },
+);

@@ -11,3 +11,13 @@ test.each([
 ])('a product given %j', (fields, refusal) => {
   expect(new MemoryBranch().attempt([update('loanProduct', PRODUCT, fields)])).toEqual(refusal);
 });
+
+test('a product keeps its last 20 pricings, and a new name is not one', () => {
+  const branch = new MemoryBranch();
+  for (let annualRatePct = 1; annualRatePct <= 21; annualRatePct++) {
+    branch.save([update('loanProduct', PRODUCT, {annualRatePct})]);
+  }
+  branch.save([update('loanProduct', PRODUCT, {name: 'Renamed'})]);
+  const {formerPricings} = branch.book.get('loanProduct', PRODUCT);
+  expect([formerPricings.length, formerPricings[0].annualRatePct]).toEqual([20, 1]);
+});

@@ -3,7 +3,7 @@ import {anyLoanTerms} from '../testing/anyLoanTerms';
 import {addDaysTo} from '../values/dates';
 import {fromCents, sumAmounts, toCents} from '../values/money';
 import {scheduleOf, unpaidBy} from './schedule';
-import {feeOf, installmentOf, totalRepayable} from './terms';
+import {feeOf, installmentOf, interestOf, totalRepayable} from './terms';
 
 const running = (terms, disbursedOn = '2027-01-06', paid = 0) => ({
   ...terms,
@@ -16,6 +16,8 @@ const MONTHLY = {principal: 1200, termCount: 12, annualRatePct: 24, frequency: '
 test('1,200 at 24% over 12 months is 124.00 a month', () => {
   expect(installmentOf(MONTHLY)).toBe(124);
   expect(totalRepayable(MONTHLY)).toBe(1488);
+  expect(interestOf(MONTHLY)).toBe(288);
+  expect(installmentOf({...MONTHLY, roundingStep: 4})).toBe(124);
 });
 
 test('half a cent rounds up, also where a float would round it down', () => {
@@ -46,6 +48,10 @@ test('payments settle the oldest installment first', () => {
   ).toEqual([0, 98, 124]);
   expect(unpaidBy(loan, '2027-03-05')).toBe(0);
   expect(unpaidBy(loan, '2027-03-06')).toBe(98);
+  expect(unpaidBy(loan, '2028-01-05')).toBe(1214);
+  expect(unpaidBy(running({...MONTHLY, annualRatePct: 0, frequency: 'weekly'}), '2027-01-26')).toBe(
+    200,
+  );
 });
 
 test('property: every schedule sums to its total, has no negative part, and agrees with the dues', () => {

@@ -213,6 +213,7 @@ describe('a new client with later work', () => {
 
 test.each([
   [[asha({photoDocId: 'file-one'})], 'file', 'edit file'],
+  [[update('identifier', 'card-of-asha', {scanDocId: 'file-one'})], 'file', 'edit file'],
   [[asha({photoDocId: 'file-one', lastName: 'Bai'})], 'edit file', 'file'],
   [[asha({photoDocId: 'file-one'}), remove('document', 'file-old')], 'edit file', 'file'],
 ])('an upload is one part with an edit that only attaches it (%#)', (edit, parts, together) => {

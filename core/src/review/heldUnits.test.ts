@@ -101,6 +101,7 @@ test('a held change remembers whose record it alters', () => {
 test.each([
   [[], 'open', {}, {code: 'required', field: 'status'}],
   [[], 'applied', {reason: undefined}, {code: 'required', field: 'reason'}],
+  [[], 'applied', {seenKind: 'lostPhone'}, {code: 'staleFigures'}],
   [['applied'], 'dismissed', {}, {code: 'alreadyDecided'}],
   [['dismissed'], 'dismissed', {}, {code: 'alreadyDecided'}],
 ])('after %j, the verdict %s with %j is refused', (earlier, status, fields, refusal) => {
@@ -171,6 +172,14 @@ describe('a held upload', () => {
     branch.hold('item-other', upload('file-two'));
     branch.hold('item-name', rename('Devi'));
     branch.hold('item-file', upload());
+  });
+
+  test("once applied is its officer's document", () => {
+    branch.decide('applied', {}, 'item-file');
+    expect(documentOrHeldFile(branch.book, 'file-one')).toMatchObject({
+      officerId: OFFICER.id,
+      uploadState: 'uploaded',
+    });
   });
 
   test('can be looked at until it is decided', () => {
