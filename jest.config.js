@@ -11,5 +11,6 @@ module.exports = {
       transform: {'\\.ts$': ['babel-jest', {presets, babelrc: false, configFile: false}]},
     },
     '<rootDir>/app',
+    ...require('./tests/phone/tree/projects'),
   ],
 };
