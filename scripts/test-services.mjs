@@ -7,7 +7,13 @@ import {main, npm} from './lib/commands.mjs';
 import {startPostgres, startSeaweedFs} from './lib/services.mjs';
 
 const SERVICES = {TEST_DATABASE_URL: startPostgres, TEST_S3_URL: startSeaweedFs};
-const SERVER_TESTS = ['/server/', 'tests/lending/', 'tests/released/'];
+const SERVER_TESTS = [
+  '/server/',
+  'tests/lending/',
+  'tests/released/',
+  'tests/register/',
+  'tests/sync/restore',
+];
 
 const folder = mkdtempSync(join(tmpdir(), 'services-'));
 // PostgreSQL may run as another user.

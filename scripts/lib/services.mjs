@@ -1,6 +1,7 @@
 // Throwaway PostgreSQL and SeaweedFS servers, on loopback and free ports.
 import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {
   chownSync,
@@ -19,9 +20,16 @@ import {run} from './commands.mjs';
 
 const HOST = '127.0.0.1';
 
+/** Below the range of outgoing connections, any of which could take a port before its server does. */
 async function freePorts(count) {
-  const servers = Array.from({length: count}, () => createServer().listen(0, HOST));
-  await Promise.all(servers.map(server => once(server, 'listening')));
+  const servers = [];
+  for (let port = randomInt(10_000, 30_000); servers.length < count; port++) {
+    const server = createServer().listen(port, HOST);
+    await once(server, 'listening').then(
+      () => servers.push(server),
+      () => {},
+    );
+  }
   const ports = servers.map(server => server.address().port);
   await Promise.all(servers.map(server => once(server.close(), 'close')));
   return ports;
