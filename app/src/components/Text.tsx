@@ -7,7 +7,14 @@ export function Text({variant = 'body', tone, center, style, ...rest}: Props) {
   return (
     <NativeText
       {...rest}
-      style={[styles.base, variants[variant], tone && inks[tone], center && styles.center, style]}
+      style={[
+        styles.base,
+        variants[variant],
+        tone && inks[tone],
+        center && styles.center,
+        !!rest.numberOfLines && styles.clamped,
+        style,
+      ]}
     />
   );
 }
@@ -32,4 +39,6 @@ const styles = StyleSheet.create({
   // A right-to-left name stays in its column.
   base: {color: colors.text, textAlign: 'left', flexShrink: 1},
   center: {textAlign: 'center'},
+  // Such a text is cut at its box, above which a vowel sign may rise.
+  clamped: {paddingTop: 3, marginTop: -3},
 });
