@@ -1,5 +1,5 @@
 // A Stryker test runner for the bundle of core's tests. Stryker's own runners load every library
-// anew for each mutant (Jest) or for each one in a schema or constant (Mocha), which takes most of an hour.
+// anew for each mutant (Jest) or for each one in a schema or constant (Mocha), which is too slow.
 import {declareFactoryPlugin, PluginKind} from '@stryker-mutator/api/plugin';
 import {TestStatus} from '@stryker-mutator/api/test-runner';
 import {loadTests} from './loadTests.mjs';
@@ -20,6 +20,7 @@ function createRunner() {
   let tests;
   /** Neighbouring mutants mostly die by the same test, so the latest killers go first. */
   let killers = [];
+  let nrOfTests;
 
   function findKiller({activeMutant, mutantActivation, testFilter, hitLimit}) {
     Object.assign(instrumenter, {hitLimit, hitCount: hitLimit && 0});
@@ -28,8 +29,10 @@ function createRunner() {
       tests ??= loadTests();
       instrumenter.activeMutant = activeMutant.id;
       const ids = new Set(testFilter ?? Object.keys(tests));
-      const ordered = new Set([...killers.filter(id => ids.has(id)), ...ids]);
-      return [...ordered].find(id => failureOf(tests[id]));
+      const ordered = [...new Set([...killers.filter(id => ids.has(id)), ...ids])];
+      const index = ordered.findIndex(id => failureOf(tests[id]));
+      nrOfTests = index + 1 || ordered.length;
+      return ordered[index];
     } finally {
       instrumenter.activeMutant = undefined;
     }
@@ -66,9 +69,9 @@ function createRunner() {
           killer = findKiller(options);
           tests = undefined;
         }
-        if (!killer) return {status: 'survived'};
+        if (!killer) return {status: 'survived', nrOfTests};
         killers = [killer, ...killers.filter(id => id !== killer)];
-        return {status: 'killed', killedBy: [killer]};
+        return {status: 'killed', killedBy: [killer], nrOfTests};
       } catch (error) {
         return {status: 'error', errorMessage: String(error)};
       }
