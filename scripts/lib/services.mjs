@@ -1,7 +1,6 @@
 // Throwaway PostgreSQL and SeaweedFS servers, on loopback and free ports.
 import {spawn} from 'node:child_process';
-import {randomUUID} from 'node:crypto';
-import {randomInt} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {
   chownSync,

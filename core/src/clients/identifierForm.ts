@@ -2,7 +2,15 @@ import {z} from 'zod';
 import type {Branch} from '../branch/branch';
 import type {Book} from '../records/book';
 import {labelField} from '../records/fields';
-import {type Card, checkIdentifierLabel, type Identifier, identifierKey, identifierSchema, identifiersWithNumber, keptValueOf} from './identifier';
+import {
+  type Card,
+  checkIdentifierLabel,
+  type Identifier,
+  identifierKey,
+  identifierSchema,
+  identifiersWithNumber,
+  keptValueOf,
+} from './identifier';
 import type {Problem} from '../problems/problem';
 import {
   foldIdentifier,
@@ -116,7 +124,10 @@ function rulesFor(typed: TypedIdentifier, setting: IdentifierSetting, others: Ot
     .object({
       type: identifierSchema.shape.type,
       label: type === 'other' ? label : unused,
-      value: heldTo(z.preprocess(() => card.value, identifierSchema.shape.value), checkValue),
+      value: heldTo(
+        z.preprocess(() => card.value, identifierSchema.shape.value),
+        checkValue,
+      ),
       // A second typing that is merely unfinished is not yet a mistake.
       retyped: heldTo(unused, () =>
         doubt && !first.startsWith(second) ? {code: 'retypeDiffers'} : undefined,
@@ -143,7 +154,9 @@ export const identifierListForm = <Row extends TypedIdentifier>(
   schemaByInput((rows: Row[]) => {
     const isSkipped = (row: Row) => isBlankIdentifier(row) && !isInUse(row);
     const needsFirst = rows.every(isSkipped);
-    const areAllMasked = rows.every(row => isSkipped(row) || isMaskedAadhaar(keptCardOf(row, setting)));
+    const areAllMasked = rows.every(
+      row => isSkipped(row) || isMaskedAadhaar(keptCardOf(row, setting)),
+    );
     const [first = unused, ...later] = rows.map((row, index) =>
       isSkipped(row) && !(needsFirst && index === 0)
         ? unused

@@ -12,7 +12,11 @@ type Country = Pick<Branch, 'country'>;
 const isPhone = (field: z.ZodType) => kindOfField(field) === 'phone';
 
 /** The part of a form that reads an entity's optional texts. Only phones need `branch` and `opened`. */
-export const textsForm = <Name extends string>({shape}: Texts<Name>, branch?: Country, opened?: Partial<Record<NoInfer<Name>, string>>) =>
+export const textsForm = <Name extends string>(
+  {shape}: Texts<Name>,
+  branch?: Country,
+  opened?: Partial<Record<NoInfer<Name>, string>>,
+) =>
   z.object(
     mapValues(shape, (field, name) =>
       clearable(branch && isPhone(field) ? typedPhone(branch, opened?.[name]) : field.unwrap()),

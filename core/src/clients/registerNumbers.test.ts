@@ -32,8 +32,11 @@ describe('a masked Aadhaar number', () => {
     branch.save([create('branchSettings', SETTINGS_ID, {masksAadhaar: true})]);
     branch.save([aadhaar(GITA, '999941057059')]);
     branch.save(onboardingWith('999941057058'));
-    for (const id of [ASHA, 'client-hema']) branch.save([update('identifier', cardOf(id).id, {expiry: '2030-01-01'})]);
-    expect([ASHA, GITA, 'client-hema'].map(id => [cardOf(id).value, cardOf(id).unverified])).toEqual([
+    for (const id of [ASHA, 'client-hema'])
+      branch.save([update('identifier', cardOf(id).id, {expiry: '2030-01-01'})]);
+    expect(
+      [ASHA, GITA, 'client-hema'].map(id => [cardOf(id).value, cardOf(id).unverified]),
+    ).toEqual([
       ['234123412346', undefined],
       ['XXXXXXXX7059', true],
       ['XXXXXXXX7058', undefined],
@@ -47,11 +50,15 @@ test('a short number and phone from release 0.1.0 are still taken', () => {
 });
 
 describe('a member number', () => {
-  const numbering = (id: string, memberNumber: string | null) => update('client', id, {memberNumber});
+  const numbering = (id: string, memberNumber: string | null) =>
+    update('client', id, {memberNumber});
   beforeEach(() => branch.save([numbering(ASHA, 'RP-1/23')]));
 
   test.each(['RP-1/23', 'rp 1-23', 'RP१/२३'])('%s is taken', text => {
-    expect(branch.attempt([numbering(GITA, text)])).toEqual({code: 'memberNumberTaken', field: 'memberNumber'});
+    expect(branch.attempt([numbering(GITA, text)])).toEqual({
+      code: 'memberNumberTaken',
+      field: 'memberNumber',
+    });
     expect(clientWithMemberNumber(branch.book, text).id).toBe(ASHA);
   });
 

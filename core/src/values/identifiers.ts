@@ -6,7 +6,8 @@ import {foldDigits} from './text';
 export const IDENTIFIER_TYPES = ['nationalId', 'voterId', 'passport', 'other'] as const;
 export type IdentifierType = (typeof IDENTIFIER_TYPES)[number];
 
-export type IdentifierVerdict = 'valid' | 'unknown' | 'doubtful' | 'badLength' | 'badFormat' | 'badCheckDigit';
+export type IdentifierVerdict =
+  'valid' | 'unknown' | 'doubtful' | 'badLength' | 'badFormat' | 'badCheckDigit';
 export type ExpiryState = 'valid' | 'expiring' | 'expired';
 
 const MIN_IDENTIFIER_LENGTH = 4;
@@ -31,7 +32,10 @@ function schemeOf(type: IdentifierType, country: string): Scheme | undefined {
 /** The stored form: upper case, ASCII digits, and no spaces or punctuation. */
 export function foldIdentifier(value: string): string {
   if (!NOT_FOLDED.test(value)) return value;
-  return foldDigits(value.replace(OTHER_MASKS, AADHAAR_MASK).normalize('NFKD')).toUpperCase().replace(SEPARATORS, '').normalize('NFC');
+  return foldDigits(value.replace(OTHER_MASKS, AADHAAR_MASK).normalize('NFKD'))
+    .toUpperCase()
+    .replace(SEPARATORS, '')
+    .normalize('NFC');
 }
 
 export function parseIdentifier(text: string): Parsed<string> {

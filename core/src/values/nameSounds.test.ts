@@ -24,10 +24,14 @@ test.each([
   'Munni मुन्नी मुन्\u200dनी',
 ])('%s are one name', words => expect(keysOf(words).size).toBe(1));
 
-test.each(['Rina Rana Rani Runa', 'Sita Gita सीमा', 'Anita Nita Sunita', 'Rajni Ragini', '11 1', '李 王'])(
-  '%s are different names',
-  words => expect(keysOf(words).size).toBe(words.split(' ').length),
-);
+test.each([
+  'Rina Rana Rani Runa',
+  'Sita Gita सीमा',
+  'Anita Nita Sunita',
+  'Rajni Ragini',
+  '11 1',
+  '李 王',
+])('%s are different names', words => expect(keysOf(words).size).toBe(words.split(' ').length));
 
 it.each([
   ['Sunita Devi', 'Suneeta Devi', true],

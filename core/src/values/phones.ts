@@ -1,5 +1,9 @@
 // Only the full metadata tells a mobile number with digits missing from a landline.
-import {getExampleNumber, isSupportedCountry, parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {
+  getExampleNumber,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import {accept, refuse, type Parsed} from '../problems/problem';
 import {plainText} from './text';

@@ -1,12 +1,5 @@
 import fc from 'fast-check';
-import {
-  cleanParagraphs,
-  cleanText,
-  foldDigits,
-  foldForSearch,
-  hasLetter,
-  initialsOf,
-} from './text';
+import {cleanParagraphs, cleanText, foldDigits, foldForSearch, hasLetter, initialsOf} from './text';
 
 fc.configureGlobal({seed: 1, numRuns: 500});
 
@@ -100,7 +93,6 @@ it.each([
   ['१२३ .', false],
   ['😀', false],
 ])('hasLetter(%j) is %s', (text, expected) => expect(hasLetter(text)).toBe(expected));
-
 
 it.each([
   ['sunita kumari devi', 'SD'],

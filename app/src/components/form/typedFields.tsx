@@ -25,7 +25,8 @@ export function DateField({isBirthDate, ...props}: TextFieldProps & {isBirthDate
   const text: string = useWatch({name: props.name}) ?? '';
   const typed = parseTypedDate(text, country, isBirthDate ? partsOf(today).year : undefined);
   // A date that was not typed in full is shown as it was understood, above all its century.
-  const inWords = typed.ok && text !== toTypedDate(typed.value, country) && formats.date(typed.value);
+  const inWords =
+    typed.ok && text !== toTypedDate(typed.value, country) && formats.date(typed.value);
 
   function closeCalendar(date?: string) {
     setStartAt(undefined);

@@ -10,7 +10,11 @@ export type CheckName = keyof Catalog['phoneCheck']['name'];
 export type Verdict = keyof Catalog['phoneCheck']['verdict'];
 
 /** `cause` is a library's own error, for whoever reads the report. */
-export type Finding = {code: keyof Catalog['phoneCheck']['finding']; value?: number; cause?: string};
+export type Finding = {
+  code: keyof Catalog['phoneCheck']['finding'];
+  value?: number;
+  cause?: string;
+};
 
 /** It has no finding while it is under way. */
 export type CheckResult = {name: CheckName; finding?: Finding};

@@ -6,7 +6,14 @@ import {dateField, kindOfField, unwrapField} from '@field/core/records/fields';
 import type {EntityName, Fields} from '@field/core/records/record';
 import {entityOf} from '@field/core/entities';
 import {toTypedDecimal} from '@field/core/values/numbers';
-import {blankOr, typedAmount, typedBirthDate, typedDate, typedDecimal, typedPhone} from '@field/core/values/typed';
+import {
+  blankOr,
+  typedAmount,
+  typedBirthDate,
+  typedDate,
+  typedDecimal,
+  typedPhone,
+} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {SelectField} from '../../../components/form/choiceFields';
 import {TextField} from '../../../components/form/TextField';
@@ -20,7 +27,14 @@ type CorrectionInput = {
   input: ReactElement;
 };
 
-type Subject = {entity: EntityName; field: string; record: Fields; book: Book; branch: Branch; today: string};
+type Subject = {
+  entity: EntityName;
+  field: string;
+  record: Fields;
+  book: Book;
+  branch: Branch;
+  today: string;
+};
 
 /** The records that a refused reference could name instead. */
 function candidatesFor({field, record, book}: Subject) {
