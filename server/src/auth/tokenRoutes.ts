@@ -36,7 +36,7 @@ const renewalOf = ({
   body,
   cookies,
   headers,
-}: FastifyRequest<{Body: z.output<typeof refreshBody>}>) => ({
+}: Pick<FastifyRequest, 'cookies' | 'headers'> & {body: z.output<typeof refreshBody>}) => ({
   refreshToken: body.refreshToken ?? cookies[COOKIE] ?? '',
   appVersion: appVersionOf(headers),
 });
