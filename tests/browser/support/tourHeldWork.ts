@@ -137,8 +137,7 @@ const afterRestore: Leg = {
       [officer, '81234 11111'],
       [admin, '81234 22222'],
     ] as const) {
-      await phone.restart();
-      await see('Last sync')(phone, server);
+      await phone.sync();
       await phone.goOffline();
       await editZoya(phone, 'Phone', number);
       await steps(online, see('0 pending changes'))(phone, server);

@@ -26,7 +26,7 @@ function Accounts({centers}: {centers: readonly Center[]}) {
     ];
   }, [accounts, money, t]);
   return (
-    <Table
+    <Table<(typeof accounts)[number]>
       label={t('reports.savings.title')}
       rows={accounts}
       columns={columns}
