@@ -21,10 +21,8 @@ test("a phone follows its officer's role, and only a button closes a one-time pa
   }
 
   await giveRole('admin');
-  await expect(async () => {
-    await phone.button('Open menu').click({timeout: 1000});
-    await phone.button('Officers').click({timeout: 1000});
-  }).toPass();
+  await phone.see('Waiting for you');
+  await phone.fromDrawer('Officers');
   await phone.tap('New officer');
   await phone.field('Full name').fill('Anil Oraon');
   await phone.field('Username').fill('anil');
@@ -35,6 +33,7 @@ test("a phone follows its officer's role, and only a button closes a one-time pa
   await phone.tap('Done');
 
   await giveRole('officer');
+  await expect(phone.text('Waiting for you')).toBeHidden();
   await phone.tap('Open menu');
   await expect(phone.button('Change password')).toBeVisible();
   await expect(phone.button('Officers')).toBeHidden();
