@@ -33,6 +33,8 @@ export class World {
   isStormy = false;
   hasLinkFaults = false;
   private restores = 0;
+  /** A unit that was sent as new work after a restore got stuck, and was replaced or discarded. */
+  private hasReplacedResent = false;
   private time = Date.parse(`${TODAY}T04:00:00Z`);
   private backup!: Awaited<ReturnType<SimulatedServer['backUp']>>;
 
@@ -185,6 +187,7 @@ export class World {
   }
 
   private async decide(phone: Phone, mustEnd = false) {
+    this.hasReplacedResent ||= phone.store.pendingChanges.find(isStuck)?.isRevived ?? false;
     const event = await decideStuck(this, phone, mustEnd);
     if (event) this.note(event);
   }
@@ -194,9 +197,9 @@ export class World {
       for (const phone of this.phones) await phone.sync();
       if (!this.phones.some(({store}) => store.recovery.isRecovering)) return;
       if (round % 6 > 0) continue;
-      // What no longer fitted at the first restore may have been discarded before the second.
+      // A proof may come for a unit that no longer fitted, and that its phone has since given up.
       assert(
-        this.restores > 1 || this.sabotage,
+        this.restores > 1 || this.hasReplacedResent || this.sabotage,
         'A restore needs no button once every phone is back',
       );
       this.note('went on without a push');
