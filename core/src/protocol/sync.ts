@@ -91,7 +91,6 @@ export const pullReplySchema = proofsSchema.extend({
 });
 
 export type Row = z.output<typeof rowSchema>;
-export type Accepted = z.output<typeof acceptedSchema>;
 export type Conflict = z.output<typeof conflictSchema>;
 export type Rejected = z.output<typeof rejectedSchema>;
 export type Result = z.output<typeof resultSchema>;

@@ -28,7 +28,7 @@ export const pushChanges = (
     const isStrict = protocol > FIRST_PROTOCOL;
     const items = changes.map(raw => {
       const item = readItem(raw, branchOf(locked), now);
-      return isStrict ? refusingUnknownFields(item, raw) : item;
+      return isStrict ? refusingUnknownFields(item) : item;
     });
     const replyWith = async (results: PushReply['results'], branch = locked) => ({
       results: isStrict
