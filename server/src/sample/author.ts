@@ -47,15 +47,15 @@ export class SampleAuthor {
     this.add({entity, recordId, op: 'update', payload, baseVersion});
   }
 
-  /** Sends what was collected, as if the time were `at`. */
-  async push(at: number): Promise<void> {
+  /** Sends what was collected, as if the time were `at`. Only the `expected` conflict is no error. */
+  async push(at: number, expected?: string): Promise<void> {
     let changes: Change[] = [];
     for (const [index, unit] of this.units.entries()) {
       changes.push(...unit);
       const next = this.units[index + 1];
       if (next && changes.length + next.length <= SYNC_LIMITS.changesPerPush) continue;
       const {results} = await pushChanges(this.database, this.caller, {changes}, at);
-      const refused = results.filter(result => result.status !== 'ok');
+      const refused = results.filter(result => result.status !== 'ok' && result.code !== expected);
       if (refused.length > 0)
         throw new Error(`Sample data was refused: ${JSON.stringify(refused)}`);
       changes = [];

@@ -2,6 +2,8 @@ import {installmentOf} from '@field/core/lending/terms';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo, type IsoDate} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
+import {selectCashReport} from '../reports/cash';
+import type {Db} from '../store/tables';
 import type {SampleAuthor} from './author';
 import {PURPOSES} from './names';
 
@@ -113,5 +115,12 @@ export function holdMeeting(
       attended,
     });
     if (loan) loan.arrears = attended ? 0 : dueAmount;
+  }
+}
+
+export async function takeAllCash(db: Db, admin: SampleAuthor, date: IsoDate) {
+  const {officers} = await selectCashReport(db, admin.caller.branchId);
+  for (const {officerId, cashInHand: amount} of officers) {
+    if (amount > 0) admin.startUnit().create('cashHandover', {officerId, amount, date});
   }
 }

@@ -25,6 +25,8 @@ export function madeUpAadhaar(serial: number): string {
   return candidates.find(isValid) ?? `9999${scrambled(serial)}0`;
 }
 
+export const madeUpVoterId = (serial: number) => `ZZB${scrambled(serial)}`;
+
 type Recorder = Pick<SampleAuthor, 'create'> & {startUnit(): Recorder};
 
 type Onboarding = {serial: number; place: Place; groupId?: string; today: IsoDate; random: Random};
@@ -51,7 +53,7 @@ export function onboard(author: Recorder, {serial, place, groupId, today, random
   });
   author.create('identifier', {clientId, type: 'nationalId', value: madeUpAadhaar(serial)});
   if (random.chance(0.45)) {
-    author.create('identifier', {clientId, type: 'voterId', value: `ZZB${scrambled(serial)}`});
+    author.create('identifier', {clientId, type: 'voterId', value: madeUpVoterId(serial)});
   }
   if (random.chance(0.05)) {
     const expiry = addDaysTo(today, random.int(-200, 600));

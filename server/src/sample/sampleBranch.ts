@@ -3,7 +3,6 @@ import {SETTINGS_ID} from '@field/core/branch/branchSettings';
 import {createRandom, type Random} from '@field/core/testing/random';
 import {addDaysTo, DAY_MS, dayOf, type IsoDate, weekdayOf} from '@field/core/values/dates';
 import {addBranch, withBranchLock} from '../store/branches';
-import {selectCashReport} from '../reports/cash';
 import type {Database} from '../store/database';
 import {saveOfficer} from '../auth/saveOfficer';
 import {SampleAuthor, seededIds} from './author';
@@ -15,20 +14,26 @@ import {
   holdMeeting,
   type Member,
   openSavings,
+  takeAllCash,
 } from './lending';
 import {GROUP_NAMES, VISIT_NOTES} from './names';
 import {near, onboard} from './people';
 
 export type SampleOptions = {
-  /** The first officer's clients. Her colleague has one small center besides. */
+  /** The first officer's clients. A colleague has one small center besides. */
   clients: number;
   /** How many past meetings each center has had. */
   weeks?: number;
   seed: number;
   now: number;
+  /** Called for each past day, the oldest first, once its meetings are held. */
+  afterDay?: (sample: SampleBranch, daysAgo: number) => Promise<void>;
 };
 
 export type SampleOfficer = {id: string; name: string; role: Role; username: string};
+
+/** `officers` are the first officer, the colleague and the administrator. */
+export type SampleBranch = {branch: Branch; officers: SampleOfficer[]};
 
 const CLIENTS_PER_CENTER = 30;
 const CLIENTS_PER_GROUP = 5;
@@ -78,8 +83,8 @@ function fillCenter(center: SampleCenter, serials: number[], scene: Scene): Memb
 /** Adds a branch of made-up people. All of it goes through the same push as a phone's work. */
 export async function addSampleBranch(
   database: Database,
-  {clients, weeks = 4, seed, now}: SampleOptions,
-): Promise<{branch: Branch; officers: SampleOfficer[]}> {
+  {clients, weeks = 4, seed, now, afterDay}: SampleOptions,
+): Promise<SampleBranch> {
   const random = createRandom(seed);
   const today = dayOf(now, DETAILS.timeZone);
   const daysAgo = (days: number) => now - days * DAY_MS;
@@ -134,12 +139,9 @@ export async function addSampleBranch(
       holdMeeting(center.officer, {...center, meetingDate, random});
     }
     await pushAll(daysAgo(days), officer, colleague);
+    await afterDay?.({branch, officers}, days);
   }
-  for (const {officerId, cashInHand: amount} of (await selectCashReport(database.db, branch.id))
-    .officers) {
-    const date = addDaysTo(today, -1);
-    if (amount > 0) admin.startUnit().create('cashHandover', {officerId, amount, date});
-  }
+  await takeAllCash(database.db, admin, addDaysTo(today, -1));
   admin.startUnit().create('branchSettings', {requiresPin: false}, SETTINGS_ID);
   const fair = addDaysTo(today, 42);
   admin.startUnit().create('holiday', {name: 'District fair', from: fair, to: addDaysTo(fair, 1)});

@@ -20,7 +20,8 @@ type Walker = {branch: Branch; officerId: string; now: number; seed: number};
 async function addRound(database: Database, {branch, officerId, now, seed}: Walker) {
   const {db} = database;
   const random = createRandom(seed);
-  const [center] = await selectRecords(db, branch.id, 'center', 'officerId', [officerId]);
+  const centers = await selectRecords(db, branch.id, 'center', 'officerId', [officerId]);
+  const center = centers.find(({lat}) => lat !== undefined);
   if (center?.lat === undefined || center.lng === undefined) return;
   const clients = await selectRecords(db, branch.id, 'client', 'centerId', [center.id]);
   const ids = clients.map(({id}) => id);
