@@ -1,7 +1,7 @@
 import {chunk} from 'es-toolkit/array/chunk';
 
 /** SQLite binds at most 32,766 values in a statement. */
-const MAX_PARAMETERS = 20_000;
+export const MAX_PARAMETERS = 20_000;
 
 /** Splits items into runs that fit one statement, given the values that each item binds. */
 export const chunksOf = <T>(items: readonly T[], valuesPerItem = 1) =>
