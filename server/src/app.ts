@@ -15,10 +15,11 @@ import {loggerOptions, logRequests, type LogStream} from './http/logging';
 import {limitNesting} from './http/nesting';
 import {protectPages, serveWebBuild} from './http/pages';
 import {requireKnownProtocol} from './http/protocol';
-import {type RunJob, runJobsOn} from './jobs/runJob';
+import {runJobsOn} from './jobs/runJob';
 import {handInRoutes} from './routes/recovery';
 import {SIGNED_IN_ROUTES} from './routes/registry';
-import type {Routes, Services} from './routes/routes';
+import type {Routes, Services, Workers} from './routes/routes';
+import {runPushesOn} from './sync/pushThread';
 
 /** Counted after unzipping too. */
 export const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
@@ -28,9 +29,7 @@ const REQUESTS_PER_MINUTE = 6000;
 
 export type Certificate = {cert: Buffer; key: Buffer};
 
-export type AppOptions = Services & {
-  /** Without it jobs run in this process, as a database in memory needs. */
-  runJob?: RunJob;
+type Settings = {
   /** The folder of the browser build. Without it, only the API and sign-in are served. */
   webRoot?: string;
   /** Other origins that the browser build may call, such as Sentry's. */
@@ -43,6 +42,9 @@ export type AppOptions = Services & {
   /** Runs before any route is added, so that its hooks reach them all. */
   prepare?: (app: FastifyInstance) => void;
 };
+
+/** Without workers all runs in this thread and on one connection, as a database in memory needs. */
+export type AppOptions = Services & Partial<Workers> & Settings;
 
 const describeApi = (app: FastifyInstance) =>
   app.register(swagger, {
@@ -81,8 +83,9 @@ const limitRate = (app: FastifyInstance, max: number) =>
   });
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const {now, webRoot, requestsPerMinute = REQUESTS_PER_MINUTE} = options;
-  const {runJob = runJobsOn(options.database)} = options;
+  const {database, now, webRoot, requestsPerMinute = REQUESTS_PER_MINUTE} = options;
+  const {runJob = runJobsOn(database), runPush = runPushesOn(database)} = options;
+  const services = {...options, runJob, runPush, reader: options.reader ?? database};
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     // Long enough for the largest document on 2G.
@@ -121,7 +124,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   // Each file of routes has a scope of its own, so its plugins and hooks reach no other.
   const mount = (parent: FastifyInstance, routes: Routes) =>
-    parent.register(async scope => routes(scope.withTypeProvider(), {...options, runJob}));
+    parent.register(async scope => routes(scope.withTypeProvider(), services));
 
   app.get('/health', {schema: {summary: 'Answers 204', security: []}}, (_request, reply) =>
     reply.code(204).send(),
@@ -130,7 +133,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await mount(app, tokenRoutes);
   await mount(app, handInRoutes);
   await app.register(async api => {
-    requireSession(api.withTypeProvider(), options);
+    requireSession(api.withTypeProvider(), services);
     requireKnownProtocol(api);
     for (const routes of SIGNED_IN_ROUTES) await mount(api, routes);
   });

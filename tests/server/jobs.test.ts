@@ -1,5 +1,7 @@
 import {execFileSync} from 'node:child_process';
-import {call} from './support/calls';
+import {join} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {call, expectOk, onboarding, push} from './support/calls';
 import {servingBranch} from './support/deployment';
 
 const childrenOf = (pid?: number) =>
@@ -25,4 +27,24 @@ test('reports run in a process of their own, which is replaced if it dies', asyn
   expect(await report()).toMatchObject(answered);
   expect(childrenOf(server.child.pid)).not.toContain(first);
   expect((await server.stop()).code).toBe(0);
+});
+
+test('on SQLite a pull waits for no writer, and a push and its notes wait their turn', async () => {
+  const {server, admin, officer, data, rows} = await servingBranch({embedded: true});
+  const writer = new Sqlite(join(data, 'field.sqlite')).exec('begin immediate');
+  const pushed = push(server.url, officer, onboarding(1));
+  const pull = () => call(server.url, officer, 'GET', '/sync/pull');
+  const clientsIn = ({body}) => body.records.filter(({entity}) => entity === 'client');
+  await pull();
+  const pulledAt = Date.now();
+  expect(clientsIn(await pull())).toEqual([]);
+
+  writer.exec('rollback').close();
+  expectOk(await pushed);
+  // This read shares the notes' connection, and so follows them.
+  await call(server.url, admin, 'GET', '/recovery');
+  const account = (await rows('account')).find(({id}) => id === officer.id);
+  expect(account.lastSyncAt).toBeGreaterThanOrEqual(pulledAt);
+  expect(clientsIn(await pull())).toHaveLength(1);
+  expect(await server.stop()).toMatchObject({code: 0, err: expect.not.stringContaining('BUSY')});
 });

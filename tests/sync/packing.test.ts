@@ -38,15 +38,19 @@ test('a pull is packed only on request, and holds the same records', async () =>
   expect(unpack(packed)).toEqual(records);
 });
 
-test('a packed push and its plain repeat get the same results', async () => {
-  const {results} = await push(pushed.changes);
-  expect(results).toMatchObject(Array(30).fill({status: 'ok', version: 1}));
-  expect((await push(unpack(pushed.changes), {})).results).toEqual(results);
+test('a packed push and its plain repeat get the same results, the first without ids', async () => {
+  const changes = unpack<any>(pushed.changes);
+  const ok = {status: 'ok', version: 1};
+  expect(unpack((await push(pushed.changes)).results)).toEqual(Array(30).fill(ok));
+  expect((await push(changes, {})).results).toEqual(changes.map(({id}) => ({id, ...ok})));
 });
 
 test('a bad change among packed ones rejects only itself', async () => {
   const {results} = await push(pack([7, ...unpack(pushed.changes)]));
-  expect(results.map(({status}) => status)).toEqual(['rejected', ...Array(30).fill('ok')]);
+  expect(unpack<any>(results).map(({status}) => status)).toEqual([
+    'rejected',
+    ...Array(30).fill('ok'),
+  ]);
 });
 
 test.each([

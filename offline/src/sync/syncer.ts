@@ -1,6 +1,7 @@
 import type {Unsent} from '@field/core/protocol/phones';
 import type {Proofs, PullReply, PushReply, PushRequest} from '@field/core/protocol/sync';
 import {proofIdOf, type RecoveryReply, type RecoveryRequest} from '@field/core/protocol/recovery';
+import {noop} from 'es-toolkit/function/noop';
 import {CoalescedTask} from '../coalescedTask';
 import {LinkError, type Revocation} from '../http/linkError';
 import {createListeners} from '../listeners';
@@ -36,8 +37,6 @@ export type SyncStatus = {
 const MIN_BATCH_CHANGES = 25;
 const MAX_PROOF_IDS = 40;
 const NOTHING: ReadonlySet<number> = new Set();
-
-const ignore = () => {};
 
 /** Runs one sync at a time: push, then pull. `startSchedule` decides when. */
 export class Syncer {
@@ -174,8 +173,8 @@ export class Syncer {
     }
     const {kind} = error;
     if (kind === 'revoked' || kind === 'signIn')
-      await this.recovery.handInWithoutSession().catch(ignore);
-    if (kind === 'revoked') await this.store.dropConfirmed().catch(ignore);
+      await this.recovery.handInWithoutSession().catch(noop);
+    if (kind === 'revoked') await this.store.dropConfirmed().catch(noop);
     // One more sync hands in the unsent work.
     if (this.transport.revokedAs?.() !== this.clearedAs) void this.sync();
     return kind;

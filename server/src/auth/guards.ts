@@ -1,5 +1,5 @@
 import type {FastifyRequest} from 'fastify';
-import type {Api, Services} from '../routes/routes';
+import type {Routes} from '../routes/routes';
 import type {Caller} from './caller';
 import {adminOnly, deactivated, notSignedIn, signedOut} from './refusals';
 import {type Bearer, findBearer} from './sessions';
@@ -31,15 +31,15 @@ export const bearerTokenOf = ({headers}: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** Lets only signed-in callers reach the routes of `api`. */
-export function requireSession(api: Api, {database, now}: Services) {
+export const requireSession: Routes = (api, {reader, now}) => {
   api.decorateRequest('bearer');
   api.decorateRequest('caller');
   api.addHook('onRequest', async request => {
     const token = bearerTokenOf(request);
-    if (token) request.bearer = await findBearer(database.db, token, now());
+    if (token) request.bearer = await findBearer(reader.db, token, now());
   });
   // After the rate limiter has counted the request, and before its body is read.
   api.addHook('preParsing', async request => {
     request.caller = admit(request);
   });
-}
+};

@@ -5,7 +5,7 @@ import {Server as TlsServer} from 'node:tls';
 import type {FastifyInstance} from 'fastify';
 import {type AppOptions, buildApp, type Certificate} from '../app';
 import {openData, openFileStore} from './dataFolder';
-import {startJobProcesses} from './jobs';
+import {separatePullsFromPushes, startJobProcesses} from './workers';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -62,11 +62,16 @@ export async function listen(folder: string, listening: Listening): Promise<stri
   const webRoot = existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
   if (!webRoot) console.error(`No browser build is in ${WEB_BUILD}, so only the API is served.`);
   const services = {files: await openFileStore(folder), database: await openData(folder)};
-  const {runJob, stop} = startJobProcesses(folder);
+  const isSqlite = services.database.engine === 'sqlite';
+  const sync = isSqlite ? await separatePullsFromPushes(folder) : undefined;
+  const jobs = startJobProcesses(folder);
+  const stop = () => Promise.all([sync?.stop(), jobs.stop()]);
   const app = await buildApp({
     ...options,
     ...services,
-    runJob,
+    reader: sync?.reader,
+    runPush: sync?.runPush,
+    runJob: jobs.runJob,
     now: Date.now,
     webRoot,
     https,

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {pack} from '@field/core/protocol/packing';
 import {unsentSchema} from '@field/core/protocol/phones';
 import {
@@ -6,9 +7,11 @@ import {
   pullRequestSchema,
   pushReplySchema,
   pushRequestSchema,
+  type Result,
   type Row,
 } from '@field/core/protocol/sync';
 import {SYNC_LIMITS} from '@field/core/records/change';
+import type {FastifyBaseLogger} from 'fastify';
 import {z} from 'zod';
 import {noteSync} from '../auth/phones';
 import {removeUnwantedFiles} from '../files/removeUnwanted';
@@ -18,7 +21,6 @@ import {appVersionOf} from '../http/protocol';
 import {noteDelivered} from '../recovery/pushLog';
 import {BadCursor} from '../feed/cursor';
 import {PACKED_PAGE_ROWS, PAGE_ROWS, pullChanges} from '../feed/pull';
-import {pushChanges} from '../sync/push';
 import {type Routes, serializerCompiler} from './routes';
 
 /** Described but not checked here: a bad change rejects its own unit, never the request. */
@@ -31,8 +33,17 @@ const pushBody = pushRequestSchema.extend({
   changes: z.array(uncheckedChange).max(SYNC_LIMITS.changesPerPush),
 });
 
+const NOTE_WAIT_MS = 40;
+
 export const syncRoutes: Routes = (api, services) => {
-  const {database, now} = services;
+  const {database, reader, runPush, now} = services;
+
+  /** A pull with a connection of its own leaves a note that must wait for the lock to finish later. */
+  function note(writing: Promise<void>, log: FastifyBaseLogger) {
+    const written = writing.catch(err => log.error({err}, 'A pull could not be noted'));
+    return reader === database ? written : Promise.race([written, sleep(NOTE_WAIT_MS)]);
+  }
+
   api.post(
     '/sync/push',
     {
@@ -41,12 +52,13 @@ export const syncRoutes: Routes = (api, services) => {
       preValidation: unpackChanges,
       serializerCompiler,
     },
-    async ({caller, log, body, protocolVersion: protocol}) => {
-      const reply = await pushChanges(database, caller, {...body, protocol}, now());
+    async ({caller, log, headers, body, protocolVersion: protocol}) => {
+      const reply = await runPush(caller, {...body, protocol}, now());
       await removeUnwantedFiles(services, caller.branchId, body.changes).catch(err =>
         log.error({err}, 'A deleted file could not be removed'),
       );
-      return reply;
+      if (!usesPacking(headers)) return reply;
+      return {...reply, results: pack(reply.results.map(({id, ...result}) => result)) as Result[]};
     },
   );
 
@@ -60,10 +72,10 @@ export const syncRoutes: Routes = (api, services) => {
       },
       serializerCompiler,
     },
-    async ({caller, bearer, headers, query: {since, kept, ...unsent}}) => {
-      if (kept) await noteDelivered(database.db, caller.branchId, kept.split('.'));
+    async ({caller, bearer, headers, log, query: {since, kept, ...unsent}}) => {
+      if (kept) await note(noteDelivered(database.db, caller.branchId, kept.split('.')), log);
       const isPacked = usesPacking(headers);
-      const page = await pullChanges(database, caller, since || undefined, now(), {
+      const page = await pullChanges(reader, caller, since || undefined, now(), {
         keepsProofs: kept !== undefined,
         pageRows: isPacked ? PACKED_PAGE_ROWS : PAGE_ROWS,
       }).catch(error => {
@@ -71,7 +83,7 @@ export const syncRoutes: Routes = (api, services) => {
       });
       if (bearer && !page.more) {
         const sync = {appVersion: appVersionOf(headers), unsent, hasNews: page.records.length > 0};
-        await noteSync(database.db, bearer, sync, now());
+        await note(noteSync(database.db, bearer, sync, now()), log);
       }
       // The schema describes the default.
       return isPacked ? {...page, records: pack(page.records) as Row[]} : page;

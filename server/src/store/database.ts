@@ -1,10 +1,9 @@
-import Sqlite from 'better-sqlite3';
-import {Kysely, PostgresDialect, SqliteAdapter, SqliteDialect} from 'kysely';
+import {Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
-import {LruMap} from 'toad-cache';
 import {isRestoreUnfinished} from '../backup/unfinishedRestore';
 import {migrate} from './migrations/migrate';
 import {setTimeouts, withoutLockTimeout} from './postgresTimeouts';
+import {sqliteDialect} from './sqlite';
 import type {Db, Tables} from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
@@ -18,43 +17,6 @@ export type Database = {
 
 /** A PostgreSQL address, or an SQLite file (`:memory:` for none). */
 export type DatabaseLocation = {url: string} | {file: string};
-
-/** SQLite can roll back a migration that stops half way, though Kysely does not assume so. */
-class TransactionalSqlite extends SqliteDialect {
-  override createAdapter() {
-    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', {value: true});
-  }
-}
-
-/** Longer statements list many rows, and are seldom the same twice. */
-const REUSED_STATEMENTS = {count: 1000, length: 4000};
-
-/** Kysely prepares every query anew, which costs a small one more than running it. */
-function reusingStatements(database: Sqlite.Database) {
-  const statements = new LruMap<Sqlite.Statement>(REUSED_STATEMENTS.count);
-  function prepare(query: string) {
-    const known = statements.get(query);
-    if (known && !known.busy) return known;
-    const statement = database.prepare(query);
-    // A pragma may take effect when it is prepared.
-    if (query.length <= REUSED_STATEMENTS.length && !/^\s*pragma/i.test(query)) {
-      statements.set(query, statement);
-    }
-    return statement;
-  }
-  return {prepare, close: () => database.close()};
-}
-
-function sqliteDialect(file: string) {
-  const database = new Sqlite(file, {timeout: 10_000});
-  database.pragma('journal_mode = WAL');
-  // In WAL mode only FULL flushes each commit, and an acknowledged change must outlive a power cut.
-  database.pragma('synchronous = FULL');
-  // A day's push writes about 2,000 pages, so at the default of 1,000 each would wait for a checkpoint.
-  database.pragma('wal_autocheckpoint = 10000');
-  database.pragma('foreign_keys = ON');
-  return new TransactionalSqlite({database: reusingStatements(database)});
-}
 
 function postgresDialect(url: string) {
   const types = new pg.TypeOverrides();

@@ -5,13 +5,13 @@ import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {PASSWORD} from './server';
 
-const MAIN = resolve(__dirname, '../../../server/src/cli/main.ts');
+const COMMAND = resolve(__dirname, '../../../bin/loan-officer-field.js');
 
 /** What an operator does on the first day: one branch, its administrator Priya, and `serve`. */
 export async function serveEmptyBranch() {
   const data = mkdtempSync(join(tmpdir(), 'empty-branch-'));
   const env = {...process.env, DATABASE_URL: ''};
-  const argv = (line: string) => ['--import', 'tsx', MAIN, ...line.split(' '), '--data', data];
+  const argv = (line: string) => [COMMAND, ...line.split(' '), '--data', data];
   const run = (line: string, input = '') =>
     execFileSync(process.execPath, argv(line), {env, input, encoding: 'utf8'}).trim();
 
