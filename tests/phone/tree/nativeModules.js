@@ -24,6 +24,7 @@ const STAND_INS = {
   'react-native-blob-util': () => ({}),
   '@react-native-community/datetimepicker': () => 'DatePicker',
   'react-native-image-crop-picker': () => ({}),
+  '@react-native-community/image-editor': () => ({}),
   '@react-native-documents/picker': () => ({errorCodes: {}, types: {}}),
   '@sentry/react-native': () => ({addBreadcrumb() {}, captureException() {}, setUser() {}}),
   'react-native-maps': () => ({__esModule: true, default: 'Map', Marker: 'Pin', Polyline: 'Line'}),
