@@ -1,13 +1,11 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './scripts/chromium.cjs';
+import {findLightestChromium} from './scripts/chromium.cjs';
 
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
-  // A test that passes only at its second try is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
+  workers: '100%',
   reporter: 'list',
   // Generous ceilings that only catch a hang: speed is measured in bench/.
   timeout: 240_000,
@@ -16,13 +14,14 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findLightestChromium(),
       args: [
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-quic',
         '--disable-sync',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
       ],
     },
   },

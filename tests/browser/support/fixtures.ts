@@ -10,6 +10,19 @@ type Fixtures = {
   openPhone(username?: string, options?: BrowserContextOptions): Promise<Phone>;
 };
 
+/** Headless Chromium gives its fake camera to every page or to none, whatever the permission says. */
+function obeyCameraPermission() {
+  const {mediaDevices, permissions} = navigator;
+  // A blank page has none.
+  if (!mediaDevices) return;
+  const open = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async constraints => {
+    const {state} = await permissions.query({name: 'camera'});
+    if (state !== 'granted') throw new DOMException('Permission denied', 'NotAllowedError');
+    return open(constraints);
+  };
+}
+
 export const test = base.extend<Fixtures>({
   sample: [{clients: 20, weeks: 2}, {option: true}],
 
@@ -36,6 +49,7 @@ export const test = base.extend<Fixtures>({
       await context.addInitScript(
         "addEventListener('input', ({target}) => noteTyped(target.value))",
       );
+      await context.addInitScript(obeyCameraPermission);
       await phone.page.goto('/');
       if (username) await phone.signIn(username);
       return phone;

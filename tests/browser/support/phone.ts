@@ -1,6 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import {type BrowserContext, expect, type Page} from '@playwright/test';
+import axeCore from 'axe-core';
 import {PASSWORD} from './server';
+
+/** In a page, once its source has run there. */
+declare const axe: typeof axeCore;
 
 export const PIN = '402817';
 
@@ -116,10 +119,20 @@ export class Phone {
   }
 
   async checkAccessibility() {
-    const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
-    // react-native-web takes the role from a dialog that another one covers.
-    const axe = new AxeBuilder({page: this.page}).exclude('[aria-modal]:not([role])');
-    const {violations} = await axe.setLegacyMode().withTags(tags).analyze();
-    expect(violations.map(({id, nodes}) => [id, ...nodes.map(node => node.html)])).toEqual([]);
+    if (!(await this.page.evaluate(() => 'axe' in window)))
+      await this.page.evaluate(axeCore.source);
+    const faults = await this.page.evaluate(async () => {
+      const {violations} = await axe.run(
+        // react-native-web takes the role from a dialog that another one covers.
+        {exclude: '[aria-modal]:not([role])'},
+        {
+          runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+          resultTypes: ['violations'],
+          selectors: false,
+        },
+      );
+      return violations.map(({id, nodes}) => [id, ...nodes.map(node => node.html)]);
+    });
+    expect(faults).toEqual([]);
   }
 }
