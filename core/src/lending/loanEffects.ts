@@ -14,8 +14,8 @@ import {
 } from './terms';
 
 function priced(loan: LoanAccount, pricing: Pricing): LoanAccount {
-  const terms = {...loan, ...pricingOf(pricing)};
-  return {...terms, installment: installmentOf(terms)};
+  const terms = Object.assign({}, loan, pricingOf(pricing));
+  return Object.assign(terms, {installment: installmentOf(terms)});
 }
 
 function asApplication(
@@ -38,7 +38,8 @@ function asBroughtOver(record: LoanAccount, product: LoanProduct, {today}: Conte
     lastInstallmentOf(rounded) > 0
       ? rounded
       : priced(record, {...product, roundingStep: undefined});
-  return {...loan, appliedOn: record.disbursedOn ?? today, outstanding: totalRepayable(loan)};
+  const appliedOn = record.disbursedOn ?? today;
+  return Object.assign(loan, {appliedOn, outstanding: totalRepayable(loan)});
 }
 
 function takeIn(record: LoanAccount, context: Context) {

@@ -5,24 +5,39 @@ import type {AnyRecord, EntityName, Fields} from '../records/record';
 import {entityOf} from '../entities';
 import {problemFromIssue} from '../problems/fromIssue';
 import {accept, type Parsed, type Problem, refuse} from '../problems/problem';
+import {memoize} from '../values/memoize';
 import {parsePhone} from '../values/phones';
 import type {Change} from '../records/change';
 
 const isBlank = (value: unknown) =>
   value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
 
-function parseField(schema: z.ZodType, value: unknown, branch: Branch): Parsed<unknown> {
-  const given = isBlank(value) ? undefined : value;
-  const parsed = schema.safeParse(given);
-  if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    return given === undefined || !issue
-      ? refuse('required')
-      : {ok: false, problem: problemFromIssue(issue)};
-  }
-  const isPhone = typeof parsed.data === 'string' && kindOfField(schema) === 'phone';
-  return isPhone ? parsePhone(String(parsed.data), branch.country) : accept(parsed.data);
+function parseBy(schema: z.ZodType, value: unknown): Parsed<unknown> {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return accept(parsed.data);
+  const [issue] = parsed.error.issues;
+  return value === undefined || !issue
+    ? refuse('required')
+    : {ok: false, problem: problemFromIssue(issue)};
 }
+
+/** Most fields of most changes are blank, so what a blank gives is worked out only once. */
+function parserOf(schema: z.ZodType) {
+  const isPhone = kindOfField(schema) === 'phone';
+  let blank: Parsed<unknown> | undefined;
+  return (value: unknown, {country}: Branch): Parsed<unknown> => {
+    if (isBlank(value)) return (blank ??= parseBy(schema, undefined));
+    const parsed = parseBy(schema, value);
+    return isPhone && parsed.ok ? parsePhone(String(parsed.value), country) : parsed;
+  };
+}
+
+const parsersOf = memoize((entity: EntityName) =>
+  Object.entries<z.ZodType>(entityOf(entity).schema.shape).map(([field, schema]) => ({
+    field,
+    parse: parserOf(schema),
+  })),
+);
 
 /**
  * Normalises a change's fields, and lists every one that is wrong. Unknown and derived fields are
@@ -35,11 +50,10 @@ export function parsePayload(
   const problems: Problem[] = [];
   if (op === 'delete') return {payload: null, problems};
   const clean: Fields = {};
-  const shape: Record<string, z.ZodType> = entityOf(entity).schema.shape;
-  for (const [field, schema] of Object.entries(shape)) {
+  for (const {field, parse} of parsersOf(entity)) {
     const value = payload?.[field];
     if (op === 'update' && value === undefined) continue;
-    const parsed = parseField(schema, value, branch);
+    const parsed = parse(value, branch);
     if (!parsed.ok) problems.push({...parsed.problem, field});
     else if (op === 'create') {
       if (parsed.value !== undefined) clean[field] = parsed.value;

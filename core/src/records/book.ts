@@ -1,4 +1,4 @@
-import type {AnyRecord, EntityName, Records} from './record';
+import type {AnyRecord, EntityName, Fields, Records} from './record';
 import type {Entity} from './entity';
 import {Table} from './table';
 
@@ -109,7 +109,8 @@ export const writtenIn = <Name extends EntityName>(layer: Book, entity: Name) =>
 export function withFields(record: AnyRecord, fields: object): AnyRecord {
   // V8 is slow to add fields to a copy that a spread has made.
   const merged: AnyRecord = Object.assign({}, record);
-  for (const [field, value] of Object.entries(fields)) {
+  for (const field in fields) {
+    const value = (fields as Fields)[field];
     if (value !== null && value !== undefined) merged[field] = value;
     else if (field in merged) delete merged[field];
   }

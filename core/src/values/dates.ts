@@ -36,7 +36,7 @@ export function isIsoDate(text: unknown): boolean {
   if (typeof text !== 'string' || !ISO_DATE.test(text)) return false;
   const {year, month, day} = partsOf(text);
   if (year < FIRST_YEAR || year > LAST_YEAR || month < 1 || month > 12) return false;
-  return day >= 1 && day <= daysInMonth(year, month);
+  return day >= 1 && (day <= 28 || day <= daysInMonth(year, month));
 }
 
 // Zones change offset only on a quarter hour, so one slow Intl call serves the whole quarter.

@@ -1,5 +1,6 @@
 import {latenessIn} from '@field/core/lending/lateness';
 import {isProblemCode} from '@field/core/problems/texts';
+import {parsePayload} from '@field/core/protocol/payload';
 import type {Result} from '@field/core/protocol/sync';
 import type {Book} from '@field/core/records/book';
 import type {Member} from '@field/core/register/member';
@@ -16,7 +17,7 @@ import type {Note, RegisterProblem} from '@field/core/register/texts';
 import {totalsOf} from '@field/core/register/totals';
 import type {ImportTotals} from '@field/core/register/wire';
 import {dayOf} from '@field/core/values/dates';
-import {uniq} from 'es-toolkit/array/uniq';
+import {compact} from 'es-toolkit/array/compact';
 import {uniqBy} from 'es-toolkit/array/uniqBy';
 import type {Caller} from '../auth/caller';
 import {giveWay} from '../jobs/giveWay';
@@ -24,7 +25,7 @@ import {withBranchLock} from '../store/branches';
 import type {Db} from '../store/tables';
 import {applyPush} from '../sync/applyPush';
 import {judgePush} from '../sync/judgePush';
-import {type Item, readItem} from '../sync/readChanges';
+import type {Item} from '../sync/readChanges';
 import {ImportBook} from './importBook';
 
 /** Small enough that a phone's push waits only a moment for the branch's lock. */
@@ -47,9 +48,15 @@ export type Outcome = {
 };
 
 function itemOf(step: Step, first: Step, {branch, now}: ImportRun): BlamedItem {
-  const {id, unit, change, problem} = readItem(changeOf(step, first), branch, now);
-  return {id, unit, change, problem, row: step.row, column: step.column} as BlamedItem;
+  const change = changeOf(step, first);
+  const [{id, unit}, {row, column}] = [change, step];
+  const {payload, problems} = parsePayload(change, branch);
+  return problems[0]
+    ? {id, unit, row, column, problem: problems[0]}
+    : {id, unit, row, column, change: Object.assign(change, {payload, at: now})};
 }
+
+const changesIn = (items: Item[]) => compact(items.map(({change}) => change));
 
 const placesOf = (batch: Work[]) =>
   uniqBy(
@@ -76,14 +83,10 @@ const judge = (items: Item[], book: Book, {caller, branch, now}: ImportRun) =>
 /** Gives a batch's changes. One member is judged first, to load what the rules ask for all. */
 async function loadFor(batch: Work[], book: ImportBook, run: ImportRun): Promise<Item[]> {
   const places = placesOf(batch);
-  const items = [...places, ...batch.flatMap(({own}) => own)];
-  await book.loadAhead(items);
-  const productIds = uniq(batch.flatMap(({member}) => member.loans.map(({product}) => product.id)));
-  await book.readFully(() => {
-    for (const id of productIds) book.peek('loanProduct', id);
-    judge([...places, ...(batch[0]?.own ?? [])], book, run);
-  });
-  return items;
+  await book.loadAhead([places, ...batch.map(({own}) => own)].map(changesIn));
+  const [first] = batch;
+  if (first) await book.readFully(() => judge([...first.places, ...first.own], book, run));
+  return places.concat(...batch.map(({own}) => own));
 }
 
 function refusalsIn(results: Result[]): (work: Work) => RegisterProblem | undefined {
@@ -138,7 +141,7 @@ export async function judgeBatch(
     return {
       work,
       problem,
-      changes: [...uncounted, ...work.own].flatMap(({change}) => change ?? []),
+      changes: changesIn([...uncounted, ...work.own]),
     };
   });
 

@@ -1,37 +1,38 @@
-import {clientWithMemberNumber} from '@field/core/clients/client';
 import type {IndexName} from '@field/core/records/book';
-import {stemOf} from '@field/core/records/ids';
+import type {Change} from '@field/core/records/change';
+import {referencesIn} from '@field/core/records/entity';
 import type {EntityName} from '@field/core/records/record';
 import {LoadedBook} from '../store/loadedBook';
-import type {Item} from '../sync/readChanges';
 
 /** The rules run again after each load, so this book loads ahead. It only saves time. */
 export class ImportBook extends LoadedBook {
-  /** A new client's records share the stem of the client's id, so none has or names it yet. */
-  private readonly newStems = new Set<string>();
+  /** The ids of a new client's records follow from the client's, so nothing has or names them yet. */
+  private readonly newIds = new Set<string>();
 
-  async loadAhead(items: Item[]) {
-    const created = items.flatMap(({change}) => (change?.op === 'create' ? change : []));
-    const clients = created.filter(({entity}) => entity === 'client');
-    const {uniqueKey} = this.entityOf('identifier');
-    const cardKeys = created
-      .filter(({entity}) => entity === 'identifier')
-      .flatMap(({recordId: id, payload}) => uniqueKey?.({...payload, id, version: 0}) ?? []);
-    const absent = await this.readFully(() => {
-      for (const key of cardKeys) this.find('identifier', 'uniqueKey', key);
-      for (const {payload} of clients) {
-        if (payload?.memberNumber) clientWithMemberNumber(this, String(payload.memberNumber));
-      }
-      return clients.filter(({recordId}) => !this.peek('client', recordId));
-    });
-    for (const {recordId} of absent) this.newStems.add(stemOf(recordId));
+  /** A new member's unit begins with the client's creation. */
+  async loadAhead(units: Change[][]) {
+    const ofNewClients = await this.readFully(() =>
+      units.filter(([first]) => first?.entity === 'client' && !this.peek('client', first.recordId)),
+    );
+    for (const unit of ofNewClients) for (const {recordId} of unit) this.newIds.add(recordId);
+    for (const unit of units) for (const change of unit) this.askAbout(change);
+  }
+
+  /** The next `readFully` loads it. */
+  private askAbout({entity, recordId: id, payload}: Change) {
+    const rules = this.entityOf(entity);
+    this.peek(entity, id);
+    for (const named of referencesIn(rules, payload)) this.peek(named.entity, named.id);
+    const key = rules.uniqueKey?.(Object.assign({id, version: 0}, payload));
+    if (key) this.find(entity, 'uniqueKey', key);
+    if (entity === 'group') this.find(entity, 'centerId', String(payload?.centerId));
   }
 
   override peek<Name extends EntityName>(entity: Name, id: string) {
-    return this.newStems.has(stemOf(id)) ? undefined : super.peek(entity, id);
+    return this.newIds.has(id) ? undefined : super.peek(entity, id);
   }
 
   override find<Name extends EntityName>(entity: Name, index: IndexName<Name>, key: string) {
-    return this.newStems.has(stemOf(key)) ? [] : super.find(entity, index, key);
+    return this.newIds.has(key) ? [] : super.find(entity, index, key);
   }
 }

@@ -13,7 +13,7 @@ type Lookup = {entity: EntityName; column: string; known: Set<string>; wanted: S
  * noted, and `readFully` loads it and runs them again. So no rule can act on a partial picture.
  */
 export class LoadedBook extends Book {
-  private readonly lookups = new Map<string, Lookup>();
+  private readonly lookups = new Map<EntityName, Lookup[]>();
   private readonly authors = new Map<string, Author>();
   private isIncomplete = false;
 
@@ -53,18 +53,17 @@ export class LoadedBook extends Book {
   }
 
   private want(entity: EntityName, column: string, key: string) {
-    const name = recordKey(entity, column);
-    let lookup = this.lookups.get(name);
-    if (!lookup) {
-      this.lookups.set(name, (lookup = {entity, column, known: new Set(), wanted: new Set()}));
-    }
+    let ofEntity = this.lookups.get(entity);
+    if (!ofEntity) this.lookups.set(entity, (ofEntity = []));
+    let lookup = ofEntity.find(each => each.column === column);
+    if (!lookup) ofEntity.push((lookup = {entity, column, known: new Set(), wanted: new Set()}));
     if (lookup.known.has(key)) return;
     lookup.wanted.add(key);
     this.isIncomplete = true;
   }
 
   private async loadWanted() {
-    for (const {entity, column, known, wanted} of this.lookups.values()) {
+    for (const {entity, column, known, wanted} of [...this.lookups.values()].flat()) {
       for (const row of await selectRows(this.db, this.branchId, entity, column, wanted)) {
         if (super.peek(entity, row.id)) continue;
         this.put(entity, fromColumns(entity, row));
