@@ -47,8 +47,15 @@ describe('search', () => {
   });
 
   test('an index that has followed edits answers as a new one does', () => {
-    const name = fc.constantFrom('Asha Devi', 'Devi Asha', 'Ma Nu', 'Zoë Das', undefined);
-    const edits = fc.array(fc.tuple(fc.nat(6), name, fc.constantFrom('', 'de', 'zoe')));
+    const name = fc.constantFrom(
+      'Asha Devi',
+      'Devi Asha',
+      'Ma Nu',
+      'Zoë Das',
+      'zoe das',
+      undefined,
+    );
+    const edits = fc.array(fc.tuple(fc.nat(6), name, fc.constantFrom('', 'd', 'de', 'zoe')));
     const property = fc.property(edits, steps => {
       const [changing, search] = [emptyBook(), createClientSearch()];
       for (const [id, displayName, query] of steps) {
@@ -85,6 +92,11 @@ describe('search in a register', () => {
     ['devi somari', 'c0'],
     ['Somri de', 'c0'],
     ['Som', 'c0'],
+    ['r', 'c1 c2 c5'],
+    ['g', ''],
+    ['Rao g', 'c1'],
+    ['स', 'c0'],
+    ['3', 'c1 c0'],
     ['Laxmi', 'c2 c1 c4'],
     ['Lakshmi', 'c1 c2 c4'],
     ['लक्ष्मी राव', 'c1 c2'],

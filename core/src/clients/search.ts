@@ -1,21 +1,55 @@
 import type {Book} from '../records/book';
 import {foldIdentifier} from '../values/identifiers';
+import {mergeSorted} from '../values/order';
 import {parsePhone} from '../values/phones';
-import {foldForSearch} from '../values/text';
 import type {Address} from './address';
 import type {Client} from './client';
-import {type Findable, type Query, RANK, readQuery, type Terms, termsOf} from './searchTerms';
+import {
+  type Findable,
+  type Query,
+  RANK,
+  readQuery,
+  type Terms,
+  termsOf,
+  wordsOf,
+} from './searchTerms';
 
 export type ClientFilters = Partial<Pick<Client, 'centerId' | 'groupId' | 'status'>>;
 
-/** `terms` wait until a query or the warm-up needs them, so that the plain list opens at once. */
-type Entry = {client: Client; sortKey: string; terms?: Terms};
+/** `terms` wait until they are needed, so that the plain list and a first letter answer at once. */
+type Entry = {client: Client; nameWords: string; terms: Terms | undefined};
 
 const CLIENTS_PER_STEP = 100;
 
 function byName(a: Entry, b: Entry): number {
-  if (a.sortKey !== b.sortKey) return a.sortKey < b.sortKey ? -1 : 1;
-  return a.client.id < b.client.id ? -1 : 1;
+  if (a.nameWords !== b.nameWords) return a.nameWords < b.nameWords ? -1 : 1;
+  const field = a.client.displayName === b.client.displayName ? 'id' : 'displayName';
+  return a.client[field] < b.client[field] ? -1 : 1;
+}
+
+const byId = (a: Entry, b: Entry) => (a.client.id < b.client.id ? -1 : 1);
+
+/** Many clients share a name, which is folded and placed once for them all. */
+function sortedEntriesOf(clients: readonly Client[]): Entry[] {
+  const namesakes = new Map<string, [Entry, ...Entry[]]>();
+  clients.forEach(client => {
+    const others = namesakes.get(client.displayName);
+    const nameWords = others ? others[0].nameWords : wordsOf(client.displayName);
+    const entry = {client, nameWords, terms: undefined};
+    if (others) others.push(entry);
+    else namesakes.set(client.displayName, [entry]);
+  });
+  const sorted: Entry[] = [];
+  for (const entries of [...namesakes.values()].sort((a, b) => byName(a[0], b[0]))) {
+    for (const entry of entries.sort(byId)) sorted.push(entry);
+  }
+  return sorted;
+}
+
+function updatedEntries(entries: Entry[], clients: readonly Client[]): Entry[] {
+  const fresh = new Set(clients);
+  const kept = entries.filter(entry => fresh.delete(entry.client));
+  return mergeSorted(kept, sortedEntriesOf([...fresh]), byName);
 }
 
 function holdersOf(book: Book, {matchesIdentifier}: Query): Set<string> | undefined {
@@ -32,10 +66,8 @@ class ClientIndex {
 
   /** In the order of `RANK`, and then of name. */
   find(book: Book, text: string, {centerId, groupId, status}: ClientFilters = {}): Client[] {
-    const query = readQuery(text);
     this.followClients(book);
-    if (query) this.followAddresses(book);
-    const holders = query && holdersOf(book, query);
+    const rankOf = this.rankingFor(book, readQuery(text));
     const ranked = Array.from({length: RANK.none}, (): Client[] => []);
 
     for (const entry of this.entries) {
@@ -43,8 +75,8 @@ class ClientIndex {
       if (centerId && client.centerId !== centerId) continue;
       if (groupId && client.groupId !== groupId) continue;
       if (status && client.status !== status) continue;
-      const rank = query?.rankOf(entry.terms ?? this.index(entry), !!holders?.has(client.id));
-      if (rank !== RANK.none) ranked[rank ?? RANK.whole]?.push(client);
+      const rank = rankOf(entry);
+      if (rank !== RANK.none) ranked[rank]?.push(client);
     }
     const found = ([] as Client[]).concat(...ranked.slice(0, RANK.soundsBegun));
     return found.length > 0 ? found : (ranked[RANK.soundsBegun] ?? []);
@@ -61,18 +93,25 @@ class ClientIndex {
     }
   }
 
+  private rankingFor(book: Book, query?: Query): (entry: Entry) => number {
+    if (!query) return () => RANK.whole;
+    const {rankOf, rankOfName} = query;
+    if (rankOfName) return entry => rankOfName(entry.nameWords);
+    this.followAddresses(book);
+    const holders = holdersOf(book, query);
+    return entry => rankOf(entry.terms ?? this.index(entry), !!holders?.has(entry.client.id));
+  }
+
   private index(entry: Entry): Terms {
     return (entry.terms = termsOf(entry.client, this.villages.get(entry.client.id) ?? ''));
   }
 
-  /** Unchanged records keep their entries and their order, which leaves the sort almost no work. */
+  /** Unchanged records keep their entries and their order. */
   private followClients(book: Book) {
     const clients = book.all('client');
     if (clients === this.clients) return;
-    const fresh = new Set(clients);
-    const kept = this.entries.filter(entry => fresh.delete(entry.client));
-    for (const client of fresh) kept.push({client, sortKey: foldForSearch(client.displayName)});
-    [this.clients, this.entries] = [clients, kept.sort(byName)];
+    this.entries = this.clients ? updatedEntries(this.entries, clients) : sortedEntriesOf(clients);
+    this.clients = clients;
   }
 
   private followAddresses(book: Book) {

@@ -2,7 +2,7 @@ import {foldIdentifier, maskedAadhaar} from '../values/identifiers';
 import {memoize} from '../values/memoize';
 import {joinSoundKeys, soundKey} from '../values/nameSounds';
 import {phoneQueryKey} from '../values/phones';
-import {foldForSearch, REMEMBERED_NAMES} from '../values/text';
+import {foldForSearch} from '../values/text';
 import {memberNumberKey} from './client';
 
 /** Why someone is found, the best reason first. `soundsBegun` counts only if nobody else is. */
@@ -24,42 +24,48 @@ export type Findable = {
   phone?: string;
 };
 
-/** In words and sounds a space stands on both sides of each; `letters` has no spaces. */
-type Words = {words: string; letters: string; sounds: string};
-
-/** The name's words, and those of the details: the relative's name and the villages. */
-export type Terms = Words & {
-  detailWords: string;
-  /** The name and the details together, to rule most people out at one look. */
-  anyText: string;
-  anySound: string;
+/** In words and sounds a space stands on both sides of each. Details are the relative and villages. */
+export type Terms = {
+  nameWords: string;
+  /** The name without its spaces, and from `detailsAt` the words of the details. */
+  text: string;
+  detailsAt: number;
+  /** The sounds of the name, and from `detailSoundsAt` those of the details. */
+  sounds: string;
+  detailSoundsAt: number;
   member: string;
   phone: string;
 };
 
 const SHORTEST_NUMBER = 3;
 const SHORTEST_BEGUN_SOUND = 2;
+/** Enough for a branch's villages and its commonest full names. */
+const REMEMBERED_TEXTS = 2000;
 
-const wordsOf = memoize((text: string): Words => {
-  const words = foldForSearch(text).split(' ');
-  const keys = words.map(soundKey);
+export const wordsOf = (text: string) => ` ${foldForSearch(text)} `;
+
+const formsOf = memoize((text: string) => {
+  const words = wordsOf(text);
+  const keys = words.trim().split(' ').map(soundKey);
   const pairs = keys.slice(1).map((key, index) => joinSoundKeys(keys[index] ?? '', key));
-  return {
-    words: ` ${words.join(' ')} `,
-    letters: words.join(''),
-    sounds: ` ${keys.concat(pairs).join(' ')} `,
-  };
-}, REMEMBERED_NAMES);
+  return {words, letters: words.replaceAll(' ', ''), sounds: ` ${keys.concat(pairs).join(' ')} `};
+}, REMEMBERED_TEXTS);
 
 export function termsOf(person: Findable, villages: string): Terms {
   const {displayName, relativeName = '', memberNumber, phone = ''} = person;
-  const [name, relative, places] = [wordsOf(displayName), wordsOf(relativeName), wordsOf(villages)];
-  const member = memberNumber ? memberNumberKey(memberNumber) : '';
-  const detailWords = [relative.words, places.words].join('');
-  const anyText = [name.letters, detailWords].join('');
-  const anySound = [name.sounds, relative.sounds, places.sounds].join('');
-  const {words, letters, sounds} = name;
-  return {words, letters, sounds, detailWords, anyText, anySound, member, phone};
+  const name = formsOf(displayName);
+  const relative = formsOf(relativeName);
+  const places = formsOf(villages);
+  // `join` makes one flat text, where `+` would keep its parts in memory.
+  return {
+    nameWords: name.words,
+    text: [name.letters, relative.words, places.words].join(''),
+    detailsAt: name.letters.length,
+    sounds: [name.sounds, relative.sounds, places.sounds].join(''),
+    detailSoundsAt: name.sounds.length,
+    member: memberNumber ? memberNumberKey(memberNumber) : '',
+    phone,
+  };
 }
 
 function needlesOf(word: string) {
@@ -69,16 +75,22 @@ function needlesOf(word: string) {
   return {word, begun: ` ${word}`, whole: ` ${word} `, sound, soundBegun};
 }
 
-function rankOfWord(needles: ReturnType<typeof needlesOf>, terms: Terms): number {
-  const isInText = terms.anyText.includes(needles.word);
-  if (isInText && terms.letters.includes(needles.word)) {
-    if (!terms.words.includes(needles.begun)) return RANK.inside;
-    return terms.words.includes(needles.whole) ? RANK.whole : RANK.begun;
-  }
-  const isInDetails = isInText && terms.detailWords.includes(needles.begun);
-  if (!terms.anySound.includes(needles.soundBegun)) return isInDetails ? RANK.byDetails : RANK.none;
-  if (terms.sounds.includes(needles.sound)) return RANK.soundsAlike;
-  return isInDetails || terms.anySound.includes(needles.sound) ? RANK.byDetails : RANK.soundsBegun;
+type Needles = ReturnType<typeof needlesOf>;
+
+/** For a name that is known to hold the word. */
+function rankInName({begun, whole}: Needles, nameWords: string): number {
+  if (!nameWords.includes(begun)) return RANK.inside;
+  return nameWords.includes(whole) ? RANK.whole : RANK.begun;
+}
+
+function rankOfWord(needles: Needles, terms: Terms): number {
+  const wordAt = terms.text.indexOf(needles.word);
+  if (wordAt >= 0 && wordAt < terms.detailsAt) return rankInName(needles, terms.nameWords);
+  const byText = wordAt >= 0 && terms.text.includes(needles.begun) ? RANK.byDetails : RANK.none;
+  if (!terms.sounds.includes(needles.soundBegun)) return byText;
+  const soundAt = terms.sounds.indexOf(needles.sound);
+  if (soundAt < 0) return Math.min(byText, RANK.soundsBegun);
+  return soundAt < terms.detailSoundsAt ? RANK.soundsAlike : RANK.byDetails;
 }
 
 function identifierTest(text: string): ((card: {value: string}) => boolean) | undefined {
@@ -96,17 +108,28 @@ export type Query = {
   /** Absent where the query cannot be part of an identifier. */
   matchesIdentifier?: (card: {value: string}) => boolean;
   rankOf(terms: Terms, hasIdentifier: boolean): number;
+  /** Present where the name's words alone decide. */
+  rankOfName?(nameWords: string): number;
 };
+
+/** One letter says too little of how a name sounds, or of which village is meant. */
+function queryOfLetter(letter: string): Query {
+  const needles = needlesOf(letter);
+  const rankOfName = (nameWords: string) =>
+    nameWords.includes(letter) ? rankInName(needles, nameWords) : RANK.none;
+  return {rankOfName, rankOf: terms => rankOfName(terms.nameWords)};
+}
 
 /** Gives nothing for a query with no letter or digit, which everyone matches. */
 export function readQuery(text: string): Query | undefined {
   const folded = foldForSearch(text);
   if (!folded) return undefined;
+  const hasDigit = /\d/.test(folded);
+  if (folded.length === 1 && !hasDigit) return queryOfLetter(folded);
   const words = folded.split(' ');
   // The longest word rules out the most.
   const needles = [...new Set(words)].sort((a, b) => b.length - a.length).map(needlesOf);
   const asOneWord = words.length > 1 && ` ${words.map(soundKey).reduce(joinSoundKeys)} `;
-  const hasDigit = /\d/.test(folded);
   const member = memberNumberKey(text);
   const digits = phoneQueryKey(text);
   return {

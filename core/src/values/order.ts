@@ -12,3 +12,14 @@ export const compareText = (a: string, b: string) => Number(a > b) - Number(a < 
 export const compareNames = (a: string, b: string) => compareText(nameSortKey(a), nameSortKey(b));
 
 export const byName = (a: {name: string}, b: {name: string}) => compareNames(a.name, b.name);
+
+/** Two sorted lists as one. Hermes would sort their concatenation from scratch. */
+export function mergeSorted<Item>(a: Item[], b: Item[], compare: (a: Item, b: Item) => number) {
+  const merged: Item[] = [];
+  let next = 0;
+  for (const item of b) {
+    while (next < a.length && compare(a[next] as Item, item) <= 0) merged.push(a[next++] as Item);
+    merged.push(item);
+  }
+  return merged.concat(a.slice(next));
+}

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit/math/range';
 import fc from 'fast-check';
 import {cleanParagraphs, cleanText, foldDigits, foldForSearch, hasLetter, initialsOf} from './text';
 
@@ -73,6 +74,13 @@ describe('foldForSearch', () => {
 
   it('keeps names apart that differ in a vowel sign', () => {
     expect(foldForSearch('रीना')).not.toBe(foldForSearch('राना'));
+  });
+
+  it('folds ASCII and Devanagari alone as it does beside another script', () => {
+    for (const code of [...range(0x20, 0x7f), ...range(0x900, 0x980)]) {
+      const text = `K${String.fromCharCode(code)}1`;
+      expect(`${foldForSearch(text)} e`).toBe(foldForSearch(`${text} é`));
+    }
   });
 
   it('is idempotent, and the same for raw and stored text', () => {

@@ -4,7 +4,10 @@ export const REMEMBERED_NAMES = 20_000;
 
 const NON_ASCII = /[^ -~]/;
 const NOT_CLEAN_ASCII = /[^ -~]|^ | $| {2}/;
-const NOT_PLAIN_WORDS = /[^A-Za-z0-9 ]|^ | $| {2}/;
+// The Devanagari here is all that has no nukta, and so is folded as it stands.
+// eslint-disable-next-line no-misleading-character-class -- the marks are meant one by one
+const NOT_PLAIN_WORDS =
+  /[^A-Za-z0-9 \u0900-\u0928\u092a-\u0930\u0932\u0933\u0935-\u093b\u093d-\u094d]|^ | $| {2}/;
 const DIGIT = /\p{Nd}/u;
 const DIGITS = /\p{Nd}/gu;
 const LETTER = /\p{L}/u;
@@ -78,22 +81,24 @@ const SWAPPED_LETTERS = new RegExp(`[${Object.keys(PLAINER_LETTERS).join('')}]`,
 const OPTIONAL_MARKS = /[\u0300-\u036f\u064b-\u0655]|\u093c|[\u0640'`‘’ʼ]/g;
 const WORD_BREAKS = /[^\p{L}\p{M}\p{N}]+/gu;
 
+const asWords = (text: string) => text.replace(OPTIONAL_MARKS, '').replace(WORD_BREAKS, ' ').trim();
+
 // Names repeat across a branch, so each word is folded once.
 const foldWord = memoize(
   (word: string) =>
-    plainText(word)
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(OPTIONAL_MARKS, '')
-      .replace(SWAPPED_LETTERS, letter => PLAINER_LETTERS[letter] ?? letter)
-      .replace(WORD_BREAKS, ' ')
-      .trim(),
+    asWords(
+      plainText(word)
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(SWAPPED_LETTERS, letter => PLAINER_LETTERS[letter] ?? letter),
+    ),
   REMEMBERED_NAMES,
 );
 
 /** Lower-case words, one space apart, without accents or punctuation. */
 export function foldForSearch(text: string): string {
   if (!NOT_PLAIN_WORDS.test(text)) return text.toLowerCase();
+  if (!NON_ASCII.test(text)) return asWords(text.toLowerCase());
   return text.split(' ').map(foldWord).filter(Boolean).join(' ');
 }
 
