@@ -1,9 +1,3 @@
-import {execFileSync, spawnSync} from 'node:child_process';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {dirname, join} from 'node:path';
-import {transformSync} from '@babel/core';
-import {build, type Plugin} from 'esbuild';
 import {DAY_MS} from '@field/core/values/dates';
 import {syncTransport} from '@field/offline/http/syncTransport';
 import {openFieldPhone} from '@field/offline/testing/fieldPhone';
@@ -12,66 +6,11 @@ import {startSession} from '@field/server/auth/sessions';
 import {addSampleBranch} from '@field/server/sample/sampleBranch';
 import {startFakeServer} from '@field/server/testing/fakeServer';
 import {type Answers, intlThrough, recordingInto, transportThrough} from './recording';
+import {bundle, canRunHermes, runOnHermes} from './vm';
 
 const NOW = Date.UTC(2027, 0, 6, 5);
-const SYSTEM = {linux: 'linux64', darwin: 'osx', win32: 'win64'}[process.platform];
-const VM = join(dirname(require.resolve('hermes-engine-cli/package.json')), `${SYSTEM}-bin/hermes`);
-const canRun = spawnSync(VM, ['--version']).status === 0;
-
-/** A fifth of the bundle, and never used. */
-const withoutZodLocales: Plugin = {
-  name: 'without-zod-locales',
-  setup: ({onLoad}) => onLoad({filter: /zod.v4.locales.index/}, () => ({contents: ''})),
-};
-
-async function bundle() {
-  const {outputFiles} = await build({
-    stdin: {
-      contents: "export * from './fieldDay'; export * from './recording';",
-      resolveDir: __dirname,
-    },
-    bundle: true,
-    write: false,
-    globalName: 'program',
-    target: 'es2020',
-    plugins: [withoutZodLocales],
-  });
-  return outputFiles[0].text;
-}
-
-/** This VM is older than a phone's. It lacks this syntax, and the method `at`. */
-const LOWERED = [
-  ...[
-    'classes',
-    'block-scoping',
-    'arrow-functions',
-    'async-generator-functions',
-    'async-to-generator',
-  ],
-  ...['unicode-property-regex', 'named-capturing-groups-regex'],
-];
-
-const AT = `for (var type of [Array, String])
-  Object.defineProperty(type.prototype, 'at', {
-    value: function (index) { return this[index < 0 ? this.length + index : index]; },
-  });`;
-
-function runOnHermes(source: string, script: string) {
-  const plugins = LOWERED.map(name => `@babel/plugin-transform-${name}`);
-  const {code} = transformSync(source, {
-    plugins,
-    configFile: false,
-    compact: false,
-    sourceType: 'script',
-  });
-  const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
-  try {
-    writeFileSync(join(folder, 'day.js'), [AT, code, script].join('\n'));
-    return execFileSync(VM, ['-w', 'day.js'], {cwd: folder, encoding: 'utf8'});
-  } finally {
-    rmSync(folder, {recursive: true});
-  }
-}
+const ENTRY = "export * from './fieldDay'; export * from './recording';";
+const canRun = canRunHermes();
 
 async function runOnNode(source: string) {
   const server = await startFakeServer({now: () => NOW});
@@ -109,7 +48,10 @@ if (!canRun) console.warn(`Skipped: Hermes does not run on ${process.platform} $
 (canRun ? test : test.skip)(
   'a sync, a sheet and the parsers give on Hermes what they give on Node',
   async () => {
-    const source = await bundle();
+    const source = await bundle({
+      stdin: {contents: ENTRY, resolveDir: __dirname},
+      globalName: 'program',
+    });
     const {answers, owner, result} = await runOnNode(source);
     expect(result).toMatchObject({
       onboarded: {ok: true},
@@ -122,15 +64,14 @@ if (!canRun) console.warn(`Skipped: Hermes does not run on ${process.platform} $
     expect(Object.keys(answers).join()).not.toContain('narrowSymbol');
     expect(result.values.money.slice(0, 2)).toEqual(['₹1,20,000.50', '৳1,20,000.50']);
 
-    const printed = runOnHermes(
-      source,
-      `var ask = program.replaying(${JSON.stringify(answers)});
+    const printed = runOnHermes(source, {
+      after: `var ask = program.replaying(${JSON.stringify(answers)});
     globalThis.Intl = program.intlThrough(ask);
     program
       .fieldDay(program.transportThrough(ask), ${JSON.stringify(owner)}, ${NOW})
       .catch(error => ({error: error.stack}))
       .then(result => print(encodeURIComponent(JSON.stringify(result))));`,
-    );
+    });
     const onHermes = JSON.parse(decodeURIComponent(printed));
     expect(onHermes.error).toBeUndefined();
     expect(onHermes).toEqual(result);
