@@ -5,7 +5,6 @@ export const REMEMBERED_NAMES = 20_000;
 const NON_ASCII = /[^ -~]/;
 const NOT_CLEAN_ASCII = /[^ -~]|^ | $| {2}/;
 // The Devanagari here is all that has no nukta, and so is folded as it stands.
-// eslint-disable-next-line no-misleading-character-class -- the marks are meant one by one
 const NOT_PLAIN_WORDS =
   /[^A-Za-z0-9 \u0900-\u0928\u092a-\u0930\u0932\u0933\u0935-\u093b\u093d-\u094d]|^ | $| {2}/;
 const DIGIT = /\p{Nd}/u;
