@@ -1,5 +1,3 @@
-const presets = [['@babel/preset-env', {targets: {node: 'current'}}], '@babel/preset-typescript'];
-
 module.exports = {
   // A generous ceiling that only catches a hang: speed is measured in bench/.
   testTimeout: 180_000,
@@ -8,7 +6,19 @@ module.exports = {
       displayName: 'node',
       roots: ['core', 'offline', 'server', 'tests'].map(folder => `<rootDir>/${folder}`),
       testMatch: ['**/*.test.ts'],
-      transform: {'\\.ts$': ['babel-jest', {presets, babelrc: false, configFile: false}]},
+      transform: {'\\.ts$': '<rootDir>/tests/support/transform.js'},
+      // In Jest's sandbox each use of a global is a slow call into Node.
+      sandboxInjectedGlobals: [
+        'Array',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Set',
+        'String',
+        'Symbol',
+      ],
     },
     '<rootDir>/app',
     ...require('./tests/phone/tree/projects'),

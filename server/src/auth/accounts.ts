@@ -70,9 +70,17 @@ const officerIdOf = (branchId: string, username: string) =>
 
 /** Adds an officer with her account, and returns her id. */
 export async function addOfficer(db: Db, officer: NewOfficer, now: number): Promise<string> {
+  return storeOfficer(db, officer, await hashPassword(officer.password), now);
+}
+
+export async function storeOfficer(
+  db: Db,
+  officer: Omit<NewOfficer, 'password'>,
+  passwordHash: string,
+  now: number,
+): Promise<string> {
   const {branchId, name, role, username, isOneTime} = officer;
   const id = officerIdOf(branchId, username);
-  const passwordHash = await hashPassword(officer.password);
   await withBranchLock(db, branchId, async (transaction, branch) => {
     const author = {changedBy: officer.addedBy ?? id, changedAt: now};
     await saveOfficer(transaction, branch, {id, name, role, active: true}, author);

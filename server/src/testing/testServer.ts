@@ -1,12 +1,16 @@
 import type {Role} from '@field/core/branch/branch';
 import {DAY_MS} from '@field/core/values/dates';
-import {addOfficer} from '../auth/accounts';
+import {storeOfficer} from '../auth/accounts';
+import {hashPassword} from '../auth/passwords';
 import {startSession} from '../auth/sessions';
 import {addBranch} from '../store/branches';
 import type {Caller} from '../auth/caller';
 import {type FakeOptions, startFakeServer} from './fakeServer';
 
 export const TEST_PASSWORD = 'a test password';
+
+/** Made once, since hashing is slow by design. */
+let passwordHash: string | undefined;
 
 /** Wednesday 10 March 2027, 10:00 in the test branch. */
 export const TEST_START = Date.UTC(2027, 2, 10, 4, 30);
@@ -27,7 +31,8 @@ export async function startTestServer(options: Omit<FakeOptions, 'now'> = {}) {
 
   async function addUser(name: string, role: Role, branchId = branch.id): Promise<TestUser> {
     const user = {branchId, name, role, username: name.toLowerCase()};
-    const id = await addOfficer(db, {...user, password: TEST_PASSWORD}, clock.now);
+    passwordHash ??= await hashPassword(TEST_PASSWORD);
+    const id = await storeOfficer(db, user, passwordHash, clock.now);
     const {sessionToken} = await startSession(db, id, clock.now, 36_500 * DAY_MS);
     return {...user, id, active: true, token: sessionToken};
   }
