@@ -275,3 +275,23 @@ test('a decision does not return onto cash that is now held for another reason',
   });
   expect(admin.store.pendingChanges).toMatchObject([{results: [{code: 'staleFigures'}]}]);
 });
+
+test('work that was refused after one restore is saved again by a later backup that holds it', async () => {
+  const {admin, officer, server} = branch;
+  const {clientId, loanAccountId: id} = idsOf('devi');
+  const terms = {clientId, productId: PRODUCT, principal: 1000, termCount: 10};
+  await officer.save(creation('loanAccount', id, terms));
+  await officer.sync();
+  const serveLaterBackup = await takeBackup(server, {now: () => server.clock.now});
+
+  await restoreBackup();
+  await admin.save(revision('loanProduct', PRODUCT, {active: false}));
+  await syncInTurn(admin, officer);
+  expect(officer.store.pendingChanges).toMatchObject([{state: 'failed'}]);
+
+  serveBackup = serveLaterBackup;
+  await restoreBackup();
+  await syncInTurn(admin, officer);
+  expect(officer.store.pendingChanges).toEqual([]);
+  expect(officer.store.book.get('loanAccount', id)).toMatchObject({...terms, version: 1});
+});

@@ -21,18 +21,21 @@ export function requeueAfterRestore(
   lackingIds: ReadonlySet<string>,
 ) {
   const isLacking = ({changes: [first]}: PendingChange) => lackingIds.has(first?.id ?? '');
+  // What was refused after one restore may be in the backup of the next, whose answer then stands.
+  const mustSend = (pending: PendingChange) =>
+    isRefused(pending)
+      ? pending.isRevived && !isLacking(pending)
+      : !pending.isPulled || isLacking(pending);
   const dependencies = new Dependencies();
-  return pendingChanges
-    .filter(pending => !isRefused(pending) && (!pending.isPulled || isLacking(pending)))
-    .map(pending => {
-      const changes = pending.changes.map(change =>
-        withAfter(change, [
-          ...(change.after ?? []),
-          dependencies.latestOf(change.entity, change.recordId)?.id,
-          ...dependencies.parentsOf(change),
-        ]),
-      );
-      if (!isUnaccepted(pending)) for (const change of changes) dependencies.add(change);
-      return asQueued(withFormerValues({...pending, changes, isRevived: true}));
-    });
+  return pendingChanges.filter(mustSend).map(pending => {
+    const changes = pending.changes.map(change =>
+      withAfter(change, [
+        ...(change.after ?? []),
+        dependencies.latestOf(change.entity, change.recordId)?.id,
+        ...dependencies.parentsOf(change),
+      ]),
+    );
+    if (!isUnaccepted(pending)) for (const change of changes) dependencies.add(change);
+    return asQueued(withFormerValues({...pending, changes, isRevived: true}));
+  });
 }
