@@ -15,6 +15,10 @@ const name = fc.constantFrom(
   'toString',
   '__proto__',
   'constructor',
+  'sixteen-letters-',
+  'sixteen-letters-0',
+  'sixteen-letters-1z',
+  'sixteen-letters-😀',
 );
 const {row} = fc.letrec(tie => ({
   value: fc.oneof(
@@ -57,6 +61,11 @@ test('a text and a field name are written once, wherever they are used', () => {
   expect(json.match(/asha|clientId/g)).toEqual(['asha', 'clientId']);
 });
 
+test('ids that follow one another with one stem spell it once', () => {
+  const ids = Array.from({length: PACK_FROM_ROWS}, (_, count) => `sixteen-letters-${count}`);
+  expect(pack(ids)).toMatchObject({texts: [ids[0], ...ids.slice(1).map(id => [id.slice(16)])]});
+});
+
 const columns = {
   objects: [0, 1, 0],
   shapes: [[0, 1], [0]],
@@ -78,6 +87,7 @@ test.each([
   ['no texts', {rows: []}],
   ['no rows', {texts: []}],
   ['a text that is a list', {texts: [[]], rows: {steps: [0]}}],
+  ['the rest of an id that is no text', {texts: ['a', [1]], rows: {steps: [1]}}],
   ['a step past the texts', {texts: ['a'], rows: {steps: [1]}}],
   ['half a step', {texts: ['a', 'b'], rows: {steps: [0.5]}}],
   ['a bare value', {texts: [], rows: {steps: ['length']}}],

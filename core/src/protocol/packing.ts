@@ -1,3 +1,6 @@
+import {ID_PATTERN} from '../records/fields';
+import {stemOf} from '../records/ids';
+
 /** Says that a push's changes may be packed, and asks that a pull's records be. */
 export const PACKING_HEADER = 'x-packing';
 export const PACKING = 'columns';
@@ -16,8 +19,11 @@ type ObjectColumn = {objects: Cell[]; shapes: number[][]; fields: string[]; colu
 
 type Column = readonly unknown[] | TextColumn | ObjectColumn;
 
+/** A text, or in brackets the rest of an id that has the stem of the text before it. */
+type Text = string | [string];
+
 /** A list of JSON values: as it is, or as columns with each text written once. See docs/sync.md. */
-export type Packed = readonly unknown[] | {texts: string[]; rows: Column};
+export type Packed = readonly unknown[] | {texts: Text[]; rows: Column};
 
 export class MalformedPacking extends Error {}
 
@@ -38,6 +44,12 @@ function numberIn(numbers: Map<string, number>, key: string): number {
   let number = numbers.get(key);
   if (number === undefined) numbers.set(key, (number = numbers.size));
   return number;
+}
+
+function shortened(text: string, index: number, texts: string[]): Text {
+  const stem = stemOf(text);
+  const sharesStem = stem === stemOf(texts[index - 1] ?? '') && ID_PATTERN.test(text);
+  return sharesStem ? [text.slice(stem.length)] : text;
 }
 
 export function pack(rows: readonly unknown[]): Packed {
@@ -81,7 +93,7 @@ export function pack(rows: readonly unknown[]): Packed {
   }
 
   const column = columnOf(rows);
-  return {texts: [...texts.keys()], rows: column};
+  return {texts: [...texts.keys()].map(shortened), rows: column};
 }
 
 function malformed(): never {
@@ -90,12 +102,16 @@ function malformed(): never {
 
 const listIn = (value: unknown): unknown[] => (Array.isArray(value) ? value : malformed());
 
-function textsIn(value: unknown): string[] {
-  const list = listIn(value);
-  return list.every(isText) ? list : malformed();
-}
+const textIn = (value: unknown) => (isText(value) ? value : malformed());
 
 const valueIn = (cell: unknown) => (listIn(cell).length === 1 ? listIn(cell)[0] : malformed());
+
+function textsIn(list: unknown): string[] {
+  let text = '';
+  return listIn(list).map(
+    each => (text = isText(each) ? each : stemOf(text) + textIn(valueIn(each))),
+  );
+}
 
 /**
  * Checks all but the nesting, in time proportional to its input. Texts and field names count at each
@@ -118,9 +134,11 @@ export function unpack<Row = unknown>(packed: unknown, maxLength = Infinity): Ro
 
   function readObjects(column: Fields) {
     const columns = listIn(column.columns);
-    const fields = textsIn(column.fields).map((name, index) =>
-      reachesPrototype(name) ? malformed() : {name, values: read(columns[index]), next: 0},
-    );
+    const fields = listIn(column.fields)
+      .map(textIn)
+      .map((name, index) =>
+        reachesPrototype(name) ? malformed() : {name, values: read(columns[index]), next: 0},
+      );
     const shapes = listIn(column.shapes).map(shape =>
       listIn(shape).map(index => (typeof index === 'number' && fields[index]) || malformed()),
     );

@@ -1,6 +1,6 @@
 import {Book} from '@field/core/records/book';
 import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/protocol/sync';
-import {idSeries, type NewId, type RandomBytes} from '@field/core/records/ids';
+import {idSeriesOfLaunch, type NewId, type RandomBytes} from '@field/core/records/ids';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {sheetDrafts} from '../lending/sheets';
 import {createListeners} from '../listeners';
@@ -45,6 +45,7 @@ export class Store {
   revision = 0;
   /** Counts the times that new work was queued. */
   queuedCount = 0;
+  readonly newIds: () => NewId;
   private view: View;
   private isClosed = false;
   private readonly listeners = createListeners();
@@ -57,6 +58,7 @@ export class Store {
     readonly localTables: LocalTables,
     private readonly proofs: KeptProofs,
   ) {
+    this.newIds = idSeriesOfLaunch(options.randomBytes);
     this.view = replay(confirmed.book, queue.pendingChanges, options.owner);
   }
 
@@ -109,8 +111,6 @@ export class Store {
   }
 
   now = () => this.options.now();
-
-  newIds = (): NewId => idSeries(this.options.randomBytes);
 
   subscribe = this.listeners.subscribe;
 
