@@ -26,13 +26,13 @@ test('the promises hold through every kind of trouble', async () => {
 }, 900_000);
 
 test.each([
-  ['idempotency', /Exactly once/, 1],
-  ['after', /No silent overwrite/, 30],
-  ['unit', /Whole/, 1],
-] as const)('without %s, a promise breaks', async (sabotage, promise, firstSeed) => {
+  ['idempotency', /Exactly once/],
+  ['after', /No silent overwrite/],
+  ['unit', /Whole/],
+] as const)('without %s, a promise breaks', async (sabotage, promise) => {
   // The loss may break other promises too, and in some seeds one of those breaks first.
   let broken = '';
-  for (let seed = firstSeed; seed < firstSeed + 40 && !promise.test(broken); seed++) {
+  for (let seed = 1; seed <= 100 && !promise.test(broken); seed++) {
     await simulate(seed, 1, sabotage).catch(error => (broken = error.message));
   }
   expect(broken).toMatch(promise);
