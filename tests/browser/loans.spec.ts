@@ -164,7 +164,6 @@ test('a savings account takes deposits and withdrawals up to its balance', async
   await admin.tap('Save');
   await seeFigure(admin, 'Balance: ₹35.00');
 
-  await admin.tap('Show older');
   await expect(admin.text('-₹15.00')).toHaveCount(1);
 });
 

@@ -104,12 +104,13 @@ test('a loan keeps its terms when its product changes, and an inactive product t
 test('history that has left the phone is read online, by those who have the center', async () => {
   const {server, passDays, phoneOf} = branch;
   await holdMeeting();
+  const [sheet] = branch.officer.store.book.all('collectionSheet');
   passDays(61);
   const {book} = (await phoneOf(server.officer)).store;
   expect([...book.all('ledgerLine'), ...book.all('collectionEntry')]).toEqual([]);
 
   const ledger = `/reports/clients/${clientId}/ledger`;
-  const rows = `/reports/sheets/${book.all('collectionSheet')[0].id}/entries`;
+  const rows = `/reports/sheets/${sheet.id}/entries`;
   expect((await server.call(server.officer, 'GET', ledger)).body.lines).toContainEqual(
     expect.objectContaining({kind: 'collection', loanAmount: 100, savingsAmount: 20}),
   );

@@ -1,6 +1,6 @@
 import {statementOf} from '@field/core/lending/statement';
 import {addDaysTo} from '@field/core/values/dates';
-import {correctLine, olderLinesOf} from '@field/offline/lending/corrections';
+import {correctLine} from '@field/offline/lending/corrections';
 import {openPhone} from '../sync/rig';
 import {branchForEachTest, idsOf, saved} from './branch';
 import {pushEdits} from './pushEdits';
@@ -27,8 +27,12 @@ async function outliveHistory() {
   await branch.admin.sync();
 }
 
-const readOnline = async () =>
-  (await branch.admin.api.get(`/reports/clients/${clientId}/ledger`)).lines;
+async function readOnline() {
+  const {api, store} = branch.admin;
+  const records = await api.get(`/reports/clients/${clientId}/ledger`);
+  await store.includeOlder({records, ledgerOf: clientId});
+  return records.lines;
+}
 
 function statement({book}, lines = book.all('ledgerLine')) {
   const account = book.get('savingsAccount', savingsAccountId);
@@ -40,12 +44,7 @@ function statement({book}, lines = book.all('ledgerLine')) {
 async function correct(amount: number, savingsAmount: number) {
   const lines = await readOnline();
   const line = lines.find(each => each.savingsAmount === amount);
-  return correctLine(
-    branch.admin,
-    line,
-    {loanAmount: 0, savingsAmount, reason: 'Miscounted'},
-    lines,
-  );
+  return correctLine(branch.admin, line, {loanAmount: 0, savingsAmount, reason: 'Miscounted'});
 }
 
 describe('savings are negative on no day', () => {
@@ -89,11 +88,8 @@ describe('a statement', () => {
     await enter(move(-30));
     expect(statement(store)).toEqual(['-30: 20']);
     await pushEdits(server, server.admin, [move(7)]);
-    const older = olderLinesOf(store, await readOnline());
-    expect(statement(store, [...older, ...store.book.all('ledgerLine')])).toEqual([
-      '50: 50',
-      '-30: 20',
-    ]);
+    await readOnline();
+    expect(statement(store)).toEqual(['50: 50', '-30: 20']);
   });
 });
 

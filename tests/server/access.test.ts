@@ -105,6 +105,22 @@ const ROUTES: Record<string, [refused: object, request: Request]> = {
     OF_A_CENTER,
     ({records}) => [`/reports/sheets/${records.collectionSheet}/entries`],
   ],
+  'GET /reports/clients/{id}/visits': [
+    OF_A_CENTER,
+    ({records}) => [`/reports/clients/${records.client}/visits`],
+  ],
+  'GET /reports/centers/{id}/visits': [
+    OF_A_CENTER,
+    ({records}) => [`/reports/centers/${records.center}/visits`],
+  ],
+  'GET /reports/centers/{id}/sheets': [
+    OF_A_CENTER,
+    ({records}) => [`/reports/centers/${records.center}/sheets`],
+  ],
+  'GET /reports/centers/{id}/meetings/{date}': [
+    OF_A_CENTER,
+    ({records, today}) => [`/reports/centers/${records.center}/meetings/${today()}`],
+  ],
   'GET /reports/portfolio': [ADMIN, () => ['/reports/portfolio']],
   'GET /reports/weeks': [ADMIN, () => ['/reports/weeks']],
   'GET /reports/collections': [ADMIN, () => ['/reports/collections?from=2027-01-01&to=2027-12-01']],

@@ -83,7 +83,7 @@ export class SimulatedServer {
     pageRows: number,
   ) {
     if (kept.length > 0) await noteDelivered(this.database.db, BRANCH.id, kept);
-    const options = {pageRows, keepsProofs: true};
+    const options = {pageRows, keepsProofs: true, skipsHistory: true};
     return overTheWire(await pullChanges(this.database, callerOf(person), since, now, options));
   }
 

@@ -1,7 +1,7 @@
 import type {Book} from '../records/book';
 import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
-import type {CashEntry} from './cashEntry';
+import {type CashEntry, isCarriedOver} from './cashEntry';
 
 /** A line of an officer's cash book. A handover is its own source, and its amount is negative. */
 export type CashLine = Pick<CashEntry, 'id' | 'sourceId' | 'amount' | 'date' | 'at'> & {
@@ -13,7 +13,7 @@ export const handoversOf = (book: Book, officerId: string) =>
   book.find('cashHandover', 'officerId', officerId).sort((a, b) => b.at - a.at);
 
 export const cashLinesOf = (book: Book, officerId: string): CashLine[] => [
-  ...book.find('cashEntry', 'officerId', officerId),
+  ...book.find('cashEntry', 'officerId', officerId).filter(entry => !isCarriedOver(entry, book)),
   ...handoversOf(book, officerId).map(({id, amount, date, at}): CashLine => ({
     ...{id, date, at},
     kind: 'handover',

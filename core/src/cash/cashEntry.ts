@@ -2,15 +2,17 @@ import {z} from 'zod';
 import type {Role} from '../branch/branch';
 import {rowsCreatedBy, totalCashOf} from '../collections/rowCash';
 import {cashPartOf, paymentsCreatedBy, totalOf} from '../lending/payment';
+import type {Book} from '../records/book';
 import type {Change} from '../records/change';
 import type {Entity} from '../records/entity';
 import {amountField, dateField, fieldKinds, idField, instantField} from '../records/fields';
 import type {Stored} from '../records/fields';
+import type {IsoDate} from '../values/dates';
 import {sumAmounts} from '../values/money';
 
 const derived = z.object({
   officerId: idField,
-  kind: z.enum(['sheet', 'payment', 'correction', 'decision']),
+  kind: z.enum(['sheet', 'payment', 'correction', 'decision', 'carriedOver']),
   /** The sheet as its phone made it, the payment, the reversal or the review item. */
   sourceId: idField,
   /** What it adds to the officer's cash in hand. It may be 0 or less. */
@@ -33,6 +35,23 @@ export const cashEntry: Entity<CashEntry> = {
   parent: ({officerId}) => ({entity: 'officer', id: officerId}),
   rights: {},
 };
+
+/**
+ * The sum of an officer's entries through a day, which an administrator's phone holds in their place.
+ * It has the officer's id, and is never stored on the server.
+ */
+export const carryOver = (officerId: string, amount: number, through: IsoDate): CashEntry => ({
+  ...{id: officerId, version: 1, officerId, sourceId: officerId},
+  kind: 'carriedOver',
+  amount,
+  date: through,
+  at: 0,
+});
+
+export function isCarriedOver({kind, officerId, date}: CashEntry, book: Book): boolean {
+  const sum = book.get('cashEntry', officerId);
+  return sum?.kind === 'carriedOver' && kind !== 'carriedOver' && date <= sum.date;
+}
 
 export type Taking = Pick<CashEntry, 'kind' | 'sourceId' | 'amount' | 'uncountedAmount'>;
 

@@ -104,8 +104,9 @@ const paidIn = (item: ReviewItem, book: Book): Paid[] => [
 
 /** Nearly always one or none. It also finds cash that was held and never posted. */
 export function receiptsNumbered(recent: Book, number: string, online?: ReceiptRecords): Receipt[] {
-  const {entries = [], setAsideIds = [], lines = []} = online ?? {};
+  const {sheets = [], entries = [], setAsideIds = [], lines = []} = online ?? {};
   const book = new Book(recent);
+  for (const sheet of sheets) book.put('collectionSheet', sheet);
   for (const line of lines) book.put('ledgerLine', line);
   for (const row of entries) {
     book.put('collectionEntry', setAsideIds.includes(row.id) ? {...row, deleted: true} : row);

@@ -17,6 +17,7 @@ export type CashReport = z.output<typeof cashReportSchema>;
 
 export const receiptRecordsSchema = z.object({
   entries: z.array(recordSchemaOf('collectionEntry')).describe('The rows with this number.'),
+  sheets: z.array(recordSchemaOf('collectionSheet')).describe('The sheets of those rows.'),
   setAsideIds: z.array(idField).describe('Those of them that another sheet stands in for.'),
   lines: z.array(recordSchemaOf('ledgerLine')).describe('The ledger of each client concerned.'),
 });

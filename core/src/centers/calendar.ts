@@ -7,7 +7,13 @@ import {compareText} from '../values/order';
 import type {Center} from './center';
 import {type Holiday, holidayAmong} from './holiday';
 import type {MeetingChange} from './meetingChange';
-import {type DatedSchedule, isInCycle, isRegularDay, schedulesOf} from './meetings';
+import {
+  changeoverDaysOf,
+  type DatedSchedule,
+  isInCycle,
+  isRegularDay,
+  schedulesOf,
+} from './meetings';
 
 export type Meeting = {
   /** The day on which it takes place, or would have. */
@@ -172,19 +178,17 @@ const known = new WeakMap<Center, {sources: unknown[]; calendar: Calendar}>();
 
 /** Reads only by key, so that it serves the server's rules as well as a phone. */
 export function calendarOf(book: Book, center: Center): Calendar {
-  const schedules = schedulesOf(center);
   const holidays = book.find('holiday', 'branchId', center.branchId);
   const changes = book.find('meetingChange', 'centerId', center.id);
-  const heldChangeovers = schedules
-    .slice(1)
-    .map(({since}) => since)
-    .filter(date => book.find('collectionSheet', 'uniqueKey', sheetKey(center.id, date)).length);
+  const heldChangeovers = changeoverDaysOf(center).filter(
+    date => book.find('collectionSheet', 'uniqueKey', sheetKey(center.id, date)).length,
+  );
   const sources = [...holidays, ...changes, ...heldChangeovers];
   const kept = known.get(center);
   if (kept?.sources.length === sources.length && sources.every((s, at) => s === kept.sources[at])) {
     return kept.calendar;
   }
-  const calendar = new Calendar(schedules, holidays, changes, heldChangeovers);
+  const calendar = new Calendar(schedulesOf(center), holidays, changes, heldChangeovers);
   known.set(center, {sources, calendar});
   return calendar;
 }

@@ -39,6 +39,12 @@ export const schedulesOf = (center: Rescheduled): DatedSchedule[] => [
   {...pick(center, SCHEDULE_DAYS), since: center.scheduledSince},
 ];
 
+/** The days on which a schedule was changed. Whether a meeting took place on one goes by its sheet. */
+export const changeoverDaysOf = (center: Rescheduled): IsoDate[] =>
+  schedulesOf(center)
+    .slice(1)
+    .map(({since}) => since);
+
 /** Two meetings that start closer together than this cannot both be attended. */
 const SHORTEST_MEETING_MINUTES = 30;
 

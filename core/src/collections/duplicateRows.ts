@@ -4,7 +4,7 @@ import type {CollectionSheet} from './collectionSheet';
 import type {Context} from '../records/entity';
 import {holdForReview} from '../review/reviewItem';
 import {markCashInReview} from '../review/cashInReview';
-import {cashOf, rowsCreatedBy, rowsOfPayer, sumCash} from './rowCash';
+import {cashOf, lacksRowsOf, rowsCreatedBy, rowsOfPayer, sumCash} from './rowCash';
 import {
   type Amendment,
   amendmentsOf,
@@ -41,12 +41,15 @@ export function compareWithFirstSheet(
   const entryId = leading.recordId;
   const id = rowAmendmentId(entryId);
   const [before, given] = [sumCash(firstRows), sumCash(rowsCreatedBy(own))];
-  if (firstRows.length === 0) {
+  // A phone that no longer holds the first sheet's rows cannot tell, and must count nothing twice.
+  const isUnknown = !context.onServer && firstRows.length === 0 && lacksRowsOf(book, sheetId);
+  if (firstRows.length === 0 && !isUnknown) {
     amendSheet(row, {id, kind: 'joined', before, given}, context);
     return false;
   }
 
   book.put('collectionEntry', {...row, deleted: true});
+  if (isUnknown) return true;
   const [premature] = further.length > 0 ? book.find('reviewItem', 'entryId', entryId) : [];
   if (premature) {
     book.forget('reviewItem', premature.id);

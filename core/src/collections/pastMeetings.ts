@@ -4,7 +4,7 @@ import type {Book} from '../records/book';
 import type {Center} from '../centers/center';
 import {compareText} from '../values/order';
 import {type CollectionSheet, sheetKey} from './collectionSheet';
-import {addDaysTo, type IsoDate} from '../values/dates';
+import {addDaysTo, type IsoDate, laterOf} from '../values/dates';
 
 /** A day of a center's calendar. A sheet on a day with no meeting has an entry too. */
 export type CalendarEntry = {
@@ -25,27 +25,39 @@ function unheld(meeting: Meeting, today: IsoDate): CalendarEntry {
 }
 
 /** Nobody could enter a sheet until the center was created, or while it was closed. */
-function expectedBefore(book: Book, center: Center, today: IsoDate): Meeting[] {
+function expectedBefore(book: Book, center: Center, today: IsoDate, from: IsoDate): Meeting[] {
   const {closed, reopenedOn, formerSchedules, scheduledSince} = center;
   const openedOn = reopenedOn ?? formerSchedules?.[0]?.since ?? scheduledSince;
-  return (closed ? [] : calendarOf(book, center).between(openedOn, addDaysTo(today, -1))).filter(
-    ({date, isOptional, change}) => change || (date > openedOn && !isOptional),
-  );
+  if (closed) return [];
+  return calendarOf(book, center)
+    .between(laterOf(openedOn, from), addDaysTo(today, -1))
+    .filter(({date, regularDay, isOptional, change}) =>
+      change ? regularDay >= from : date > openedOn && !isOptional,
+    );
 }
 
 /** A meeting is not missed if it was held on its regular day, by an officer unaware of its move. */
-function unheldBefore(book: Book, center: Center, today: IsoDate): CalendarEntry[] {
+function unheldBefore(book: Book, center: Center, today: IsoDate, from: IsoDate): CalendarEntry[] {
   const sheets = book.find('collectionSheet', 'centerId', center.id);
   const heldOn = new Set(sheets.map(sheet => sheet.meetingDate));
-  return expectedBefore(book, center, today)
+  return expectedBefore(book, center, today, from)
     .filter(({date, regularDay}) => !heldOn.has(date) && !heldOn.has(regularDay))
     .map(meeting => unheld(meeting, today));
 }
 
 const newestFirst = (a: CalendarEntry, b: CalendarEntry) => compareText(b.date, a.date);
 
-/** Newest first. Today's meeting has passed once its sheet is submitted. */
-export function recentMeetings(book: Book, center: Center, today: IsoDate, count: number) {
+/**
+ * Newest first, back to the day `from` which the book has every sheet. Today's meeting has passed
+ * once its sheet is submitted.
+ */
+export function recentMeetings(
+  book: Book,
+  center: Center,
+  today: IsoDate,
+  count: number,
+  from = '',
+) {
   const calendar = calendarOf(book, center);
   const held = book.find('collectionSheet', 'centerId', center.id).map((sheet): CalendarEntry => {
     return {
@@ -55,7 +67,9 @@ export function recentMeetings(book: Book, center: Center, today: IsoDate, count
       sheet,
     };
   });
-  return [...held, ...unheldBefore(book, center, today)].sort(newestFirst).slice(0, count);
+  return [...held.filter(({date}) => date >= from), ...unheldBefore(book, center, today, from)]
+    .sort(newestFirst)
+    .slice(0, count);
 }
 
 /** Those that have not passed, soonest first. */
@@ -74,11 +88,14 @@ const hasAccountsOn = (book: Book, centerId: string, date: IsoDate) =>
         book.find('loanAccount', 'clientId', id).some(({disbursedOn = date}) => disbursedOn < date),
     );
 
-/** The meetings that await a sheet or a reason, newest first. One with nothing to collect does not. */
-export const missedMeetings = (book: Book, centers: readonly Center[], today: IsoDate) =>
+/**
+ * The meetings that await a sheet or a reason, newest first, back to the day `from` which the book
+ * has every sheet. One with nothing to collect awaits neither.
+ */
+export const missedMeetings = (book: Book, centers: readonly Center[], today: IsoDate, from = '') =>
   centers
     .flatMap(center =>
-      unheldBefore(book, center, today)
+      unheldBefore(book, center, today, from)
         .filter(({status, date}) => status === 'missed' && hasAccountsOn(book, center.id, date))
         .map(entry => ({...entry, center})),
     )

@@ -25,3 +25,9 @@ export const rowsCreatedBy = (changes: readonly Change[] = []) =>
   changes.flatMap(({entity, recordId, payload}) =>
     entity === 'collectionEntry' ? ({...payload, id: recordId, version: 1} as CollectionEntry) : [],
   );
+
+/** Whether a phone holds a sheet without some of its rows, or not even the sheet. */
+export function lacksRowsOf(book: Book, sheetId: string): boolean {
+  const payers = new Set(book.find('collectionEntry', 'sheetId', sheetId).map(row => row.clientId));
+  return payers.size < (book.get('collectionSheet', sheetId)?.rowCount ?? Infinity);
+}

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {recordSchemaOf} from '../protocol/sync';
 import {dateField, idField} from '../records/fields';
 import {raise} from '../problems/problem';
 import {daysBetween} from '../values/dates';
@@ -57,8 +56,3 @@ export function totalsBy(totals: readonly CollectionTotal[], grouping: Grouping)
       grouping === 'date' ? daysBetween(a.key, b.key) : cashInHand(b) - cashInHand(a),
     );
 }
-
-export const clientLedgerSchema = z.object({lines: z.array(recordSchemaOf('ledgerLine'))});
-export const sheetEntriesSchema = z.object({entries: z.array(recordSchemaOf('collectionEntry'))});
-export type ClientLedger = z.output<typeof clientLedgerSchema>;
-export type SheetEntries = z.output<typeof sheetEntriesSchema>;

@@ -5,7 +5,7 @@ import {changeBodySchema, CONFLICT_CODES, SYNC_LIMITS} from '../records/change';
 import {fieldsSchema, idField} from '../records/fields';
 import type {AnyRecord, EntityName, Records} from '../records/record';
 
-/** Collection entries and ledger lines stay on a phone for this many days after they are posted. */
+/** The days for which a phone holds history: postings and, in this app, sheets and visits too. */
 export const POSTING_DAYS = 60;
 export const POSTING_ENTITIES = ['collectionEntry', 'ledgerLine'] as const;
 
@@ -73,6 +73,10 @@ export const pullRequestSchema = z.object({
     .regex(/^[\w.-]{0,2000}$/)
     .optional()
     .describe('For phones: asks for proofs, and names those lately stored, separated by dots.'),
+  history: z
+    .literal('recent')
+    .optional()
+    .describe("Leaves out old sheets and visits and, for an administrator, others' collections."),
 });
 
 export const pullReplySchema = proofsSchema.extend({
@@ -84,6 +88,10 @@ export const pullReplySchema = proofsSchema.extend({
   historyFrom: z
     .string()
     .describe('A phone drops entries and ledger lines posted before this day.'),
+  collectionsFrom: z
+    .string()
+    .optional()
+    .describe("With `history`, for an administrator: others' collections begin on this day."),
   isRecovering: z.literal(true).optional().describe('A restored server still awaits earlier work.'),
   progress: z
     .object({done: z.int(), total: z.int(), todayReady: z.boolean()})

@@ -36,7 +36,11 @@ export const syncTransport = (api: Api): Transport => ({
   push: request => push(api, request),
   pull: (since, keptIds = [], unsent = {}) =>
     api
-      .get<PackedPage>('/sync/pull', {since, kept: keptIds.join('.'), ...unsent}, PACKED)
+      .get<PackedPage>(
+        '/sync/pull',
+        {since, history: 'recent', kept: keptIds.join('.'), ...unsent},
+        PACKED,
+      )
       .then(unpackPage),
   handIn: (checkpoint, request) =>
     api.postWith(checkpoint, RECOVERY_PATHS.handIn, request, OPTIONS),

@@ -1,5 +1,4 @@
 import type {Book} from '@field/core/records/book';
-import {toRow} from '@field/core/protocol/sync';
 import type {NewId} from '@field/core/records/ids';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
 import {isNonCash} from '@field/core/lending/balances';
@@ -59,28 +58,14 @@ function correctionOf(book: Book, line: LedgerLine, right: Correction, newId: Ne
   ];
 }
 
-/**
- * Of the lines read online, those that are too old for the phone. The phone's balances do not yet
- * count a newer one that it lacks.
- */
-export const olderLinesOf = ({book, pullState}: Store, lines: readonly LedgerLine[]) =>
-  lines.filter(
-    ({id, postedOn}) => postedOn < (pullState.historyFrom ?? '') && !book.get('ledgerLine', id),
-  );
-
-/**
- * Queues a correction. It is judged with the client's lines that were read online, if any were.
- * A problem with another loan's amount has the field `otherLoans.ID`.
- */
+/** Queues a correction. A problem with another loan's amount has the field `otherLoans.ID`. */
 export async function correctLine(
   {store}: {store: Store},
   line: LedgerLine,
   right: Correction,
-  readOnline: readonly LedgerLine[] = [line],
 ): Promise<Outcome> {
   const edits = correctionOf(store.book, line, right, store.newIds());
-  const older = olderLinesOf(store, readOnline).map(each => toRow('ledgerLine', each));
-  const outcome = await store.save(edits, older);
+  const outcome = await store.save(edits);
   if (outcome.ok) return outcome;
   const problems = outcome.problems.map(problem => {
     const to = edits.find(edit => edit.recordId === problem.recordId)?.fields?.loanAccountId;

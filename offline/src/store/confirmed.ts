@@ -1,7 +1,8 @@
-import {POSTING_ENTITIES, type PullReply} from '@field/core/protocol/sync';
+import {agedOutTest, AGING_ENTITIES, type Holder} from '@field/core/protocol/recentHistory';
+import type {PullReply} from '@field/core/protocol/sync';
 import {FIRST_PROTOCOL, PROTOCOL} from '@field/core/protocol/version';
 import {z} from 'zod';
-import {ConfirmedBook, type DeferredLoad} from './confirmedBook';
+import {ConfirmedBook, type DeferredLoad, isPosting} from './confirmedBook';
 import type {Disk, Writes} from './disk';
 import {
   applySegment,
@@ -26,6 +27,7 @@ const stateSchema = z.object({
   epoch: z.string().optional(),
   cursor: z.string().optional(),
   historyFrom: z.string().optional(),
+  collectionsFrom: z.string().optional(),
   progress: z.object({done: z.number(), total: z.number(), todayReady: z.boolean()}).optional(),
   /** The protocol under which the records were pulled. */
   protocol: z.number().optional(),
@@ -67,10 +69,14 @@ export class Confirmed {
   /** Not counting postings, which are only ever added to. */
   private storedRows = 0;
 
-  private constructor(private readonly disk: Disk) {}
+  private constructor(
+    private readonly disk: Disk,
+    private readonly holder?: Holder,
+  ) {}
 
-  static async open(disk: Disk): Promise<Confirmed> {
-    const confirmed = new Confirmed(disk);
+  /** Without a holder nothing ages, which will do for a store that is only to be cleared. */
+  static async open(disk: Disk, holder?: Holder): Promise<Confirmed> {
+    const confirmed = new Confirmed(disk, holder);
     await confirmed.load();
     return confirmed;
   }
@@ -96,7 +102,7 @@ export class Confirmed {
       else this.takePostings(numberOf(key), () => parseSegment(text), mentionsIn(text));
       readable++;
     });
-    this.dropOldPostings();
+    this.dropAgedOut();
     if (!state && disk.unreadable.has(STATE_KEY)) this.adopt(this.afresh(UNKNOWN_EPOCH));
     else if (readable < this.segmentKeys.length || isFromOlderApp(this.state))
       await this.startAfresh().catch(() => this.adopt(this.afresh()));
@@ -172,13 +178,14 @@ export class Confirmed {
 
   /** Returns whether the records have changed. */
   async append(page: PullReply, now: number): Promise<boolean> {
-    const {epoch, cursor, historyFrom, progress, more} = page;
+    const {epoch, cursor, historyFrom, collectionsFrom, progress, more} = page;
     const before = this.state;
     const state: PullState = {
       ...before,
       epoch,
       cursor,
       historyFrom,
+      collectionsFrom,
       progress,
       hasMore: more,
       protocol: PROTOCOL,
@@ -198,8 +205,9 @@ export class Confirmed {
     this.take(segment, number);
     const replacement = more ? undefined : this.fresh;
     if (replacement) [this.book, this.fresh] = [replacement, undefined];
-    const isNewDay = historyFrom !== before.historyFrom;
-    if (isNewDay || replacement) this.dropOldPostings();
+    const isNewDay =
+      historyFrom !== before.historyFrom || collectionsFrom !== before.collectionsFrom;
+    if (isNewDay || replacement) this.dropAgedOut();
     return segment.length > 0 || isNewDay || replacement !== undefined;
   }
 
@@ -237,16 +245,18 @@ export class Confirmed {
     await this.disk.purge(dead);
   }
 
-  private dropOldPostings() {
-    const {book} = this;
-    const {historyFrom = ''} = this.state;
-    for (const entity of POSTING_ENTITIES) {
+  private dropAgedOut() {
+    const {book, holder} = this;
+    if (!holder) return;
+    const isAgedOut = agedOutTest(book, this.state, holder);
+    for (const entity of AGING_ENTITIES) {
       const run = () => {
-        for (const {id, postedOn} of book.all(entity)) {
-          if (postedOn < historyFrom) book.forget(entity, id);
+        for (const record of book.all(entity)) {
+          if (isAgedOut(entity, record)) book.forget(entity, record.id);
         }
       };
-      book.deferLoad({run, mayAdd: () => false});
+      if (isPosting(entity)) book.deferLoad({run, mayAdd: () => false});
+      else run();
     }
   }
 }

@@ -1,6 +1,7 @@
-import {Book} from '@field/core/records/book';
-import {fromRow, type PullReply, type PushReply, type Row} from '@field/core/protocol/sync';
 import {idSeriesOfLaunch, type NewId, type RandomBytes} from '@field/core/records/ids';
+import type {Book} from '@field/core/records/book';
+import {ledgerFromOf} from '@field/core/protocol/recentHistory';
+import type {PullReply, PushReply} from '@field/core/protocol/sync';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {sheetDrafts} from '../lending/sheets';
 import {createListeners} from '../listeners';
@@ -14,6 +15,7 @@ import {isAgreed} from './dispute';
 import type {Edit} from './edits';
 import {ensureFormat} from './format';
 import {KeptProofs} from './keptProofs';
+import {type OlderRead, withOlderRecords} from './olderRecords';
 import {prepare, type SaveProblem} from './prepare';
 import {Queue} from './queue';
 import {requeueAfterRestore} from './requeue';
@@ -46,7 +48,10 @@ export class Store {
   /** Counts the times that new work was queued. */
   queuedCount = 0;
   readonly newIds: () => NewId;
+  /** The confirmed records, with the older ones that open screens have read online. */
+  serverBook: Book;
   private view: View;
+  private readonly olderReads = new Set<OlderRead>();
   private isClosed = false;
   private readonly listeners = createListeners();
 
@@ -59,6 +64,7 @@ export class Store {
     private readonly proofs: KeptProofs,
   ) {
     this.newIds = idSeriesOfLaunch(options.randomBytes);
+    this.serverBook = confirmed.book;
     this.view = replay(confirmed.book, queue.pendingChanges, options.owner);
   }
 
@@ -66,7 +72,7 @@ export class Store {
     const disk = await Disk.open(options.storage);
     await ensureFormat(disk);
     const parts = await Promise.all([
-      Confirmed.open(disk),
+      Confirmed.open(disk, options.owner),
       Queue.open(disk),
       LocalTables.open(disk),
       KeptProofs.open(disk),
@@ -121,20 +127,16 @@ export class Store {
 
   /**
    * Saves one user action atomically: edits, which are queued as a unit, and local table writes. Take the
-   * ids of new records from `newId`. A failed write is the problem `saveFailed`. The edits are also
-   * judged with `olderHistory`, which was read online and is not kept.
+   * ids of new records from `newId`. A failed write is the problem `saveFailed`.
    */
-  save(
-    plan: readonly StoreWrite[] | ((newId: NewId) => readonly StoreWrite[]),
-    olderHistory: readonly Row[] = [],
-  ): Promise<Outcome> {
+  save(plan: readonly StoreWrite[] | ((newId: NewId) => readonly StoreWrite[])): Promise<Outcome> {
     return this.attempt(async () => {
       const newId = this.newIds();
       const parts = typeof plan === 'function' ? plan(newId) : plan;
       const edits = parts.filter(part => 'op' in part);
       const localWrites = parts.filter(part => 'table' in part);
       if (!this.localTables.canTake(localWrites)) return refused({code: 'alreadySaved'});
-      const prepared = this.prepare(edits, newId, olderHistory);
+      const prepared = this.prepare(edits, newId);
       if (prepared.problems) return refused(...prepared.problems);
       const pending = prepared.pending && {...prepared.pending, seq: this.queue.nextSeq};
       await this.queue.write(pending ? [pending] : [], [], this.localTables.encode(localWrites));
@@ -208,6 +210,19 @@ export class Store {
     });
   }
 
+  /** Puts records that are too old for the phone in `book`, until `excludeOlder`. None is stored. */
+  includeOlder = (read: OlderRead) =>
+    this.inTurn(async () => {
+      this.olderReads.add(read);
+      this.refreshView();
+    });
+
+  excludeOlder = (read: OlderRead) =>
+    this.inTurn(async () => {
+      this.olderReads.delete(read);
+      this.refreshView();
+    });
+
   compact(): Promise<void> {
     return this.inTurn(() => this.confirmed.compact());
   }
@@ -257,11 +272,12 @@ export class Store {
     return this.inTurn(async () => void (this.isClosed = true)).catch(() => {});
   }
 
-  private prepare(edits: readonly Edit[], newId: NewId, olderHistory: readonly Row[] = []) {
-    const {owner} = this;
-    const view = {...this.view, book: new Book(this.book)};
-    for (const row of olderHistory) view.book.put(row.entity, fromRow(row));
-    const historyFrom = olderHistory.length > 0 ? '' : this.pullState.historyFrom;
+  private prepare(edits: readonly Edit[], newId: NewId) {
+    const {owner, view} = this;
+    const hasWholeLedger = [...this.olderReads].some(
+      ({ledgerOf}) => ledgerOf && edits.every(({fields}) => fields?.clientId === ledgerOf),
+    );
+    const historyFrom = hasWholeLedger ? '' : ledgerFromOf(this.pullState);
     const hasOldVersions = this.pullState.hasOldVersions ?? false;
     const openSheets = this.localTables.all(sheetDrafts);
     const at = this.now();
@@ -295,7 +311,13 @@ export class Store {
   }
 
   private refreshView() {
-    this.view = replay(this.confirmed.book, this.pendingChanges, this.owner);
+    this.serverBook = withOlderRecords(
+      this.confirmed.book,
+      this.olderReads,
+      this.pullState,
+      this.owner,
+    );
+    this.view = replay(this.serverBook, this.pendingChanges, this.owner);
     this.revision++;
   }
 

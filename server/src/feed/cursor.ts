@@ -9,7 +9,13 @@ export type Position = {isStarted: boolean; seq: number};
 /** A scope too large for one page is sent bundle by bundle, and then counts as read up to `seq`. */
 export type PartlySent = {scope: number; seq: number; afterBundle: string};
 
-export type Cursor = {epoch: string; positions: Map<number, Position>; partial?: PartlySent};
+export type Cursor = {
+  epoch: string;
+  positions: Map<number, Position>;
+  partial?: PartlySent;
+  /** It has moved past history that was not sent. */
+  skipsHistory?: boolean;
+};
 
 export class BadCursor extends Error {
   constructor() {
@@ -19,6 +25,7 @@ export class BadCursor extends Error {
 
 const MAX_SCOPES = 20_000;
 const RADIX = 36;
+const SKIPS_HISTORY = 'r';
 
 const written = (value: number) => value.toString(RADIX);
 
@@ -40,7 +47,7 @@ function rangesOf(numbers: number[]): string[] {
 }
 
 /** Scopes at the same position share a part, so a cursor stays short: `epoch~s1f.0-4.9`. */
-export function encodeCursor({epoch, positions, partial}: Cursor): string {
+export function encodeCursor({epoch, positions, partial, skipsHistory}: Cursor): string {
   const groups = groupBy(
     positions,
     ([, {isStarted, seq}]) => (isStarted ? 's' : 'u') + written(seq),
@@ -50,13 +57,15 @@ export function encodeCursor({epoch, positions, partial}: Cursor): string {
   );
   if (partial)
     parts.push(`p${written(partial.seq)}.${written(partial.scope)}.${partial.afterBundle}`);
+  if (skipsHistory) parts.push(SKIPS_HISTORY);
   return [epoch, ...parts].join('~');
 }
 
 export function decodeCursor(text: string): Cursor {
   const [epoch = '', ...parts] = text.split('~');
-  if (parts.length === 0) throw new BadCursor();
   const cursor: Cursor = {epoch, positions: new Map()};
+  if (parts.at(-1) === SKIPS_HISTORY) cursor.skipsHistory = Boolean(parts.pop());
+  if (parts.length === 0) throw new BadCursor();
   let count = 0;
   for (const part of parts) {
     const [head = '', ...rest] = part.split('.');

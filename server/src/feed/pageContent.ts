@@ -10,6 +10,7 @@ import {selectRecords, selectRows} from '../store/records';
 import type {AssignmentRow, Db, FeedRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {wasVisible} from '../auth/reach';
+import type {RecentHistory} from './recentHistory';
 import {centerIdOf, movableBundle} from './scopes';
 
 export type Reader = {
@@ -18,6 +19,7 @@ export type Reader = {
   assignments: AssignmentRow[];
   isVisible(scope: string): boolean;
   historyFrom: string;
+  recent?: RecentHistory;
 };
 
 export type Entry = Omit<FeedRow, 'branchId' | 'postedOn'>;
@@ -32,15 +34,19 @@ const byBundle = (a: Entry, b: Entry) =>
       ? -1
       : 1;
 
-const feedOf = ({db, caller, historyFrom}: Reader) =>
-  db
+function feedOf({db, caller, historyFrom, recent}: Reader) {
+  const feed = db
     .selectFrom('feed')
     .select(['scope', 'bundle', 'entity', 'id', 'firstSeq', 'seq', 'gone'])
     .where('branchId', '=', caller.branchId)
     .where(eb => eb.or([eb('postedOn', 'is', null), eb('postedOn', '>=', historyFrom)]));
+  return recent ? feed.where(recent.condition) : feed;
+}
 
 export async function entriesAfter(reader: Reader, scope: string, seq: number): Promise<Entry[]> {
-  const entries = await feedOf(reader).where('scope', '=', scope).where('seq', '>', seq).execute();
+  // A center that is taken away also takes the few old sheets that the phone has kept.
+  const feed = feedOf(reader.isVisible(scope) ? reader : {...reader, recent: undefined});
+  const entries = await feed.where('scope', '=', scope).where('seq', '>', seq).execute();
   return entries.sort(byBundle);
 }
 

@@ -9,6 +9,7 @@ import type {BranchRow, Db, ScopeRow} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {BadCursor, type Cursor, decodeCursor, encodeCursor} from './cursor';
 import {contentOf, entriesAfter, type Entry, type Reader} from './pageContent';
+import {RecentHistory} from './recentHistory';
 import {assignmentsOf, roleChangedSeqOf} from '../auth/reach';
 import {BRANCH_SCOPE, centerIdOf, centerScope, officerScope} from './scopes';
 
@@ -32,17 +33,19 @@ async function urgencyOf({db, caller}: Reader, unstarted: ScopeRow[], today: Iso
   return ({id}: ScopeRow) => waits.get(id) ?? (centerIdOf(id) ? -1 : -2);
 }
 
-/** What was pulled under another role is too much or too little, so its cursor is refused. */
+/** A cursor is refused if its pulls brought too much or too little: for another role, or less history. */
 function startingCursor(
   since: string | undefined,
   {epoch, seq}: BranchRow,
   roleSeq: number,
+  skipsHistory: boolean,
 ): Cursor {
   const given = since ? decodeCursor(since) : undefined;
-  if (given?.epoch !== epoch) return {epoch, positions: new Map()};
+  if (given?.epoch !== epoch) return {epoch, positions: new Map(), skipsHistory};
   const latest = Math.max(0, ...[...given.positions.values()].map(position => position.seq));
-  if (latest > seq || latest < roleSeq) throw new BadCursor();
-  return given;
+  if (latest > seq || latest < roleSeq || (given.skipsHistory && !skipsHistory))
+    throw new BadCursor();
+  return {...given, skipsHistory};
 }
 
 /** What the phone lacks of a scope. Of one that is no longer the caller's, it is everything. */
@@ -109,7 +112,7 @@ export const pullChanges = (
   caller: Caller,
   since: string | undefined,
   now: number,
-  {pageRows = PAGE_ROWS, keepsProofs = false} = {},
+  {pageRows = PAGE_ROWS, keepsProofs = false, skipsHistory = false} = {},
 ): Promise<PullReply> =>
   database.snapshot(async db => {
     const {branchId} = caller;
@@ -118,10 +121,11 @@ export const pullChanges = (
       .selectAll()
       .where('id', '=', branchId)
       .executeTakeFirstOrThrow();
-    const cursor = startingCursor(since, branch, await roleChangedSeqOf(db, caller));
+    const cursor = startingCursor(since, branch, await roleChangedSeqOf(db, caller), skipsHistory);
     const {positions} = cursor;
     const today = dayOf(now, branch.timeZone);
     const reader = await readerFor(db, caller, today);
+    if (skipsHistory) reader.recent = new RecentHistory(db, caller, today, branch.timeZone);
     const scopes = await db
       .selectFrom('scope')
       .selectAll()
@@ -157,6 +161,11 @@ export const pullChanges = (
 
     const centers = visible.filter(({id}) => centerIdOf(id));
     const content = await contentOf(reader, page);
+    const caughtUp = behind.flatMap(scope =>
+      reader.isVisible(scope.id) && !isBehind(scope) ? scope.id : [],
+    );
+    await reader.recent?.addStandIns(content.records, caughtUp);
+    const {collectionsFrom} = reader.recent ?? {};
     return {
       ...content,
       ...(keepsProofs && (await proofsWith(db, branch, caller, content.records, now))),
@@ -164,6 +173,7 @@ export const pullChanges = (
       more: scopes.some(isBehind),
       epoch: branch.epoch,
       historyFrom: reader.historyFrom,
+      ...(collectionsFrom && {collectionsFrom}),
       progress: {
         done: centers.length - centers.filter(isUnstarted).length,
         total: centers.length,

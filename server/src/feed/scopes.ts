@@ -6,6 +6,7 @@ export const centerScope = (centerId: string) => `center:${centerId}`;
 export const officerScope = (officerId: string) => `officer:${officerId}`;
 
 export const centerIdOf = (scope: string) => /^center:(.*)/.exec(scope)?.[1];
+export const officerIdOf = (scope: string) => /^officer:(.*)/.exec(scope)?.[1];
 
 export function scopeOf({centerId, officerId}: Ownership): string {
   if (centerId) return centerScope(centerId);

@@ -51,7 +51,9 @@ async function selectReceiptRecords(
   }
   const [entries, lines] = [await numbered('collectionEntry'), await numbered('ledgerLine')];
   const clientIds = new Set([...entries, ...lines].map(row => String(row.clientId)));
+  const sheetIds = new Set(entries.map(row => String(row.sheetId)));
   return {
+    sheets: await selectRecords(db, branchId, 'collectionSheet', 'id', sheetIds),
     entries: entries.map(
       row => fromColumns('collectionEntry', {...row, deleted: 0}) as CollectionEntry,
     ),

@@ -2,6 +2,7 @@ import {cashRoutes} from './cash';
 import {documentRoutes} from './documents';
 import {historyRoutes} from './history';
 import {officerRoutes} from './officers';
+import {olderRecordRoutes} from './olderRecords';
 import {ownPasswordRoutes} from './ownPassword';
 import {phoneRoutes} from './phones';
 import {recoveryRoutes} from './recovery';
@@ -28,6 +29,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   documentRoutes,
   trackRoutes,
   registerRoutes,
+  olderRecordRoutes,
   reportRoutes,
   cashRoutes,
 ];

@@ -72,11 +72,12 @@ export const syncRoutes: Routes = (api, services) => {
       },
       serializerCompiler,
     },
-    async ({caller, bearer, headers, log, query: {since, kept, ...unsent}}) => {
+    async ({caller, bearer, headers, log, query: {since, kept, history, ...unsent}}) => {
       if (kept) await note(noteDelivered(database.db, caller.branchId, kept.split('.')), log);
       const isPacked = usesPacking(headers);
       const page = await pullChanges(reader, caller, since || undefined, now(), {
         keepsProofs: kept !== undefined,
+        skipsHistory: history === 'recent',
         pageRows: isPacked ? PACKED_PAGE_ROWS : PAGE_ROWS,
       }).catch(error => {
         throw error instanceof BadCursor ? new ApiError(400, 'badCursor', error.message) : error;

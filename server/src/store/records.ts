@@ -1,3 +1,4 @@
+import type {IndexName} from '@field/core/records/book';
 import type {EntityName, Records} from '@field/core/records/record';
 import {selectInChunks} from './chunks';
 import {fromColumns} from './columns';
@@ -26,7 +27,7 @@ export async function selectRecords<Name extends EntityName>(
   db: Db,
   branchId: string,
   entity: Name,
-  column: keyof Records[Name] & string,
+  column: IndexName<Name>,
   keys: Iterable<string>,
 ): Promise<Records[Name][]> {
   const rows = await selectRows(db, branchId, entity, column, keys);

@@ -2,7 +2,8 @@ import {useEffect, useState} from 'react';
 import {receiptsNumbered} from '@field/core/cash/receipt';
 import {readReceiptNumber} from '@field/core/cash/receiptNumber';
 import type {ReceiptRecords} from '@field/core/cash/reports';
-import {POSTING_DAYS} from '@field/core/protocol/sync';
+import {COLLECTION_DAYS} from '@field/core/protocol/recentHistory';
+import {useGaplessAnswer, useLedgerFrom} from '../../../components/api/olderRecords';
 import {useOnlineRead} from '../../../components/api/OnlineReads';
 import {Button} from '../../../components/Button';
 import {useBook} from '../../../components/context/storeHooks';
@@ -19,12 +20,17 @@ import {ReceiptButtons, ReceiptCard} from '../../officer/cash/ReceiptCard';
 function Found({number}: {number: string}) {
   const {t} = useTranslation();
   const stack = useStack();
-  const {data, error} = useOnlineRead<ReceiptRecords>(`/reports/receipts/${number}`);
-  const receipts = useBook(book => receiptsNumbered(book, number, data), [number, data]);
+  const read = useOnlineRead<ReceiptRecords>(`/reports/receipts/${number}`);
+  const [data, ledgerFrom, {error}] = [useGaplessAnswer(read), useLedgerFrom(), read];
+  // What an older receipt says was still owed follows from lines that only the server has.
+  const receipts = useBook(
+    book => receiptsNumbered(book, number, data).filter(({date}) => data ?? date >= ledgerFrom),
+    [number, data, ledgerFrom],
+  );
   if (receipts.length === 0) {
     if (!data && !error) return <Loading />;
     const detail = t(error ? 'receipt.find.offline' : 'receipt.find.noneDetail', {
-      days: POSTING_DAYS,
+      days: COLLECTION_DAYS,
     });
     return <EmptyState icon="receipt-text" title={t('receipt.find.none')} detail={detail} />;
   }

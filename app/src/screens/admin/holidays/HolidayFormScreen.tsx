@@ -33,8 +33,10 @@ function StoppedMeetings({id}: {id?: string}) {
   const [formats, today, store] = [useFormats(), useToday(), useStore()];
   const [shown, setShown] = useState(MEETINGS_AT_A_TIME);
   const {from, to} = holidayDaysForm(useBranch()).safeParse(useWatch()).data ?? {};
+  // Without their sheets, the phone cannot tell which older meetings were held.
+  const isRecent = from && from >= (store.pullState.historyFrom ?? '');
   const stopped = useBook(
-    book => (from && to ? meetingsStoppedBy(book, {id, from, to}) : undefined),
+    book => (isRecent && to ? meetingsStoppedBy(book, {id, from, to}) : undefined),
     [id, from, to],
   );
   if (!stopped) return null;

@@ -1,6 +1,7 @@
 import type {Client} from '@field/core/clients/client';
 import {owedBy} from '@field/core/lending/dues';
 import {activeSavingsOf} from '@field/core/lending/savings';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {maskIdentifier} from '@field/core/values/identifiers';
 import {sumAmounts} from '@field/core/values/money';
 import type {Difference} from '../../../components/records/differences';
@@ -35,6 +36,7 @@ function partsOf({id}: Client, {book, formats}: Wording, country: string) {
       family: count('familyMember'),
       documents: count('document'),
       visits: count('visit'),
+      days: POSTING_DAYS,
     }),
   };
 }

@@ -1,8 +1,7 @@
-import {Book} from '@field/core/records/book';
+import type {Book} from '@field/core/records/book';
 import type {ReviewItem} from '@field/core/review/reviewItem';
 import {cashRowsIn} from '@field/core/review/cashInReview';
 import {postedCashOf} from '@field/core/review/cashDecision';
-import type {ClientLedger, SheetEntries} from '@field/core/collections/totals';
 import {
   cashOf,
   type Payer,
@@ -13,14 +12,14 @@ import {
 import {LATE_CASH_DAYS} from '@field/core/collections/sheetPosting';
 import {bookAfterDecisions} from '@field/offline/review/preview';
 import {contextOn} from '@field/offline/store/replay';
-import {useOnlineRead} from '../../../components/api/OnlineReads';
-import {ReadState} from '../../../components/api/ReadState';
+import {AwaitingOlder, useLedgerFrom, useOlderRecords} from '../../../components/api/olderRecords';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 import {Column} from '../../../components/layout';
 import {FieldComparison} from '../../../components/records/FieldComparison';
 import {useWording} from '../../../components/records/useWording';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
+import {ledgerPathOf} from '../../officer/accounts/useWholeLedger';
 import {cashLines, cashPhrase} from '../../officer/collections/cashText';
 import {cashOptionsOf} from './cashOptions';
 import {ReviewFrame} from './ReviewFrame';
@@ -77,32 +76,38 @@ function CashCard({item, payer, book}: Props) {
 /** The phone no longer keeps the meeting's rows and lines, so they are read online. */
 function OlderCashCard({item, payer, book}: Props) {
   const {t} = useTranslation();
-  const rows = useOnlineRead<SheetEntries>(`/reports/sheets/${payer.sheetId}/entries`);
-  const ledger = useOnlineRead<ClientLedger>(`/reports/clients/${payer.clientId}/ledger`);
+  const rows = useOlderRecords(`/reports/sheets/${payer.sheetId}/entries`);
+  const ledger = useOlderRecords(ledgerPathOf(payer.clientId));
   if (!rows.data || !ledger.data) {
     return (
       <ReviewFrame
         items={[item]}
         why={t(`reviews.kind.${item.kind}`, {days: LATE_CASH_DAYS})}
         choices={[]}>
-        <ReadState<unknown> read={rows.data ? ledger : rows}>{() => null}</ReadState>
+        <AwaitingOlder read={rows.data ? ledger : rows} />
       </ReviewFrame>
     );
   }
-  const whole = new Book(book);
-  for (const row of rows.data.entries) whole.put('collectionEntry', row);
-  for (const line of ledger.data.lines) whole.put('ledgerLine', line);
-  return <CashCard item={item} payer={payer} book={whole} />;
+  return <CashCard item={item} payer={payer} book={book} />;
+}
+
+/** An item that only this phone has, for a sheet that it has yet to send, needs no history. */
+function needsOlder(item: ReviewItem, confirmed: Book, ledgerFrom: string) {
+  const [row] = rowsCreatedBy(item.work);
+  if (!row || !confirmed.get('reviewItem', item.id)) return false;
+  const sheet = confirmed.get('collectionSheet', row.sheetId);
+  if (!sheet) return true;
+  const hasRow = item.kind !== 'differingRow' && confirmed.get('collectionEntry', row.id);
+  return sheet.meetingDate < ledgerFrom && !hasRow;
 }
 
 /** One client's cash from a sheet, with the balances that each choice leaves. */
 export function HeldRowCard({item}: {item: ReviewItem}) {
   const {t} = useTranslation();
   const store = useStore();
-  const {historyFrom = ''} = store.pullState;
+  const ledgerFrom = useLedgerFrom();
   const book = useBook(() => bookAfterDecisions(store), []);
   const [payer] = cashRowsIn(item.work);
-  const sheet = book.get('collectionSheet', payer?.sheetId);
   if (!payer || !book.get('client', payer.clientId)) {
     return (
       <ReviewFrame
@@ -113,8 +118,6 @@ export function HeldRowCard({item}: {item: ReviewItem}) {
       </ReviewFrame>
     );
   }
-  const needsHistory = item.kind === 'differingRow' || !book.get('collectionEntry', payer.id);
-  const isOlder = needsHistory && sheet && sheet.meetingDate < historyFrom;
-  const Shown = isOlder ? OlderCashCard : CashCard;
+  const Shown = needsOlder(item, store.confirmedBook, ledgerFrom) ? OlderCashCard : CashCard;
   return <Shown item={item} payer={payer} book={book} />;
 }

@@ -44,9 +44,9 @@ function CashCompared({line}: {line: LedgerLine}) {
   );
 }
 
-type Props = {line: LedgerLine; readOnline?: LedgerLine[]; onClose(): void};
+type Props = {line: LedgerLine; onClose(): void};
 
-export function CorrectionDialog({line, readOnline, onClose}: Props) {
+export function CorrectionDialog({line, onClose}: Props) {
   const {t} = useTranslation();
   const [store, branch, formats] = [useStore(), useBranch(), useFormats()];
   // A sync must not move a field from under what is typed in it.
@@ -60,9 +60,7 @@ export function CorrectionDialog({line, readOnline, onClose}: Props) {
         confirmLabel={t('loans.writeOff.reverse')}
         tone="warning"
         onClose={onClose}
-        onSave={reason =>
-          correctLine({store}, line, {loanAmount: 0, savingsAmount: 0, reason}, readOnline)
-        }
+        onSave={reason => correctLine({store}, line, {loanAmount: 0, savingsAmount: 0, reason})}
       />
     );
   }
@@ -80,7 +78,7 @@ export function CorrectionDialog({line, readOnline, onClose}: Props) {
         reason: '',
       }}
       onClose={onClose}
-      onSave={right => correctLine({store}, line, right, readOnline)}>
+      onSave={right => correctLine({store}, line, right)}>
       {loan && <AmountField name="loanAmount" label={loanLabel} required />}
       {savings && (
         <AmountField name="savingsAmount" label={t('accounts.ledger.rightSavings')} required />

@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import {countedKindOf, isNonCash} from '@field/core/lending/balances';
-import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {entryIdOf} from '@field/core/lending/ledger';
-import type {LedgerLine} from '@field/core/lending/ledgerLine';
 import {type AccountSide, type StatementLine, statementOf} from '@field/core/lending/statement';
-import {ReadState} from '../../../components/api/ReadState';
-import {Button} from '../../../components/Button';
+import {daysBetween} from '@field/core/values/dates';
+import {useLedgerFrom, useOlderOnRequest} from '../../../components/api/olderRecords';
 import {Card} from '../../../components/Card';
-import {useRecord, useSyncState} from '../../../components/context/storeHooks';
-import {useFormats, useIsAdmin} from '../../../components/context/workspace';
+import {useRecord, useStoreValue, useSyncState} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
@@ -16,18 +14,25 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {CorrectionDialog} from './CorrectionDialog';
 import {lineKindText} from './loanText';
-import {useRecentLines, useWholeLedger} from './useWholeLedger';
+import {ledgerPathOf, useLines} from './useWholeLedger';
 
-type Source = {side: AccountSide['side']; readOnline?: LedgerLine[]};
+type Side = Pick<AccountSide, 'side'>;
 
-function LineRow({line, amount, balance, isReversed, side, readOnline}: StatementLine & Source) {
+/** The receipt reads an older row online, unless it was replaced or is of a colleague's center. */
+function useReceiptId(line: StatementLine['line'], isReversed: boolean) {
+  const entryId = entryIdOf(line);
+  const [row, center] = [useRecord('collectionEntry', entryId), useRecord('center', line.centerId)];
+  const isOnline = line.postedOn < useLedgerFrom() && center && !isReversed;
+  if (line.kind === 'payment') return line.id;
+  return row || isOnline ? entryId : undefined;
+}
+
+function LineRow({line, amount, balance, isReversed, side}: StatementLine & Side) {
   const {t} = useTranslation();
   const [formats, isAdmin] = [useFormats(), useIsAdmin()];
   const [isCorrecting, setCorrecting] = useState(false);
   const stack = useStack();
-  const payment = useRecord('ledgerLine', line.kind === 'payment' ? line.id : undefined);
-  const row = useRecord('collectionEntry', entryIdOf(line));
-  const receipted = payment ?? row;
+  const receiptId = useReceiptId(line, isReversed);
   const isUnsynced = useSyncState(line.id) === 'unsynced';
   const isPayout = countedKindOf(line) === 'disbursement';
   const shown = {amount: formats.money(isPayout ? -amount : amount), date: formats.date(line.date)};
@@ -44,7 +49,7 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
     <>
       <ListRow
         title={shown.date}
-        onPress={receipted && (() => stack.navigate('Receipt', {id: receipted.id}))}
+        onPress={receiptId ? () => stack.navigate('Receipt', {id: receiptId}) : undefined}
         detail={notes.filter(Boolean).join(' · ')}
         trailing={
           <Text
@@ -72,18 +77,12 @@ function LineRow({line, amount, balance, isReversed, side, readOnline}: Statemen
           {t(`accounts.ledger.balance.${side}`, {amount: formats.money(balance)})}
         </Text>
       </ListRow>
-      {isCorrecting && (
-        <CorrectionDialog
-          line={line}
-          readOnline={readOnline}
-          onClose={() => setCorrecting(false)}
-        />
-      )}
+      {isCorrecting && <CorrectionDialog line={line} onClose={() => setCorrecting(false)} />}
     </>
   );
 }
 
-function Lines({lines, empty, ...source}: Source & {lines: StatementLine[]; empty: string}) {
+function Lines({lines, empty, side}: Side & {lines: StatementLine[]; empty: string}) {
   if (lines.length === 0)
     return (
       <Card>
@@ -93,53 +92,38 @@ function Lines({lines, empty, ...source}: Source & {lines: StatementLine[]; empt
   return (
     <Card divided>
       {lines.map(each => (
-        <LineRow key={each.line.id} {...each} {...source} />
+        <LineRow key={each.line.id} {...each} side={side} />
       ))}
     </Card>
   );
 }
 
-function WholeLedger({of}: {of: AccountSide}) {
-  const {t} = useTranslation();
-  const {read, older, lines: whole} = useWholeLedger(of.account.clientId);
-  const lines = statementOf(whole, of);
-  return (
-    <>
-      {(lines.length > 0 || read.data) && (
-        <Lines
-          side={of.side}
-          readOnline={older}
-          lines={lines}
-          empty={t('accounts.ledger.noneEver')}
-        />
-      )}
-      <ReadState read={read}>{() => null}</ReadState>
-    </>
-  );
-}
-
-/** An account's lines on this phone, and on request the older ones from the server. */
+/**
+ * An account's lines on this phone, and the older ones from the server: on request or, since an
+ * administrator's phone holds so few, at once.
+ */
 export function Ledger(of: AccountSide) {
   const {t} = useTranslation();
   const {id, clientId} = of.account;
-  const [wantsOlder, setWantsOlder] = useState(false);
-  const recent = useRecentLines(clientId);
-  if (wantsOlder) return <WholeLedger of={of} />;
-  // A loan's first line, its disbursement, has the loan's id.
-  const isWhole = recent.some(line => line.id === id && line.kind === 'disbursement');
+  const [ledgerFrom, today] = [useLedgerFrom(), useToday()];
+  const mayHaveOlder = useStoreValue(({confirmedBook: book}) => {
+    // A loan's first line, its disbursement, has the loan's id.
+    const first = book.get('ledgerLine', id);
+    const isRecent = first?.kind === 'disbursement' && first.postedOn >= ledgerFrom;
+    return !isRecent && !!book.get(`${of.side}Account`, id);
+  });
+  const {isWhole, control} = useOlderOnRequest(mayHaveOlder && ledgerPathOf(clientId), {
+    atOnce: useIsAdmin(),
+    ledgerOf: clientId,
+  });
+  const lines = statementOf(useLines(clientId, isWhole), of);
   const empty = isWhole
     ? t('accounts.ledger.noneEver')
-    : t('accounts.ledger.none', {days: POSTING_DAYS});
+    : t('older.noneRecent', {days: daysBetween(ledgerFrom, today)});
   return (
     <>
-      <Lines side={of.side} lines={statementOf(recent, of)} empty={empty} />
-      {!isWhole && (
-        <Button
-          variant="link"
-          label={t('accounts.ledger.older')}
-          onPress={() => setWantsOlder(true)}
-        />
-      )}
+      <Lines side={of.side} lines={lines} empty={empty} />
+      {control}
     </>
   );
 }

@@ -1,21 +1,23 @@
-import {useMemo} from 'react';
-import type {ClientLedger} from '@field/core/collections/totals';
-import {olderLinesOf} from '@field/offline/lending/corrections';
-import {useOnlineRead} from '../../../components/api/OnlineReads';
+import {useLedgerFrom, useOlderRecords} from '../../../components/api/olderRecords';
 import {useBook, useStore} from '../../../components/context/storeHooks';
 
-export const useRecentLines = (clientId: string) =>
-  useBook(book => book.find('ledgerLine', 'clientId', clientId), [clientId]);
+export const ledgerPathOf = (clientId: string) => `/reports/clients/${clientId}/ledger`;
+
+/** Balances are worked back from the present, so lines from before a gap in the ledger are left out. */
+export function useLines(clientId: string, isWhole: boolean) {
+  const [store, ledgerFrom] = [useStore(), useLedgerFrom()];
+  const from = isWhole ? '' : ledgerFrom;
+  return useBook(
+    book =>
+      book
+        .find('ledgerLine', 'clientId', clientId)
+        .filter(({id, postedOn}) => postedOn >= from || !store.serverBook.get('ledgerLine', id)),
+    [clientId, from],
+  );
+}
 
 /** A client's lines on this phone, together with the older ones once they are read online. */
 export function useWholeLedger(clientId: string) {
-  const store = useStore();
-  const recent = useRecentLines(clientId);
-  const read = useOnlineRead<ClientLedger>(`/reports/clients/${clientId}/ledger`);
-  const online = read.data?.lines;
-  const ledger = useMemo(() => {
-    const older = olderLinesOf(store, online ?? []);
-    return {older, lines: [...older, ...recent]};
-  }, [store, online, recent]);
-  return {read, ...ledger};
+  const read = useOlderRecords(ledgerPathOf(clientId), clientId);
+  return {read, lines: useLines(clientId, !!read.data)};
 }

@@ -83,7 +83,7 @@ export function CashDayCard({carriedOver, lines, inHand}: CashDay) {
     <>
       <Card divided>
         <ListRow
-          title={t('cashToday.carriedOver')}
+          title={t('cashToday.kind.carriedOver')}
           trailing={<Text variant="strong">{money(carriedOver)}</Text>}
         />
         {lines.map(line => (

@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {sheetOn} from '@field/core/collections/pastMeetings';
 import {cashInHand, groupRows} from '@field/core/collections/sheet';
 import {sheetDrafts} from '@field/offline/lending/sheets';
+import type {OlderRecordsRead} from '../../../components/api/olderRecords';
 import {useIsPastFirstFrame} from '../../../components/BelowFold';
 import {isSaved, useStore, useStoreValue} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
@@ -76,26 +77,33 @@ const Groups = memo(({editor}: {editor: DraftEditor}) => {
 });
 
 /** A payment taken from a row's profile changes the draft, which is then read again. */
-function useDraftEditor(centerId: string, date: string) {
+function useDraftEditor(centerId: string, date: string, lacksHistory: boolean) {
   const store = useStore();
-  const [editor, setEditor] = useState(() => createDraftEditor(store, centerId, date));
+  const [editor, setEditor] = useState(() =>
+    createDraftEditor(store, centerId, date, lacksHistory),
+  );
   const savesSeen = useRef(store.queuedCount);
   useFocusEffect(
     useCallback(() => {
       if (savesSeen.current === store.queuedCount) return;
       savesSeen.current = store.queuedCount;
-      setEditor(createDraftEditor(store, centerId, date));
-    }, [store, centerId, date]),
+      setEditor(createDraftEditor(store, centerId, date, lacksHistory));
+    }, [store, centerId, date, lacksHistory]),
   );
   return editor;
 }
 
-type Props = RouteParams['Sheet'] & {title: string; isArriving: boolean};
+type Props = RouteParams['Sheet'] & {
+  title: string;
+  isArriving: boolean;
+  /** Of the history since an earlier meeting. The sheet can be entered without it. */
+  failedRead?: OlderRecordsRead;
+};
 
-export function OpenSheet({title, isArriving, centerId, date}: Props) {
+export function OpenSheet({title, isArriving, failedRead, centerId, date}: Props) {
   const {t} = useTranslation();
   const [store, stack] = [useStore(), useStack()];
-  const editor = useDraftEditor(centerId, date);
+  const editor = useDraftEditor(centerId, date, !!failedRead);
   const {id, rows} = editor.draft.get();
   const isDuplicate = useStoreValue(({book}) => Boolean(sheetOn(book, centerId, date)));
 
@@ -141,6 +149,14 @@ export function OpenSheet({title, isArriving, centerId, date}: Props) {
         <Notice title={t('collections.duplicate')} detail={t('collections.duplicateDetail')} />
       )}
       {isArriving && <Notice title={t('collections.arriving')} />}
+      {failedRead && (
+        <Notice
+          icon="cloud-off-outline"
+          title={t('older.sheet.title')}
+          detail={t('older.sheet.detail')}
+          action={{label: t('common.retry'), onPress: () => failedRead.refetch()}}
+        />
+      )}
       <UnsubmittedSheets beside={{centerId, date}} />
       <LeftOutNotices about={centerId} entities={['collectionSheet']} />
       <SheetWarnings editor={editor} />

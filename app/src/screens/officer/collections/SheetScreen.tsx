@@ -1,12 +1,15 @@
+import {useState} from 'react';
 import {checkMeetingDate, sheetKey} from '@field/core/collections/collectionSheet';
 import {sheetOn} from '@field/core/collections/pastMeetings';
 import type {Problem} from '@field/core/problems/problem';
 import {factsFor, sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
+import {useLedgerFrom, useOlderRecords} from '../../../components/api/olderRecords';
 import {useSessionState} from '../../../components/context/session';
 import {useRecord, useStoreValue} from '../../../components/context/storeHooks';
 import {useSyncOverview} from '../../../components/context/useSyncOverview';
 import {useToday} from '../../../components/context/workspace';
 import {EmptyState} from '../../../components/EmptyState';
+import {Loading} from '../../../components/progress';
 import {Screen} from '../../../components/Screen';
 import {problemText} from '../../../locales/problemText';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -54,6 +57,12 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
   const leftOut = useLeftOutSheets().find(
     each => sheetKey(each.centerId, each.meetingDate) === key,
   );
+  // What was due at an earlier meeting follows from the payments since, and it may have a sheet.
+  const [wasSubmitted] = useState(!!sheet && !hasDraft);
+  const isOnServer = useStoreValue(({confirmedBook}) => !!confirmedBook.get('center', centerId));
+  const isOlder = date < useLedgerFrom() && isOnServer && !wasSubmitted;
+  const older = useOlderRecords(isOlder && `/reports/centers/${centerId}/meetings/${date}`);
+  const lacking = isOlder && !older.data ? older : undefined;
   if (sheet && !hasDraft) return <SubmittedSheet title={title} sheet={sheet} />;
   if (isQueued && !center && !hasDraft) return <LeftBehindSheet title={title} />;
   if (leftOut && !hasDraft) return <LeftOutScreen {...leftOut.save} kind="sheet" title={title} />;
@@ -63,10 +72,22 @@ export function SheetScreen({route: {params}}: ScreenProps<'Sheet'>) {
     return center || hasDraft ? checkMeetingDate(date, today) : {code: 'notFound'};
   }
   const problem = obstacle();
+  if (!problem && lacking && !lacking.error) {
+    return (
+      <Screen title={title}>
+        <Loading />
+      </Screen>
+    );
+  }
   // The key makes it look for rows again after the download, or a change to another open sheet.
   if (!problem)
     return (
-      <OpenSheet key={`${key} ${isArriving} ${otherCash}`} {...{title, isArriving}} {...params} />
+      <OpenSheet
+        key={`${key} ${isArriving} ${!lacking} ${otherCash}`}
+        {...{title, isArriving}}
+        failedRead={lacking}
+        {...params}
+      />
     );
   return (
     <Screen title={title}>

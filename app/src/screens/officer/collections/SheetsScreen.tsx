@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {z} from 'zod';
 import {checkMeetingDate} from '@field/core/collections/collectionSheet';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {typedDate} from '@field/core/values/typed';
 import {toTypedDate} from '@field/core/values/typedDates';
 import {sheetDrafts, submissionOf} from '@field/offline/lending/sheets';
@@ -28,6 +29,7 @@ import {HomeTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {optionsOf} from '../clientForms/optionsOf';
+import {useOlderSheets} from '../meetings/useOlderSheets';
 import {useLeftOutSheets} from '../sync/useLeftOut';
 import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';
 
@@ -99,6 +101,8 @@ export function SheetsScreen() {
     [drafts, leftOut, today, branch],
   );
   const centers = useBook(book => optionsOf(book.all('center')), []);
+  const chosenId = centers.length === 1 ? centers[0]?.value : centerId;
+  const older = useOlderSheets(chosenId);
   return (
     <Screen
       title={t('collections.title')}
@@ -122,20 +126,17 @@ export function SheetsScreen() {
         items={centerId ? sheets.filter(sheet => sheet.centerId === centerId) : sheets}
         keyOf={keyOfListed}
         renderItem={cardOf}
+        footer={older.footer}
         empty={
           <EmptyRecords
             icon="clipboard-text-outline"
-            title={t('collections.empty')}
+            title={older.from ? t('older.noSheets', {days: POSTING_DAYS}) : t('collections.empty')}
             detail={t('collections.emptyDetail')}
           />
         }
       />
       {isAdding && (
-        <NewSheetDialog
-          centers={centers}
-          centerId={centers.length === 1 ? centers[0]?.value : centerId}
-          onClose={() => setAdding(false)}
-        />
+        <NewSheetDialog centers={centers} centerId={chosenId} onClose={() => setAdding(false)} />
       )}
     </Screen>
   );

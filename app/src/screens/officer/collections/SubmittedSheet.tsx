@@ -1,16 +1,15 @@
 import type {CollectionEntry} from '@field/core/collections/collectionEntry';
 import type {CollectionSheet} from '@field/core/collections/collectionSheet';
 import {isReversed} from '@field/core/lending/ledger';
-import type {SheetEntries} from '@field/core/collections/totals';
-import {cashOf, sumCash, totalCashOf} from '@field/core/collections/rowCash';
+import {cashOf, lacksRowsOf, sumCash, totalCashOf} from '@field/core/collections/rowCash';
 import {cashInHand, groupRows, totalsOf} from '@field/core/collections/sheet';
 import {dayOf, partsOf} from '@field/core/values/dates';
 import {sumAmounts} from '@field/core/values/money';
 import {submissionOf} from '@field/offline/lending/sheets';
-import {useOnlineRead} from '../../../components/api/OnlineReads';
+import {useOlderRecords} from '../../../components/api/olderRecords';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {usePendingChanges, useBook, useRecord} from '../../../components/context/storeHooks';
+import {usePendingChanges, useBook, useStore} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
@@ -40,14 +39,10 @@ const useDismissals = (entries: CollectionEntry[]) =>
     [entries],
   );
 
-/** They open the row's receipt, for as long as the phone holds the row. */
+/** They open the row's receipt. */
 function PostedAmounts({row, name}: {row: CollectionEntry; name: string}) {
   const {t} = useTranslation();
-  const [stack, bare, isOnPhone] = [
-    useStack(),
-    useBareAmount(),
-    useRecord('collectionEntry', row.id),
-  ];
+  const [stack, bare] = [useStack(), useBareAmount()];
   const [collected, savings] = [bare(row.collectedAmount), bare(row.savingsAmount)];
   const amounts = (
     <Row gap="sm">
@@ -59,7 +54,7 @@ function PostedAmounts({row, name}: {row: CollectionEntry; name: string}) {
       </Text>
     </Row>
   );
-  if (!isOnPhone || cashOf(row) === 0) return amounts;
+  if (cashOf(row) === 0) return amounts;
   return (
     <Touchable
       aria-label={t('receipt.ofRow', {name, collected, savings})}
@@ -156,14 +151,15 @@ function PostedRows({entries, ownRows = []}: RowsProps) {
   );
 }
 
-function OlderRows({sheetId}: {sheetId: string}) {
-  const read = useOnlineRead<SheetEntries>(`/reports/sheets/${sheetId}/entries`);
-  return <ReadState read={read}>{({entries}) => <PostedRows entries={entries} />}</ReadState>;
-}
-
 export function SubmittedSheet({title, sheet}: {title: string; sheet: CollectionSheet}) {
   const {t} = useTranslation();
   const [formats, {timeZone}, stack] = [useFormats(), useBranch(), useStack()];
+  const store = useStore();
+  const isOlder = useBook(
+    () => sheet.status === 'synced' && lacksRowsOf(store.confirmedBook, sheet.id),
+    [sheet],
+  );
+  const older = useOlderRecords(isOlder && `/reports/sheets/${sheet.id}/entries`);
   const entries = useBook(book => book.find('collectionEntry', 'sheetId', sheet.id), [sheet.id]);
   const pendingChanges = usePendingChanges();
   const {trouble, rows} =
@@ -173,6 +169,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
   const submitter = useBook(book => recordName('officer', sheet.officerId, book), [sheet]);
   const {submittedAt = 0} = sheet;
   const isThisYear = partsOf(sheet.meetingDate).year === partsOf(useToday()).year;
+  const postedRows = <PostedRows entries={entries} ownRows={rows} />;
   return (
     <Screen title={title}>
       {trouble && (
@@ -210,11 +207,7 @@ export function SubmittedSheet({title, sheet}: {title: string; sheet: Collection
       )}
       {sheet.amendments && <SheetAmendments amendments={sheet.amendments} />}
       <ColumnHeads date={sheet.meetingDate} />
-      {new Set(entries.map(row => row.clientId)).size < sheet.rowCount ? (
-        <OlderRows sheetId={sheet.id} />
-      ) : (
-        <PostedRows entries={entries} ownRows={rows} />
-      )}
+      {isOlder ? <ReadState read={older}>{() => postedRows}</ReadState> : postedRows}
     </Screen>
   );
 }

@@ -16,7 +16,12 @@ import {isSaved} from '../../../components/context/storeHooks';
 import {createSignal} from '../../../components/signal';
 
 /** An open sheet outside React, so that a keystroke reaches only its own row and the totals. */
-export function createDraftEditor(store: Store, centerId: string, date: IsoDate) {
+export function createDraftEditor(
+  store: Store,
+  centerId: string,
+  date: IsoDate,
+  lacksHistory: boolean,
+) {
   const {branch} = store.owner;
   const draft = createSignal(openDraft(store, centerId, date));
   const facts = factsFor(store, centerId, date);
@@ -34,7 +39,9 @@ export function createDraftEditor(store: Store, centerId: string, date: IsoDate)
     save,
     unsubmitted: facts.unsubmitted,
     totals: (rows: readonly DraftRow[]) => totalsOf(rows.map(check)),
-    paidSince: (row: DraftRow) => paidSince(row, {...facts, book: store.book, date}),
+    // Without the lines since the meeting, later meetings' cash would pass for this one's.
+    paidSince: (row: DraftRow) =>
+      lacksHistory ? 0 : paidSince(row, {...facts, book: store.book, date}),
     setAmount: (index: number, column: AmountColumn, text: string) =>
       setRows(
         draft

@@ -34,7 +34,7 @@ export function HeldChangeRow({pending}: {pending: PendingChange}) {
       {merged?.status === 'conflict' && (
         <DifferingRows
           rows={rowsIn(pending.changes)}
-          postedSheetId={merged.record?.id ?? ''}
+          postedSheet={merged.record}
           titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
         />
       )}

@@ -45,7 +45,7 @@ export function CenterCalendarScreen({route: {params}}: ScreenProps<'CenterCalen
         </Section>
       )}
       <BelowFold>
-        <RecentMeetings center={center} count={MEETINGS_EACH_WAY} />
+        <RecentMeetings center={center} count={MEETINGS_EACH_WAY} offersOlder />
       </BelowFold>
     </Screen>
   );

@@ -1,6 +1,8 @@
 import {sheetKey} from '@field/core/collections/collectionSheet';
 import {missedMeetings} from '@field/core/collections/pastMeetings';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
 import {sheetDrafts} from '@field/offline/lending/sheets';
+import {useHistoryFrom} from '../../../components/api/olderRecords';
 import {Card} from '../../../components/Card';
 import {useBook, useLocalTable, useRecord} from '../../../components/context/storeHooks';
 import {useIsAdmin, useToday} from '../../../components/context/workspace';
@@ -14,16 +16,19 @@ import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {useStack} from '../../../navigation/useStack';
 import {dotted} from '../centers/meetingText';
 import {keyOfEntry, MeetingRow} from './MeetingRow';
+import {useOlderSheets} from './useOlderSheets';
 
 /** Of one center or of all. A meeting whose sheet is open on this phone has a notice of its own. */
-export function useMissedMeetings(centerId?: string) {
+export function useMissedMeetings(centerId?: string, sheetsFrom?: string) {
+  const historyFrom = useHistoryFrom();
+  const from = sheetsFrom ?? historyFrom;
   const [today, drafts] = [useToday(), useLocalTable(sheetDrafts)];
   const missed = useBook(
     book => {
       const centers = book.all('center').filter(({id}) => !centerId || id === centerId);
-      return missedMeetings(book, centers, today);
+      return missedMeetings(book, centers, today, from);
     },
-    [centerId, today],
+    [centerId, today, from],
   );
   const begun = new Set(drafts.map(draft => draft.id));
   return missed.filter(({center, date}) => !begun.has(sheetKey(center.id, date)));
@@ -66,13 +71,15 @@ const keyOfMissed = (missed: Missed) => `${missed.center.id} ${keyOfEntry(missed
 
 export function MissedMeetingsScreen({route: {params}}: ScreenProps<'MissedMeetings'>) {
   const {t} = useTranslation();
-  const missed = useMissedMeetings(params?.centerId);
+  const {from, footer} = useOlderSheets(params?.centerId);
+  const missed = useMissedMeetings(params?.centerId, from);
   return (
     <Screen title={t('meetings.missed.title')} scroll={false}>
       <List
         items={missed}
         keyOf={keyOfMissed}
         renderItem={renderMissed}
+        footer={footer}
         header={
           missed.length > 0 ? (
             <Text variant="detail">{t('meetings.missed.advice')}</Text>
@@ -82,7 +89,9 @@ export function MissedMeetingsScreen({route: {params}}: ScreenProps<'MissedMeeti
           <EmptyRecords
             icon="calendar-check"
             title={t('meetings.missed.none')}
-            detail={t('meetings.missed.noneDetail')}
+            detail={
+              from ? t('older.noneMissed', {days: POSTING_DAYS}) : t('meetings.missed.noneDetail')
+            }
           />
         }
       />

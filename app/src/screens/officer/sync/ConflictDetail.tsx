@@ -144,7 +144,7 @@ function SheetConflict({pending, result}: Props) {
       {hasReview && <Text variant="detail">{t('sync.conflict.sheetDiffers')}</Text>}
       <DifferingRows
         rows={rowsIn(pending.changes)}
-        postedSheetId={result.record?.id ?? ''}
+        postedSheet={result.record}
         titles={[t('sync.conflict.mine'), t('sync.conflict.server')]}
       />
     </>

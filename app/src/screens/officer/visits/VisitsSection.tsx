@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {byTime} from '@field/core/paths/tracks';
+import {POSTING_DAYS} from '@field/core/protocol/sync';
+import {useOlderOnRequest} from '../../../components/api/olderRecords';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {useStoreValue} from '../../../components/context/storeHooks';
 import {EmptyState} from '../../../components/EmptyState';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
@@ -18,18 +21,28 @@ export function VisitsSection({target, shownAtFirst = 3}: Props) {
   const {book, formats} = useWording();
   const [isRecording, setRecording] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
+  const [entity, id] =
+    'clientId' in target
+      ? (['client', target.clientId] as const)
+      : (['center', target.centerId] as const);
+  const isOnServer = useStoreValue(({confirmedBook}) => !!confirmedBook.get(entity, id));
+  const {isWhole, control} = useOlderOnRequest(isOnServer && `/reports/${entity}s/${id}/visits`);
   const visits = (
     'clientId' in target
       ? book.find('visit', 'clientId', target.clientId)
       : book.find('visit', 'centerId', target.centerId).filter(visit => !visit.clientId)
   ).sort((a, b) => byTime(b, a));
-  const shown = showsAll ? visits : visits.slice(0, shownAtFirst);
+  const shown = showsAll || (isOnServer && isWhole) ? visits : visits.slice(0, shownAtFirst);
   return (
     <Section
       title={t('visits.title')}
       add={{label: t('visits.record'), onPress: () => setRecording(true)}}>
       {visits.length === 0 ? (
-        <EmptyState icon="walk" title={t('visits.empty')} detail={t('visits.emptyDetail')} />
+        <EmptyState
+          icon="walk"
+          title={isWhole ? t('visits.empty') : t('older.noVisits', {days: POSTING_DAYS})}
+          detail={t('visits.emptyDetail')}
+        />
       ) : (
         <Card divided>
           {shown.map(visit => (
@@ -52,6 +65,7 @@ export function VisitsSection({target, shownAtFirst = 3}: Props) {
           )}
         </Card>
       )}
+      {shown.length === visits.length && control}
       {isRecording && <VisitDialog target={target} onClose={() => setRecording(false)} />}
     </Section>
   );
