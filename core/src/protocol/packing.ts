@@ -1,6 +1,8 @@
 import {ID_PATTERN} from '../records/fields';
 import {stemOf} from '../records/ids';
 
+import {sumBy} from 'es-toolkit/math/sumBy';
+
 /** Says that a push's changes may be packed, and asks that a pull's records be. */
 export const PACKING_HEADER = 'x-packing';
 export const PACKING = 'columns';
@@ -31,13 +33,17 @@ export class PackingTooLarge extends Error {}
 
 type Fields = Record<string, unknown>;
 
+/** Some fields in order. It has the last one's column, and a shape once an object has ended there. */
+type FieldPath = {column: unknown[]; next: Map<string, FieldPath>; shape?: number};
+
 const isObject = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const isText = (value: unknown) => typeof value === 'string';
 
 /** An object with such a field stays whole, for a JSON parser and its guards to deal with. */
-const reachesPrototype = (field: string) => field === '__proto__' || field === 'constructor';
+const reachesPrototype = (fields: string[]) =>
+  fields.includes('__proto__') || fields.includes('constructor');
 
 /** Numbers the keys in the order in which they are first met. */
 function numberIn(numbers: Map<string, number>, key: string): number {
@@ -57,37 +63,51 @@ export function pack(rows: readonly unknown[]): Packed {
   const texts = new Map<string, number>();
 
   function textColumn(values: readonly unknown[]): TextColumn {
-    let previous = 0;
-    const steps = values.map((value): Cell => {
+    let position = 0;
+    const steps = values.map((value, index): Cell => {
       if (typeof value !== 'string') return [value];
-      const step = numberIn(texts, value) - previous;
-      previous += step;
+      if (index > 0 && value === values[index - 1]) return 0;
+      const step = numberIn(texts, value) - position;
+      position += step;
       return step;
     });
     return {steps};
   }
 
   function objectColumn(values: readonly unknown[]): ObjectColumn {
-    const [fields, shapeNumbers] = [new Map<string, number>(), new Map<string, number>()];
+    const fields = new Map<string, number>();
     const shapes: number[][] = [];
     const columns: unknown[][] = [];
+    const start: FieldPath = {column: [], next: new Map()};
+    function extend(path: FieldPath, name: string): FieldPath {
+      const longer = {column: (columns[numberIn(fields, name)] ??= []), next: new Map()};
+      path.next.set(name, longer);
+      return longer;
+    }
+    function addShapeOf(value: Fields): number {
+      const names = Object.keys(value).filter(name => value[name] !== undefined);
+      return shapes.push(names.map(name => numberIn(fields, name))) - 1;
+    }
     const objects = values.map((value): Cell => {
       if (!isObject(value)) return [value];
-      const names = Object.keys(value).filter(name => value[name] !== undefined);
-      const key = JSON.stringify(names);
-      if (!shapeNumbers.has(key) && names.some(reachesPrototype)) return [value];
-      const number = numberIn(shapeNumbers, key);
-      const shape = (shapes[number] ??= names.map(name => numberIn(fields, name)));
-      for (let index = 0; index < shape.length; index++) {
-        (columns[shape[index] as number] ??= []).push(value[names[index] as string]);
+      const names = Object.keys(value);
+      if (reachesPrototype(names)) return [value];
+      let path = start;
+      for (const name of names) {
+        const cell = value[name];
+        if (cell === undefined) continue;
+        path = path.next.get(name) ?? extend(path, name);
+        path.column.push(cell);
       }
-      return number;
+      return (path.shape ??= addShapeOf(value));
     });
     return {objects, shapes, fields: [...fields.keys()], columns: columns.map(columnOf)};
   }
 
   function columnOf(values: readonly unknown[]): Column {
-    const first = values.find(value => isText(value) || isObject(value));
+    const first = values.find(
+      value => typeof value !== 'number' && (isText(value) || isObject(value)),
+    );
     if (first === undefined) return values;
     return isText(first) ? textColumn(values) : objectColumn(values);
   }
@@ -134,27 +154,26 @@ export function unpack<Row = unknown>(packed: unknown, maxLength = Infinity): Ro
 
   function readObjects(column: Fields) {
     const columns = listIn(column.columns);
-    const fields = listIn(column.fields)
-      .map(textIn)
-      .map((name, index) =>
-        reachesPrototype(name) ? malformed() : {name, values: read(columns[index]), next: 0},
-      );
+    const names = listIn(column.fields).map(textIn);
+    if (reachesPrototype(names)) malformed();
+    const fields = names.map((name, index) => ({name, values: read(columns[index]), next: 0}));
+    let valuesLeft = sumBy(fields, ({values}) => values.length);
     const shapes = listIn(column.shapes).map(shape =>
       listIn(shape).map(index => (typeof index === 'number' && fields[index]) || malformed()),
     );
     const objects = listIn(column.objects).map(cell => {
       if (typeof cell !== 'number') return valueIn(cell);
       const shape = shapes[cell] ?? malformed();
+      if ((valuesLeft -= shape.length) < 0) malformed();
       const object: Fields = {};
-      for (let index = 0; index < shape.length; index++) {
+      for (let index = 0, count = shape.length; index < count; index++) {
         const field = shape[index] as (typeof shape)[number];
-        if (field.next === field.values.length) malformed();
         object[field.name] = field.values[field.next++];
       }
       return object;
     });
     for (const {name, values, next} of fields) {
-      if (next < values.length) malformed();
+      if (next !== values.length) malformed();
       length += name.length * next;
     }
     return objects;
