@@ -15,8 +15,8 @@ export function overdueClients(book: Book, today: IsoDate): Overdue[] {
   const late = book
     .find('loanAccount', 'status', 'disbursed')
     .filter(wasDisbursed)
-    .map(loan => ({clientId: loan.clientId, ...latenessOf(loan)}))
-    .filter(({arrears}) => arrears > 0);
+    .filter(loan => latenessOf(loan).arrears > 0)
+    .map(loan => ({clientId: loan.clientId, ...latenessOf(loan)}));
   return [...groupBy(late, loan => loan.clientId)]
     .flatMap(([clientId, loans]) => {
       const client = book.get('client', clientId);

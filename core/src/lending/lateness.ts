@@ -3,7 +3,15 @@ import {sheetOn} from '../collections/pastMeetings';
 import type {Book} from '../records/book';
 import {addDaysTo, daysBetween, type IsoDate, laterOf} from '../values/dates';
 import {memoize} from '../values/memoize';
-import {dueDateOf, type RunningLoan, scheduleOf, unpaidBy, unpaidThrough} from './schedule';
+import {
+  countDueBy,
+  countPaid,
+  dueDateOf,
+  type RunningLoan,
+  scheduleOf,
+  unpaidBy,
+  unpaidThrough,
+} from './schedule';
 
 /**
  * The days on which a loan's first installments were collected, in centers that its client has
@@ -36,20 +44,13 @@ function collectionDayOf(calendar: Calendar, loan: PlacedLoan, number: number): 
   );
 }
 
-/** How many of a loan's first installments this holds for, found by halving. */
-function countWhile({termCount}: PlacedLoan, holds: (number: number) => boolean): number {
-  let least = 0;
-  let most = termCount;
-  while (least < most) {
-    const middle = Math.ceil((least + most) / 2);
-    if (holds(middle)) least = middle;
-    else most = middle - 1;
-  }
-  return least;
+/** How many installments are collected by this day. That is seldom far from how many are due by it. */
+function collectedBy(calendar: Calendar, loan: PlacedLoan, date: IsoDate): number {
+  let count = countDueBy(loan, date);
+  while (count > 0 && collectionDayOf(calendar, loan, count) > date) count--;
+  while (count < loan.termCount && collectionDayOf(calendar, loan, count + 1) <= date) count++;
+  return count;
 }
-
-const collectedBy = (calendar: Calendar, loan: PlacedLoan, date: IsoDate) =>
-  countWhile(loan, number => collectionDayOf(calendar, loan, number) <= date);
 
 /** Today's meeting has passed once its sheet is submitted. */
 function centerAsOf(book: Book, centerId: string | undefined, today: IsoDate) {
@@ -69,7 +70,7 @@ export function latenessIn(book: Book, today: IsoDate): (loan: PlacedLoan) => La
   const centerOf = memoize((id: string | undefined) => centerAsOf(book, id, today), Infinity);
   return loan => {
     const center = centerOf(centerIdOf(book, loan));
-    const paid = countWhile(loan, number => unpaidThrough(loan, number) === 0);
+    const paid = countPaid(loan);
     if (!center || paid === loan.termCount) return ON_TIME;
     const {calendar, lastPassedDay} = center;
     const lateSince = collectionDayOf(calendar, loan, paid + 1);

@@ -21,6 +21,10 @@ function periodsBetween(start: IsoDate, frequency: Frequency, date: IsoDate): nu
   return addMonthsTo(start, months) > date ? months - 1 : months;
 }
 
+/** How many installments have fallen due by this day. */
+export const countDueBy = ({disbursedOn, frequency, termCount}: RunningLoan, date: IsoDate) =>
+  Math.max(0, Math.min(termCount, periodsBetween(disbursedOn, frequency, date)));
+
 // Records are immutable, and the exact arithmetic is too slow to repeat for a branch's loans.
 const centsOf = memoizeByObject((loan: LoanTerms) => ({
   total: toCents(totalRepayable(loan)),
@@ -37,13 +41,22 @@ function centsThrough(loan: LoanTerms, count: number): number {
 const unpaidCentsThrough = (loan: RunningLoan, count: number, outstanding = loan.outstanding) =>
   Math.max(0, centsThrough(loan, count) - centsOf(loan).total + toCents(outstanding));
 
+/** How many installments are paid in full. */
+export function countPaid(loan: RunningLoan): number {
+  const {total, installment} = centsOf(loan);
+  const paid = total - toCents(loan.outstanding);
+  if (paid >= total) return loan.termCount;
+  if (paid >= installment * (loan.termCount - 1)) return loan.termCount - 1;
+  return Math.max(0, Math.floor(paid / installment));
+}
+
 /** What is unpaid of the first installments: now, or when the loan owed `outstanding`. */
 export const unpaidThrough = (loan: RunningLoan, count: number, outstanding?: number): number =>
   fromCents(unpaidCentsThrough(loan, count, outstanding));
 
 /** The same, of the installments that have fallen due by this day. */
 export const unpaidBy = (loan: RunningLoan, date: IsoDate, outstanding?: number): number =>
-  unpaidThrough(loan, periodsBetween(loan.disbursedOn, loan.frequency, date), outstanding);
+  unpaidThrough(loan, countDueBy(loan, date), outstanding);
 
 export const scheduleOf = (loan: RunningLoan): Installment[] =>
   installmentsOf(loan).map((amount, index) => ({

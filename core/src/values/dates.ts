@@ -10,16 +10,20 @@ export type IsoDate = string;
 export const DAY_MS = 86_400_000;
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2200;
+export const REMEMBERED_DAYS = 5000;
 
 const QUARTER_HOUR_MS = 900_000;
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
 // Days are counted in UTC, because a local `Date` would depend on the phone's time zone.
-const utcMidnight = memoize((date: IsoDate) => Date.parse(date), 5000);
+const utcMidnight = memoize((date: IsoDate) => Date.parse(date), REMEMBERED_DAYS);
 
 const utcDate = (date: IsoDate) => new UTCDateMini(utcMidnight(date));
 
-const nthUtcDay = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10), 5000);
+const nthUtcDay = memoize(
+  (day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10),
+  REMEMBERED_DAYS,
+);
 
 const utcDay = (instant: number): IsoDate => nthUtcDay(Math.floor(instant / DAY_MS));
 
@@ -83,9 +87,13 @@ export const addDaysTo = (date: IsoDate, days: number): IsoDate =>
 export const nextMidnight = (instant: number, timeZone: string): number =>
   startOfDay(addDaysTo(dayOf(instant, timeZone), 1), timeZone);
 
+// Every monthly loan asks for its due dates, and most share them.
+const monthsFrom = memoize((date: IsoDate) =>
+  memoize((months: number) => utcDay(addMonths(utcDate(date), months).getTime())),
+);
+
 /** A day that the month lacks becomes its last: 31 January and a month is 28 February. */
-export const addMonthsTo = (date: IsoDate, months: number): IsoDate =>
-  utcDay(addMonths(utcDate(date), months).getTime());
+export const addMonthsTo = (date: IsoDate, months: number): IsoDate => monthsFrom(date)(months);
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;

@@ -1,9 +1,10 @@
 import {memoize} from './memoize';
-import {foldForSearch} from './text';
+import {foldForSearch, REMEMBERED_NAMES} from './text';
 
 /** Numbers are padded, so that "Ward 2" comes before "Ward 10". */
-export const nameSortKey = memoize((name: string) =>
-  foldForSearch(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
+export const nameSortKey = memoize(
+  (name: string) => foldForSearch(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
+  REMEMBERED_NAMES,
 );
 
 export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
