@@ -17,6 +17,15 @@ export type NewLine = Omit<LedgerLine, 'version' | 'postedOn' | 'officerId'> & {
 export const postingDay = ({receivedAt, branch}: Context): IsoDate =>
   dayOf(receivedAt, branch.timeZone);
 
+/** What has been deposited outside a meeting on the latest such day, once this line counts. */
+function lastDepositAfter({lastDeposit: last}: SavingsAccount, line: NewLine, book: Book) {
+  const {date, savingsAmount = 0, reversesId} = line;
+  const {kind, heldFromId} = book.get('ledgerLine', reversesId) ?? line;
+  if (kind !== 'payment' || heldFromId || (last && last.date > date)) return last;
+  const earlier = last?.date === date ? last.amount : 0;
+  return {date, amount: Math.max(0, sumAmounts([earlier, savingsAmount]))};
+}
+
 /**
  * The only way in which money moves: a line is written, and its balances follow. The id must be the
  * line's own, as that of a change's new record is. Any other line goes through `postLine`.
@@ -47,7 +56,13 @@ export function writeLine(context: Context, line: NewLine): void {
     const balance = sumAmounts([savings.balance, line.savingsAmount]);
     // A correction must not leave money in a closed account.
     const status = balance > 0 && (line.reversesId ?? line.correctsId) ? 'active' : savings.status;
-    book.patch('savingsAccount', savings.id, {balance, status, lastSequence: sequence});
+    const lastDeposit = lastDepositAfter(savings, line, book);
+    book.patch('savingsAccount', savings.id, {
+      balance,
+      status,
+      lastDeposit,
+      lastSequence: sequence,
+    });
   }
 }
 

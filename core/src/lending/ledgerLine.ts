@@ -8,7 +8,6 @@ import {
   checkPaymentDate,
   holdsExcess,
   isOfficersPayment,
-  noteDeposit,
   postOrHoldPayment,
 } from './paymentRules';
 import {checkRelief, withWriteOffAmount} from './relief';
@@ -224,6 +223,5 @@ export const ledgerLine: Entity<LedgerLine> = {
   effects(step, context) {
     (holdsExcess(step.change, context) ? postOrHoldPayment : post)(step, context);
     noteCorrection(step.record, context);
-    noteDeposit(step.record.id, context.book);
   },
 };

@@ -11,6 +11,7 @@ import {
   OFFICER,
   TODAY,
 } from '../testing/memoryBranch';
+import {MemoryServer} from '../testing/memoryServer';
 import {addDaysTo} from '../values/dates';
 
 const ASHA = idsOf('asha');
@@ -152,3 +153,13 @@ test.each([{date: LAST_WEEK, reason: 'Forgotten'}, {kind: 'withdrawal'}])(
     expect(ashasRow().savingsDue).toBe(5);
   },
 );
+
+test("a held deposit is not asked for again on its day's sheet once it is applied", () => {
+  const server = (branch = new MemoryServer());
+  server.book.patch('loanAccount', ASHA.loanAccountId, {disbursedOn: NEXT_WEEK});
+  server.take(payment({savingsAmount: 15}));
+  server.book.patch('loanAccount', ASHA.loanAccountId, {disbursedOn: LAST_WEEK});
+  expect(ashasRow().savingsDue).toBe(5);
+  expect(server.decide('applied')).toBeUndefined();
+  expect(ashasRow().savingsDue).toBe(5);
+});

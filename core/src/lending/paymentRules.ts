@@ -4,7 +4,6 @@ import type {Book} from '../records/book';
 import type {Change} from '../records/change';
 import {checkNotFuture, type Context, type Step} from '../records/entity';
 import {holdForReview, type ReviewItem} from '../review/reviewItem';
-import {sumAmounts} from '../values/money';
 import {isReversed, writeLine} from './ledger';
 import type {LedgerLine} from './ledgerLine';
 import {asRow, isNewPayment, paymentsCreatedBy, referenceKeyOf, totalOf} from './payment';
@@ -94,17 +93,4 @@ export function postOrHoldPayment({change, record}: Step<LedgerLine>, context: C
   }
   const rest = remainderOfRow(row, postable, book);
   if (rest) hold(rest.kind, rest.row);
-}
-
-/** Keeps on a savings account what was deposited outside a meeting on the latest such day. */
-export function noteDeposit(lineId: string, book: Book) {
-  const line = book.get('ledgerLine', lineId);
-  if (!line?.savingsAmount) return;
-  const {kind, heldFromId} = book.get('ledgerLine', line.reversesId) ?? line;
-  const account = book.get('savingsAccount', line.savingsAccountId);
-  const last = account?.lastDeposit;
-  if (!account || kind !== 'payment' || heldFromId || (last && last.date > line.date)) return;
-  const earlier = last?.date === line.date ? last.amount : 0;
-  const amount = Math.max(0, sumAmounts([earlier, line.savingsAmount]));
-  book.patch('savingsAccount', account.id, {lastDeposit: {date: line.date, amount}});
 }
