@@ -5,8 +5,12 @@ import type {Fields} from '../records/record';
 import type {ReviewItem} from './reviewItem';
 import {sumAmounts} from '../values/money';
 
-/** `clientId` says whose record it alters, since that record may be deleted before the decision. */
-export type HeldChange = Change & {clientId?: string};
+export type HeldChange = Change & {
+  /** Whose record it alters, since that record may be deleted before the decision. */
+  clientId?: string;
+  /** Some of what was sent has been replaced, since the branch must not store it. */
+  isRedacted?: boolean;
+};
 
 /** What an item's officer is told of its work. It names no client and no center. */
 export type Outline = Pick<Change, 'entity' | 'op'> & {

@@ -1,3 +1,4 @@
+import {SETTINGS_ID} from '../branch/branchSettings';
 import {
   ADMIN,
   create,
@@ -240,5 +241,24 @@ describe('a preview', () => {
       alreadyPosted: 70,
       review: 200,
     });
+  });
+});
+
+describe('where Aadhaar numbers are masked', () => {
+  const card = {clientId: 'client-hema', type: 'nationalId', value: '999941057058'};
+  beforeEach(() => {
+    branch.save([create('branchSettings', SETTINGS_ID, {masksAadhaar: true})]);
+    branch.hold('item-1', onboarding('hema').with(1, create('identifier', 'card-of-hema', card)));
+  });
+
+  test('held work keeps no whole one, and applies without a second card', () => {
+    expect(JSON.stringify(item('item-1'))).not.toContain('99994105');
+    expect(branch.decide('applied')).toBeUndefined();
+    expect(branch.book.get('identifier', 'card-of-hema').value).toBe('XXXXXXXX7058');
+  });
+
+  test('nor does a held correction of a number that is held too', () => {
+    branch.hold('item-2', update('identifier', 'card-of-hema', {value: '234123412346'}));
+    expect(item('item-2').work[0].payload).toEqual({value: 'XXXXXXXX2346'});
   });
 });

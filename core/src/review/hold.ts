@@ -1,4 +1,5 @@
-import type {Book} from '../records/book';
+import {applyChange} from '../records/apply';
+import {Book} from '../records/book';
 import type {Row} from '../protocol/sync';
 import type {Change} from '../records/change';
 import type {Context} from '../records/entity';
@@ -26,17 +27,33 @@ export function checkCanHold(
   return taken && {change: taken, problem: {code: 'idTaken'}};
 }
 
+/** A change without the values that its record would not keep. That record may be in review too. */
+function redacted(change: Change, context: Context): HeldChange {
+  if (!context.book.entityOf(change.entity).redact) return change;
+  const trial = {...context, book: new Book(context.book)};
+  const heldCreation = trial.book
+    .find('reviewItem', 'status', 'open')
+    .flatMap(({work = []}) => work)
+    .find(
+      ({op, entity, recordId}) =>
+        op === 'create' && entity === change.entity && recordId === change.recordId,
+    );
+  if (heldCreation && change.op === 'update') applyChange(heldCreation, trial);
+  const step = applyChange(change, trial);
+  return step?.isRedacted ? {...step.change, isRedacted: true} : change;
+}
+
 export function holdUnit(
   kind: UnitKind,
   [first, ...rest]: readonly [Change, ...Change[]],
   context: Context,
 ) {
   // Only a resent change has `former`, and its item must be the same as the first time.
-  const withClient = ({former, ...change}: Change): HeldChange => {
+  const toHeld = ({former, ...change}: Change): HeldChange => {
     const clientId = change.op !== 'create' && clientIdOf(change, context.book);
-    return clientId ? {...change, clientId} : change;
+    return {...redacted(change, context), ...(clientId && {clientId})};
   };
-  holdForReview(kind, [withClient(first), ...rest.map(withClient)], context);
+  holdForReview(kind, [toHeld(first), ...rest.map(toHeld)], context);
 }
 
 /** Whether an applied change left some of its cash in review. */

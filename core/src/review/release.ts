@@ -37,7 +37,7 @@ function releaseUnit({officerId, work = []}: ReviewItem, context: Context): Rele
     if (current && isCash) return {steps, problem: {code: 'idTaken'}};
     const payload = withoutDismissedFiles(held, officerId, context.book);
     const step = applyChange({...held, payload, baseVersion: current?.version ?? 0}, context);
-    if (step) steps.push(step);
+    if (step) steps.push({isRedacted: held.isRedacted, ...step});
   }
   const refused = checkUnit(steps, context);
   return {steps, problem: refused && {code: refused.refusal.code, params: refused.refusal.params}};
