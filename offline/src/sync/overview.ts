@@ -52,31 +52,37 @@ export type SyncOverview = ServerLacks &
     lastSyncAt?: number;
   };
 
-function serverLacks({pendingChanges, localTables, pullState: {epoch}, owner}: Store): ServerLacks {
+/** The saves, files and sheets that the server does not have. */
+function unsentWorkOf({pendingChanges, localTables, pullState: {epoch}, owner}: Store) {
   // After a restore, a file counts until its record has been pulled again.
   const isLacking = (upload: Upload) =>
     isUnsent(upload) || (upload.state === 'uploaded' && upload.epoch !== epoch);
-  const files = localTables.all(uploadTable).filter(isLacking);
   return {
-    saves: pendingChanges.filter(isUnaccepted).length,
-    stuckChanges: pendingChanges.filter(isStuck).length,
+    saves: pendingChanges.filter(isUnaccepted),
+    files: localTables.all(uploadTable).filter(isLacking),
+    sheets: unsubmittedSheets(localTables.all(sheetDrafts), owner.branch),
+  };
+}
+
+function serverLacks(store: Store): ServerLacks {
+  const {saves, files, sheets} = unsentWorkOf(store);
+  return {
+    saves: saves.length,
+    stuckChanges: store.pendingChanges.filter(isStuck).length,
     files: files.length,
     failedFiles: files.filter(({state}) => state === 'failed').length,
-    trackPoints: unsentCount(localTables.all(chunkTable), epoch),
-    unsubmittedSheets: unsubmittedSheets(localTables.all(sheetDrafts), owner.branch).length,
+    trackPoints: unsentCount(store.localTables.all(chunkTable), store.pullState.epoch),
+    unsubmittedSheets: sheets.length,
   };
 }
 
 /** What a pull tells the server, for the administrator. */
 export function unsentOf(store: Store): Unsent {
-  const {saves, files} = serverLacks(store);
-  const sheets = unsubmittedSheets(store.localTables.all(sheetDrafts), store.owner.branch);
-  const queued = store.pendingChanges
-    .filter(pending => isUnaccepted(pending) && !isMergedSheet(pending))
-    .map(({changes}) => outlineOf(changes));
+  const {saves, files, sheets} = unsentWorkOf(store);
+  const queued = saves.filter(save => !isMergedSheet(save)).map(({changes}) => outlineOf(changes));
   return {
-    unsentChanges: saves || undefined,
-    unsentFiles: files || undefined,
+    unsentChanges: saves.length || undefined,
+    unsentFiles: files.length || undefined,
     unsentSheets: sheets.length || undefined,
     unsentCash:
       sumAmounts([...sheets, ...queued].map(each => Math.max(0, each?.cash ?? 0))) || undefined,
