@@ -2,6 +2,7 @@ import {receiptsNumbered} from '@field/core/cash/receipt';
 import {receiptNumberOf} from '@field/core/cash/receiptNumber';
 import {cashToday} from '@field/offline/cash/cashInHand';
 import {takePayment} from '@field/offline/cash/payments';
+import {openDraft} from '@field/offline/lending/sheets';
 import {creation, revision} from '@field/offline/store/edits';
 import {branchForEachTest, CENTER, idsOf, OTHER_CENTER, saved} from './branch';
 
@@ -71,6 +72,8 @@ test("another phone's reference is refused by name, and the payment waits to be 
   await expectInHand(0);
   const [stuck] = officer.store.pendingChanges;
   expect(stuck.results).toMatchObject([{code: 'referenceUsed', field: 'reference'}]);
+  const {rows} = openDraft(officer.store, CENTER, branch.today());
+  expect(rows.find(row => row.clientId === 'client-asha').dueAmount).toBe(0);
   await saved(
     officer.store.decide(stuck, {kind: 'correct', fields: {'payment-1': {reference: 'QK7AB13'}}}),
   );

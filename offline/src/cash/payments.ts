@@ -1,5 +1,5 @@
 import {afterPayment} from '@field/core/collections/sheetDraft';
-import {loanDueAt} from '@field/core/collections/sheetDues';
+import {loanDueAt, type UnpostedCash} from '@field/core/collections/sheetDues';
 import {payableOn} from '@field/core/lending/balances';
 import {wasDisbursed} from '@field/core/lending/dues';
 import type {LedgerLine} from '@field/core/lending/ledgerLine';
@@ -24,7 +24,12 @@ export type NewPayment = Pick<
 >;
 
 /** The accounts that can take a client's money today. The loan with the most due comes first. */
-export function payableAccountsOf(book: Book, clientId: string, today: IsoDate) {
+export function payableAccountsOf(
+  book: Book,
+  clientId: string,
+  today: IsoDate,
+  unsubmitted?: readonly UnpostedCash[],
+) {
   const loans = book
     .find('loanAccount', 'clientId', clientId)
     .filter(wasDisbursed)
@@ -32,7 +37,7 @@ export function payableAccountsOf(book: Book, clientId: string, today: IsoDate) 
     .map(loan => ({
       loan,
       owed: payableOn(loan),
-      due: loanDueAt(loan, {book, date: today, today}).dueAmount,
+      due: loanDueAt(loan, {book, date: today, today, unsubmitted}).dueAmount,
     }))
     .sort((a, b) => b.due - a.due || compareText(a.loan.id, b.loan.id));
   return {loans, savings: openSavingsOf(book, clientId)};

@@ -13,27 +13,25 @@ import {unsubmittedCash} from '@field/core/collections/unpostedCash';
 import type {NewId} from '@field/core/records/ids';
 import {dayOf, type IsoDate} from '@field/core/values/dates';
 import {creation} from '../store/edits';
-import {changesLeftOut} from '../store/leftOut';
 import {syncStatesOf} from '../store/syncStates';
 import {wasDismissed} from '../store/results';
 import {defineLocalTable} from '../store/localTables';
 import type {Outcome, Store} from '../store/store';
-import {leftOutSheets} from './leftOutSheets';
+import {leftOutCash} from './leftOutCash';
 
 export const sheetDrafts = defineLocalTable<SheetDraft>('sheetDrafts', sheetDraftSchema);
 
+/** The cash that only this phone knows of, and that must not be asked for again. */
+export const unpostedCashOn = (store: Store, drafts = store.localTables.all(sheetDrafts)) => [
+  ...unsubmittedCash(store.book, drafts, store.owner.branch),
+  ...leftOutCash(store),
+];
+
 /** What the sheet of this meeting must take into account beside the records. */
-export function factsFor(
-  {pendingChanges, leftOut, book, localTables, owner: {branch}, now}: Store,
-  centerId: string,
-  date: IsoDate,
-) {
+export function factsFor(store: Store, centerId: string, date: IsoDate) {
+  const {localTables, owner, now} = store;
   const others = localTables.all(sheetDrafts).filter(({id}) => id !== sheetKey(centerId, date));
-  const unsubmitted = [
-    ...unsubmittedCash(book, others, branch),
-    ...leftOutSheets(changesLeftOut({pendingChanges, leftOut}), book).flatMap(({rows}) => rows),
-  ];
-  return {today: dayOf(now(), branch.timeZone), unsubmitted};
+  return {today: dayOf(now(), owner.branch.timeZone), unsubmitted: unpostedCashOn(store, others)};
 }
 
 /** The sheet of this meeting as the officer left it, or a new one. */

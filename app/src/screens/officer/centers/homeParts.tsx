@@ -1,10 +1,8 @@
 import type {ListedCenter} from '@field/core/centers/directory';
 import {dueToday} from '@field/core/lending/dues';
-import {unsubmittedCash} from '@field/core/collections/unpostedCash';
-import {sheetDrafts} from '@field/offline/lending/sheets';
 import {Card} from '../../../components/Card';
-import {useBook, useRecords, useLocalTable} from '../../../components/context/storeHooks';
-import {useBranch, useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
+import {useBook, useRecords} from '../../../components/context/storeHooks';
+import {useFormats, useIsAdmin, useToday} from '../../../components/context/workspace';
 import {useIsDownloading} from '../../../components/EmptyRecords';
 import {Pill} from '../../../components/Pill';
 import {ListRow} from '../../../components/rows';
@@ -13,6 +11,7 @@ import {HomeTile} from '../../../components/tiles';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {BranchSetUp} from '../../admin/register/BranchSetUp';
+import {useUnpostedCash} from '../collections/useUnpostedCash';
 import {dotted, nextSlotText} from './meetingText';
 import {useListedCenters} from './useListedCenters';
 
@@ -74,10 +73,10 @@ function CenterRow({listed}: {listed: ListedCenter}) {
   const {t} = useTranslation();
   const [formats, today, stack] = [useFormats(), useToday(), useStack()];
   const {center, openClients: count} = listed;
-  const [branch, drafts] = [useBranch(), useLocalTable(sheetDrafts)];
+  const unposted = useUnpostedCash();
   const due = useBook(
-    book => dueToday(book, center.id, today, unsubmittedCash(book, drafts, branch)),
-    [center.id, today, drafts, branch],
+    book => dueToday(book, center.id, today, unposted),
+    [center.id, today, unposted],
   );
   return (
     <ListRow
