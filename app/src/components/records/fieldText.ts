@@ -9,6 +9,7 @@ import type {Formats} from '@field/core/values/formats';
 import {toTypedCoordinates} from '@field/core/values/geo';
 import {maskIdentifier, nationalIdName} from '@field/core/values/identifiers';
 import {t as ownT} from '../../locales/i18n';
+import {distinctName} from './clientName';
 
 export type Wording = {
   book: Book;
@@ -78,7 +79,7 @@ export function nationalIdLabel(country: string): string | undefined {
 export function recordName(entity: EntityName, id: string, book: Book, t = ownT): string {
   const record: Fields | undefined = book.peek(entity, id);
   if (!record) return t('records.elsewhere');
-  const name = record.displayName ?? record.name;
+  const name = entity === 'client' ? distinctName(id, book, t) : record.name;
   return typeof name === 'string' ? name : entityLabel(entity, t);
 }
 

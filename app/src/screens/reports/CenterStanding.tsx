@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {useBook} from '../../components/context/storeHooks';
 import {useToday} from '../../components/context/workspace';
 import {FigureCard, FigureCards} from '../../components/FigureCard';
+import {useClientName} from '../../components/records/useClientName';
 import {ListRow} from '../../components/rows';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
@@ -19,6 +20,7 @@ const LATE_ROWS = 3;
 export function CenterStanding({center, standing}: {center: Center; standing: Standing}) {
   const {t} = useTranslation();
   const [{money, cardMoney}, today, stack] = [useFigureFormats(), useToday(), useStack()];
+  const nameOf = useClientName();
   const late = useBook(
     book =>
       loanStandings(book, [center], today)
@@ -51,7 +53,7 @@ export function CenterStanding({center, standing}: {center: Center; standing: St
           {late.slice(0, LATE_ROWS).map(({loan, client, arrears, daysLate}) => (
             <ListRow
               key={loan.id}
-              title={client.displayName}
+              title={nameOf(client)}
               detail={t('reports.arrears.late', {count: daysLate})}
               trailing={
                 <Text variant="strong" tone="danger">

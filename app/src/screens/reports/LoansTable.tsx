@@ -1,7 +1,7 @@
 import {type ReactElement, useMemo} from 'react';
 import type {Center} from '@field/core/centers/center';
 import {type LoanStanding, loanStandings} from '@field/core/reports/loanStandings';
-import {useBook} from '../../components/context/storeHooks';
+import {useBook, useStore} from '../../components/context/storeHooks';
 import {useToday} from '../../components/context/workspace';
 import type {TableColumn} from '../../components/table/columns';
 import {Table} from '../../components/table/Table';
@@ -20,10 +20,13 @@ type Props = {
 };
 
 export function LoansTable({centers, isListed, columnsFor, empty, ...rest}: Props) {
-  const [today, stack] = [useToday(), useStack()];
+  const [today, stack, store] = [useToday(), useStack(), useStore()];
   const all = useBook(book => loanStandings(book, centers, today), [centers, today]);
   const loans = useMemo(() => (isListed ? all.filter(isListed) : all), [all, isListed]);
-  const columns = useMemo(() => [...clientColumns(), ...columnsFor(loans)], [columnsFor, loans]);
+  const columns = useMemo(
+    () => [...clientColumns(store.book), ...columnsFor(loans)],
+    [columnsFor, loans, store],
+  );
   if (loans.length === 0) return empty;
   return (
     <Table<LoanStanding>

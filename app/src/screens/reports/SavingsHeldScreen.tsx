@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {Center} from '@field/core/centers/center';
 import {savingsHeld} from '@field/core/reports/portfolio';
-import {useBook} from '../../components/context/storeHooks';
+import {useBook, useStore} from '../../components/context/storeHooks';
 import {FigureCard, FigureCards} from '../../components/FigureCard';
 import {figureColumn, summedColumns} from '../../components/table/columns';
 import {Table} from '../../components/table/Table';
@@ -15,16 +15,16 @@ import {useFigureFormats} from './useFigureFormats';
 
 function Accounts({centers}: {centers: readonly Center[]}) {
   const {t} = useTranslation();
-  const [{money}, stack] = [useFigureFormats(), useStack()];
+  const [{money}, stack, store] = [useFigureFormats(), useStack(), useStore()];
   const accounts = useBook(book => savingsHeld(book, centers), [centers]);
   const columns = useMemo(() => {
     const summed = summedColumns(accounts, money);
     return [
-      ...clientColumns(),
+      ...clientColumns(store.book),
       summed(t('reports.savings.eachMeeting'), ({account}) => account.meetingAmount ?? 0),
       summed(t('reports.savings.amount'), ({account}) => account.balance, {onPhone: 'trailing'}),
     ];
-  }, [accounts, money, t]);
+  }, [accounts, money, store, t]);
   return (
     <Table<(typeof accounts)[number]>
       label={t('reports.savings.title')}

@@ -9,6 +9,7 @@ import {Card} from '../../../components/Card';
 import {useBook, useRecord} from '../../../components/context/storeHooks';
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {factsIn} from '../../../components/records/fieldText';
+import {useClientName} from '../../../components/records/useClientName';
 import {useWording} from '../../../components/records/useWording';
 import {IconLine, ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
@@ -107,6 +108,7 @@ export function GroupArrears({client}: {client: Client}) {
   const {money} = useFormats();
   const today = useToday();
   const group = useRecord('group', client.groupId);
+  const nameOf = useClientName();
   const late = useBook(book => groupArrearsOf(book, client, today), [client, today]);
   if (!group) return null;
   const total = sumAmounts(late.map(member => member.arrears));
@@ -124,7 +126,7 @@ export function GroupArrears({client}: {client: Client}) {
         {late.map(({client: member, arrears, daysLate}) => (
           <ListRow
             key={member.id}
-            title={member.displayName}
+            title={nameOf(member)}
             tone="danger"
             detail={t('loans.applicant.late', {amount: money(arrears), count: daysLate})}
             onPress={() => stack.push('Client', {clientId: member.id})}

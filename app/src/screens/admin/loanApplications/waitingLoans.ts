@@ -1,4 +1,5 @@
 import type {Book} from '@field/core/records/book';
+import {distinctName} from '../../../components/records/clientName';
 
 /** Those to decide and then those to disburse, each with the longest wait first. */
 export const waitingLoans = (book: Book) =>
@@ -8,4 +9,4 @@ export const waitingLoans = (book: Book) =>
         .find('loanAccount', 'status', status)
         .sort((a, b) => (a.appliedOn + a.id < b.appliedOn + b.id ? -1 : 1)),
     )
-    .map(loan => ({loan, title: book.get('client', loan.clientId)?.displayName}));
+    .map(loan => ({loan, title: distinctName(loan.clientId, book)}));

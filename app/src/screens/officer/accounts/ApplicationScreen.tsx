@@ -14,6 +14,7 @@ import {Form} from '../../../components/form/Form';
 import {TextField} from '../../../components/form/TextField';
 import {AmountField} from '../../../components/form/typedFields';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
+import {useClientName} from '../../../components/records/useClientName';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
@@ -31,7 +32,6 @@ function householdSchema(branch: Branch) {
 }
 
 const BLANK = {
-  productId: '',
   principal: '',
   termCount: '',
   purpose: '',
@@ -43,13 +43,15 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
   const {t} = useTranslation();
   const [store, branch, formats] = [useStore(), useBranch(), useFormats()];
   const client = useRecord('client', params.clientId);
+  const nameOf = useClientName();
   const offered = useBook(book => productsInOrder(book).filter(each => each.active), []);
   const schema = sizeSchema(branch).extend({
-    productId: z.string().min(1),
+    productId: z.string().min(1, 'notAChoice'),
     purpose: lineField,
     ...householdSchema(branch).shape,
   });
-  const form = useSchemaForm(schema, BLANK);
+  const [only] = offered.length === 1 ? offered : [];
+  const form = useSchemaForm(schema, {...BLANK, productId: only?.id ?? ''});
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const typed = useWatch({control: form.control});
@@ -71,7 +73,7 @@ export function ApplicationScreen({navigation, route: {params}}: ScreenProps<'Lo
     <Screen
       title={t('accounts.loan.application')}
       footer={<Button tone="success" label={t('accounts.loan.submit')} onPress={save} />}>
-      <Text variant="heading">{client?.displayName}</Text>
+      <Text variant="heading">{client && nameOf(client)}</Text>
       <Form form={form} onSubmit={save}>
         <Card>
           <SelectField

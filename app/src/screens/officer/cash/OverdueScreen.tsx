@@ -16,6 +16,7 @@ import {EmptyRecords} from '../../../components/EmptyRecords';
 import {Column, Row} from '../../../components/layout';
 import {List} from '../../../components/List';
 import {PlaceMap} from '../../../components/map/PlaceMap';
+import {useClientName} from '../../../components/records/useClientName';
 import {ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -26,7 +27,8 @@ import {useStack} from '../../../navigation/useStack';
 import {UnsubmittedSheets} from '../collections/UnsubmittedSheets';
 import {addressesOf, addressName} from '../profile/clientParts';
 import {VisitDialog} from '../visits/VisitDialog';
-import {CashInReviewNote, PaymentDialog} from './PaymentDialog';
+import {PaymentDialog} from './PaymentDialog';
+import {UnpostedCashNotes} from './UnpostedCashNotes';
 
 type Task = {kind: 'pin' | 'visit' | 'pay'; client: Client};
 
@@ -53,7 +55,8 @@ function DoorDialog({client, onClose}: {client: Client; onClose(): void}) {
 function OverdueCard({client, arrears, daysLate, start}: Overdue & {start(task: Task): void}) {
   const {t} = useTranslation();
   const [{money}, stack] = [useFormats(), useStack()];
-  const {id: clientId, displayName: name, phone} = client;
+  const {id: clientId, phone} = client;
+  const name = useClientName()(client);
   const hasPin = useBook(book => pinsOf(book, clientId).length > 0, [clientId]);
   const link = (kind: 'pin' | 'visit') => (
     <Button
@@ -73,7 +76,7 @@ function OverdueCard({client, arrears, daysLate, start}: Overdue & {start(task: 
         <Text variant="detail" tone="warning">
           {t('overdue.days', {count: daysLate})}
         </Text>
-        <CashInReviewNote client={client} />
+        <UnpostedCashNotes client={client} />
       </ListRow>
       <Row gap="none" wrap style={styles.actions}>
         {!!phone && <CallButton phone={phone} name={name} />}

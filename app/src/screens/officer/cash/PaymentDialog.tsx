@@ -3,12 +3,12 @@ import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import type {Branch} from '@field/core/branch/branch';
 import type {Client} from '@field/core/clients/client';
-import {totalCashOf} from '@field/core/collections/rowCash';
 import {PAYMENT_METHODS} from '@field/core/lending/payment';
 import {labelField, lineField} from '@field/core/records/fields';
 import {parseAmount, sumAmounts, toTypedAmount} from '@field/core/values/money';
 import {blankOr, typedAmount} from '@field/core/values/typed';
 import {payableAccountsOf, takePayment} from '@field/offline/cash/payments';
+import {leftOutCash} from '@field/offline/lending/leftOutCash';
 import {sheetDrafts} from '@field/offline/lending/sheets';
 import {useSessionState} from '../../../components/context/session';
 import {useLocalTable, useStore} from '../../../components/context/storeHooks';
@@ -18,9 +18,10 @@ import {ChoiceChips} from '../../../components/form/choiceFields';
 import {FormDialog} from '../../../components/form/FormDialog';
 import {TextField} from '../../../components/form/TextField';
 import {AmountField} from '../../../components/form/typedFields';
-import {Text} from '../../../components/Text';
+import {useClientName} from '../../../components/records/useClientName';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
+import {UnpostedCashNotes} from './UnpostedCashNotes';
 
 const paymentForm = (branch: Branch) =>
   z.object({
@@ -33,17 +34,6 @@ const paymentForm = (branch: Branch) =>
   });
 
 type Typed = z.input<ReturnType<typeof paymentForm>>;
-
-export function CashInReviewNote({client}: {client: Client}) {
-  const {t} = useTranslation();
-  const {money} = useFormats();
-  if (!client.cashInReview) return null;
-  return (
-    <Text variant="detail" tone="warning">
-      {t('payment.inReview', {amount: money(totalCashOf(client.cashInReview))})}
-    </Text>
-  );
-}
 
 function PaymentFields({loans, savings}: ReturnType<typeof payableAccountsOf>) {
   const {t} = useTranslation();
@@ -112,8 +102,11 @@ export function PaymentDialog({client, onClose}: {client: Client; onClose(): voi
   const {t} = useTranslation();
   const [store, branch, today, stack] = [useStore(), useBranch(), useToday(), useStack()];
   const {isClockWrong} = useSessionState();
+  const nameOf = useClientName();
   const [id] = useState(() => store.newIds()());
-  const [accounts] = useState(() => payableAccountsOf(store.book, client.id, today));
+  const [accounts] = useState(() =>
+    payableAccountsOf(store.book, client.id, today, leftOutCash(store)),
+  );
   const [first] = accounts.loans;
   const isOnOpenSheet = useLocalTable(sheetDrafts).some(({rows}) =>
     rows.some(row => row.clientId === client.id),
@@ -128,7 +121,7 @@ export function PaymentDialog({client, onClose}: {client: Client; onClose(): voi
   };
   return (
     <FormDialog
-      title={t('payment.title', {name: client.displayName})}
+      title={t('payment.title', {name: nameOf(client)})}
       detail={isOnOpenSheet ? t('payment.onOpenSheet') : undefined}
       tone="success"
       schema={paymentForm(branch)}
@@ -145,7 +138,7 @@ export function PaymentDialog({client, onClose}: {client: Client; onClose(): voi
         if (outcome.ok) stack.navigate('Receipt', {id});
         return outcome;
       }}>
-      <CashInReviewNote client={client} />
+      <UnpostedCashNotes client={client} />
       <PaymentFields {...accounts} />
     </FormDialog>
   );

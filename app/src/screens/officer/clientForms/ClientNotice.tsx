@@ -3,9 +3,9 @@ import {ageOn} from '@field/core/values/dates';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useToday} from '../../../components/context/workspace';
 import {Notice} from '../../../components/Notice';
+import {relativeText} from '../../../components/records/clientName';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {relativeText} from '../clients/relativeText';
 
 /** `canOpen` is false in a dialog, which would stay on top of the client's profile. */
 type Props = {title: string; client: Client; canOpen?: boolean};

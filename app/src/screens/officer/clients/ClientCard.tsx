@@ -10,6 +10,7 @@ import {useDocumentUri} from '../../../components/files/useDocumentUri';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
+import {relativeText} from '../../../components/records/clientName';
 import {SyncBadge} from '../../../components/records/SyncBadge';
 import {IconLine} from '../../../components/rows';
 import {Text} from '../../../components/Text';
@@ -17,7 +18,6 @@ import {NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {relativeText} from './relativeText';
 
 /** For a `List`'s `rowHeight`. */
 export const CLIENT_CARD_HEIGHT = 114;

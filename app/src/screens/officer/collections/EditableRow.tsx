@@ -1,7 +1,9 @@
 import {memo, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {AMOUNT_COLUMNS, type AmountColumn} from '@field/core/collections/sheetDraft';
+import {useStore} from '../../../components/context/storeHooks';
 import {boxStyles} from '../../../components/form/FieldFrame';
+import {distinctName} from '../../../components/records/clientName';
 import {Text} from '../../../components/Text';
 import {colors, fontSize, NARROW_TEXT_SCALE, space} from '../../../components/theme';
 import {Checkbox} from '../../../components/toggles';
@@ -35,9 +37,12 @@ export const EditableRow = memo(
     const row = useSyncExternalStore(editor.draft.subscribe, () => editor.draft.get().rows[index]);
     const [focused, setFocused] = useState<AmountColumn>();
     const note = useRowNote(editor, row);
+    const {book} = useStore();
     if (!row) return null;
     const figures = editor.check(row);
-    const rowName = position > 1 ? t('collections.row.further', {name, position}) : name;
+    const numbered = (text: string) =>
+      position > 1 ? t('collections.row.further', {name: text, position}) : text;
+    const spokenName = distinctName(row.clientId, book) ?? name;
 
     const input = (column: AmountColumn) => {
       if (!row[ACCOUNT_OF[column]]) return <View key={column} style={columnStyles[column]} />;
@@ -45,7 +50,7 @@ export const EditableRow = memo(
       return (
         <TextInput
           key={column}
-          aria-label={t(`collections.row.${column}`, {name: rowName})}
+          aria-label={t(`collections.row.${column}`, {name: numbered(spokenName)})}
           aria-invalid={isInvalid}
           inputMode="decimal"
           enterKeyHint="done"
@@ -72,7 +77,7 @@ export const EditableRow = memo(
 
     return (
       <RowLayout
-        name={rowName}
+        name={numbered(name)}
         relativeName={relativeName}
         asked={row}
         figures={figures}
@@ -81,7 +86,7 @@ export const EditableRow = memo(
           position === 1 && (
             <Checkbox
               bare
-              label={t('collections.row.present', {name})}
+              label={t('collections.row.present', {name: spokenName})}
               value={row.attended}
               onChange={attended => editor.setAttendance(row.clientId, attended)}
             />

@@ -3,6 +3,7 @@ import {type EnteredAmount, unusualAmounts} from '@field/core/collections/unusua
 import {useStore} from '../../../components/context/storeHooks';
 import {Dialog} from '../../../components/dialog/Dialog';
 import {Column} from '../../../components/layout';
+import {distinctName} from '../../../components/records/clientName';
 import {Text} from '../../../components/Text';
 import {Checkbox} from '../../../components/toggles';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -28,7 +29,11 @@ export function RecapDialog({editor, onConfirm, onClose}: Props) {
   const [isVouchedFor, setVouchedFor] = useState(false);
   const unusual = unusualAmounts(
     book,
-    rows.map(row => ({...row, ...editor.check(row)})),
+    rows.map(row => ({
+      ...row,
+      ...editor.check(row),
+      clientName: distinctName(row.clientId, book) ?? row.clientName,
+    })),
   );
   return (
     <Dialog

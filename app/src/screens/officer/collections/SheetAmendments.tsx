@@ -2,6 +2,7 @@ import type {Amendment} from '@field/core/collections/sheetAmendments';
 import {Card} from '../../../components/Card';
 import {useToday} from '../../../components/context/workspace';
 import {Column} from '../../../components/layout';
+import {distinctName} from '../../../components/records/clientName';
 import {recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
 import {whenText} from '../../../components/records/whenText';
@@ -25,7 +26,7 @@ export function SheetAmendments({amendments}: {amendments: Amendment[]}) {
           return (
             <Column key={id} gap="none" accessible>
               <Text variant="strong">
-                {book.get('client', clientId)?.displayName ?? t('collections.formerClient')}
+                {distinctName(clientId, book) ?? t('collections.formerClient')}
               </Text>
               <Text tone={kind === 'disputed' ? 'warning' : undefined}>
                 {t(`cash.amendment.${kind}`, {

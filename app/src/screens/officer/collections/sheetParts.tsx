@@ -7,12 +7,12 @@ import {Card} from '../../../components/Card';
 import {useRecord} from '../../../components/context/storeHooks';
 import {useFormats} from '../../../components/context/workspace';
 import {Column, Row} from '../../../components/layout';
+import {relativeText} from '../../../components/records/clientName';
 import {Text} from '../../../components/Text';
 import {NARROW_TEXT_SCALE, space, TOUCH_TARGET} from '../../../components/theme';
 import {Touchable} from '../../../components/Touchable';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {relativeText} from '../clients/relativeText';
 
 /** A long amount takes room from the name beside it, and is never cut. */
 export const columnStyles = StyleSheet.create({

@@ -3,6 +3,7 @@ import type {GroupRoster} from '@field/core/centers/members';
 import type {Center} from '@field/core/centers/center';
 import {Card} from '../../../components/Card';
 import {SyncBadge} from '../../../components/records/SyncBadge';
+import {useClientName} from '../../../components/records/useClientName';
 import {ListRow} from '../../../components/rows';
 import {Section} from '../../../components/Section';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -32,12 +33,13 @@ function GroupRow({group, openMembers, leader}: GroupRoster) {
   const {t} = useTranslation();
   const stack = useStack();
   const members = t('groups.members', {count: openMembers});
+  const nameOf = useClientName();
   const lacksLeader = !leader && openMembers > 0;
   const unled = lacksLeader ? t('groups.leaderless', {members}) : members;
   return (
     <ListRow
       title={group.name}
-      detail={leader ? t('groups.ledBy', {members, name: leader.displayName}) : unled}
+      detail={leader ? t('groups.ledBy', {members, name: nameOf(leader)}) : unled}
       tone={lacksLeader ? 'warning' : undefined}
       onPress={() => stack.navigate('Group', {groupId: group.id})}>
       <SyncBadge id={group.id} />

@@ -10,6 +10,7 @@ import {GoneScreen} from '../../../components/GoneScreen';
 import {IconButton} from '../../../components/IconButton';
 import {OverflowMenu} from '../../../components/OverflowMenu';
 import {SyncBadge} from '../../../components/records/SyncBadge';
+import {useClientName} from '../../../components/records/useClientName';
 import {FactRow, ListRow} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
@@ -35,12 +36,13 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
   const [store, stack] = [useStore(), useStack()];
   const {id: groupId, centerId} = group;
   const center = useRecord('center', centerId);
+  const nameOf = useClientName();
   const [dialog, setDialog] = useState<'name' | 'leader' | 'member'>();
   const onClose = () => setDialog(undefined);
 
-  async function remove({id, displayName: name}: Client) {
+  async function remove({id}: Client) {
     const agreed = await confirm({
-      title: t('groups.removeQuestion', {name, group: group.name}),
+      title: t('groups.removeQuestion', {name: nameOf({id}), group: group.name}),
       detail: t(id === leader?.id ? 'groups.removeLeaderDetail' : 'groups.removeDetail'),
       confirmLabel: t('common.remove'),
       tone: 'danger',
@@ -105,7 +107,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
         <FactRow
           icon="account-star"
           label={t('groups.leader')}
-          value={leader?.displayName ?? t('groups.noLeader')}
+          value={leader ? nameOf(leader) : t('groups.noLeader')}
           tone={leader ? undefined : 'warning'}
           trailing={chooseLeader}
         />
@@ -123,7 +125,7 @@ function GroupDetail({group, members, openMembers, leader}: GroupRoster) {
                 <IconButton
                   icon="account-minus-outline"
                   tone="danger"
-                  label={t('groups.remove', {name: client.displayName})}
+                  label={t('groups.remove', {name: nameOf(client)})}
                   onPress={() => remove(client)}
                 />
               }

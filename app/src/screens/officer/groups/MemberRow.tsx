@@ -4,12 +4,12 @@ import type {Client} from '@field/core/clients/client';
 import {Avatar} from '../../../components/Avatar';
 import {Row} from '../../../components/layout';
 import {Pill, StatusPill} from '../../../components/Pill';
+import {relativeText} from '../../../components/records/clientName';
 import {SyncBadge} from '../../../components/records/SyncBadge';
 import {ListRow} from '../../../components/rows';
 import {space} from '../../../components/theme';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
-import {relativeText} from '../clients/relativeText';
 
 type Props = {client: Client; isLeader?: boolean; action?: ReactNode};
 

@@ -3,6 +3,7 @@ import {revision} from '@field/offline/store/edits';
 import {isSaved, useStore} from '../../../components/context/storeHooks';
 import {confirm} from '../../../components/dialog/confirm';
 import {Notice} from '../../../components/Notice';
+import {useClientName} from '../../../components/records/useClientName';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useVerdictToast} from '../sync/useVerdictToast';
 
@@ -10,6 +11,7 @@ import {useVerdictToast} from '../sync/useVerdictToast';
 export function PendingMembers({members}: {members: Client[]}) {
   const {t} = useTranslation();
   const [store, reportVerdict] = [useStore(), useVerdictToast()];
+  const nameOf = useClientName();
   const waiting = members.filter(({status}) => status === 'pending');
   const count = waiting.length;
   if (count === 0) return null;
@@ -17,7 +19,7 @@ export function PendingMembers({members}: {members: Client[]}) {
   async function activate() {
     const isSure = await confirm({
       title: t('groups.activate.question', {count}),
-      detail: waiting.map(({displayName}) => displayName).join('\n'),
+      detail: waiting.map(nameOf).join('\n'),
       confirmLabel: t('profile.status.activate'),
     });
     const edits = waiting.map(opened =>

@@ -4,8 +4,8 @@ import type {Group} from '@field/core/centers/group';
 import {revision} from '@field/offline/store/edits';
 import {isSaved, useBook, useStore} from '../../../components/context/storeHooks';
 import {Chooser} from '../../../components/dialog/Chooser';
+import {relativeText} from '../../../components/records/clientName';
 import {useTranslation} from '../../../locales/useTranslation';
-import {relativeText} from '../clients/relativeText';
 
 type Props = {group: Group; onClose(): void};
 

@@ -7,6 +7,7 @@ import type {Formats} from '@field/core/values/formats';
 import {paymentsCreatedBy, totalOf} from '@field/core/lending/payment';
 import {sumAmounts} from '@field/core/values/money';
 import type {IconName} from '../../../components/Icon';
+import {distinctName} from '../../../components/records/clientName';
 import {entityLabel, fieldLabel} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
 
@@ -33,7 +34,7 @@ export const rowsIn = (changes: readonly Change[]) =>
   );
 
 export const payerOf = ({clientId, clientName}: CollectionEntry, book: Book) =>
-  book.get('client', clientId)?.displayName ?? clientName ?? t('collections.formerClient');
+  distinctName(clientId, book) ?? clientName ?? t('collections.formerClient');
 
 export const cashIn = (changes: readonly Change[]) => sumAmounts(rowsIn(changes).map(cashOf));
 
