@@ -70,7 +70,7 @@ const derived = z.object({
 export type Client = Stored<typeof clientSchema, typeof derived>;
 
 export const displayNameOf = (names: Pick<Client, 'firstName' | 'lastName'>) =>
-  `${names.firstName} ${names.lastName}`;
+  `${names.firstName.trim()} ${names.lastName.trim()}`.trim();
 
 /** Case, punctuation and the script of digits do not count, but 1/23 is not 12/3. */
 export const memberNumberKey = (text: string): string =>

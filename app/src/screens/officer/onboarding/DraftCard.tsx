@@ -25,7 +25,7 @@ export function useDrafts(): Draft[] {
 export function DraftCard({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const [store, stack, {folder}] = [useStore(), useStack(), useWorkspace()];
-  const name = displayNameOf(draft.answers.personal).trim() || t('onboarding.drafts.unnamed');
+  const name = displayNameOf(draft.answers.personal) || t('onboarding.drafts.unnamed');
 
   async function discard() {
     const isSure = await confirm({

@@ -36,9 +36,9 @@ export function ScanCardButton({wizard: {keeper}}: StepProps) {
       });
     }
     return (
-      !displayNameOf(keeper.draft.answers.personal).trim() ||
+      !displayNameOf(keeper.draft.answers.personal) ||
       confirm({
-        title: t('cardScan.replace.title', {name: displayNameOf(holder.personal).trim()}),
+        title: t('cardScan.replace.title', {name: displayNameOf(holder.personal)}),
         detail: t('cardScan.replace.detail'),
         confirmLabel: t('cardScan.replace.confirm'),
       })
