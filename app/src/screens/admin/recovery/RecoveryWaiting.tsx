@@ -1,3 +1,4 @@
+import {Card} from '../../../components/Card';
 import {useSyncStatus} from '../../../components/context/storeHooks';
 import {useTranslation} from '../../../locales/useTranslation';
 import {WaitingRow} from '../WaitingRow';
@@ -6,7 +7,9 @@ export function RecoveryWaiting() {
   const {t} = useTranslation();
   return (
     useSyncStatus(({trouble}) => trouble === 'restoring') && (
-      <WaitingRow icon="backup-restore" title={t('recovery.waitingRow')} route="Recovery" />
+      <Card dense>
+        <WaitingRow icon="backup-restore" title={t('recovery.waitingRow')} route="Recovery" />
+      </Card>
     )
   );
 }

@@ -121,13 +121,13 @@ export function Home() {
       </Column>
       <SessionWarnings />
       <ClockQuestion />
+      {isAdmin && <RecoveryWaiting />}
       <DownloadProgress />
       <UnsubmittedSheets />
       <MustUpdateNotice />
       {isAdmin ? <BranchOverview /> : <MissedMeetingsNotice />}
       <Card dense>
         <SyncSummary onPress={() => stack.navigate('Sync')} />
-        {isAdmin && <RecoveryWaiting />}
         <UnseenDecisions />
         {!isAdmin && <ChangedTermsRows />}
         <DayToggle />
