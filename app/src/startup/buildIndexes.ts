@@ -35,6 +35,7 @@ function* indexingSteps({store, searchClients}: Workspace) {
   yield sharersOfPhone(book, '');
   yield lookAlikesOf(book, {name: someone.displayName, dateOfBirth: someone.dateOfBirth});
   yield suggestVillages(store.book, {village: '', district: ''});
+  while (book.shareSomeTexts()) yield;
   while (book.runDeferredLoad()) yield;
   yield book.find('collectionEntry', 'sheetId', '');
   yield book.find('ledgerLine', 'clientId', '');

@@ -1,20 +1,30 @@
 import type {AnyRecord} from './record';
 
 type KeyOf = (record: AnyRecord) => unknown;
-type Index = {keyOf: KeyOf; buckets: Map<unknown, AnyRecord[]>};
+/** Most keys have one record, and an array around it would cost more than its place in the map. */
+type Bucket = AnyRecord | AnyRecord[];
+type Index = {keyOf: KeyOf; buckets: Map<unknown, Bucket>};
+
+/** A push reserves room for many more, so a bucket that is smaller than this is copied instead. */
+const PUSH_FROM = 8;
 
 function addTo({keyOf, buckets}: Index, record: AnyRecord) {
   const key = record.deleted ? undefined : keyOf(record);
   if (key === undefined) return;
   const bucket = buckets.get(key);
-  if (bucket) bucket.push(record);
-  else buckets.set(key, [record]);
+  if (!bucket) buckets.set(key, record);
+  else if (!Array.isArray(bucket)) buckets.set(key, [bucket, record]);
+  else if (bucket.length < PUSH_FROM) buckets.set(key, bucket.concat([record]));
+  else bucket.push(record);
 }
 
 function removeFrom({keyOf, buckets}: Index, record: AnyRecord) {
-  const bucket = buckets.get(keyOf(record));
-  const position = bucket?.indexOf(record) ?? -1;
-  if (position >= 0) bucket?.splice(position, 1);
+  const key = keyOf(record);
+  const bucket = buckets.get(key);
+  if (bucket === record) buckets.delete(key);
+  if (!Array.isArray(bucket)) return;
+  const position = bucket.indexOf(record);
+  if (position >= 0) bucket.splice(position, 1);
 }
 
 /** The records of one entity. An index is built when first used, and kept current from then on. */
@@ -44,6 +54,7 @@ export class Table {
       for (const record of this.records.values()) addTo(index, record);
       this.indexes.set(name, index);
     }
-    return index.buckets.get(key);
+    const bucket = index.buckets.get(key);
+    return !bucket || Array.isArray(bucket) ? bucket : [bucket];
   }
 }

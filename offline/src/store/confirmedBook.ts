@@ -2,6 +2,7 @@ import {Book, type IndexName} from '@field/core/records/book';
 import {POSTING_ENTITIES} from '@field/core/protocol/sync';
 import type {EntityName, Records} from '@field/core/records/record';
 import {ENTITY_NAMES, entityOf} from '@field/core/entities';
+import {sharingTexts} from './sharedTexts';
 
 const POSTINGS = new Set<EntityName>(POSTING_ENTITIES);
 
@@ -19,6 +20,7 @@ export class ConfirmedBook extends Book {
   isDamaged = false;
   private readonly deferred: DeferredLoad[] = [];
   private isLoading = false;
+  private readonly sharing = this.sharingSteps();
 
   constructor() {
     super({entityOf});
@@ -40,6 +42,19 @@ export class ConfirmedBook extends Book {
     }
     this.isLoading = false;
     return true;
+  }
+
+  /** Takes one short step towards holding equal texts once. Returns whether any was left. */
+  shareSomeTexts(): boolean {
+    return !this.sharing.next().done;
+  }
+
+  /** Postings are stored packed, and so share their texts already. */
+  private *sharingSteps() {
+    for (const entity of ENTITY_NAMES) {
+      const table = isPosting(entity) ? undefined : this.tableOf(entity);
+      if (table) yield* sharingTexts(this, entity, table.records.values());
+    }
   }
 
   /** The number of records that are not history. */
