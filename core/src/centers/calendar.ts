@@ -49,6 +49,7 @@ const meetingBy = ({meetingWeekOfMonth}: DatedSchedule, date: IsoDate): Meeting 
  */
 export class Calendar {
   private readonly months = new Map<Month, Meeting[]>();
+  private readonly collectionDays: Partial<Record<Frequency, Map<IsoDate, IsoDate>>> = {};
   private readonly changes: Map<IsoDate, MeetingChange>;
   private readonly moved: Meeting[];
 
@@ -83,9 +84,11 @@ export class Calendar {
     return agreeing.at(-1) === inForce.at(-1) ? {...meeting, isOptional: true} : undefined;
   }
 
+  /** Completes a meeting that has just been made. */
   private amended(meeting: Meeting, change?: MeetingChange): Meeting {
     const holiday = this.holidayOn(meeting.date);
-    return {...meeting, change, holiday, isOff: !!holiday || (!!change && !change.movedTo)};
+    const isOff = !!holiday || (!!change && !change.movedTo);
+    return Object.assign(meeting, {change, holiday, isOff});
   }
 
   private movedBy(change: MeetingChange): Meeting | undefined {
@@ -162,6 +165,14 @@ export class Calendar {
 
   /** The day of the first meeting after `after` that asks for an installment. */
   collectionDay(dueOn: IsoDate, frequency: Frequency, after: IsoDate): IsoDate {
+    // A center's loans share their due dates, and `after` seldom changes the answer.
+    const known = (this.collectionDays[frequency] ??= new Map());
+    let day = known.get(dueOn);
+    if (!day) known.set(dueOn, (day = this.findCollectionDay(dueOn, frequency, '')));
+    return day > after ? day : this.findCollectionDay(dueOn, frequency, after);
+  }
+
+  private findCollectionDay(dueOn: IsoDate, frequency: Frequency, after: IsoDate): IsoDate {
     const asks = (meeting: Meeting) =>
       !meeting.isOff &&
       !meeting.isOptional &&
