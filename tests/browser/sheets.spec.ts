@@ -147,7 +147,7 @@ test.describe('a small center', () => {
     await phone.tap(/^Center/);
     await phone.page.getByRole('dialog').getByText('Lakeside').click();
     await phone.tap('Open sheet');
-    await phone.see('60 is on a sheet that is not posted yet.');
+    await phone.see('60 is on a sheet or payment that is not posted yet.');
     await expect(phone.field('Collected from Bela Zed')).toHaveValue('40');
 
     await phone.tap('Open');

@@ -1,3 +1,4 @@
+import {noDialog, openCenter} from './support/centers';
 import {expect, test} from './support/fixtures';
 import {atStep, fillPersonal, newcomer, next, submit} from './support/onboarding';
 import type {Phone} from './support/phone';
@@ -60,7 +61,7 @@ test('a late pin joins a resumed draft or a submitted client, and places the vis
   await placesOf(server, 'Doja').toEqual({addresses: [24.2], visits: [24.2]});
 });
 
-test('an address and a visit are saved at once, and get their position when it comes', async ({
+test('an address, a visit and a center are saved at once, and get their position when it comes', async ({
   openPhone,
   server,
 }) => {
@@ -95,4 +96,16 @@ test('an address and a visit are saved at once, and get their position when it c
   await phone.tap(/^Delete the visit/);
   await phone.tap('Delete');
   await placesOf(server, 'Zoya').toEqual({addresses: [24.3], visits: []});
+
+  await phone.page.clock.fastForward(60_000);
+  await openCenter(phone, 'Rampur East');
+  await phone.tap('Move pin');
+  await phone.tap('Pin this place');
+  await phone.tap('Save');
+  await noDialog(phone);
+  await sendFix(24.5);
+  await phone.see('Rampur East is now pinned.');
+  await expect
+    .poll(async () => (await server.book()).find('center', 'name', 'Rampur East'))
+    .toMatchObject([{lat: 24.5, accuracyM: 9}]);
 });

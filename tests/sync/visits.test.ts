@@ -41,6 +41,12 @@ test('a late position neither replaces a newer pin nor brings back a deleted vis
   expect(await onServer()).toMatchObject([{lat: 25, lng: 84}, undefined]);
 });
 
+test('a late position leaves a visit that was saved with one', async () => {
+  await rig.phone.save([revision('visit', VISIT, {lat: 25, lng: 84})]);
+  await awaitingPin(rig.phone.store, [addressId, VISIT])(PIN);
+  expect(await onServer()).toMatchObject([PIN, {lat: 25, lng: 84}]);
+});
+
 test('a visit deleted on its day goes, although the phone syncs only the next', async () => {
   await rig.phone.save([deletion('visit', VISIT)]);
   rig.server.clock.now += DAY_MS;

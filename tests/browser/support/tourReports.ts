@@ -34,7 +34,7 @@ const reports: Leg = {
     ['branch-waiting', 'Main', scrollTo('Waiting for you')],
     ['portfolio', 'Portfolio', steps('Principal outstanding')],
     ['savings-held', 'SavingsHeld', steps(home, 'Savings', chip('By client'))],
-    ['due-today', 'DueToday', steps(home, 'Collected today', chip('By center'))],
+    ['due-today', 'DueToday', steps(home, 'Today’s meetings', chip('By center'))],
     ['admin-clients', 'Clients', steps(home, 'Clients')],
     ['admin-centers', 'Centers', steps(home, 'Centers')],
     ['arrears', 'Arrears', drawer('Arrears')],

@@ -55,17 +55,19 @@ export function usePinSearch(
 
 export type PinSearch = ReturnType<typeof usePinSearch>;
 
-/** For an address that was saved before its pin came: adds the pin then, or says that there is none. */
+const LATE_TEXTS = {client: 'clientForms.pin.late', center: 'centers.pin.late'} as const;
+
+/** For a place that was saved before its pin came: adds the pin then, or says that there is none. */
 export async function pinWhenFound(
   coming: ComingPin,
   store: Store,
-  clientId: string,
-  recordIds: string[],
+  owner: {entity: keyof typeof LATE_TEXTS; id: string},
+  recordIds = [owner.id],
 ) {
-  const name = recordName('client', clientId, store.book);
+  const [name, texts] = [recordName(owner.entity, owner.id, store.book), LATE_TEXTS[owner.entity]];
   const addPin = awaitingPin(store, recordIds);
   toast.success(t('clientForms.pin.late.coming'));
   const {pin} = await coming;
-  if (!pin) toast.error(t('clientForms.pin.late.missed', {name}));
-  else if (isSaved(await addPin(pin))) toast.success(t('clientForms.pin.late.added', {name}));
+  if (!pin) toast.error(t(`${texts}.missed`, {name}));
+  else if (isSaved(await addPin(pin))) toast.success(t(`${texts}.added`, {name}));
 }

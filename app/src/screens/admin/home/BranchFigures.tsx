@@ -27,7 +27,7 @@ export function BranchFigures() {
         <PortfolioBanner standing={portfolio} />
         <RiskCard standing={portfolio} onPress={() => stack.navigate('Arrears')} />
         <FigureCard
-          label={t('reports.today.collectedToday')}
+          label={t('reports.today.title')}
           value={cardMoney(collectedToday)}
           detail={
             meetingsToday > 0

@@ -91,7 +91,12 @@ export function useWizard(params: RouteParams['Onboarding']) {
       isFinished.current = true;
       stack.replace('Client', {clientId: client.id, isNew: true});
       if (pinSearch.coming)
-        void pinWhenFound(pinSearch.coming, store, client.id, outcome.recordIds);
+        void pinWhenFound(
+          pinSearch.coming,
+          store,
+          {entity: 'client', id: client.id},
+          outcome.recordIds,
+        );
     }
     return outcome;
   }

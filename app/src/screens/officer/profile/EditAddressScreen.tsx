@@ -41,7 +41,10 @@ export function EditAddressScreen({route}: ScreenProps<'EditAddress'>) {
             : creation('address', newId, {...address, isPrimary, clientId}),
         )
       }
-      onSaved={ids => pinSearch.coming && pinWhenFound(pinSearch.coming, store, clientId, ids)}>
+      onSaved={ids =>
+        pinSearch.coming &&
+        pinWhenFound(pinSearch.coming, store, {entity: 'client', id: clientId}, ids)
+      }>
       <Card>
         <AddressFields path="address" pinSearch={pinSearch} />
       </Card>
