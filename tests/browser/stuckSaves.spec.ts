@@ -81,6 +81,10 @@ test('a refused sheet keeps its cash in sight, and does not open anew', async ({
   await phone.goOnline();
   await phone.see('This cash is not posted');
   await phone.see('Amina Zed: ₹100.00');
+  await phone.backToHome();
+  await expect(phone.button(/^Lakeside/)).not.toContainText('due');
+  await phone.open('Collections');
+  await phone.open('Lakeside');
   server.clock.aheadMs = 0;
   await phone.tap('Retry');
   await phone.see(/^Synced$/);

@@ -1,6 +1,7 @@
 import type {CashDay, CashLine} from '@field/core/cash/cashDay';
 import type {Book} from '@field/core/records/book';
 import {cashToday} from '@field/offline/cash/cashInHand';
+import {isStuck} from '@field/offline/store/pendingChange';
 import {Card} from '../../../components/Card';
 import {
   useBook,
@@ -11,6 +12,7 @@ import {
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
+import {distinctName} from '../../../components/records/clientName';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -31,7 +33,7 @@ function sourceOf({kind, sourceId}: CashLine, book: Book) {
   if (kind === 'decision') return {note: book.get('reviewItem', sourceId)?.reason};
   const line = book.get('ledgerLine', sourceId);
   return {
-    name: book.get('client', line?.clientId)?.displayName,
+    name: distinctName(line?.clientId, book),
     note: line?.reason,
     hasReceipt: line?.kind === 'payment',
   };
@@ -41,7 +43,15 @@ function CashRow({line}: {line: CashLine}) {
   const {t} = useTranslation();
   const [{money, time}, stack] = [useFormats(), useStack()];
   const {kind, sourceId, amount, uncountedAmount} = line;
-  const {name, note, sheet, hasReceipt} = useBook(book => sourceOf(line, book), [line]);
+  const stuck = usePendingChanges().find(
+    pending => isStuck(pending) && pending.changes[0]?.recordId === sourceId,
+  );
+  const {
+    name = stuck?.subject.name,
+    note,
+    sheet,
+    hasReceipt,
+  } = useBook(book => sourceOf(line, book), [line]);
   const syncState = useSyncState(sourceId);
   const label = t(`cashToday.kind.${kind}`);
   const details = [
@@ -50,15 +60,18 @@ function CashRow({line}: {line: CashLine}) {
     note,
     syncState === 'unsynced' && t('records.unsynced'),
   ];
-  const open = () =>
-    sheet
-      ? stack.navigate('Sheet', {centerId: sheet.centerId, date: sheet.meetingDate})
-      : stack.navigate('Receipt', {id: sourceId});
+
+  function open() {
+    if (stuck) stack.navigate('StuckChange', {seq: stuck.seq});
+    else if (sheet) stack.navigate('Sheet', {centerId: sheet.centerId, date: sheet.meetingDate});
+    else stack.navigate('Receipt', {id: sourceId});
+  }
+
   return (
     <ListRow
       title={name ?? label}
       detail={details.filter(Boolean).join(' · ')}
-      onPress={sheet || hasReceipt ? open : undefined}
+      onPress={stuck || sheet || hasReceipt ? open : undefined}
       trailing={<Text variant="strong">{money(amount)}</Text>}>
       {!!uncountedAmount && (
         <Text variant="detail">

@@ -32,6 +32,7 @@ import {optionsOf} from '../clientForms/optionsOf';
 import {useOlderSheets} from '../meetings/useOlderSheets';
 import {useLeftOutSheets} from '../sync/useLeftOut';
 import {keyOfListed, type ListedSheet, listSheets, unstartedMeetings} from './sheetList';
+import {useUnpostedCash} from './useUnpostedCash';
 
 function SheetCard({sheet}: {sheet: ListedSheet}) {
   const {t} = useTranslation();
@@ -95,10 +96,10 @@ export function SheetsScreen() {
   const [branch, today, drafts] = [useBranch(), useToday(), useLocalTable(sheetDrafts)];
   const [centerId, setCenterId] = useState<string>();
   const [isAdding, setAdding] = useState(false);
-  const leftOut = useLeftOutSheets();
+  const [leftOut, unsubmitted] = [useLeftOutSheets(), useUnpostedCash()];
   const sheets = useBook(
-    book => listSheets(book, drafts, leftOut, today, branch),
-    [drafts, leftOut, today, branch],
+    book => listSheets(book, drafts, leftOut, {today, unsubmitted}, branch),
+    [drafts, leftOut, today, unsubmitted, branch],
   );
   const centers = useBook(book => optionsOf(book.all('center')), []);
   const chosenId = centers.length === 1 ? centers[0]?.value : centerId;

@@ -9,12 +9,18 @@ import {submissionOf} from '@field/offline/lending/sheets';
 import {useOlderRecords} from '../../../components/api/olderRecords';
 import {ReadState} from '../../../components/api/ReadState';
 import {Card} from '../../../components/Card';
-import {usePendingChanges, useBook, useStore} from '../../../components/context/storeHooks';
+import {
+  usePendingChanges,
+  useBook,
+  useStore,
+  useStoreValue,
+} from '../../../components/context/storeHooks';
 import {useBranch, useFormats, useToday} from '../../../components/context/workspace';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout';
 import {Notice} from '../../../components/Notice';
 import {StatusPill} from '../../../components/Pill';
+import {distinctName} from '../../../components/records/clientName';
 import {recordName} from '../../../components/records/fieldText';
 import {IconLine} from '../../../components/rows';
 import {Screen} from '../../../components/Screen';
@@ -44,6 +50,7 @@ function PostedAmounts({row, name}: {row: CollectionEntry; name: string}) {
   const {t} = useTranslation();
   const [stack, bare] = [useStack(), useBareAmount()];
   const [collected, savings] = [bare(row.collectedAmount), bare(row.savingsAmount)];
+  const spokenName = useStoreValue(({book}) => distinctName(row.clientId, book)) ?? name;
   const amounts = (
     <Row gap="sm">
       <Text maxFontSizeMultiplier={NARROW_TEXT_SCALE} style={columnStyles.collected}>
@@ -57,7 +64,7 @@ function PostedAmounts({row, name}: {row: CollectionEntry; name: string}) {
   if (cashOf(row) === 0) return amounts;
   return (
     <Touchable
-      aria-label={t('receipt.ofRow', {name, collected, savings})}
+      aria-label={t('receipt.ofRow', {name: spokenName, collected, savings})}
       onPress={() => stack.navigate('Receipt', {id: row.id})}>
       {amounts}
       <Text

@@ -6,7 +6,7 @@ import {dueToday} from '@field/core/lending/dues';
 import {sheetOn} from '@field/core/collections/pastMeetings';
 import {totalsOf} from '@field/core/collections/sheet';
 import {checkRow, type SheetDraft} from '@field/core/collections/sheetDraft';
-import {unsubmittedCash} from '@field/core/collections/unpostedCash';
+import type {PhoneFacts} from '@field/core/collections/sheetDues';
 import type {IsoDate} from '@field/core/values/dates';
 import type {LeftOutSheet} from '@field/offline/lending/leftOutSheets';
 
@@ -36,10 +36,9 @@ export function listSheets(
   book: Book,
   drafts: readonly SheetDraft[],
   leftOut: readonly LeftOutSheet[],
-  today: IsoDate,
+  {today, unsubmitted}: Required<PhoneFacts>,
   branch: Branch,
 ): ListedSheet[] {
-  const unsubmitted = unsubmittedCash(book, drafts, branch);
   const open = [
     ...drafts.map(({centerId, centerName, date, rows}) => ({
       centerId,

@@ -23,7 +23,7 @@ import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {rowsIn} from './describe';
-import {differencesIn} from './describeChoices';
+import {differencesIn, differingRowsState} from './describeChoices';
 import {DifferingRows} from './DifferingRows';
 import {TransferOffer} from './TransferOffer';
 
@@ -137,11 +137,11 @@ function NumberConflict({pending, change, result}: Props) {
 
 function SheetConflict({pending, result}: Props) {
   const {t} = useTranslation();
-  const hasReview = pending.results?.some(each => each.status === 'ok' && each.review);
+  const rowsState = useBook(book => differingRowsState(pending, book), [pending]);
   return (
     <>
       <Text>{t('sync.conflict.sheet')}</Text>
-      {hasReview && <Text variant="detail">{t('sync.conflict.sheetDiffers')}</Text>}
+      {rowsState && <Text variant="detail">{t(`sync.conflict.${rowsState}`)}</Text>}
       <DifferingRows
         rows={rowsIn(pending.changes)}
         postedSheet={result.record}

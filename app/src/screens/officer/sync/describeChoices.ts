@@ -1,7 +1,10 @@
+import type {Book} from '@field/core/records/book';
+import {isOpen} from '@field/core/review/heldChanges';
 import {type PendingChange, failureOf, isMergedSheet} from '@field/offline/store/pendingChange';
 import type {Loss} from '@field/offline/store/decisions';
 import {choiceOf, type Dispute} from '@field/offline/store/dispute';
 import {isOnboarding} from '@field/offline/store/leftOut';
+import {reviewItemsOf} from '@field/offline/store/results';
 import {differencesBetween} from '../../../components/records/differences';
 import type {Wording} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
@@ -21,12 +24,22 @@ const labelsOf = (dispute: Dispute, choices: readonly string[], wording: Wording
     .map(({label}) => label)
     .join(', ');
 
+/** How the rows stand in which a merged sheet differed from the first, if any did. */
+export function differingRowsState(pending: PendingChange, book: Book) {
+  if (!pending.results?.some(each => each.status === 'ok' && each.review)) return undefined;
+  const items = reviewItemsOf(pending, book);
+  return items.length > 0 && !items.some(isOpen) ? 'sheetDecided' : 'sheetDiffers';
+}
+
 export function describeKeepMine(
   pending: PendingChange,
   dispute: Dispute | undefined,
   wording: Wording,
 ) {
-  if (isMergedSheet(pending)) return t('stuck.mine.sheet');
+  if (isMergedSheet(pending)) {
+    const isUndecided = differingRowsState(pending, wording.book) === 'sheetDiffers';
+    return t(isUndecided ? 'stuck.mine.sheet' : 'stuck.loss.sheet');
+  }
   if (failureOf(pending)?.result.code === 'duplicateIdentifier') return t('stuck.mine.number');
   if (!dispute) return t('stuck.mine.review');
   if (dispute.change.op === 'delete') return t('stuck.mine.deletes');
