@@ -16,7 +16,7 @@ import {type Phone, PIN} from './support/phone';
 import type {SampleServer} from './support/server';
 import {overwrite, storedBytes} from './support/storedBytes';
 import {requirePin} from './support/tourLock';
-import {moveClockTo, placeAfter, startAndWalk, WITH_LOCATION} from './support/walking';
+import {placeAfter, startAndWalk, WITH_LOCATION} from './support/walking';
 
 const JPEG_MARKS = ['ÿØÿà', 'JFIF\0', '.jpg'];
 const STORE_KEY = 'keychain/key.';
@@ -136,7 +136,6 @@ test('the PIN covers a half-filled dialog, while tracking and sync go on', async
   openPhone,
   server,
 }) => {
-  moveClockTo(server, '06:00');
   await requirePin(server);
   const phone = await openPhone(undefined, WITH_LOCATION);
   await phone.page.clock.install();

@@ -1,12 +1,14 @@
 import {expect, test} from './support/fixtures';
-import {moveClockTo, placeAfter, startAndWalk, WITH_LOCATION} from './support/walking';
+import {branchToday} from './support/onboarding';
+import {placeAfter, startAndWalk, WITH_LOCATION} from './support/walking';
 
 test('the day goes on after a kill, ends at Stop Day, and reaches the administrator', async ({
   openPhone,
   server,
 }) => {
   // 17:00 in the branch.
-  const today = moveClockTo(server, '11:30');
+  server.clock.aheadMs = 7 * 3_600_000;
+  const today = branchToday();
   const phone = await openPhone('ravi', WITH_LOCATION);
   await startAndWalk(phone, 200);
   await phone.restart();
@@ -36,9 +38,7 @@ test('the day goes on after a kill, ends at Stop Day, and reaches the administra
 
 test('signing out ends the day, and the way to the next start is neither drawn nor counted', async ({
   openPhone,
-  server,
 }) => {
-  moveClockTo(server, '06:00');
   const phone = await openPhone('ravi', WITH_LOCATION);
   await startAndWalk(phone, 200);
   await phone.signOut();

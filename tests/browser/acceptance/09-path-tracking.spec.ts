@@ -1,11 +1,12 @@
 import {expect, test} from '../support/fixtures';
-import {moveClockTo, startAndWalk, WITH_LOCATION} from '../support/walking';
+import {branchToday} from '../support/onboarding';
+import {startAndWalk, WITH_LOCATION} from '../support/walking';
 
 test('Acceptance 9: a walk of about 1 km shows as a line of 0.8 to 1.2 km', async ({
   openPhone,
   server,
 }) => {
-  const today = moveClockTo(server, '06:00');
+  const today = branchToday();
   const phone = await openPhone('ravi', WITH_LOCATION);
   await phone.goOffline();
   await startAndWalk(phone, 1000);

@@ -1,11 +1,11 @@
 import {expect, test} from '../support/fixtures';
-import {moveClockTo} from '../support/walking';
+import {branchToday} from '../support/onboarding';
 
 test('Acceptance 10: with location denied, Start Day explains, links to settings and records nothing', async ({
   openPhone,
   server,
 }) => {
-  const today = moveClockTo(server, '06:00');
+  const today = branchToday();
   const phone = await openPhone('ravi');
   await phone.context.grantPermissions([]);
   await phone.tap('Start Day');

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
+import {clockScript, restartClock} from './clock';
 import {PASSWORD} from './server';
 
 const COMMAND = resolve(__dirname, '../../../bin/loan-officer-field.js');
@@ -11,7 +12,9 @@ const COMMAND = resolve(__dirname, '../../../bin/loan-officer-field.js');
 export async function serveEmptyBranch() {
   const data = mkdtempSync(join(tmpdir(), 'empty-branch-'));
   const env = {...process.env, DATABASE_URL: ''};
-  const argv = (line: string) => [COMMAND, ...line.split(' '), '--data', data];
+  restartClock();
+  const setClock = `--import=data:text/javascript,${encodeURIComponent(clockScript())}`;
+  const argv = (line: string) => [setClock, COMMAND, ...line.split(' '), '--data', data];
   const run = (line: string, input = '') =>
     execFileSync(process.execPath, argv(line), {env, input, encoding: 'utf8'}).trim();
 

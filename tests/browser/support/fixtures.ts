@@ -1,4 +1,5 @@
 import {test as base, type BrowserContextOptions, expect} from '@playwright/test';
+import {clockScript} from './clock';
 import {Phone} from './phone';
 import {type Sample, type SampleServer, startSampleServer} from './server';
 
@@ -49,6 +50,7 @@ export const test = base.extend<Fixtures>({
       await context.addInitScript(
         "addEventListener('input', ({target}) => noteTyped(target.value))",
       );
+      await context.addInitScript(clockScript());
       await context.addInitScript(obeyCameraPermission);
       await phone.page.goto('/');
       if (username) await phone.signIn(username);

@@ -45,10 +45,15 @@ export class Phone {
 
   see = (text: string | RegExp) => expect(this.text(text).first()).toBeVisible();
 
+  /** A screen may close by itself meanwhile, so the last press is called off, not waited for. */
   async backToHome() {
-    const back = this.button('Go back');
-    while (await back.isVisible()) await back.click();
-    await expect(this.button('Open menu')).toBeVisible();
+    const atHome = new AbortController();
+    const keepGoingBack = async () => {
+      for (;;) await this.button('Go back').click({signal: atHome.signal});
+    };
+    await Promise.race([keepGoingBack(), this.button('Open menu').waitFor()]).finally(() =>
+      atHome.abort(),
+    );
   }
 
   async fromDrawer(entry: string) {

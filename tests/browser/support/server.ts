@@ -10,6 +10,7 @@ import {startSession} from '@field/server/auth/sessions';
 import {addSampleBranch} from '@field/server/sample/sampleBranch';
 import {startFakeServer} from '@field/server/testing/fakeServer';
 import {takeBackup} from '@field/server/testing/restorable';
+import {restartClock} from './clock';
 
 export const PASSWORD = 'a test password';
 
@@ -24,6 +25,7 @@ export type SampleServer = Awaited<ReturnType<typeof startSampleServer>>;
  * today; Meera has another center; Priya is the administrator.
  */
 export async function startSampleServer(sample: Sample) {
+  restartClock();
   const clock = {aheadMs: 0};
   const now = () => Date.now() + clock.aheadMs;
   const fake = await startFakeServer({webRoot: WEB_ROOT, now});

@@ -1,14 +1,5 @@
-import {dayOf} from '@field/core/values/dates';
 import {openSheet} from './lending';
-import {
-  bornAged,
-  branchToday,
-  fillPersonal,
-  newcomer,
-  next,
-  submit,
-  WITH_CAMERA_AND_GPS,
-} from './onboarding';
+import {bornAged, fillPersonal, newcomer, next, submit, WITH_CAMERA_AND_GPS} from './onboarding';
 import type {Phone} from './phone';
 import {openProfile} from './profile';
 import type {SampleServer} from './server';
@@ -30,7 +21,7 @@ import {
   tap,
   type,
 } from './tourSteps';
-import {moveClockTo, startAndWalk, WITH_LOCATION} from './walking';
+import {startAndWalk, WITH_LOCATION} from './walking';
 
 const KAVITA = newcomer(1, {first: 'Kavita', last: 'Tirkey', phone: '81234 56789'});
 
@@ -166,12 +157,7 @@ const profile: Leg = {
 
 const day: Leg = {
   title: 'an officer walks to a center',
-  begin(openPhone, server) {
-    // Tracking stops at midnight, so a walk that might meet it waits for the morning.
-    if (dayOf(Date.now() + 600_000, server.branch.timeZone) !== branchToday())
-      moveClockTo(server, '03:00');
-    return openPhone('ravi', WITH_LOCATION);
-  },
+  begin: openPhone => openPhone('ravi', WITH_LOCATION),
   stops: [
     ['path-empty', 'Path', steps('Path', see('No path on this day'))],
     ['home', 'Main', steps(home, phone => startAndWalk(phone, 900), 'Done')],

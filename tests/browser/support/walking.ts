@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
 import type {Phone} from './phone';
-import type {SampleServer} from './server';
 
 const METERS_PER_DEGREE = 111_195;
 const START = {latitude: 24.79, longitude: 85, accuracy: 8};
@@ -29,11 +28,4 @@ export async function startAndWalk(phone: Phone, meters: number) {
     await phone.context.setGeolocation(placeAfter(walked));
     await phone.see(`${walked / 1000} km so far`);
   }
-}
-
-/** Moves the server's clock, which phones follow, on to this UTC time of day. */
-export function moveClockTo(server: SampleServer, utcTime: string) {
-  const day = 86_400_000;
-  server.clock.aheadMs = (Date.parse(`1970-01-01T${utcTime}Z`) - (Date.now() % day) + day) % day;
-  return new Date(Date.now() + server.clock.aheadMs).toISOString().slice(0, 10);
 }

@@ -1,6 +1,8 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
+import {shiftClock} from '../../support/shiftClock';
 
+/** Also sets the phone's clock to the server's. */
 export async function startServer() {
   const child = fork(`${__dirname}/serverProcess.ts`, {execArgv: ['--import', 'tsx']});
   const exit = once(child, 'exit');
@@ -10,7 +12,8 @@ export async function startServer() {
     return message;
   }
   const ask = (...call: unknown[]) => (child.send(call), answer());
-  const {url, password} = await answer();
+  const {url, password, shiftMs} = await answer();
+  shiftClock(shiftMs);
   return {
     url,
     password,

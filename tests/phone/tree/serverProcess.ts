@@ -1,5 +1,6 @@
 // The real server with the sample branch, apart from Jest's imitation of a phone.
 import {PASSWORD, startSampleServer} from '../../browser/support/server';
+import {clockShift} from '../../support/shiftClock';
 
 void startSampleServer({clients: 12, weeks: 3}).then(server => {
   const methods = {
@@ -8,5 +9,5 @@ void startSampleServer({clients: 12, weeks: 3}).then(server => {
   };
   process.on('message', async ([name, ...args]) => process.send(await methods[name](...args)));
   process.on('disconnect', server.close);
-  process.send({url: server.url, password: PASSWORD});
+  process.send({url: server.url, password: PASSWORD, shiftMs: clockShift()});
 });
