@@ -1,6 +1,8 @@
 module.exports = {
   // A generous ceiling that only catches a hang: speed is measured in bench/.
   testTimeout: 180_000,
+  // A worker keeps something of each file that it has run, and slows as its heap grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

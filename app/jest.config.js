@@ -16,6 +16,8 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/jest.setup.js'],
   transform: {
+    // Sentry is hundreds of files, none of which needs Babel.
+    '/@sentry/.*\\.js$': require.resolve('../tests/support/transform'),
     '\\.[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}],
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {buildServer, buildWeb} from './lib/build.mjs';
 import {main, npm, ROOT} from './lib/commands.mjs';
 import {installBrowser, installPackages, installSqlite} from './lib/install.mjs';
+import {runSideBySide} from './lib/sideBySide.mjs';
 
 const script = (name, args = []) => npm(['run', name, '--', ...args]);
 
@@ -29,6 +30,8 @@ function stopWithParent() {
 
 const TASKS = {
   build,
+  sqlite: installSqlite,
+  chromium: installBrowser,
 
   /** Runs in this process, so that signals and standard input reach the server. */
   async cli(args) {
@@ -40,10 +43,15 @@ const TASKS = {
     await import('../bin/loan-officer-field.js');
   },
 
-  test() {
-    for (const name of ['lint', 'typecheck']) script(name);
-    prepareBrowserTests();
-    for (const name of ['test:unit', 'test:browser', 'check:phone']) script(name);
+  /** The checks need nothing built, so they use the cores that are idle while SQLite compiles. */
+  async test() {
+    const checks = runSideBySide('npm run -s', ['lint', 'typecheck', 'check:phone']);
+    const failed = await runSideBySide('node scripts/run.mjs', ['sqlite', 'chromium', 'build']);
+    if (failed.length === 0)
+      failed.push(...(await runSideBySide('npm run -s', ['test:unit', 'test:browser'])));
+    failed.push(...(await checks));
+    if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}.`);
+    console.log('Every check passed.');
   },
 
   acceptance(args) {

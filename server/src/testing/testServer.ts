@@ -4,6 +4,7 @@ import {storeOfficer} from '../auth/accounts';
 import {hashPassword} from '../auth/passwords';
 import {startSession} from '../auth/sessions';
 import {addBranch} from '../store/branches';
+import type {Db} from '../store/tables';
 import type {Caller} from '../auth/caller';
 import {type FakeOptions, startFakeServer} from './fakeServer';
 
@@ -15,10 +16,22 @@ let passwordHash: string | undefined;
 /** Wednesday 10 March 2027, 10:00 in the test branch. */
 export const TEST_START = Date.UTC(2027, 2, 10, 4, 30);
 
-const BRANCH = {name: 'Gaya', country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'};
+export const TEST_BRANCH = {name: 'Gaya', country: 'IN', currency: 'INR', timeZone: 'Asia/Kolkata'};
 
 /** `token` outlasts any move of the test's clock. */
 export type TestUser = Caller & {name: string; username: string; token: string};
+
+export async function addTestUser(
+  db: Db,
+  person: Pick<TestUser, 'branchId' | 'name' | 'role'>,
+  now: number,
+): Promise<TestUser> {
+  const user = {...person, username: person.name.toLowerCase()};
+  passwordHash ??= await hashPassword(TEST_PASSWORD);
+  const id = await storeOfficer(db, user, passwordHash, now);
+  const {sessionToken} = await startSession(db, id, now, 36_500 * DAY_MS);
+  return {...user, id, active: true, token: sessionToken};
+}
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -27,15 +40,10 @@ export async function startTestServer(options: Omit<FakeOptions, 'now'> = {}) {
   const clock = {now: TEST_START};
   const fake = await startFakeServer({requestsPerMinute: 1e9, ...options, now: () => clock.now});
   const {db} = fake.database;
-  const branch = await addBranch(db, BRANCH);
+  const branch = await addBranch(db, TEST_BRANCH);
 
-  async function addUser(name: string, role: Role, branchId = branch.id): Promise<TestUser> {
-    const user = {branchId, name, role, username: name.toLowerCase()};
-    passwordHash ??= await hashPassword(TEST_PASSWORD);
-    const id = await storeOfficer(db, user, passwordHash, clock.now);
-    const {sessionToken} = await startSession(db, id, clock.now, 36_500 * DAY_MS);
-    return {...user, id, active: true, token: sessionToken};
-  }
+  const addUser = (name: string, role: Role, branchId = branch.id) =>
+    addTestUser(db, {branchId, name, role}, clock.now);
 
   /** One call over HTTP, with JSON both ways. */
   async function call(
@@ -70,7 +78,7 @@ export async function startTestServer(options: Omit<FakeOptions, 'now'> = {}) {
     addUser,
     /** Adds another branch, and returns its administrator. */
     addOtherBranch: async (adminName = 'Zara') =>
-      addUser(adminName, 'admin', (await addBranch(db, {...BRANCH, name: 'Patna'})).id),
+      addUser(adminName, 'admin', (await addBranch(db, {...TEST_BRANCH, name: 'Patna'})).id),
     call,
   };
 }

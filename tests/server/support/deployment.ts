@@ -1,14 +1,16 @@
 import {type ChildProcess, execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {databaseFileOf} from '@field/server/cli/dataFolder';
+import {addBranch} from '@field/server/store/branches';
 import {openDatabase} from '@field/server/store/database';
+import type {Db} from '@field/server/store/tables';
 import {centerOf} from '@field/server/testing/oneClient';
 import {createTestPostgres} from '@field/server/testing/testDatabase';
 import {createTestBucket} from '@field/server/testing/testFiles';
-import {TEST_PASSWORD} from '@field/server/testing/testServer';
+import {addTestUser, TEST_BRANCH} from '@field/server/testing/testServer';
 import {call, expectOk, push, unitOf} from './calls';
 
 const ROOT = join(__dirname, '../../..');
@@ -89,27 +91,34 @@ export async function newDeployment({embedded = false} = {}) {
     return {...server, url};
   }
 
-  /** Every row of a table, read past the server. */
-  async function rows(table: string): Promise<any[]> {
+  async function withDb<T>(use: (db: Db) => Promise<T>) {
     const {db} = await openDatabase(postgres ?? {file: databaseFileOf(data)});
-    const query = db.selectFrom(table as any).selectAll();
-    return query.execute().finally(() => db.destroy());
+    return use(db).finally(() => db.destroy());
   }
 
-  return {data, postgres, bucket, launch, run, printed, start, rows};
+  /** Every row of a table, read past the server. */
+  const rows = (table: string): Promise<any[]> =>
+    withDb(db =>
+      db
+        .selectFrom(table as any)
+        .selectAll()
+        .execute(),
+    );
+
+  return {data, postgres, bucket, launch, run, printed, start, withDb, rows};
 }
 
-/** A serving branch, set up by an operator. Ravi has `center-1`, and Priya is the administrator. */
+/** A serving branch. Ravi has `center-1`, and Priya is the administrator. */
 export async function servingBranch(options?: {embedded: boolean}) {
   const deployment = await newDeployment(options);
-  const {printed} = deployment;
-  const branchId = await printed(ADD_BRANCH);
-  async function addUser(name: string, role: string) {
-    const add = `user add --branch ${branchId} --role ${role} --name ${name} ${name}`;
-    const id = await printed(add, {input: TEST_PASSWORD});
-    return {id, token: await printed(`token ${name}`)};
-  }
-  const [admin, officer] = [await addUser('Priya', 'admin'), await addUser('Ravi', 'officer')];
+  mkdirSync(deployment.data);
+  const [admin, officer] = await deployment.withDb(async db => {
+    const {id: branchId} = await addBranch(db, TEST_BRANCH);
+    return [
+      await addTestUser(db, {branchId, name: 'Priya', role: 'admin'}, Date.now()),
+      await addTestUser(db, {branchId, name: 'Ravi', role: 'officer'}, Date.now()),
+    ];
+  });
   const server = await deployment.start();
   expectOk(await push(server.url, admin, unitOf('center', centerOf('center-1', officer as any))));
   expect((await call(server.url, officer, 'GET', '/sync/pull')).status).toBe(200);
