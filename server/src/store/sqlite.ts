@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
+import {zipObject} from 'es-toolkit/array/zipObject';
 import {retry} from 'es-toolkit/function/retry';
-import {type DatabaseConnection, SqliteAdapter, SqliteDialect} from 'kysely';
+import {type DatabaseConnection, SqliteAdapter, SqliteDialect, type SqliteStatement} from 'kysely';
 import {LruMap} from 'toad-cache';
 
 /** SQLite can roll back a migration that stops half way, though Kysely does not assume so. */
@@ -13,13 +14,30 @@ class TransactionalSqlite extends SqliteDialect {
 /** Longer statements list many rows, and are seldom the same twice. */
 const REUSED_STATEMENTS = {count: 1000, length: 4000};
 
+/** The library takes longer to make a row's object than JavaScript does, from a list of its cells. */
+function readingCells(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
+  if (!statement.reader) return statement;
+  statement.raw();
+  function all(parameters: readonly unknown[]) {
+    const rows = statement.all(parameters);
+    const names = rows.length > 0 ? statement.columns().map(({name}) => name) : [];
+    return rows.map(cells => zipObject(names, cells));
+  }
+  return {
+    reader: true,
+    all,
+    iterate: parameters => all(parameters).values(),
+    run: parameters => statement.run(parameters),
+  };
+}
+
 /** Kysely prepares every query anew, which costs a small one more than running it. */
 function reusingStatements(database: Sqlite.Database) {
-  const statements = new LruMap<Sqlite.Statement>(REUSED_STATEMENTS.count);
+  const statements = new LruMap<SqliteStatement>(REUSED_STATEMENTS.count);
   function prepare(query: string) {
     const known = statements.get(query);
-    if (known && !known.busy) return known;
-    const statement = database.prepare(query);
+    if (known) return known;
+    const statement = readingCells(database.prepare(query));
     // A pragma may take effect when it is prepared.
     if (query.length <= REUSED_STATEMENTS.length && !/^\s*pragma/i.test(query)) {
       statements.set(query, statement);
