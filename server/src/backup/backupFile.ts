@@ -7,11 +7,15 @@ import {pipeline as connect} from 'node:stream';
 import {text as textOf} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {constants, createGunzip, createGzip} from 'node:zlib';
+import {isPlainObject} from 'es-toolkit/predicate/isPlainObject';
 import {z} from 'zod';
 import {FILE_KEY} from '../files/fileStore';
 import {writeWhole} from './partialFile';
 
 const FORMAT = {format: 'loan-officer-field-backup', version: 1};
+
+/** Each piece is one trip to zlib's thread, which works while this one does. */
+const ZLIB_PIECES = {chunkSize: 2 ** 19, highWaterMark: 2 ** 20};
 
 const AGE_INTRO = 'age-encryption.org/';
 
@@ -23,7 +27,13 @@ const headerSchema = z.object({
   demo: z.string().optional(),
 });
 
-const rowSchema = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
+export type TableRow = Record<string, string | number | null>;
+
+const isCell = (cell: unknown) =>
+  cell === null || typeof cell === 'string' || typeof cell === 'number';
+
+// `z.record` would copy each of millions of rows.
+const rowSchema = z.custom<TableRow>(row => isPlainObject(row) && Object.values(row).every(isCell));
 
 const entrySchema = z.union([
   z.object({table: z.string(), rows: z.array(rowSchema)}),
@@ -32,7 +42,6 @@ const entrySchema = z.union([
 
 export type Header = z.output<typeof headerSchema>;
 export type Entry = z.output<typeof entrySchema>;
-export type TableRow = z.output<typeof rowSchema>;
 
 export type Cipher = (bytes: AsyncIterable<Uint8Array>) => AsyncIterable<Uint8Array>;
 
@@ -71,7 +80,7 @@ export async function writeBackupFile(
     yield lineOf({sha256: hash.copy().digest('hex')});
   }
 
-  const gzip = createGzip({level: constants.Z_BEST_SPEED});
+  const gzip = createGzip({level: constants.Z_BEST_SPEED, ...ZLIB_PIECES});
   await writeWhole(path, file => pipeline(lines, gzip, encrypt, file));
 }
 
@@ -85,7 +94,7 @@ async function* linesOf(path: string, {decrypt, onRead}: Reading) {
   if (!open) throw new NoIdentity();
   const file = createReadStream(path);
   // A failure of any stream reaches the loop.
-  const text = connect(file, open, createGunzip(), () => {}).setEncoding('utf8');
+  const text = connect(file, open, createGunzip(ZLIB_PIECES), () => {}).setEncoding('utf8');
   let started = '';
   for await (const chunk of text as AsyncIterable<string>) {
     onRead?.(file.bytesRead, size);

@@ -51,16 +51,14 @@ async function* postgresBatches(transaction: Db, table: string) {
 }
 
 async function* sqliteBatches(transaction: Db, table: string) {
-  let rows: TableRow[] = [];
-  for await (const row of transaction
-    .selectFrom(table as 'officer')
-    .selectAll()
-    .stream()) {
-    if (rows.push(row) < ROWS_PER_BATCH) continue;
-    yield rows;
-    rows = [];
+  const ends = sql<{last: number}>`select max(rowid) as last from ${sql.id(table)}`;
+  const last = (await ends.execute(transaction)).rows[0]?.last ?? 0;
+  for (let done = 0; done < last; done += ROWS_PER_BATCH) {
+    const next = sql<TableRow>`
+      select * from ${sql.id(table)} where rowid > ${done} and rowid <= ${done + ROWS_PER_BATCH}`;
+    const {rows} = await next.execute(transaction);
+    if (rows.length > 0) yield rows;
   }
-  if (rows.length > 0) yield rows;
 }
 
 /** A table's rows, a few hundred at a time. */

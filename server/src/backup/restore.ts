@@ -1,11 +1,11 @@
 import {SESSION_MS} from '@field/core/protocol/signIn';
 import type {Services} from '../routes/routes';
 import {newEpoch} from '../store/branches';
-import {chunksOf} from '../store/chunks';
 import type {Engine} from '../store/database';
 import {migrate} from '../store/migrations/migrate';
 import {allowIdling} from '../store/postgresTimeouts';
 import type {Db} from '../store/tables';
+import {insertRows} from '../store/upsert';
 import {type Cipher, readBackupFile, verifyBackupFile} from './backupFile';
 import {bulkLoad} from './bulkLoad';
 import {hasTable, schemaOf} from './everyTable';
@@ -68,12 +68,7 @@ async function load(db: Db, files: Target['files'], path: string, options: Optio
       await files.put(entry.fileKey, Buffer.from(entry.base64, 'base64'));
       restored.files++;
     } else if ('table' in entry) {
-      for (const rows of chunksOf(entry.rows, Object.keys(entry.rows[0] ?? {}).length || 1)) {
-        await db
-          .insertInto(entry.table as 'officer')
-          .values(rows as never)
-          .execute();
-      }
+      await insertRows(db, entry.table, entry.rows);
       restored.rows += entry.rows.length;
     }
   }
