@@ -28,9 +28,10 @@ const writeCsv = ({headers, rows}: Table) =>
 function excelCell(cell: Cell): ExcelCell {
   if (cell === undefined) return null;
   if (typeof cell === 'number') return cell;
-  return typeof cell === 'string'
-    ? {type: String, value: cell, format: '@'}
-    : {type: Date, value: new Date(cell.date), format: 'yyyy-mm-dd'};
+  if (typeof cell === 'object')
+    return {type: Date, value: new Date(cell.date), format: 'yyyy-mm-dd'};
+  // A format is slow to write, and a word stays text without one when it is edited.
+  return /^\p{L}\D*$/u.test(cell) ? cell : {type: String, value: cell, format: '@'};
 }
 
 async function writeXlsx({name, headers, rows}: Table): Promise<Buffer> {
