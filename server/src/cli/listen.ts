@@ -5,9 +5,8 @@ import {Server as TlsServer} from 'node:tls';
 import type {FastifyInstance} from 'fastify';
 import {type AppOptions, buildApp, type Certificate} from '../app';
 import {openData, openFileStore} from './dataFolder';
+import {LOOPBACK} from './options';
 import {separatePullsFromPushes, startJobProcesses} from './workers';
-
-export const LOOPBACK = '127.0.0.1';
 
 const WEB_BUILD = process.env.FIELD_WEB_ROOT ?? join(__dirname, '../../../dist/web');
 const GRACE_MS = 10_000;

@@ -1,6 +1,8 @@
 import {parseInteger} from '@field/core/values/numbers';
 import {InvalidArgumentError, Option} from 'commander';
 
+export const LOOPBACK = '127.0.0.1';
+
 export const wholeNumber = (min: number, max: number) => (typed: string) => {
   const parsed = parseInteger(typed);
   if (parsed.ok && parsed.value >= min && parsed.value <= max) return parsed.value;

@@ -2,8 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
 import {Command, Option} from 'commander';
 import {isDemoFolder} from './dataFolder';
-import {listen, LOOPBACK} from './listen';
-import {dataOption, portOption} from './options';
+import {dataOption, LOOPBACK, portOption} from './options';
 
 type Options = {
   data: string;
@@ -41,6 +40,8 @@ async function serve(options: Options) {
   }
   // A log on a full disk, or a closed pipe, must not stop the server.
   process.stderr.on('error', () => {});
+  // Workers and other commands start sooner without the HTTP libraries.
+  const {listen} = await import('./listen');
   const url = await listen(data, {
     host,
     port,

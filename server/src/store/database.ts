@@ -1,5 +1,4 @@
 import {Kysely, PostgresDialect} from 'kysely';
-import pg from 'pg';
 import {isRestoreUnfinished} from '../backup/unfinishedRestore';
 import {migrate} from './migrations/migrate';
 import {setTimeouts, withoutLockTimeout} from './postgresTimeouts';
@@ -18,7 +17,8 @@ export type Database = {
 /** A PostgreSQL address, or an SQLite file (`:memory:` for none). */
 export type DatabaseLocation = {url: string} | {file: string};
 
-function postgresDialect(url: string) {
+async function postgresDialect(url: string) {
+  const {default: pg} = await import('pg');
   const types = new pg.TypeOverrides();
   // Cents, instants and counters all stay far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -40,7 +40,8 @@ function postgresDialect(url: string) {
 /** Takes the database as it is, for a restore. All else uses `openDatabase`. */
 export async function connectDatabase(location: DatabaseLocation): Promise<Database> {
   const engine = 'url' in location ? 'postgres' : 'sqlite';
-  const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file);
+  const dialect =
+    'url' in location ? await postgresDialect(location.url) : sqliteDialect(location.file);
   const db = new Kysely<Tables>({dialect});
   const reader =
     engine === 'postgres'
