@@ -127,6 +127,27 @@ test('an uploaded document that is deleted offline is gone at once, and after a 
   expect(await server.files.list()).toEqual([]);
 });
 
+test('no upload starts while changes are on their way', async () => {
+  const phases: string[] = [];
+  const send = folder.upload;
+  const spy = jest.spyOn(folder, 'upload').mockImplementation((...request) => {
+    phases.push(phone.syncer.status.phase);
+    return send(...request);
+  });
+  server.switches.offline = true;
+  await phone.syncer.sync();
+  await onboard('K7654321');
+  await phone.store.save([
+    queueUpload(FILE, {id: 'document-2', clientId: 'client-1', kind: 'photo'}),
+  ]);
+  server.switches.offline = false;
+  await phone.syncer.sync();
+  await uploader.wake();
+  spy.mockRestore();
+  expect(phases).toEqual(['idle', 'idle']);
+  expect(phone.store.confirmedBook.all('document')).toHaveLength(2);
+});
+
 test('time offline uses up no retry', async () => {
   server.switches.offline = true;
   await phone.store.save([queued()]);

@@ -32,7 +32,7 @@ const isCutOff = ({trouble}: SyncStatus) =>
   trouble === 'restoring' ||
   isVersionMismatch(trouble);
 
-/** Sends files one at a time, each after its client. The syncer tells it when the link is back. */
+/** Sends files one at a time, between syncs, each after its client. */
 export class Uploader {
   /** The upload under way. It is never stored, so a kill leaves it `local`. */
   sending?: {id: string; fraction: number};
@@ -146,7 +146,8 @@ export class Uploader {
 
   private async sendNext() {
     const {store, syncer, api, folder} = this.options;
-    if (this.isStopped || isCutOff(syncer.status)) return;
+    // On a slow link, each of a sync's requests would wait behind a whole photo.
+    if (this.isStopped || syncer.status.phase !== 'idle' || isCutOff(syncer.status)) return;
     const onboardings = onboardingsIn(store.pendingChanges);
     const upload = store.localTables.all(uploadTable).find(({id, clientId, state}) => {
       const pending = onboardings.get(clientId)?.pending;
@@ -174,7 +175,8 @@ export class Uploader {
         },
       });
       await this.finish(upload, {state: 'uploaded'});
-      void syncer.sync();
+      this.report(undefined);
+      await syncer.sync();
     } catch (error) {
       if (!(error instanceof LinkError)) throw error;
       this.report(undefined);
