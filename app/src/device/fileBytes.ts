@@ -4,18 +4,14 @@ import {
   mkdir,
   moveFile,
   readdir,
-  readFile,
   stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type {Bytes, FileBytes} from '@field/offline/vault/ports';
 import {cryptoPort} from './crypto';
 import {checkedFileName, pathSegment} from './fileNames';
-import {removePath} from './pickedFiles';
+import {readBytes, removePath} from './pickedFiles';
 import {withTemporaryPath} from './temporaryFiles';
-
-export const readBytes = async (path: string) =>
-  cryptoPort.toBytes(await readFile(path, 'base64'), 'base64');
 
 export const writeBytes = (path: string, bytes: Bytes) =>
   writeFile(path, cryptoPort.toText(bytes.buffer, 'base64'), 'base64');

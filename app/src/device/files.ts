@@ -2,11 +2,11 @@ import type {FileBytes} from '@field/offline/vault/ports';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {cryptoPort} from './crypto';
-import {readBytes, writeBytes} from './fileBytes';
-import {mimeOfName, randomFileName} from './fileNames';
+import {writeBytes} from './fileBytes';
+import {mimeOfName} from './fileNames';
 import type {FileFolder, TransferRequest, UploadRequest} from './files.types';
 import {onForeground} from './foreground';
-import {discardPicked, pathOfUri, removePath} from './pickedFiles';
+import {readBytes, removePath} from './pickedFiles';
 import {type ReportProgress, superviseTransfer, uploadStallMs} from './superviseTransfer';
 import {temporaryPath, withTemporaryPath} from './temporaryFiles';
 
@@ -75,13 +75,6 @@ export const openFiles = (files: FileBytes): FileFolder => ({
   async uriOf(name) {
     const bytes = await files.read(name);
     return bytes && `data:${mimeOfName(name)};base64,${cryptoPort.toText(bytes.buffer, 'base64')}`;
-  },
-
-  async keep(file) {
-    const name = randomFileName(file.mime);
-    await files.write(name, await readBytes(pathOfUri(file.uri)));
-    await discardPicked(file);
-    return name;
   },
 
   async upload(name, request) {

@@ -36,8 +36,6 @@ export type TransferOutcome =
 
 /** One officer's sealed files, and the ways in and out. */
 export interface FileFolder extends FileBytes {
-  /** Moves the file in and resolves with its generated name. Rejects when storage is full. */
-  keep(file: PickedFile): Promise<string>;
   /** For an `Image`, from memory. Never store it. */
   uriOf(name: string): Promise<string | undefined>;
   /** A multipart POST. `missing` means that the file is gone or empty. */

@@ -1,7 +1,6 @@
 import type {FileBytes} from '@field/offline/vault/ports';
-import {mimeOfName, randomFileName} from './fileNames';
+import {mimeOfName} from './fileNames';
 import type {FileFolder, TransferRequest} from './files.types';
-import {blobOfPicked, discardPicked} from './pickedFiles.web';
 import {
   superviseTransfer,
   type ReportProgress,
@@ -56,13 +55,6 @@ export function openFiles(files: FileBytes): FileFolder {
   return {
     ...files,
     uriOf,
-
-    async keep(file) {
-      const name = randomFileName(file.mime);
-      await put(name, blobOfPicked(file));
-      await discardPicked(file);
-      return name;
-    },
 
     async remove(name) {
       await files.remove(name);

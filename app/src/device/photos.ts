@@ -1,16 +1,11 @@
 import {CachesDirectoryPath, ExternalDirectoryPath, moveFile} from '@dr.pogodin/react-native-fs';
+import type {PhotoShape} from '@field/core/values/photoBudgets';
 import {Platform} from 'react-native';
 import ImagePicker, {type Image} from 'react-native-image-crop-picker';
 import {randomFileName} from './fileNames';
 import type {PickOutcome} from './files.types';
-import {
-  JPEG_QUALITY,
-  LONGEST_SIDE,
-  type CropLabels,
-  type PhotoShape,
-  type PickPhoto,
-  type ShrinkPhoto,
-} from './photos.types';
+import {fitPhoto} from './photoEncoder';
+import type {CropLabels, PickPhoto, ShrinkPhoto} from './photos.types';
 import {discardPicked, pathOfUri, pickedFileAt, removePath} from './pickedFiles';
 
 const JPEG = 'image/jpeg';
@@ -19,8 +14,12 @@ const REFUSALS = new Map<unknown, 'cancelled' | 'denied'>([
   ['E_NO_LIBRARY_PERMISSION', 'denied'],
 ]);
 
+/** Well above the budgets' first steps, so that only the last encoding loses detail. */
+const CROPPED_SIDE: Record<PhotoShape, number> = {portrait: 960, card: 2400, page: 3200};
+const CROPPED_QUALITY = 0.9;
+
 function cropSize(shape: PhotoShape) {
-  const side = LONGEST_SIDE[shape];
+  const side = CROPPED_SIDE[shape];
   if (shape === 'portrait') {
     return {width: side, height: side};
   }
@@ -33,11 +32,11 @@ function cropOptions(shape: PhotoShape, labels: CropLabels) {
     ...cropSize(shape),
     mediaType: 'photo' as const,
     cropping: true,
-    freeStyleCropEnabled: shape === 'scan',
+    freeStyleCropEnabled: shape !== 'portrait',
     forceJpg: true,
-    compressImageMaxWidth: LONGEST_SIDE[shape],
-    compressImageMaxHeight: LONGEST_SIDE[shape],
-    compressImageQuality: JPEG_QUALITY,
+    compressImageMaxWidth: CROPPED_SIDE[shape],
+    compressImageMaxHeight: CROPPED_SIDE[shape],
+    compressImageQuality: CROPPED_QUALITY,
     cropperToolbarTitle: labels.title,
     cropperChooseText: labels.choose,
     cropperCancelText: labels.cancel,
@@ -61,20 +60,26 @@ async function outcomeOf(cropping: Promise<Image>): Promise<PickOutcome> {
     await removeLeftovers();
     return {kind: 'picked', file: await pickedFileAt(path, image.filename ?? name, JPEG)};
   } catch (error) {
-    return {kind: REFUSALS.get((error as {code?: string}).code) ?? 'unreadable'};
+    const kind = REFUSALS.get((error as {code?: string}).code) ?? 'unreadable';
+    // Cleaning would ask again for the permission that was just refused.
+    if (kind !== 'denied') await removeLeftovers();
+    return {kind};
   }
 }
 
-export const pickPhoto: PickPhoto = (shape, labels) =>
-  outcomeOf(ImagePicker.openPicker(cropOptions(shape, labels)));
+const fitted = async (outcome: PickOutcome, shape: PhotoShape): Promise<PickOutcome> =>
+  outcome.kind === 'picked' ? {...outcome, file: await fitPhoto(outcome.file, shape)} : outcome;
+
+export const pickPhoto: PickPhoto = async (shape, labels) =>
+  fitted(await outcomeOf(ImagePicker.openPicker(cropOptions(shape, labels))), shape);
 
 export const shrinkPhoto: ShrinkPhoto = async (original, shape, labels) => {
   const path = Platform.OS === 'android' ? original.uri : pathOfUri(original.uri);
   const outcome = await outcomeOf(ImagePicker.openCropper({...cropOptions(shape, labels), path}));
   if (outcome.kind === 'denied' || outcome.kind === 'unreadable') {
-    // Low memory, or storage refused on Android 10 and older: a large photo beats none.
-    return {kind: 'picked', file: original};
+    // Low memory, or storage refused on Android 10 and older: an uncropped photo beats none.
+    return fitted({kind: 'picked', file: original}, shape);
   }
   await discardPicked(original);
-  return outcome;
+  return fitted(outcome, shape);
 };

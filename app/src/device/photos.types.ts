@@ -1,11 +1,5 @@
+import type {PhotoShape} from '@field/core/values/photoBudgets';
 import type {PickedFile, PickOutcome} from './files.types';
-
-/** A portrait is square; a scan keeps its proportions. */
-export type PhotoShape = 'portrait' | 'scan';
-
-/** The longest side in pixels: a face stays recognizable, and a card's print readable. */
-export const LONGEST_SIDE: Record<PhotoShape, number> = {portrait: 640, scan: 1600};
-export const JPEG_QUALITY = 0.75;
 
 /** The words of the phone's crop screen. A browser crops to the center without asking. */
 export interface CropLabels {
@@ -14,10 +8,10 @@ export interface CropLabels {
   cancel: string;
 }
 
-/** Picks from the gallery, and gives a small JPEG. */
+/** Picks from the gallery, and gives a JPEG within its shape's budget. */
 export type PickPhoto = (shape: PhotoShape, labels: CropLabels) => Promise<PickOutcome>;
 
-/** Turns a photo from the camera into a small JPEG. The original is used up. */
+/** Turns a photo from the camera or storage into such a JPEG. The original is used up. */
 export type ShrinkPhoto = (
   original: PickedFile,
   shape: PhotoShape,

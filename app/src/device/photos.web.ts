@@ -1,35 +1,32 @@
+import {type Encoding, fitToBudget, type PhotoShape} from '@field/core/values/photoBudgets';
 import type {PickOutcome} from './files.types';
-import {
-  JPEG_QUALITY,
-  LONGEST_SIDE,
-  type PhotoShape,
-  type PickPhoto,
-  type ShrinkPhoto,
-} from './photos.types';
+import type {PickPhoto, ShrinkPhoto} from './photos.types';
 import {blobOfPicked, chooseFile, discardPicked, pickedFileOf} from './pickedFiles.web';
 
-async function shrink(source: Blob, name: string, shape: PhotoShape): Promise<PickOutcome> {
-  const image = await createImageBitmap(source).catch(() => undefined);
-  if (!image) {
-    return {kind: 'unreadable'};
-  }
-  const square = Math.min(image.width, image.height);
-  const {width, height} = shape === 'portrait' ? {width: square, height: square} : image;
-  const scale = Math.min(1, LONGEST_SIDE[shape] / Math.max(width, height));
-  const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
+function jpegOf(image: ImageBitmap, {source, target, quality}: Encoding): Promise<Blob> {
+  const canvas = new OffscreenCanvas(target.width, target.height);
   const context = canvas.getContext('2d');
-  if (!context) {
-    return {kind: 'unreadable'};
-  }
+  if (!context) throw new Error('The browser gave no canvas.');
   // JPEG has no transparency, and would show it as black.
   context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillRect(0, 0, target.width, target.height);
   context.imageSmoothingQuality = 'high';
-  const [left, top] = [(image.width - width) / 2, (image.height - height) / 2];
-  context.drawImage(image, left, top, width, height, 0, 0, canvas.width, canvas.height);
-  image.close();
-  const jpeg = await canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
-  return {kind: 'picked', file: pickedFileOf(jpeg, name)};
+  const {x, y, width, height} = source;
+  context.drawImage(image, x, y, width, height, 0, 0, target.width, target.height);
+  return canvas.convertToBlob({type: 'image/jpeg', quality});
+}
+
+async function shrink(original: Blob, name: string, shape: PhotoShape): Promise<PickOutcome> {
+  try {
+    const image = await createImageBitmap(original);
+    const file = await fitToBudget(shape, image, {
+      encode: async encoding => pickedFileOf(await jpegOf(image, encoding), name),
+      discard: discardPicked,
+    }).finally(() => image.close());
+    return {kind: 'picked', file};
+  } catch {
+    return {kind: 'unreadable'};
+  }
 }
 
 export const pickPhoto: PickPhoto = async shape => {

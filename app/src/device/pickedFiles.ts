@@ -1,4 +1,4 @@
-import {exists, read, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {exists, read, readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {cryptoPort} from './crypto';
 import type {PickedFile} from './files.types';
 
@@ -28,6 +28,11 @@ export async function firstBytesOf(
   if (length === 0) return new Uint8Array();
   return cryptoPort.toBytes(await read(pathOfUri(uri), length, 0, 'base64'), 'base64');
 }
+
+export const readBytes = async (path: string) =>
+  cryptoPort.toBytes(await readFile(path, 'base64'), 'base64');
+
+export const bytesOfPicked = ({uri}: PickedFile) => readBytes(pathOfUri(uri));
 
 /** Deletes a picked file that will not be kept. */
 export async function discardPicked(file: PickedFile): Promise<void> {

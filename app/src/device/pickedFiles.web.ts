@@ -19,6 +19,9 @@ export function blobOfPicked(file: PickedFile): Blob {
 export const firstBytesOf = async (file: PickedFile, count: number): Promise<Uint8Array> =>
   new Uint8Array(await blobOfPicked(file).slice(0, count).arrayBuffer());
 
+export const bytesOfPicked = async (file: PickedFile) =>
+  new Uint8Array(await blobOfPicked(file).arrayBuffer());
+
 export async function discardPicked(file: PickedFile): Promise<void> {
   blobs.delete(file.uri);
   URL.revokeObjectURL(file.uri);

@@ -1,7 +1,9 @@
 import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {emptyBook} from '@field/core/entities';
+import ImageEditor from '@react-native-community/image-editor';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {readdirSync, writeFileSync} from 'node:fs';
+import {Image} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import {openFileBytes} from '../../device/fileBytes';
@@ -17,32 +19,56 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-blob-util', () => ({config: jest.fn()}));
 jest.mock('react-native-image-crop-picker', () => ({openCropper: jest.fn(), clean: jest.fn()}));
+jest.mock('@react-native-community/image-editor', () => ({cropImage: jest.fn()}));
 jest.mock('../toast/toast', () => ({toast: {error: jest.fn()}}));
 
 const MB = 1024 * 1024;
 const fileOf = (start: string, size: number) => Buffer.concat([Buffer.from(start, 'latin1')], size);
 const jpeg = (size: number) => fileOf('\xff\xd8\xff', size);
+const withPlace = (size: number) => fileOf('\xff\xd8\xff\xe1\0\x0cExif\0\0Gaya\xff', size + 14);
 
 let owners = 0;
 let folder: ReturnType<typeof openFiles>;
 beforeEach(() => void (folder = openFiles(openFileBytes(`officer${owners++}`))));
 afterEach(() => expect(readdirSync(CachesDirectoryPath)).toEqual([]));
 
-function choose(content: Buffer) {
+function choose(content: Buffer, shape: any = 'card') {
   jest.mocked(pick).mockResolvedValue([{name: 'card.jpg', type: 'image/jpeg'}] as any);
   jest.mocked(keepLocalCopy).mockImplementation(async ({files: [{fileName}]}): Promise<any> => {
     writeFileSync(`${CachesDirectoryPath}/${fileName}`, content);
     return [{status: 'success', localUri: `file://${CachesDirectoryPath}/${fileName}`}];
   });
   jest.mocked(ImagePicker.openCropper).mockImplementation(async (): Promise<any> => {
-    writeFileSync(`${CachesDirectoryPath}/cropped.jpg`, jpeg(200));
+    writeFileSync(`${CachesDirectoryPath}/cropped.jpg`, jpeg(MB));
     return {path: `file://${CachesDirectoryPath}/cropped.jpg`};
   });
-  return keepChosenFile(folder, 'scan', {title: 'Crop', choose: 'Use', cancel: 'Cancel'});
+  jest.spyOn(Image, 'getSize').mockResolvedValue({width: 2400, height: 1800} as never);
+  jest.mocked(ImageEditor.cropImage).mockImplementation(async (): Promise<any> => {
+    writeFileSync(`${CachesDirectoryPath}/edited.jpg`, withPlace(200));
+    return {path: `${CachesDirectoryPath}/edited.jpg`};
+  });
+  return keepChosenFile(folder, shape, {title: 'Crop', choose: 'Use', cancel: 'Cancel'});
 }
 
 test.each([5, 12])('a photo of %d MB from storage is shrunk', async size => {
   expect(await choose(jpeg(size * MB))).toMatchObject({sizeBytes: 200, originalName: 'card.jpg'});
+});
+
+test.each([
+  ['portrait', 31_000, 200],
+  ['card', 110_000, 110_000],
+  ['card', 121_000, 200],
+  ['page', 390_000, 390_000],
+])('a %s of %d bytes is kept with %d, and without its place', async (shape, size, sizeBytes) => {
+  const kept = await choose(withPlace(size), shape);
+  expect(kept).toMatchObject({sizeBytes});
+  expect(jpeg(sizeBytes).equals((await folder.read(kept!.name))!)).toBe(true);
+});
+
+test('a full disk is reported', async () => {
+  jest.spyOn(folder, 'write').mockRejectedValue(new Error('No space left'));
+  expect(await choose(jpeg(900))).toBeUndefined();
+  expect(toast.error).toHaveBeenLastCalledWith(expect.stringMatching(/save/));
 });
 
 test.each([

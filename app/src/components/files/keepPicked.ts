@@ -1,23 +1,26 @@
 import type {Problem} from '@field/core/problems/problem';
 import {checkFile, FILE_HEAD_BYTES, fileTooLarge, mimeOfContent} from '@field/core/values/files';
+import {PHOTO_BUDGETS, type PhotoShape} from '@field/core/values/photoBudgets';
+import {withoutMetadata} from '@field/core/values/photoMetadata';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import {pickDocument} from '../../device/documentPicker';
+import {randomFileName} from '../../device/fileNames';
 import type {FileFolder, PickOutcome} from '../../device/files.types';
 import {shrinkPhoto} from '../../device/photos';
-import type {CropLabels, PhotoShape} from '../../device/photos.types';
-import {discardPicked, firstBytesOf} from '../../device/pickedFiles';
+import type {CropLabels} from '../../device/photos.types';
+import {bytesOfPicked, discardPicked, firstBytesOf} from '../../device/pickedFiles';
 import {t} from '../../locales/i18n';
 import {problemText} from '../../locales/problemText';
 import {toast} from '../toast/toast';
 
-/** Shrinking a smaller photo would save little, and a larger one could use up a cheap phone's memory. */
-const SHRUNK_BYTES = {above: 300 * 1024, upTo: 30 * 1024 * 1024};
+/** Shrinking a larger photo could use up a cheap phone's memory. */
+const LARGEST_CHOSEN_BYTES = 30 * 1024 * 1024;
 
 function refuse(reason: Problem | string): undefined {
   toast.error(typeof reason === 'string' ? reason : problemText(reason));
 }
 
-/** Checks what was picked and moves it into private storage, or says why not. */
+/** Checks what was picked and moves it into private storage without its metadata, or says why not. */
 export async function keepPicked(
   folder: FileFolder,
   outcome: PickOutcome,
@@ -35,8 +38,15 @@ export async function keepPicked(
     return refuse(checked.ok ? t('files.notAPhoto', {name: file.name}) : checked.problem);
   }
   const mime = checked.value;
-  const name = await folder.keep({...file, mime}).catch(() => discardPicked(file));
-  return name ? {name, mime, sizeBytes: file.sizeBytes} : refuse({code: 'saveFailed'});
+  try {
+    const [name, bytes] = [randomFileName(mime), withoutMetadata(await bytesOfPicked(file))];
+    await folder.write(name, bytes);
+    return {name, mime, sizeBytes: bytes.length};
+  } catch {
+    return refuse({code: 'saveFailed'});
+  } finally {
+    await discardPicked(file);
+  }
 }
 
 /** Lets the officer choose a file from storage. A large photo is shrunk as one from the camera is. */
@@ -45,11 +55,11 @@ export async function keepChosenFile(
   shape: PhotoShape,
   labels: CropLabels,
 ): Promise<KeptFile | undefined> {
-  const chosen = await pickDocument(SHRUNK_BYTES.upTo);
+  const chosen = await pickDocument(LARGEST_CHOSEN_BYTES);
   if (chosen.kind !== 'picked') return keepPicked(folder, chosen, shape);
   const {file} = chosen;
   const isLargePhoto =
-    file.sizeBytes > SHRUNK_BYTES.above &&
+    file.sizeBytes > PHOTO_BUDGETS[shape].bytes &&
     mimeOfContent(await firstBytesOf(file, FILE_HEAD_BYTES))?.startsWith('image/');
   const small = isLargePhoto ? await shrinkPhoto(file, shape, labels) : chosen;
   const kept = await keepPicked(folder, small, shape);

@@ -1,8 +1,8 @@
 import {useState} from 'react';
+import type {PhotoShape} from '@field/core/values/photoBudgets';
 import type {KeptFile} from '@field/offline/uploads/uploads';
 import type {PickOutcome} from '../../device/files.types';
 import {pickPhoto, shrinkPhoto} from '../../device/photos';
-import type {PhotoShape} from '../../device/photos.types';
 import {useTranslation} from '../../locales/useTranslation';
 import {useWorkspace} from '../context/workspace';
 import {whileAway} from '../lock/screenLock';
@@ -28,7 +28,7 @@ export function usePhotoCapture() {
   const keep = async (picking: Promise<PickOutcome>, shape: PhotoShape) =>
     keepPicked(folder, await whileAway(picking), shape);
   const pickFromGallery = (shape: PhotoShape) => keep(pickPhoto(shape, labels), shape);
-  const pickFile = (shape: PhotoShape = 'scan') => keepChosenFile(folder, shape, labels);
+  const pickFile = (shape: PhotoShape) => keepChosenFile(folder, shape, labels);
 
   const takePhoto = (shape: PhotoShape) =>
     whileAway(

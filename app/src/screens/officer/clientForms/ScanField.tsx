@@ -24,7 +24,7 @@ export function ScanField({name, beforeCamera}: Props) {
 
   async function take() {
     await beforeCamera?.();
-    field.onChange((await takePhoto('scan')) ?? null);
+    field.onChange((await takePhoto('card')) ?? null);
   }
 
   function remove(file: KeptFile) {

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {z} from 'zod';
 import {DOCUMENT_KINDS} from '@field/core/clients/document';
 import {labelField} from '@field/core/records/fields';
+import type {PhotoShape} from '@field/core/values/photoBudgets';
 import {blankOr} from '@field/core/values/typed';
 import {type DocumentKind, type KeptFile, queueUpload} from '@field/offline/uploads/uploads';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -15,6 +16,14 @@ import {RadioChips} from '../../../components/RadioChips';
 import {useTranslation} from '../../../locales/useTranslation';
 
 const schema = z.object({name: blankOr(labelField)});
+
+/** A photo added here may show a house or a shop, so it is not cut square. */
+const SHAPES: Record<DocumentKind, PhotoShape> = {
+  photo: 'card',
+  idScan: 'card',
+  agreement: 'page',
+  other: 'page',
+};
 
 export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClose(): void}) {
   const {t} = useTranslation();
@@ -54,9 +63,14 @@ export function AddDocumentDialog({clientId, onClose}: {clientId: string; onClos
           grow
           icon="camera"
           label={t('files.camera')}
-          onPress={addFrom(() => capture.takePhoto('scan'))}
+          onPress={addFrom(() => capture.takePhoto(SHAPES[kind]))}
         />
-        <Button grow icon="paperclip" label={t('files.file')} onPress={addFrom(capture.pickFile)} />
+        <Button
+          grow
+          icon="paperclip"
+          label={t('files.file')}
+          onPress={addFrom(() => capture.pickFile(SHAPES[kind]))}
+        />
       </ButtonRow>
       {capture.cameraScreen}
     </Dialog>
