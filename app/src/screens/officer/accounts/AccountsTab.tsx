@@ -13,6 +13,7 @@ import {useTranslation} from '../../../locales/useTranslation';
 import {useStack} from '../../../navigation/useStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {LoanRow} from './LoanRow';
+import {meetingAmountText} from './loanText';
 import {SavingsDialog} from './SavingsDialog';
 
 type Props = {clientId: string; canOpen: boolean};
@@ -53,7 +54,7 @@ function Loans({clientId, canOpen}: Props) {
 
 function Savings({clientId, canOpen}: Props) {
   const {t} = useTranslation();
-  const [{money}, stack] = [useFormats(), useStack()];
+  const [formats, stack] = [useFormats(), useStack()];
   const [isOpening, setOpening] = useState(false);
   const accounts = useBook(book => book.find('savingsAccount', 'clientId', clientId), [clientId]);
   const needsOne = canOpen && accounts.every(({status}) => status === 'closed');
@@ -66,14 +67,14 @@ function Savings({clientId, canOpen}: Props) {
         </Card>
       ) : (
         <Card divided>
-          {accounts.map(({id, balance, status, meetingAmount = 0}) => (
+          {accounts.map(({id, balance, status, meetingAmount}) => (
             <ListRow
               key={id}
               title={t('common.labelled', {
                 label: t('accounts.savings.balance'),
-                value: money(balance),
+                value: formats.money(balance),
               })}
-              detail={t('accounts.savings.perMeeting', {amount: money(meetingAmount)})}
+              detail={meetingAmountText(meetingAmount, formats)}
               trailing={<StatusPill status={status} />}
               onPress={() => stack.navigate('Savings', {accountId: id})}
             />

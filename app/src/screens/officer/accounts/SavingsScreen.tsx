@@ -16,6 +16,7 @@ import type {ScreenProps} from '../../../navigation/SignedInStack';
 import {LeftOutNotices} from '../sync/LeftOutNotices';
 import {AccountHeading} from './AccountHeading';
 import {Ledger} from './Ledger';
+import {meetingAmountText} from './loanText';
 import {PostingDialog} from './PostingDialog';
 import {SavingsDialog} from './SavingsDialog';
 
@@ -27,12 +28,12 @@ const POSTING_TITLES = {
 
 export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
   const {t} = useTranslation();
-  const [{money}, isAdmin, store] = [useFormats(), useIsAdmin(), useStore()];
+  const [formats, isAdmin, store] = [useFormats(), useIsAdmin(), useStore()];
   const account = useRecord('savingsAccount', params.accountId);
   const [dialog, setDialog] = useState<'amount' | keyof typeof POSTING_TITLES>();
   const title = t('accounts.savings.title');
   if (!account) return <GoneScreen entity="client" />;
-  const {id, clientId, status, balance, meetingAmount = 0} = account;
+  const {id, clientId, status, balance, meetingAmount} = account;
   const isActive = status === 'active';
   const onClose = () => setDialog(undefined);
 
@@ -96,14 +97,14 @@ export function SavingsScreen({route: {params}}: ScreenProps<'Savings'>) {
       <Card>
         <AccountHeading
           clientId={clientId}
-          detail={t('accounts.savings.perMeeting', {amount: money(meetingAmount)})}
+          detail={meetingAmountText(meetingAmount, formats)}
           pill={<StatusPill status={status} />}
         />
         <FigureLine
           isTotal
           tone="primary"
           label={t('accounts.savings.balance')}
-          value={money(balance)}
+          value={formats.money(balance)}
         />
       </Card>
       <Section title={t('accounts.savings.transactions')}>

@@ -56,3 +56,8 @@ export function costFigures(terms: LoanTerms & Pricing, {t, money, number}: Form
     return value ? {field, label: t(`accounts.loan.${field}`), value} : [];
   });
 }
+
+export const meetingAmountText = (amount: number | undefined, {t, money}: Formats) =>
+  amount
+    ? t('accounts.savings.perMeeting', {amount: money(amount)})
+    : t('accounts.savings.noSetAmount');
