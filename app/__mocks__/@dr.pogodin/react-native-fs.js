@@ -16,6 +16,7 @@ module.exports = {
   DocumentDirectoryPath: folder('Documents'),
   ExternalDirectoryPath: folder('External'),
   LibraryDirectoryPath: folder('Library'),
+  TemporaryDirectoryPath: folder('tmp'),
   exists: async file => fs.existsSync(file),
   mkdir: async file => fs.mkdirSync(file, {recursive: true}),
   readdir: async file => fs.readdirSync(file),

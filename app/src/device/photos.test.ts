@@ -1,7 +1,7 @@
 import {
   CachesDirectoryPath,
   ExternalDirectoryPath,
-  LibraryDirectoryPath,
+  TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import ImageEditor from '@react-native-community/image-editor';
 import {existsSync, mkdirSync, readdirSync, writeFileSync} from 'node:fs';
@@ -9,6 +9,7 @@ import {Image, Platform} from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import {pickPhoto, shrinkPhoto} from './photos';
 import {discardPicked, pathOfUri, pickedFileAt} from './pickedFiles';
+import {removeTemporaryFiles} from './temporaryFiles';
 
 jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
@@ -23,7 +24,7 @@ const LABELS = {title: 'Crop', choose: 'Use', cancel: 'Cancel'};
 const PICTURES = `${ExternalDirectoryPath}/Pictures`;
 
 async function crop(): Promise<any> {
-  const folder = Platform.OS === 'android' ? PICTURES : LibraryDirectoryPath;
+  const folder = Platform.OS === 'android' ? PICTURES : TemporaryDirectoryPath;
   mkdirSync(folder, {recursive: true});
   writeFileSync(`${folder}/uncompressed.jpg`, 'a leftover');
   writeFileSync(`${folder}/result.jpg`, 'cropped');
@@ -104,3 +105,13 @@ test('a captured photo survives a phone that can neither crop nor shrink it', as
   expect(existsSync(pathOfUri(original.uri))).toBe(true);
   await expectNothingLeftBut(original);
 });
+
+test.each(['android', 'ios'] as const)(
+  'on %s, a crop that a kill left goes at launch',
+  async os => {
+    jest.replaceProperty(Platform, 'OS', os);
+    const {path} = await crop();
+    await removeTemporaryFiles();
+    expect(existsSync(pathOfUri(path))).toBe(false);
+  },
+);

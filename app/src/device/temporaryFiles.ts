@@ -1,4 +1,11 @@
-import {CachesDirectoryPath, readdir, stat} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  ExternalDirectoryPath,
+  readdir,
+  stat,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
 import {mimeOfName, randomFileName} from './fileNames';
 import {removePath} from './pickedFiles';
 
@@ -18,14 +25,20 @@ export function withTemporaryPath<Result>(name: string, work: (path: string) => 
   return work(path).finally(() => removePath(path).catch(() => {}));
 }
 
-/** Removes the plain photos and documents that a kill, a viewer or sharing has left in the cache. */
-export async function removeTemporaryFiles(folder = CachesDirectoryPath, depth = 0): Promise<void> {
+async function clearFolder(folder: string, depth = 0): Promise<void> {
   await Promise.allSettled(
     (await readdir(folder)).map(async name => {
       const path = `${folder}/${name}`;
       if (TEMPORARY.test(name) || path === SHARED_FOLDER) await removePath(path);
       else if (depth < MAX_DEPTH && (await stat(path)).isDirectory())
-        await removeTemporaryFiles(path, depth + 1);
+        await clearFolder(path, depth + 1);
     }),
   );
+}
+
+/** Removes the plain photos and documents that a kill, a viewer or sharing has left. */
+export async function removeTemporaryFiles(): Promise<void> {
+  await clearFolder(CachesDirectoryPath);
+  // The cropper writes outside the cache.
+  await clearFolder(Platform.OS === 'android' ? ExternalDirectoryPath : TemporaryDirectoryPath);
 }
