@@ -1,3 +1,4 @@
+import {reversalFieldsOf} from '@field/offline/lending/corrections';
 import {creation} from '@field/offline/store/edits';
 import {payableAccountsOf} from '@field/offline/cash/payments';
 import type {Desk} from './work';
@@ -19,10 +20,11 @@ export function takeAtDoor({id: clientId}: any, {book, newId, random, today, cas
   ];
 }
 
-export function correctPayment({id, clientId, date, loanAccountId}: any, {newId}: Desk) {
+export function correctPayment(line: any, {newId}: Desk) {
+  const {id, clientId, date, loanAccountId} = line;
   const common = {clientId, date, reason: 'Mistyped'};
   return [
-    creation('ledgerLine', newId(), {...common, kind: 'reversal', reversesId: id}),
+    creation('ledgerLine', newId(), {...common, ...reversalFieldsOf(line)}),
     creation('ledgerLine', newId(), {
       ...common,
       kind: 'payment',

@@ -7,6 +7,7 @@ import {groupBy} from '@field/core/values/groupBy';
 import {sumAmounts} from '@field/core/values/money';
 import {cashToday} from '@field/offline/cash/cashInHand';
 import {dependantsOf, isStuck} from '@field/offline/store/pendingChange';
+import {checkOnceAged} from './agedPhone';
 import {checkCashInHand} from './officerTally';
 import type {Phone} from './phone';
 import type {Person} from './server';
@@ -215,6 +216,7 @@ export async function checkAfterStep(world: World) {
   const breaches = breachesIn(book);
   assert(breaches.length === 0, breaches.join());
   world.phones.forEach(checkView);
+  world.phones.forEach(checkOnceAged);
   for (const phone of world.phones) {
     const claimed = claimsIn(world).newClaimOf(phone);
     if (claimed) checkShows(phone, claimed, 'Screens tell the truth: "synced" with another');

@@ -3,6 +3,7 @@ import type {Book} from '@field/core/records/book';
 import {holdsCash} from '@field/core/review/heldChanges';
 import type {Random} from '@field/core/testing/random';
 import {addDaysTo} from '@field/core/values/dates';
+import {reversalFieldsOf} from '@field/offline/lending/corrections';
 import {creation, deletion, type Edit, revision} from '@field/offline/store/edits';
 import {changeMeeting, declareHoliday, gatherGroup, moveGroup, reschedule} from './calendarWork';
 import type {CashTally} from './cashTally';
@@ -205,11 +206,10 @@ export const ADMIN_TASKS: Task[] = [
       officerId: officerId === STAFF.ravi.id ? STAFF.meera.id : STAFF.ravi.id,
     }),
   ]),
-  on('ledgerLine', ({id, clientId}, {newId, today}) => [
+  on('ledgerLine', (line, {newId, today}) => [
     creation('ledgerLine', newId(), {
-      clientId,
-      kind: 'reversal',
-      reversesId: id,
+      ...reversalFieldsOf(line),
+      clientId: line.clientId,
       date: today,
       reason: 'Mistyped',
     }),

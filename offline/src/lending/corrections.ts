@@ -27,9 +27,20 @@ export function accountsFor(book: Book, line: LedgerLine) {
   return {loan, otherLoans, savings: ownSavings ?? activeSavingsOf(book, line.clientId)[0]};
 }
 
+/** They describe the line, so that the queue can be replayed once the phone no longer has it. */
+export const reversalFieldsOf = (line: LedgerLine) => ({
+  kind: 'reversal' as const,
+  reversesId: line.id,
+  reversesKind: line.kind,
+  loanAccountId: line.loanAccountId,
+  loanAmount: line.loanAmount,
+  savingsAccountId: line.savingsAccountId,
+  savingsAmount: line.savingsAmount && Math.abs(line.savingsAmount),
+});
+
 /** Reverses a line and posts in its place the right amounts that are not 0. */
 function correctionOf(book: Book, line: LedgerLine, right: Correction, newId: NewId): Edit[] {
-  const {id, clientId, date, loanAccountId, savingsAccountId} = line;
+  const {id, clientId, date, loanAccountId} = line;
   const {loanAmount, savingsAmount, otherLoans = {}, reason} = right;
   const {savings} = accountsFor(book, line);
   const kind = line.kind === 'collection' ? 'payment' : line.kind;
@@ -42,16 +53,7 @@ function correctionOf(book: Book, line: LedgerLine, right: Correction, newId: Ne
   ].filter(posting => posting.loanAmount || 'savingsAmount' in posting);
   const common = {clientId, date, reason};
   return [
-    creation('ledgerLine', newId(), {
-      ...common,
-      kind: 'reversal',
-      reversesId: id,
-      loanAccountId,
-      loanAmount: line.loanAmount,
-      savingsAccountId,
-      savingsAmount: line.savingsAmount && Math.abs(line.savingsAmount),
-      reversesKind: line.kind,
-    }),
+    creation('ledgerLine', newId(), {...common, ...reversalFieldsOf(line)}),
     ...postings.map(posting =>
       creation('ledgerLine', newId(), {...common, kind, correctsId: id, ...posting}),
     ),

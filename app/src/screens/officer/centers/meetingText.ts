@@ -12,11 +12,14 @@ export const dotted = (...parts: (string | false | undefined)[]) =>
 const nearDay = (date: IsoDate, today: IsoDate) =>
   (['today', 'tomorrow'] as const)[daysBetween(today, date)];
 
-/** "Today", "Tomorrow" or "Fri 8 Jan". */
+const DAYS_WITHOUT_YEAR = 180;
+
+/** "Today", "Tomorrow" or "Fri 8 Jan", with its year if it is long past. */
 export function dayText(date: IsoDate, today: IsoDate, formats: Formats): string {
   const near = nearDay(date, today);
   if (near) return t(`common.${near}`);
-  return `${formats.shortWeekday(weekdayOf(date))} ${formats.shortDate(date)}`;
+  const format = daysBetween(date, today) > DAYS_WITHOUT_YEAR ? formats.date : formats.shortDate;
+  return `${formats.shortWeekday(weekdayOf(date))} ${format(date)}`;
 }
 
 /** "Today 09:30", or "Closed". */
