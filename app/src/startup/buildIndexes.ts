@@ -35,11 +35,11 @@ function* indexingSteps({store, searchClients}: Workspace) {
   yield sharersOfPhone(book, '');
   yield lookAlikesOf(book, {name: someone.displayName, dateOfBirth: someone.dateOfBirth});
   yield suggestVillages(store.book, {village: '', district: ''});
-  while (book.shareSomeTexts()) yield;
   while (book.runDeferredLoad()) yield;
   yield book.find('collectionEntry', 'sheetId', '');
   yield book.find('ledgerLine', 'clientId', '');
   yield book.find('ledgerLine', 'uniqueKey', '');
+  while (book.shareSomeTexts()) yield;
 }
 
 /** After a launch or a sync, builds the indexes that a screen would wait for. Returns the way to stop. */
