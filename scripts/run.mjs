@@ -61,8 +61,8 @@ const TASKS = {
 
   screenshots(args) {
     prepareBrowserTests();
-    if (args.includes('--all')) process.env.ALL_SCREENS = '1';
-    script('test:browser', ['--config', 'tests/screenshots']);
+    const pictures = args.includes('--all') ? 'everyView' : 'guides';
+    script('test:browser', ['--config', 'tests/screenshots', pictures]);
   },
 
   mutation(args) {

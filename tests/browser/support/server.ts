@@ -7,6 +7,7 @@ import {DAY_MS} from '@field/core/values/dates';
 import {addAccount} from '@field/server/auth/accounts';
 import {hashPassword} from '@field/server/auth/passwords';
 import {startSession} from '@field/server/auth/sessions';
+import {addDemoBranch} from '@field/server/sample/demoBranch';
 import {addSampleBranch} from '@field/server/sample/sampleBranch';
 import {startFakeServer} from '@field/server/testing/fakeServer';
 import {takeBackup} from '@field/server/testing/restorable';
@@ -16,7 +17,8 @@ export const PASSWORD = 'a test password';
 
 const WEB_ROOT = resolve(__dirname, '../../../dist/web');
 
-export type Sample = {clients: number; weeks: number};
+/** `demo` is the branch that the command of that name serves. */
+export type Sample = {clients: number; weeks: number} | 'demo';
 
 export type SampleServer = Awaited<ReturnType<typeof startSampleServer>>;
 
@@ -30,7 +32,9 @@ export async function startSampleServer(sample: Sample) {
   const now = () => Date.now() + clock.aheadMs;
   const fake = await startFakeServer({webRoot: WEB_ROOT, now});
   const {db} = fake.database;
-  const {branch, officers} = await addSampleBranch(fake.database, {...sample, seed: 1, now: now()});
+  const {branch, officers} = await (sample === 'demo'
+    ? addDemoBranch(fake.database, {clients: 120, now: now()})
+    : addSampleBranch(fake.database, {...sample, seed: 1, now: now()}));
   const passwordHash = await hashPassword(PASSWORD);
   const users: Record<string, {id: string; token: string}> = {};
   for (const {id, username} of officers) {
