@@ -7,11 +7,14 @@ import {atRiskOfAge, portfolioOf} from '@field/core/reports/portfolio';
 import {createRandom} from '@field/core/testing/random';
 import {dayOf} from '@field/core/values/dates';
 import {isMaskedAadhaar} from '@field/core/values/identifiers';
+import {addAccount} from '../auth/accounts';
+import {listPhones} from '../auth/phones';
 import {selectAll} from '../register/branchRecords';
 import {selectCashReport} from '../reports/cash';
 import {openTestDatabase, type TestDatabase} from '../testing/testDatabase';
 import {SampleAuthor} from './author';
 import {addDemoBranch} from './demoBranch';
+import {addDemoPhones} from './demoPhones';
 
 let opened: TestDatabase;
 beforeEach(async () => (opened = await openTestDatabase()));
@@ -86,6 +89,13 @@ test.each([
   const items = book.all('reviewItem').map(({kind, status}) => `${status} ${kind}`);
   expect(items.sort()).toEqual(['dismissed overpayment', 'open differingRow', 'open overpayment']);
   expect(book.all('transferRequest')).toMatchObject([{status: 'open'}]);
+
+  for (const {id, username} of officers) {
+    await addAccount(database.db, {id, branchId: branch.id}, {username, passwordHash: 'none'});
+  }
+  await addDemoPhones(database.db, officers, now);
+  const synced = {status: 'signedIn', lastSyncAt: now};
+  expect(await listPhones(database.db, branch.id, now)).toMatchObject([synced, synced]);
 
   const [duplicate] = unnumbered;
   const [original] = likelyDuplicatesOf(book, duplicate);
