@@ -12,8 +12,8 @@ afterAll(() => rmSync(folder, {recursive: true}));
 
 test('an operator imports a register and exports it', async () => {
   const {run, printed} = await newDeployment({embedded: true});
-  const branch = await printed(ADD_BRANCH);
-  await run(`user add --branch ${branch} --role admin --name Priya priya`, {
+  await printed(ADD_BRANCH);
+  await run('user add --branch gaya --role admin --name Priya priya', {
     input: 'long enough\n',
   });
   const [source, target] = [join(folder, 'in.csv'), join(folder, 'out.csv')];
@@ -21,6 +21,7 @@ test('an operator imports a register and exports it', async () => {
   const line = `import --as priya --map Card=MemberNo --set District=Nalanda --officer Didi=priya --json ${source}`;
   const problems = [{row: 3, column: 'Age', error: expect.stringMatching('must be 18 to 75')}];
 
+  expect(await run(`${line}.old`)).toEqual(failure(/in\.csv\.old does not exist/));
   const refused = await run(line);
   expect([refused.code, JSON.parse(refused.out)]).toEqual([
     1,

@@ -11,17 +11,15 @@ const TABLE_QUERIES = {
     select tablename as name from pg_tables where schemaname = current_schema()`,
 };
 
+const allTableNames = async (db: Db, engine: Engine) =>
+  (await TABLE_QUERIES[engine].execute(db)).rows.map(({name}) => name);
+
 /** Asks the database, so that no later table is missed. */
-export async function tableNames(db: Db, engine: Engine): Promise<string[]> {
-  const {rows} = await TABLE_QUERIES[engine].execute(db);
-  return rows
-    .map(({name}) => name)
-    .filter(name => !/^(sqlite|kysely)_/.test(name))
-    .sort();
-}
+export const tableNames = async (db: Db, engine: Engine) =>
+  (await allTableNames(db, engine)).filter(name => !/^(sqlite|kysely)_/.test(name)).sort();
 
 export const hasTable = async (db: Db, engine: Engine, table: string) =>
-  (await tableNames(db, engine)).includes(table);
+  (await allTableNames(db, engine)).includes(table);
 
 export async function countRows(db: Db, tables: string[]): Promise<number> {
   let total = 0;

@@ -15,7 +15,7 @@ import {
   requireData,
   withData,
 } from './dataFolder';
-import {dataOption} from './options';
+import {dataOption, requirePath} from './options';
 import {withProgressBar} from './progressBar';
 
 const DATED_NAME = /^field-\d{8}T\d{6}Z\.backup(\.age)?$/;
@@ -100,7 +100,7 @@ export const restoreCommand = new Command('restore')
   .addOption(dataOption())
   .option('--identity <file>', 'the age secret key that opens an encrypted backup')
   .action(async (source: string, {data, identity}: {data: string; identity?: string}) => {
-    if (!existsSync(source)) throw new Error(`${source} does not exist.`);
+    requirePath(source);
     const path = isFolder(source) ? newestIn(source) : source;
     const decrypt = identity === undefined ? undefined : await decryptingWith(identity);
     const header = await readHeader(path, {decrypt});

@@ -35,6 +35,9 @@ function timeZone(typed: string): string {
   throw new InvalidArgumentError('Give an IANA time zone, such as Asia/Kolkata.');
 }
 
+export const branchesNamed = (branches: Branch[], name: string) =>
+  branches.filter(branch => foldForSearch(branch.name) === foldForSearch(name));
+
 export const branchCommand = new Command('branch').description('manage branches');
 
 branchCommand
@@ -48,9 +51,7 @@ branchCommand
   .action(async ({data, ...details}: Omit<Branch, 'id'> & {data: string}) => {
     const {name} = parseOrRefuse(z.object({name: nameField}), details);
     const {id} = await withData(data, async ({db}) => {
-      const twin = (await listBranches(db)).find(
-        other => foldForSearch(other.name) === foldForSearch(name),
-      );
+      const [twin] = branchesNamed(await listBranches(db), name);
       if (twin)
         throw new Error(`There is already a branch named ${twin.name}, with the id ${twin.id}.`);
       return addBranch(db, {...details, name});

@@ -25,7 +25,7 @@ import type {Db} from '../store/tables';
 import {actingAs, asOption} from './administrator';
 import {adviseBackup} from './backup';
 import {requireData, withData} from './dataFolder';
-import {dataOption} from './options';
+import {dataOption, requirePath} from './options';
 import {withProgressBar} from './progressBar';
 
 type Pair = [string, string];
@@ -141,6 +141,7 @@ export const importCommand = new Command('import')
   .option('--json', 'print the counts and problems as JSON')
   .action(async (file: string, options: Options) => {
     requireData(options.data);
+    requirePath(file);
     const outcome = await withData(options.data, ({db}) => importFrom(file, db, options)).catch(
       (error: unknown): Outcome => {
         if (error instanceof UnreadableRegister) return {problems: [wordProblem(error.problem)]};

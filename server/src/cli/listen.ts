@@ -4,6 +4,7 @@ import {join} from 'node:path';
 import {Server as TlsServer} from 'node:tls';
 import type {FastifyInstance} from 'fastify';
 import {type AppOptions, buildApp, type Certificate} from '../app';
+import {holdsData} from '../backup/restore';
 import {openData, openFileStore} from './dataFolder';
 import {LOOPBACK} from './options';
 import {separatePullsFromPushes, startJobProcesses} from './workers';
@@ -61,6 +62,7 @@ export async function listen(folder: string, listening: Listening): Promise<stri
   const webRoot = existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
   if (!webRoot) console.error(`No browser build is in ${WEB_BUILD}, so only the API is served.`);
   const services = {files: await openFileStore(folder), database: await openData(folder)};
+  const isEmpty = !(await holdsData(services.database.db));
   const isSqlite = services.database.engine === 'sqlite';
   const sync = isSqlite ? await separatePullsFromPushes(folder) : undefined;
   const jobs = startJobProcesses(folder);
@@ -87,6 +89,8 @@ export async function listen(folder: string, listening: Listening): Promise<stri
     throw listenFault(error, host, port);
   });
   stopOnSignals(app);
+  if (isEmpty)
+    app.log.warn('The database has no branch. Run "branch add", or check --data and DATABASE_URL');
   if (certificate) renewOnHangUp(app, certificate);
   const bound = (app.server.address() as AddressInfo).port;
   return `${https ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound}`;

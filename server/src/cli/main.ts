@@ -1,5 +1,6 @@
 import {isMainThread} from 'node:worker_threads';
 import {Command} from 'commander';
+import {version} from '../../package.json';
 import {backupCommand, restoreCommand} from './backup';
 import {branchCommand} from './branch';
 import {demoCommand} from './demo';
@@ -15,6 +16,7 @@ if (isMainThread) process.umask(0o077);
 
 new Command('loan-officer-field')
   .description('The server of Loan Officer Field')
+  .version(version)
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(branchCommand)

@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {parseInteger} from '@field/core/values/numbers';
 import {InvalidArgumentError, Option} from 'commander';
 
@@ -8,6 +9,10 @@ export const wholeNumber = (min: number, max: number) => (typed: string) => {
   if (parsed.ok && parsed.value >= min && parsed.value <= max) return parsed.value;
   throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
 };
+
+export function requirePath(path: string) {
+  if (!existsSync(path)) throw new Error(`${path} does not exist.`);
+}
 
 export const dataOption = () =>
   new Option('--data <dir>', "the folder of the server's data").makeOptionMandatory();

@@ -1,4 +1,5 @@
 import {text} from 'node:stream/consumers';
+import type {Branch} from '@field/core/branch/branch';
 import {isAcceptablePassword, PASSWORD_LENGTH} from '@field/core/protocol/passwords';
 import {newOfficerSchema} from '@field/core/protocol/signIn';
 import askPassword from '@inquirer/password';
@@ -8,6 +9,7 @@ import {pageText} from '../auth/pageTexts';
 import {parseOrRefuse} from '../http/errors';
 import {listBranches} from '../store/branches';
 import {adviseBackup} from './backup';
+import {branchesNamed} from './branch';
 import {requireData, withData} from './dataFolder';
 import {dataOption} from './options';
 
@@ -20,6 +22,14 @@ async function readPassword(): Promise<string> {
   return password;
 }
 
+function branchIdOf(typed: string, branches: Branch[]): string {
+  if (branches.some(({id}) => id === typed)) return typed;
+  const [named, twin] = branchesNamed(branches, typed);
+  if (named && !twin) return named.id;
+  const list = branches.map(({id, name}) => `\n  ${id}  ${name}`).join('');
+  throw new Error(`"${typed}" is not exactly one branch. Use "branch add", or one of:${list}`);
+}
+
 type Options = {data: string; branch: string; role: string; name: string};
 
 export const userCommand = new Command('user').description('manage accounts');
@@ -29,19 +39,14 @@ userCommand
   .description('add an account and print its id; the password is asked for, or read from stdin')
   .argument('<username>')
   .addOption(dataOption())
-  .requiredOption('--branch <id>', 'the id that "branch add" printed')
+  .requiredOption('--branch <branch>', "the branch's name or id")
   .requiredOption('--role <role>', 'officer or admin', role => role.trim().toLowerCase())
-  .requiredOption('--name <name>', 'her full name')
+  .requiredOption('--name <name>', "the person's full name")
   .action(async (username: string, {data, branch, role, name}: Options) => {
     const officer = parseOrRefuse(newOfficerSchema, {username, role, name});
-    const branchId = branch.trim();
     requireData(data);
     const id = await withData(data, async ({db}) => {
-      const branches = await listBranches(db);
-      if (!branches.some(known => known.id === branchId)) {
-        const list = branches.map(known => `\n  ${known.id}  ${known.name}`).join('');
-        throw new Error(`No branch has the id ${branchId}. Use "branch add", or one of:${list}`);
-      }
+      const branchId = branchIdOf(branch.trim(), await listBranches(db));
       const password = await readPassword();
       if (!isAcceptablePassword(password)) {
         throw new Error(`password: ${pageText('badLength', PASSWORD_LENGTH)}`);

@@ -1,4 +1,5 @@
-import {type Kysely, Migrator} from 'kysely';
+import {DEFAULT_MIGRATION_TABLE, type Kysely, Migrator} from 'kysely';
+import {hasTable, schemaOf} from '../../backup/everyTable';
 import type {Engine} from '../database';
 import type {Db} from '../tables';
 import {createRecords} from './001-records';
@@ -74,8 +75,17 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '022-receipt-language': addColumns({branchSettings: {receiptLanguage: 'text'}}),
 };
 
+async function refuseLaterVersion(db: Db, engine: Engine) {
+  const version = (await hasTable(db, engine, DEFAULT_MIGRATION_TABLE)) && (await schemaOf(db));
+  if (!version || Object.hasOwn(MIGRATIONS, version)) return;
+  throw new Error(
+    `A later release has upgraded it (database version ${version}). Install that release, or restore a backup from before the upgrade.`,
+  );
+}
+
 /** Goes to the latest version, or stops at `upTo` if this release knows it. */
 export async function migrate(db: Db, engine: Engine, upTo = ''): Promise<void> {
+  await refuseLaterVersion(db, engine);
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [
       name,
