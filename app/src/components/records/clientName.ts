@@ -1,5 +1,6 @@
 import type {Client} from '@field/core/clients/client';
 import type {Book} from '@field/core/records/book';
+import type {PendingChange} from '@field/offline/store/pendingChange';
 import {t as ownT} from '../../locales/i18n';
 
 /** What tells apart two clients of one name, if it is known. */
@@ -17,3 +18,7 @@ export function distinctName(clientId: string | undefined, book: Book, t = ownT)
   const detail = hasNamesake && (relativeText(client, t) ?? memberNumber);
   return detail ? `${displayName} (${detail})` : displayName;
 }
+
+/** Whom a save is about. It keeps the name from then for a client who is not on the phone. */
+export const subjectName = ({subject}: PendingChange, book: Book) =>
+  distinctName(subject.clientId, book) ?? subject.name;

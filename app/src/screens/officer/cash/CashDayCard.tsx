@@ -12,7 +12,7 @@ import {
 import {useFormats, useToday} from '../../../components/context/workspace';
 import {Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
-import {distinctName} from '../../../components/records/clientName';
+import {distinctName, subjectName} from '../../../components/records/clientName';
 import {ListRow} from '../../../components/rows';
 import {Text} from '../../../components/Text';
 import {useTranslation} from '../../../locales/useTranslation';
@@ -41,13 +41,13 @@ function sourceOf({kind, sourceId}: CashLine, book: Book) {
 
 function CashRow({line}: {line: CashLine}) {
   const {t} = useTranslation();
-  const [{money, time}, stack] = [useFormats(), useStack()];
+  const [{money, time}, stack, store] = [useFormats(), useStack(), useStore()];
   const {kind, sourceId, amount, uncountedAmount} = line;
   const stuck = usePendingChanges().find(
     pending => isStuck(pending) && pending.changes[0]?.recordId === sourceId,
   );
   const {
-    name = stuck?.subject.name,
+    name = stuck && subjectName(stuck, store.book),
     note,
     sheet,
     hasReceipt,

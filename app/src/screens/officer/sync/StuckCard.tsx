@@ -8,6 +8,7 @@ import {Card, Divider} from '../../../components/Card';
 import {usePendingChanges, useBook, useStore} from '../../../components/context/storeHooks';
 import {Column, Row} from '../../../components/layout';
 import {StatusPill} from '../../../components/Pill';
+import {subjectName} from '../../../components/records/clientName';
 import {FactLine} from '../../../components/records/FactLine';
 import {entityLabel, fieldLabel, recordName} from '../../../components/records/fieldText';
 import {useWording} from '../../../components/records/useWording';
@@ -46,7 +47,11 @@ function rejectionText(
 export function StuckCard({pending}: {pending: PendingChange}) {
   const [store, wording] = [useStore(), useWording()];
   const dispute = useBook(() => disputeOf(pending, store), [pending, usePendingChanges()]);
-  const {title, detail} = describe(pending.changes, pending.subject.name, wording.formats);
+  const {title, detail} = describe(
+    pending.changes,
+    subjectName(pending, wording.book),
+    wording.formats,
+  );
   const {change, result} = (pending.refusal ? undefined : failureOf(pending)) ?? {};
   const [first] = pending.changes;
   const decided = first?.entity === 'reviewItem' && store.book.get('reviewItem', first.recordId);

@@ -1,4 +1,7 @@
+import {totalCashOf} from '@field/core/collections/rowCash';
+import {isNewPayment} from '@field/core/lending/payment';
 import type {Book} from '@field/core/records/book';
+import {cashRowsIn} from '@field/core/review/cashInReview';
 import {isOpen} from '@field/core/review/heldChanges';
 import {type PendingChange, failureOf, isMergedSheet} from '@field/offline/store/pendingChange';
 import type {Loss} from '@field/offline/store/decisions';
@@ -8,7 +11,6 @@ import {reviewItemsOf} from '@field/offline/store/results';
 import {differencesBetween} from '../../../components/records/differences';
 import type {Wording} from '../../../components/records/fieldText';
 import {t} from '../../../locales/i18n';
-import {cashIn} from './describe';
 
 /** The officer's value and the server's, for each field of these choices. */
 export function differencesIn(dispute: Dispute, choices: readonly string[], wording: Wording) {
@@ -59,8 +61,9 @@ export function describeLoss(
     if (isOnboarding(pending)) {
       return t('stuck.loss.client', {name: pending.subject.name ?? ''});
     }
-    const cash = cashIn(pending.changes);
-    if (cash > 0) return t('stuck.loss.cash', {cash: wording.formats.money(cash)});
+    const cash = totalCashOf(cashRowsIn(pending.changes));
+    const kind = pending.changes.some(isNewPayment) ? 'payment' : 'cash';
+    if (cash > 0) return t(`stuck.loss.${kind}`, {cash: wording.formats.money(cash)});
     if (pending.changes.length > 1 && discarded.length > 0) return t('stuck.loss.unit');
     if (dispute?.theirs.deleted) return t('stuck.loss.staysDeleted');
     if (dispute?.change.op === 'delete') return t('stuck.loss.notDeleted');
