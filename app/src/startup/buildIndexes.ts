@@ -32,6 +32,7 @@ function* indexingSteps({store, searchClients}: Workspace) {
   yield book.find('collectionSheet', 'centerId', '');
   yield book.find('visit', 'centerId', '');
   yield book.find('identifier', 'uniqueKey', '');
+  yield book.find('client', 'uniqueKey', '');
   yield sharersOfPhone(book, '');
   yield lookAlikesOf(book, {name: someone.displayName, dateOfBirth: someone.dateOfBirth});
   yield suggestVillages(store.book, {village: '', district: ''});

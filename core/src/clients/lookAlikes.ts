@@ -27,13 +27,13 @@ export function lookAlikesOf(book: Book, person: Person): Client[] {
     Math.abs(Date.parse(dateOfBirth) - Date.parse(person.dateOfBirth));
   return book
     .all('client')
-    .filter(({id, displayName, dateOfBirth, birthDateEstimated, mergedIntoId}) => {
-      const isOfAge = birthDateEstimated || person.birthDateEstimated ? isRoughlyClose : isClose;
+    .filter(client => {
+      const isEstimated = client.birthDateEstimated || person.birthDateEstimated;
       return (
-        isOfAge(dateOfBirth) &&
-        id !== person.id &&
-        !mergedIntoId &&
-        isSimilarName(displayName, person.name)
+        (isEstimated ? isRoughlyClose : isClose)(client.dateOfBirth) &&
+        isSimilarName(client.displayName, person.name) &&
+        client.id !== person.id &&
+        !client.mergedIntoId
       );
     })
     .sort((a, b) => gap(a) - gap(b));

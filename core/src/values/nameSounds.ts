@@ -21,22 +21,20 @@ const RESPELLINGS: [RegExp, string][] = [
   [/(\D)\1+/g, '$1'],
 ];
 
-const spellingOf = memoize(
-  (word: string) => RESPELLINGS.reduce((text, [from, to]) => text.replace(from, to), toLatin(word)),
-  REMEMBERED_NAMES,
-);
+type Word = {spelling: string; initial: string; key: string};
 
-/**
- * What the spellings of one folded word have in common, in Latin letters or an Indian script. Those
- * scripts leave the short "a" unwritten, and people differ on where it sounds: Kamla, Kamala.
- */
-export const soundKey = memoize(
-  (word: string) =>
-    spellingOf(word)
-      .replace(/(?!^)a/g, '')
-      .replace(/m(?=[pv])/g, 'n'),
-  REMEMBERED_NAMES,
-);
+/** Indian scripts leave the short "a" unwritten, and people differ on where it sounds: Kamla, Kamala. */
+const wordOf = memoize((folded: string): Word => {
+  const spelling = RESPELLINGS.reduce(
+    (text, rule) => text.replace(rule[0], rule[1]),
+    toLatin(folded),
+  );
+  const key = spelling.replace(/(?!^)a/g, '').replace(/m(?=[pv])/g, 'n');
+  return {spelling, initial: spelling.charAt(0), key};
+}, REMEMBERED_NAMES);
+
+/** What the spellings of one folded word have in common, in Latin letters or an Indian script. */
+export const soundKey = (word: string) => wordOf(word).key;
 
 /** The key of two words written as one, from theirs: Usha Kanta, Ushakanta. */
 export function joinSoundKeys(first: string, second: string): string {
@@ -45,20 +43,19 @@ export function joinSoundKeys(first: string, second: string): string {
 }
 
 const soundsOf = memoize((name: string) => {
-  const words = foldForSearch(name).split(' ');
-  return {words, joined: words.map(soundKey).reduce(joinSoundKeys)};
+  const words = foldForSearch(name).split(' ').map(wordOf);
+  return {words, joined: words.map(({key}) => key).reduce(joinSoundKeys)};
 }, REMEMBERED_NAMES);
 
 // One letter tells short names apart (Sita, Sima), and so does the first (Kavita, Savita).
-function isSimilarWord(first: string, second: string): boolean {
-  if (soundKey(first) === soundKey(second)) return true;
-  const [a, b] = [spellingOf(first), spellingOf(second)];
-  if (a[0] !== b[0]) return false;
-  const length = Math.max(a.length, b.length);
-  return length > 4 && distance(a, b) <= (length > 8 ? 2 : 1);
+function isSimilarWord(a: Word, b: Word): boolean {
+  if (a.key === b.key) return true;
+  if (a.initial !== b.initial) return false;
+  const length = Math.max(a.spelling.length, b.spelling.length);
+  return length > 4 && distance(a.spelling, b.spelling) <= (length > 8 ? 2 : 1);
 }
 
-function hasEveryWord(name: string[], words: string[]): boolean {
+function hasEveryWord(name: Word[], words: Word[]): boolean {
   if (words.length < Math.min(name.length, 2) || words.length > name.length) return false;
   const unmatched = name.slice();
   for (const word of words) {
