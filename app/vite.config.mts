@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {classicScript} from './web/plugins/classicScript.mts';
 import {usedIcons} from './web/plugins/usedIcons.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
@@ -37,6 +38,7 @@ export default defineConfig(({mode}) => ({
   },
   plugins: [
     react(),
+    classicScript(),
     usedIcons(here('src')),
     VitePWA({
       injectRegister: 'script-defer',

@@ -1,5 +1,6 @@
 import {DrawerActions} from '@react-navigation/native';
 import {callingName} from '@field/core/values/callingName';
+import {BelowFold} from '../../../components/BelowFold';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useSessionState} from '../../../components/context/session';
@@ -143,8 +144,10 @@ export function Home() {
         <PathTile />
         <SyncTile />
       </Row>
-      <DraftsSection />
-      <MyCenters />
+      <BelowFold>
+        <DraftsSection />
+        <MyCenters />
+      </BelowFold>
     </Screen>
   );
 }
