@@ -72,7 +72,14 @@ function needlesOf(word: string) {
   const key = soundKey(word);
   const sound = ` ${key || word} `;
   const soundBegun = key.length < SHORTEST_BEGUN_SOUND ? sound : ` ${key}`;
-  return {word, begun: ` ${word}`, whole: ` ${word} `, sound, soundBegun};
+  return {
+    word,
+    begun: ` ${word}`,
+    whole: ` ${word} `,
+    sound,
+    soundBegun,
+    isNumber: /\d/.test(word),
+  };
 }
 
 type Needles = ReturnType<typeof needlesOf>;
@@ -87,7 +94,7 @@ function rankOfWord(needles: Needles, terms: Terms): number {
   const wordAt = terms.text.indexOf(needles.word);
   if (wordAt >= 0 && wordAt < terms.detailsAt) return rankInName(needles, terms.nameWords);
   const byText = wordAt >= 0 && terms.text.includes(needles.begun) ? RANK.byDetails : RANK.none;
-  if (!terms.sounds.includes(needles.soundBegun)) return byText;
+  if (needles.isNumber || !terms.sounds.includes(needles.soundBegun)) return byText;
   const soundAt = terms.sounds.indexOf(needles.sound);
   if (soundAt < 0) return Math.min(byText, RANK.soundsBegun);
   return soundAt < terms.detailSoundsAt ? RANK.soundsAlike : RANK.byDetails;
@@ -138,7 +145,7 @@ export function readQuery(text: string): Query | undefined {
       if (terms.member === member) return RANK.whole;
       const hasNumber =
         hasIdentifier ||
-        (hasDigit && terms.member.includes(member)) ||
+        (hasDigit && terms.member && terms.member.includes(member)) ||
         (digits && terms.phone.includes(digits));
       if (hasNumber) return RANK.begun;
       // Every word must match, in any order, and the worst match decides.
