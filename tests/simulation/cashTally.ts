@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {survivorOf} from '@field/core/clients/merge';
 import type {Book} from '@field/core/records/book';
 import type {Random} from '@field/core/testing/random';
 
@@ -87,9 +88,10 @@ export class CashTally {
       return isEntered ? own : parts.filter(({item}) => item === parts[0].item);
     }
 
-    for (const clientId of new Set([...arrived, ...lines].map(each => each.clientId))) {
-      const payments = [...arrived].filter(each => each.clientId === clientId && !each.isMistyped);
-      const own = lines.filter(line => line.clientId === clientId);
+    const ownerOf = ({clientId}) => survivorOf(book, clientId);
+    for (const clientId of new Set([...arrived, ...lines].map(ownerOf))) {
+      const payments = [...arrived].filter(each => ownerOf(each) === clientId && !each.isMistyped);
+      const own = lines.filter(line => ownerOf(line) === clientId);
       const centsOf = (parts: {cents: number}[]) => sum(parts.map(({cents}) => cents));
       const heldAs = (status: string) =>
         centsOf(payments.flatMap(heldOf).filter(({item}) => item.status === status));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type {Book} from '@field/core/records/book';
+import {MERGED_PARTS, survivorOf} from '@field/core/clients/merge';
 import {ownershipOf} from '@field/core/ownership';
 import {isLoanOpen} from '@field/core/lending/loanAccount';
 import {ENTITY_NAMES} from '@field/core/entities';
@@ -122,9 +123,14 @@ function breachesIn(book: Book): string[] {
   demand(
     'client',
     'Whole: a client has exactly one primary address',
-    ({id}) => of('address', id).filter(each => each.isPrimary).length === 1,
+    ({id, mergedIntoId}) =>
+      mergedIntoId || of('address', id).filter(each => each.isPrimary).length === 1,
   );
-  demand('client', 'Whole: a client has an identifier', ({id}) => of('identifier', id).length > 0);
+  demand(
+    'client',
+    'Whole: a client has an identifier',
+    ({id, mergedIntoId}) => mergedIntoId || of('identifier', id).length > 0,
+  );
   demand(
     'client',
     "A client's group is of the same center",
@@ -185,8 +191,9 @@ function checkSavedWork(world: World, book: Book, history: any[]) {
     // Deleting what is already deleted leaves no trace.
     const lasting = changes.filter(({op}) => op !== 'delete');
     const isAgreed = ({recordId}) => world.agreed.has(`${at}/${recordId}`);
+    const targetOf = ({entity, recordId}) => `${entity}/${survivorOf(book, recordId)}`;
     const isWhole = lasting.every(
-      change => isAgreed(change) || applied.includes(`${change.entity}/${change.recordId}`),
+      change => isAgreed(change) || rows.some(row => targetOf(row) === targetOf(change)),
     );
     assert(rows.length === 0 || isWhole, 'Whole: half a unit was applied');
 
@@ -215,6 +222,10 @@ export async function checkAfterStep(world: World) {
   const {book, history} = await world.server.inspect();
   const breaches = breachesIn(book);
   assert(breaches.length === 0, breaches.join());
+  // A phone shows its late work on the duplicate, until the server holds that for review.
+  for (const {clientId} of MERGED_PARTS.flatMap(part => book.all(part))) {
+    assert(!book.get('client', clientId)?.mergedIntoId, 'A merged duplicate keeps nothing');
+  }
   world.phones.forEach(checkView);
   world.phones.forEach(checkOnceAged);
   for (const phone of world.phones) {

@@ -187,8 +187,14 @@ const postOnLoan = (kind: any, amountOf: (loan: any, desk: Desk) => number | und
     }),
   ]);
 
+const mergeDuplicate = on('client', ({id}, desk) => [
+  revision('client', id, {mergedIntoId: any(desk, desk.book.all('client'))?.id}),
+]);
+
 export const ADMIN_TASKS: Task[] = [
   ...CALENDAR_TASKS,
+  mergeDuplicate,
+  mergeDuplicate,
   declareHoliday,
   on('holiday', ({id}) => [deletion('holiday', id)]),
   on('center', reschedule),
