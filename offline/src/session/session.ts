@@ -5,6 +5,7 @@ import {
   type IssuedToken,
 } from '@field/core/protocol/signIn';
 import {memoize} from '@field/core/values/memoize';
+import {noop} from 'es-toolkit/function/noop';
 import {type Api, createApi} from '../http/api';
 import {createLink, type Link} from '../http/link';
 import {LinkError} from '../http/linkError';
@@ -24,8 +25,6 @@ import {
 const KEY = 'session';
 /** A token this near its end is renewed first, so that a large push is not sent twice. */
 const TOKEN_MARGIN_MS = 2 * 60_000;
-
-const ignore = () => {};
 
 /**
  * Who is signed in on this phone. Read `state` and `subscribe` to it, as with
@@ -47,7 +46,7 @@ export class Session {
     const saved = (await ports.storage.getMany([KEY]))[KEY];
     const session = new Session(ports, readSessionRecord(saved ?? '', ports.defaultServerUrl));
     // A keychain that has lost its key costs an online sign-in, and nothing else.
-    const tokens = tokensSchema.safeParse(await ports.tokens.load().catch(ignore)).data;
+    const tokens = tokensSchema.safeParse(await ports.tokens.load().catch(noop)).data;
     if (tokens && tokens.owner === session.owner) session.tokens = tokens;
     const returned = await ports.signInPage.takeReturned();
     if (returned) {
@@ -111,24 +110,24 @@ export class Session {
     const refreshToken = this.tokens?.refreshToken;
     const {usesCookie} = this.ports.tokens;
     await this.commit({signedIn: undefined, owesSignOut: usesCookie}, undefined);
-    await this.ports.tokens.clear().catch(ignore);
+    await this.ports.tokens.clear().catch(noop);
     if (refreshToken || usesCookie) void this.tellSignedOut(refreshToken);
   };
 
   /** Reads the clock, which may lock the session. It never throws. */
   check = async (): Promise<void> => {
     this.update({clock: advance(this.record.clock, this.phoneTime())});
-    await this.save().catch(ignore);
+    await this.save().catch(noop);
     if (this.progress.isSigningIn) return;
     if (this.record.owesSignOut) await this.tellSignedOut();
     // Only the server can tell seven days from a clock that jumped ahead.
-    if (this.state.status === 'locked') await this.refresh().catch(ignore);
+    if (this.state.status === 'locked') await this.refresh().catch(noop);
   };
 
   /** Takes the officer's word on which time is right: see `state.otherTimeMs`. */
   chooseTime = async (choice: 'shown' | 'other'): Promise<void> => {
     this.update({clock: settleDoubt(advance(this.record.clock, this.phoneTime()), choice)});
-    await this.save().catch(ignore);
+    await this.save().catch(noop);
   };
 
   private async attempt(signIn: () => Promise<void>) {
@@ -167,7 +166,7 @@ export class Session {
     const call = {method: 'POST', path: AUTH_PATHS.signOut, body: {refreshToken}} as const;
     await this.link(this.record.serverUrl, call).then(
       () => this.update({owesSignOut: false}),
-      ignore,
+      noop,
     );
   }
 
@@ -252,7 +251,7 @@ export class Session {
     this.tokens = tokens;
     this.update(change);
     // A `check` during the first write has stored the former record.
-    await this.save().catch(ignore);
+    await this.save().catch(noop);
   }
 
   private save(record = this.record) {

@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit/function/noop';
 import {useEffect, useState} from 'react';
 import {ledgerFromOf, type OlderRecords} from '@field/core/protocol/recentHistory';
 import {dayOf} from '@field/core/values/dates';
@@ -23,7 +24,6 @@ export function useGaplessAnswer<Reply>(read: {data?: Reply; dataUpdatedAt: numb
 }
 
 /** The store refuses only once it is closed, when no screen is left to show the records. */
-const ignore = () => {};
 
 /**
  * Reads online the records that are too old for the phone, and has them in the store's book for as
@@ -37,9 +37,9 @@ export function useOlderRecords(path: string | false | undefined, ledgerOf?: str
   useEffect(() => {
     if (!records) return undefined;
     const older = {records, ledgerOf};
-    const including = store.includeOlder(older).then(() => setIncludedPath(path), ignore);
+    const including = store.includeOlder(older).then(() => setIncludedPath(path), noop);
     // A newer answer is included before this one goes, so that nothing vanishes in between.
-    return () => void including.then(() => store.excludeOlder(older)).catch(ignore);
+    return () => void including.then(() => store.excludeOlder(older)).catch(noop);
   }, [store, records, ledgerOf, path]);
   const {error, refetch, dataUpdatedAt} = read;
   return {data: includedPath === path ? records : undefined, error, refetch, dataUpdatedAt};
