@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findLightestChromium} from './scripts/chromium.cjs';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 8),
   reporter: 'list',
   // Generous ceilings that only catch a hang: speed is measured in bench/.
   timeout: 240_000,
@@ -20,6 +21,10 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-quic',
         '--disable-sync',
+        // The test server sends this hint.
+        '--enable-blink-features=CacheStorageCodeCacheHint',
+        // Starts no spare process for each phone.
+        '--renderer-process-limit=1',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
       ],

@@ -29,8 +29,8 @@ test.describe('a meeting of 20', () => {
 
     await seeFigure(phone, 'Present: 20 of 20');
     await phone.see(/^Synced$/);
-    const visits = (await server.book()).find('visit', 'purpose', 'collection');
-    expect(visits).toMatchObject([{lat: 24.8, lng: 85}]);
+    const visits = async () => (await server.book()).find('visit', 'purpose', 'collection');
+    await expect.poll(visits).toMatchObject([{lat: 24.8, lng: 85}]);
   });
 
   test('redraws only the row that is typed in', async ({openPhone}) => {

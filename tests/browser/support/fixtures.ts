@@ -52,8 +52,7 @@ export const test = base.extend<Fixtures>({
       );
       await context.addInitScript(clockScript());
       await context.addInitScript(obeyCameraPermission);
-      await phone.page.goto('/');
-      if (username) await phone.signIn(username);
+      await (username ? phone.openSignedIn(server.url, username) : phone.page.goto('/'));
       return phone;
     });
     for (const {context} of phones) await context.close();

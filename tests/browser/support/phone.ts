@@ -1,3 +1,4 @@
+import {signInForm} from '@field/server/testing/signInForm';
 import {type BrowserContext, expect, type Page} from '@playwright/test';
 import axeCore from 'axe-core';
 import {PASSWORD} from './server';
@@ -72,6 +73,22 @@ export class Phone {
   async signIn(username: string, password = PASSWORD) {
     await this.enterPassword(username, password);
     await this.finishSignIn();
+  }
+
+  /** Opens the app as it returns from the sign-in page, which spares a launch and that page. */
+  async openSignedIn(serverUrl: string, username: string) {
+    const {link, codeVerifier, submit} = signInForm(serverUrl, `${serverUrl}/`);
+    const {location: returnUrl} = await submit({username, password: PASSWORD});
+    await this.page.addInitScript(
+      pending => {
+        if (location.search.includes(pending.state))
+          sessionStorage.setItem('pendingSignIn', JSON.stringify(pending));
+      },
+      {codeVerifier, state: link.state},
+    );
+    await this.page.goto(returnUrl!);
+    await this.finishSignIn();
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
   /** Chooses a PIN, if the branch asks for one. */

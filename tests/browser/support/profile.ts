@@ -13,7 +13,7 @@ export async function addZoya(server: SampleServer, parts: Parts = {}) {
   const center = (await server.book()).all('center').find(({name}) => name === 'Rampur East')!;
   const clientId = 'client-zoya';
   const personal = {firstName: 'Zoya', lastName: 'Qureshi', gender: 'female', phone: '8123400001'};
-  const dateOfBirth = `${new Date().getFullYear() - 35}-03-14`;
+  const dateOfBirth = `${new Date(Date.now()).getFullYear() - 35}-03-14`;
   await server.push(
     'ravi',
     {

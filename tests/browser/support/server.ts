@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import type {IncomingMessage, ServerResponse} from 'node:http';
 import {resolve} from 'node:path';
 import {emptyBook} from '@field/core/entities';
 import {fromRow} from '@field/core/protocol/sync';
@@ -17,6 +18,13 @@ export const PASSWORD = 'a test password';
 
 const WEB_ROOT = resolve(__dirname, '../../../dist/web');
 
+/** Else the whole app is gzipped for each new phone, and compiled ahead by its service worker. */
+function sendAssetsCheaply({url, headers}: IncomingMessage, response: ServerResponse) {
+  if (!url.startsWith('/assets/')) return;
+  delete headers['accept-encoding'];
+  response.setHeader('x-CacheStorageCodeCacheHint', 'none');
+}
+
 /** `demo` is the branch that the command of that name serves. */
 export type Sample = {clients: number; weeks: number} | 'demo';
 
@@ -31,6 +39,7 @@ export async function startSampleServer(sample: Sample) {
   const clock = {aheadMs: 0};
   const now = () => Date.now() + clock.aheadMs;
   const fake = await startFakeServer({webRoot: WEB_ROOT, now});
+  fake.app.server.prependListener('request', sendAssetsCheaply);
   const {db} = fake.database;
   const {branch, officers} = await (sample === 'demo'
     ? addDemoBranch(fake.database, {clients: 120, now: now()})
