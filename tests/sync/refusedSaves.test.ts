@@ -1,4 +1,5 @@
 import {newClient} from '@field/core/testing/newClient';
+import {syncTransport} from '@field/offline/http/syncTransport';
 import {openDraft} from '@field/offline/lending/sheets';
 import {isStuck} from '@field/offline/store/pendingChange';
 import {creation, deletion, revision} from '@field/offline/store/edits';
@@ -37,7 +38,7 @@ const shownBeside = ({store}, id: string) =>
 
 /** A pull that ends just after a save, before that is pushed. */
 async function pullOnly({store, api}) {
-  await store.takePage(await api.get(`/sync/pull?since=${store.pullState.cursor}`));
+  await store.takePage(await syncTransport(api).pull(store.pullState.cursor));
 }
 
 describe('crossed changes to a client with two addresses and two identifiers', () => {
