@@ -221,6 +221,8 @@ test.describe('a center with a long history', () => {
     const phone = await openPhone('ravi', {viewport: {width: 390, height: 1600}});
     await tapText(phone, 'Collections');
     const sheets = phone.page.getByRole('button', {name: /Synced/});
+    await expect(sheets).toHaveCount(8);
+    await phone.tap('Show older');
     await expect(sheets).toHaveCount(11);
     const read = phone.page.waitForResponse(/reports\/sheets/);
     await sheets.last().click();
