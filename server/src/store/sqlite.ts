@@ -71,6 +71,8 @@ export function sqliteDialect(file: string) {
   // A day's push writes about 2,000 pages, so at the default of 1,000 each would wait for a checkpoint.
   database.pragma('wal_autocheckpoint = 10000');
   database.pragma('foreign_keys = ON');
+  // Otherwise each insert of many rows copies the pages that it changes to a file in /var/tmp.
+  database.pragma('temp_store = MEMORY');
   database.pragma('busy_timeout = 0');
   return new TransactionalSqlite({
     database: reusingStatements(database),
