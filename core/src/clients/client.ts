@@ -5,6 +5,7 @@ import {checkNoCashOnOpenSheet} from '../collections/unpostedCash';
 import type {UnpostedCash} from '../collections/sheetDues';
 import type {Problem} from '../problems/problem';
 import {ageOn, type IsoDate} from '../values/dates';
+import {memoize} from '../values/memoize';
 import {foldForSearch} from '../values/text';
 import {checkPrimaryAddress} from './address';
 import {
@@ -73,8 +74,9 @@ export const displayNameOf = (names: Pick<Client, 'firstName' | 'lastName'>) =>
   `${names.firstName.trim()} ${names.lastName.trim()}`.trim();
 
 /** Case, punctuation and the script of digits do not count, but 1/23 is not 12/3. */
-export const memberNumberKey = (text: string): string =>
-  foldForSearch(text).replace(/(\D) | (?=\D)/g, '$1') || text;
+export const memberNumberKey = memoize(
+  (text: string) => foldForSearch(text).replace(/(\D) | (?=\D)/g, '$1') || text,
+);
 
 export const clientWithMemberNumber = (book: Book, text: string): Client | undefined =>
   book.find('client', 'uniqueKey', memberNumberKey(text))[0];

@@ -36,17 +36,13 @@ export function writeLine(context: Context, line: NewLine): void {
   const savings = savingsAccountFor(book, line.savingsAccountId);
   const sequence = Math.max(loan?.lastSequence ?? 0, savings?.lastSequence ?? 0) + 1;
   const recoveredAmount = loan && recoveryIn(line, loan);
-  book.put('ledgerLine', {
-    centerId: book.get('client', line.clientId)?.centerId,
-    officerId: actor.id,
-    ...line,
-    ...(savings && {savingsAccountId: savings.id}),
-    ...(recoveredAmount && {recoveredAmount}),
-    ...(line.reference && {referenceKey: referenceKeyOf(line.reference)}),
-    version: 1,
-    postedOn: postingDay(context),
-    sequence,
-  });
+  const place = {centerId: book.get('client', line.clientId)?.centerId, officerId: actor.id};
+  const stamp = {version: 1, postedOn: postingDay(context), sequence};
+  const posted: LedgerLine = Object.assign(place, line, stamp);
+  if (savings) posted.savingsAccountId = savings.id;
+  if (recoveredAmount) posted.recoveredAmount = recoveredAmount;
+  if (line.reference) posted.referenceKey = referenceKeyOf(line.reference);
+  book.put('ledgerLine', posted);
   if (loan && line.loanAmount) {
     const balances = balancesAfter(loan, {...line, recoveredAmount});
     const status = balances.outstanding > 0 ? 'disbursed' : 'closed';

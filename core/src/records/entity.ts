@@ -4,6 +4,7 @@ import type {Book} from './book';
 import type {Change, ConflictCode} from './change';
 import type {Problem} from '../problems/problem';
 import type {IsoDate} from '../values/dates';
+import {memoizeByObject} from '../values/memoize';
 import type {AnyRecord, EntityName, Fields} from './record';
 
 /** Who makes a change, when, and the records that it reads and writes. */
@@ -84,19 +85,18 @@ export const ofBranch = (): Parent => ({entity: 'branch'});
 
 export type Reference = {field: string; entity: EntityName; id: string; isLoose: boolean};
 
+const referringFieldsOf = memoizeByObject(({references, looseReferences}: Entity<AnyRecord>) =>
+  Object.entries({...references, ...looseReferences}).flatMap(([field, entity]) =>
+    entity ? {field, entity, isLoose: !references?.[field]} : [],
+  ),
+);
+
 /** The records that these fields name. */
-export function referencesIn(
-  {references, looseReferences}: Entity<AnyRecord>,
-  fields: Fields | null | undefined,
-): Reference[] {
+export function referencesIn(rules: Entity<AnyRecord>, fields: Fields | null | undefined) {
   const found: Reference[] = [];
-  for (const declared of [references, looseReferences]) {
-    for (const field in declared) {
-      const [entity, id] = [declared[field], fields?.[field]];
-      if (entity && typeof id === 'string') {
-        found.push({field, entity, id, isLoose: declared === looseReferences});
-      }
-    }
+  for (const {field, entity, isLoose} of referringFieldsOf(rules)) {
+    const id = fields?.[field];
+    if (typeof id === 'string') found.push({field, entity, id, isLoose});
   }
   return found;
 }

@@ -1,6 +1,5 @@
 import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {addMonths} from 'date-fns/addMonths';
-import {differenceInYears} from 'date-fns/differenceInYears';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {memoize} from './memoize';
 
@@ -103,9 +102,11 @@ export const laterOf = (date: IsoDate, other = date): IsoDate => (other > date ?
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(utcMidnight(date)).getUTCDay() || 7;
 
+const asNumber = (date: IsoDate) => Number(date.replace(/-/g, ''));
+
 /** Whole years. A 29 February birthday falls on 1 March in other years. */
 export const ageOn = (birthDate: IsoDate, day: IsoDate): number =>
-  differenceInYears(utcDate(day), utcDate(birthDate));
+  Math.trunc((asNumber(day) - asNumber(birthDate)) / 10_000) || 0;
 
 /** The middle of the year in which someone of this age was born, so at most six months out. */
 export const birthDateForAge = (age: number, day: IsoDate): IsoDate =>

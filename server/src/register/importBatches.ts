@@ -43,8 +43,7 @@ export type Outcome = {
   notes: Note[];
   problem?: RegisterProblem;
   adds?: ImportTotals;
-  /** What is still to be written. As JSON, a member's own changes take a fraction of the memory. */
-  unwritten?: {unit: string; places: BlamedItem[]; ownJson: Buffer};
+  unwritten?: Work;
 };
 
 function itemOf(step: Step, first: Step, {branch, now}: ImportRun): BlamedItem {
@@ -148,7 +147,7 @@ export async function judgeBatch(
   return book.readFully(() => {
     const latenessOf = latenessIn(written, dayOf(run.now, run.branch.timeZone));
     return judged.map(({work, problem, changes}): Outcome => {
-      const {member, places, own, notes} = work;
+      const {member, own, notes} = work;
       if (problem || own.length === 0) return {member, notes, problem};
       const unverified = changes
         .filter(
@@ -156,10 +155,9 @@ export async function judgeBatch(
             entity === 'identifier' && written.get(entity, recordId)?.unverified,
         )
         .map((): Note => ({code: 'unverifiedId', row: member.rows[0]}));
-      const unwritten = {unit: own[0]?.id ?? '', places, ownJson: Buffer.from(JSON.stringify(own))};
       return {
         member,
-        unwritten,
+        unwritten: work,
         adds: totalsOf(changes, written, latenessOf),
         notes: [...notes, ...unverified],
       };
@@ -173,15 +171,12 @@ export async function judgeBatch(
  */
 export async function writeBatch(judged: Outcome[], run: ImportRun): Promise<Outcome[]> {
   const {db, caller, now} = run;
-  const othersTurn = giveWay();
   const batch = judged.flatMap(outcome => {
-    const {member, unwritten} = outcome;
-    if (!unwritten) return [];
+    const {unwritten} = outcome;
     outcome.unwritten = undefined;
-    const own: BlamedItem[] = JSON.parse(unwritten.ownJson.toString());
-    return {outcome, member, places: unwritten.places, own};
+    return unwritten ? {outcome, ...unwritten} : [];
   });
-  await othersTurn;
+  await giveWay();
   const {results, taken} = await withBranchLock(
     db,
     caller.branchId,

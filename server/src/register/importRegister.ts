@@ -27,6 +27,8 @@ export type ImportRequest = {
   isDryRun: boolean;
 };
 
+const firstIdOf = ({unwritten}: Outcome) => unwritten?.own[0]?.id ?? '';
+
 /**
  * Judges every row and then, unless something stands in the way, writes the good ones in batches.
  * Stopped half way, it leaves whole members, and a second run adds the rest.
@@ -62,7 +64,7 @@ export async function importRegister(db: Db, request: ImportRequest, onProgress?
 
   const [idle, adding] = partition(judged, ({adds}) => !adds);
   // In the order of their ids, a batch's records share a few pages of each index.
-  adding.sort((a, b) => compareText(a.unwritten?.unit ?? '', b.unwritten?.unit ?? ''));
+  adding.sort((a, b) => compareText(firstIdOf(a), firstIdOf(b)));
   const written = await inBatches('Importing', adding, batch => writeBatch(batch, run));
   return {report: reportOn(opened, written.concat(idle), true), opened};
 }
