@@ -1,3 +1,4 @@
+import {syncTransport} from '@field/offline/http/syncTransport';
 import {draftTable, firstAnswers} from '@field/offline/onboarding/drafts';
 import {openPhone, type Rig, startBranch} from './rig';
 
@@ -36,7 +37,7 @@ test('a value of the wrong shape is reported, reaches no screen, and is never ov
 test('an updated app pulls, once, what the older one passed over', async () => {
   const [clientId] = await rig.admin.onboard(rig.centerId);
   await rig.admin.sync();
-  const {cursor} = await rig.phone.api.get<any>('/sync/pull');
+  const {cursor} = await syncTransport(rig.phone.api).pull();
   store('pull', {...rig.phone.store.pullState, cursor, protocol: undefined});
   const updated = await relaunch();
   expect(updated.store.book.get('center', rig.centerId)).toBeDefined();
