@@ -16,7 +16,12 @@ const output = mkdtempSync(join(tmpdir(), 'phone-build-'));
 const run = (command, ...args) =>
   execFileSync(command, args, {cwd: APP, encoding: 'utf8', stdio: 'pipe', maxBuffer: 2 ** 26});
 const reactNative = (...args) =>
-  run(process.execPath, join(packageFolder('react-native'), 'cli.js'), ...args);
+  run(
+    process.execPath,
+    '--max-semi-space-size=64',
+    join(packageFolder('react-native'), 'cli.js'),
+    ...args,
+  );
 
 function checkAutolinking() {
   const {project, dependencies: linked} = JSON.parse(reactNative('config'));
@@ -65,6 +70,8 @@ function checkBundle(platform) {
     platform,
     dev: 'false',
     minify: 'false',
+    // Each worker warms Babel up anew, and under `npm test` the other cores are busy.
+    'max-workers': 1,
     'entry-file': 'index.ts',
     'bundle-output': bundle,
     'assets-dest': join(output, platform),
