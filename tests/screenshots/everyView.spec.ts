@@ -3,7 +3,8 @@ import {test} from '../browser/support/fixtures';
 import {showIn, TRANSLATIONS} from '../browser/support/languages';
 import {LARGE_TEXT, scaleText} from '../browser/support/largeText';
 import type {Phone} from '../browser/support/phone';
-import {settle, SMALL_PHONE, TOUR, walk} from '../browser/support/tour';
+import {settle} from '../browser/support/settle';
+import {SMALL_PHONE, TOUR, walk} from '../browser/support/tour';
 
 const ROOT = resolve(__dirname, '../..');
 const PHONE = {width: 390, height: 844};

@@ -8,7 +8,7 @@ import {fillPersonal, newcomer} from '../browser/support/onboarding';
 import type {Phone} from '../browser/support/phone';
 import {openProfile} from '../browser/support/profile';
 import {chooseRegister, registerAsKept} from '../browser/support/register';
-import {settle} from '../browser/support/tour';
+import {settle} from '../browser/support/settle';
 import {WITH_LOCATION} from '../browser/support/walking';
 
 test.use({sample: 'demo'});

@@ -5,7 +5,7 @@ import {TRANSLATIONS} from '../support/languages';
 import {addLakeside, BORROWERS, seeFigure, tapText} from '../support/lending';
 import {bornAged, cardOf, newcomer} from '../support/onboarding';
 import {PASSWORD} from '../support/server';
-import {settle} from '../support/tour';
+import {settle} from '../support/settle';
 
 const asha = newcomer(0, {first: 'Asha', last: 'Oraon'});
 

@@ -2,6 +2,7 @@ import {signInForm} from '@field/server/testing/signInForm';
 import {type BrowserContext, expect, type Page} from '@playwright/test';
 import axeCore from 'axe-core';
 import {PASSWORD} from './server';
+import {settle} from './settle';
 
 /** In a page, once its source has run there. */
 declare const axe: typeof axeCore;
@@ -141,6 +142,7 @@ export class Phone {
   }
 
   async checkAccessibility() {
+    await settle(this);
     if (!(await this.page.evaluate(() => 'axe' in window)))
       await this.page.evaluate(axeCore.source);
     const faults = await this.page.evaluate(async () => {

@@ -1,6 +1,7 @@
 import type {BrowserContextOptions} from '@playwright/test';
 import type {Phone} from './phone';
 import type {SampleServer} from './server';
+import {settle} from './settle';
 import {ADMIN_LEGS} from './tourAdmin';
 import {CALENDAR_LEGS} from './tourCalendar';
 import {CASH_LEGS} from './tourCash';
@@ -55,18 +56,6 @@ export const TOUR: Leg[] = [
 ];
 
 export const SMALL_PHONE = {width: 360, height: 640};
-
-/** Waits until fonts are in, what follows the first frame is drawn, and fades and slides are over. */
-export const settle = ({page}: Phone) =>
-  page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
-    await new Promise(done => requestIdleCallback(done, {timeout: 2000}));
-    const ending = document
-      .getAnimations()
-      .filter(animation => animation.effect?.getTiming().iterations !== Infinity);
-    await Promise.allSettled(ending.map(animation => animation.finished));
-  });
 
 export async function walk(
   leg: Leg,

@@ -1,4 +1,5 @@
 import {signInForm} from '@field/server/testing/signInForm';
+import {noDialog} from './centers';
 import {PASSWORD, type SampleServer} from './server';
 import type {Leg} from './tour';
 import {chip, drawer, see, steps, tap, type} from './tourSteps';
@@ -62,7 +63,12 @@ const phones: Leg = {
     [
       'password-changed',
       'Main',
-      steps(type('Current password', PASSWORD), tap('Save'), see('Your password is changed')),
+      steps(
+        type('Current password', PASSWORD),
+        tap('Save'),
+        noDialog,
+        see('Your password is changed'),
+      ),
     ],
   ],
 };
