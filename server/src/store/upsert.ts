@@ -1,14 +1,14 @@
 import {chunk} from 'es-toolkit/array/chunk';
-import {type CompiledQuery, type InsertQueryBuilder, sql, SqliteIntrospector} from 'kysely';
+import {type CompiledQuery, type InsertQueryBuilder, sql} from 'kysely';
 import {MAX_PARAMETERS} from './chunks';
+import {isSqlite} from './isSqlite';
 import type {Db, Tables} from './tables';
 
 type Row = Record<string, unknown>;
 type Insert = InsertQueryBuilder<Tables, 'officer', unknown>;
 
 /** SQLite is quickest with a short statement that it has seen, and PostgreSQL with few round trips. */
-const valuesPerStatement = (db: Db) =>
-  db.introspection instanceof SqliteIntrospector ? 400 : MAX_PARAMETERS;
+const valuesPerStatement = (db: Db) => (isSqlite(db) ? 400 : MAX_PARAMETERS);
 
 /** Inserts rows that all have the first one's columns. Statements of one size are compiled once. */
 export async function insertRows(
