@@ -15,7 +15,8 @@ export const runPushesOn =
 export function startPushThread(script: string, argv: string[]) {
   const pool = workerpool.pool(script, {
     workerType: 'thread',
-    workerThreadOpts: {argv},
+    // Under a limit, V8 collects garbage sooner.
+    workerThreadOpts: {argv, resourceLimits: {maxOldGenerationSizeMb: 1024}},
     minWorkers: 1,
     maxWorkers: 1,
   });
