@@ -7,7 +7,6 @@ import {currentLanguage} from '../locales/languageChoice';
 
 /** Leaves the screen time to finish drawing. */
 const START_MS = 100;
-const SLICE_MS = 8;
 
 const OF_A_CLIENT = [
   'loanAccount',
@@ -49,21 +48,11 @@ export function keepIndexesBuilt(workspace: Workspace): () => void {
   const {store} = workspace;
   let {lastSyncAt} = store.pullState;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let frame = 0;
-  function cancel() {
-    clearTimeout(timer);
-    cancelAnimationFrame(frame);
-  }
   function build() {
     const steps = indexingSteps(workspace);
-    cancel();
-    timer = setTimeout(function doSome() {
-      const until = Date.now() + SLICE_MS;
-      do {
-        if (steps.next().done) return;
-      } while (Date.now() < until);
-      // After the next paint, so that no step comes between a tap and what it shows.
-      frame = requestAnimationFrame(() => (timer = setTimeout(doSome, 0)));
+    clearTimeout(timer);
+    timer = setTimeout(function doNext() {
+      if (!steps.next().done) timer = setTimeout(doNext, 0);
     }, START_MS);
   }
   build();
@@ -73,6 +62,6 @@ export function keepIndexesBuilt(workspace: Workspace): () => void {
   });
   return () => {
     stop();
-    cancel();
+    clearTimeout(timer);
   };
 }
