@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {call, expectOk, onboarding, push} from './support/calls';
-import {servingBranch} from './support/deployment';
+import {NPM_COMMAND, servingBranch} from './support/deployment';
 
 const childrenOf = (pid?: number) =>
   execFileSync('pgrep', ['-P', String(pid)], {encoding: 'utf8'})
@@ -47,4 +47,12 @@ test('on SQLite a pull waits for no writer, and a push and its notes wait their 
   expect(account.lastSyncAt).toBeGreaterThanOrEqual(pulledAt);
   expect(clientsIn(await pull())).toHaveLength(1);
   expect(await server.stop()).toMatchObject({code: 0, err: expect.not.stringContaining('BUSY')});
+});
+
+test('a server that another script has loaded, as under npm start, takes pushes and gives reports', async () => {
+  const {server, start, admin, officer} = await servingBranch({embedded: true});
+  await server.stop();
+  const {url} = await start('serve', {command: NPM_COMMAND});
+  expectOk(await push(url, officer, onboarding(1)));
+  expect((await call(url, admin, 'GET', '/reports/portfolio')).status).toBe(200);
 });

@@ -19,7 +19,8 @@ export const pushesCommand = new Command('pushes')
   .addOption(dataOption())
   .action(async ({data}: {data: string}) => takePushes(await openData(data, connectDatabase)));
 
-const SCRIPT = String(process.argv[1]);
+/** The bundle itself, since `process.argv` may name a script that only loaded it. */
+const SCRIPT = __filename;
 
 export const startJobProcesses = (folder: string) =>
   startJobPool(SCRIPT, [jobsCommand.name(), '--data', folder]);

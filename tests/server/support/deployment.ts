@@ -17,6 +17,9 @@ const ROOT = join(__dirname, '../../..');
 
 export const COMMAND = join(ROOT, 'bin/loan-officer-field.js');
 
+/** What `npm start` and `npm run cli` run. */
+export const NPM_COMMAND = [join(ROOT, 'scripts/run.mjs'), 'cli'];
+
 /** A small branch with 14 clients and one file. */
 export const RELEASED_BACKUP = join(ROOT, 'tests/released/0.1.0/field.backup');
 
@@ -29,7 +32,7 @@ const cleanUps: (() => unknown)[] = [];
 
 beforeAll(() => {
   // Brings the server's bundle up to date.
-  execFileSync(process.execPath, [join(ROOT, 'scripts/run.mjs'), 'cli', '--help']);
+  execFileSync(process.execPath, [...NPM_COMMAND, '--help']);
 });
 afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
@@ -41,7 +44,7 @@ export function scratchFolder() {
   return folder;
 }
 
-type Launch = {input?: string; env?: Record<string, string>; stderr?: number};
+type Launch = {input?: string; env?: Record<string, string>; stderr?: number; command?: string[]};
 
 /**
  * Empty storage, and the real command on it. It is on PostgreSQL and S3 when the test settings
@@ -59,8 +62,8 @@ export async function newDeployment({embedded = false} = {}) {
     S3_SECRET_ACCESS_KEY: bucket?.secretAccessKey,
   };
 
-  function launch(args: string, {input = '', env, stderr}: Launch = {}) {
-    const argv = [COMMAND, ...args.split(' '), '--data', data];
+  function launch(args: string, {input = '', env, stderr, command = [COMMAND]}: Launch = {}) {
+    const argv = [...command, ...args.split(' '), '--data', data];
     const child: ChildProcess = spawn(process.execPath, argv, {
       env: {...process.env, ...settings, ...env},
       stdio: ['pipe', 'pipe', stderr ?? 'pipe'],
