@@ -125,7 +125,8 @@ export const pullChanges = (
     const {positions} = cursor;
     const today = dayOf(now, branch.timeZone);
     const reader = await readerFor(db, caller, today);
-    if (skipsHistory) reader.recent = new RecentHistory(db, caller, today, branch.timeZone);
+    if (skipsHistory)
+      reader.recent = new RecentHistory(db, caller, reader.historyFrom, today, branch.timeZone);
     const scopes = await db
       .selectFrom('scope')
       .selectAll()

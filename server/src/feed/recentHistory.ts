@@ -2,7 +2,7 @@ import {carryOver} from '@field/core/cash/cashEntry';
 import {changeoverDaysOf} from '@field/core/centers/meetings';
 import {sheetKey} from '@field/core/collections/collectionSheet';
 import {COLLECTION_DAYS} from '@field/core/protocol/recentHistory';
-import {POSTING_DAYS, type Row, toRow} from '@field/core/protocol/sync';
+import {type Row, toRow} from '@field/core/protocol/sync';
 import type {EntityName} from '@field/core/records/record';
 import {addDaysTo, type IsoDate, startOfDay} from '@field/core/values/dates';
 import {fromCents} from '@field/core/values/money';
@@ -22,11 +22,11 @@ export class RecentHistory {
   constructor(
     private readonly db: Db,
     private readonly caller: Caller,
+    historyFrom: IsoDate,
     today: IsoDate,
     timeZone: string,
   ) {
     if (caller.role === 'admin') this.collectionsFrom = addDaysTo(today, -COLLECTION_DAYS);
-    const historyFrom = addDaysTo(today, -POSTING_DAYS);
     const firstInstant = startOfDay(historyFrom, timeZone);
     const {collectionsFrom = ''} = this;
     const has = (entity: EntityName, condition: RawBuilder<unknown>, id = sql`feed.id`) =>

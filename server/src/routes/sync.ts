@@ -38,7 +38,7 @@ const NOTE_WAIT_MS = 40;
 export const syncRoutes: Routes = (api, services) => {
   const {database, reader, runPush, now} = services;
 
-  /** A pull with a connection of its own leaves a note that must wait for the lock to finish later. */
+  /** With a connection of its own, a pull waits only briefly for a write, which then ends later. */
   function note(writing: Promise<void>, log: FastifyBaseLogger) {
     const written = writing.catch(err => log.error({err}, 'A pull could not be noted'));
     return reader === database ? written : Promise.race([written, sleep(NOTE_WAIT_MS)]);

@@ -23,8 +23,6 @@ export function useGaplessAnswer<Reply>(read: {data?: Reply; dataUpdatedAt: numb
   return readOn >= useLedgerFrom() ? read.data : undefined;
 }
 
-/** The store refuses only once it is closed, when no screen is left to show the records. */
-
 /**
  * Reads online the records that are too old for the phone, and has them in the store's book for as
  * long as the caller is mounted. `data` says that they are there. Without a path it reads nothing.
@@ -37,6 +35,7 @@ export function useOlderRecords(path: string | false | undefined, ledgerOf?: str
   useEffect(() => {
     if (!records) return undefined;
     const older = {records, ledgerOf};
+    // The store refuses only once it is closed, when no screen is left to show the records.
     const including = store.includeOlder(older).then(() => setIncludedPath(path), noop);
     // A newer answer is included before this one goes, so that nothing vanishes in between.
     return () => void including.then(() => store.excludeOlder(older)).catch(noop);
